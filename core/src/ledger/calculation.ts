@@ -1,0 +1,42 @@
+import { addDays, multiply, toFixed, type Day, type Fixed } from '../values';
+import type { Entry, Ledger } from './entry';
+import { feeCount, feeOn } from './fees';
+
+export interface ZoneLine {
+  zone: number;
+  quantity: Fixed;
+  rate: Fixed;
+  /** Not rounded to the cent: only the sum is. */
+  cost: Fixed;
+}
+
+export interface Calculation {
+  zones: ZoneLine[];
+  fee: { each: Fixed; count: number; cost: Fixed } | null;
+  amount: Fixed;
+}
+
+/** A priced entry's amount, line by line. */
+export function calculationOf({ meter }: Ledger, entry: Entry): Calculation | null {
+  const { reading, previous, tariff, consumption, amount } = entry;
+  if (!tariff || !previous || !consumption || amount === null) return null;
+  const zones = consumption.map((quantity, zone): ZoneLine => {
+    const rate = toFixed(tariff.zoneRates[zone] ?? '0');
+    return { zone, quantity, rate, cost: multiply(quantity, rate) };
+  });
+  const each = feeOn(meter, reading.takenOn);
+  const fee = each === 0n ? null : { each, count: feeCount(meter, previous.takenOn, reading.takenOn), cost: entry.fee };
+  return { zones, fee, amount };
+}
+
+/** A price that began inside the entry's interval, and the day on which a reading would split it. */
+export function priceChangeInside(
+  { tariffs }: Ledger,
+  { previous, tariff }: Entry,
+): { changedOn: Day; splitOn: Day } | null {
+  if (!previous || !tariff) return null;
+  const splitOn = addDays(tariff.validFrom, -1);
+  const earlier = tariffs.filter(({ validFrom }) => validFrom <= splitOn).pop();
+  const priceDiffers = earlier !== undefined && earlier.zoneRates.join() !== tariff.zoneRates.join();
+  return priceDiffers && splitOn > previous.takenOn ? { changedOn: tariff.validFrom, splitOn } : null;
+}

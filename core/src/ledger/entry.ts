@@ -1,0 +1,33 @@
+import type { Meter, Reading, Tariff } from '../schemas';
+import type { Fixed } from '../values';
+
+export type EntryStatus = 'baseline' | 'priced' | 'no-tariff' | 'needs-review' | 'duplicate';
+
+/** A reading with all that follows from it. */
+export interface Entry {
+  reading: Reading;
+  status: EntryStatus;
+  /** The last sound reading before this one, from which it is measured. */
+  previous: Reading | null;
+  /** One quantity a zone. None while the reading needs review or is a duplicate. */
+  consumption: readonly Fixed[] | null;
+  /** Whole cents, fee included. */
+  amount: Fixed | null;
+  tariff: Tariff | null;
+  /** The fixed fees inside `amount`. */
+  fee: Fixed;
+}
+
+/** Never changed once built, so its identity is a safe cache key. */
+export interface Ledger {
+  meter: Meter;
+  /** Every live version, oldest first. Of two with one start date, the one that counts is last. */
+  tariffs: readonly Tariff[];
+  /** Oldest first. On a date with duplicates, the one that counts is last. */
+  entries: readonly Entry[];
+}
+
+/** The part of a reading that decides its consumption. */
+export type Measurement = Pick<Reading, 'takenOn' | 'values' | 'rollover' | 'rolloverDigits' | 'replacement'>;
+
+export const isSound = (entry: Entry): boolean => entry.consumption !== null;

@@ -1,0 +1,55 @@
+import type { Meter } from '../schemas';
+import { addMonths, firstDayOf, firstIndexWhere, sum, type Day, type Fixed, type Month } from '../values';
+import { isSound, type Entry, type Ledger } from './entry';
+
+/** The index of the first entry dated `day` or later. */
+export const indexFrom = ({ entries }: Ledger, day: Day): number =>
+  firstIndexWhere(entries, ({ reading }) => reading.takenOn >= day);
+
+/** Entries dated from `from` up to, not including, `to`. */
+export const entriesBetween = (ledger: Ledger, from: Day, to: Day): Entry[] =>
+  ledger.entries.slice(indexFrom(ledger, from), indexFrom(ledger, to));
+
+export const entriesInMonth = (ledger: Ledger, month: Month): Entry[] =>
+  entriesBetween(ledger, firstDayOf(month), firstDayOf(addMonths(month, 1)));
+
+export const totalAmount = (entries: readonly Entry[]): Fixed => sum(entries.map(({ amount }) => amount ?? 0n));
+
+export const findEntry = ({ entries }: Ledger, readingId: string): Entry | undefined =>
+  entries.find(({ reading }) => reading.id === readingId);
+
+/** Walks from `start`, forwards or backwards, to the first entry that matches. */
+export function seekEntry(
+  { entries }: Ledger,
+  start: number,
+  step: 1 | -1,
+  matches: (entry: Entry) => boolean,
+): Entry | null {
+  for (let index = start, entry = entries[index]; entry; entry = entries[(index += step)]) {
+    if (matches(entry)) return entry;
+  }
+  return null;
+}
+
+export const lastSoundEntry = (ledger: Ledger): Entry | null =>
+  seekEntry(ledger, ledger.entries.length - 1, -1, isSound);
+
+export type Dial = Pick<Meter, 'serial' | 'digitCapacity'>;
+
+/** The first replacement after a day. It describes the device that hung on the wall on that day. */
+export const replacementAfter = (ledger: Ledger, day: Day, ignoredId?: string): Entry | null =>
+  seekEntry(
+    ledger,
+    indexFrom(ledger, day),
+    1,
+    ({ reading, status }) =>
+      reading.replacement !== null && reading.takenOn > day && status !== 'duplicate' && reading.id !== ignoredId,
+  );
+
+/** The serial and capacity of the device that was read on a day. */
+export function dialOn(ledger: Ledger, day: Day, ignoredId?: string): Dial {
+  const { serial, digitCapacity } = ledger.meter;
+  const replacement = replacementAfter(ledger, day, ignoredId)?.reading.replacement;
+  if (!replacement) return { serial, digitCapacity };
+  return { serial: replacement.oldSerial ?? null, digitCapacity: replacement.oldCapacity ?? digitCapacity };
+}

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { idSchema, timestampSchema } from './common';
+import { defineTable } from './define-table';
+
+export const MAX_PHOTOS_PER_OWNER = 10;
+export const OWNER_TYPES = ['note', 'reading'] as const;
+export type OwnerType = (typeof OWNER_TYPES)[number];
+
+const pixelsSchema = z.int().min(1).max(20_000);
+
+export const attachmentTable = defineTable({
+  fields: z.object({
+    ownerType: z.enum(OWNER_TYPES),
+    ownerId: idSchema,
+    /** Shows and keeps the photo while any live reading has this payment. */
+    paymentId: idSchema.nullable(),
+    /** Set once the server holds the file. */
+    storagePath: z.string().max(200).nullable(),
+    width: pixelsSchema,
+    height: pixelsSchema,
+    /** Degrees clockwise, applied when shown. */
+    rotation: z.literal([0, 90, 180, 270]),
+    createdAt: timestampSchema.nullable(),
+  }),
+  defaults: { paymentId: null, storagePath: null, rotation: 0, createdAt: null },
+  groups: [['ownerType', 'ownerId', 'paymentId']],
+});

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { daySchema, decimalSchema, digitsSchema, idSchema, timestampSchema, zoneDecimalsSchema } from './common';
+import { defineTable } from './define-table';
+import { serialSchema } from './meter';
+
+const replacementSchema = z.object({
+  oldFinal: zoneDecimalsSchema,
+  newStart: zoneDecimalsSchema,
+  oldSerial: serialSchema.nullish(),
+  oldCapacity: digitsSchema.nullish(),
+});
+export type Replacement = z.output<typeof replacementSchema>;
+
+export const readingTable = defineTable({
+  fields: z.object({
+    meterId: idSchema,
+    takenOn: daySchema,
+    values: zoneDecimalsSchema,
+    rollover: z.boolean(),
+    rolloverDigits: digitsSchema.nullable(),
+    replacement: replacementSchema.nullable(),
+    /** When the date or values were last saved. */
+    enteredAt: timestampSchema.nullable(),
+    paid: z.boolean(),
+    paidOn: daySchema.nullable(),
+    /** On a paid reading, none means that the payment follows the amount. */
+    paidAmount: decimalSchema.nullable(),
+    paymentId: idSchema.nullable(),
+    submittedAt: timestampSchema.nullable(),
+  }),
+  defaults: {
+    rollover: false,
+    rolloverDigits: null,
+    replacement: null,
+    enteredAt: null,
+    paid: false,
+    paidOn: null,
+    paidAmount: null,
+    paymentId: null,
+    submittedAt: null,
+  },
+  groups: [
+    ['takenOn', 'values', 'rollover', 'rolloverDigits', 'replacement', 'enteredAt'],
+    ['paid', 'paidOn', 'paidAmount', 'paymentId'],
+  ],
+});

@@ -1,0 +1,43 @@
+import type { z } from 'zod';
+import { attachmentTable } from './attachment';
+import type { Timestamp } from './common';
+import { householdTable } from './household';
+import { meterTable } from './meter';
+import { noteTable } from './note';
+import { readingTable } from './reading';
+import { reminderTable } from './reminder';
+import { settingsTable } from './settings';
+import { tariffTable } from './tariff';
+import { templateTable } from './template';
+
+/** Parents come before their children. */
+export const TABLES = {
+  settings: settingsTable,
+  household: householdTable,
+  meter: meterTable,
+  tariff: tariffTable,
+  reading: readingTable,
+  note: noteTable,
+  attachment: attachmentTable,
+  reminder: reminderTable,
+  template: templateTable,
+};
+
+export type TableName = keyof typeof TABLES;
+export const TABLE_NAMES = Object.keys(TABLES) as [TableName, ...TableName[]];
+
+export type Fields<T extends TableName> = z.output<(typeof TABLES)[T]['fields']>;
+
+/** What a new row must be given: every field that has no default. */
+export type NewFields<T extends TableName> = Omit<Fields<T>, keyof (typeof TABLES)[T]['defaults']> & Partial<Fields<T>>;
+
+export type Row<T extends TableName> = Fields<T> & { id: string; updatedAt: Timestamp; deletedAt: Timestamp | null };
+
+export type Household = Row<'household'>;
+export type Meter = Row<'meter'>;
+export type Tariff = Row<'tariff'>;
+export type Reading = Row<'reading'>;
+export type Attachment = Row<'attachment'>;
+export type Note = Row<'note'>;
+export type Reminder = Row<'reminder'>;
+export type Template = Row<'template'>;

@@ -1,0 +1,48 @@
+/** A calendar day, `YYYY-MM-DD`, the same in every time zone. Days sort as text. */
+export type Day = string;
+
+/** A calendar month, `YYYY-MM`. */
+export type Month = string;
+
+const DAY_MS = 86_400_000;
+
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
+
+export const makeDay = (year: number, month: number, dayOfMonth: number): Day =>
+  `${String(year).padStart(4, '0')}-${twoDigits(month)}-${twoDigits(dayOfMonth)}`;
+
+/** Days since 1970-01-01. */
+export const dayNumber = (day: Day): number => Date.parse(day) / DAY_MS;
+
+export const dayFromNumber = (number: number): Day => new Date(number * DAY_MS).toISOString().slice(0, 10);
+
+export const addDays = (day: Day, days: number): Day => dayFromNumber(dayNumber(day) + days);
+
+export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNumber(from);
+
+export const yearOf = (dayOrMonth: Day | Month): number => Number(dayOrMonth.slice(0, 4));
+
+export const monthOf = (day: Day): Month => day.slice(0, 7);
+
+export const firstDayOf = (month: Month): Day => `${month}-01`;
+
+/** Months since January of year 0. */
+export const monthNumber = (dayOrMonth: Day | Month): number =>
+  yearOf(dayOrMonth) * 12 + Number(dayOrMonth.slice(5, 7)) - 1;
+
+export const monthFromNumber = (number: number): Month =>
+  monthOf(makeDay(Math.floor(number / 12), (number % 12) + 1, 1));
+
+export const addMonths = (month: Month, months: number): Month => monthFromNumber(monthNumber(month) + months);
+
+/** How many times the month's name changes from one day to the other. */
+export const monthsBetween = (from: Day | Month, to: Day | Month): number => monthNumber(to) - monthNumber(from);
+
+export const daysInMonth = (month: Month): number => daysBetween(firstDayOf(month), firstDayOf(addMonths(month, 1)));
+
+/** The day that the device's calendar shows at this moment. */
+export const localDay = (moment: Date): Day => makeDay(moment.getFullYear(), moment.getMonth() + 1, moment.getDate());
+
+/** Noon, because some zones skip midnight when their clocks change. */
+export const localNoon = (day: Day): Date =>
+  new Date(yearOf(day), Number(day.slice(5, 7)) - 1, Number(day.slice(8)), 12);

@@ -1,0 +1,5 @@
+export * from './day';
+export * from './decimal';
+export * from './search-text';
+export * from './sorted';
+export * from './typed-number';

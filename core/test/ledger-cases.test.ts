@@ -1,0 +1,7 @@
+import { expect, test } from 'vitest';
+import cases from './ledger-cases.json';
+import { runCase } from './run-case';
+
+test.each(cases)('$name', (testCase) => {
+  expect(runCase(testCase).entries).toEqual(testCase.expect.entries);
+});

@@ -1,0 +1,32 @@
+import { buildLedger, makeRow, toDecimal, toMoney } from '../src';
+
+/** Builds a ledger from only the fields that a test cares about. */
+export function ledgerOf({ meter = {}, tariffs = [], readings = [] }) {
+  const meterDefaults = {
+    householdId: 'home',
+    name: 'Meter',
+    utility: 'electricity',
+    unit: 'kWh',
+    zoneCount: 1,
+    digitCapacity: 6,
+  };
+  return buildLedger(
+    makeRow('meter', meter.id ?? 'meter', { ...meterDefaults, ...meter }),
+    tariffs.map((tariff, index) => makeRow('tariff', tariff.id ?? `tariff-${index}`, { meterId: 'meter', ...tariff })),
+    readings.map((reading, index) =>
+      makeRow('reading', reading.id ?? `reading-${index}`, { meterId: 'meter', ...reading }),
+    ),
+  );
+}
+
+/** Runs a case of `ledger-cases.json` and returns an object shaped like its `expect`. */
+export function runCase(testCase) {
+  const ledger = ledgerOf(testCase);
+  return {
+    entries: ledger.entries.map(({ status, consumption, amount }) => ({
+      status,
+      consumption: consumption && consumption.map((quantity) => toDecimal(quantity)),
+      amount: amount === null ? null : toMoney(amount),
+    })),
+  };
+}

@@ -1,0 +1,87 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', '*/test/**', 'e2e/**', 'bench/**'];
+
+const BARRELS = [
+  { name: 'lucide-react-native', allowTypeImports: true, message: 'Import icons one by one: the barrel adds 2.5 MB.' },
+  { name: 'heroui-native', message: 'Import components one by one, such as heroui-native/button.' },
+];
+
+/** Keeps the files of one layer from importing the layers above it. */
+const layer = (files, forbidden) => ({
+  files,
+  ignores: TESTS,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      { paths: BARRELS, patterns: [{ regex: forbidden, message: 'Imports run one way: see docs/architecture.md.' }] },
+    ],
+  },
+});
+const folders = (...names) => `^(@/|(\\.\\./)+)(${names.join('|')})(/|$)`;
+const appFolders = (...names) => `${folders(...names)}|^@meters/server`;
+
+export default defineConfig([
+  globalIgnores(['**/dist/', '**/.expo/', 'app/android/', 'app/ios/', 'data/', 'app/src/uniwind-env.d.ts']),
+  { files: ['app/**'], extends: [expo] },
+  { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },
+  {
+    files: ['app/**'],
+    // tsc checks these, and far faster.
+    rules: Object.fromEntries(
+      [
+        'no-unresolved',
+        'namespace',
+        'named',
+        'default',
+        'export',
+        'no-named-as-default',
+        'no-named-as-default-member',
+        'no-duplicates',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  { rules: { eqeqeq: ['error', 'always', { null: 'ignore' }], 'no-duplicate-imports': 'error' } },
+  {
+    files: ['*/src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
+  },
+  {
+    files: ['{app,core}/src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'toReversed', 'toSpliced', 'groupBy', 'formatToParts'].map((property) => ({
+          property,
+          message: 'Hermes, the engine on phones, lacks this.',
+        })),
+      ],
+    },
+  },
+  {
+    files: ['core/src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
+          message: 'core has no clock of its own: take the time as an argument.',
+        },
+      ],
+    },
+  },
+  layer(['core/src/**'], '^(@meters/|@/|node:|react|expo)'),
+  layer(['app/src/**'], '^@meters/server'),
+  layer(['app/src/{components,layouts}/**'], appFolders('screens')),
+  layer(['app/src/services/**'], appFolders('screens', 'components', 'layouts')),
+  layer(['app/src/stores/**'], appFolders('screens', 'components', 'layouts', 'navigation', 'services')),
+  layer(['app/src/lib/**'], appFolders('screens', 'components', 'layouts', 'navigation', 'services', 'stores')),
+  layer(['server/src/services/**'], folders('routes', 'middleware')),
+  layer(['server/src/config/**'], folders('routes', 'middleware', 'services')),
+]);
