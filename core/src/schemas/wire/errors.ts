@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+/** Every error code, with the HTTP status that carries it. */
+export const API_ERROR_STATUS = {
+  'invalid-request': 400,
+  /** A one-time link that is unknown, spent or expired. */
+  'bad-link': 401,
+  'wrong-credentials': 401,
+  /** The token is missing, expired or revoked: refresh once, then sign in. */
+  unauthorized: 401,
+  'account-gone': 401,
+  'not-found': 404,
+  'email-taken': 409,
+  'too-many-photos': 409,
+  'too-large': 413,
+  'storage-full': 413,
+  'bad-image': 415,
+  'invalid-change': 422,
+  'rate-limited': 429,
+  'server-error': 500,
+} as const;
+
+export type ApiErrorCode = keyof typeof API_ERROR_STATUS;
+
+export const apiErrorSchema = z.object({
+  code: z.enum(Object.keys(API_ERROR_STATUS) as [ApiErrorCode, ...ApiErrorCode[]]),
+  message: z.string(),
+});
+export type ApiErrorBody = z.output<typeof apiErrorSchema>;
+
+/** The first thing that is wrong, with the name of its field. */
+export function describeIssue({ issues: [issue] }: z.ZodError): string {
+  return [issue?.path.join('.'), issue?.message].filter(Boolean).join(': ');
+}

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { CHANGED_FIELDS, changeSchema, stampedRowSchema, type Change } from '../change';
+import { timestampSchema } from '../common';
+import { SETTINGS_ID } from '../settings';
+import { apiErrorSchema, describeIssue, type ApiErrorBody } from './errors';
+import { WIRE_LIMITS } from './limits';
+
+/** Each change is checked by itself, with `checkPushedChange`, so that a bad one blocks no other. */
+export const pushRequestSchema = z.object({ changes: z.array(z.unknown()).max(WIRE_LIMITS.changesPerPush) });
+
+export const refusalSchema = apiErrorSchema.extend({ index: z.int() });
+export type Refusal = z.output<typeof refusalSchema>;
+
+export const pushResponseSchema = z.object({ refused: z.array(refusalSchema) });
+export type PushResponse = z.output<typeof pushResponseSchema>;
+
+export const pullQuerySchema = z.object({ since: timestampSchema.optional() });
+
+export const pullResponseSchema = z.object({
+  rows: z.array(stampedRowSchema),
+  lastSyncAt: timestampSchema,
+  more: z.boolean(),
+  epoch: z.string(),
+});
+export type PullResponse = z.output<typeof pullResponseSchema>;
+
+export type CheckedChange = { change: Change; error?: undefined } | { change?: undefined; error: ApiErrorBody };
+
+/** Later edits need room for later stamps. */
+const LATEST_STAMP = '9000';
+
+const invalid = (message: string): CheckedChange => ({ error: { code: 'invalid-change', message } });
+
+/** A change as the server stores it, or why it is refused. It may carry any of its table's fields, or none. */
+export function checkPushedChange(input: unknown): CheckedChange {
+  const { data: change, error } = changeSchema.safeParse(input);
+  if (error) return invalid(describeIssue(error));
+  if (change.updatedAt > LATEST_STAMP) return invalid('updatedAt: too far in the future');
+  if (change.table === 'settings' && change.id !== SETTINGS_ID) return invalid('id: settings have the nil UUID');
+
+  const fields = CHANGED_FIELDS[change.table].safeParse(change.fields);
+  if (fields.error) return invalid(describeIssue(fields.error));
+  // Only the server knows whether it holds a file. After a restore, a device's word for it would hide a lost photo.
+  if (change.table === 'attachment') delete fields.data.storagePath;
+  change.fields = fields.data;
+  return { change };
+}
