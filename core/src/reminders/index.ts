@@ -1,1 +1,2 @@
-export {};
+export * from './clock-time';
+export * from './plan-alerts';

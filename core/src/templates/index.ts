@@ -1,1 +1,4 @@
-export {};
+export * from './keywords';
+export * from './recipient';
+export * from './render-message';
+export * from './sms-length';

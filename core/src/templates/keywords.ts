@@ -1,0 +1,80 @@
+import { dialOn, totalAmount, type Entry, type Ledger } from '../ledger';
+import type { Meter } from '../schemas';
+import { toDecimal, toFixed, type Day, type Fixed } from '../values';
+
+export const TEMPLATE_KEYWORDS = [
+  'household',
+  'date',
+  'meter',
+  'serial',
+  'zone',
+  'value',
+  'previous',
+  'consumption',
+  'amount',
+  'total',
+] as const;
+export type TemplateKeyword = (typeof TEMPLATE_KEYWORDS)[number];
+
+export const BLOCK_START = '{#meters}';
+export const BLOCK_END = '{/meters}';
+
+const MISSING = '—';
+
+/** One meter's part in a message. */
+export interface MessageReading {
+  householdName: string;
+  ledger: Ledger;
+  entry: Entry;
+}
+
+/** The parts of a message that depend on the device's language and region. */
+export interface MessageFormat {
+  day: (day: Day) => string;
+  money: (amount: Fixed) => string;
+  zoneName: (meter: Meter, zone: number) => string;
+}
+
+/** Intl writes no-break spaces and direction marks, and one of them would more than halve an SMS. */
+const plainSpaces = (text: string): string => text.replace(/[\u200e\u200f]/g, '').replace(/\s/g, ' ');
+
+const perZone = (values: readonly Fixed[] | null | undefined): string =>
+  values?.map((value) => toDecimal(value)).join(' / ') ?? MISSING;
+
+/** What a keyword prints. `scope` is one reading inside a block, and all of `chosen` outside. */
+export function keywordText(
+  keyword: TemplateKeyword,
+  scope: readonly MessageReading[],
+  chosen: readonly MessageReading[],
+  format: MessageFormat,
+): string {
+  if (scope.length === 0) return MISSING;
+  const each = (text: (reading: MessageReading) => string): string => scope.map(text).join(', ');
+  const money = (entries: readonly Entry[]): string =>
+    entries.some(({ amount }) => amount === null) ? MISSING : plainSpaces(format.money(totalAmount(entries)));
+
+  switch (keyword) {
+    case 'household':
+      return [...new Set(scope.map(({ householdName }) => householdName))].join(', ');
+    case 'date':
+      return plainSpaces(format.day(scope.map(({ entry }) => entry.reading.takenOn).reduce((a, b) => (a > b ? a : b))));
+    case 'meter':
+      return each(({ ledger }) => ledger.meter.name);
+    case 'serial':
+      return each(({ ledger, entry }) => dialOn(ledger, entry.reading.takenOn).serial || MISSING);
+    case 'zone':
+      return each(({ ledger, entry }) =>
+        entry.reading.values.map((_, zone) => format.zoneName(ledger.meter, zone)).join(' / '),
+      );
+    case 'value':
+      return each(({ entry }) => perZone(entry.reading.values.map(toFixed)));
+    case 'previous':
+      return each(({ entry }) => perZone(entry.previous?.values.map(toFixed)));
+    case 'consumption':
+      return each(({ entry }) => perZone(entry.consumption));
+    case 'amount':
+      return each(({ entry }) => money([entry]));
+    case 'total':
+      return money(chosen.map(({ entry }) => entry));
+  }
+}
