@@ -1,0 +1,69 @@
+import { splitClockTime } from '@meters/core';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { LocalNotification, NotificationPermission, Notifier } from './notification-types';
+
+const channelId = 'reminders';
+
+const toPermission = (answer: Notifications.NotificationPermissionsStatus): NotificationPermission => ({
+  status: answer.status,
+  canAsk: answer.canAskAgain && !answer.granted,
+});
+
+function toTrigger({ at, repeat }: LocalNotification): Notifications.SchedulableNotificationTriggerInput {
+  const { DATE, MONTHLY } = Notifications.SchedulableTriggerInputTypes;
+  return repeat
+    ? { type: MONTHLY, day: repeat.dayOfMonth, ...splitClockTime(repeat.time), channelId }
+    : { type: DATE, date: at, channelId };
+}
+
+export const notifier: Notifier = {
+  firesWhenClosed: true,
+
+  async prepare(name) {
+    // Without a handler, nothing shows while the app is in front.
+    Notifications.setNotificationHandler({
+      handleNotification: async () => ({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+    });
+    // Android 13 shows its permission prompt only once a channel exists.
+    if (Platform.OS === 'android') {
+      await Notifications.setNotificationChannelAsync(channelId, {
+        name,
+        importance: Notifications.AndroidImportance.HIGH,
+      });
+    }
+  },
+
+  permission: async () => toPermission(await Notifications.getPermissionsAsync()),
+
+  requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
+
+  pendingIds: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
+
+  async schedule(notification) {
+    const { id, title, body, data } = notification;
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, data, sound: true },
+      trigger: toTrigger(notification),
+    });
+  },
+
+  cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+
+  onTap(listener) {
+    const report = (response: Notifications.NotificationResponse): void => {
+      Notifications.clearLastNotificationResponse();
+      listener(response.notification.request.content.data);
+    };
+    const launchedBy = Notifications.getLastNotificationResponse();
+    if (launchedBy) report(launchedBy);
+    const subscription = Notifications.addNotificationResponseReceivedListener(report);
+    return () => subscription.remove();
+  },
+};
