@@ -1,1 +1,5 @@
-export {};
+export * from './balance';
+export * from './edits';
+export * from './filter';
+export * from './listing';
+export * from './photos';

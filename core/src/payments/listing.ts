@@ -1,0 +1,68 @@
+import type { Ledger } from '../ledger';
+import type { Reading } from '../schemas';
+import { compareText, monthOf, sum, type Day, type Fixed, type Month } from '../values';
+import { balanceOf, type Standing } from './balance';
+
+/** One reading that was paid, or several that were paid together. */
+export interface Payment {
+  /** The date paid or, where none was recorded, that of the reading. */
+  day: Day;
+  parts: [Standing, ...Standing[]];
+  total: Fixed;
+}
+
+export interface PaymentMonth {
+  month: Month;
+  total: Fixed;
+  payments: Payment[];
+}
+
+export const readingsOfParts = (parts: readonly Standing[]): Reading[] => parts.map(({ entry }) => entry.reading);
+
+/** What is due on all the meters, oldest first. */
+export const listDues = (ledgers: readonly Ledger[]): Standing[] =>
+  ledgers
+    .flatMap((ledger) => balanceOf(ledger).dues)
+    .sort((a, b) => compareText(a.entry.reading.takenOn, b.entry.reading.takenOn));
+
+/** Every payment, newest first. */
+export function listPayments(ledgers: readonly Ledger[]): Payment[] {
+  const payments: Payment[] = [];
+  const shared = new Map<string, Payment>();
+  for (const ledger of ledgers) {
+    for (const part of balanceOf(ledger).standings) {
+      const { reading, status } = part.entry;
+      if (!reading.paid || (status === 'baseline' && part.paid === 0n)) continue;
+      const day = reading.paidOn ?? reading.takenOn;
+      const key = reading.paymentId && reading.paymentId + day;
+      const joined = key ? shared.get(key) : undefined;
+      if (joined) {
+        joined.parts.push(part);
+        joined.total += part.paid;
+      } else {
+        const payment: Payment = { day, parts: [part], total: part.paid };
+        payments.push(payment);
+        if (key) shared.set(key, payment);
+      }
+    }
+  }
+  return payments.sort((a, b) => compareText(a.day, b.day)).reverse();
+}
+
+export const paymentOfReading = (payments: readonly Payment[], readingId: string): Payment | undefined =>
+  payments.find(({ parts }) => parts.some(({ entry }) => entry.reading.id === readingId));
+
+export const totalPaid = (payments: readonly Payment[]): Fixed => sum(payments.map(({ total }) => total));
+
+/** `payments` are in date order. */
+export function groupByMonth(payments: readonly Payment[]): PaymentMonth[] {
+  const months: PaymentMonth[] = [];
+  let current: PaymentMonth | undefined;
+  for (const payment of payments) {
+    const month = monthOf(payment.day);
+    if (current?.month !== month) months.push((current = { month, total: 0n, payments: [] }));
+    current.payments.push(payment);
+    current.total += payment.total;
+  }
+  return months;
+}
