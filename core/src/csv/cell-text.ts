@@ -1,0 +1,24 @@
+/** No date or number is this long, and the cap keeps every pattern's work small. */
+const MAX_VALUE_LENGTH = 64;
+
+const FULL_WIDTH = /[\uff01-\uff5e]/g;
+const FORMULA_START = /(^|[,;\t\r\n])(?=['"\s]*[=+\-@＝＋－＠])/g;
+const DEFUSED_START = /(^|[,;\t\r\n])'(?=['"\s]*[=+\-@＝＋－＠])/g;
+
+/** A cell without its trailing `# comment`, or the wrapping with which a spreadsheet keeps it as text. */
+export function bareValue(cell: string): string {
+  const comment = cell.search(/\s#/);
+  return (comment < 0 ? cell : cell.slice(0, comment))
+    .trim()
+    .slice(0, MAX_VALUE_LENGTH)
+    .replace(/^(?:'|="(.*)"$)/, '$1')
+    .replace(FULL_WIDTH, (character) => character.normalize('NFKC'));
+}
+
+/** A cell as a filter compares it. */
+export const labelKey = (cell: string): string => cell.normalize('NFKC').trim().toLowerCase();
+
+/** Also guards what follows a separator, where a spreadsheet set to another locale would start a new cell. */
+export const defuseFormulas = (text: string): string => text.replace(FORMULA_START, "$1'");
+
+export const restoreDefused = (cell: string): string => cell.replace(DEFUSED_START, '$1');

@@ -1,0 +1,78 @@
+import type { Day } from '../values';
+import { parseDateCell, type DateCell, type DateOrder } from './date-cell';
+import { dateSenses } from './dates';
+import { numberSenses, type DecimalMark } from './numbers';
+import { cellAt, type CsvRow } from './parse-table';
+import type { Sense } from './settle-form';
+
+export type ColumnForm = DateOrder | DecimalMark;
+
+/** The form that the user chose for a column, by its index. */
+export type CsvAnswers = Readonly<Record<number, ColumnForm>>;
+
+export interface CsvOption {
+  form: ColumnForm;
+  /** A cell of the file, and the day or number that this form makes of it. */
+  example: { line: number; cell: string; value: string };
+  /** Rows that another option reads and this one would leave out. */
+  unread: number;
+}
+
+export interface CsvQuestion {
+  kind: 'date-order' | 'decimal-mark';
+  column: number;
+  options: CsvOption[];
+  answer: ColumnForm | null;
+}
+
+/** One value a row, or none where the cell is blank or does not fit the column's form. */
+export type ColumnValues = readonly (string | null)[];
+
+/** Reads whole columns, each in one form, and gathers a question for each that has more than one. */
+export class ColumnReader {
+  readonly questions: CsvQuestion[] = [];
+
+  constructor(
+    readonly rows: readonly CsvRow[],
+    private readonly answers: CsvAnswers = {},
+    private readonly today?: Day,
+  ) {}
+
+  cells(column: number): string[] {
+    return this.rows.map((row) => cellAt(row, column));
+  }
+
+  numbers(column: number, unit?: string, cells = this.cells(column)): ColumnValues {
+    return this.settle('decimal-mark', column, numberSenses(cells, unit));
+  }
+
+  dates(column: number): { days: ColumnValues; cells: (DateCell | null)[] } {
+    const cells = this.cells(column).map(parseDateCell);
+    return { days: this.settle('date-order', column, dateSenses(cells, this.today)), cells };
+  }
+
+  private settle(kind: CsvQuestion['kind'], column: number, senses: Sense<ColumnForm>[]): ColumnValues {
+    const chosen = senses.length === 1 ? senses[0] : senses.find(({ form }) => form === this.answers[column]);
+    if (senses.length > 1 && !this.questions.some((question) => question.column === column)) {
+      const options = senses.map((sense) => this.optionOf(column, sense, senses));
+      this.questions.push({ kind, column, options, answer: chosen?.form ?? null });
+    }
+    return chosen?.values ?? [];
+  }
+
+  private optionOf(column: number, { form, values }: Sense<ColumnForm>, senses: Sense<ColumnForm>[]): CsvOption {
+    const readings = (index: number): (string | null | undefined)[] => senses.map((sense) => sense.values[index]);
+    const tellsApart = (index: number): boolean => new Set(readings(index)).size === senses.length;
+    const [index = 0] = [
+      values.findIndex((_, row) => tellsApart(row) && !readings(row).includes(null)),
+      values.findIndex((value, row) => value !== null && new Set(readings(row)).size > 1),
+      values.findIndex((value) => value !== null),
+    ].filter((found) => found >= 0);
+    const row = this.rows[index] as CsvRow;
+    return {
+      form,
+      example: { line: row.line, cell: cellAt(row, column), value: values[index] ?? '' },
+      unread: values.filter((value, other) => value === null && readings(other).some(Boolean)).length,
+    };
+  }
+}

@@ -1,0 +1,55 @@
+import { PLACES, toDecimal, toFixed, type Decimal } from '../values';
+import { bareValue } from './cell-text';
+import { openSenses, type Sense } from './settle-form';
+
+export type DecimalMark = '.' | ',';
+
+const MAX_WHOLE_DIGITS = 12;
+const USUAL_UNITS = ['kWh', 'm³'];
+
+/** Groups are of three digits, or of two before the last as in India. A grouped number never starts with 0. */
+const numberPattern = (decimal: string, grouping: string): RegExp =>
+  new RegExp(`^\\+?(\\d*|[1-9]\\d{0,2}(?=([${grouping}\\s'’]))(?:\\2\\d{2,3})*\\2\\d{3})(?:[${decimal}](\\d*))?$`);
+
+const PATTERNS: Record<DecimalMark, RegExp> = { '.': numberPattern('.', ','), ',': numberPattern(',', '.') };
+
+const foldUnit = (unit: string): string => unit.trim().toLowerCase().replace('³', '3');
+
+/** Only an expected unit is dropped: `1.2 MWh` must not pass for 1.2 kWh. */
+function withoutUnit(text: string, units: readonly string[]): string {
+  const start = text.search(/[^\d\s.,'’+]/);
+  return start > 0 && units.includes(foldUnit(text.slice(start))) ? text.slice(0, start).trimEnd() : text;
+}
+
+function readNumber(text: string, mark: DecimalMark): Decimal | null {
+  const match = PATTERNS[mark].exec(text);
+  if (!match) return null;
+  const [, grouped = '', groupingMark, fraction = ''] = match;
+  const whole = groupingMark ? grouped.replace(/\D/g, '') : grouped;
+  if (whole + fraction === '') return null;
+  // Rounding at the last place that is kept turns a spreadsheet's 46.413999999999994 back into 46.414.
+  const carry = fraction.charAt(PLACES) >= '5' ? 1n : 0n;
+  const value = toDecimal(toFixed(`0${whole}.${fraction.slice(0, PLACES)}`) + carry);
+  return (value + '.').indexOf('.') > MAX_WHOLE_DIGITS ? null : value;
+}
+
+/** The ways in which a column of numbers can be read: one, or two if nothing in it tells the decimal mark. */
+export function numberSenses(cells: readonly string[], unit?: string): Sense<DecimalMark>[] {
+  const units = (unit === undefined ? USUAL_UNITS : [unit]).map(foldUnit);
+  const texts = cells.map((cell) => withoutUnit(bareValue(cell), units));
+  const senseOf = (form: DecimalMark): Sense<DecimalMark> => ({
+    form,
+    values: texts.map((text) => readNumber(text, form)),
+  });
+  return openSenses(senseOf('.'), senseOf(','));
+}
+
+/** A loose test, for finding a file's layout. */
+export const looksLikeNumber = (cell: string): boolean =>
+  /^[-+]?[.,]?\d[\d\s.,'’]*(?:[a-zа-я]{1,4}[3³]?)?$/i.test(bareValue(cell));
+
+/** Writes a number that reads one way only: 350.237 gains a zero, or it could be a grouped 350237. */
+export function writeNumber(value: Decimal, mark: DecimalMark): string {
+  const text = value.replace('.', mark);
+  return /^[1-9]\d{0,2}\.\d{3}$/.test(value) ? `${text}0` : text;
+}

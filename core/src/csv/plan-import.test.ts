@@ -1,0 +1,56 @@
+import { expect, it } from 'vitest';
+import { ledgerOf } from '../../test/run-case';
+import { addDays, toDecimal } from '../values';
+import { importedFields, planImport, readReadingsCsv } from '.';
+
+const plan = (text, ledger = {}) =>
+  planImport(ledgerOf(ledger), readReadingsCsv(text, { dateColumn: 0, zoneColumns: [1] }));
+const daily = (...values) => values.map((value, row) => `${addDays('2024-01-01', row)},${value}`).join('\n');
+const lines = (entries) => entries.map(({ line }) => line);
+
+it('totals the consumption, measuring past a drop', () => {
+  const { consumption, drops, manyDrops } = plan(daily(100, 50, 120));
+  expect(consumption.map((total) => toDecimal(total))).toEqual(['20']);
+  expect(lines(drops)).toEqual([2]);
+  expect(manyDrops).toBe(false);
+});
+
+it('keeps the dates that the meter has, so that a second import changes nothing', () => {
+  const text = daily(100, 110, 120);
+  const first = plan(text, { readings: [{ takenOn: '2024-01-02', values: ['111'] }] });
+  expect(first.change.after.entries.map(({ reading }) => reading.values[0])).toEqual(['100', '111', '120']);
+  expect(first.skipped).toEqual([{ line: 2, cause: 'already-there', text: '2024-01-02' }]);
+  expect(plan(text, { readings: first.change.after.entries.map(({ reading }) => reading) }).readings).toEqual([]);
+});
+
+it('points out a column that is no counter, a lost decimal mark and a mix of meters', () => {
+  expect(plan(daily(12, 9, 14, 8, 11)).manyDrops).toBe(true);
+  expect(lines(plan(daily(298, 348158, 350.2)).leaps)).toEqual([2]);
+  expect(plan(`${daily(1, 2)}\n${daily(70, 80)}`).manyRepeats).toBe(true);
+  expect(plan(daily(0.2, 104, 180))).toMatchObject({ manyDrops: false, manyRepeats: false, leaps: [] });
+});
+
+it('leaves out a value that the meter cannot show', () => {
+  const { skipped } = plan(daily(9999, 10000), { meter: { digitCapacity: 4 } });
+  expect(skipped).toEqual([{ line: 2, cause: 'too-many-digits', text: '10000' }]);
+});
+
+it('tells what changes for stored readings, and raises the fee question', () => {
+  const { change } = plan(daily(100, 110), {
+    meter: { fixedFee: '5' },
+    tariffs: [{ validFrom: '2020-01-01', zoneRates: ['1'] }],
+    readings: [{ takenOn: '2024-02-01', values: ['150'] }],
+  });
+  expect(change.changed.map(({ amount }) => toDecimal(amount))).toEqual(['45']);
+  expect(change.feeQuestion.readings).toBe(1);
+});
+
+it('settles only the readings for which the file gives no payment', () => {
+  const { readings } = plan('Date,Gas,Paid,Paid amount\n2024-01-01,1,,\n2024-02-01,2,no,\n2024-03-01,3,yes,7.5');
+  const payments = (settle) =>
+    readings
+      .map((reading) => importedFields('meter', reading, { settle, enteredAt: '2024-04-01T00:00:00.000Z' }))
+      .map(({ paid, paidOn, paidAmount }) => paid && [paidOn, paidAmount]);
+  expect(payments(true)).toEqual([['2024-01-01', null], undefined, ['2024-03-01', '7.5']]);
+  expect(payments(false)).toEqual([undefined, undefined, ['2024-03-01', '7.5']]);
+});

@@ -1,0 +1,47 @@
+import { readingTable, type Reading } from '../schemas';
+import { restoreDefused } from './cell-text';
+import type { ColumnReader } from './column-reader';
+import { columnHeaded, HEADINGS } from './headings';
+import { cellAt, type CsvRow } from './parse-table';
+import type { RowDetail } from './read-payments';
+
+/** What explains a drop: the counter rolled over, or the meter was replaced. */
+export type MeterEvent = Pick<Reading, 'rollover' | 'rolloverDigits' | 'replacement'>;
+
+const eventSchema = readingTable.fields.pick({ rollover: true, rolloverDigits: true, replacement: true });
+
+/** Reads back the rollovers and replacements that an export wrote. */
+export function readMeterEvents(
+  reader: ColumnReader,
+  header: readonly string[],
+  zoneColumns: readonly number[],
+): RowDetail<MeterEvent> {
+  // "Old meter final 2" goes with "Reading 2", whichever zone that was chosen for.
+  const zoneNumbers = zoneColumns.map((column) => /\d$/.exec(header[column] ?? '')?.[0] ?? '');
+  const byZone = (heading: string): number[] => zoneNumbers.map((zone) => columnHeaded(header, `${heading} ${zone}`));
+  const rolloverColumn = columnHeaded(header, HEADINGS.rolloverDigits);
+  const serialColumn = columnHeaded(header, HEADINGS.oldSerial);
+  const capacityColumn = columnHeaded(header, HEADINGS.oldCapacity);
+  const finalColumns = byZone(HEADINGS.oldFinal);
+  const startColumns = byZone(HEADINGS.newStart);
+  const replacementColumns = [...finalColumns, ...startColumns];
+  if (rolloverColumn < 0 && replacementColumns.every((column) => column < 0)) return () => undefined;
+  const finals = finalColumns.map((column) => reader.numbers(column));
+  const starts = startColumns.map((column) => reader.numbers(column));
+
+  return (index) => {
+    const cell = (column: number): string => cellAt(reader.rows[index] as CsvRow, column);
+    const digits = (column: number): number | null => (cell(column) ? Number(cell(column)) : null);
+    const replaced = replacementColumns.some(cell);
+    const rolloverDigits = digits(rolloverColumn);
+    if (!replaced && rolloverDigits === null) return undefined;
+    const replacement = {
+      oldFinal: finals.map((values) => values[index]),
+      newStart: starts.map((values) => values[index]),
+      oldSerial: restoreDefused(cell(serialColumn)) || null,
+      oldCapacity: digits(capacityColumn),
+    };
+    const event = { rollover: rolloverDigits !== null, rolloverDigits, replacement: replaced ? replacement : null };
+    return eventSchema.safeParse(event).data ?? 'unreadable';
+  };
+}
