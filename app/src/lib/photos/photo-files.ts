@@ -1,0 +1,74 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { PHOTO_SIZES, type PhotoFile, type PhotoFiles } from './types';
+import { writeWhole } from './write-whole';
+
+const folderOf = (scope: string): Directory =>
+  new Directory(
+    Paths.document,
+    'photos',
+    scope.replace(/[^\da-z-]/g, (character) => `_${character.charCodeAt(0)}_`),
+  );
+
+const fileOf = ({ scope, id, size }: PhotoFile): File => new File(folderOf(scope), `${id}.${size}.jpg`);
+
+/** A file gets its real name only once it is complete. */
+const unfinished = (file: File): File => new File(`${file.uri}.part`);
+
+function existing(photo: PhotoFile): File | null {
+  const file = fileOf(photo);
+  return file.exists ? file : null;
+}
+
+function removeIfThere(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+export const photoFiles: PhotoFiles = {
+  has: async (photo) => existing(photo) !== null,
+
+  read: async (photo) => (await existing(photo)?.bytes()) ?? null,
+
+  async write(photo, bytes) {
+    folderOf(photo.scope).create({ intermediates: true, idempotent: true });
+    const file = fileOf(photo);
+    const part = unfinished(file);
+    writeWhole(part, bytes);
+    await part.move(file, { overwrite: true });
+  },
+
+  async open(photo) {
+    const file = existing(photo);
+    return file && { uri: file.uri, close: () => undefined };
+  },
+
+  async formPart(photo) {
+    const file = existing(photo);
+    // React Native's FormData streams a file that is described like this.
+    return file && ({ uri: file.uri, name: file.name, type: 'image/jpeg' } as unknown as Blob);
+  },
+
+  async list(scope) {
+    const folder = folderOf(scope);
+    const names = folder.exists ? (folder.info().files ?? []) : [];
+    return [...new Set(names.map((name) => name.slice(0, name.indexOf('.'))))];
+  },
+
+  async remove(scope, id) {
+    for (const size of PHOTO_SIZES) {
+      const file = fileOf({ scope, id, size });
+      removeIfThere(file);
+      removeIfThere(unfinished(file));
+    }
+  },
+
+  async copyScope(from, to) {
+    for (const id of await photoFiles.list(from)) {
+      for (const size of PHOTO_SIZES) {
+        const bytes = await photoFiles.read({ scope: from, id, size });
+        if (bytes) await photoFiles.write({ scope: to, id, size }, bytes);
+      }
+    }
+  },
+
+  eraseScope: async (scope) => removeIfThere(folderOf(scope)),
+};

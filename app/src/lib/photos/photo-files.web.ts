@@ -1,0 +1,56 @@
+import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import type { Bytes, PhotoFile, PhotoFiles, PhotoSize } from './types';
+
+type Key = [scope: string, id: string, size: PhotoSize];
+
+interface Schema extends DBSchema {
+  files: { key: Key; value: Bytes };
+}
+
+let opened: Promise<IDBPDatabase<Schema>> | undefined;
+
+const database = (): Promise<IDBPDatabase<Schema>> =>
+  (opened ??= openDB<Schema>('meter-photos', 1, { upgrade: (created) => created.createObjectStore('files') }));
+
+const keyOf = ({ scope, id, size }: PhotoFile): Key => [scope, id, size];
+
+/** An array sorts after every string, so this spans all the keys that start with `prefix`. */
+const under = (...prefix: string[]): IDBKeyRange => IDBKeyRange.bound(prefix, [...prefix, []]);
+
+const keysIn = async (scope: string): Promise<Key[]> => (await database()).getAllKeys('files', under(scope));
+
+export const photoFiles: PhotoFiles = {
+  has: async (photo) => (await (await database()).count('files', keyOf(photo))) > 0,
+
+  read: async (photo) => (await (await database()).get('files', keyOf(photo))) ?? null,
+
+  async write(photo, bytes) {
+    const transaction = (await database()).transaction('files', 'readwrite', { durability: 'strict' });
+    await Promise.all([transaction.store.put(bytes, keyOf(photo)), transaction.done]);
+  },
+
+  async open(photo) {
+    const blob = await photoFiles.formPart(photo);
+    if (!blob) return null;
+    const uri = URL.createObjectURL(blob);
+    return { uri, close: () => URL.revokeObjectURL(uri) };
+  },
+
+  async formPart(photo) {
+    const bytes = await photoFiles.read(photo);
+    return bytes && new File([bytes], `${photo.id}.jpg`, { type: 'image/jpeg' });
+  },
+
+  list: async (scope) => [...new Set((await keysIn(scope)).map(([, id]) => id))],
+
+  remove: async (scope, id) => (await database()).delete('files', under(scope, id)),
+
+  async copyScope(from, to) {
+    for (const [, id, size] of await keysIn(from)) {
+      const bytes = await photoFiles.read({ scope: from, id, size });
+      if (bytes) await photoFiles.write({ scope: to, id, size }, bytes);
+    }
+  },
+
+  eraseScope: async (scope) => (await database()).delete('files', under(scope)),
+};
