@@ -3,6 +3,7 @@ export * from './ledger';
 export * from './notes';
 export * from './payments';
 export * from './reminders';
+export * from './sample';
 export * from './schemas';
 export * from './statistics';
 export * from './sync';

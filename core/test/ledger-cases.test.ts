@@ -3,5 +3,5 @@ import cases from './ledger-cases.json';
 import { runCase } from './run-case';
 
 test.each(cases)('$name', (testCase) => {
-  expect(runCase(testCase).entries).toEqual(testCase.expect.entries);
+  expect(runCase(testCase)).toEqual(testCase.expect);
 });

@@ -1,4 +1,13 @@
-import { buildLedger, makeRow, toDecimal, toMoney } from '../src';
+import {
+  buildLedger,
+  consumptionSubject,
+  costSubject,
+  makeRow,
+  monthlyFigures,
+  monthOf,
+  toDecimal,
+  toMoney,
+} from '../src';
 
 /** Builds a ledger from only the fields that a test cares about. */
 export function ledgerOf({ meter = {}, tariffs = [], readings = [] }) {
@@ -19,6 +28,13 @@ export function ledgerOf({ meter = {}, tariffs = [], readings = [] }) {
   );
 }
 
+const byMonth = (subject, counting, print) =>
+  Object.fromEntries(
+    monthlyFigures(subject, counting).flatMap(({ span, figure }) =>
+      figure ? [[monthOf(span.from), print(figure)]] : [],
+    ),
+  );
+
 /** Runs a case of `ledger-cases.json` and returns an object shaped like its `expect`. */
 export function runCase(testCase) {
   const ledger = ledgerOf(testCase);
@@ -28,5 +44,7 @@ export function runCase(testCase) {
       consumption: consumption && consumption.map((quantity) => toDecimal(quantity)),
       amount: amount === null ? null : toMoney(amount),
     })),
+    useByMonth: byMonth(consumptionSubject([ledger]), 'days', ({ parts }) => parts.map((part) => toDecimal(part))),
+    costByMonth: byMonth(costSubject([ledger]), 'reading', ({ total }) => toMoney(total)),
   };
 }

@@ -1,1 +1,11 @@
-export {};
+export * from './all-years';
+export * from './change';
+export * from './cost';
+export * from './figure';
+export * from './forecast';
+export * from './period';
+export type { ForecastBasis } from './projection';
+export * from './subject';
+export * from './trace';
+export type { Counting } from './track';
+export * from './unusual';

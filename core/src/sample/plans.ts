@@ -1,0 +1,97 @@
+import type { NewFields } from '../schemas';
+import type { Decimal } from '../values';
+
+export interface ZonePlan {
+  /** What the counter showed at the first reading. */
+  start: number;
+  /** Daily use in an average month. */
+  perDay: number;
+}
+
+/** How one meter of the sample home behaves. */
+export interface MeterPlan {
+  meter: Omit<NewFields<'meter'>, 'householdId' | 'zoneCount'>;
+  zones: ZonePlan[];
+  /** Decimal places on its dial. */
+  places: number;
+  /** Use against the average, January to December. */
+  seasons: number[];
+  /** How use changes from each year to the next. */
+  growth: number;
+  /** Each tariff starts this many months ago. A negative number is still to come. */
+  tariffs: [monthsAgo: number, ...rates: Decimal[]][];
+  earlierFee?: { untilMonthsAgo: number; fee: Decimal };
+  /** Multiplies the use of the latest month. */
+  latestSurge?: number;
+}
+
+export const PLANS: MeterPlan[] = [
+  {
+    meter: {
+      name: 'Electricity',
+      utility: 'electricity',
+      unit: 'kWh',
+      serial: 'E-4471902',
+      zoneNames: ['Day', 'Night'],
+      digitCapacity: 6,
+      fixedFee: '9.5',
+      feeBasis: 'month',
+    },
+    zones: [
+      { start: 18_240, perDay: 6.1 },
+      { start: 9_615, perDay: 3.2 },
+    ],
+    places: 0,
+    seasons: [1.28, 1.19, 1.06, 0.94, 0.84, 0.8, 0.86, 0.82, 0.87, 0.99, 1.13, 1.3],
+    growth: 1.06,
+    tariffs: [
+      [36, '0.262', '0.148'],
+      [20, '0.281', '0.156'],
+      [8, '0.304', '0.169'],
+      [-3, '0.318', '0.175'],
+    ],
+    earlierFee: { untilMonthsAgo: 8, fee: '8' },
+  },
+  {
+    meter: {
+      name: 'Gas',
+      utility: 'gas',
+      unit: 'm³',
+      serial: 'G-208816',
+      digitCapacity: 5,
+      fixedFee: '7',
+      feeBasis: 'month',
+    },
+    zones: [{ start: 6_382, perDay: 2.7 }],
+    places: 1,
+    seasons: [2.15, 1.95, 1.5, 0.88, 0.4, 0.2, 0.16, 0.16, 0.3, 0.8, 1.5, 2],
+    growth: 0.95,
+    tariffs: [
+      [36, '0.92'],
+      [15, '1.04'],
+    ],
+  },
+  {
+    meter: { name: 'Cold water', utility: 'cold-water', unit: 'm³', serial: 'W-77310', digitCapacity: 5 },
+    zones: [{ start: 412, perDay: 0.21 }],
+    places: 3,
+    seasons: [0.9, 0.9, 0.94, 1, 1.1, 1.2, 1.24, 1.12, 1, 0.94, 0.9, 0.94],
+    growth: 1.02,
+    tariffs: [
+      [36, '3.85'],
+      [11, '4.1'],
+    ],
+    latestSurge: 2.6,
+  },
+  {
+    meter: { name: 'Hot water', utility: 'hot-water', unit: 'm³', serial: 'W-77342', digitCapacity: 5 },
+    zones: [{ start: 188, perDay: 0.095 }],
+    places: 3,
+    seasons: [1.16, 1.14, 1.08, 1, 0.92, 0.84, 0.76, 0.8, 0.94, 1.04, 1.12, 1.2],
+    growth: 0.98,
+    tariffs: [
+      [36, '8.4'],
+      [11, '8.9'],
+    ],
+  },
+];

@@ -1,0 +1,97 @@
+import { buildLedger } from '../ledger';
+import { makeRow, type Household, type Meter, type Reading, type Tariff } from '../schemas';
+import {
+  addDays,
+  addMonths,
+  daysInMonth,
+  firstDayOf,
+  monthNumber,
+  monthOf,
+  toMoney,
+  type Day,
+  type Month,
+} from '../values';
+import { PLANS, type MeterPlan } from './plans';
+
+export interface SampleHome {
+  household: Household;
+  meters: Meter[];
+  tariffs: Tariff[];
+  /** For each meter, oldest first. */
+  readings: Reading[];
+}
+
+const MONTHS = 36;
+const PAID_AFTER_DAYS = 4;
+const ID_KINDS = ['household', 'meter', 'tariff', 'reading', 'payment'] as const;
+
+const sampleId = (kind: (typeof ID_KINDS)[number], meter: number, index: number): string =>
+  `5a3b1e00-000${ID_KINDS.indexOf(kind)}-4000-800${meter}-${String(index).padStart(12, '0')}`;
+
+export const SAMPLE_HOUSEHOLD_ID = sampleId('household', 0, 0);
+
+/** Within 7% of 1, and the same on every run. */
+const wobble = (month: Month, salt: number): number =>
+  1 + 0.07 * Math.sin(monthNumber(month) * 12.9898 + salt * 78.233);
+
+function valuesOf(plan: MeterPlan, salt: number, firstMonth: Month): string[][] {
+  let counters = plan.zones.map(({ start }) => start);
+  const values = [counters];
+  for (let index = 0; index < MONTHS; index++) {
+    const month = addMonths(firstMonth, index);
+    const surge = index === MONTHS - 1 ? (plan.latestSurge ?? 1) : 1;
+    const factor = (plan.seasons[monthNumber(month) % 12] ?? 1) * plan.growth ** (index / 12) * surge;
+    const before = counters;
+    counters = plan.zones.map(
+      ({ perDay }, zone) => (before[zone] ?? 0) + perDay * daysInMonth(month) * factor * wobble(month, salt + zone / 3),
+    );
+    values.push(counters);
+  }
+  return values.map((zones) => zones.map((value) => String(Number(value.toFixed(plan.places)))));
+}
+
+function sampleMeter(plan: MeterPlan, number: number, thisMonth: Month): Omit<SampleHome, 'household'> {
+  const ago = (months: number): Day => firstDayOf(addMonths(thisMonth, -months));
+  const meterId = sampleId('meter', number, 0);
+  const meter = makeRow('meter', meterId, {
+    ...plan.meter,
+    householdId: SAMPLE_HOUSEHOLD_ID,
+    zoneCount: plan.zones.length,
+    pastFees: plan.earlierFee ? [{ before: ago(plan.earlierFee.untilMonthsAgo), fee: plan.earlierFee.fee }] : [],
+    createdAt: `${ago(MONTHS)}T08:0${number}:00.000Z`,
+  });
+  // A price starts the day after a reading, so that no interval straddles two prices.
+  const tariffs = plan.tariffs.map(([monthsAgo, ...zoneRates], index) =>
+    makeRow('tariff', sampleId('tariff', number, index), {
+      meterId,
+      validFrom: addDays(ago(monthsAgo), index === 0 ? 0 : 1),
+      zoneRates,
+    }),
+  );
+  const unpaid = valuesOf(plan, number, monthOf(ago(MONTHS))).map((values, index) =>
+    makeRow('reading', sampleId('reading', number, index), { meterId, takenOn: ago(MONTHS - index), values }),
+  );
+  const readings = buildLedger(meter, tariffs, unpaid).entries.map(({ reading, amount }, index) =>
+    amount && index < MONTHS
+      ? {
+          ...reading,
+          paid: true,
+          paidOn: addDays(reading.takenOn, PAID_AFTER_DAYS),
+          paidAmount: toMoney(amount),
+          paymentId: sampleId('payment', 0, index),
+        }
+      : reading,
+  );
+  return { meters: [meter], tariffs, readings };
+}
+
+/** Three years of monthly readings up to the first of this month. Each month's are paid together; the latest are due. */
+export function sampleHome(today: Day): SampleHome {
+  const parts = PLANS.map((plan, number) => sampleMeter(plan, number, monthOf(today)));
+  return {
+    household: makeRow('household', SAMPLE_HOUSEHOLD_ID, { name: 'Sample home' }),
+    meters: parts.flatMap(({ meters }) => meters),
+    tariffs: parts.flatMap(({ tariffs }) => tariffs),
+    readings: parts.flatMap(({ readings }) => readings),
+  };
+}

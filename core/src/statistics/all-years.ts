@@ -1,0 +1,41 @@
+import { yearOf } from '../values';
+import { bucketsOf, comparableBuckets, dataExtent, figureOf, type Bucket, type Figure } from './figure';
+import { monthsOfYear, yearPeriod } from './period';
+import type { Subject } from './subject';
+import type { Counting } from './track';
+
+export interface YearFigures {
+  year: number;
+  months: Bucket[];
+  total: Figure | null;
+}
+
+export interface AllYears {
+  /** The years that have data, newest first. */
+  years: YearFigures[];
+  /** Among whole months: a month that has just begun is not the lowest. */
+  highest: Bucket & { figure: Figure };
+  lowest: Bucket & { figure: Figure };
+}
+
+export const yearFigures = (subject: Subject, year: number, counting: Counting): YearFigures => ({
+  year,
+  months: bucketsOf(subject, monthsOfYear(year), counting),
+  total: figureOf(subject, yearPeriod(year), counting),
+});
+
+export function allYears(subject: Subject, counting: Counting): AllYears | null {
+  const extent = dataExtent(subject.sources.map(({ ledger }) => ledger));
+  if (!extent) return null;
+  const years: YearFigures[] = [];
+  for (let year = yearOf(extent.lastRead); year >= yearOf(extent.first); year--) {
+    const figures = yearFigures(subject, year, counting);
+    if (figures.total) years.push(figures);
+  }
+  const ranked = comparableBuckets(years.flatMap(({ months }) => months)).sort((a, b) =>
+    Number(a.figure.total - b.figure.total),
+  );
+  const lowest = ranked[0];
+  const highest = ranked[ranked.length - 1];
+  return lowest && highest ? { years, highest, lowest } : null;
+}

@@ -1,0 +1,124 @@
+import { MAX_ZONES, type Tariff } from '../schemas';
+import { CENT, daysBetween, divideRounded, multiply, toFixed, type Day, type Fixed } from '../values';
+import { overlap, spanDays, type Span } from './period';
+import { indexRange, spanOf, type Counting, type Interval, type Track } from './track';
+
+/** Something that adds up over intervals, in whole multiples of `step`. */
+export interface Column {
+  step: Fixed;
+  of: (interval: Interval) => Fixed;
+}
+
+const perZone = (of: (zone: number) => Column['of']): Column[] =>
+  Array.from({ length: MAX_ZONES }, (_, zone) => ({ step: 1n, of: of(zone) }));
+
+const parsedRates = new WeakMap<Tariff, Fixed[]>();
+
+export function ratesOf(tariff: Tariff): Fixed[] {
+  let rates = parsedRates.get(tariff);
+  if (!rates) parsedRates.set(tariff, (rates = tariff.zoneRates.map(toFixed)));
+  return rates;
+}
+
+export const COST: Column = { step: CENT, of: ({ amount }) => amount ?? 0n };
+export const FEES: Column = { step: CENT, of: ({ fee }) => fee && divideRounded(fee, CENT) * CENT };
+export const ZONE_USE = perZone((zone) => (interval) => interval.consumption[zone] ?? 0n);
+export const ZONE_COST = perZone(
+  (zone) =>
+    ({ consumption, tariff }) =>
+      tariff ? multiply(consumption[zone] ?? 0n, ratesOf(tariff)[zone] ?? 0n) : 0n,
+);
+
+/** A point on a track: after `index` whole intervals and `elapsed` of the next one's `days`. */
+interface Position {
+  index: number;
+  elapsed: number;
+  days: number;
+}
+
+/** The part of a track that counts in a span. Any total over it is the difference of two running totals. */
+export interface Slice {
+  track: Track;
+  start: Position;
+  end: Position;
+  /** How many days of use are behind it. */
+  days: number;
+  /** Readings cover only some of the span. */
+  partial: boolean;
+  /** It takes a share of an interval much longer than itself. */
+  estimated: boolean;
+}
+
+const ESTIMATED_ABOVE = 1.5;
+
+const between = (index: number): Position => ({ index, elapsed: 0, days: 0 });
+
+const inside = (index: number, { from, to }: Span, day: Day): Position => ({
+  index,
+  elapsed: daysBetween(from, day),
+  days: daysBetween(from, to),
+});
+
+/** The days of an interval that count in a span. */
+export function daysCounted(used: Span, span: Span, counting: Counting): number {
+  const counted = counting === 'days' ? overlap(used, span) : used;
+  return counted ? spanDays(counted) : 0;
+}
+
+/** None where the track has no data, which is not the same as no use. */
+export function sliceOf(track: Track, span: Span, counting: Counting): Slice | null {
+  const { cover, intervals, unbroken } = track;
+  if (!cover || span.from >= span.to || span.to <= cover.days.from || span.from > cover.days.to) return null;
+  const [first, after] = indexRange(track, span, counting);
+  if (first >= after) return null;
+
+  const head = spanOf(intervals[first] as Interval);
+  const tail = spanOf(intervals[after - 1] as Interval);
+  const spread = counting === 'days';
+  const start = spread && head.from < span.from ? inside(first, head, span.from) : between(first);
+  const end = spread && tail.to > span.to ? inside(after - 1, tail, span.to) : between(after);
+  const days = unbroken
+    ? daysCounted({ from: head.from, to: tail.to }, span, counting)
+    : intervals.slice(first, after).reduce((all, interval) => all + daysCounted(spanOf(interval), span, counting), 0);
+
+  const length = spread ? spanDays(span) : 0;
+  return {
+    track,
+    start,
+    end,
+    days,
+    partial: spread ? days < length : cover.reading.from > span.from || cover.reading.to < span.to,
+    estimated: Math.max(start.days, end.days) > length * ESTIMATED_ABOVE,
+  };
+}
+
+function runningTotals({ intervals, running }: Track, column: Column): Fixed[] {
+  let totals = running.get(column);
+  if (!totals) {
+    const { of } = column;
+    let total = 0n;
+    totals = [total];
+    for (let index = 0; index < intervals.length; index++)
+      totals[index + 1] = total += of(intervals[index] as Interval);
+    running.set(column, totals);
+  }
+  return totals;
+}
+
+// The running total is rounded, never a share, so shares always add up to their whole.
+function totalAt(totals: readonly Fixed[], step: Fixed, { index, elapsed, days }: Position): Fixed {
+  const before = totals[index] as Fixed;
+  if (elapsed === 0) return before;
+  const whole = (totals[index + 1] as Fixed) - before;
+  return before + divideRounded(whole * BigInt(elapsed), BigInt(days) * step) * step;
+}
+
+export function totalOf({ track, start, end }: Slice, column: Column): Fixed {
+  const totals = runningTotals(track, column);
+  return totalAt(totals, column.step, end) - totalAt(totals, column.step, start);
+}
+
+export const zoneTotals = (slice: Slice, columns: readonly Column[], zoneCount: number): Fixed[] =>
+  columns.slice(0, zoneCount).map((column) => totalOf(slice, column));
+
+export const perDay = (total: Fixed, days: number): Fixed => divideRounded(total, BigInt(days));

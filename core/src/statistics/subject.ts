@@ -1,0 +1,73 @@
+import type { Ledger } from '../ledger';
+import { UTILITIES, type Meter, type Utility } from '../schemas';
+import { COST, ZONE_USE, type Column } from './slice';
+import { tracksOf, type Track } from './track';
+
+/** One part of a figure: a zone, or a whole meter where `zone` is none. */
+export interface Series {
+  meter: Meter;
+  zone: number | null;
+}
+
+export interface Source {
+  ledger: Ledger;
+  track: Track;
+  columns: { column: Column; series: number }[];
+}
+
+/** What a figure adds up: the cost of any meters, or the consumption of those that share a utility and a unit. */
+export interface Subject {
+  key: string;
+  /** None for money. */
+  quantity: { utility: Utility; unit: string } | null;
+  series: Series[];
+  sources: Source[];
+}
+
+export const costSubject = (ledgers: readonly Ledger[]): Subject => ({
+  key: 'cost',
+  quantity: null,
+  series: ledgers.map(({ meter }) => ({ meter, zone: null })),
+  sources: ledgers.map((ledger, series) => ({
+    ledger,
+    track: tracksOf(ledger).priced,
+    columns: [{ column: COST, series }],
+  })),
+});
+
+const quantityKey = ({ utility, unit }: Meter): string => `${utility} ${unit}`;
+
+/** Zones of one name are one series, so two meters with a day and a night zone make two series, not four. */
+export function consumptionSubject(ledgers: readonly [Ledger, ...Ledger[]]): Subject {
+  const series: Series[] = [];
+  const names: string[] = [];
+  const sources = ledgers.map((ledger): Source => {
+    const { meter } = ledger;
+    const columns = ZONE_USE.slice(0, meter.zoneCount).map((column, zone) => {
+      const zoned = meter.zoneCount > 1;
+      const name = zoned ? `zone ${meter.zoneNames[zone] || zone}` : meter.id;
+      // Two zones of one meter stay apart even under one name.
+      const repeated = zoned && meter.zoneNames.slice(0, zone).includes(meter.zoneNames[zone] ?? '');
+      const known = repeated ? -1 : names.indexOf(name);
+      if (known >= 0) return { column, series: known };
+      series.push({ meter, zone: zoned ? zone : null });
+      return { column, series: names.push(name) - 1 };
+    });
+    return { ledger, track: tracksOf(ledger).measured, columns };
+  });
+  const { meter } = ledgers[0];
+  return { key: quantityKey(meter), quantity: { utility: meter.utility, unit: meter.unit }, series, sources };
+}
+
+/** One subject for each utility and unit that has use. */
+export function consumptionSubjects(ledgers: readonly Ledger[]): Subject[] {
+  const groups = new Map<string, [Ledger, ...Ledger[]]>();
+  for (const utility of UTILITIES) {
+    for (const ledger of ledgers) {
+      if (ledger.meter.utility !== utility || !tracksOf(ledger).measured.cover) continue;
+      const key = quantityKey(ledger.meter);
+      groups.set(key, [...(groups.get(key) ?? []), ledger] as [Ledger, ...Ledger[]]);
+    }
+  }
+  return [...groups.values()].map(consumptionSubject);
+}

@@ -1,0 +1,103 @@
+import type { Entry, Ledger } from '../ledger';
+import type { Reading } from '../schemas';
+import { addDays, firstIndexWhere, monthOf, type Fixed } from '../values';
+import { monthPeriod, spanDays, type Span } from './period';
+
+/** Spread over the days used, or all on the date of the reading. */
+export type Counting = 'days' | 'reading';
+
+/** An entry that has use, and so a reading before it. */
+export interface Interval extends Entry {
+  previous: Reading;
+  consumption: readonly Fixed[];
+}
+
+/** Some of a meter's intervals, oldest first. */
+export interface Track {
+  intervals: readonly Interval[];
+  /** The days that the track speaks for. */
+  cover: Record<Counting, Span> | null;
+  /** Each interval starts where the one before it ends. */
+  unbroken: boolean;
+  /** Running totals by column, built on first use. */
+  running: Map<object, Fixed[]>;
+}
+
+export interface Tracks {
+  measured: Track;
+  priced: Track;
+  unpriced: Track;
+  /** Under review or duplicate, so in no figure. */
+  unsound: readonly Entry[];
+}
+
+/** An interval of this many days stands for a month's bill, on whichever day it was read. */
+const MONTHLY_DAYS = 25;
+
+export const spanOf = ({ previous, reading }: Interval): Span => ({ from: previous.takenOn, to: reading.takenOn });
+
+function coverOf(first: Interval, last: Interval): Record<Counting, Span> {
+  const edge = (interval: Interval, side: keyof Span): string => {
+    const { takenOn } = interval.reading;
+    return spanDays(spanOf(interval)) >= MONTHLY_DAYS ? monthPeriod(monthOf(takenOn))[side] : addDays(takenOn, 1);
+  };
+  return {
+    days: { from: first.previous.takenOn, to: last.reading.takenOn },
+    reading: { from: edge(first, 'from'), to: edge(last, 'to') },
+  };
+}
+
+function trackOf(intervals: readonly Interval[], unbroken: boolean): Track {
+  const first = intervals[0];
+  const last = intervals[intervals.length - 1];
+  return { intervals, cover: first && last ? coverOf(first, last) : null, unbroken, running: new Map() };
+}
+
+function pick({ intervals }: Track, status: Entry['status']): Track {
+  const picked = intervals.filter((interval) => interval.status === status);
+  const unbroken = picked.every(({ previous }, index) => index === 0 || previous === picked[index - 1]?.reading);
+  return trackOf(picked, unbroken);
+}
+
+function buildTracks({ entries }: Ledger): Tracks {
+  const intervals: Interval[] = [];
+  const unsound: Entry[] = [];
+  let allPriced = true;
+  for (let index = 0; index < entries.length; index++) {
+    const entry = entries[index] as Entry;
+    if (entry.consumption === null) unsound.push(entry);
+    else if (entry.previous !== null) {
+      intervals.push(entry as Interval);
+      if (entry.amount === null) allPriced = false;
+    }
+  }
+  const measured = trackOf(intervals, true);
+  if (allPriced) return { measured, priced: measured, unpriced: trackOf([], true), unsound };
+  return { measured, priced: pick(measured, 'priced'), unpriced: pick(measured, 'no-tariff'), unsound };
+}
+
+const cache = new WeakMap<Ledger, Tracks>();
+
+/** A ledger never changes, so an edit to one meter leaves every other meter's totals in place. */
+export function tracksOf(ledger: Ledger): Tracks {
+  let tracks = cache.get(ledger);
+  if (!tracks) cache.set(ledger, (tracks = buildTracks(ledger)));
+  return tracks;
+}
+
+/** Where the intervals that count in a span start and end, the end not included. */
+export function indexRange({ intervals }: Track, { from, to }: Span, counting: Counting): [number, number] {
+  if (counting === 'reading') {
+    return [
+      firstIndexWhere(intervals, ({ reading }) => reading.takenOn >= from),
+      firstIndexWhere(intervals, ({ reading }) => reading.takenOn >= to),
+    ];
+  }
+  return [
+    firstIndexWhere(intervals, ({ reading }) => reading.takenOn > from),
+    firstIndexWhere(intervals, ({ previous }) => previous.takenOn >= to),
+  ];
+}
+
+export const intervalsIn = (track: Track, span: Span, counting: Counting): Interval[] =>
+  track.intervals.slice(...indexRange(track, span, counting));
