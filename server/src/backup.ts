@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { chmod, cp, readdir, rename, rm } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { sql } from 'kysely';
+import { DATA, flush, lockDataFolder, makePrivateFolder, PRIVATE_FILE } from './config/data-folder';
+import { openSqlite } from './config/database';
+import { OperatorError } from './config/operator-error';
+import type { Settings } from './config/settings';
+import type { Database } from './config/tables';
+import { migrate } from './migrations';
+
+const DATABASE_FILES = [DATA.database, `${DATA.database}-wal`, `${DATA.database}-shm`];
+
+export const timeInName = (): string => new Date().toISOString().replace(/[:.]/g, '-');
+
+/** Tells every device that the server went back in time, so that it sends what the server now lacks. */
+export async function beginEpoch(db: Database): Promise<void> {
+  await db.updateTable('server_state').set({ epoch: randomUUID() }).execute();
+}
+
+function refusePostgres({ DATABASE_URL }: Settings): void {
+  if (DATABASE_URL) throw new OperatorError('DATABASE_URL is set. For PostgreSQL use pg_dump: see docs/server.md.');
+}
+
+/** The database goes first: every photo that it names is on the disk by then, and none ever changes. */
+async function copyData(from: string, to: string): Promise<void> {
+  await makePrivateFolder(to);
+  const db = openSqlite(join(from, DATA.database));
+  await sql`vacuum into ${join(to, DATA.database)}`.execute(db).finally(() => db.destroy());
+  await chmod(join(to, DATA.database), PRIVATE_FILE);
+  await copyFiles(from, to);
+}
+
+async function copyFiles(from: string, to: string): Promise<void> {
+  if (existsSync(join(from, DATA.files))) await cp(join(from, DATA.files), join(to, DATA.files), { recursive: true });
+  for (const name of ['.', ...(await readdir(to, { recursive: true }))]) await flush(join(to, name));
+}
+
+/** Safe while the server runs. The folder gets its name only once it is whole. */
+export async function backup(settings: Settings, target: string): Promise<void> {
+  refusePostgres(settings);
+  if (!existsSync(join(settings.DATA_DIR, DATA.database))) {
+    throw new OperatorError(`${settings.DATA_DIR} holds no database. Set DATA_DIR to the server's folder.`);
+  }
+  if (existsSync(target)) throw new OperatorError(`${target} exists. Name a new folder for the backup.`);
+  const draft = `${target}.${timeInName()}.unfinished`;
+  try {
+    await copyData(settings.DATA_DIR, draft);
+    await rename(draft, target);
+    await flush(dirname(target));
+  } finally {
+    await rm(draft, { recursive: true, force: true });
+  }
+}
+
+/** Checks a copy of the backup and makes it ready to serve. The backup itself is only read. */
+async function prepare(source: string, draft: string): Promise<void> {
+  await makePrivateFolder(draft);
+  for (const name of DATABASE_FILES.filter((name) => existsSync(join(source, name)))) {
+    await cp(join(source, name), join(draft, name));
+    await chmod(join(draft, name), PRIVATE_FILE);
+  }
+  let db: Database | undefined;
+  try {
+    db = openSqlite(join(draft, DATA.database));
+    const { rows } = await sql<{ integrity_check: string }>`pragma integrity_check(1)`.execute(db);
+    if (rows[0]?.integrity_check !== 'ok') throw new Error(rows[0]?.integrity_check);
+    // Before migrating, so that an empty file fails here and does not pass for a server with no accounts.
+    await beginEpoch(db);
+    await migrate(db);
+    await sql`pragma wal_checkpoint(truncate)`.execute(db);
+  } catch (error) {
+    throw new OperatorError(`Can't restore ${source}: ${(error as Error).message}`);
+  } finally {
+    await db?.destroy();
+  }
+  await copyFiles(source, draft);
+}
+
+async function move(names: readonly string[], from: string, to: string): Promise<void> {
+  for (const name of names.filter((name) => existsSync(join(from, name)))) {
+    await makePrivateFolder(to);
+    await rename(join(from, name), join(to, name));
+  }
+}
+
+/** Resolves with the folder that now holds the replaced data, if there was any. */
+export async function restore(settings: Settings, source: string): Promise<string | undefined> {
+  refusePostgres(settings);
+  if (!existsSync(join(source, DATA.database))) throw new OperatorError(`${source} is not a backup.`);
+  const { DATA_DIR } = settings;
+  const draft = join(DATA_DIR, `${DATA.unfinishedRestore}-${timeInName()}`);
+  const marker = join(DATA_DIR, DATA.unfinishedRestore);
+  const replaced = join(DATA_DIR, `replaced-${timeInName()}`);
+  const unlock = await lockDataFolder(DATA_DIR);
+  try {
+    await prepare(source, draft);
+    // No server starts while this exists, so none can take half a folder for a new one.
+    await makePrivateFolder(marker);
+    await move([...DATABASE_FILES, DATA.files], DATA_DIR, replaced);
+    await move([DATA.database, DATA.files], draft, DATA_DIR);
+    await flush(DATA_DIR);
+    await rm(marker, { recursive: true });
+    return existsSync(replaced) ? replaced : undefined;
+  } finally {
+    await rm(draft, { recursive: true, force: true });
+    unlock();
+  }
+}

@@ -1,0 +1,53 @@
+import { closeSync, existsSync, openSync } from 'node:fs';
+import { Kysely, PostgresDialect, SqliteAdapter, SqliteDialect } from 'kysely';
+import Sqlite from 'libsql';
+import pg from 'pg';
+import { PRIVATE_FILE } from './data-folder';
+import type { Database } from './tables';
+
+/** Kysely migrates SQLite outside a transaction, where a crash would leave half a schema. */
+class AtomicSqliteAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+class AtomicSqliteDialect extends SqliteDialect {
+  override createAdapter(): SqliteAdapter {
+    return new AtomicSqliteAdapter();
+  }
+}
+
+export const isSqlite = (db: Pick<Database, 'getExecutor'>): boolean =>
+  db.getExecutor().adapter instanceof SqliteAdapter;
+
+export function openSqlite(path: string): Database {
+  // SQLite gives its journal the permissions of this file.
+  if (!existsSync(path)) closeSync(openSync(path, 'a', PRIVATE_FILE));
+  const database = new Sqlite(path);
+  database.exec(`
+    pragma busy_timeout = 5000;
+    pragma journal_mode = wal;
+    pragma synchronous = full;
+    pragma foreign_keys = on;
+    pragma secure_delete = on;
+    pragma cache_size = -32000;
+  `);
+  return new Kysely({ dialect: new AtomicSqliteDialect({ database }) });
+}
+
+export function openPostgres(connectionString: string): Database {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: 10_000,
+    // A process that hangs or loses its network must not keep an account locked.
+    idle_in_transaction_session_timeout: 60_000,
+  });
+  // A lost connection fails its query and is replaced. With no listener it would end the process.
+  const ignore = (): void => {};
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+}

@@ -1,0 +1,40 @@
+import type { Generated, Kysely } from 'kysely';
+
+/** The columns that our own queries use. better-auth owns the first four tables. Times are milliseconds. */
+export interface Tables {
+  user: { id: string; email: string; emailVerified: boolean };
+  session: { id: string; userId: string; token: string };
+  account: { userId: string; password: string | null };
+  verification: { value: string };
+
+  server_state: { epoch: string };
+  /** Every write to an account locks its row here first. */
+  vault: { user_id: string; last_stamp: Generated<number>; used_bytes: Generated<number> };
+  synced_row: {
+    /** Account, table and id in one column, so that no query plan can scan an account to find a row. */
+    key: string;
+    user_id: string;
+    stamp: number;
+    /** The row as a pull sends it. */
+    json: string;
+    json_bytes: number;
+    deleted: 0 | 1;
+    /** Attachments only. */
+    owner_id: string | null;
+    /** Set while the server holds an attachment's photo. */
+    file_bytes: number | null;
+  };
+  support_message: {
+    user_id: string;
+    id: string;
+    /** JSON, because PostgreSQL takes no NUL in text. */
+    content: string;
+    received_at: number;
+    /** Null once it has been mailed. */
+    mail_at: number | null;
+  };
+  /** Deleted accounts whose files may still be on the disk. */
+  pending_erasure: { user_id: string };
+}
+
+export type Database = Kysely<Tables>;

@@ -1,0 +1,37 @@
+import type { MiddlewareHandler } from 'hono';
+import { cors } from 'hono/cors';
+import { secureHeaders } from 'hono/secure-headers';
+
+/** Any page may call the API: it uses no cookies, so a page can do only what its own token allows. */
+export const allowAnyOrigin: MiddlewareHandler = cors({
+  allowHeaders: ['Authorization', 'Content-Type'],
+  allowMethods: ['GET', 'POST', 'DELETE'],
+  exposeHeaders: ['Retry-After'],
+  maxAge: 86_400,
+});
+
+export const protectPages: MiddlewareHandler = secureHeaders({
+  // The proxy that holds the certificate sends this.
+  strictTransportSecurity: false,
+  contentSecurityPolicy: {
+    defaultSrc: ["'self'"],
+    // React Native for Web writes its styles into the page.
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    imgSrc: ["'self'", 'blob:', 'data:'],
+    fontSrc: ["'self'", 'data:'],
+    // The app can be pointed at any server.
+    connectSrc: ["'self'", 'https:', 'http:', 'blob:', 'data:'],
+    // Printing.
+    frameSrc: ["'self'", 'blob:'],
+    frameAncestors: ["'self'"],
+    objectSrc: ["'none'"],
+    baseUri: ["'none'"],
+    formAction: ["'none'"],
+  },
+});
+
+/** For replies with one account's data. The app keeps its own copies, and erases them with the account. */
+export const neverCache: MiddlewareHandler = (c, next) => {
+  c.header('Cache-Control', 'no-store');
+  return next();
+};

@@ -1,0 +1,68 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import { isIPv6, type AddressInfo } from 'node:net';
+import { getRequestListener } from '@hono/node-server';
+import { createApp } from './app';
+import { readSecret } from './config/data-folder';
+import { createLogger } from './config/logger';
+import { OperatorError } from './config/operator-error';
+import type { Settings } from './config/settings';
+import { createServices, runChores, type Services } from './services';
+import { openStorage } from './storage';
+
+const CHORES_EVERY_MS = 10 * 60_000;
+const SHUTDOWN_GRACE_MS = 8000;
+const EVERY_INTERFACE = ['0.0.0.0', '::'];
+
+export interface RunningServer {
+  /** Where it listens, as this machine reaches it. */
+  url: string;
+  services: Services;
+  /** Lets requests and mail in progress finish. */
+  close(): Promise<void>;
+}
+
+async function listen(server: Server, { HOST, PORT }: Settings): Promise<string> {
+  await once(server.listen(PORT, HOST), 'listening').catch(({ code }: NodeJS.ErrnoException) => {
+    throw new OperatorError(`Can't listen on port ${PORT} of ${HOST} (${code}). Set another PORT or HOST.`);
+  });
+  const host = EVERY_INTERFACE.includes(HOST) ? 'localhost' : isIPv6(HOST) ? `[${HOST}]` : HOST;
+  return `http://${host}:${(server.address() as AddressInfo).port}`;
+}
+
+async function drain(server: Server): Promise<void> {
+  const closeIdle = setInterval(() => server.closeIdleConnections(), 50);
+  const giveUp = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  await once(server.close(), 'close');
+  clearInterval(closeIdle);
+  clearTimeout(giveUp);
+}
+
+export async function startServer(settings: Settings): Promise<RunningServer> {
+  const log = createLogger(settings);
+  const storage = await openStorage(settings);
+  try {
+    const secret = await readSecret(settings.DATA_DIR);
+    // Longer than proxies keep an idle connection, so that they never reuse one that is closing.
+    const server = createServer({ keepAliveTimeout: 125_000 });
+    const url = await listen(server, settings);
+    if (!settings.PUBLIC_URL && EVERY_INTERFACE.includes(settings.HOST)) {
+      log.warn('PUBLIC_URL is not set, so mailed links open only on this machine');
+    }
+    const services = createServices({ settings, db: storage.db, log, secret, publicUrl: settings.PUBLIC_URL ?? url });
+    server.on('request', getRequestListener(createApp(services).fetch));
+    runChores(services);
+    const chores = setInterval(() => runChores(services), CHORES_EVERY_MS);
+
+    const close = async (): Promise<void> => {
+      clearInterval(chores);
+      await drain(server);
+      await services.background.finish();
+      await storage.close();
+    };
+    return { url, services, close };
+  } catch (error) {
+    await storage.close();
+    throw error;
+  }
+}

@@ -1,0 +1,53 @@
+import type { Logger } from '../config/logger';
+import type { Settings } from '../config/settings';
+import type { Database } from '../config/tables';
+import { AccountFiles } from './account-files';
+import { AccountService } from './account.service';
+import { AuthService } from './auth.service';
+import { Background } from './background';
+import { createIdentity } from './identity';
+import { MailService } from './mail.service';
+import { PhotoService } from './photo.service';
+import { SupportService } from './support.service';
+import { SyncService } from './sync.service';
+
+export interface Resources {
+  settings: Settings;
+  db: Database;
+  log: Logger;
+  secret: string;
+  publicUrl: string;
+}
+
+export interface Services extends Resources {
+  accounts: AccountService;
+  auth: AuthService;
+  background: Background;
+  photos: PhotoService;
+  support: SupportService;
+  sync: SyncService;
+}
+
+export function createServices(resources: Resources): Services {
+  const { settings, db, log, secret, publicUrl } = resources;
+  const maxBytes = settings.ACCOUNT_STORAGE_MB * 2 ** 20;
+  const background = new Background(log);
+  const files = new AccountFiles(settings.DATA_DIR);
+  const mail = new MailService(settings, publicUrl, background, log);
+  return {
+    ...resources,
+    background,
+    accounts: new AccountService(db, files, mail),
+    auth: new AuthService(db, createIdentity(db, mail, secret, publicUrl), secret),
+    photos: new PhotoService(db, files, maxBytes),
+    support: new SupportService(db, files, mail, maxBytes, settings.SUPPORT_EMAIL),
+    sync: new SyncService(db, maxBytes),
+  };
+}
+
+/** Safe to run at any time, and in several processes at once. */
+export function runChores({ background, accounts, photos, support }: Services): void {
+  background.run('Erasing deleted accounts', accounts.eraseFiles());
+  background.run('Purging deleted photos', photos.purge());
+  background.run('Mailing support messages', support.deliver());
+}

@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import { readdir, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { phoneLinkUrl, webLinkUrl, type AccountUser, type LinkKind } from '@meters/core';
+import { createTransport, type Transporter } from 'nodemailer';
+import { DATA, makePrivateFolder, writePrivateFile } from '../config/data-folder';
+import type { Logger } from '../config/logger';
+import type { Settings } from '../config/settings';
+import type { Background } from './background';
+
+export const APP_NAME = 'Household Meter Reading';
+
+export const LINK_HOURS: Record<LinkKind, number> = { 'sign-in': 1, reset: 1, verify: 72 };
+
+const LINK_MAILS: Record<LinkKind, { subject: string; action: string }> = {
+  'sign-in': { subject: 'Your sign-in link', action: 'sign in' },
+  reset: { subject: 'Set a new password', action: 'set a new password' },
+  verify: { subject: 'Confirm your e-mail address', action: 'confirm the address of your new account' },
+};
+
+export interface Mail {
+  /** The account that it is to or from. */
+  userId: string;
+  /** With no recipient, it goes to the mail folder. */
+  to: string | undefined;
+  replyTo?: string;
+  subject: string;
+  text: string;
+  imagePath?: string;
+}
+
+export class MailService {
+  private readonly smtp?: Transporter;
+  private readonly folder: string;
+
+  constructor(
+    private readonly settings: Settings,
+    private readonly publicUrl: string,
+    private readonly background: Background,
+    private readonly log: Logger,
+  ) {
+    this.folder = join(settings.DATA_DIR, DATA.mail);
+    const timeouts = { connectionTimeout: 15_000, greetingTimeout: 15_000, socketTimeout: 30_000 };
+    if (settings.SMTP_URL) this.smtp = createTransport({ url: settings.SMTP_URL, ...timeouts });
+    else log.info({ folder: this.folder }, 'SMTP_URL is not set, so mail is written to a folder');
+  }
+
+  async send(mail: Mail): Promise<void> {
+    const { to, replyTo, subject, text, imagePath } = mail;
+    if (!this.smtp || !to) return this.writeToFolder(mail);
+    const from = { name: APP_NAME, address: this.settings.MAIL_FROM };
+    const attachments = imagePath ? [{ filename: 'screenshot.jpg', path: imagePath }] : [];
+    await this.smtp.sendMail({ from, to, replyTo, subject, text, attachments });
+  }
+
+  async sendLink(kind: LinkKind, user: AccountUser, token: string): Promise<void> {
+    const link = { kind, token, server: this.publicUrl };
+    const { subject, action } = LINK_MAILS[kind];
+    const hours = LINK_HOURS[kind];
+    const text = [
+      `Open this link to ${action}:\n${webLinkUrl(link)}`,
+      `Or, on a phone with ${APP_NAME} installed:\n${phoneLinkUrl(link)}`,
+      `The link works for ${hours === 1 ? 'an hour' : `${hours} hours`}. If you did not ask for it, do not open it.\n`,
+    ].join('\n\n');
+    const sending = this.send({ userId: user.id, to: user.email, subject, text });
+    // A mail server's delay or refusal would tell the caller that the account exists.
+    if (this.smtp) this.background.run('Sending a link', sending);
+    else await sending;
+  }
+
+  async removeAll(userId: string): Promise<void> {
+    await makePrivateFolder(this.folder);
+    const names = (await readdir(this.folder)).filter((name) => name.includes(userId));
+    await Promise.all(names.map((name) => rm(join(this.folder, name), { force: true })));
+  }
+
+  /** Plain text, because the encoding of a real message would break its links across lines. */
+  private async writeToFolder({ userId, to, replyTo, subject, text, imagePath }: Mail): Promise<void> {
+    const file = join(this.folder, `${Date.now()}-${userId}-${randomUUID().slice(0, 8)}.txt`);
+    const headers = Object.entries({ To: to, 'Reply-To': replyTo, Subject: subject, Attachment: imagePath })
+      .filter(([, value]) => value)
+      .map(([name, value]) => `${name}: ${value}\n`);
+    await writePrivateFile(file, `${headers.join('')}\n${text}`);
+    this.log.info({ file }, 'Mail written');
+  }
+}
