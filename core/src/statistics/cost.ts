@@ -1,9 +1,10 @@
 import type { Ledger } from '../ledger';
+import { balanceOf } from '../payments';
 import type { Meter } from '../schemas';
-import { divide, divideRounded, roundToPlaces, sum, type Fixed } from '../values';
+import { CENT, divide, divideRounded, roundToPlaces, sum, type Fixed } from '../values';
 import type { Comparison, Pair } from './change';
 import type { Span } from './period';
-import { COST, FEES, sliceOf, totalOf, ZONE_COST, ZONE_USE, zoneTotals, type Slice } from './slice';
+import { COST, FEES, sliceOf, totalOf, ZONE_COST, ZONE_USE, zoneTotals, type Column, type Slice } from './slice';
 import { tracksOf, type Counting } from './track';
 
 export interface MeterCost {
@@ -11,15 +12,32 @@ export interface MeterCost {
   total: Fixed;
   use: Fixed;
   fees: Fixed;
+  /** How much of `total` is still to pay. */
+  due: Fixed;
   /** The average price of a unit, fees aside. None without consumption. */
   unitPrice: Fixed | null;
 }
 
+// A cost and its parts are each spread over days to the cent, which can put a part a cent above the whole.
+function partOf(slice: Slice, column: Column, total: Fixed): Fixed {
+  const part = totalOf(slice, column);
+  return part < total ? part : total;
+}
+
 function costOf(slice: Slice): { total: Fixed; fees: Fixed } {
   const total = totalOf(slice, COST);
-  const fees = totalOf(slice, FEES);
-  // Each is spread over days to the cent by itself, which can put the fees a cent above the whole.
-  return { total, fees: fees < total ? fees : total };
+  return { total, fees: partOf(slice, FEES, total) };
+}
+
+const dueColumns = new WeakMap<Ledger, Column>();
+
+function dueColumn(ledger: Ledger): Column {
+  let column = dueColumns.get(ledger);
+  if (!column) {
+    const priced = balanceOf(ledger).standings.filter((_, index) => ledger.entries[index]?.status === 'priced');
+    dueColumns.set(ledger, (column = { step: CENT, of: (_, index) => priced[index]?.due ?? 0n }));
+  }
+  return column;
 }
 
 /** The meters that have a cost in the span, dearest first. */
@@ -31,9 +49,9 @@ export function costByMeter(ledgers: readonly Ledger[], span: Span, counting: Co
       const { total, fees } = costOf(slice);
       const quantity = sum(zoneTotals(slice, ZONE_USE, ledger.meter.zoneCount));
       const exactCost = sum(zoneTotals(slice, ZONE_COST, ledger.meter.zoneCount));
-      return [
-        { ledger, total, use: total - fees, fees, unitPrice: quantity > 0n ? divide(exactCost, quantity) : null },
-      ];
+      const due = partOf(slice, dueColumn(ledger), total);
+      const unitPrice = quantity > 0n ? divide(exactCost, quantity) : null;
+      return [{ ledger, total, use: total - fees, fees, due, unitPrice }];
     })
     .sort((a, b) => Number(b.total - a.total));
 }

@@ -6,7 +6,7 @@ import { indexRange, spanOf, type Counting, type Interval, type Track } from './
 /** Something that adds up over intervals, in whole multiples of `step`. */
 export interface Column {
   step: Fixed;
-  of: (interval: Interval) => Fixed;
+  of: (interval: Interval, index: number) => Fixed;
 }
 
 const perZone = (of: (zone: number) => Column['of']): Column[] =>
@@ -99,7 +99,7 @@ function runningTotals({ intervals, running }: Track, column: Column): Fixed[] {
     let total = 0n;
     totals = [total];
     for (let index = 0; index < intervals.length; index++)
-      totals[index + 1] = total += of(intervals[index] as Interval);
+      totals[index + 1] = total += of(intervals[index] as Interval, index);
     running.set(column, totals);
   }
   return totals;
