@@ -1,0 +1,158 @@
+import { Switch } from 'heroui-native/switch';
+import { cn } from 'heroui-native/utils';
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
+import { Pressable, View, type PressableProps } from 'react-native';
+import { usePalette } from '@/theme/usePalette';
+import { Body, Muted } from './Text';
+
+interface ListSectionProps {
+  title?: string;
+  footnote?: string;
+  /** `bg-fill` suits a list inside a sheet or a card. */
+  className?: string;
+  children: ReactNode;
+}
+
+/** A grouped list under a muted heading. */
+export function ListSection({ title, footnote, className, children }: ListSectionProps): ReactElement {
+  return (
+    <View className="gap-2">
+      {title !== undefined && (
+        <Muted role="heading" className="px-4 font-medium">
+          {title}
+        </Muted>
+      )}
+      <View className={cn('overflow-hidden rounded-3xl bg-surface', className)}>
+        {Children.toArray(children).map((child, index) => (
+          <Fragment key={(child as ReactElement).key ?? index}>
+            {index > 0 && <View className="mx-4 h-px bg-separator" />}
+            {child}
+          </Fragment>
+        ))}
+      </View>
+      {footnote ? <Muted className="px-4">{footnote}</Muted> : null}
+    </View>
+  );
+}
+
+interface RowContent {
+  title: string;
+  description?: string | null;
+  icon?: LucideIcon;
+  /** Takes the icon's place. */
+  leading?: ReactNode;
+  /** Not a control: the whole row is one. */
+  trailing?: ReactNode;
+  danger?: boolean;
+  className?: string;
+}
+
+function Row({
+  title,
+  description,
+  icon: Icon,
+  leading,
+  trailing,
+  danger,
+  className,
+  ...press
+}: RowContent & PressableProps): ReactElement {
+  const { foreground, dangerText } = usePalette();
+  const classes = cn('min-h-14 flex-row items-center gap-3 px-4 py-3', className);
+  const content = (
+    <>
+      {leading ?? (Icon && <Icon size={22} color={danger ? dangerText : foreground} />)}
+      <View className="flex-1">
+        <Body tone={danger ? 'danger' : 'normal'} className="font-medium">
+          {title}
+        </Body>
+        {description ? <Muted>{description}</Muted> : null}
+      </View>
+      {trailing}
+    </>
+  );
+  if (!press.onPress) return <View className={classes}>{content}</View>;
+  return (
+    <Pressable {...press} className={cn(classes, 'active:bg-fill', press.disabled && 'opacity-50')}>
+      {content}
+    </Pressable>
+  );
+}
+
+export function ListRow({
+  onPress,
+  value,
+  trailing,
+  ...row
+}: RowContent & { value?: string; onPress?: () => void }): ReactElement {
+  const { muted } = usePalette();
+  const end = (
+    <>
+      {value ? (
+        <Body tone="muted" className="max-w-1/2 text-right">
+          {value}
+        </Body>
+      ) : null}
+      {trailing}
+      {onPress && !row.danger && <ChevronRight size={20} color={muted} />}
+    </>
+  );
+  return <Row {...row} role="button" onPress={onPress && (() => onPress())} trailing={end} />;
+}
+
+type ToggleProps = RowContent & { checked: boolean; onChange: (checked: boolean) => void; disabled?: boolean };
+
+export function SwitchRow({ checked, onChange, ...row }: ToggleProps): ReactElement {
+  const picture = (
+    <View aria-hidden pointerEvents="none">
+      <Switch isSelected={checked} focusable={false} tabIndex={-1} />
+    </View>
+  );
+  return (
+    <Row
+      {...row}
+      role="switch"
+      aria-label={row.title}
+      aria-checked={checked}
+      onPress={() => onChange(!checked)}
+      trailing={picture}
+    />
+  );
+}
+
+/** One of several that can be on, or with `single`, the one choice of a list. */
+export function CheckRow({
+  checked,
+  onChange,
+  single,
+  trailing,
+  ...row
+}: ToggleProps & { single?: boolean }): ReactElement {
+  const { surface } = usePalette();
+  const mark = (
+    <>
+      {trailing}
+      <View
+        className={cn(
+          'size-6 items-center justify-center',
+          single ? 'rounded-full' : 'rounded-lg',
+          checked ? 'bg-link' : 'border-2 border-muted',
+        )}
+      >
+        {checked && <Check size={16} strokeWidth={3} color={surface} />}
+      </View>
+    </>
+  );
+  return (
+    <Row
+      {...row}
+      role={single ? 'radio' : 'checkbox'}
+      aria-checked={checked}
+      onPress={() => onChange(single || !checked)}
+      trailing={mark}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { BottomSheet, type BottomSheetRef } from 'heroui-native/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { IconButton } from './Button';
+import { Heading, Muted } from './Text';
+
+interface SheetProps {
+  open: boolean;
+  /** The sheet wants to close: set `open` to false. */
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** Stays in view under the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+const SCROLL_SHARE_OF_SCREEN = 0.62;
+
+/** A bottom sheet as tall as its content. While it slides away it keeps showing what it last held. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const { open, onClose } = props;
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const sheet = useRef<BottomSheetRef>(null);
+  const scroll = useRef<ScrollView>(null);
+  const [shown, setShown] = useState<SheetProps | null>(null);
+  if (open && shown !== props) setShown(props);
+
+  useEffect(() => {
+    void (open ? sheet.current?.present() : sheet.current?.dismiss());
+  }, [open]);
+
+  if (!shown) return null;
+  function handleDismissed(): void {
+    setShown(null);
+    if (open) onClose();
+  }
+  return (
+    <BottomSheet ref={sheet} scrollableRef={scroll} onDidDismiss={handleDismissed}>
+      <BottomSheet.Content aria-label={shown.title} className="px-4">
+        <View className="mb-4 flex-row items-center gap-3">
+          <View className="flex-1">
+            <Heading className="text-xl">{shown.title}</Heading>
+            {shown.subtitle ? <Muted>{shown.subtitle}</Muted> : null}
+          </View>
+          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+        </View>
+        <ScrollView
+          ref={scroll}
+          tabIndex={0}
+          nestedScrollEnabled
+          keyboardShouldPersistTaps="handled"
+          style={{ maxHeight: height * SCROLL_SHARE_OF_SCREEN }}
+          contentContainerClassName="gap-4"
+        >
+          {shown.children}
+        </ScrollView>
+        {shown.footer && <View className="mt-4 gap-2">{shown.footer}</View>}
+      </BottomSheet.Content>
+    </BottomSheet>
+  );
+}

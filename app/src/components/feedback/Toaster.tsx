@@ -1,0 +1,48 @@
+import { Toast, useToast } from 'heroui-native/toast';
+import { useEffect } from 'react';
+import { Pressable } from 'react-native';
+import { Body, Strong } from '../Text';
+import { useLatestToast, type ToastMessage } from './toast';
+
+const durationOf = ({ action, isError }: ToastMessage): number => (action || isError ? 8000 : 2500);
+
+/** Shows what `toast` says. Only the action takes taps, so a toast never blocks the screen under it. */
+export function Toaster(): null {
+  const { toast } = useToast();
+  useEffect(
+    () =>
+      useLatestToast.subscribe(({ message }) => {
+        if (!message) return;
+        const { text, isError, action } = message;
+        toast.hide('all');
+        toast.show({
+          duration: durationOf(message),
+          component: (props) => (
+            <Toast
+              {...props}
+              role={isError ? 'alert' : 'status'}
+              className="w-full max-w-md flex-row items-center gap-3 self-center bg-default py-0"
+            >
+              <Body tone={isError ? 'danger' : 'normal'} className="flex-1 py-3 font-medium">
+                {text}
+              </Body>
+              {action && (
+                <Pressable
+                  role="button"
+                  className="min-h-11 min-w-11 justify-center active:opacity-60"
+                  onPress={() => {
+                    props.hide('all');
+                    action.onPress();
+                  }}
+                >
+                  <Strong tone="link">{action.label}</Strong>
+                </Pressable>
+              )}
+            </Toast>
+          ),
+        });
+      }),
+    [toast],
+  );
+  return null;
+}

@@ -1,0 +1,42 @@
+import { FEE_BASES, type ChangePreview, type FeeBasis, type FeeQuestion, type Ledger } from '@meters/core';
+import { t } from 'i18next';
+import type { MoneyFormat } from '@/stores/currency';
+import { update, type Edit } from '@/stores/rows/edit';
+import { ask } from './ask';
+
+export const askFeeBasis = ({ readings, amounts }: FeeQuestion, money: MoneyFormat): Promise<FeeBasis | undefined> =>
+  ask({
+    title: t('common.feeQuestion.title'),
+    text: t('common.feeQuestion.text', { count: readings }),
+    choices: FEE_BASES.map((basis) => ({
+      value: basis,
+      label: t(`common.feeBasis.${basis}`),
+      detail: t('common.feeQuestion.amount', { count: readings, amount: money(amounts[basis]) }),
+    })),
+  });
+
+/** Asks how the fixed fee is charged where the change makes it matter. Gives the edits to save with it, or none to stop. */
+export async function settleFeeBasis(
+  { meter }: Ledger,
+  question: FeeQuestion | null,
+  money: MoneyFormat,
+): Promise<Edit[] | null> {
+  if (!question) return [];
+  const feeBasis = await askFeeBasis(question, money);
+  return feeBasis ? [update('meter', meter, { feeBasis })] : null;
+}
+
+/** "Changes 3 amounts, 2 of them paid." Empty where nothing else changes. */
+export function describeEffects({ changed, newlyUnderReview }: ChangePreview): string {
+  const paid = changed.filter(({ reading }) => reading.paid).length;
+  const amounts =
+    paid > 0
+      ? t('common.effects.amountsPaid', { count: changed.length, paid })
+      : t('common.effects.amounts', { count: changed.length });
+  return [
+    changed.length > 0 && amounts,
+    newlyUnderReview.length > 0 && t('common.effects.review', { count: newlyUnderReview.length }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}

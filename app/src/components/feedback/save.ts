@@ -1,0 +1,42 @@
+import { t } from 'i18next';
+import { navigation } from '@/navigation/navigation';
+import type { Edit } from '@/stores/rows/edit';
+import { touchesSample } from '@/stores/sample';
+import { currentStore } from '@/stores/scope';
+import { ask } from './ask';
+import { toast } from './toast';
+
+interface SaveOptions {
+  /** The toast once the disk has the edits. */
+  done?: string;
+  /** Gives the toast an Undo button. */
+  undoable?: boolean;
+}
+
+export async function offerOwnHousehold(): Promise<void> {
+  const create = await ask({
+    title: t('common.sample.readOnlyTitle'),
+    text: t('common.sample.readOnlyText'),
+    choices: [{ value: true, label: t('common.sample.createOwn') }],
+    cancelLabel: t('common.sample.keepLooking'),
+  });
+  if (create) navigation.reset({ routes: [{ name: 'Tabs' }, { name: 'HouseholdEditor' }] });
+}
+
+/** The one way in which a screen stores edits. Gives the edits that undo them, or none after telling the user why not. */
+export async function save(edits: readonly Edit[], { done, undoable }: SaveOptions = {}): Promise<Edit[] | null> {
+  if (edits.some(touchesSample)) {
+    await offerOwnHousehold();
+    return null;
+  }
+  const store = currentStore();
+  const undo = await store.edit(edits).catch(() => null);
+  if (!undo) {
+    toast(t('common.saveFailed'), { isError: true });
+    return null;
+  }
+  // One account's rows must not be put back into another's store.
+  const onPress = (): void => void (store === currentStore() && save(undo, { done: t('common.undone') }));
+  if (done) toast(done, undoable ? { action: { label: t('common.undo'), onPress } } : {});
+  return undo;
+}

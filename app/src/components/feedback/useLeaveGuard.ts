@@ -1,0 +1,23 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { t } from 'i18next';
+import { useCallback, useRef } from 'react';
+import { ask } from './ask';
+
+/** Asks before typed text is lost. Call the result once the form is saved, before leaving it. */
+export function useLeaveGuard(hasChanges: boolean): () => void {
+  const navigation = useNavigation();
+  const released = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    const leave =
+      released.current ||
+      (await ask({
+        title: t('common.discard.title'),
+        choices: [{ value: true, label: t('common.discard.confirm'), variant: 'danger' }],
+        cancelLabel: t('common.discard.cancel'),
+      }));
+    if (leave) navigation.dispatch(data.action);
+  });
+
+  return useCallback(() => void (released.current = true), []);
+}

@@ -1,0 +1,82 @@
+import { Input } from 'heroui-native/input';
+import { cn } from 'heroui-native/utils';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { View, type TextInput, type TextInputProps } from 'react-native';
+import { usePalette } from '@/theme/usePalette';
+import { Body } from '../Text';
+import { Field, type FieldProps } from './Field';
+
+export interface TextBoxProps extends FieldProps, Omit<TextInputProps, 'className'> {
+  ref?: Ref<TextInput>;
+  /** A unit, shown inside the box. */
+  suffix?: string;
+  inputClassName?: string;
+  /** Sits between the box and its hint. */
+  children?: ReactNode;
+}
+
+export function TextBox({
+  label,
+  hint,
+  error,
+  className,
+  suffix,
+  inputClassName,
+  children,
+  ...input
+}: TextBoxProps): ReactElement {
+  const { muted } = usePalette();
+  return (
+    <Field label={label} hint={hint} error={error} className={className}>
+      <View className="justify-center">
+        <Input
+          variant="secondary"
+          aria-label={label}
+          isInvalid={Boolean(error)}
+          placeholderTextColor={muted}
+          textAlignVertical={input.multiline ? 'top' : 'center'}
+          className={cn('text-base', input.multiline && 'min-h-32 py-3', inputClassName)}
+          style={suffix ? { paddingRight: 24 + suffix.length * 10 } : undefined}
+          {...input}
+        />
+        {suffix ? (
+          <Body aria-hidden tone="muted" maxFontSizeMultiplier={1.2} className="pointer-events-none absolute right-3">
+            {suffix}
+          </Body>
+        ) : null}
+      </View>
+      {children}
+    </Field>
+  );
+}
+
+/** Binds a field to a react-hook-form value, whatever its schema turns the form into. */
+export interface Bound<Form extends FieldValues, Output> {
+  control: Control<Form, unknown, Output>;
+  name: FieldPath<Form>;
+}
+
+export function TextField<Form extends FieldValues, Output>({
+  control,
+  name,
+  onChangeText,
+  ...box
+}: Bound<Form, Output> & Omit<TextBoxProps, 'ref'>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange, onBlur } = field;
+  function handleChange(text: string): void {
+    onChange(text);
+    onChangeText?.(text);
+  }
+  return (
+    <TextBox
+      error={fieldState.error?.message}
+      {...box}
+      ref={ref}
+      value={value ?? ''}
+      onChangeText={handleChange}
+      onBlur={onBlur}
+    />
+  );
+}

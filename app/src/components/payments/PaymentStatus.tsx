@@ -1,0 +1,5 @@
+import type { Entry, Ledger } from '@meters/core';
+import type { ReactElement } from 'react';
+
+// SLOT
+export const PaymentStatus: (props: { ledger: Ledger; entry: Entry }) => ReactElement | null = () => null;

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import User from 'lucide-react-native/icons/user';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { IconButton } from '@/components/Button';
+import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
+import { Muted, Title } from '@/components/Text';
+import { STACKED_COLUMN } from './column';
+import { HeaderBar } from './HeaderBar';
+
+interface TabLayoutProps {
+  /** A text, or a control that takes the title's place. */
+  title: string | ReactElement;
+  subtitle?: string;
+  actions?: ReactNode;
+  /** Off where the content is a list that scrolls itself. */
+  scrolls?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of a tab: the large title, the way to Settings, and pull to sync. */
+export function TabLayout({ title, subtitle, actions, scrolls = true, children }: TabLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const refreshControl = useSyncRefreshControl();
+  return (
+    <View className="flex-1 bg-background">
+      <HeaderBar>
+        <View className="flex-1">
+          {typeof title === 'string' ? <Title numberOfLines={1}>{title}</Title> : title}
+          {subtitle ? <Muted numberOfLines={1}>{subtitle}</Muted> : null}
+        </View>
+        {actions}
+        <IconButton icon={User} label={t('settings.title')} onPress={() => navigation.navigate('Settings')} />
+      </HeaderBar>
+      {scrolls ? (
+        <ScrollView
+          contentContainerStyle={STACKED_COLUMN}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,10 @@
+/** A value of `null` removes its key. */
+export type DiskWrite = readonly [key: string, value: string | null];
+
+/** One named key-value store on the device. */
+export interface Disk {
+  readAll(): Promise<[key: string, value: string][]>;
+  /** Resolves once stored. Entries are written in order; a crash may keep only the first ones. */
+  write(entries: readonly DiskWrite[]): Promise<void>;
+  erase(): Promise<void>;
+}

@@ -1,0 +1,63 @@
+import {
+  firstDayOf,
+  localNoon,
+  PLACES,
+  roundToPlaces,
+  toDecimal,
+  type Day,
+  type Decimal,
+  type Fixed,
+  type Month,
+} from '@meters/core';
+
+const numberFormats = new Map<string, Intl.NumberFormat>();
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
+
+/** Building an Intl format is slow, on Hermes above all. */
+function cached<Options, Format>(
+  cache: Map<string, Format>,
+  options: Options,
+  build: new (locale: undefined, options: Options) => Format,
+): Format {
+  const key = JSON.stringify(options);
+  const format = cache.get(key) ?? new build(undefined, options);
+  cache.set(key, format);
+  return format;
+}
+
+/** A float in the device's locale, for axis labels, shares and estimates. */
+export const formatNumber = (value: number, options: Intl.NumberFormatOptions = {}): string =>
+  cached(numberFormats, options, Intl.NumberFormat).format(value);
+
+export const formatMoment = (moment: Date, options: Intl.DateTimeFormatOptions): string =>
+  cached(dateFormats, options, Intl.DateTimeFormat).format(moment);
+
+// Rounded exactly first. A double then carries the 15 digits that a meter or an amount can have.
+const formatFixed = (value: Fixed, places: number, options: Intl.NumberFormatOptions): string =>
+  formatNumber(Number(toDecimal(roundToPlaces(value, places))), { maximumFractionDigits: places, ...options });
+
+export const DECIMAL_MARK: string = formatNumber(1.5).includes(',') ? ',' : '.';
+export const GROUPING_MARK: string = /[.,]/.exec(formatNumber(1_234_567))?.[0] ?? ' ';
+
+export const formatQuantity = (value: Fixed, places = PLACES): string => formatFixed(value, places, {});
+
+/** A price or a part of a sum: at least two places, and as many more as it has. */
+export const formatRate = (value: Fixed): string => formatFixed(value, PLACES, { minimumFractionDigits: 2 });
+
+export const formatMoney = (value: Fixed, currency: string): string =>
+  formatFixed(value, 2, { style: 'currency', currency, minimumFractionDigits: 2 });
+
+/** A stored decimal as the meter shows it and a field takes it: the device's decimal mark and no grouping. */
+export const formatTyped = (decimal: Decimal): string => decimal.replace('.', DECIMAL_MARK);
+
+export const formatValues = (values: readonly Decimal[]): string => values.map(formatTyped).join(' / ');
+
+export const formatDay = (
+  day: Day,
+  options: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'short', year: 'numeric' },
+): string => formatMoment(localNoon(day), options);
+
+export const formatMonth = (
+  month: Month,
+  options: Intl.DateTimeFormatOptions = { month: 'long', year: 'numeric' },
+): string => formatDay(firstDayOf(month), options);

@@ -1,0 +1,33 @@
+import { account } from './account';
+import { common } from './common';
+import { csv } from './csv';
+import { home } from './home';
+import { meters } from './meters';
+import { notebook } from './notebook';
+import { payments } from './payments';
+import { photos } from './photos';
+import { readings } from './readings';
+import { reminders } from './reminders';
+import { send } from './send';
+import { settings } from './settings';
+import { statistics } from './statistics';
+import { sync } from './sync';
+import { templates } from './templates';
+
+export const en = {
+  account,
+  common,
+  csv,
+  home,
+  meters,
+  notebook,
+  payments,
+  photos,
+  readings,
+  reminders,
+  send,
+  settings,
+  statistics,
+  sync,
+  templates,
+};

@@ -1,0 +1,32 @@
+import 'intl-pluralrules';
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { z } from 'zod';
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // Strings reach React as text, so there is no markup to escape.
+  interpolation: { escapeValue: false },
+});
+
+// Forms reuse the table schemas, whose limits then read as the app's own words.
+z.config({
+  customError(issue) {
+    if (issue.code === 'too_small' && issue.origin === 'string' && issue.minimum === 1)
+      return i18next.t('common.invalid.required');
+    if (issue.code === 'too_big' && issue.origin === 'string')
+      return i18next.t('common.invalid.tooLong', { count: Number(issue.maximum) });
+    if (issue.code === 'invalid_format' && issue.format === 'date') return i18next.t('common.invalid.date');
+    if (issue.code === 'invalid_format' && issue.format === 'time') return i18next.t('common.invalid.time');
+    return undefined;
+  },
+});

@@ -1,0 +1,77 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createURL } from 'expo-linking';
+import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { accountRoutes } from '@/screens/account/routes';
+import { csvRoutes } from '@/screens/csv/routes';
+import { meterRoutes } from '@/screens/meters/routes';
+import { notebookRoutes } from '@/screens/notebook/routes';
+import { paymentRoutes } from '@/screens/payments/routes';
+import { photoRoutes } from '@/screens/photos/routes';
+import { readingRoutes } from '@/screens/readings/routes';
+import { reminderRoutes } from '@/screens/reminders/routes';
+import { sendRoutes } from '@/screens/send/routes';
+import { settingsRoutes } from '@/screens/settings/routes';
+import { templateRoutes } from '@/screens/templates/routes';
+import { startPhotos } from '@/services/photos/start';
+import { startReminders } from '@/services/reminders/start';
+import { startSync } from '@/services/sync/start';
+import { usePalette } from '@/theme/usePalette';
+import { navigation } from './navigation';
+import type { Routes, StackParams } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+const ROUTES = Object.entries({
+  Tabs: {
+    screen: Tabs,
+    path: { screens: { Home: '', Statistics: 'statistics', Payments: 'payments', Notebook: 'notebook' } },
+  },
+  ...meterRoutes,
+  ...readingRoutes,
+  ...paymentRoutes,
+  ...photoRoutes,
+  ...sendRoutes,
+  ...templateRoutes,
+  ...reminderRoutes,
+  ...notebookRoutes,
+  ...csvRoutes,
+  ...settingsRoutes,
+  ...accountRoutes,
+} satisfies Routes) as [keyof StackParams, NonNullable<Routes[keyof StackParams]>][];
+
+const linking: LinkingOptions<StackParams> = {
+  prefixes: [createURL('/')],
+  config: { initialRouteName: 'Tabs', screens: Object.fromEntries(ROUTES.map(([name, { path }]) => [name, path])) },
+};
+
+export function Root(): ReactElement {
+  const { t } = useTranslation();
+  const { scheme, background } = usePalette();
+  const [ready, setReady] = useState(false);
+  const theme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+
+  // Services start once navigation can, since each may open a screen.
+  useEffect(() => {
+    const stops = ready ? [startSync(), startPhotos(), startReminders()] : [];
+    return () => stops.forEach((stop) => stop());
+  }, [ready]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      linking={linking}
+      theme={{ ...theme, colors: { ...theme.colors, background } }}
+      documentTitle={{ formatter: () => t('common.appName') }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {ROUTES.map(([name, { screen, options }]) => (
+          <Stack.Screen key={name} name={name} component={screen as ComponentType} options={options} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

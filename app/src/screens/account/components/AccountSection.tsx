@@ -1,0 +1,4 @@
+import type { ReactElement } from 'react';
+
+// SLOT
+export const AccountSection: () => ReactElement | null = () => null;

@@ -1,0 +1,4 @@
+import type { ReactElement } from 'react';
+
+// SLOT
+export const RemindersSection: () => ReactElement | null = () => null;

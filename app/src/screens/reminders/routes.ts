@@ -1,0 +1,3 @@
+import type { Routes } from '@/navigation/routes';
+
+export const reminderRoutes = {} satisfies Routes;

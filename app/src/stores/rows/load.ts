@@ -1,0 +1,53 @@
+import { TABLES, type TableName } from '@meters/core';
+import type { Disk, DiskWrite } from '@/lib/disk.types';
+import { parseRecord, type HeldRecord } from './record';
+
+/** Raise this, with a migration in `loadRecords`, whenever the shape of a record changes. */
+export const FORMAT_VERSION = 1;
+
+const FORMAT_KEY = 'format';
+const ASIDE_PREFIX = 'aside/';
+export const META_PREFIX = 'meta/';
+
+export class NewerFormatError extends Error {}
+
+export interface Loaded {
+  records: HeldRecord[];
+  meta: Record<string, string>;
+  /** The text of each record that could not be read, by the key under which it is kept. */
+  setAside: Record<string, string>;
+}
+
+function readRecord(key: string, text: string): HeldRecord | null {
+  const slash = key.indexOf('/');
+  const table = key.slice(0, slash);
+  try {
+    return table in TABLES ? parseRecord(table as TableName, key.slice(slash + 1), text) : null;
+  } catch {
+    return null;
+  }
+}
+
+export async function loadRecords(disk: Disk, nowMs: number): Promise<Loaded> {
+  const stored = await disk.readAll();
+  const format = stored.find(([key]) => key === FORMAT_KEY)?.[1];
+  if (Number(format) > FORMAT_VERSION) throw new NewerFormatError(`The stored data has format ${format}.`);
+
+  const loaded: Loaded = { records: [], meta: {}, setAside: {} };
+  const repairs: DiskWrite[] = format === undefined ? [[FORMAT_KEY, String(FORMAT_VERSION)]] : [];
+  for (const [key, text] of stored) {
+    const held = readRecord(key, text);
+    if (held) loaded.records.push(held);
+    else if (key.startsWith(META_PREFIX)) loaded.meta[key.slice(META_PREFIX.length)] = text;
+    else if (key.startsWith(ASIDE_PREFIX)) loaded.setAside[key] = text;
+    else if (key !== FORMAT_KEY) {
+      // Moved, so that a later pull of the same row cannot overwrite it.
+      const asideKey = `${ASIDE_PREFIX}${nowMs}/${key}`;
+      loaded.setAside[asideKey] = text;
+      repairs.push([asideKey, text], [key, null]);
+    }
+  }
+  // A full disk must not keep the app shut. The next launch tries again.
+  if (repairs.length > 0) await disk.write(repairs).catch(() => undefined);
+  return loaded;
+}

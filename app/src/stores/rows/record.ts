@@ -1,0 +1,79 @@
+import {
+  applyChange,
+  CHANGED_FIELDS,
+  changeSchema,
+  stampedRowSchema,
+  TABLE_NAMES,
+  TABLES,
+  type FieldValues,
+  type Row,
+  type RowState,
+  type TableName,
+} from '@meters/core';
+import { z } from 'zod';
+
+const KEY = { table: true, id: true } as const;
+
+const recordSchema = z.object({
+  /** The row as the server is known to hold it. */
+  synced: stampedRowSchema.omit(KEY).optional(),
+  /** Edits that the server has not confirmed, oldest first. They lie over `synced`. */
+  queue: z.array(changeSchema.omit(KEY)).optional(),
+  /** Why the server last refused the queue. The next edit clears it. */
+  refused: z.object({ code: z.string(), message: z.string() }).optional(),
+  /** What never leaves the device, such as a reading's cached results or a photo's upload state. */
+  local: z.custom<FieldValues>((value) => typeof value === 'object').optional(),
+});
+
+/** All that the device holds of one row, under one key, because MMKV cannot write two keys as one. */
+export type StoredRecord = z.output<typeof recordSchema>;
+
+/** A record with the row that it amounts to. There is no row while sync has brought only some of its fields. */
+export interface HeldRecord<T extends TableName = TableName> {
+  table: T;
+  id: string;
+  record: StoredRecord;
+  row: Row<T> | null;
+}
+
+const REQUIRED_FIELDS = new Map(
+  TABLE_NAMES.map((table) => [
+    table,
+    Object.keys(TABLES[table].fields.shape).filter((field) => !(field in TABLES[table].defaults)),
+  ]),
+);
+
+export const recordKey = (table: TableName, id: string): string => `${table}/${id}`;
+
+export const sameValue = (a: unknown, b: unknown): boolean => a === b || JSON.stringify(a) === JSON.stringify(b);
+
+export function stateOf(table: TableName, { synced, queue = [] }: StoredRecord): RowState | undefined {
+  let state = synced;
+  for (const change of queue) state = applyChange(table, state, change);
+  return state;
+}
+
+function rowOf(table: TableName, id: string, state: RowState | undefined): Row<TableName> | null {
+  if (!state || !REQUIRED_FIELDS.get(table)?.every((field) => field in state.fields)) return null;
+  const { fields, updatedAt, deletedAt } = state;
+  return Object.assign({ id, updatedAt, deletedAt }, TABLES[table].defaults, fields) as Row<TableName>;
+}
+
+/** Keeps the row's identity where only its bookkeeping changed, so that nothing is recomputed or redrawn. */
+export function holdRecord(table: TableName, id: string, record: StoredRecord, before?: HeldRecord): HeldRecord {
+  const row = rowOf(table, id, stateOf(table, record));
+  return {
+    table,
+    id,
+    record,
+    row: before?.row && before.row.updatedAt === row?.updatedAt && sameValue(before.row, row) ? before.row : row,
+  };
+}
+
+/** Throws if the text is not a record of this table. */
+export function parseRecord(table: TableName, id: string, text: string): HeldRecord {
+  const record = recordSchema.parse(JSON.parse(text));
+  const state = stateOf(table, record);
+  CHANGED_FIELDS[table].parse(state?.fields);
+  return { table, id, record, row: rowOf(table, id, state) };
+}

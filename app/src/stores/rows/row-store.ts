@@ -1,0 +1,117 @@
+import type { TableName } from '@meters/core';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Disk, DiskWrite } from '@/lib/disk.types';
+import { queueEdit, type Edit } from './edit';
+import { loadRecords, META_PREFIX, type Loaded } from './load';
+import { holdRecord, recordKey, type HeldRecord, type StoredRecord } from './record';
+import { RecordIndex, type RecordReader } from './record-index';
+import { EMPTY_VIEW, refreshResults, refreshView, type RowsView } from './view';
+
+export interface RowStoreState extends RowsView, Pick<Loaded, 'meta' | 'setAside'> {
+  /** How many records hold changes that the server has not confirmed. */
+  queuedCount: number;
+  /** Rises with each of the user's edits, and with nothing else. */
+  editCount: number;
+}
+
+/** One save. What it has put, it reads back. */
+export interface Transaction {
+  records: RecordReader;
+  put(table: TableName, id: string, record: StoredRecord): void;
+  /** Stored after the records, so that a sync cursor never runs ahead of its page. */
+  setMeta(name: string, value: string): void;
+}
+
+/** The rows of one account, or of the device before sign-in. Screens see a change only once the disk has it. */
+export interface RowStore {
+  state: StoreApi<RowStoreState>;
+  records: RecordReader;
+  /** The records with unconfirmed changes, in no order. */
+  queued(): HeldRecord[];
+  /** Saves and queues the user's edits. Gives the edits that undo them. */
+  edit(edits: readonly Edit[]): Promise<Edit[]>;
+  /** For bookkeeping that is not an edit, such as a pull. Saves run one at a time. */
+  transact(work: (transaction: Transaction) => void): Promise<void>;
+}
+
+export async function openRowStore(disk: Disk, now: () => number = Date.now): Promise<RowStore> {
+  const { records: stored, meta, setAside } = await loadRecords(disk, now());
+  const index = new RecordIndex();
+  const queued = new Map<string, HeldRecord>();
+
+  function remember(held: HeldRecord): void {
+    index.put(held);
+    if (held.record.queue?.length) queued.set(recordKey(held.table, held.id), held);
+    else if (queued.size > 0) queued.delete(recordKey(held.table, held.id));
+  }
+
+  stored.forEach(remember);
+  const state = createStore<RowStoreState>(() => ({
+    ...refreshView(EMPTY_VIEW, index, stored),
+    meta,
+    setAside,
+    queuedCount: queued.size,
+    editCount: 0,
+  }));
+
+  async function save(work: (transaction: Transaction) => void, isEdit: boolean): Promise<void> {
+    const draft = new RecordIndex(index);
+    const newMeta: Record<string, string> = {};
+    const changed: HeldRecord[] = [];
+    work({
+      records: draft,
+      setMeta: (name, value) => (newMeta[name] = value),
+      put(table, id, record) {
+        const before = draft.held(table, id);
+        const held = holdRecord(table, id, record, before);
+        if (held.row !== before?.row) changed.push(held, before ?? held);
+        draft.put(held);
+      },
+    });
+
+    const before = state.getState();
+    const view = refreshView(before, draft, changed);
+    for (const held of refreshResults(before, view, draft)) draft.put(held);
+    const saved = draft.own();
+    const writes = [
+      ...saved.map(({ table, id, record }): DiskWrite => [recordKey(table, id), JSON.stringify(record)]),
+      ...Object.entries(newMeta).map(([name, value]): DiskWrite => [META_PREFIX + name, value]),
+    ];
+    if (writes.length === 0) return;
+
+    await disk.write(writes);
+    saved.forEach(remember);
+    state.setState({
+      ...view,
+      meta: { ...before.meta, ...newMeta },
+      queuedCount: queued.size,
+      editCount: before.editCount + Number(isEdit),
+    });
+  }
+
+  let lastSave: Promise<unknown> = Promise.resolve();
+  function saveInTurn(work: (transaction: Transaction) => void, isEdit: boolean): Promise<void> {
+    const saving = lastSave.then(() => save(work, isEdit));
+    lastSave = saving.catch(() => undefined);
+    return saving;
+  }
+
+  return {
+    state,
+    records: index,
+    queued: () => [...queued.values()],
+    transact: (work) => saveInTurn(work, false),
+    async edit(edits) {
+      const undo: Edit[] = [];
+      await saveInTurn(({ records, put }) => {
+        for (const edit of edits) {
+          const result = queueEdit(records.held(edit.table, edit.id)?.record ?? {}, edit, now());
+          if (!result) continue;
+          put(edit.table, edit.id, result.record);
+          undo.push(result.undo);
+        }
+      }, true);
+      return undo.reverse();
+    },
+  };
+}

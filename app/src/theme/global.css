@@ -1,0 +1,52 @@
+@import 'tailwindcss';
+@import 'uniwind';
+@import 'heroui-native/styles';
+
+@source '..';
+
+/* The same values as palette.ts, which serves icons and charts. A test keeps the two equal. */
+@layer theme {
+  :root {
+    @variant light {
+      --background: #f4f4f5;
+      --surface: #ffffff;
+      --foreground: #18181b;
+      --muted: #5f5f69;
+      --default: #e7e7ea;
+      --separator: #e4e4e7;
+      --accent: #0067d8;
+      --link: #005bc0;
+      --danger: #c4262e;
+      --danger-text: #b42028;
+      --warning-text: #874d00;
+      --success-text: #146c36;
+      --backdrop: #00000066;
+      --surface-shadow: 0 0 #0000;
+      --field-shadow: 0 0 #0000;
+    }
+
+    @variant dark {
+      --background: #060607;
+      --surface: #18181b;
+      --foreground: #fcfcfc;
+      --muted: #a6a6b0;
+      --default: #2a2a2e;
+      --separator: #3a3a40;
+      --accent: #0a6fe0;
+      --link: #62adff;
+      --danger: #cf3038;
+      --danger-text: #ff8a8a;
+      --warning-text: #f5b84f;
+      --success-text: #5bd48a;
+      --backdrop: #000000b3;
+      --surface-shadow: 0 0 #0000;
+      --field-shadow: 0 0 #0000;
+    }
+  }
+}
+
+@theme inline static {
+  --color-danger-text: var(--danger-text);
+  --color-warning-text: var(--warning-text);
+  --color-success-text: var(--success-text);
+}

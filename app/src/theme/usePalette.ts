@@ -1,0 +1,4 @@
+import { useColorScheme } from 'react-native';
+import { PALETTES, type Palette } from './palette';
+
+export const usePalette = (): Palette => PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];

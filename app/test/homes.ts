@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import { SETTINGS_ID } from '@meters/core';
+import { insert } from '../src/stores/rows/edit';
+
+const toValues = (values) => [values].flat().map(String);
+
+/**
+ * The edits that store a household, for `startApp` in Jest and in the browser.
+ * A meter takes its own fields, plus `tariffs: { validFrom: rates }` and `readings: { takenOn: values | fields }`.
+ */
+export function home(meters = [], { name = 'Flat', id: householdId = randomUUID(), currency = 'USD' } = {}) {
+  return [
+    insert('settings', SETTINGS_ID, { currency }),
+    insert('household', householdId, { name }),
+    ...meters.flatMap(({ id: meterId = randomUUID(), tariffs = {}, readings = {}, ...fields }, position) => [
+      insert('meter', meterId, {
+        householdId,
+        name: 'Electricity',
+        utility: 'electricity',
+        unit: 'kWh',
+        zoneCount: 1,
+        digitCapacity: 6,
+        createdAt: new Date(position).toISOString(),
+        ...fields,
+      }),
+      ...Object.entries(tariffs).map(([validFrom, rates]) =>
+        insert('tariff', randomUUID(), { meterId, validFrom, zoneRates: toValues(rates) }),
+      ),
+      ...Object.entries(readings).map(([takenOn, reading]) => {
+        const {
+          id = randomUUID(),
+          values,
+          ...rest
+        } = typeof reading === 'object' && !Array.isArray(reading) ? reading : { values: reading };
+        return insert('reading', id, { meterId, takenOn, values: toValues(values), ...rest });
+      }),
+    ]),
+  ];
+}
+
+/** The meter of the acceptance checks. */
+export const twoZoneMeter = (readings = {}) => ({
+  zoneCount: 2,
+  zoneNames: ['Day', 'Night'],
+  tariffs: { '2024-01-01': ['5', '2'] },
+  readings,
+});

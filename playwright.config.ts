@@ -1,0 +1,13 @@
+import { defineConfig } from '@playwright/test';
+import { DEVICE, LAUNCH } from './e2e/support/browser';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: '50%',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: { ...DEVICE, launchOptions: LAUNCH, actionTimeout: 20_000, screenshot: 'only-on-failure' },
+});
