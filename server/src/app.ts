@@ -1,6 +1,6 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
 import { describeIssue, type ApiErrorBody } from '@meters/core';
-import { version } from '../package.json';
+import manifest from '../package.json' with { type: 'json' };
 import { answerErrors } from './middleware/errors';
 import { allowAnyOrigin, neverCache, protectPages } from './middleware/headers';
 import { requestLog } from './middleware/request-log';
@@ -31,7 +31,7 @@ export function createApp(services: Services): App {
   addAccountRoutes(app, services);
   addHealthRoute(app, services);
   app.openAPIRegistry.registerComponent('securitySchemes', 'bearer', { type: 'http', scheme: 'bearer' });
-  app.doc31('/openapi.json', { openapi: '3.1.0', info: { title: APP_NAME, version } });
+  app.doc31('/openapi.json', { openapi: '3.1.0', info: { title: APP_NAME, version: manifest.version } });
   if (services.settings.WEB_DIR) addWebRoutes(app, services.settings.WEB_DIR);
   return app;
 }

@@ -2,7 +2,7 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { version } from '../package.json';
+import manifest from '../package.json' with { type: 'json' };
 import { backup, beginEpoch, restore, timeInName } from './backup';
 import { OperatorError } from './config/operator-error';
 import { readSettings, SETTINGS_HELP, type Settings } from './config/settings';
@@ -39,7 +39,7 @@ async function serve(settings: Settings): Promise<void> {
 
 async function run(args: string[]): Promise<void> {
   if (args.includes('--help') || args.includes('-h')) return console.log(HELP);
-  if (args.includes('--version')) return console.log(version);
+  if (args.includes('--version')) return console.log(manifest.version);
   const [command = 'serve', folder, ...extra] = args;
   const usage = new OperatorError(`Can't run "${args.join(' ')}".\n\n${HELP}`);
   if (extra.length > 0 || folder?.startsWith('-')) throw usage;

@@ -29,12 +29,19 @@ describe.each(DATABASES)('deleting an account on %s', (kind) => {
     const tablet = await login(server, email);
     const kept = await neighbour.addPhoto(receipt);
     await phone.addPhoto(receipt, note('A private title'));
-    await phone.post('/support', formOf({ id: randomUUID(), text: 'A private question', appVersion: '1', screenshot: receipt }));
+    await phone.post(
+      '/support',
+      formOf({ id: randomUUID(), text: 'A private question', appVersion: '1', screenshot: receipt }),
+    );
     await phone.post('/auth/magic-link', { email });
     await phone.post('/auth/reset', { email });
     await server.services.background.finish();
-    const [signIn, reset, verify] = await Promise.all((['sign-in', 'reset', 'verify'] as const).map((link) => server.readLink(email, link)));
-    expect(await tracesOf(id, email)).toEqual(expect.arrayContaining(['synced_row', 'support_message', 'verification']));
+    const [signIn, reset, verify] = await Promise.all(
+      (['sign-in', 'reset', 'verify'] as const).map((link) => server.readLink(email, link)),
+    );
+    expect(await tracesOf(id, email)).toEqual(
+      expect.arrayContaining(['synced_row', 'support_message', 'verification']),
+    );
 
     expect((await phone.call('DELETE', '/account')).status).toBe(204);
     expect(await tracesOf(id, email, 'A private')).toEqual([]);
@@ -46,7 +53,9 @@ describe.each(DATABASES)('deleting an account on %s', (kind) => {
     const stranger = new Client(server);
     expect(await again.pullAll()).toEqual([]);
     expect((await stranger.post('/auth/magic-link/verify', signIn)).code).toBe('bad-link');
-    expect((await stranger.post('/auth/reset/confirm', { ...reset, password: 'a new password' })).code).toBe('bad-link');
+    expect((await stranger.post('/auth/reset/confirm', { ...reset, password: 'a new password' })).code).toBe(
+      'bad-link',
+    );
     expect((await stranger.post('/auth/verify', verify)).code).toBe('bad-link');
   });
 

@@ -26,7 +26,9 @@ describe('backup and restore', () => {
     expect(after).toEqual({ ...before, epoch: expect.not.stringContaining(before.epoch) });
     expect((await phone.get(`/attachments/${early.id}`)).bytes).toEqual(receipt);
     expect((await phone.get(`/attachments/${late.id}`)).code).toBe('not-found');
-    expect(Object.keys(await readFolder(server.dataDir))).toContainEqual(expect.stringMatching(`^replaced-.*${late.id}`));
+    expect(Object.keys(await readFolder(server.dataDir))).toContainEqual(
+      expect.stringMatching(`^replaced-.*${late.id}`),
+    );
     expect(await readFolder(saved)).toEqual(backedUp);
 
     await server.restore(saved);
@@ -49,7 +51,10 @@ describe('backup and restore', () => {
     const phone = await register(server);
     await phone.push(note());
     const saved = await server.backup();
-    const mishaps = [() => writeFile(join(server.dataDir, 'meters.db'), 'ruined'), () => rm(server.dataDir, { recursive: true })];
+    const mishaps = [
+      () => writeFile(join(server.dataDir, 'meters.db'), 'ruined'),
+      () => rm(server.dataDir, { recursive: true }),
+    ];
     for (const mishap of mishaps) {
       await server.restart(() => mishap().then(() => restore(server.services.settings, saved)));
       phone.signIn = (await phone.post('/auth/refresh', phone.signIn)).json;

@@ -12,7 +12,7 @@ import { DATABASES } from './databases';
 import { readLink } from './mail';
 import { useSmtp } from './smtp';
 import { spawnCommand, spawnServer } from './spawn-server';
-import { makeTempFolder, type Env } from './start-server';
+import { makeTempFolder, type Env } from './environment';
 import { useServer } from './use-server';
 
 async function spawnInNewFolder(env: Env = {}) {
@@ -25,7 +25,12 @@ async function spawnInNewFolder(env: Env = {}) {
 
 describe('settings', () => {
   it('needs none, and counts an empty one as unset', () => {
-    expect(readSettings({ PORT: '', SMTP_URL: '' })).toMatchObject({ HOST: '127.0.0.1', PORT: 3000, TRUSTED_PROXIES: 0, RATE_LIMITS: true });
+    expect(readSettings({ PORT: '', SMTP_URL: '' })).toMatchObject({
+      HOST: '127.0.0.1',
+      PORT: 3000,
+      TRUSTED_PROXIES: 0,
+      RATE_LIMITS: true,
+    });
   });
 
   it('takes a public address with a final slash', () => {
@@ -70,7 +75,9 @@ describe('the command', () => {
     const { output } = await server.stop();
     const entries = output.split('\n').flatMap((line) => (line.startsWith('{') ? JSON.parse(line) : []));
     expect(entries).toContainEqual(expect.objectContaining({ route: '/sync/push', status: 200 }));
-    expect(entries).toContainEqual(expect.objectContaining({ file: expect.stringContaining(join(server.dataDir, 'mail')) }));
+    expect(entries).toContainEqual(
+      expect.objectContaining({ file: expect.stringContaining(join(server.dataDir, 'mail')) }),
+    );
     const { accessToken, refreshToken, user } = phone.signIn!;
     for (const secret of [token, accessToken, refreshToken.split('.')[1], user.email, PASSWORD, 'A private']) {
       expect(output).not.toContain(secret);
@@ -90,7 +97,11 @@ describe('the command', () => {
   it('answers a request in progress before it stops', async () => {
     const server = await spawnInNewFolder();
     const { signIn } = await register(server);
-    const headers = { Authorization: `Bearer ${signIn!.accessToken}`, 'Content-Type': 'application/json', Expect: '100-continue' };
+    const headers = {
+      Authorization: `Bearer ${signIn!.accessToken}`,
+      'Content-Type': 'application/json',
+      Expect: '100-continue',
+    };
     const push = request(`${server.url}/sync/push`, { method: 'POST', headers });
     await once(push, 'continue');
     const stopped = server.stop();

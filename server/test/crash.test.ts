@@ -4,7 +4,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { at, login, note, picture, RefusedError, register, type Client } from './client';
 import { DATABASES, makeDatabase, type DatabaseKind } from './databases';
 import { spawnServer } from './spawn-server';
-import { makeTempFolder } from './start-server';
+import { makeTempFolder } from './environment';
 
 const KILLS = 20;
 const receipt = await picture(1600, 1200).jpeg().toBuffer();
@@ -93,7 +93,9 @@ describe.runIf(DATABASES.includes('PostgreSQL'))('two processes on one PostgreSQ
       }
     }
     let writing = true;
-    const writers = Promise.all(edits.map((fields, n) => write(n % 2 ? first : second, fields))).finally(() => (writing = false));
+    const writers = Promise.all(edits.map((fields, n) => write(n % 2 ? first : second, fields))).finally(
+      () => (writing = false),
+    );
 
     const seen = new Map<string, unknown>();
     for (let since: string | undefined, pulls = 0, last = false; !last; pulls++) {
@@ -105,6 +107,12 @@ describe.runIf(DATABASES.includes('PostgreSQL'))('two processes on one PostgreSQ
     }
     await writers;
     expect(pushed.filter((id) => !seen.has(id))).toEqual([]);
-    expect(seen.get(shared.id)).toEqual({ ...shared, fields: Object.assign({}, ...edits), updatedAt: at(39), deletedAt: null, stamps: {} });
+    expect(seen.get(shared.id)).toEqual({
+      ...shared,
+      fields: Object.assign({}, ...edits),
+      updatedAt: at(39),
+      deletedAt: null,
+      stamps: {},
+    });
   });
 });

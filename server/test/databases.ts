@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
-import type { Env } from './start-server';
+import type { Env } from './environment';
 
 const { TEST_DATABASE_URL } = process.env;
 

@@ -10,7 +10,8 @@ import { useServer } from './use-server';
 
 describe.each(DATABASES)('size limits on %s', (kind) => {
   const server = useServer(kind, { ACCOUNT_STORAGE_MB: '1' });
-  const longNotes = (count: number) => Array.from({ length: count }, () => change('note', { body: 'x'.repeat(10_000) }));
+  const longNotes = (count: number) =>
+    Array.from({ length: count }, () => change('note', { body: 'x'.repeat(10_000) }));
 
   it('takes 1,000 changes, and stores nothing of 1,001', async () => {
     const phone = await register(server);
@@ -36,7 +37,10 @@ describe.each(DATABASES)('size limits on %s', (kind) => {
       await brokenForm.post('/attachments', '--x\r\nnonsense'),
       await phone.get('/sync/pull?since=yesterday'),
     ];
-    expect(replies.map(({ code }) => code)).toEqual([...Array(4).fill('too-large'), ...Array(5).fill('invalid-request')]);
+    expect(replies.map(({ code }) => code)).toEqual([
+      ...Array(4).fill('too-large'),
+      ...Array(5).fill('invalid-request'),
+    ]);
   });
 
   it('refuses only what does not fit in a full account, and still lets it delete and shrink', async () => {
@@ -47,13 +51,24 @@ describe.each(DATABASES)('size limits on %s', (kind) => {
     expect([refused[0].index, (await phone.pullAll()).length]).toEqual([103, 103]);
 
     await phone.push(...Array.from({ length: 100 }, () => note()));
-    expect(await phone.push(...changes.slice(0, 103).map((row) => ({ ...row, fields: {}, updatedAt: at(1), deletedAt: at(1) })))).toEqual([]);
-    expect(await phone.push(...changes.slice(0, 3).map((row) => ({ ...row, fields: { body: '' }, updatedAt: at(2) })), changes[119])).toEqual([]);
+    expect(
+      await phone.push(
+        ...changes.slice(0, 103).map((row) => ({ ...row, fields: {}, updatedAt: at(1), deletedAt: at(1) })),
+      ),
+    ).toEqual([]);
+    expect(
+      await phone.push(
+        ...changes.slice(0, 3).map((row) => ({ ...row, fields: { body: '' }, updatedAt: at(2) })),
+        changes[119],
+      ),
+    ).toEqual([]);
   });
 
   it('keeps room for readings when photos have filled an account', async () => {
     const phone = await register(server);
-    const noise = await sharp(randomBytes(3 * 200 * 200), { raw: { width: 200, height: 200, channels: 3 } }).jpeg().toBuffer();
+    const noise = await sharp(randomBytes(3 * 200 * 200), { raw: { width: 200, height: 200, channels: 3 } })
+      .jpeg()
+      .toBuffer();
     const codes = [];
     for (let count = 0; count < 30; count++) codes.push((await phone.upload(await phone.addPhotoRow(), noise)).code);
     expect(new Set(codes)).toEqual(new Set([undefined, 'storage-full']));
@@ -84,7 +99,8 @@ describe('rate limits', () => {
 
   it('limits mail to one recipient, whatever kind is asked for', async () => {
     const email = newEmail();
-    const ask = (count: number) => from(`198.51.100.${count}`).post(count % 2 ? '/auth/reset' : '/auth/magic-link', { email });
+    const ask = (count: number) =>
+      from(`198.51.100.${count}`).post(count % 2 ? '/auth/reset' : '/auth/magic-link', { email });
     expect(await triesAllowed(ask)).toBe(RATE_LIMITS.mail.perAccount);
   });
 
@@ -111,10 +127,14 @@ describe('rate limits', () => {
     await home.enter('/auth/register', email);
     const replies = [];
     for (let device = 0; device < 5; device++) {
-      replies.push(await home.post('/auth/login', { email, password: 'a slip' }), await home.post('/auth/magic-link', { email }));
+      replies.push(
+        await home.post('/auth/login', { email, password: 'a slip' }),
+        await home.post('/auth/magic-link', { email }),
+      );
       await home.enter('/auth/login', email);
     }
-    for (let sync = 0; sync < 130; sync++) replies.push(await home.post('/auth/refresh', home.signIn), await home.get('/sync/pull'));
+    for (let sync = 0; sync < 130; sync++)
+      replies.push(await home.post('/auth/refresh', home.signIn), await home.get('/sync/pull'));
     expect(replies.filter(({ status }) => status === 429)).toEqual([]);
   });
 });

@@ -28,7 +28,8 @@ describe.each(DATABASES)('mailed links on %s', (kind) => {
   }
 
   const spend = (token: string) => stranger.post('/auth/magic-link/verify', { token });
-  const reset = (token: string, password = 'a new password') => stranger.post('/auth/reset/confirm', { token, password });
+  const reset = (token: string, password = 'a new password') =>
+    stranger.post('/auth/reset/confirm', { token, password });
 
   it('mails a new account a link for the web and one for the phone, at the public address', async () => {
     const { user } = await register(server);
@@ -87,21 +88,28 @@ describe.each(DATABASES)('mailed links on %s', (kind) => {
   it('refuses a link of another kind, and one that is an hour old', async () => {
     const { user } = await register(server);
     const [signInLink, resetLink] = [await askFor('sign-in', user.email), await askFor('reset', user.email)];
-    const replies = [await spend(resetLink), await reset(signInLink), await stranger.post('/auth/verify', { token: resetLink })];
+    const replies = [
+      await spend(resetLink),
+      await reset(signInLink),
+      await stranger.post('/auth/verify', { token: resetLink }),
+    ];
     passTime(61 * MINUTE);
     replies.push(await spend(signInLink), await reset(resetLink));
     expect(replies.map(({ code }) => code)).toEqual(Array(5).fill('bad-link'));
   });
 
-  it.each(['/auth/magic-link', '/auth/reset'])('answers %s alike for any address, even when mail fails', async (path) => {
-    const [{ user }, nobody] = [await register(server), newEmail()];
-    expect((await stranger.post(path, { email: nobody })).status).toBe(204);
-    await server.services.background.finish();
-    expect(smtp.mailTo(nobody)).toEqual([]);
+  it.each(['/auth/magic-link', '/auth/reset'])(
+    'answers %s alike for any address, even when mail fails',
+    async (path) => {
+      const [{ user }, nobody] = [await register(server), newEmail()];
+      expect((await stranger.post(path, { email: nobody })).status).toBe(204);
+      await server.services.background.finish();
+      expect(smtp.mailTo(nobody)).toEqual([]);
 
-    smtp.refusing = true;
-    expect((await stranger.post(path, { email: user.email })).status).toBe(204);
-    await server.services.background.finish();
-    smtp.refusing = false;
-  });
+      smtp.refusing = true;
+      expect((await stranger.post(path, { email: user.email })).status).toBe(204);
+      await server.services.background.finish();
+      smtp.refusing = false;
+    },
+  );
 });

@@ -9,7 +9,12 @@ import { DATABASES } from './databases';
 import { useServer } from './use-server';
 
 const receipt = await picture().jpeg().toBuffer();
-const deletion = (row: Change, deletedAt: string | null = at(1)) => ({ ...row, fields: {}, updatedAt: deletedAt ?? at(2), deletedAt });
+const deletion = (row: Change, deletedAt: string | null = at(1)) => ({
+  ...row,
+  fields: {},
+  updatedAt: deletedAt ?? at(2),
+  deletedAt,
+});
 
 describe.each(DATABASES)('photos on %s', (kind) => {
   const server = useServer(kind);
@@ -27,7 +32,11 @@ describe.each(DATABASES)('photos on %s', (kind) => {
     const { storagePath } = (await phone.upload(row, receipt)).json;
     expect(await tablet.pullAll(lastSyncAt)).toMatchObject([{ id: row.id, fields: { ...row.fields, storagePath } }]);
     const { bytes, headers } = await tablet.get(`/attachments/${row.id}`);
-    expect([bytes, headers.get('Content-Type'), headers.get('Cache-Control')]).toEqual([receipt, 'image/jpeg', 'no-store']);
+    expect([bytes, headers.get('Content-Type'), headers.get('Cache-Control')]).toEqual([
+      receipt,
+      'image/jpeg',
+      'no-store',
+    ]);
     const thumb = await tablet.get(`/attachments/${row.id}?size=thumb`);
     expect(await sharp(thumb.bytes).metadata()).toMatchObject({ format: 'jpeg', width: 400, height: 300 });
   });
@@ -100,7 +109,8 @@ describe.each(DATABASES)('photos on %s', (kind) => {
     expect((await second.upload(row, other)).code).toBe('not-found');
 
     await second.push({ ...row, fields: { ...row.fields, storagePath: `attachments/${row.id}` } });
-    for (const size of ['', '?size=thumb']) expect((await second.get(`/attachments/${row.id}${size}`)).code).toBe('not-found');
+    for (const size of ['', '?size=thumb'])
+      expect((await second.get(`/attachments/${row.id}${size}`)).code).toBe('not-found');
     expect((await second.upload(row, other)).code).toBe('not-found');
 
     await second.push({ ...note(), id: row.fields.ownerId });

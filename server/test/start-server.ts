@@ -1,17 +1,13 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { LinkKind } from '@meters/core';
 import { backup, restore, timeInName } from '../src/backup';
 import { readSettings } from '../src/config/settings';
 import { startServer } from '../src/server';
+import { makeTempFolder, TEST_ENV, type Env } from './environment';
 import { readLink, readMail } from './mail';
 
-export type Env = Record<string, string | undefined>;
-
-export const TEST_ENV: Env = { HOST: '127.0.0.1', PORT: '0', RATE_LIMITS: 'off', LOG_LEVEL: 'silent' };
-
-export const makeTempFolder = () => mkdtemp(join(tmpdir(), 'meters-'));
+export { makeTempFolder, type Env };
 
 /** The real server, in this process, on a free port and a new data folder. `env` takes any of its settings. */
 export async function startTestServer(env: Env = {}) {

@@ -28,7 +28,9 @@ describe.each(DATABASES)('support on %s', (kind) => {
     const phone = await register(server);
     const screenshot = await picture().jpeg().toBuffer();
     const form = formOf({ ...message('Gas in м³ is <b>wrong</b> \0\nBcc: other@example.com'), screenshot });
-    expect([(await phone.post('/support', form)).status, (await phone.post('/support', form)).status]).toEqual([204, 204]);
+    expect([(await phone.post('/support', form)).status, (await phone.post('/support', form)).status]).toEqual([
+      204, 204,
+    ]);
     await server.services.background.finish();
     passTime(60 * MINUTE);
     await server.restart();

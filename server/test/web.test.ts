@@ -2,7 +2,7 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, describe, expect, it } from 'vitest';
 import { Client } from './client';
-import { makeTempFolder } from './start-server';
+import { makeTempFolder } from './environment';
 import { useServer } from './use-server';
 
 const PAGE = '<!doctype html><title>Meters</title>';
@@ -39,7 +39,10 @@ describe('the web app', () => {
   });
 
   it('lets a web app on another address call the API and read its refusals, with no cookies', async () => {
-    const elsewhere = new Client(server, { Origin: 'https://app.example.com', 'Access-Control-Request-Method': 'POST' });
+    const elsewhere = new Client(server, {
+      Origin: 'https://app.example.com',
+      'Access-Control-Request-Method': 'POST',
+    });
     const preflight = await elsewhere.call('OPTIONS', '/sync/push');
     expect(preflight.headers.get('Access-Control-Allow-Headers')).toContain('Authorization');
     const { status, headers } = await elsewhere.get('/sync/pull');

@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
+import { existsSync, writeFileSync } from 'node:fs';
 import { link, mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import Sqlite from 'libsql';
@@ -50,10 +50,16 @@ export async function readSecret(dataDir: string): Promise<string> {
   return readFile(path, 'utf8');
 }
 
+/** SQLite gives its journal the permissions of the database's own file. */
+export function openPrivateSqlite(path: string): Sqlite.Database {
+  if (!existsSync(path)) writeFileSync(path, '', { flag: 'a', mode: PRIVATE_FILE });
+  return new Sqlite(path);
+}
+
 /** Returns the function that unlocks. It is SQLite's file lock, which the system frees if the process dies. */
 export async function lockDataFolder(dataDir: string): Promise<() => void> {
   await makePrivateFolder(dataDir);
-  const lock = new Sqlite(join(dataDir, DATA.lock));
+  const lock = openPrivateSqlite(join(dataDir, DATA.lock));
   try {
     lock.exec('pragma journal_mode = off; begin exclusive');
   } catch (error) {

@@ -1,8 +1,6 @@
-import { closeSync, existsSync, openSync } from 'node:fs';
 import { Kysely, PostgresDialect, SqliteAdapter, SqliteDialect } from 'kysely';
-import Sqlite from 'libsql';
 import pg from 'pg';
-import { PRIVATE_FILE } from './data-folder';
+import { openPrivateSqlite } from './data-folder';
 import type { Database } from './tables';
 
 /** Kysely migrates SQLite outside a transaction, where a crash would leave half a schema. */
@@ -22,9 +20,7 @@ export const isSqlite = (db: Pick<Database, 'getExecutor'>): boolean =>
   db.getExecutor().adapter instanceof SqliteAdapter;
 
 export function openSqlite(path: string): Database {
-  // SQLite gives its journal the permissions of this file.
-  if (!existsSync(path)) closeSync(openSync(path, 'a', PRIVATE_FILE));
-  const database = new Sqlite(path);
+  const database = openPrivateSqlite(path);
   database.exec(`
     pragma busy_timeout = 5000;
     pragma journal_mode = wal;

@@ -3,6 +3,8 @@ import { sql, type Selectable } from 'kysely';
 import type { Database, Tables } from '../config/tables';
 import { accountGone } from './api-error';
 
+const FOREIGN_KEY_VIOLATION = '23503';
+
 export interface StoredRow {
   row: StampedRow;
   json: string;
@@ -40,7 +42,11 @@ export class Vault {
         .expression(transaction.selectFrom('user').select('id').where('id', '=', userId))
         .onConflict((conflict) => conflict.column('user_id').doUpdateSet({ last_stamp: sql`vault.last_stamp` }))
         .returningAll()
-        .executeTakeFirstOrThrow(accountGone);
+        .executeTakeFirstOrThrow(accountGone)
+        .catch((error: NodeJS.ErrnoException) => {
+          // On PostgreSQL, the account was deleted while this waited for the lock.
+          throw error.code === FOREIGN_KEY_VIOLATION ? accountGone() : error;
+        });
       const vault = new Vault(transaction, state);
       const result = await work(vault);
       await vault.save();
