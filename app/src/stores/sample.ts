@@ -3,11 +3,12 @@ import { z } from 'zod';
 import { definePreference } from './preferences';
 import type { Edit } from './rows/edit';
 import { EMPTY_VIEW, type RowsView } from './rows/view';
+import { sampleSlips, type SampleSlip } from './sample-slips';
 
 /** The sample home lives only in memory, so it can be neither changed nor synced. */
 export const sampleShown = definePreference('sample-shown', z.boolean(), false);
 
-let built: { day: Day; view: RowsView; ids: ReadonlySet<unknown> } | undefined;
+let built: { day: Day; view: RowsView; slips: SampleSlip[]; ids: ReadonlySet<unknown> } | undefined;
 
 export function sampleView(day: Day): RowsView {
   if (built?.day === day) return built.view;
@@ -18,14 +19,20 @@ export function sampleView(day: Day): RowsView {
       return [meter.id, buildLedger(meter, tariffs.filter(ofMeter), readings.filter(ofMeter))];
     }),
   );
-  const view: RowsView = { ...EMPTY_VIEW, households: [household], ledgers, attachments: [] };
+  const slips = sampleSlips([...ledgers.values()]);
+  const attachments = slips.map(({ attachment }) => attachment);
+  const view: RowsView = { ...EMPTY_VIEW, households: [household], ledgers, attachments };
   built = {
     day,
     view,
+    slips,
     ids: new Set([household, ...meters, ...tariffs, ...readings, ...view.attachments].map(({ id }) => id)),
   };
   return view;
 }
+
+export const sampleSlipLines = (attachmentId: string): string[] =>
+  built?.slips.find(({ attachment }) => attachment.id === attachmentId)?.lines ?? [];
 
 export const isSampleId = (id: unknown): boolean => built?.ids.has(id) ?? false;
 

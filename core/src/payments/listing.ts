@@ -1,5 +1,5 @@
 import type { Ledger } from '../ledger';
-import type { Reading } from '../schemas';
+import type { Attachment, Reading } from '../schemas';
 import { compareText, monthOf, sum, type Day, type Fixed, type Month } from '../values';
 import { balanceOf, type Standing } from './balance';
 
@@ -51,6 +51,14 @@ export function listPayments(ledgers: readonly Ledger[]): Payment[] {
 
 export const paymentOfReading = (payments: readonly Payment[], readingId: string): Payment | undefined =>
   payments.find(({ parts }) => parts.some(({ entry }) => entry.reading.id === readingId));
+
+/** The readings that show a photo: its owner, and those of its payment. */
+export const partsShowing = (ledgers: readonly Ledger[], { ownerId, paymentId }: Attachment): Standing[] =>
+  ledgers.flatMap((ledger) =>
+    balanceOf(ledger).standings.filter(
+      ({ entry: { reading } }) => reading.id === ownerId || (paymentId !== null && reading.paymentId === paymentId),
+    ),
+  );
 
 export const totalPaid = (payments: readonly Payment[]): Fixed => sum(payments.map(({ total }) => total));
 

@@ -1,0 +1,40 @@
+import { abs, compareText, differenceOf, sum, yearOf, type Day, type Standing } from '@meters/core';
+import { t } from 'i18next';
+import { formatDay } from '@/lib/format';
+import type { MoneyFormat } from '@/stores/currency';
+
+export const formatShortDay = (day: Day): string => formatDay(day, { day: 'numeric', month: 'short' });
+
+/** "Water, Gas" */
+export const meterNamesOf = (parts: readonly Standing[]): string =>
+  [...new Set(parts.map(({ ledger }) => ledger.meter))].map(({ name }) => name).join(', ');
+
+/** "Mar 1 – Apr 1, 2025": the days that the readings cover between them. */
+export function periodOf(parts: readonly Standing[]): string {
+  const days = parts.flatMap(({ entry }) => [(entry.previous ?? entry.reading).takenOn, entry.reading.takenOn]);
+  days.sort(compareText);
+  const from = days[0] as Day;
+  const to = days[days.length - 1] as Day;
+  if (from === to) return formatDay(to);
+  return `${yearOf(from) === yearOf(to) ? formatShortDay(from) : formatDay(from)} – ${formatDay(to)}`;
+}
+
+/** "Paid Apr 5, 2025". An imported payment may have no date. */
+export function paidWhen(parts: readonly Standing[], format: (day: Day) => string = formatDay): string {
+  const paid = parts.map(({ entry }) => entry.reading).filter((reading) => reading.paid);
+  if (paid.length === 0) return t('payments.status.notPaid');
+  const day = paid
+    .flatMap(({ paidOn }) => paidOn ?? [])
+    .sort(compareText)
+    .pop();
+  return day ? t('payments.paidOn', { day: format(day) }) : t('payments.status.paid');
+}
+
+/** How far the amounts are from what was paid. None where they agree. */
+export function describeDifference(parts: readonly Standing[], money: MoneyFormat): string | null {
+  const difference = sum(parts.map((part) => differenceOf(part) ?? 0n));
+  if (difference === 0n) return null;
+  return t(difference > 0n ? 'payments.difference.short' : 'payments.difference.over', {
+    amount: money(abs(difference)),
+  });
+}

@@ -1,0 +1,92 @@
+import { MAX_PHOTOS_PER_OWNER } from '@meters/core';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import type { Photo } from '@/services/photos/drafts';
+import { usePalette } from '@/theme/usePalette';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+import { Muted, Strong } from '../Text';
+import { PhotoStrip } from './PhotoStrip';
+import { usePicking, type PickingOptions } from './usePicking';
+
+interface PhotoFieldProps extends Pick<PickingOptions, 'draft' | 'formState' | 'onLeave'> {
+  label: string;
+  /** Shown while there is no photo. */
+  hint?: string;
+  /** The owner's photos that have rows. */
+  saved?: readonly Photo[];
+  limit?: number;
+}
+
+/** A row's photos, with the camera and the gallery to add more. */
+export function PhotoField({
+  label,
+  hint,
+  saved = [],
+  limit = MAX_PHOTOS_PER_OWNER,
+  ...options
+}: PhotoFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { muted } = usePalette();
+  const { draft, onLeave } = options;
+  const unsaved = draft.photos.filter((photo) => !saved.some(({ id }) => id === photo.id));
+  const working = unsaved.filter(({ state }) => state === 'working');
+  const count = saved.length + unsaved.length;
+  const { notices, pick } = usePicking({ ...options, limit, room: limit - count });
+
+  return (
+    <View className="gap-3">
+      <View>
+        <View className="flex-row items-baseline gap-3">
+          <Strong className="flex-1">{label}</Strong>
+          <Muted aria-live="polite">{t('photos.count', { count, limit })}</Muted>
+        </View>
+        {count === 0 && hint ? <Muted>{hint}</Muted> : null}
+      </View>
+      {count > 0 && (
+        <PhotoStrip
+          photos={[...saved, ...unsaved.filter(({ state }) => state === 'stored')]}
+          thumbnailClassName="size-19 rounded-2xl"
+          onLeave={onLeave}
+        >
+          {working.map(({ id }) => (
+            <View key={id} className="size-19 items-center justify-center rounded-2xl bg-fill">
+              <ActivityIndicator color={muted} aria-label={t('photos.working')} />
+            </View>
+          ))}
+        </PhotoStrip>
+      )}
+      {draft.failures.length > 0 && (
+        <Notice
+          kind="danger"
+          title={t('photos.failed', { count: draft.failures.length })}
+          text={draft.failures.join('\n')}
+        />
+      )}
+      {notices.map((notice) => (
+        <View key={notice.text} role="alert">
+          <Notice kind="warning" {...notice} />
+        </View>
+      ))}
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          variant="secondary"
+          icon={Camera}
+          label={t(count > 0 && limit > 1 ? 'photos.takeAnother' : 'photos.take')}
+          onPress={() => pick('camera')}
+          className="grow"
+        />
+        <Button
+          variant="secondary"
+          icon={Images}
+          label={t('photos.choose')}
+          onPress={() => pick('gallery')}
+          className="grow"
+        />
+      </View>
+    </View>
+  );
+}

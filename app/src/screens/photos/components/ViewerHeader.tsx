@@ -1,0 +1,46 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { IconButton } from '@/components/Button';
+
+interface ViewerHeaderProps {
+  index: number;
+  count: number;
+  onTurn: (index: number) => void;
+  onClose: () => void;
+}
+
+const ON_BLACK = { color: 'white', className: 'bg-white/15' };
+
+export function ViewerHeader({ index, count, onTurn, onClose }: ViewerHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-2 px-4 py-3">
+      <IconButton {...ON_BLACK} icon={X} label={t('common.close')} onPress={onClose} />
+      <Text role="heading" aria-live="polite" className="flex-1 pl-1 text-base font-semibold tabular-nums text-white">
+        {t('photos.numbered', { number: index + 1, count })}
+      </Text>
+      {count > 1 && (
+        <>
+          <IconButton
+            {...ON_BLACK}
+            icon={ChevronLeft}
+            label={t('photos.previous')}
+            disabled={index === 0}
+            onPress={() => onTurn(index - 1)}
+          />
+          <IconButton
+            {...ON_BLACK}
+            icon={ChevronRight}
+            label={t('photos.next')}
+            disabled={index === count - 1}
+            onPress={() => onTurn(index + 1)}
+          />
+        </>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Attachment } from '@meters/core';
+import { t } from 'i18next';
+import { useMemo } from 'react';
+import { save } from '@/components/feedback/save';
+import { toast } from '@/components/feedback/toast';
+import { shareFile } from '@/lib/share-file';
+import { changeDraftPhoto, useDraftPhotos, type DraftPhoto } from '@/services/photos/drafts';
+import { exportPhoto } from '@/services/photos/find-photo';
+import { update } from '@/stores/rows/edit';
+import { useRows } from '@/stores/shown-rows';
+
+/** A photo with a row, or one that waits in a form for its Save. */
+export type ViewedPhoto = Attachment | DraftPhoto;
+
+export const hasRow = (photo: ViewedPhoto): photo is Attachment => 'ownerId' in photo;
+
+/** Those of the photos that still exist. An undone deletion puts one back in its place. */
+export function useViewedPhotos(ids: readonly string[]): ViewedPhoto[] {
+  const attachments = useRows((rows) => rows.attachments);
+  const drafts = useDraftPhotos(({ photos }) => photos);
+  return useMemo(() => {
+    const known: ViewedPhoto[] = [...attachments, ...drafts.filter(({ state }) => state === 'stored')];
+    return ids.flatMap((id) => known.find((photo) => photo.id === id) ?? []);
+  }, [ids, attachments, drafts]);
+}
+
+const CLOCKWISE = { 0: 90, 90: 180, 180: 270, 270: 0 } as const;
+
+export function rotatePhoto(photo: ViewedPhoto): void {
+  const rotation = CLOCKWISE[photo.rotation];
+  if (hasRow(photo)) void save([update('attachment', photo, { rotation })]);
+  else changeDraftPhoto(photo.id, { rotation });
+}
+
+export function deletePhoto(photo: ViewedPhoto): void {
+  const { id } = photo;
+  const done = t('photos.deleted');
+  if (hasRow(photo)) return void save([{ table: 'attachment', id, deleted: true }], { done, undoable: true });
+  changeDraftPhoto(id, { state: 'removed' });
+  toast(done, { action: { label: t('common.undo'), onPress: () => changeDraftPhoto(id, { state: 'stored' }) } });
+}
+
+export async function sharePhoto(photo: ViewedPhoto, name: string): Promise<void> {
+  try {
+    const content = await exportPhoto(photo);
+    if (content) await shareFile({ name: `${name}.jpg`, mimeType: 'image/jpeg', content });
+    else toast(t('photos.missing.title'), { isError: true });
+  } catch {
+    toast(t('photos.shareFailed'), { isError: true });
+  }
+}

@@ -1,0 +1,22 @@
+import { photoFiles } from '@/lib/photos/photo-files';
+import { withRotation } from '@/lib/photos/image-bytes';
+import type { Bytes, PhotoFile, PhotoSize } from '@/lib/photos/types';
+import { isSampleId } from '@/stores/sample';
+import { currentScope } from '@/stores/scope';
+import type { Photo } from './drafts';
+import { ensurePhotoFile } from './missing-photos';
+import { drawSampleReceipt, SAMPLE_SCOPE } from './sample-receipts';
+
+/** A photo's file on the device, fetched or drawn first if need be. None where it is not to be had. */
+export async function findPhotoFile(id: string, size: PhotoSize): Promise<PhotoFile | null> {
+  const file = { scope: isSampleId(id) ? SAMPLE_SCOPE : currentScope().scope, id, size };
+  if (isSampleId(id)) await drawSampleReceipt(id);
+  return (await ensurePhotoFile(file)) ? file : null;
+}
+
+/** The photo as other apps should get it. */
+export async function exportPhoto({ id, rotation }: Photo): Promise<Bytes | null> {
+  const file = await findPhotoFile(id, 'full');
+  const bytes = file && (await photoFiles.read(file));
+  return bytes && withRotation(bytes, rotation);
+}

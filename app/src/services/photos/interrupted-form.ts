@@ -1,0 +1,63 @@
+import { attachmentTable } from '@meters/core';
+import { z } from 'zod';
+import { newId } from '@/lib/ids';
+import { navigation } from '@/navigation/navigation';
+import { definePreference } from '@/stores/preferences';
+import { currentScope } from '@/stores/scope';
+import { holdDraftPhotos, storedDraftPhotos } from './drafts';
+
+const openFormSchema = z.object({
+  scope: z.string(),
+  draftKey: z.string(),
+  screen: z.string(),
+  params: z.custom<object>().optional(),
+  values: z.unknown().optional(),
+  isPicking: z.boolean(),
+  photos: z.array(
+    attachmentTable.fields
+      .pick({ width: true, height: true, rotation: true, createdAt: true })
+      .extend({ id: z.string() }),
+  ),
+});
+type OpenForm = z.output<typeof openFormSchema>;
+
+/** What reopens a form: its screen's params, and whatever it holds that they do not. */
+export type FormState = Pick<OpenForm, 'params' | 'values'>;
+
+export type RestoredForm = Pick<OpenForm, 'draftKey' | 'screen' | 'values'>;
+
+/** Set while the camera is open or a form holds unsaved photos, since the system may end the app at any time. */
+const openForm = definePreference('form-with-photos', openFormSchema.nullable(), null);
+
+let restored: RestoredForm | null = null;
+
+/** A full disk is reported by the photo that then fails, not here. */
+export const rememberForm = (form: Omit<OpenForm, 'scope' | 'photos'>): Promise<void> =>
+  openForm
+    .set({ ...form, scope: currentScope().scope, photos: storedDraftPhotos(form.draftKey) })
+    .catch(() => undefined);
+
+export function forgetForm(draftKey: string): void {
+  if (openForm.get()?.draftKey === draftKey) openForm.remember(null);
+}
+
+export const restoredForm = (screen: string): RestoredForm | null => (restored?.screen === screen ? restored : null);
+
+export function finishRestoring(): void {
+  restored = null;
+}
+
+/** Reopens the form that was open when the app was ended. */
+export function restoreForm(): void {
+  const form = openForm.get();
+  if (!form) return;
+  openForm.remember(null);
+  const { scope, store } = currentScope();
+  const unsaved = form.photos.filter(({ id }) => !store.records.held('attachment', id));
+  if (form.scope !== scope || (unsaved.length === 0 && !form.isPicking)) return;
+
+  const draftKey = newId();
+  holdDraftPhotos(unsaved.map((photo) => ({ ...photo, draftKey, state: 'stored' })));
+  restored = { draftKey, screen: form.screen, values: form.values };
+  navigation.reset({ routes: [{ name: 'Tabs' }, { name: form.screen, params: form.params }] });
+}

@@ -1,0 +1,31 @@
+import { photoFiles } from '@/lib/photos/photo-files';
+import { isSampleId } from '@/stores/sample';
+import type { OpenScope } from '@/stores/scope';
+import { useDraftPhotos } from './drafts';
+import { SAMPLE_SCOPE } from './sample-receipts';
+
+/** Far longer than an undo is offered, here or on a device that has yet to sync it. */
+const KEPT_AFTER_DELETION_MS = 24 * 60 * 60 * 1000;
+
+function isNeeded({ store }: OpenScope, id: string): boolean {
+  const held = store.records.held('attachment', id);
+  const deletedAt = held?.row?.deletedAt;
+  if (held) return !deletedAt || Date.now() - Date.parse(deletedAt) < KEPT_AFTER_DELETION_MS;
+  return (
+    useDraftPhotos.getState().photos.some((draft) => draft.id === id) ||
+    // A record that could not be read may yet be repaired.
+    Object.keys(store.state.getState().setAside).some((key) => key.includes(id))
+  );
+}
+
+async function sweep(scope: string, keeps: (id: string) => boolean): Promise<void> {
+  for (const id of await photoFiles.list(scope)) {
+    if (!keeps(id)) await photoFiles.remove(scope, id);
+  }
+}
+
+/** Removes the files of abandoned forms and of deletions that are past undoing. */
+export async function sweepPhotos(opened: OpenScope): Promise<void> {
+  await sweep(opened.scope, (id) => isNeeded(opened, id));
+  await sweep(SAMPLE_SCOPE, isSampleId);
+}

@@ -1,0 +1,47 @@
+import { listPayments, makeRow, toMoney, type Attachment, type Ledger, type Payment } from '@meters/core';
+import { SLIP_COLUMNS, slipSize } from '@/lib/photos/dot-matrix';
+
+/** Counted back from the latest payment. The gap shows what a payment without a receipt looks like. */
+const PAYMENTS_WITH_RECEIPTS = [0, 1, 3, 4, 5, 6];
+
+const RULE = '-'.repeat(SLIP_COLUMNS);
+const BARCODE = '|!||!|!!|!|||!!|!|';
+
+const centred = (text: string): string => text.padStart((SLIP_COLUMNS + text.length) / 2);
+const spread = (left: string, right: string): string => left + right.padStart(SLIP_COLUMNS - left.length);
+
+const linesOf = ({ day, parts, total }: Payment): string[] => [
+  centred('City utilities'),
+  centred('Sample receipt'),
+  '',
+  spread('Date', day),
+  RULE,
+  ...parts.map(({ ledger, paid }) => spread(ledger.meter.name, toMoney(paid))),
+  RULE,
+  spread('Total', toMoney(total)),
+  '',
+  centred('*** Paid ***'),
+  '',
+  centred(BARCODE),
+  centred(BARCODE),
+  '',
+  centred('Thank you'),
+];
+
+export interface SampleSlip {
+  attachment: Attachment;
+  /** What is printed on it, when it is first shown. */
+  lines: string[];
+}
+
+export const sampleSlips = (ledgers: readonly Ledger[]): SampleSlip[] =>
+  listPayments(ledgers)
+    .filter((_, index) => PAYMENTS_WITH_RECEIPTS.includes(index))
+    .map((payment) => {
+      const lines = linesOf(payment);
+      const { id: ownerId, paymentId } = payment.parts[0].entry.reading;
+      // The id names the file, so it changes with what is printed.
+      const id = `sample-${payment.day}-${payment.total}`;
+      const fields = { ownerType: 'reading', ownerId, paymentId, ...slipSize(lines.length) } as const;
+      return { lines, attachment: makeRow('attachment', id, fields) };
+    });

@@ -1,0 +1,59 @@
+import sharp from 'sharp';
+
+const svg = (width, height, shapes) =>
+  Buffer.from(
+    `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 2 2" preserveAspectRatio="none">${shapes}</svg>`,
+  );
+
+const QUARTERS = ['#f00', '#0f0', '#00f', '#000']
+  .map((fill, index) => `<rect x="${index % 2}" y="${index >> 1}" width="1" height="1" fill="${fill}"/>`)
+  .join('');
+
+/** What `cornersOf` gives for a picture from here that stands upright. */
+export const UPRIGHT = ['100', '010', '001', '000'];
+
+export const jpeg = (width = 2400, height = 1800) =>
+  sharp(svg(width, height, QUARTERS))
+    .jpeg()
+    .toBuffer();
+
+/** How a camera lays out the pixels that each EXIF orientation then puts right: mirrored or not, then turned. */
+const SENSOR = { 1: [0, 0], 2: [1, 0], 3: [0, 180], 4: [1, 180], 5: [1, 270], 6: [0, 270], 7: [1, 90], 8: [0, 90] };
+
+export async function jpegWithOrientation(orientation) {
+  const [mirrored, angle] = SENSOR[orientation];
+  const facing = await sharp(await jpeg(1800, 1200))
+    .flop(Boolean(mirrored))
+    .toBuffer();
+  return sharp(facing).rotate(angle).withMetadata({ orientation }).toBuffer();
+}
+
+export const jpegWithLocation = async () =>
+  sharp(await jpeg(800, 600))
+    .withExif({ IFD0: { Make: 'Phone' }, IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '50/1 5/1 0/1' } })
+    .toBuffer();
+
+/** Red at the top left, and nothing elsewhere. */
+export const transparentPng = () =>
+  sharp(svg(601, 400, '<rect width="1" height="1" fill="#f00"/>'))
+    .png()
+    .toBuffer();
+export const ON_WHITE = ['100', '111', '111', '111'];
+
+export async function truncatedJpeg() {
+  const whole = await jpeg();
+  return whole.subarray(0, whole.length >> 1);
+}
+
+export const notAnImage = () => Buffer.from('Paid in full, thank you.');
+
+/** The colour of each quarter as it is shown, each channel as 0 or 1. */
+export async function cornersOf(bytes) {
+  const pixels = await sharp(Buffer.from(bytes)).rotate().resize(8, 8, { fit: 'fill' }).raw().toBuffer();
+  return [9, 14, 49, 54].map((at) => [0, 1, 2].map((channel) => Number(pixels[at * 3 + channel] > 127)).join(''));
+}
+
+export async function measure(bytes) {
+  const { format, width, height, exif, xmp, iptc, comments } = await sharp(Buffer.from(bytes)).metadata();
+  return { format, width, height, hasMetadata: Boolean(exif ?? xmp ?? iptc ?? comments) };
+}
