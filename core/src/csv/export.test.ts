@@ -4,17 +4,16 @@ import { ledgerOf } from '../../test/run-case';
 import { buildLedger } from '../ledger';
 import { makeRow } from '../schemas';
 import { addDays, toDecimal } from '../values';
-import { guessColumns, importedFields, parseCsvTable, planImport, readReadingsCsv, writeReadingsCsv } from '.';
+import { guessColumns, importRows, parseCsvTable, planImport, readReadingsCsv, writeReadingsCsv } from '.';
 
 const write = (ledgers, decimalMark = '.') => writeReadingsCsv(ledgers, { decimalMark, currency: 'EUR' });
 
 /** Imports as the screen does, with the guessed columns, into the same meter without its readings. */
 function importAgain(text, { meter, tariffs }) {
   const file = readReadingsCsv(text, { ...guessColumns(parseCsvTable(text), meter), unit: meter.unit });
-  const { readings } = planImport(buildLedger(meter, tariffs, []), file);
-  const rows = readings.map((reading, index) =>
-    makeRow('reading', `reading-${index}`, importedFields(meter.id, reading, { settle: true, enteredAt: null })),
-  );
+  const empty = buildLedger(meter, tariffs, []);
+  const { readings } = importRows(empty, planImport(empty, file), { settle: true, enteredAt: null });
+  const rows = readings.map((fields, index) => makeRow('reading', `reading-${index}`, fields));
   return buildLedger(meter, tariffs, rows);
 }
 

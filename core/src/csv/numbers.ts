@@ -1,10 +1,11 @@
-import { PLACES, toDecimal, toFixed, type Decimal } from '../values';
+import { counterLimit, PLACES, toDecimal, toFixed, type Decimal } from '../values';
 import { bareValue } from './cell-text';
 import { openSenses, type Sense } from './settle-form';
 
 export type DecimalMark = '.' | ',';
 
-const MAX_WHOLE_DIGITS = 12;
+/** No stored decimal has more than twelve digits before its mark. */
+const TOO_LARGE = counterLimit(12);
 const USUAL_UNITS = ['kWh', 'm³'];
 
 /** Groups are of three digits, or of two before the last as in India. A grouped number never starts with 0. */
@@ -29,8 +30,8 @@ function readNumber(text: string, mark: DecimalMark): Decimal | null {
   if (whole + fraction === '') return null;
   // Rounding at the last place that is kept turns a spreadsheet's 46.413999999999994 back into 46.414.
   const carry = fraction.charAt(PLACES) >= '5' ? 1n : 0n;
-  const value = toDecimal(toFixed(`0${whole}.${fraction.slice(0, PLACES)}`) + carry);
-  return (value + '.').indexOf('.') > MAX_WHOLE_DIGITS ? null : value;
+  const value = toFixed(`0${whole}.${fraction.slice(0, PLACES)}`) + carry;
+  return value < TOO_LARGE ? toDecimal(value) : null;
 }
 
 /** The ways in which a column of numbers can be read: one, or two if nothing in it tells the decimal mark. */

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { ledgerOf } from '../../test/run-case';
 import { addDays, toDecimal } from '../values';
-import { importedFields, planImport, readReadingsCsv } from '.';
+import { planImport, readReadingsCsv } from '.';
 
 const plan = (text, ledger = {}) =>
   planImport(ledgerOf(ledger), readReadingsCsv(text, { dateColumn: 0, zoneColumns: [1] }));
@@ -43,14 +43,4 @@ it('tells what changes for stored readings, and raises the fee question', () => 
   });
   expect(change.changed.map(({ amount }) => toDecimal(amount))).toEqual(['45']);
   expect(change.feeQuestion.readings).toBe(1);
-});
-
-it('settles only the readings for which the file gives no payment', () => {
-  const { readings } = plan('Date,Gas,Paid,Paid amount\n2024-01-01,1,,\n2024-02-01,2,no,\n2024-03-01,3,yes,7.5');
-  const payments = (settle) =>
-    readings
-      .map((reading) => importedFields('meter', reading, { settle, enteredAt: '2024-04-01T00:00:00.000Z' }))
-      .map(({ paid, paidOn, paidAmount }) => paid && [paidOn, paidAmount]);
-  expect(payments(true)).toEqual([['2024-01-01', null], undefined, ['2024-03-01', '7.5']]);
-  expect(payments(false)).toEqual([undefined, undefined, ['2024-03-01', '7.5']]);
 });

@@ -1,14 +1,8 @@
 import { previewChange, type ChangePreview, type Entry, type Ledger } from '../ledger';
-import { makeRow, type NewFields, type Timestamp } from '../schemas';
+import { makeRow } from '../schemas';
 import { counterLimit, ONE, sum, toFixed, type Fixed } from '../values';
 import type { MeterEvent } from './read-meter-events';
 import type { CsvReading, CsvReadings, SkippedRow } from './read-readings';
-
-export interface ImportSettings {
-  /** Marks a reading for which the file gives no payment as paid in full on its own date. */
-  settle: boolean;
-  enteredAt: Timestamp;
-}
 
 /** A reading as the ledger would hold it after the import. */
 export interface PlannedEntry extends Entry {
@@ -36,17 +30,6 @@ export interface ImportPlan {
 
 const LEAP_FACTOR = 100n;
 const MANY_DROPS_SHARE = 0.1;
-
-/** The row to store for a reading of the file. */
-export function importedFields(
-  meterId: string,
-  { takenOn, values, payment, event }: CsvReading,
-  { settle, enteredAt }: ImportSettings,
-): NewFields<'reading'> {
-  const paid = payment?.paid ?? settle;
-  const paidFields = paid && { paid, paidOn: payment?.paidOn ?? takenOn, paidAmount: payment?.paidAmount ?? null };
-  return { meterId, takenOn, values, enteredAt, ...event, ...paidFields };
-}
 
 /** An earlier device, or the same one before its capacity was corrected, may have had more digits than today's. */
 function mostDigits({ meter, entries }: Ledger, readings: readonly CsvReading[]): number {

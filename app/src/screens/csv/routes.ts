@@ -1,3 +1,10 @@
 import type { Routes } from '@/navigation/routes';
+import { ImportScreen } from './Import.screen';
 
-export const csvRoutes = {} satisfies Routes;
+declare module '@/navigation/routes' {
+  interface ScreenParams {
+    ImportReadings: { meterId: string };
+  }
+}
+
+export const csvRoutes = { ImportReadings: { screen: ImportScreen, path: 'import/:meterId' } } satisfies Routes;

@@ -1,0 +1,60 @@
+import { SKIP_CAUSES, type SkipCause, type SkippedRow } from '@meters/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { ListRow, ListSection } from '@/components/List';
+import { Sheet } from '@/components/Sheet';
+import { Muted } from '@/components/Text';
+import { formatNumber } from '@/lib/format';
+
+const PAGE = 100;
+const NAMED_LINES = 3;
+
+function CauseRow({ cause, rows }: { cause: SkipCause; rows: readonly SkippedRow[] }): ReactElement {
+  const { t } = useTranslation();
+  const [shown, setShown] = useState(0);
+  const title = t(`csv.leftOut.causes.${cause}.title`);
+  const named = rows.slice(0, NAMED_LINES).map(({ line }) => line);
+  const lines = named.join(', ') + (rows.length > NAMED_LINES ? '…' : '');
+  return (
+    <>
+      <ListRow
+        title={title}
+        description={t('csv.leftOut.lines', { count: rows.length, lines })}
+        value={formatNumber(rows.length)}
+        onPress={() => setShown(PAGE)}
+      />
+      <Sheet
+        open={shown > 0}
+        onClose={() => setShown(0)}
+        title={title}
+        subtitle={t(`csv.leftOut.causes.${cause}.text`)}
+      >
+        {rows.slice(0, shown).map(({ line, text }) => (
+          <View key={line} accessible className="flex-row gap-3">
+            <Muted className="min-w-20">{t('csv.leftOut.lines', { count: 1, lines: line })}</Muted>
+            <Muted tone="normal" numberOfLines={3} className="flex-1">
+              {text}
+            </Muted>
+          </View>
+        ))}
+        {shown < rows.length && (
+          <Button variant="secondary" label={t('csv.leftOut.more')} onPress={() => setShown(shown + PAGE)} />
+        )}
+      </Sheet>
+    </>
+  );
+}
+
+export function LeftOutSection({ skipped }: { skipped: readonly SkippedRow[] }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListSection title={t('csv.leftOut.title', { count: skipped.length })}>
+      {SKIP_CAUSES.map((cause) => {
+        const rows = skipped.filter((row) => row.cause === cause);
+        return rows.length > 0 && <CauseRow key={cause} cause={cause} rows={rows} />;
+      })}
+    </ListSection>
+  );
+}

@@ -1,0 +1,64 @@
+import {
+  roundToPlaces,
+  toDecimal,
+  toFixed,
+  type ColumnForm,
+  type CsvOption,
+  type CsvQuestion,
+  type CsvTable,
+  type Day,
+  type Decimal,
+} from '@meters/core';
+import { t } from 'i18next';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { CheckRow, ListSection } from '@/components/List';
+import { formatDay, formatTyped } from '@/lib/format';
+import { columnName } from '../column-name';
+
+interface QuestionSectionProps {
+  table: CsvTable;
+  question: CsvQuestion;
+  onAnswer: (form: ColumnForm) => void;
+}
+
+const FORM_KEYS = { dmy: 'dmy', mdy: 'mdy', ymd: 'ymd', '.': 'dot', ',': 'comma' } as const;
+
+// Spelled so that the senses cannot look as alike as they do in the file.
+const spellDay = (day: Day): string => formatDay(day, { day: 'numeric', month: 'long', year: 'numeric' });
+
+function spellNumber(value: Decimal): string {
+  const whole = toDecimal(roundToPlaces(toFixed(value), 0));
+  return whole === value ? value : t('csv.question.about', { value: formatTyped(value), whole });
+}
+
+export function QuestionSection({ table, question, onAnswer }: QuestionSectionProps): ReactElement {
+  const { kind, column, options, answer } = question;
+  const title = t(`csv.question.${kind}`);
+
+  function describe({ example: { cell, value }, unread }: CsvOption): string {
+    const meaning = kind === 'date-order' ? spellDay(value) : spellNumber(value);
+    const example = t('csv.question.example', { cell, meaning });
+    return unread > 0 ? `${example} ${t('csv.question.unread', { count: unread })}` : example;
+  }
+
+  return (
+    <Card title={title} subtitle={t('csv.question.text', { column: columnName(table, column) })}>
+      <View role="radiogroup" aria-label={title}>
+        <ListSection className="bg-fill">
+          {options.map((option) => (
+            <CheckRow
+              key={option.form}
+              single
+              title={t(`csv.question.forms.${FORM_KEYS[option.form]}`)}
+              description={describe(option)}
+              checked={option.form === answer}
+              onChange={() => onAnswer(option.form)}
+            />
+          ))}
+        </ListSection>
+      </View>
+    </Card>
+  );
+}

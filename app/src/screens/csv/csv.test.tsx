@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+import { addDays } from '@meters/core';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { shareAsync } from 'expo-sharing';
+import { navigation } from '@/navigation/navigation';
+import { shownRows } from '@/stores/shown-rows';
+import { home } from '../../../test/homes';
+import { restartApp, see, startApp, tap } from '../../../test/start-app';
+
+const mockFiles = new Map();
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-file-system', () => {
+  class Entry {
+    constructor(...parts) {
+      this.uri = parts.map((part) => part.uri ?? part).join('/');
+    }
+    create() {}
+    write = (content) => void mockFiles.set(this.uri, Buffer.from(content));
+    bytes = async () => new Uint8Array(mockFiles.get(this.uri));
+    delete = () => void mockFiles.delete(this.uri);
+  }
+  return { File: Entry, Directory: Entry, Paths: { cache: 'file:///cache', document: 'file:///documents' } };
+});
+
+const id = randomUUID();
+const ledger = () => shownRows.getState().ledgers.get(id);
+const stored = () => ledger().entries.map(({ reading }) => [reading.takenOn, ...reading.values]);
+const daily = (count) => Array.from({ length: count }, (_, row) => `${addDays('2020-01-01', row)},${row}`).join('\n');
+
+async function openImport(meter = {}) {
+  await startApp(home([{ id, name: 'Gas', utility: 'gas', unit: 'm³', ...meter }]));
+  await act(async () => navigation.navigate('ImportReadings', { meterId: id }));
+}
+
+async function choose(content, name = 'readings.csv') {
+  const uri = `file:///cache/${name}`;
+  mockFiles.set(uri, Buffer.from(content));
+  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri, name, size: content.length }] });
+  await tap(/Choose (a|another) file/);
+}
+
+test('a German file is previewed, imported as settled, and undone as a whole', async () => {
+  await openImport({ tariffs: { '2024-01-01': 1 }, fixedFee: '5' });
+  await choose(Buffer.from('Datum;Zählerstand\n01.02.2024;1012,5\nkaputt;1050\n15.04.2024;1.104,25', 'latin1'));
+  await see('91.75 m³');
+  await see('Not a date');
+  await see('Line 3');
+  expect(stored()).toEqual([]);
+  expect(mockFiles.size).toBe(0);
+
+  await tap('Import 2 readings');
+  await tap(/Once a month/);
+  await see('Imported 2 readings');
+  expect(stored()).toEqual([
+    ['2024-02-01', '1012.5'],
+    ['2024-04-15', '1104.25'],
+  ]);
+  expect(ledger().entries[1].reading).toMatchObject({ paid: true, paidOn: '2024-04-15', paidAmount: null });
+  expect(ledger().meter.feeBasis).toBe('month');
+
+  await tap('Undo');
+  await see('Import undone');
+  expect(stored()).toEqual([]);
+  expect(ledger().meter.feeBasis).toBeNull();
+});
+
+test('nothing can be imported until each question is answered', async () => {
+  await openImport();
+  await choose('PK', 'readings.xlsx');
+  await see('Save it as CSV first');
+  await choose('01/02/24,298\n01/03/24,350.237');
+  await see('“01/02/24” is February 1, 2024');
+  await see('“01/02/24” is January 2, 2024');
+  await tap(/Month first/, 'radio');
+  expect(screen.getByRole('button', { name: 'Answer the question first' })).toBeDisabled();
+  await tap(/The dot/, 'radio');
+  await tap('Mark as settled', 'switch');
+  await tap('Import 2 readings');
+  await see('Imported 2 readings');
+  expect(stored()).toEqual([
+    ['2024-01-02', '298'],
+    ['2024-01-03', '350.237'],
+  ]);
+  expect(ledger().entries[1].reading.paid).toBe(false);
+});
+
+test('a long import shows progress, and a double tap adds each reading once', async () => {
+  await openImport();
+  await choose(daily(1200));
+  const button = await screen.findByRole('button', { name: 'Import 1,200 readings' });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  await see('Imported 1,200 readings');
+  expect(stored()).toHaveLength(1200);
+});
+
+test('an import that fills the disk is taken back, and the form is kept', async () => {
+  await openImport();
+  await choose(daily(600));
+  for (const disk of jest.requireMock('react-native-mmkv').files.values()) {
+    const set = disk.set.bind(disk);
+    disk.set = (key, value) => {
+      if (value.includes(addDays('2020-01-01', 550))) throw new Error('No space left');
+      set(key, value);
+    };
+  }
+  await tap('Import 600 readings');
+  await see(/^Not saved/);
+  await see('Import 600 readings');
+  expect(stored()).toEqual([]);
+});
