@@ -22,6 +22,7 @@ export interface CsvRow {
 }
 
 export interface CsvTable {
+  delimiter: string;
   /** One name a column, blank where the file gives none. */
   header: readonly string[];
   /** What stands above the first dated row, the header aside. */
@@ -102,7 +103,8 @@ export function parseCsvTable(text: string): CsvTable | CsvRefusal {
   if (text.includes('\u0000')) return { cause: 'not-text' };
 
   const lines = text.replace(/\r\n?/g, '\n');
-  const { rows: all, openQuote } = splitRows(lines, chooseDelimiter(lines), MAX_CSV_ROWS + SAMPLE_ROWS + 1);
+  const delimiter = chooseDelimiter(lines);
+  const { rows: all, openQuote } = splitRows(lines, delimiter, MAX_CSV_ROWS + SAMPLE_ROWS + 1);
   if (openQuote !== null) return { cause: 'open-quote', line: openQuote };
 
   const start = firstDataIndex(all.slice(0, SAMPLE_ROWS));
@@ -120,6 +122,7 @@ export function parseCsvTable(text: string): CsvTable | CsvRefusal {
   const padded = sample.every(({ cells }) => cells.length !== width || !cells.slice(names.length).some(Boolean));
   const length = headerRow && !padded ? names.length : Math.max(width, names.length);
   return {
+    delimiter,
     header: Array.from({ length }, (_, column) => names[column] ?? ''),
     titles: above.filter((row) => row !== headerRow),
     rows,

@@ -18,7 +18,7 @@ const withoutCurrency = (cell: string): string => cell.replace(/^(?:[$€£¥₽
 function findColumns(reader: ColumnReader, header: readonly string[]): Record<'flag' | 'day' | 'amount', number> {
   const flag = columnHeaded(header, HEADINGS.paid);
   const day = columnHeaded(header, HEADINGS.paidOn, 'Date paid', 'Paid date', 'Payment date');
-  const amount = columnHeaded(header, HEADINGS.paidAmount, 'Amount paid', 'Payment');
+  const amount = columnHeaded(header, HEADINGS.paidAmount, 'Amount paid', 'Payment amount');
   // People also head a column of dates or of sums with "Paid".
   const figure = reader.cells(flag).find((cell) => /\d.|[2-9]/.test(cell));
   if (figure !== undefined && parseDateCell(figure) && day < 0) return { flag: -1, day: flag, amount };

@@ -35,6 +35,7 @@ describe('layouts', () => {
     ['blank rows and cells', 'Date,Gas,Note\n\n2024-02-01,1012.5,\n,,\n2024-02-09,,away\n2024-03-15, 1104.25 '],
     ['newest first', 'Date,Gas\n2024-03-15,1104.25\n2024-02-01,1012.5'],
     ['a separator after each row', 'Date,Gas\n2024-02-01,1012.5,\n2024-03-15,1104.25,'],
+    ['a note without a heading', 'Datum;Stand\n01.02.2024;1012,5;neu\n15.03.2024;1104,25'],
     ['a row of totals', 'Date,Gas\n2024-02-01,1012.5\n2024-03-15,1104.25\nTotal,2116.75'],
   ])('reads %s', (_, text) => {
     expect(read(text).readings).toEqual(TWO_READINGS);

@@ -100,12 +100,17 @@ export const matchesFilter = (row: CsvRow, { column, value }: CsvFilter): boolea
   labelKey(cellAt(row, column)) === labelKey(value);
 
 /** A separator inside an unquoted cell, such as a decimal comma, moves every cell after it. */
-const hasExtraCells = ({ cells }: CsvRow, width: number): boolean =>
-  cells.length > width && !cells.slice(0, width).some((cell) => /(^|\s)#/.test(cell));
+function mayBeShifted({ cells }: CsvRow, { header, delimiter }: CsvTable): boolean {
+  if (cells.length <= header.length) return false;
+  const headed = cells.slice(0, header.length);
+  if (headed.some((cell) => /\s#/.test(cell))) return false;
+  // Only a comma can split a figure, so what follows figures alone is a note without a heading.
+  return delimiter === ',' || headed.some((cell) => /[^\d\s.,:/-]/.test(cell));
+}
 
-function causeToPassOver(row: CsvRow, width: number, filter: CsvOptions['filter']): SkipCause | null {
+function causeToPassOver(row: CsvRow, table: CsvTable, filter: CsvOptions['filter']): SkipCause | null {
   if (isComment(row)) return 'comment';
-  if (hasExtraCells(row, width)) return 'extra-cells';
+  if (mayBeShifted(row, table)) return 'extra-cells';
   return filter && !matchesFilter(row, filter) ? 'filtered' : null;
 }
 
@@ -123,11 +128,12 @@ function latestOfEachDay(candidates: readonly Candidate[], skipped: SkippedRow[]
 }
 
 /** Reads a table that is already split, so that a change of column does not split the file again. */
-export function readTableReadings({ header, titles, rows: allRows }: CsvTable, options: CsvOptions): CsvReadings {
+export function readTableReadings(table: CsvTable, options: CsvOptions): CsvReadings {
+  const { header, titles } = table;
   const { dateColumn, zoneColumns, filter, answers, unit, today } = options;
   const skipped = titles.map((row) => skip(row, 'comment'));
-  const rows = allRows.filter((row) => {
-    const cause = causeToPassOver(row, header.length, filter);
+  const rows = table.rows.filter((row) => {
+    const cause = causeToPassOver(row, table, filter);
     if (cause) skipped.push(skip(row, cause));
     return cause === null;
   });

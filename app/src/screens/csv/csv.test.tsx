@@ -2,11 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { addDays } from '@meters/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { shareAsync } from 'expo-sharing';
 import { navigation } from '@/navigation/navigation';
 import { shownRows } from '@/stores/shown-rows';
 import { home } from '../../../test/homes';
-import { restartApp, see, startApp, tap } from '../../../test/start-app';
+import { see, startApp, tap } from '../../../test/start-app';
 
 const mockFiles = new Map();
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
