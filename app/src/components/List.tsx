@@ -1,4 +1,3 @@
-import { Switch } from 'heroui-native/switch';
 import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
@@ -106,9 +105,10 @@ export function ListRow({
 type ToggleProps = RowContent & { checked: boolean; onChange: (checked: boolean) => void; disabled?: boolean };
 
 export function SwitchRow({ checked, onChange, ...row }: ToggleProps): ReactElement {
+  // Drawn, since the whole row is the control and a control inside it would confuse screen readers.
   const picture = (
-    <View aria-hidden pointerEvents="none">
-      <Switch isSelected={checked} focusable={false} tabIndex={-1} />
+    <View className={cn('h-7 w-12 rounded-full p-0.5', checked ? 'items-end bg-accent' : 'items-start bg-muted/50')}>
+      <View className="size-6 rounded-full bg-white" />
     </View>
   );
   return (

@@ -1,12 +1,3 @@
-/* heroui moves the thumb with a logical offset that its web animation does not apply. */
-.switch__thumb {
-  left: 2px !important;
-  transition: left 150ms;
-}
-[aria-checked='true'] .switch__thumb {
-  left: 18px !important;
-}
-
 body {
   background: var(--background);
   /* React Native Web's own stack, which inputs would otherwise miss. */

@@ -1,1 +1,31 @@
-export const home = {} as const;
+export const home = {
+  title: 'Meters',
+  welcome: {
+    title: 'Create your first household',
+    text: 'Add its meters and their prices. From the second reading on, you see at once what you owe.',
+    create: 'Create household',
+    sample: 'Look at a sample home',
+  },
+  sample: {
+    text: 'This is a sample home with made-up readings. Nothing in it is saved or synced.',
+    remove: 'Remove sample',
+  },
+  noMeters: { title: 'Add your first meter', text: 'Electricity, water, gas or heating: anything with a counter.' },
+  switch: '{{name}}, switch household',
+  households: 'Households',
+  thisMonth: 'This month',
+  due: 'Due',
+  read: 'Meters read',
+  readOf: '{{read}} of {{all}}',
+  leftOut_one: 'Leaves out 1 reading with no amount.',
+  leftOut_other: 'Leaves out {{count}} readings with no amount.',
+  send: 'Send',
+  noReadings: 'No readings yet',
+  noReadingThisMonth: 'No reading this month',
+  lastReading: 'Last reading',
+  daysSince_zero: 'Read today',
+  daysSince_one: 'Read yesterday',
+  daysSince_other: 'Read {{count}} days ago',
+  statisticsFor: 'Statistics for {{name}}',
+  archived: 'Archived meters',
+} as const;

@@ -11,6 +11,7 @@ export const settings = {
     title_other: '{{count}} stored records could not be read',
     text: 'What could not be read is kept apart on this device, unchanged. Everything else works as usual.',
     saveCopy: 'Save a copy',
-    seeSettings: 'Details in Settings',
+    copyFailed: 'The copy could not be saved.',
+    dismiss: 'Show only in Settings',
   },
 } as const;

@@ -1,7 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
 import { TabLayout } from '@/layouts/Tab.layout';
+import { useHousehold, useHouseholdLedgers } from '@/stores/household';
+import { SetAsideNotice } from '../settings/components/SetAsideNotice';
+import { ActionTiles } from './components/ActionTiles';
+import { ArchivedMeters } from './components/ArchivedMeters';
+import { HouseholdSwitcher } from './components/HouseholdSwitcher';
+import { MeterCard } from './components/MeterCard';
+import { MonthSummary } from './components/MonthSummary';
+import { SampleNotice } from './components/SampleNotice';
+import { Welcome } from './components/Welcome';
 
-// SLOT
 export function HomeScreen(): ReactElement {
-  return <TabLayout title="Home">{null}</TabLayout>;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const household = useHousehold();
+  const ledgers = useHouseholdLedgers();
+  const active = ledgers.filter(({ meter }) => !meter.archived);
+
+  return (
+    <TabLayout title={household ? <HouseholdSwitcher household={household} /> : t('home.title')}>
+      <SetAsideNotice dismissible />
+      <SampleNotice />
+      {!household && <Welcome />}
+      {household && active.length === 0 && (
+        <EmptyState icon={Gauge} title={t('home.noMeters.title')} text={t('home.noMeters.text')}>
+          <Button icon={Plus} label={t('meters.add')} onPress={() => navigation.navigate('MeterEditor')} />
+        </EmptyState>
+      )}
+      {active.length > 0 && (
+        <>
+          <MonthSummary ledgers={ledgers} />
+          <ActionTiles />
+        </>
+      )}
+      {active.map((ledger) => (
+        <MeterCard key={ledger.meter.id} ledger={ledger} />
+      ))}
+      <ArchivedMeters ledgers={ledgers.filter(({ meter }) => meter.archived)} />
+    </TabLayout>
+  );
 }

@@ -1,3 +1,25 @@
 import type { Routes } from '@/navigation/routes';
+import { MeterHistoryScreen } from './MeterHistory.screen';
+import { ReadingEditorScreen } from './ReadingEditor.screen';
 
-export const readingRoutes = {} satisfies Routes;
+declare module '@/navigation/routes' {
+  interface ScreenParams {
+    /** With `readingId`, that reading's sheet is open. */
+    MeterHistory: { meterId: string; readingId?: string };
+    /** `meterIds` are the meters to walk through, and `draft` is a form that the camera interrupted. */
+    ReadingEditor:
+      { meterId?: string; readingId?: string; takenOn?: string; meterIds?: string[]; draft?: string } | undefined;
+  }
+}
+
+export const readingRoutes = {
+  MeterHistory: { screen: MeterHistoryScreen, path: 'history' },
+  ReadingEditor: {
+    screen: ReadingEditorScreen,
+    path: {
+      path: 'reading',
+      parse: { meterIds: (ids: string) => ids.split(',') },
+      stringify: { meterIds: (ids: string[]) => ids.join() },
+    },
+  },
+} satisfies Routes;

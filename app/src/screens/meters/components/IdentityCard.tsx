@@ -1,0 +1,61 @@
+import { UTILITIES, type Utility } from '@meters/core';
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Chips } from '@/components/fields/Chips';
+import { Field } from '@/components/fields/Field';
+import { TextField } from '@/components/fields/TextField';
+import { UTILITY_ICONS } from '@/components/TintedIcon';
+import { presetOf, type MeterForm } from '../meter-form';
+
+export function IdentityCard({ isNew }: { isNew: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { control, getValues, setValue } = useFormContext<MeterForm>();
+  const utility = useWatch({ control, name: 'utility' });
+
+  /** Fills in what the user has not changed. */
+  function chooseUtility(chosen: Utility): void {
+    setValue('utility', chosen, { shouldDirty: true });
+    for (const name of isNew ? (['name', 'unit', 'digitCapacity'] as const) : []) {
+      if (getValues(name) === presetOf(utility)[name]) setValue(name, presetOf(chosen)[name]);
+    }
+  }
+
+  return (
+    <Card>
+      <Field label={t('meters.utility')}>
+        <Chips
+          label={t('meters.utility')}
+          options={UTILITIES.map((value) => ({
+            value,
+            label: t(`common.utility.${value}`),
+            icon: UTILITY_ICONS[value],
+          }))}
+          value={utility}
+          onChange={chooseUtility}
+        />
+      </Field>
+      <View className="flex-row gap-3">
+        <TextField control={control} name="name" label={t('meters.name')} className="flex-1" />
+        <TextField
+          control={control}
+          name="unit"
+          label={t('meters.unit')}
+          autoCapitalize="none"
+          autoCorrect={false}
+          className="w-24"
+        />
+      </View>
+      <TextField
+        control={control}
+        name="serial"
+        label={t('meters.serial')}
+        hint={t('meters.optional')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,131 @@
+import { daySchema, findEntry, readingOn, type Day, type Ledger } from '@meters/core';
+import Send from 'lucide-react-native/icons/send';
+import { useState, type ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { Button } from '@/components/Button';
+import { UtilityIcon } from '@/components/TintedIcon';
+import { MissingLayout } from '@/layouts/Missing.layout';
+import { PageLayout } from '@/layouts/Page.layout';
+import { today } from '@/lib/today';
+import type { ScreenProps } from '@/navigation/routes';
+import { useHousehold, useLedger } from '@/stores/household';
+import { useRows } from '@/stores/shown-rows';
+import { DateCard } from './components/DateCard';
+import { LiveAmount, LiveCalculation } from './components/LiveCalculation';
+import { MeterPicker } from './components/MeterPicker';
+import { ReplacementCard } from './components/ReplacementCard';
+import { ValuesCard } from './components/ValuesCard';
+import { useReadingEditor, type EditorStart } from './hooks/useReadingEditor';
+
+type Props = ScreenProps<'ReadingEditor'>;
+
+/** The first meter of the round, after the current one and then from the start, that has no reading on the day. */
+function nextUnread(round: readonly Ledger[], day: Day, current?: Ledger): Ledger | undefined {
+  const position = current ? round.indexOf(current) : -1;
+  return [...round.slice(position + 1), ...round.slice(0, Math.max(position, 0))].find(
+    (ledger) => !readingOn(ledger, day),
+  );
+}
+
+function Editor({
+  start,
+  round,
+  navigation,
+  route,
+}: Props & { start: EditorStart; round: readonly Ledger[] }): ReactElement {
+  const { t } = useTranslation();
+  const editor = useReadingEditor(start);
+  const { form, typed, submit } = editor;
+  const { meter } = start.ledger;
+  const busy = form.formState.isSubmitting;
+  const next = start.saved ? undefined : nextUnread(round, typed.takenOn, start.ledger);
+
+  const openMeter = (meterId: string): void =>
+    navigation.replace('ReadingEditor', { meterId, meterIds: route.params?.meterIds, takenOn: typed.takenOn });
+  const isOverAnotherForm = (): boolean => navigation.getState().routes.at(-2)?.name === 'ReadingEditor';
+  const saveAndClose = (): Promise<void> =>
+    submit(() => (isOverAnotherForm() ? navigation.goBack() : navigation.popTo('MeterHistory', { meterId: meter.id })));
+
+  return (
+    <FormProvider {...form}>
+      <PageLayout
+        title={meter.name}
+        subtitle={t(start.saved ? 'readings.edit' : 'readings.add')}
+        actions={
+          !start.saved && round.length > 1 ? (
+            <MeterPicker round={round} meterId={meter.id} onChoose={openMeter} />
+          ) : (
+            <UtilityIcon utility={meter.utility} />
+          )
+        }
+        footer={
+          <>
+            <LiveAmount entry={editor.entry} unit={meter.unit} />
+            <View className="flex-row gap-2">
+              {next && (
+                <Button
+                  variant="secondary"
+                  label={t('readings.saveAndNext')}
+                  disabled={busy}
+                  onPress={() => submit(() => openMeter(next.meter.id))}
+                  className="flex-2"
+                />
+              )}
+              <Button label={t('common.save')} busy={busy} onPress={saveAndClose} className="flex-1" />
+            </View>
+          </>
+        }
+      >
+        <ValuesCard editor={editor} onDone={saveAndClose} />
+        {typed.replaced && <ReplacementCard editor={editor} />}
+        <LiveCalculation editor={editor} />
+        <DateCard editor={editor} saved={start.saved} />
+        {editor.payment.fields}
+        <Button
+          variant="secondary"
+          icon={Send}
+          label={t('readings.saveAndSend')}
+          disabled={busy}
+          onPress={() => submit((readingId) => navigation.replace('Send', { meterIds: [meter.id], readingId }))}
+        />
+      </PageLayout>
+    </FormProvider>
+  );
+}
+
+export function ReadingEditorScreen(props: Props): ReactElement {
+  const { meterId, meterIds, readingId, takenOn, draft } = props.route.params ?? {};
+  const shownHouseholdId = useHousehold()?.id;
+  const householdId = useLedger(meterId)?.meter.householdId ?? shownHouseholdId;
+  const round = useRows(
+    useShallow(({ ledgers }) =>
+      [...ledgers.values()].filter(
+        ({ meter }) => !meter.archived && (meterIds ? meterIds.includes(meter.id) : meter.householdId === householdId),
+      ),
+    ),
+  );
+  const [firstUnreadId] = useState(() => (nextUnread(round, today()) ?? round[0])?.meter.id);
+  const ledger = useLedger(meterId ?? firstUnreadId);
+  if (!ledger) return <MissingLayout />;
+  return (
+    <OpenedEditor
+      key={`${ledger.meter.id}/${readingId}`}
+      {...props}
+      round={round}
+      readingId={readingId}
+      start={{ ledger, takenOn: daySchema.safeParse(takenOn).data, draft }}
+    />
+  );
+}
+
+function OpenedEditor({
+  readingId,
+  start,
+  ...props
+}: Props & { readingId?: string; start: Omit<EditorStart, 'saved'>; round: readonly Ledger[] }): ReactElement {
+  const [saved] = useState(() => (readingId ? findEntry(start.ledger, readingId)?.reading : undefined));
+  return readingId && !saved ? <MissingLayout /> : <Editor {...props} start={{ ...start, saved }} />;
+}

@@ -1,0 +1,24 @@
+import { balanceOf, lastSoundEntry, type Ledger } from '@meters/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Figure, Muted } from '@/components/Text';
+import { UtilityIcon } from '@/components/TintedIcon';
+import { useMoney } from '@/stores/currency';
+
+export function HistorySummary({ ledger }: { ledger: Ledger }): ReactElement | null {
+  const { t } = useTranslation();
+  const money = useMoney();
+  if (!lastSoundEntry(ledger)?.previous) return null;
+  const { due, credit } = balanceOf(ledger);
+  return (
+    <Card className="flex-row items-center">
+      <UtilityIcon utility={ledger.meter.utility} size={52} />
+      <View className="flex-1">
+        <Figure>{money(credit > 0n ? credit : due)}</Figure>
+        <Muted>{t(credit > 0n ? 'readings.credit' : 'readings.due')}</Muted>
+      </View>
+    </Card>
+  );
+}

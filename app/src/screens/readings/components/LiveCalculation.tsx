@@ -1,0 +1,45 @@
+import { soundReadingBefore, type Entry } from '@meters/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Calculation } from '@/components/ledger/Calculation';
+import { formatConsumption } from '@/components/meter-text';
+import { Muted, Strong } from '@/components/Text';
+import { useMoney } from '@/stores/currency';
+import type { ReadingEditor } from '../hooks/useReadingEditor';
+import { PriceNotices } from './PriceNotices';
+
+export function LiveCalculation({ editor: { entry, others, typed } }: { editor: ReadingEditor }): ReactElement {
+  const { t } = useTranslation();
+  if (entry?.consumption) {
+    return (
+      <Card>
+        <Calculation ledger={others} entry={entry} />
+        <PriceNotices ledger={others} entry={entry} />
+      </Card>
+    );
+  }
+  const waiting = entry
+    ? 'readings.live.lower'
+    : soundReadingBefore(others, typed.takenOn)
+      ? 'readings.live.waiting'
+      : 'readings.baselineNote';
+  return (
+    <Card>
+      <Muted>{t(waiting)}</Muted>
+    </Card>
+  );
+}
+
+/** The result in one line, for when the keyboard covers the calculation. */
+export function LiveAmount({ entry, unit }: { entry: Entry | null; unit: string }): ReactElement | null {
+  const money = useMoney();
+  if (!entry?.consumption) return null;
+  return (
+    <View aria-live="polite" className="flex-row items-center justify-between gap-3 px-2">
+      <Muted className="shrink">{formatConsumption(entry.consumption, unit)}</Muted>
+      {entry.amount !== null && <Strong>{money(entry.amount)}</Strong>}
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Meter, Utility } from '../schemas';
+import { addDays, daysBetween, divideRounded, ONE, roundToPlaces, sum, type Fixed } from '../values';
+import type { Entry, Ledger } from './entry';
+import { indexFrom, lastSoundEntry } from './lookup';
+
+const DAYS_IN_YEAR = 365;
+const SURPRISING_FACTOR = 5n;
+
+/** What a new meter of each utility starts with. `monthlyUse` is a round figure for a small home. */
+export const UTILITY_PRESETS: Record<Utility, Pick<Meter, 'unit' | 'digitCapacity'> & { monthlyUse: bigint }> = {
+  electricity: { unit: 'kWh', digitCapacity: 6, monthlyUse: 240n },
+  'cold-water': { unit: 'm³', digitCapacity: 5, monthlyUse: 8n },
+  'hot-water': { unit: 'm³', digitCapacity: 5, monthlyUse: 3n },
+  gas: { unit: 'm³', digitCapacity: 5, monthlyUse: 80n },
+  heating: { unit: 'GJ', digitCapacity: 5, monthlyUse: 3n },
+  other: { unit: '', digitCapacity: 6, monthlyUse: 100n },
+};
+
+/** The use per zone in the last year of readings, and the days that it covers. */
+function recentUse(ledger: Ledger): { zones: Fixed[]; days: bigint } | null {
+  const last = lastSoundEntry(ledger);
+  if (!last?.previous) return null;
+  const recent = ledger.entries
+    .slice(indexFrom(ledger, addDays(last.reading.takenOn, 1 - DAYS_IN_YEAR)))
+    .filter(({ consumption, previous }) => consumption && previous);
+  const from = recent[0]?.previous ?? last.previous;
+  return {
+    zones: last.reading.values.map((_, zone) => sum(recent.map(({ consumption }) => consumption?.[zone] ?? 0n))),
+    days: BigInt(daysBetween(from.takenOn, last.reading.takenOn)),
+  };
+}
+
+/** The use a day that an entry implies, and the meter's usual, if it is over five times that. */
+export function surprisingUse(
+  ledger: Ledger,
+  { reading, previous, consumption }: Entry,
+): { daily: Fixed; usual: Fixed } | null {
+  const recent = recentUse(ledger);
+  if (!recent || !previous || !consumption) return null;
+  const daily = divideRounded(sum(consumption), BigInt(daysBetween(previous.takenOn, reading.takenOn)));
+  const usual = divideRounded(sum(recent.zones), recent.days);
+  return usual > 0n && daily > usual * SURPRISING_FACTOR ? { daily, usual } : null;
+}
+
+/** A month's use per zone: the meter's own average, or else a round figure for its utility. */
+export function typicalMonth({ utility, zoneCount }: Pick<Meter, 'utility' | 'zoneCount'>, ledger?: Ledger): Fixed[] {
+  const recent = ledger && recentUse(ledger);
+  if (recent && sum(recent.zones) > 0n) {
+    return recent.zones.map((used) => roundToPlaces((used * BigInt(DAYS_IN_YEAR)) / (recent.days * 12n), 3));
+  }
+  return Array.from({ length: zoneCount }, () =>
+    roundToPlaces((UTILITY_PRESETS[utility].monthlyUse * ONE) / BigInt(zoneCount), 3),
+  );
+}

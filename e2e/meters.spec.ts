@@ -1,0 +1,116 @@
+import { storedAfter } from '../app/test/memory-disk';
+import { checkLook, expect, field, fill, home, see, shown, startApp, tap, test, twoZoneMeter } from './support/app';
+import { storeOnDevice } from './support/browser';
+
+const today = '2024-08-20';
+const readings = { '2024-06-20': [1000, 500], '2024-07-20': [1100, 550], '2024-08-20': [1200, 600] };
+
+async function editMeter(page) {
+  await tap(page, /^Electricity/);
+  await tap(page, 'More');
+  await tap(page, 'Edit meter');
+}
+
+test('acceptance 12: deleting a household removes all that is in it from the device', async ({ page }) => {
+  await startApp(page, [...home([twoZoneMeter(readings)]), ...home([], { name: 'Cottage' })], { today });
+  await tap(page, /switch household/);
+  await checkLook(page, 'households');
+  await tap(page, 'Flat', 'radio');
+  await tap(page, 'Flat, switch household');
+  await tap(page, /Edit household/);
+  await tap(page, 'Delete household');
+  await see(page, /Its 1 meter and 3 readings go with it/);
+  await tap(page, 'Delete');
+  await see(page, 'Household deleted');
+  await page.reload();
+  await see(page, 'Add your first meter');
+  await tap(page, 'Cottage, switch household');
+  await expect(page.getByRole('radio')).toHaveCount(1);
+});
+
+test('a raised fee leaves earlier readings alone, and an archived meter leaves Home', async ({ page }) => {
+  await startApp(page, home([{ ...twoZoneMeter(readings), fixedFee: '10' }]), { today });
+  await editMeter(page);
+  await expect(page.getByRole('radiogroup', { name: 'Zones' }).getByRole('radio', { name: '3' })).toBeDisabled();
+  await fill(page, 'Fixed monthly fee', '12');
+  await fill(page, 'New fee from', '2024-08-01');
+  await checkLook(page, 'meter-editor-fee');
+  await tap(page, 'Save');
+  await see(page, 'Changes 1 amount.');
+  await tap(page, 'Save');
+  await expect(page.getByRole('button', { name: 'Due: $1,222.00' })).toBeVisible();
+
+  await editMeter(page);
+  await tap(page, 'Archived', 'switch');
+  await see(page, 'Saved');
+  await page.goto('/');
+  await see(page, 'Archived meters');
+  await expect(page.getByRole('button', { name: 'Add reading for Electricity' })).toHaveCount(0);
+});
+
+test('gas billed per kWh gets its price per m³', async ({ page }) => {
+  await startApp(page, home());
+  await tap(page, 'Add meter');
+  await tap(page, 'Gas', 'radio');
+  await expect(field(page, 'Unit')).toHaveValue('m³');
+  await tap(page, 'My bill gives a price per kWh');
+  await fill(page, 'Price per kWh', '0.06');
+  await fill(page, 'kWh per m³', '11.3627');
+  await expect(field(page, 'Price')).toHaveValue('0.681762');
+});
+
+test('a failed write says so and keeps the form', async ({ page }) => {
+  await startApp(page, home([{}]));
+  await tap(page, 'Add reading');
+  await fill(page, 'Reading', '42');
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (...written) {
+      IDBObjectStore.prototype.put = put;
+      put.apply(this, written);
+      this.transaction.abort();
+    };
+  });
+  await tap(page, 'Save');
+  await see(page, /^Not saved/);
+  await expect(field(page, 'Reading')).toHaveValue('42');
+  await tap(page, 'Save');
+  await see(page, 'Baseline');
+});
+
+test('a record that cannot be read is reported, and the app opens', async ({ page }) => {
+  await storeOnDevice(page, [...(await storedAfter(home([{}]))), ['reading/broken', '{"queue":[{"fi']]);
+  await page.goto('/');
+  await see(page, '1 stored record could not be read');
+  await see(page, 'Electricity');
+});
+
+test('only the newest tab writes', async ({ page, context }) => {
+  await startApp(page, home([{}]));
+  const second = await context.newPage();
+  await startApp(second);
+  await see(page, 'Open in another tab');
+  await tap(page, 'Use it here');
+  await see(page, 'Electricity');
+  await see(second, 'Open in another tab');
+});
+
+test('the sample home calculates live, saves nothing and goes in one step', async ({ page }) => {
+  await startApp(page, [], { today });
+  await tap(page, 'Look at a sample home');
+  await checkLook(page, 'home-sample');
+  await page.setViewportSize({ width: 320, height: 640 });
+  await checkLook(page, 'home-narrow');
+  await page.setViewportSize({ width: 390, height: 844 });
+  await tap(page, /^Gas/);
+  await checkLook(page, 'history');
+  await tap(page, 'Add reading');
+  const previous = /[\d.]+/.exec(await shown(page, /^Previous: /).textContent())[0];
+  await fill(page, 'Reading', (Number(previous) + 2).toFixed(3));
+  await see(page, /^2 m³ × /);
+  await tap(page, 'Save');
+  await tap(page, 'Keep looking');
+  await page.goto('/');
+  await tap(page, 'Remove sample');
+  await see(page, 'Create your first household');
+});
