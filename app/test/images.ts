@@ -1,21 +1,27 @@
 import sharp from 'sharp';
 
-const svg = (width, height, shapes) =>
-  Buffer.from(
-    `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 2 2" preserveAspectRatio="none">${shapes}</svg>`,
+/** Four quarters, each given as its channels, enlarged to a size. */
+const quarters = (width, height, pixels) =>
+  sharp(Buffer.from(pixels.flat()), { raw: { width: 2, height: 2, channels: pixels[0].length } }).resize(
+    width,
+    height,
+    {
+      fit: 'fill',
+      kernel: 'nearest',
+    },
   );
 
-const QUARTERS = ['#f00', '#0f0', '#00f', '#000']
-  .map((fill, index) => `<rect x="${index % 2}" y="${index >> 1}" width="1" height="1" fill="${fill}"/>`)
-  .join('');
+const RED = [255, 0, 0];
+const GREEN = [0, 255, 0];
+const BLUE = [0, 0, 255];
+const BLACK = [0, 0, 0];
+const CLEAR = [0, 0, 0, 0];
 
 /** What `cornersOf` gives for a picture from here that stands upright. */
 export const UPRIGHT = ['100', '010', '001', '000'];
 
 export const jpeg = (width = 2400, height = 1800) =>
-  sharp(svg(width, height, QUARTERS))
-    .jpeg()
-    .toBuffer();
+  quarters(width, height, [RED, GREEN, BLUE, BLACK]).jpeg().toBuffer();
 
 /** How a camera lays out the pixels that each EXIF orientation then puts right: mirrored or not, then turned. */
 const SENSOR = { 1: [0, 0], 2: [1, 0], 3: [0, 180], 4: [1, 180], 5: [1, 270], 6: [0, 270], 7: [1, 90], 8: [0, 90] };
@@ -35,7 +41,7 @@ export const jpegWithLocation = async () =>
 
 /** Red at the top left, and nothing elsewhere. */
 export const transparentPng = () =>
-  sharp(svg(601, 400, '<rect width="1" height="1" fill="#f00"/>'))
+  quarters(601, 400, [[...RED, 255], CLEAR, CLEAR, CLEAR])
     .png()
     .toBuffer();
 export const ON_WHITE = ['100', '111', '111', '111'];

@@ -74,3 +74,7 @@ export const standingOf = (ledger: Ledger, entry: Entry): Standing =>
 export const totalDue = (ledgers: readonly Ledger[]): Fixed => sum(ledgers.map((ledger) => balanceOf(ledger).due));
 
 export const dueOn = (standings: readonly Standing[]): Fixed => sum(standings.map(({ due }) => due));
+
+/** What the readings come to now. One with no price counts as what was paid on it. */
+export const amountOfParts = (parts: readonly Standing[]): Fixed =>
+  sum(parts.map(({ entry, paid }) => entry.amount ?? paid));

@@ -47,7 +47,9 @@ export function filterPayments(
     if (filter.year !== null && yearOf(payment.day) !== filter.year) return [];
     if (filter.withoutReceipt && payment.parts.some(({ entry }) => hasPhotos(photos, entry.reading))) return [];
     const matching = payment.parts.filter((part) => isOnMeter(part, filter) && (!search || search(part, payment)));
+    if (matching.length === payment.parts.length) return [payment];
     const [first, ...rest] = matching;
-    return first ? [{ day: payment.day, parts: [first, ...rest], total: sum(matching.map(({ paid }) => paid)) }] : [];
+    const total = sum(matching.map(({ paid }) => paid));
+    return first ? [{ day: payment.day, parts: [first, ...rest], total, wholeTotal: payment.total }] : [];
   });
 }

@@ -9,6 +9,8 @@ export interface Payment {
   day: Day;
   parts: [Standing, ...Standing[]];
   total: Fixed;
+  /** Set where a filter has left out some of its readings. */
+  wholeTotal?: Fixed;
 }
 
 export interface PaymentMonth {
@@ -18,6 +20,10 @@ export interface PaymentMonth {
 }
 
 export const readingsOfParts = (parts: readonly Standing[]): Reading[] => parts.map(({ entry }) => entry.reading);
+
+/** A baseline that is marked paid, as an import may leave it, cost nothing and is no payment. */
+export const isPayment = ({ entry, paid }: Standing): boolean =>
+  entry.reading.paid && (paid > 0n || entry.status !== 'baseline');
 
 /** What is due on all the meters, oldest first. */
 export const listDues = (ledgers: readonly Ledger[]): Standing[] =>
@@ -31,8 +37,8 @@ export function listPayments(ledgers: readonly Ledger[]): Payment[] {
   const shared = new Map<string, Payment>();
   for (const ledger of ledgers) {
     for (const part of balanceOf(ledger).standings) {
-      const { reading, status } = part.entry;
-      if (!reading.paid || (status === 'baseline' && part.paid === 0n)) continue;
+      if (!isPayment(part)) continue;
+      const { reading } = part.entry;
       const day = reading.paidOn ?? reading.takenOn;
       const key = reading.paymentId && reading.paymentId + day;
       const joined = key ? shared.get(key) : undefined;

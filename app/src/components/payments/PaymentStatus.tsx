@@ -1,5 +1,27 @@
-import type { Entry, Ledger } from '@meters/core';
+import { differenceOf, isPayment, standingOf, type Entry, type Ledger } from '@meters/core';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMoney } from '@/stores/currency';
+import { Badge } from '../Badge';
 
-// SLOT
-export const PaymentStatus: (props: { ledger: Ledger; entry: Entry }) => ReactElement | null = () => null;
+/** Paid or due, with the figure wherever it is not the reading's amount. */
+export function PaymentStatus({ ledger, entry }: { ledger: Ledger; entry: Entry }): ReactElement | null {
+  const { t } = useTranslation();
+  const money = useMoney();
+  const standing = standingOf(ledger, entry);
+  const { paid, covered, due } = standing;
+
+  if (due > 0n) {
+    const label =
+      due === entry.amount ? t('payments.status.due') : t('payments.status.stillDue', { amount: money(due) });
+    return <Badge tone="warning" icon={Clock} label={label} />;
+  }
+  if (isPayment(standing)) {
+    const differs = differenceOf(standing) !== null;
+    const label = differs ? t('payments.status.paidAmount', { amount: money(paid) }) : t('payments.status.paid');
+    return <Badge tone="success" icon={Check} label={label} />;
+  }
+  return covered > 0n ? <Badge tone="success" icon={Check} label={t('payments.status.covered')} /> : null;
+}

@@ -1,5 +1,8 @@
-import type { Entry, Ledger } from '@meters/core';
+import { photosOfReadings, type Entry, type Ledger } from '@meters/core';
 import type { ReactElement } from 'react';
+import { usePhotos } from '@/stores/photos';
+import { PhotoStrip } from '../photos/PhotoStrip';
 
-// SLOT
-export const ReceiptThumbnails: (props: { ledger: Ledger; entry: Entry }) => ReactElement | null = () => null;
+export function ReceiptThumbnails({ entry }: { ledger: Ledger; entry: Entry }): ReactElement | null {
+  return <PhotoStrip photos={photosOfReadings(usePhotos(), [entry.reading])} most={4} className="px-4 pb-3" />;
+}

@@ -38,3 +38,11 @@ export function describeDifference(parts: readonly Standing[], money: MoneyForma
     amount: money(abs(difference)),
   });
 }
+
+/** The period, and why less than the amount is due. */
+export function describeDue(standing: Standing, money: MoneyFormat): string {
+  const { entry, due } = standing;
+  if (entry.amount === null || entry.amount === due) return periodOf([standing]);
+  const settled = t('payments.due.settled', { settled: money(entry.amount - due), amount: money(entry.amount) });
+  return `${periodOf([standing])}\n${settled}`;
+}

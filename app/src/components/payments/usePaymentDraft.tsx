@@ -1,6 +1,16 @@
-import type { Fixed, Reading } from '@meters/core';
-import type { ReactElement } from 'react';
+import { paidFields, photosOfReadings, unpaidFields, type Fixed, type PaymentFields, type Reading } from '@meters/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { usePhotos } from '@/stores/photos';
 import type { Edit } from '@/stores/rows/edit';
+import { Card } from '../Card';
+import { toast } from '../feedback/toast';
+import { SwitchRow } from '../List';
+import { PhotoField } from '../photos/PhotoField';
+import { usePhotoDraft } from '../photos/usePhotoDraft';
+import { PaidFields, usePaidForm, type PaidValues } from './PaidFields';
+import { holderOf, toEdits } from './payment-edits';
 
 export interface PaymentDraftOptions {
   /** The reading as the form opened it, if it exists. */
@@ -20,9 +30,54 @@ export interface PaymentDraft {
   edits(amount: Fixed | null): Promise<Edit[] | null>;
 }
 
-// SLOT
-export const usePaymentDraft: (options: PaymentDraftOptions) => PaymentDraft = () => ({
-  fields: null,
-  hasChanges: false,
-  edits: async () => [],
-});
+const switchSchema = z.object({ paid: z.boolean() });
+
+export function usePaymentDraft({ saved, readingId, amount, resumeRoute }: PaymentDraftOptions): PaymentDraft {
+  const { t } = useTranslation();
+  const photos = usePhotos();
+  const draft = usePhotoDraft('ReadingEditor');
+  const form = usePaidForm(saved, draft.restoredValues);
+  const wasPaid = saved?.paid ?? false;
+  const paymentId = saved?.paymentId ?? null;
+  const [paid, setPaid] = useState(() => switchSchema.safeParse(draft.restoredValues).data?.paid ?? wasPaid);
+  const paymentChanged = (form.formState.isDirty && paid) || paid !== wasPaid;
+
+  async function changedFields(finalAmount: Fixed | null): Promise<PaymentFields | 'unchanged' | 'invalid'> {
+    if (!paymentChanged) return 'unchanged';
+    if (!paid) return unpaidFields({ paymentId });
+    const values = await new Promise<PaidValues | null>((resolve) => form.handleSubmit(resolve, () => resolve(null))());
+    return values ? paidFields(values.paidOn, values.amount ?? finalAmount, paymentId) : 'invalid';
+  }
+
+  async function edits(finalAmount: Fixed | null): Promise<Edit[] | null> {
+    const fields = await changedFields(finalAmount);
+    if (fields === 'invalid') {
+      // The fields may be far below the Save button.
+      toast(t('payments.form.invalid'), { isError: true });
+      return null;
+    }
+    return [
+      ...toEdits({ readings: fields === 'unchanged' ? [] : [{ id: readingId, fields }] }),
+      ...(await draft.edits(holderOf({ id: readingId, paid, paymentId }))),
+    ];
+  }
+
+  const fields = (
+    <Card>
+      <SwitchRow
+        title={t('payments.markPaid')}
+        checked={paid}
+        onChange={setPaid}
+        className="min-h-11 px-0 py-0 active:bg-transparent active:opacity-60"
+      />
+      {paid && <PaidFields form={form} fullAmount={amount} />}
+      <PhotoField
+        draft={draft}
+        label={t('payments.receipts')}
+        saved={saved && photosOfReadings(photos, [saved])}
+        formState={() => ({ params: resumeRoute().params, values: { ...form.getValues(), paid } })}
+      />
+    </Card>
+  );
+  return { fields, hasChanges: paymentChanged || draft.hasChanges, edits };
+}

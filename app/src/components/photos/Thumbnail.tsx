@@ -51,7 +51,7 @@ export function Thumbnail({ photo, among, label, more = 0, className, onLeave }:
         <View aria-hidden style={[StyleSheet.absoluteFill, { transform: [{ rotate: `${photo.rotation}deg` }] }]}>
           <Image
             source={{ uri }}
-            alt=""
+            accessibilityLabel=""
             recyclingKey={photo.id}
             cachePolicy="none"
             contentFit="cover"

@@ -41,6 +41,11 @@ export const photoFiles: PhotoFiles = {
     return file && { uri: file.uri, close: () => undefined };
   },
 
+  async dataUri(photo) {
+    const file = existing(photo);
+    return file && `data:image/jpeg;base64,${await file.base64()}`;
+  },
+
   async formPart(photo) {
     const file = existing(photo);
     // React Native's FormData streams a file that is described like this.

@@ -36,6 +36,14 @@ export const photoFiles: PhotoFiles = {
     return { uri, close: () => URL.revokeObjectURL(uri) };
   },
 
+  async dataUri(photo) {
+    const blob = await photoFiles.formPart(photo);
+    if (!blob) return null;
+    const reader = new FileReader();
+    reader.readAsDataURL(blob);
+    return new Promise((resolve) => (reader.onloadend = () => resolve(reader.result as string | null)));
+  },
+
   async formPart(photo) {
     const bytes = await photoFiles.read(photo);
     return bytes && new File([bytes], `${photo.id}.jpg`, { type: 'image/jpeg' });

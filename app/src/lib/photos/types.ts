@@ -24,6 +24,8 @@ export interface PhotoFiles {
   write: (file: PhotoFile, bytes: Bytes) => Promise<void>;
   /** An address for an image view. */
   open: (file: PhotoFile) => Promise<OpenedPhoto | null>;
+  /** The file as text that a page can embed. */
+  dataUri: (file: PhotoFile) => Promise<string | null>;
   /** What this platform's `FormData.append` takes for the file. */
   formPart: (file: PhotoFile) => Promise<Blob | null>;
   /** The ids that have a file of any size. */

@@ -1,7 +1,71 @@
-import type { ReactElement } from 'react';
+import { isPaymentFilterOn, NO_PAYMENT_FILTER, type Ledger } from '@meters/core';
+import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
+import { COLUMN } from '@/layouts/column';
 import { TabLayout } from '@/layouts/Tab.layout';
+import { useHousehold, useLedgersOf } from '@/stores/household';
+import { usePhotos } from '@/stores/photos';
+import { DueCard } from './components/DueCard';
+import { Filters } from './components/Filters';
+import { NothingListed, NothingToPay } from './components/EmptyStates';
+import { PaidHeader, type PaidView } from './components/PaidHeader';
+import { PaidRow } from './components/PaidRow';
+import { usePaymentLists } from './hooks/usePaymentLists';
+import { gridItems, keyOfItem, listItems } from './paid-items';
 
-// SLOT
+function PaymentList({ ledgers }: { ledgers: Ledger[] }): ReactElement {
+  const refreshControl = useSyncRefreshControl();
+  const photos = usePhotos();
+  const [view, setView] = useState<PaidView>('list');
+  const [typedFilter, setFilter] = useState(NO_PAYMENT_FILTER);
+  const filter = useDeferredValue(typedFilter);
+  const isFiltered = isPaymentFilterOn(filter);
+  const { dues, payments, years } = usePaymentLists(ledgers, filter);
+  const items = useMemo(
+    () => (view === 'list' ? listItems(payments) : gridItems(payments, photos)),
+    [view, payments, photos],
+  );
+
+  if (years.length === 0) return <NothingToPay hasMeters={ledgers.length > 0} />;
+  const header = (
+    <View className="gap-4">
+      <Filters filter={typedFilter} onChange={setFilter} ledgers={ledgers} years={years} />
+      <DueCard dues={dues} ledgers={ledgers} isFiltered={isFiltered} />
+      {payments.length > 0 && <PaidHeader payments={payments} view={view} onViewChange={setView} />}
+    </View>
+  );
+  return (
+    <FlashList
+      data={items}
+      renderItem={({ item }) => <PaidRow item={item} />}
+      keyExtractor={keyOfItem}
+      getItemType={({ kind }) => kind}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <NothingListed
+          cause={payments.length > 0 ? 'noReceipts' : isFiltered ? 'noMatch' : 'nonePaid'}
+          onClearFilter={() => setFilter(NO_PAYMENT_FILTER)}
+        />
+      }
+      contentContainerStyle={COLUMN}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={refreshControl}
+    />
+  );
+}
+
 export function PaymentsScreen(): ReactElement {
-  return <TabLayout title="Payments">{null}</TabLayout>;
+  const { t } = useTranslation();
+  const household = useHousehold();
+  const ledgers = useLedgersOf(household?.id);
+  return (
+    <TabLayout title={t('common.tabs.Payments')} subtitle={household?.name} scrolls={false}>
+      <PaymentList key={household?.id} ledgers={ledgers} />
+    </TabLayout>
+  );
 }

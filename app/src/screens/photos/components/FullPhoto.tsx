@@ -47,7 +47,7 @@ export function FullPhoto({ photo, frame }: { photo: Photo; frame: Dimensions })
           {/* Downscaled to the frame, small print would blur when zoomed. */}
           <Image
             source={{ uri }}
-            alt={t('photos.photo')}
+            accessibilityLabel={t('photos.photo')}
             allowDownscaling={false}
             cachePolicy="none"
             style={{ flex: 1 }}

@@ -1,0 +1,16 @@
+import type { Fixed } from '@meters/core';
+import type { ReactElement, ReactNode } from 'react';
+import { Card } from '@/components/Card';
+import { Figure } from '@/components/Text';
+import { useMoney } from '@/stores/currency';
+
+/** A payment's sum, large, over what explains it. */
+export function TotalCard({ total, children }: { total: Fixed; children: ReactNode }): ReactElement {
+  const money = useMoney();
+  return (
+    <Card className="items-center gap-2 py-6">
+      <Figure className="text-center text-4xl">{money(total)}</Figure>
+      {children}
+    </Card>
+  );
+}

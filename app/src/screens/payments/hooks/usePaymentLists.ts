@@ -1,0 +1,62 @@
+import {
+  filterDues,
+  filterPayments,
+  listDues,
+  listPayments,
+  makeDay,
+  yearOf,
+  type Ledger,
+  type Payment,
+  type PaymentFilter,
+  type SearchLanguage,
+  type Standing,
+} from '@meters/core';
+import { t } from 'i18next';
+import { useMemo } from 'react';
+import { formatDay, GROUPING_MARK } from '@/lib/format';
+import { usePhotos } from '@/stores/photos';
+
+let monthNames: string[][] | undefined;
+
+const LANGUAGE: SearchLanguage = {
+  /** In the app's language, and as the device writes them alone and inside a date. */
+  get monthNames() {
+    return (monthNames ??= t('payments.monthNames')
+      .split(' ')
+      .map((name, index) => {
+        const day = makeDay(2000, index + 1, 1);
+        const inDate = formatDay(day, { day: 'numeric', month: 'long' }).replace(/[\d.\s]/g, '');
+        return [name, formatDay(day, { month: 'long' }), inDate];
+      }));
+  },
+  describeMeter: ({ name, utility }) => `${name} ${t(`common.utility.${utility}`)}`,
+  groupingMark: GROUPING_MARK,
+};
+
+export interface PaymentLists {
+  dues: Standing[];
+  payments: Payment[];
+  /** Those with a due or a payment, whatever the filter, newest first. */
+  years: number[];
+}
+
+export function usePaymentLists(ledgers: readonly Ledger[], filter: PaymentFilter): PaymentLists {
+  const photos = usePhotos();
+  const all = useMemo(() => {
+    const dues = listDues(ledgers);
+    const payments = listPayments(ledgers);
+    const years = new Set(
+      [...dues.map(({ entry }) => entry.reading.takenOn), ...payments.map(({ day }) => day)].map(yearOf),
+    );
+    return { dues, payments, years: [...years].sort((a, b) => b - a) };
+  }, [ledgers]);
+
+  return useMemo(
+    () => ({
+      years: all.years,
+      dues: filterDues(all.dues, filter, LANGUAGE),
+      payments: filterPayments(all.payments, filter, LANGUAGE, photos),
+    }),
+    [all, filter, photos],
+  );
+}

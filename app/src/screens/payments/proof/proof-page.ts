@@ -1,0 +1,68 @@
+import { totalPaid, type Attachment, type Day, type Household, type Payment } from '@meters/core';
+import { t } from 'i18next';
+import { meterNamesOf, paidWhen, periodOf } from '@/components/payments/payment-text';
+import { formatDay } from '@/lib/format';
+import type { MoneyFormat } from '@/stores/currency';
+import { markup, type Markup } from './markup';
+import { readingSection } from './proof-reading';
+import { receiptFigure } from './proof-receipt';
+import { PROOF_STYLE } from './proof-style';
+
+export interface ProvenPayment extends Payment {
+  /** A receipt has no `dataUri` where its file is not to be had. */
+  receipts: { photo: Attachment; dataUri: string | null }[];
+}
+
+export interface Proof {
+  title: string;
+  household: Household;
+  payments: readonly ProvenPayment[];
+  madeOn: Day;
+  money: MoneyFormat;
+}
+
+const overview = ({ payments, money }: Proof): Markup => markup`
+  <h2>${t('payments.proof.overview', { count: payments.length })}</h2>
+  <table>${payments.map(
+    ({ parts, total }) => markup`<tr>
+      <td>${paidWhen(parts)}</td><td class="text"><bdi>${meterNamesOf(parts)}</bdi></td>
+      <td class="text">${periodOf(parts)}</td><td>${money(total)}</td>
+    </tr>`,
+  )}</table>`;
+
+function paymentSection({ parts, total, wholeTotal, receipts }: ProvenPayment, money: MoneyFormat): Markup {
+  const when = paidWhen(parts);
+  const figures = receipts.map(({ photo, dataUri }, index) =>
+    receiptFigure(photo, dataUri, t('payments.proof.receipt', { number: index + 1, count: receipts.length, when })),
+  );
+  return markup`<section>
+    <h2 class="spread"><span>${when}</span><span>${money(total)}</span></h2>
+    ${wholeTotal !== undefined && markup`<p class="quiet">${t('payments.proof.partOf', { total: money(wholeTotal) })}</p>`}
+    ${parts.map((part) => readingSection(part, money))}
+    ${receipts.length > 0 ? figures : markup`<p class="quiet">${t('payments.proof.noReceipt')}</p>`}
+  </section>`;
+}
+
+/** A page that needs nothing from outside itself. */
+export function proofPage(proof: Proof): string {
+  const { title, household, payments, madeOn, money } = proof;
+  return markup`<!doctype html>
+<html lang="en">
+<head>
+  <meta charset="utf-8"><meta name="viewport" content="width=device-width">
+  <title>${title}</title><style>${PROOF_STYLE}</style>
+</head>
+<body>
+  <header>
+    <div class="spread"><h1>${t('payments.proof.title')}</h1><p class="large">${money(totalPaid(payments))}</p></div>
+    <div class="spread">
+      <p class="large"><bdi>${household.name}</bdi></p>
+      <p class="quiet">${t('payments.proof.madeOn', { day: formatDay(madeOn) })}</p>
+    </div>
+    ${household.addressLabel && markup`<p><bdi>${household.addressLabel}</bdi></p>`}
+  </header>
+  ${payments.length > 1 && overview(proof)}
+  ${payments.map((payment) => paymentSection(payment, money))}
+</body>
+</html>`.source;
+}
