@@ -4,7 +4,7 @@ import { chmod, cp, readdir, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { sql } from 'kysely';
 import { DATA, flush, lockDataFolder, makePrivateFolder, PRIVATE_FILE } from './config/data-folder';
-import { openSqlite } from './config/database';
+import { checkpoint, openSqlite } from './config/database';
 import { OperatorError } from './config/operator-error';
 import type { Settings } from './config/settings';
 import type { Database } from './config/tables';
@@ -69,7 +69,7 @@ async function prepare(source: string, draft: string): Promise<void> {
     // Before migrating, so that an empty file fails here and does not pass for a server with no accounts.
     await beginEpoch(db);
     await migrate(db);
-    await sql`pragma wal_checkpoint(truncate)`.execute(db);
+    await checkpoint(db);
   } catch (error) {
     throw new OperatorError(`Can't restore ${source}: ${(error as Error).message}`);
   } finally {

@@ -4,6 +4,7 @@ import { isIPv6, type AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import { createApp } from './app';
 import { readSecret } from './config/data-folder';
+import { checkpoint } from './config/database';
 import { createLogger } from './config/logger';
 import { OperatorError } from './config/operator-error';
 import type { Settings } from './config/settings';
@@ -58,6 +59,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
       clearInterval(chores);
       await drain(server);
       await services.background.finish();
+      await checkpoint(storage.db);
       await storage.close();
     };
     return { url, services, close };

@@ -19,7 +19,7 @@ describe.each(DATABASES)('deleting an account on %s', (kind) => {
     for (const { name } of await db.introspection.getTables()) {
       places.push([name, JSON.stringify((await sql`select * from ${sql.table(name)}`.execute(db)).rows)]);
     }
-    for (const [path, bytes] of Object.entries(await readFolder(server.dataDir))) places.push([path, path + bytes]);
+    for (const [path, bytes] of Object.entries(readFolder(server.dataDir))) places.push([path, path + bytes]);
     return places.filter(([, text]) => words.some((word) => text.includes(word))).map(([name]) => name);
   }
 

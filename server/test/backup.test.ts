@@ -19,17 +19,15 @@ describe('backup and restore', () => {
     const before = await phone.pull();
     const saved = await server.backup();
     const late = await phone.addPhoto(receipt);
-    const backedUp = await readFolder(saved);
+    const backedUp = readFolder(saved);
 
     await server.restore(saved);
     const after = await phone.pull();
     expect(after).toEqual({ ...before, epoch: expect.not.stringContaining(before.epoch) });
     expect((await phone.get(`/attachments/${early.id}`)).bytes).toEqual(receipt);
     expect((await phone.get(`/attachments/${late.id}`)).code).toBe('not-found');
-    expect(Object.keys(await readFolder(server.dataDir))).toContainEqual(
-      expect.stringMatching(`^replaced-.*${late.id}`),
-    );
-    expect(await readFolder(saved)).toEqual(backedUp);
+    expect(Object.keys(readFolder(server.dataDir))).toContainEqual(expect.stringMatching(`^replaced-.*${late.id}`));
+    expect(readFolder(saved)).toEqual(backedUp);
 
     await server.restore(saved);
     expect([before.epoch, after.epoch]).not.toContain((await phone.pull()).epoch);

@@ -1,11 +1,11 @@
-import { readdir, readFile } from 'node:fs/promises';
-import { join, relative } from 'node:path';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { join } from 'node:path';
 
-/** Every file under a folder, by its path from there. */
-export async function readFolder(folder: string): Promise<Record<string, Buffer>> {
-  const files = (await readdir(folder, { recursive: true, withFileTypes: true })).filter((entry) => entry.isFile());
-  const paths = files.map(({ parentPath, name }) => join(parentPath, name));
-  return Object.fromEntries(
-    await Promise.all(paths.map(async (path) => [relative(folder, path), await readFile(path)])),
+/** Every file with content under a folder, by its path from there. SQLite's index of its journal holds no data. */
+export const readFolder = (folder: string): Record<string, Buffer> =>
+  Object.fromEntries(
+    readdirSync(folder, { recursive: true, encoding: 'utf8' })
+      .filter((name) => !name.endsWith('-shm') && statSync(join(folder, name)).isFile())
+      .map((name) => [name, readFileSync(join(folder, name))] as const)
+      .filter(([, bytes]) => bytes.length > 0),
   );
-}

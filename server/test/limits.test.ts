@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { WIRE_LIMITS } from '@meters/core';
+import { sql } from 'kysely';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { RATE_LIMITS } from '../src/middleware/rate-limit';
@@ -8,10 +9,10 @@ import { MINUTE, passTime } from './clock';
 import { DATABASES } from './databases';
 import { useServer } from './use-server';
 
+const longNotes = (count: number) => Array.from({ length: count }, () => change('note', { body: 'x'.repeat(10_000) }));
+
 describe.each(DATABASES)('size limits on %s', (kind) => {
   const server = useServer(kind, { ACCOUNT_STORAGE_MB: '1' });
-  const longNotes = (count: number) =>
-    Array.from({ length: count }, () => change('note', { body: 'x'.repeat(10_000) }));
 
   it('takes 1,000 changes, and stores nothing of 1,001', async () => {
     const phone = await register(server);
@@ -73,6 +74,29 @@ describe.each(DATABASES)('size limits on %s', (kind) => {
     for (let count = 0; count < 30; count++) codes.push((await phone.upload(await phone.addPhotoRow(), noise)).code);
     expect(new Set(codes)).toEqual(new Set([undefined, 'storage-full']));
     expect(await phone.push(...longNotes(4))).toEqual([]);
+
+    const message = { id: randomUUID(), text: 'My account is full', appVersion: '1' };
+    expect((await phone.post('/support', formOf({ ...message, screenshot: noise }))).code).toBe('storage-full');
+    expect((await phone.post('/support', formOf(message))).status).toBe(204);
+  });
+});
+
+describe('a full disk', () => {
+  const server = useServer('SQLite');
+
+  it('fails a push whole, keeps reads working, and takes the push once there is room', async () => {
+    const phone = await register(server);
+    await phone.push(note());
+    const limitPages = (pages: number) => sql`pragma max_page_count = ${sql.lit(pages)}`.execute(server.services.db);
+    const changes = [note(), ...longNotes(5)];
+
+    await limitPages(1);
+    expect((await phone.post('/sync/push', { changes })).code).toBe('server-error');
+    expect(await phone.pullAll()).toHaveLength(1);
+    await limitPages(1e6);
+    await phone.push(...changes);
+    await server.restart();
+    expect(await phone.pullAll()).toHaveLength(7);
   });
 });
 

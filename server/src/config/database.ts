@@ -1,4 +1,12 @@
-import { Kysely, PostgresDialect, SqliteAdapter, SqliteDialect } from 'kysely';
+import {
+  Kysely,
+  PostgresDialect,
+  sql,
+  SqliteAdapter,
+  SqliteDialect,
+  type SqliteDatabase,
+  type SqliteStatement,
+} from 'kysely';
 import pg from 'pg';
 import { openPrivateSqlite } from './data-folder';
 import type { Database } from './tables';
@@ -16,8 +24,34 @@ class AtomicSqliteDialect extends SqliteDialect {
   }
 }
 
-export const isSqlite = (db: Pick<Database, 'getExecutor'>): boolean =>
-  db.getExecutor().adapter instanceof SqliteAdapter;
+export const isSqlite = (db: Database): boolean => db.getExecutor().adapter instanceof SqliteAdapter;
+
+/** Longer statements are batches, which come in too many sizes to keep. */
+const MAX_KEPT_STATEMENT_LENGTH = 1000;
+
+/** Kysely compiles a statement anew each time, which costs more than running most of ours. */
+function keepStatements(database: SqliteDatabase): SqliteDatabase {
+  const kept = new Map<string, SqliteStatement>();
+  return {
+    get inTransaction() {
+      return database.inTransaction;
+    },
+    prepare(text) {
+      const statement = kept.get(text) ?? database.prepare(text);
+      if (text.length <= MAX_KEPT_STATEMENT_LENGTH) kept.set(text, statement);
+      return statement;
+    },
+    close() {
+      kept.clear();
+      database.close();
+    },
+  };
+}
+
+/** Moves the journal into the database file and empties it. */
+export async function checkpoint(db: Database): Promise<void> {
+  if (isSqlite(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
+}
 
 export function openSqlite(path: string): Database {
   const database = openPrivateSqlite(path);
@@ -29,7 +63,7 @@ export function openSqlite(path: string): Database {
     pragma secure_delete = on;
     pragma cache_size = -32000;
   `);
-  return new Kysely({ dialect: new AtomicSqliteDialect({ database }) });
+  return new Kysely({ dialect: new AtomicSqliteDialect({ database: keepStatements(database) }) });
 }
 
 export function openPostgres(connectionString: string): Database {

@@ -1,5 +1,4 @@
-import { sql } from 'kysely';
-import { isSqlite } from '../config/database';
+import { checkpoint } from '../config/database';
 import type { Database } from '../config/tables';
 import type { AccountFiles } from './account-files';
 import { revokeLinks } from './identity';
@@ -33,7 +32,7 @@ export class AccountService {
       await this.mail.removeAll(user_id);
       await this.db.deleteFrom('pending_erasure').where('user_id', '=', user_id).execute();
       // The journal still holds old copies of the account's rows.
-      if (isSqlite(this.db)) await sql`pragma wal_checkpoint(truncate)`.execute(this.db);
+      await checkpoint(this.db);
     }
   }
 }

@@ -1,3 +1,4 @@
+import { webcrypto } from 'node:crypto';
 import { WIRE_LIMITS, type Credentials, type LinkSignIn, type SignIn } from '@meters/core';
 import { isAPIError } from 'better-auth/api';
 import { sign, verify } from 'hono/jwt';
@@ -26,11 +27,17 @@ function splitRefreshToken(refreshToken: string): { userId: string; token: strin
 }
 
 export class AuthService {
+  /** Imported once: given text, hono/jwt imports it on every call. */
+  private readonly key: Promise<webcrypto.CryptoKey>;
+
   constructor(
     private readonly db: Database,
     private readonly identity: Identity,
-    private readonly secret: string,
-  ) {}
+    secret: string,
+  ) {
+    const algorithm = { name: 'HMAC', hash: 'SHA-256' };
+    this.key = webcrypto.subtle.importKey('raw', Buffer.from(secret), algorithm, false, ['sign', 'verify']);
+  }
 
   async register(credentials: Credentials): Promise<SignIn> {
     const { token, user } = await this.identity
@@ -89,7 +96,7 @@ export class AuthService {
 
   /** The account behind an access token. Its sign-in is looked up each time, so that ending one takes effect at once. */
   async authenticate(accessToken: string): Promise<string> {
-    const { sub, sid } = (await verify(accessToken, this.secret, 'HS256').catch(() => ({}))) as Partial<Claims>;
+    const { sub, sid } = (await verify(accessToken, await this.key, 'HS256').catch(() => ({}))) as Partial<Claims>;
     if (!sub || !sid) throw unauthorized();
     const session = await this.db.selectFrom('session').select('userId').where('id', '=', sid).executeTakeFirst();
     if (!session) throw await this.whyEnded(sub);
@@ -101,7 +108,7 @@ export class AuthService {
     if (!found) throw token ? await this.whyEnded(userId) : unauthorized();
     const { id, email } = found.user;
     const exp = Math.floor(Date.now() / 1000) + WIRE_LIMITS.accessTokenSeconds;
-    const accessToken = await sign({ sub: id, sid: found.session.id, exp } satisfies Claims, this.secret, 'HS256');
+    const accessToken = await sign({ sub: id, sid: found.session.id, exp } satisfies Claims, await this.key, 'HS256');
     return { accessToken, refreshToken: `${id}.${token}`, user: { id, email } };
   }
 

@@ -31,6 +31,8 @@ export interface Services extends Resources {
 export function createServices(resources: Resources): Services {
   const { settings, db, log, secret, publicUrl } = resources;
   const maxBytes = settings.ACCOUNT_STORAGE_MB * 2 ** 20;
+  // Images stop short of the limit, so that readings still sync when photos have filled an account.
+  const maxBytesForImages = maxBytes * 0.95;
   const background = new Background(log);
   const files = new AccountFiles(settings.DATA_DIR);
   const mail = new MailService(settings, publicUrl, background, log);
@@ -39,8 +41,8 @@ export function createServices(resources: Resources): Services {
     background,
     accounts: new AccountService(db, files, mail),
     auth: new AuthService(db, createIdentity(db, mail, secret, publicUrl), secret),
-    photos: new PhotoService(db, files, maxBytes),
-    support: new SupportService(db, files, mail, maxBytes, settings.SUPPORT_EMAIL),
+    photos: new PhotoService(db, files, maxBytesForImages),
+    support: new SupportService(db, files, mail, maxBytesForImages, settings.SUPPORT_EMAIL),
     sync: new SyncService(db, maxBytes),
   };
 }

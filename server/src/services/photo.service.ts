@@ -8,12 +8,6 @@ import { rowKey, Vault } from './vault';
 
 const KEEP_DELETED_MS = 30 * 24 * 3_600_000;
 
-/** Images stop short of the account's limit, so that readings still sync when photos have filled it. */
-export const IMAGE_SHARE = 0.95;
-
-export const noRoomForImages = (): ApiError =>
-  new ApiError('storage-full', 'This account has no room for more photos. Deleted ones free theirs after 30 days.');
-
 const withStoragePath = (row: StampedRow, storagePath: string | null): StampedRow => ({
   ...row,
   ...applyChange('attachment', row, { fields: { storagePath }, updatedAt: stampAfter(Date.now(), row.updatedAt) }),
@@ -45,8 +39,11 @@ export class PhotoService {
         // The row has the last word: another device may have passed the photo to the next reading.
         await this.refuseCrowdedOwner(vault, userId, (row.fields.ownerId as string | undefined) ?? ownerId);
       }
-      if (!vault.put(withStoragePath(row, storagePath), full.length + thumb.length, this.maxBytes * IMAGE_SHARE)) {
-        throw noRoomForImages();
+      if (!vault.put(withStoragePath(row, storagePath), full.length + thumb.length, this.maxBytes)) {
+        throw new ApiError(
+          'storage-full',
+          'This account has no room for more photos. Deleted ones free theirs in 30 days.',
+        );
       }
       await this.files.write(userId, id, 'thumb', thumb);
       await this.files.write(userId, id, 'photo', full);

@@ -1,9 +1,9 @@
 import type { SupportFields } from '@meters/core';
 import type { Database } from '../config/tables';
 import type { AccountFiles } from './account-files';
+import { ApiError } from './api-error';
 import { readImage } from './images';
 import { APP_NAME, type MailService } from './mail.service';
-import { IMAGE_SHARE, noRoomForImages } from './photo.service';
 import { Vault } from './vault';
 
 const RETRY_MS = 5 * 60_000;
@@ -34,7 +34,9 @@ export class SupportService {
       // The text is taken even from a full account, which may be just what the message is about.
       if (!isNew || !image) return;
       vault.usedBytes += image.length;
-      if (vault.usedBytes > this.maxBytes * IMAGE_SHARE) throw noRoomForImages();
+      if (vault.usedBytes > this.maxBytes) {
+        throw new ApiError('storage-full', 'This account has no room for a screenshot. Send the message without it.');
+      }
       await this.files.write(userId, id, 'screenshot', image);
     });
   }
