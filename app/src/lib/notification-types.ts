@@ -24,7 +24,7 @@ export interface Notifier {
   /** Call before anything else. Android shows the name in its settings. */
   prepare: (channelName: string) => Promise<void>;
   permission: () => Promise<NotificationPermission>;
-  requestPermission: () => Promise<NotificationPermission>;
+  requestPermission: () => Promise<unknown>;
   pendingIds: () => Promise<string[]>;
   /** Replaces a pending notification with the same id. */
   schedule: (notification: LocalNotification) => Promise<void>;

@@ -1,14 +1,9 @@
 import { splitClockTime } from '@meters/core';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { LocalNotification, NotificationPermission, Notifier } from './notification-types';
+import type { LocalNotification, Notifier } from './notification-types';
 
 const channelId = 'reminders';
-
-const toPermission = (answer: Notifications.NotificationPermissionsStatus): NotificationPermission => ({
-  status: answer.status,
-  canAsk: answer.canAskAgain && !answer.granted,
-});
 
 function toTrigger({ at, repeat }: LocalNotification): Notifications.SchedulableNotificationTriggerInput {
   const { DATE, MONTHLY } = Notifications.SchedulableTriggerInputTypes;
@@ -39,9 +34,12 @@ export const notifier: Notifier = {
     }
   },
 
-  permission: async () => toPermission(await Notifications.getPermissionsAsync()),
+  async permission() {
+    const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    return { status, canAsk: canAskAgain && !granted };
+  },
 
-  requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
+  requestPermission: () => Notifications.requestPermissionsAsync(),
 
   pendingIds: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
 

@@ -47,10 +47,7 @@ export const notifier: Notifier = {
 
   permission: async () => currentPermission(),
 
-  async requestPermission() {
-    if (isSupported()) await Notification.requestPermission();
-    return currentPermission();
-  },
+  requestPermission: () => Notification.requestPermission(),
 
   async pendingIds() {
     // After a sleep, what fell due is shown before a new plan can drop it.

@@ -1,3 +1,4 @@
+export * from './insert-tag';
 export * from './keywords';
 export * from './recipient';
 export * from './render-message';

@@ -1,6 +1,6 @@
 import { dialOn, totalAmount, type Entry, type Ledger } from '../ledger';
 import type { Meter } from '../schemas';
-import { toDecimal, toFixed, type Day, type Fixed } from '../values';
+import { toDecimal, type Day, type Decimal, type Fixed } from '../values';
 
 export const TEMPLATE_KEYWORDS = [
   'household',
@@ -32,14 +32,13 @@ export interface MessageReading {
 export interface MessageFormat {
   day: (day: Day) => string;
   money: (amount: Fixed) => string;
+  /** One value a zone, with no grouping. */
+  values: (values: readonly Decimal[]) => string;
   zoneName: (meter: Meter, zone: number) => string;
 }
 
 /** Intl writes no-break spaces and direction marks, and one of them would more than halve an SMS. */
 const plainSpaces = (text: string): string => text.replace(/[\u200e\u200f]/g, '').replace(/\s/g, ' ');
-
-const perZone = (values: readonly Fixed[] | null | undefined): string =>
-  values?.map((value) => toDecimal(value)).join(' / ') ?? MISSING;
 
 /** What a keyword prints. `scope` is one reading inside a block, and all of `chosen` outside. */
 export function keywordText(
@@ -50,6 +49,7 @@ export function keywordText(
 ): string {
   if (scope.length === 0) return MISSING;
   const each = (text: (reading: MessageReading) => string): string => scope.map(text).join(', ');
+  const perZone = (values: readonly Decimal[] | undefined): string => (values ? format.values(values) : MISSING);
   const money = (entries: readonly Entry[]): string =>
     entries.some(({ amount }) => amount === null) ? MISSING : plainSpaces(format.money(totalAmount(entries)));
 
@@ -67,11 +67,11 @@ export function keywordText(
         entry.reading.values.map((_, zone) => format.zoneName(ledger.meter, zone)).join(' / '),
       );
     case 'value':
-      return each(({ entry }) => perZone(entry.reading.values.map(toFixed)));
+      return each(({ entry }) => perZone(entry.reading.values));
     case 'previous':
-      return each(({ entry }) => perZone(entry.previous?.values.map(toFixed)));
+      return each(({ entry }) => perZone(entry.previous?.values));
     case 'consumption':
-      return each(({ entry }) => perZone(entry.consumption));
+      return each(({ entry }) => perZone(entry.consumption?.map((quantity) => toDecimal(quantity))));
     case 'amount':
       return each(({ entry }) => money([entry]));
     case 'total':

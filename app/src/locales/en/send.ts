@@ -1,1 +1,33 @@
-export const send = {} as const;
+export const send = {
+  title: 'Send readings',
+  template: 'Template',
+  manageTemplates: 'Manage templates',
+  meters: 'Meters',
+  reading: '{{values}} on {{day}}',
+  sentOn: 'Sent {{day}}',
+  noReading: 'No reading yet',
+  chooseMeter: 'Choose at least one meter.',
+  by: { sms: 'Send by SMS', email: 'Send by e-mail' },
+  noTemplate: {
+    title: 'Who gets your readings?',
+    text: 'A template holds the recipient and the wording, so that sending takes one tap.',
+  },
+  nothing: { title: 'Nothing to send yet', text: 'Add a reading on Home first, then send it from here.' },
+  noApp: {
+    title: 'No mail/SMS app',
+    sms: 'This device cannot write an SMS. Copy the text and send it to {{recipient}} another way.',
+    email: 'This device has no mail app set up. Copy the text and send it to {{recipient}} another way.',
+  },
+  copy: 'Copy text',
+  copied: 'Text copied',
+  copyFailed: 'The text could not be copied. Select it in the preview instead.',
+  question: {
+    title: 'Was the message sent?',
+    text_one: '“Sent” marks the reading in it as submitted. If no app opened, copy the text.',
+    text_other: '“Sent” marks the {{count}} readings in it as submitted. If no app opened, copy the text.',
+    sent: 'Sent',
+    notSent: 'Not sent',
+  },
+  stamped_one: 'Reading marked as sent',
+  stamped_other: '{{count}} readings marked as sent',
+} as const;

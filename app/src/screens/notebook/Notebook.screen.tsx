@@ -1,7 +1,81 @@
-import type { ReactElement } from 'react';
+import { noteSearch, sortNotes, type Note } from '@meters/core';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, IconButton } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { SearchBox } from '@/components/fields/SearchBox';
+import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
+import { COLUMN } from '@/layouts/column';
 import { TabLayout } from '@/layouts/Tab.layout';
+import { useToday } from '@/lib/today';
+import { useRows } from '@/stores/shown-rows';
+import { ON_ACCENT } from '@/theme/palette';
+import { NoteCard } from './components/NoteCard';
 
-// SLOT
+// A new or newly found note belongs in view at the top, not above what was showing.
+const FOLLOW_THE_TOP = { disabled: true };
+
+function NoteList({ notes }: { notes: readonly Note[] }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const refreshControl = useSyncRefreshControl();
+  const list = useRef<FlashListRef<Note>>(null);
+  const [query, setQuery] = useState('');
+  const search = useMemo(() => noteSearch(sortNotes(notes)), [notes]);
+  const found = useMemo(() => search(query), [search, query]);
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  return (
+    <>
+      <View style={[COLUMN, { paddingBottom: 8 }]}>
+        <SearchBox label={t('notebook.search')} value={query} onChange={changeQuery} />
+      </View>
+      <FlashList
+        ref={list}
+        data={found}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <NoteCard note={item} today={today} />}
+        ListEmptyComponent={
+          <EmptyState icon={SearchX} title={t('notebook.noMatch.title')} text={t('notebook.noMatch.text')} />
+        }
+        contentContainerStyle={{ ...COLUMN, paddingTop: 8 }}
+        maintainVisibleContentPosition={FOLLOW_THE_TOP}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+      />
+    </>
+  );
+}
+
 export function NotebookScreen(): ReactElement {
-  return <TabLayout title="Notebook">{null}</TabLayout>;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const notes = useRows((rows) => rows.notes);
+  const add = { icon: Plus, label: t('notebook.add'), onPress: () => navigation.navigate('NoteEditor') };
+  const isEmpty = notes.length === 0;
+  return (
+    <TabLayout
+      title={t('common.tabs.Notebook')}
+      actions={!isEmpty && <IconButton {...add} color={ON_ACCENT} className="bg-accent" />}
+      scrolls={isEmpty}
+    >
+      {isEmpty ? (
+        <EmptyState icon={NotebookPen} title={t('notebook.empty.title')} text={t('notebook.empty.text')}>
+          <Button {...add} />
+        </EmptyState>
+      ) : (
+        <NoteList notes={notes} />
+      )}
+    </TabLayout>
+  );
 }

@@ -1,3 +1,10 @@
 import type { Routes } from '@/navigation/routes';
+import { NoteEditorScreen } from './NoteEditor.screen';
 
-export const notebookRoutes = {} satisfies Routes;
+declare module '@/navigation/routes' {
+  interface ScreenParams {
+    NoteEditor: { noteId?: string } | undefined;
+  }
+}
+
+export const notebookRoutes = { NoteEditor: { screen: NoteEditorScreen, path: 'note' } } satisfies Routes;

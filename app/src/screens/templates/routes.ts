@@ -1,3 +1,15 @@
 import type { Routes } from '@/navigation/routes';
+import { TemplateEditorScreen } from './TemplateEditor.screen';
+import { TemplatesScreen } from './Templates.screen';
 
-export const templateRoutes = {} satisfies Routes;
+declare module '@/navigation/routes' {
+  interface ScreenParams {
+    Templates: undefined;
+    TemplateEditor: { templateId?: string } | undefined;
+  }
+}
+
+export const templateRoutes = {
+  Templates: { screen: TemplatesScreen, path: 'templates' },
+  TemplateEditor: { screen: TemplateEditorScreen, path: 'template' },
+} satisfies Routes;

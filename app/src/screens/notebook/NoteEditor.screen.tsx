@@ -1,0 +1,73 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { TextField } from '@/components/fields/TextField';
+import { ListRow, ListSection } from '@/components/List';
+import { PhotoField } from '@/components/photos/PhotoField';
+import { usePhotoDraft } from '@/components/photos/usePhotoDraft';
+import { useOpenedRow, useRowEditor, type OpenedRow } from '@/components/useRowEditor';
+import { MissingLayout } from '@/layouts/Missing.layout';
+import { PageLayout } from '@/layouts/Page.layout';
+import type { ScreenProps } from '@/navigation/routes';
+import { askForNotifications } from '@/services/reminders/reschedule';
+import { usePhotos } from '@/stores/photos';
+import { DueSection } from './components/DueSection';
+import { noteFormOf, noteFormSchema, typedNoteSchema } from './note-form';
+
+function NoteEditor({ opened }: { opened: OpenedRow<'note'> }): ReactElement {
+  const { t } = useTranslation();
+  const draft = usePhotoDraft('NoteEditor');
+  const savedPhotos = usePhotos()(opened.id);
+  const { control, formState, getValues, handleSubmit, reset } = useForm({
+    resolver: zodResolver(noteFormSchema(opened.row, draft.hasChanges || savedPhotos.length > 0)),
+    defaultValues: noteFormOf(opened.row),
+  });
+  const { store, remove } = useRowEditor(opened, formState.isDirty || draft.hasChanges);
+
+  // Android may end the app while the camera is open. What was typed then comes back as unsaved changes.
+  useEffect(() => {
+    const { data } = typedNoteSchema.safeParse(draft.restoredValues);
+    if (data) reset(data, { keepDefaultValues: true });
+  }, [draft.restoredValues, reset]);
+
+  const submit = handleSubmit(async (fields) => {
+    const photos = await draft.edits({ ownerType: 'note', ownerId: opened.id });
+    if ((await store(fields, photos)) && fields.reminderOn && !fields.done) void askForNotifications();
+  });
+
+  return (
+    <PageLayout
+      title={t(opened.row ? 'notebook.edit' : 'notebook.add')}
+      footer={<Button label={t('common.save')} busy={formState.isSubmitting} onPress={submit} />}
+    >
+      <Card>
+        <TextField control={control} name="title" label={t('notebook.title')} />
+        <TextField control={control} name="body" label={t('notebook.body')} multiline inputClassName="min-h-44" />
+      </Card>
+      <DueSection control={control} />
+      <Card>
+        <PhotoField
+          draft={draft}
+          label={t('notebook.photos')}
+          hint={t('notebook.photosHint')}
+          saved={savedPhotos}
+          formState={() => ({ params: { noteId: opened.row?.id }, values: getValues() })}
+        />
+      </Card>
+      {opened.row && (
+        <ListSection>
+          <ListRow danger icon={Trash} title={t('notebook.delete')} onPress={remove} />
+        </ListSection>
+      )}
+    </PageLayout>
+  );
+}
+
+export function NoteEditorScreen({ route }: ScreenProps<'NoteEditor'>): ReactElement {
+  const opened = useOpenedRow('note', route.params?.noteId);
+  return opened ? <NoteEditor opened={opened} /> : <MissingLayout />;
+}

@@ -1,0 +1,98 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { LAST_DAY_OF_MONTH, remindedMeters, reminderTable, type Fields } from '@meters/core';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Chips } from '@/components/fields/Chips';
+import { Field } from '@/components/fields/Field';
+import { MomentField } from '@/components/fields/MomentField';
+import { Segmented } from '@/components/fields/Segmented';
+import { ListRow, ListSection, SwitchRow } from '@/components/List';
+import { useOpenedRow, useRowEditor, type OpenedRow } from '@/components/useRowEditor';
+import { MissingLayout } from '@/layouts/Missing.layout';
+import { PageLayout } from '@/layouts/Page.layout';
+import type { ScreenProps } from '@/navigation/routes';
+import { askForNotifications } from '@/services/reminders/reschedule';
+import { useHousehold } from '@/stores/household';
+import { MeterChecklist } from './components/MeterChecklist';
+import { useActiveMeters } from './hooks/useActiveMeters';
+
+const KINDS = reminderTable.fields.shape.kind.options;
+const DAYS = Array.from({ length: 28 }, (_, index) => ({ value: index + 1, label: String(index + 1) }));
+
+function ReminderEditor({ opened }: { opened: OpenedRow<'reminder'> }): ReactElement {
+  const { t } = useTranslation();
+  const meters = useActiveMeters();
+  const household = useHousehold();
+  const meterIds = meters.filter(({ householdId }) => householdId === household?.id).map(({ id }) => id);
+  const schema = reminderTable.fields.refine((fields) => remindedMeters(fields, meters).length > 0, {
+    path: ['meterIds'],
+    error: t('reminders.chooseMeter'),
+  });
+  const { control, formState, handleSubmit } = useForm<Fields<'reminder'>>({
+    resolver: zodResolver(schema),
+    defaultValues: opened.row ?? { kind: 'enter', meterIds, dayOfMonth: 25, time: '18:00', enabled: true },
+  });
+  const { value: kind, onChange: setKind } = useController({ control, name: 'kind' }).field;
+  const { value: day, onChange: setDay } = useController({ control, name: 'dayOfMonth' }).field;
+  const { value: enabled, onChange: setEnabled } = useController({ control, name: 'enabled' }).field;
+  const { store, remove } = useRowEditor(opened, formState.isDirty);
+
+  const submit = handleSubmit(async (fields) => {
+    if ((await store(fields)) && fields.enabled) void askForNotifications();
+  });
+
+  return (
+    <PageLayout
+      title={t(opened.row ? 'reminders.edit' : 'reminders.add')}
+      footer={meters.length > 0 && <Button label={t('common.save')} busy={formState.isSubmitting} onPress={submit} />}
+    >
+      {meters.length === 0 ? (
+        <EmptyState icon={Gauge} title={t('reminders.noMeters.title')} text={t('reminders.noMeters.text')} />
+      ) : (
+        <>
+          <Card>
+            <Field label={t('reminders.kind')}>
+              <Segmented
+                label={t('reminders.kind')}
+                options={KINDS.map((value) => ({ value, label: t(`reminders.kinds.${value}`) }))}
+                value={kind}
+                onChange={setKind}
+              />
+            </Field>
+          </Card>
+          <MeterChecklist control={control} meters={meters} />
+          <Card>
+            <Field label={t('reminders.day')}>
+              <Chips
+                label={t('reminders.day')}
+                options={[...DAYS, { value: LAST_DAY_OF_MONTH, label: t('reminders.lastDay') }]}
+                value={day}
+                onChange={setDay}
+              />
+            </Field>
+            <MomentField control={control} name="time" mode="time" label={t('reminders.time')} />
+          </Card>
+          <ListSection>
+            <SwitchRow title={t('reminders.enabled')} checked={enabled} onChange={setEnabled} />
+          </ListSection>
+        </>
+      )}
+      {opened.row && (
+        <ListSection>
+          <ListRow danger icon={Trash} title={t('reminders.delete')} onPress={remove} />
+        </ListSection>
+      )}
+    </PageLayout>
+  );
+}
+
+export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): ReactElement {
+  const opened = useOpenedRow('reminder', route.params?.reminderId);
+  return opened ? <ReminderEditor opened={opened} /> : <MissingLayout />;
+}

@@ -1,0 +1,52 @@
+import type { Reading, Template } from '@meters/core';
+import { setStringAsync } from 'expo-clipboard';
+import { t } from 'i18next';
+import { ask } from '@/components/feedback/ask';
+import { save } from '@/components/feedback/save';
+import { toast } from '@/components/feedback/toast';
+import { composeMail, composeSms } from '@/lib/composers';
+import type { OutgoingMessage } from '@/lib/message-links';
+import { update } from '@/stores/rows/edit';
+
+async function copy({ subject, body }: OutgoingMessage): Promise<void> {
+  const copied = await setStringAsync(subject ? `${subject}\n\n${body}` : body).catch(() => false);
+  toast(t(copied ? 'send.copied' : 'send.copyFailed'), { isError: !copied });
+}
+
+/** Offers the copy here too, because a browser does not tell whether any app opened. */
+async function confirmSent(message: OutgoingMessage, count: number): Promise<boolean> {
+  const answer = await ask({
+    title: t('send.question.title'),
+    text: t('send.question.text', { count }),
+    choices: [
+      { value: 'sent', label: t('send.question.sent') },
+      { value: 'copy', label: t('send.copy'), variant: 'secondary' },
+    ],
+    cancelLabel: t('send.question.notSent'),
+  });
+  if (answer !== 'copy') return answer === 'sent';
+  await copy(message);
+  return confirmSent(message, count);
+}
+
+/** Opens the composer, then stamps the readings if the user says that the message left. Gives whether it stamped. */
+export async function sendMessage(
+  channel: Template['channel'],
+  message: OutgoingMessage,
+  readings: readonly Reading[],
+): Promise<boolean> {
+  if ((await (channel === 'sms' ? composeSms : composeMail)(message)) === 'unavailable') {
+    const wantsCopy = await ask({
+      title: t('send.noApp.title'),
+      text: t(`send.noApp.${channel}`, { recipient: message.recipient }),
+      choices: [{ value: true, label: t('send.copy') }],
+    });
+    if (!wantsCopy) return false;
+    await copy(message);
+  }
+  if (!(await confirmSent(message, readings.length))) return false;
+
+  const submittedAt = new Date().toISOString();
+  const stamps = readings.map((reading) => update('reading', reading, { submittedAt }));
+  return (await save(stamps, { done: t('send.stamped', { count: readings.length }), undoable: true })) !== null;
+}

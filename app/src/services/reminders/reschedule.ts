@@ -1,0 +1,68 @@
+import { planAlerts, summariseNote, type AlertRows, type AlertSource, type PlannedAlert } from '@meters/core';
+import { t } from 'i18next';
+import type { LocalNotification } from '@/lib/notification-types';
+import { notifier } from '@/lib/notifications';
+import { useNotificationState } from '@/stores/notification-state';
+import { shownRows } from '@/stores/shown-rows';
+
+const NO_ROWS: AlertRows = { reminders: [], notes: [], meters: [] };
+
+export function alertRows(): AlertRows {
+  const { reminders, notes, ledgers } = shownRows.getState();
+  return { reminders, notes, meters: [...ledgers.values()].map(({ meter }) => meter) };
+}
+
+function wording(source: AlertSource): Pick<LocalNotification, 'title' | 'body'> {
+  if (source.table === 'reminder') {
+    return { title: t(`reminders.alert.${source.row.kind}`), body: source.meters.map(({ name }) => name).join(', ') };
+  }
+  const { headline, excerpt } = summariseNote(source.row);
+  return { title: headline || t('notebook.untitled'), body: excerpt };
+}
+
+const toNotification = ({ source, ...timing }: PlannedAlert): LocalNotification => ({
+  ...timing,
+  ...wording(source),
+  data: { rowId: source.row.id },
+});
+
+async function applyPlan(): Promise<void> {
+  await notifier.prepare(t('reminders.title'));
+  const permission = await notifier.permission();
+  useNotificationState.setState({ permission });
+  const pendingIds = await notifier.pendingIds();
+  const { schedule, cancel } = planAlerts(
+    permission.status === 'granted' ? alertRows() : NO_ROWS,
+    pendingIds,
+    Date.now(),
+  );
+  // Cancelling comes first, to make room under the cap. One refusal must not hold back the others.
+  const results = [
+    ...(await Promise.allSettled(cancel.map(notifier.cancel))),
+    ...(await Promise.allSettled(schedule.map(toNotification).map(notifier.schedule))),
+  ];
+  useNotificationState.setState({ failed: results.some(({ status }) => status === 'rejected') });
+}
+
+let latest: Promise<void> = Promise.resolve();
+let isWaiting = false;
+
+/** Brings the system's pending notifications in line with the rows. Runs never overlap, and waiting ones merge. */
+export function reschedule(): Promise<void> {
+  if (isWaiting) return latest;
+  isWaiting = true;
+  latest = latest
+    .then(() => {
+      isWaiting = false;
+      return applyPlan();
+    })
+    .catch(() => useNotificationState.setState({ failed: true }));
+  return latest;
+}
+
+/** Shows the system's prompt, if it has one left to show. */
+export async function askForNotifications(): Promise<void> {
+  // Whatever came of the prompt, rescheduling reads the permission afresh and reports a failure.
+  if (useNotificationState.getState().permission?.canAsk) await notifier.requestPermission().catch(() => undefined);
+  await reschedule();
+}
