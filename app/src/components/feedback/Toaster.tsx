@@ -1,12 +1,15 @@
 import { Toast, useToast } from 'heroui-native/toast';
 import { useEffect } from 'react';
-import { Pressable } from 'react-native';
+import { Platform, Pressable } from 'react-native';
 import { Body, Strong } from '../Text';
 import { useLatestToast, type ToastMessage } from './toast';
 
+// On the web, Reanimated leaves an element that it has animated in at the wrong place.
+const ANIMATION = Platform.OS === 'web' ? 'disable-all' : undefined;
+
 const durationOf = ({ action, isError }: ToastMessage): number => (action || isError ? 8000 : 2500);
 
-/** Shows what `toast` says. Only the action takes taps, so a toast never blocks the screen under it. */
+/** Shows what `toast` says. */
 export function Toaster(): null {
   const { toast } = useToast();
   useEffect(
@@ -20,6 +23,7 @@ export function Toaster(): null {
           component: (props) => (
             <Toast
               {...props}
+              animation={ANIMATION}
               role={isError ? 'alert' : 'status'}
               className="w-full max-w-md flex-row items-center gap-3 self-center bg-default py-0"
             >

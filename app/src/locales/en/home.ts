@@ -2,7 +2,7 @@ export const home = {
   title: 'Meters',
   welcome: {
     title: 'Create your first household',
-    text: 'Add its meters and their prices. From the second reading on, you see at once what you owe.',
+    text: 'Add its meters and prices, and see what you owe as soon as you read them.',
     create: 'Create household',
     sample: 'Look at a sample home',
   },

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { daySchema, makeRow, stampAfter, type Ledger, type Tariff } from '@meters/core';
+import { daySchema, makeRow, type Ledger, type Tariff } from '@meters/core';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -14,7 +14,7 @@ import { ListRow, ListSection } from '@/components/List';
 import { MissingLayout } from '@/layouts/Missing.layout';
 import { PageLayout } from '@/layouts/Page.layout';
 import { newId } from '@/lib/ids';
-import { today } from '@/lib/today';
+import { nowOrAfter, today } from '@/lib/today';
 import type { ScreenProps } from '@/navigation/routes';
 import { useMoney } from '@/stores/currency';
 import { useLedger } from '@/stores/household';
@@ -55,7 +55,7 @@ function TariffEditor(props: TariffEditorProps): ReactElement {
   const submit = form.handleSubmit(async ({ tariff }) => {
     // Of two versions with one start date this one must count, whatever the other device's clock said.
     const rival = ledger.tariffs.filter(({ validFrom }) => validFrom === tariff.validFrom).at(-1);
-    const fields = { ...tariff, meterId: meter.id, enteredAt: stampAfter(Date.now(), rival?.enteredAt) };
+    const fields = { ...tariff, meterId: meter.id, enteredAt: nowOrAfter(rival?.enteredAt) };
     const edit = opened ? update('tariff', opened, fields) : insert('tariff', newId(), fields);
     const confirmed = await confirmChange(ledger, { tariffs: [makeRow('tariff', edit.id, fields)] }, money);
     if (confirmed && (await save([edit, ...confirmed.feeEdits], { done: t('common.saved') }))) leave();

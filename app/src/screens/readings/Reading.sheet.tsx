@@ -1,4 +1,4 @@
-import { daysBetween, readingOn, stampAfter, type Entry, type Ledger, type Reading } from '@meters/core';
+import { daysBetween, readingOn, type Entry, type Ledger, type Reading } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -17,6 +17,7 @@ import { planReadingDeletion } from '@/components/payments/reading-deletion';
 import { Sheet } from '@/components/Sheet';
 import { Muted } from '@/components/Text';
 import { formatDay, formatMoment, formatValues } from '@/lib/format';
+import { nowOrAfter } from '@/lib/today';
 import { useMoney } from '@/stores/currency';
 import { update } from '@/stores/rows/edit';
 import { PriceNotices } from './components/PriceNotices';
@@ -34,7 +35,7 @@ function DuplicateNotice({ ledger, reading }: { ledger: Ledger; reading: Reading
   if (!counting) return null;
 
   async function makeItCount(rival: Reading): Promise<void> {
-    const enteredAt = stampAfter(Date.now(), rival.enteredAt);
+    const enteredAt = nowOrAfter(rival.enteredAt);
     const confirmed = await confirmChange(ledger, { readings: [{ ...reading, enteredAt }] }, money, {
       shownId: rival.id,
     });

@@ -1,0 +1,109 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { home, twoZoneMeter } from '../../../test/homes';
+import { fill, pick, restartApp, see, startApp, tap } from '../../../test/start-app';
+
+const historyRow = (day) => screen.findByRole('button', { name: new RegExp(`^${day}`) });
+
+async function enter(day, values) {
+  await pick('Date', `${day}T12:00`);
+  for (const [label, text] of Object.entries(values)) await fill(label, text);
+}
+
+test('acceptance 2: a new user sets up a meter, and its first reading is a baseline', async () => {
+  await startApp();
+  await see('Create your first household');
+  await tap('Create household');
+  await fill('Name', 'Flat');
+  await tap('Save');
+  await tap('Add meter');
+  fireEvent.press(within(await screen.findByLabelText('Zones')).getByRole('radio', { name: '2' }));
+  await fill('Day price', '5.00');
+  await fill('Night price', '2,00');
+  await tap('Save');
+
+  await tap('Add reading for Electricity');
+  expect((await screen.findByLabelText('Day')).props).toMatchObject({
+    autoFocus: true,
+    inputMode: 'decimal',
+    enterKeyHint: 'next',
+  });
+  await enter('2024-01-15', { Day: '1000', Night: '500' });
+  await tap('Save');
+  expect(await historyRow('Jan 15, 2024')).toHaveTextContent(/\$0\.00.*1000 \/ 500.*0 \/ 0 kWh.*Baseline/);
+});
+
+test('acceptance 3: the next reading is priced at each key, and outlasts a restart', async () => {
+  await startApp(home([twoZoneMeter({ '2024-01-15': [1000, 500] })]));
+  await tap('Add reading for Electricity');
+  await enter('2024-02-15', { Day: '1100', Night: '550' });
+  await see('100 kWh × 5.00');
+  await see('$600.00');
+  await tap('Save');
+  await see('Saved');
+  await restartApp();
+  await tap(/^Electricity/);
+  expect(await historyRow('Feb 15, 2024')).toHaveTextContent(/\$600\.00.*100 \/ 50 kWh/);
+  await tap(/^Feb 15, 2024/);
+  await see('50 kWh × 2.00');
+});
+
+test('acceptance 4: a lower reading is refused until a rollover is confirmed', async () => {
+  await startApp(home([{ digitCapacity: 5, readings: { '2024-01-15': 99990 } }]));
+  await tap('Add reading for Electricity');
+  await enter('2024-02-15', { Reading: '20' });
+  await tap('Save');
+  await tap('No, let me correct it');
+  expect(await screen.findByRole('alert')).toHaveTextContent('Lower than the previous reading');
+  await tap('Save');
+  await tap(/The counter rolled over/);
+  expect(await historyRow('Feb 15, 2024')).toHaveTextContent(/Set a tariff.*30 kWh/);
+});
+
+test('acceptance 5: each reading takes the tariff of its date', async () => {
+  await startApp(
+    home([{ tariffs: { '2024-01-01': 3 }, readings: { '2024-02-15': 0, '2024-03-15': 10, '2024-08-15': 20 } }]),
+  );
+  await tap(/^Electricity/);
+  await tap('More');
+  await tap('Add tariff');
+  await fill('Price', '4');
+  await pick('Valid from', '2024-07-01T00:30');
+  await tap('Save');
+  await see('Changes 1 amount.');
+  await tap('Save');
+  expect(await historyRow('Aug 15, 2024')).toHaveTextContent(/\$40\.00/);
+  expect(await historyRow('Mar 15, 2024')).toHaveTextContent(/\$30\.00/);
+});
+
+test('acceptance 12: deleting a household removes all that is in it from the device', async () => {
+  await startApp(home([twoZoneMeter({ '2024-01-15': [1000, 500] })]));
+  await tap('Flat, switch household');
+  await tap(/Edit household/);
+  await tap('Delete household');
+  await tap('Delete');
+  await see('Household deleted');
+  await restartApp();
+  await see('Create your first household');
+  expect(screen.queryByText('Electricity')).toBeNull();
+});
+
+test('a write that fails half way is taken back whole, and the form is kept', async () => {
+  await startApp(home([{ tariffs: { '2024-01-01': 1 }, readings: { '2024-01-15': 0, '2024-03-15': 30 } }]));
+  const file = jest.requireMock('react-native-mmkv').files.get('rows-local');
+  const contents = () => Object.fromEntries(file.getAllKeys().map((key) => [key, file.getString(key)]));
+  const before = contents();
+  await tap('Add reading for Electricity');
+  await enter('2024-02-15', { Reading: '10' });
+  await tap('Save');
+  const { set } = file;
+  jest
+    .spyOn(file, 'set')
+    .mockImplementationOnce(set)
+    .mockImplementationOnce(() => {
+      throw new Error('Failed to set value');
+    });
+  await tap('Save');
+  await see(/^Not saved/);
+  expect(screen.getByLabelText('Reading')).toHaveDisplayValue('10');
+  expect(contents()).toEqual(before);
+});

@@ -1,0 +1,246 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { ledgerOf } from '../../test/run-case';
+import { makeRow } from '../schemas';
+import { addDays, ONE, sum, toDecimal, toFixed, toMoney } from '../values';
+import {
+  calculationOf,
+  changeFee,
+  changeLedger,
+  dialOn,
+  draftEntry,
+  explainDrop,
+  feeOn,
+  feeQuestionOf,
+  planReading,
+  previewChange,
+  priceChangeInside,
+  surprisingUse,
+  typicalMonth,
+} from '.';
+
+const tariffs = [{ validFrom: '2020-01-01', zoneRates: ['1'] }];
+const on = (takenOn, values, fields = {}) =>
+  makeRow('reading', `${takenOn}${fields.enteredAt ?? ''}`, {
+    meterId: 'meter',
+    takenOn,
+    values: [values].flat().map(String),
+    ...fields,
+  });
+const meterWith = (readings, meter = {}) => ledgerOf({ meter, tariffs, readings });
+const amounts = ({ entries }) => entries.map(({ amount, status }) => (amount === null ? status : toMoney(amount)));
+const used = ({ consumption }) => consumption.map((quantity) => toDecimal(quantity));
+
+describe('properties', () => {
+  const day = fc.integer({ min: 0, max: 900 }).map((days) => addDays('2023-01-01', days));
+  const decimal = fc.bigInt(0n, 99_999n * ONE).map((value) => toDecimal(value));
+  const pair = fc.tuple(decimal, decimal);
+  const anyReadings = fc
+    .array(
+      fc.record({
+        takenOn: day,
+        values: pair,
+        rollover: fc.boolean(),
+        replacement: fc.option(fc.record({ oldFinal: pair, newStart: pair }), { freq: 2 }),
+      }),
+      { maxLength: 25 },
+    )
+    .map((readings) => readings.map((reading, index) => ({ id: `r${index}`, ...reading })));
+  const anyTariffs = fc
+    .array(fc.record({ validFrom: day, zoneRates: pair }), { maxLength: 4 })
+    .map((all) => all.map((tariff, index) => ({ id: `t${index}`, ...tariff })));
+  const meter = { zoneCount: 2, digitCapacity: 5, fixedFee: '7.5', feeBasis: 'month' };
+  const withShuffled = (lists) =>
+    lists.chain((list) => fc.tuple(fc.constant(list), fc.shuffledSubarray(list, { minLength: list.length })));
+
+  test('the order of entry never matters', () => {
+    fc.assert(
+      fc.property(withShuffled(anyReadings), withShuffled(anyTariffs), (readings, versions) => {
+        expect(ledgerOf({ meter, readings: readings[1], tariffs: versions[1] })).toEqual(
+          ledgerOf({ meter, readings: readings[0], tariffs: versions[0] }),
+        );
+      }),
+    );
+  });
+
+  test('no entry is negative', () => {
+    fc.assert(
+      fc.property(anyReadings, anyTariffs, (readings, versions) =>
+        ledgerOf({ meter, readings, tariffs: versions }).entries.every(({ consumption, amount }) =>
+          [...(consumption ?? []), amount ?? 0n].every((value) => value >= 0n),
+        ),
+      ),
+    );
+  });
+
+  test('a reading between two others changes neither the total consumption nor the number of monthly fees', () => {
+    const steps = fc.array(fc.record({ days: fc.integer({ min: 1, max: 70 }), use: fc.bigInt(0n, 500n * ONE) }), {
+      minLength: 3,
+      maxLength: 20,
+    });
+    fc.assert(
+      fc.property(steps, fc.nat(), (all, pick) => {
+        let [takenOn, value] = ['2023-01-01', 0n];
+        const readings = all.map(({ days, use }) => on((takenOn = addDays(takenOn, days)), toDecimal((value += use))));
+        const totals = (some) => {
+          const { entries } = meterWith(some, { fixedFee: '1', feeBasis: 'month' });
+          return [sum(entries.flatMap(({ consumption }) => consumption)), sum(entries.map(({ fee }) => fee))];
+        };
+        expect(totals(readings)).toEqual(totals(readings.toSpliced(1 + (pick % (readings.length - 2)), 1)));
+      }),
+    );
+  });
+
+  test("a draft's live entry is the one that the ledger gives it", () => {
+    fc.assert(
+      fc.property(anyReadings, anyTariffs, pair, (readings, versions, values) => {
+        const others = ledgerOf({
+          meter,
+          readings: readings.filter(({ takenOn }) => takenOn !== '2024-05-05'),
+          tariffs: versions,
+        });
+        const draft = on('2024-05-05', values);
+        expect(draftEntry(others, draft)).toEqual(
+          changeLedger(others, { readings: [draft] }).entries.find(({ reading }) => reading === draft),
+        );
+      }),
+    );
+  });
+});
+
+describe('what sync can bring', () => {
+  test('of two readings on one date the later entry counts, and the other is nobody’s previous', () => {
+    const readings = [
+      on('2024-01-01', 0),
+      on('2024-02-01', 10, { enteredAt: '2' }),
+      on('2024-02-01', 90, { enteredAt: '1' }),
+      on('2024-03-01', 30),
+    ];
+    expect(amounts(meterWith(readings))).toEqual(['0.00', 'duplicate', '10.00', '20.00']);
+  });
+
+  test('of two tariffs with one start date the later entry counts', () => {
+    const versions = [
+      ['3', '2'],
+      ['9', '1'],
+    ].map(([rate, enteredAt]) => ({ validFrom: '2024-01-01', zoneRates: [rate], enteredAt }));
+    expect(amounts(ledgerOf({ tariffs: versions, readings: [on('2024-01-01', 0), on('2024-02-01', 1)] }))).toEqual([
+      '0.00',
+      '3.00',
+    ]);
+  });
+
+  test('a wrong number of values needs review, and a wrong number of rates prices nothing', () => {
+    const readings = [on('2024-01-01', 5), on('2024-02-01', [1, 1]), on('2024-03-01', [2, 2])];
+    expect(amounts(meterWith(readings, { zoneCount: 2 }))).toEqual(['needs-review', '0.00', 'no-tariff']);
+  });
+});
+
+describe('a lower value', () => {
+  test('is offered each explanation that fits, with its consumption', () => {
+    const others = meterWith([on('2024-01-01', [1000, 500])], { zoneCount: 2, digitCapacity: 4 });
+    const { rollover, swapped } = explainDrop(others, on('2024-02-01', [550, 1100]));
+    expect([used(rollover), used(swapped)]).toEqual([
+      ['9550', '600'],
+      ['100', '50'],
+    ]);
+    expect(explainDrop(others, on('2024-02-01', [400, 1100])).swapped).toBeUndefined();
+  });
+
+  test('loses its rollover flag once an edit, of it or of the reading before, removes the drop', () => {
+    const wrapped = on('2024-02-01', 20, { rollover: true, rolloverDigits: 5 });
+    const flags = ({ readings }) => readings.map(({ rollover }) => rollover);
+    expect(flags(planReading(meterWith([on('2024-01-01', 99990)]), wrapped, null))).toEqual([true]);
+    expect(flags(planReading(meterWith([on('2024-01-01', 10)]), wrapped, null))).toEqual([false]);
+    expect(flags(planReading(meterWith([wrapped]), on('2024-01-01', 10), null))).toEqual([false, false]);
+  });
+});
+
+describe('a replaced meter', () => {
+  const replacement = { oldFinal: ['120'], newStart: ['0'], oldSerial: 'A', oldCapacity: 4 };
+  const ledger = meterWith([on('2024-01-01', 100), on('2024-03-01', 30, { replacement })], {
+    serial: 'B',
+    digitCapacity: 6,
+  });
+
+  test('keeps the old serial and capacity for the days before', () => {
+    expect(['2024-02-29', '2024-03-01'].map((day) => dialOn(ledger, day))).toEqual([
+      { serial: 'A', digitCapacity: 4 },
+      { serial: 'B', digitCapacity: 6 },
+    ]);
+  });
+
+  test('is counted once when a back-dated reading shows that it came earlier', () => {
+    const after = changeLedger(
+      ledger,
+      planReading(ledger, on('2024-02-01', 10, { replacement }), { serial: 'B', digitCapacity: 6 }),
+    );
+    expect(amounts(after)).toEqual(['0.00', '30.00', '20.00']);
+  });
+
+  test('back-dated before another replacement leaves the current device alone', () => {
+    const earlier = { oldFinal: ['105'], newStart: ['0'], oldSerial: 'A', oldCapacity: 4 };
+    const after = changeLedger(
+      ledger,
+      planReading(ledger, on('2024-02-01', 5, { replacement: earlier }), { serial: 'M', digitCapacity: 5 }),
+    );
+    expect(['2024-01-01', '2024-02-01', '2024-03-01'].map((day) => dialOn(after, day).serial)).toEqual(['A', 'M', 'B']);
+  });
+});
+
+describe('the fixed fee', () => {
+  const monthly = meterWith([on('2024-01-31', 0), on('2024-02-01', 10)], { fixedFee: '15' });
+
+  test('raises its question only where the two bases differ', () => {
+    expect(feeQuestionOf(monthly)).toBeNull();
+    const extra = { readings: [on('2024-02-20', 14)] };
+    expect(previewChange(monthly, extra).feeQuestion).toEqual({
+      readings: 1,
+      amounts: { reading: 19n * ONE, month: 4n * ONE },
+    });
+    expect(previewChange(monthly, { ...extra, meter: { feeBasis: 'reading' } }).feeQuestion).toBeNull();
+  });
+
+  test('keeps its history through changes in any order', () => {
+    const raised = changeFee(changeFee({ fixedFee: '10', pastFees: [] }, '12', '2024-03-01'), '14', '2024-06-01');
+    const fees = (history) =>
+      ['2024-02-29', '2024-03-01', '2024-05-01', '2024-06-01'].map((day) => toDecimal(feeOn(history, day)));
+    expect(fees(raised)).toEqual(['10', '12', '12', '14']);
+    expect(fees(changeFee(raised, null, '2024-05-01'))).toEqual(['10', '12', '0', '0']);
+    expect(fees(changeFee(raised, '9', null))).toEqual(['9', '9', '9', '9']);
+  });
+
+  test('is its own line of the calculation', () => {
+    const ledger = meterWith([on('2024-01-01', 0), on('2024-04-01', 10)], { fixedFee: '15', feeBasis: 'month' });
+    expect(calculationOf(ledger, ledger.entries[1]).fee).toEqual({ each: 15n * ONE, count: 3, cost: 45n * ONE });
+  });
+});
+
+test('a preview names the amounts that move and the readings left unexplained', () => {
+  const ledger = meterWith([
+    on('2024-01-01', 99990),
+    on('2024-02-01', 20, { rollover: true, rolloverDigits: 5 }),
+    on('2024-03-01', 50),
+  ]);
+  const ids = (entries) => entries.map(({ reading }) => reading.id);
+  expect(ids(previewChange(ledger, { readings: [on('2024-02-15', 30)] }).changed)).toEqual(['2024-03-01']);
+  expect(ids(previewChange(ledger, { removedIds: ['2024-02-01'] }).newlyUnderReview)).toEqual(['2024-03-01']);
+});
+
+test('a price change inside an interval is reported until a reading splits it', () => {
+  const versions = [...tariffs, { validFrom: '2024-07-01', zoneRates: ['2'] }];
+  const changeAfter = (day) => {
+    const ledger = ledgerOf({ tariffs: versions, readings: [on(day, 0), on('2024-07-15', 1)] });
+    return priceChangeInside(ledger, ledger.entries[1]);
+  };
+  expect(changeAfter('2024-06-15')).toEqual({ changedOn: '2024-07-01', splitOn: '2024-06-30' });
+  expect(changeAfter('2024-06-30')).toBeNull();
+});
+
+test('use is surprising above five times the usual a day, and a typical month follows the readings', () => {
+  const others = meterWith([on('2024-01-01', 0), on('2024-01-11', 120)]);
+  const surprise = (value) => surprisingUse(others, draftEntry(others, on('2024-01-13', value)));
+  expect(surprise(240)).toBeNull();
+  expect(surprise(242)).toEqual({ daily: 61n * ONE, usual: 12n * ONE });
+  expect(typicalMonth(others.meter, others)).toEqual([toFixed('365')]);
+});
