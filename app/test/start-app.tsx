@@ -28,7 +28,8 @@ export const see = async (text) => (await screen.findAllByText(text, {}, PATIENC
 /** Of several controls with one name, the last is in the dialog or sheet on top. */
 export async function tap(name, role = 'button') {
   const control = (await screen.findAllByRole(role, { name }, PATIENCE)).at(-1);
-  await act(async () => fireEvent.press(control));
+  // A handler's promise may be waiting for the answer to a dialog, so it is not awaited.
+  await act(async () => void fireEvent.press(control));
   if (role === 'tab') await settleTabs();
 }
 

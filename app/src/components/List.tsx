@@ -104,13 +104,16 @@ export function ListRow({
 
 type ToggleProps = RowContent & { checked: boolean; onChange: (checked: boolean) => void; disabled?: boolean };
 
-export function SwitchRow({ checked, onChange, ...row }: ToggleProps): ReactElement {
-  // Drawn, since the whole row is the control and a control inside it would confuse screen readers.
-  const picture = (
+/** Only drawn: its row is the control, and a control inside a control confuses screen readers. */
+export function SwitchPicture({ checked }: { checked: boolean }): ReactElement {
+  return (
     <View className={cn('h-7 w-12 rounded-full p-0.5', checked ? 'items-end bg-accent' : 'items-start bg-muted/50')}>
       <View className="size-6 rounded-full bg-white" />
     </View>
   );
+}
+
+export function SwitchRow({ checked, onChange, ...row }: ToggleProps): ReactElement {
   return (
     <Row
       {...row}
@@ -118,7 +121,7 @@ export function SwitchRow({ checked, onChange, ...row }: ToggleProps): ReactElem
       aria-label={row.title}
       aria-checked={checked}
       onPress={() => onChange(!checked)}
-      trailing={picture}
+      trailing={<SwitchPicture checked={checked} />}
     />
   );
 }

@@ -17,6 +17,7 @@ import { templateRoutes } from '@/screens/templates/routes';
 import { startPhotos } from '@/services/photos/start';
 import { startReminders } from '@/services/reminders/start';
 import { startSync } from '@/services/sync/start';
+import { useOpenScope } from '@/stores/scope';
 import { usePalette } from '@/theme/usePalette';
 import { navigation } from './navigation';
 import type { Routes, StackParams } from './routes';
@@ -50,6 +51,7 @@ const linking: LinkingOptions<StackParams> = {
 export function Root(): ReactElement {
   const { t } = useTranslation();
   const { scheme, background } = usePalette();
+  const scope = useOpenScope((opened) => opened?.scope);
   const [ready, setReady] = useState(false);
   const theme = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
@@ -68,9 +70,12 @@ export function Root(): ReactElement {
       onReady={() => setReady(true)}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {ROUTES.map(([name, { screen, options }]) => (
-          <Stack.Screen key={name} name={name} component={screen as ComponentType} options={options} />
-        ))}
+        {/* A change of account drops every screen, so that no open form can save into the other one. */}
+        <Stack.Group navigationKey={scope}>
+          {ROUTES.map(([name, { screen, options }]) => (
+            <Stack.Screen key={name} name={name} component={screen as ComponentType} options={options} />
+          ))}
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -20,8 +20,10 @@ export const attachmentTable = defineTable({
     height: pixelsSchema,
     /** Degrees clockwise, applied when shown. */
     rotation: z.literal([0, 90, 180, 270]),
+    /** Deleted only because no reading was left to show it. Sync brings it back if one turns up. */
+    orphaned: z.boolean(),
     createdAt: timestampSchema.nullable(),
   }),
-  defaults: { paymentId: null, storagePath: null, rotation: 0, createdAt: null },
+  defaults: { paymentId: null, storagePath: null, rotation: 0, orphaned: false, createdAt: null },
   groups: [['ownerType', 'ownerId', 'paymentId']],
 });

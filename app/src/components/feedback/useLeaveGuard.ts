@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { t } from 'i18next';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
+import { askBeforeClosing } from '@/lib/closing';
 import { ask } from './ask';
 
 /** Asks before typed text is lost. Call the result once the form is saved, before leaving it. */
@@ -18,6 +19,8 @@ export function useLeaveGuard(hasChanges: boolean): () => void {
       }));
     if (leave) navigation.dispatch(data.action);
   });
+
+  useEffect(() => (hasChanges ? askBeforeClosing() : undefined), [hasChanges]);
 
   return useCallback(() => void (released.current = true), []);
 }

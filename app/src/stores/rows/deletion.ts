@@ -34,6 +34,6 @@ export function deletionOf(records: RecordReader, table: TableName, id: string):
     ...meters.map((row) => remove('meter', row.id)),
     ...tariffs.map((row) => remove('tariff', row.id)),
     ...readings.map((row) => remove('reading', row.id)),
-    ...photos.map((row) => remove('attachment', row.id)),
+    ...photos.map((row): Edit => ({ ...remove('attachment', row.id), fields: { orphaned: true } })),
   ];
 }
