@@ -3,7 +3,7 @@ import { ledgerOf } from '../../test/run-case';
 import { makeRow } from '../schemas';
 import { toMoney } from '../values';
 import { filterDues, filterPayments, NO_PAYMENT_FILTER } from './filter';
-import { groupByMonth, listDues, listPayments } from './listing';
+import { groupPayments, listDues, listPayments } from './listing';
 import { indexPhotos } from './photos';
 
 const tariffs = [{ validFrom: '2020-01-01', zoneRates: ['1'] }];
@@ -56,8 +56,8 @@ describe('the lists', () => {
   });
 
   it('gives payments by month, newest first, with a shared one once', () => {
-    const months = groupByMonth(listPayments(ledgers));
-    expect(months.map(({ month, total, payments }) => [month, toMoney(total), payments.length])).toEqual([
+    const months = groupPayments(listPayments(ledgers), 'month');
+    expect(months.map(({ period, total, payments }) => [period, toMoney(total), payments.length])).toEqual([
       ['2025-05', '55.20', 1],
       ['2025-03', '45.00', 1],
       ['2025-01', '1234.50', 1],

@@ -1,6 +1,6 @@
 import type { Ledger } from '../ledger';
 import type { Attachment, Reading } from '../schemas';
-import { compareText, monthOf, sum, type Day, type Fixed, type Month } from '../values';
+import { compareText, monthOf, sum, yearOf, type Day, type Fixed } from '../values';
 import { balanceOf, type Standing } from './balance';
 
 /** One reading that was paid, or several that were paid together. */
@@ -13,8 +13,9 @@ export interface Payment {
   wholeTotal?: Fixed;
 }
 
-export interface PaymentMonth {
-  month: Month;
+export interface PaymentGroup {
+  /** `YYYY-MM` or `YYYY`. */
+  period: string;
   total: Fixed;
   payments: Payment[];
 }
@@ -69,14 +70,14 @@ export const partsShowing = (ledgers: readonly Ledger[], { ownerId, paymentId }:
 export const totalPaid = (payments: readonly Payment[]): Fixed => sum(payments.map(({ total }) => total));
 
 /** `payments` are in date order. */
-export function groupByMonth(payments: readonly Payment[]): PaymentMonth[] {
-  const months: PaymentMonth[] = [];
-  let current: PaymentMonth | undefined;
+export function groupPayments(payments: readonly Payment[], by: 'month' | 'year'): PaymentGroup[] {
+  const groups: PaymentGroup[] = [];
+  let current: PaymentGroup | undefined;
   for (const payment of payments) {
-    const month = monthOf(payment.day);
-    if (current?.month !== month) months.push((current = { month, total: 0n, payments: [] }));
+    const period = by === 'month' ? monthOf(payment.day) : String(yearOf(payment.day));
+    if (current?.period !== period) groups.push((current = { period, total: 0n, payments: [] }));
     current.payments.push(payment);
     current.total += payment.total;
   }
-  return months;
+  return groups;
 }

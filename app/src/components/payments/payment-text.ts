@@ -1,13 +1,23 @@
-import { abs, compareText, differenceOf, sum, yearOf, type Day, type Standing } from '@meters/core';
+import { abs, compareText, differenceOf, sum, yearOf, type Day, type Meter, type Standing } from '@meters/core';
 import { t } from 'i18next';
 import { formatDay } from '@/lib/format';
 import type { MoneyFormat } from '@/stores/currency';
 
 export const formatShortDay = (day: Day): string => formatDay(day, { day: 'numeric', month: 'short' });
 
-/** "Water, Gas" */
+export const metersOf = (parts: readonly Standing[]): Meter[] => [...new Set(parts.map(({ ledger }) => ledger.meter))];
+
+/** "Water, Gas, Electricity" */
 export const meterNamesOf = (parts: readonly Standing[]): string =>
-  [...new Set(parts.map(({ ledger }) => ledger.meter))].map(({ name }) => name).join(', ');
+  metersOf(parts)
+    .map(({ name }) => name)
+    .join(', ');
+
+/** "Water, Gas", or past two, "Water +2". */
+export function shortMeterNamesOf(parts: readonly Standing[]): string {
+  const [first, ...others] = metersOf(parts);
+  return others.length > 1 ? `${first?.name} +${others.length}` : meterNamesOf(parts);
+}
 
 /** "Mar 1 – Apr 1, 2025": the days that the readings cover between them. */
 export function periodOf(parts: readonly Standing[]): string {

@@ -1,4 +1,5 @@
 import { paidFields, photosOfReadings, unpaidFields, type Fixed, type PaymentFields, type Reading } from '@meters/core';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -65,6 +66,7 @@ export function usePaymentDraft({ saved, readingId, amount, resumeRoute }: Payme
   const fields = (
     <Card>
       <SwitchRow
+        icon={CircleCheck}
         title={t('payments.markPaid')}
         checked={paid}
         onChange={setPaid}

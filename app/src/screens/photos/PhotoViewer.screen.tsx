@@ -14,10 +14,12 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
   const { top, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const [frame, setFrame] = useState({ width, height: height / 2 });
+  const [showsControls, setShowsControls] = useState(true);
   const [wantedIndex, setIndex] = useState(() => photos.findIndex(({ id }) => id === startId));
   const index = Math.max(0, Math.min(wantedIndex, photos.length - 1));
   const photo = photos[index];
   const isEmpty = photo === undefined;
+  const close = (): void => navigation.goBack();
 
   useEffect(() => {
     if (isEmpty) navigation.goBack();
@@ -28,11 +30,18 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
       <StatusBar style="light" />
       {photo && (
         <>
-          <ViewerHeader index={index} count={photos.length} onTurn={setIndex} onClose={navigation.goBack} />
+          {showsControls && <ViewerHeader index={index} count={photos.length} onTurn={setIndex} onClose={close} />}
           <View className="flex-1 overflow-hidden" onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
-            <PhotoPager photos={photos} index={index} frame={frame} onTurn={setIndex} onClose={navigation.goBack} />
+            <PhotoPager
+              photos={photos}
+              index={index}
+              frame={frame}
+              onTurn={setIndex}
+              onTap={() => setShowsControls(!showsControls)}
+              onClose={close}
+            />
           </View>
-          <ViewerFooter photo={photo} />
+          {showsControls && <ViewerFooter photo={photo} />}
         </>
       )}
     </View>

@@ -1,4 +1,4 @@
-import { photosOfReadings, readingsOfParts, type PaymentMonth } from '@meters/core';
+import { photosOfReadings, readingsOfParts, type Fixed, type Standing } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import { cn } from 'heroui-native/utils';
 import Layers from 'lucide-react-native/icons/layers';
@@ -11,27 +11,44 @@ import {
   formatShortDay,
   meterNamesOf,
   paidWhen,
+  metersOf,
   periodOf,
+  shortMeterNamesOf,
 } from '@/components/payments/payment-text';
 import { Thumbnail } from '@/components/photos/Thumbnail';
 import { UnsyncedMark } from '@/components/sync/UnsyncedMark';
 import { Body, Muted, Strong } from '@/components/Text';
-import { TintedIcon, UtilityIcon } from '@/components/TintedIcon';
+import { TintedIcon, UTILITY_ICONS, UtilityIcon } from '@/components/TintedIcon';
 import { formatMonth } from '@/lib/format';
 import { useMoney } from '@/stores/currency';
 import { usePhotos } from '@/stores/photos';
-import { firstReadingId, GRID_COLUMNS, type PaidItem, type Receipt } from '../paid-items';
+import { usePalette } from '@/theme/usePalette';
+import { firstReadingId, type PaidItem } from '../paid-items';
+import { ReceiptRow } from './ReceiptRow';
 
 const PICTURE_SIZE = 56;
 
-function MonthRow({ month, total }: PaymentMonth): ReactElement {
+function GroupRow({ title, total }: { title: string; total: Fixed }): ReactElement {
   const money = useMoney();
   return (
     <View className="flex-row gap-3 px-4 pb-2 pt-5">
       <Muted role="heading" className="flex-1 font-medium">
-        {formatMonth(month)}
+        {title}
       </Muted>
       <Muted className="font-medium">{money(total)}</Muted>
+    </View>
+  );
+}
+
+/** The utilities in a shared payment, at a glance. */
+function UtilityMarks({ parts }: { parts: readonly Standing[] }): ReactElement {
+  const colors = usePalette().utility;
+  return (
+    <View aria-hidden className="flex-row gap-1">
+      {[...new Set(metersOf(parts).map(({ utility }) => utility))].map((utility) => {
+        const Icon = UTILITY_ICONS[utility];
+        return <Icon key={utility} size={14} color={colors[utility]} />;
+      })}
     </View>
   );
 }
@@ -41,17 +58,17 @@ function PaymentRow({ payment, isFirst, isLast }: Extract<PaidItem, { kind: 'pay
   const navigation = useNavigation();
   const money = useMoney();
   const { parts, total } = payment;
-  const { meter } = parts[0].ledger;
   const readingId = firstReadingId(payment);
   const photos = photosOfReadings(usePhotos(), readingsOfParts(parts));
   const meters = meterNamesOf(parts);
   const period = periodOf(parts);
   const difference = describeDifference(parts, money);
-  const icon = parts.every(({ ledger }) => ledger.meter === meter) ? (
-    <UtilityIcon utility={meter.utility} size={PICTURE_SIZE} />
-  ) : (
-    <TintedIcon icon={Layers} size={PICTURE_SIZE} />
-  );
+  const icon =
+    metersOf(parts).length === 1 ? (
+      <UtilityIcon utility={parts[0].ledger.meter.utility} size={PICTURE_SIZE} />
+    ) : (
+      <TintedIcon icon={Layers} size={PICTURE_SIZE} />
+    );
 
   return (
     <View className={cn('overflow-hidden bg-surface', isFirst && 'rounded-t-3xl', isLast && 'rounded-b-3xl')}>
@@ -66,16 +83,14 @@ function PaymentRow({ payment, isFirst, isLast }: Extract<PaidItem, { kind: 'pay
           <View className="flex-1">
             <View className="flex-row items-center gap-2">
               <Body numberOfLines={1} className="flex-1 font-medium">
-                {meters}
+                {shortMeterNamesOf(parts)}
               </Body>
               <Strong>{money(total)}</Strong>
             </View>
             <Muted>{period}</Muted>
             <View className="flex-row flex-wrap items-center gap-x-2">
-              <Muted>
-                {paidWhen(parts, formatShortDay)}
-                {parts.length > 1 && ` · ${t('payments.readings', { count: parts.length })}`}
-              </Muted>
+              <Muted>{paidWhen(parts, formatShortDay)}</Muted>
+              {metersOf(parts).length > 1 && <UtilityMarks parts={parts} />}
               <UnsyncedMark table="reading" id={readingId} />
             </View>
             {difference && (
@@ -100,38 +115,11 @@ function PaymentRow({ payment, isFirst, isLast }: Extract<PaidItem, { kind: 'pay
   );
 }
 
-function ReceiptTile({ payment: { parts, total }, photo, among }: Receipt): ReactElement {
-  const { t } = useTranslation();
-  const money = useMoney();
-  const meters = meterNamesOf(parts);
-  return (
-    <>
-      <Thumbnail
-        photo={photo}
-        among={among}
-        label={t('payments.receiptFor', { meters, period: periodOf(parts) })}
-        className="aspect-square h-auto w-full rounded-2xl"
-      />
-      <Muted tone="normal" numberOfLines={1} className="px-1 pt-1 font-semibold">
-        {money(total)}
-      </Muted>
-      <Muted numberOfLines={1} className="px-1 text-xs">
-        {meters}
-      </Muted>
-    </>
-  );
-}
-
 export function PaidRow({ item }: { item: PaidItem }): ReactElement {
-  if (item.kind === 'month') return <MonthRow {...item.month} />;
+  if ('group' in item) {
+    const { period, total } = item.group;
+    return <GroupRow title={item.kind === 'month' ? formatMonth(period) : period} total={total} />;
+  }
   if (item.kind === 'payment') return <PaymentRow {...item} />;
-  return (
-    <View className="flex-row gap-2 pb-2">
-      {Array.from({ length: GRID_COLUMNS }, (_, column) => (
-        <View key={column} className="flex-1">
-          {item.receipts[column] && <ReceiptTile {...item.receipts[column]} />}
-        </View>
-      ))}
-    </View>
-  );
+  return <ReceiptRow receipts={item.receipts} />;
 }

@@ -33,7 +33,11 @@ const overview = ({ payments, money }: Proof): Markup => markup`
 function paymentSection({ parts, total, wholeTotal, receipts }: ProvenPayment, money: MoneyFormat): Markup {
   const when = paidWhen(parts);
   const figures = receipts.map(({ photo, dataUri }, index) =>
-    receiptFigure(photo, dataUri, t('payments.proof.receipt', { number: index + 1, count: receipts.length, when })),
+    receiptFigure(
+      photo,
+      dataUri,
+      t('payments.proof.receipt', { number: index + 1, count: receipts.length, meters: meterNamesOf(parts), when }),
+    ),
   );
   return markup`<section>
     <h2 class="spread"><span>${when}</span><span>${money(total)}</span></h2>
@@ -54,7 +58,7 @@ export function proofPage(proof: Proof): string {
 </head>
 <body>
   <header>
-    <div class="spread"><h1>${t('payments.proof.title')}</h1><p class="large">${money(totalPaid(payments))}</p></div>
+    <div class="spread"><h1>${t('payments.proof.title')}</h1><p class="large"><span class="quiet">${t('payments.proof.total')}</span> ${money(totalPaid(payments))}</p></div>
     <div class="spread">
       <p class="large"><bdi>${household.name}</bdi></p>
       <p class="quiet">${t('payments.proof.madeOn', { day: formatDay(madeOn) })}</p>

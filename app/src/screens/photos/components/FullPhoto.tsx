@@ -9,13 +9,14 @@ import { turned } from '@/lib/photos/fit';
 import type { Dimensions } from '@/lib/photos/types';
 import type { Photo } from '@/services/photos/drafts';
 
-export const MAX_ZOOM = 4;
+export const MAX_ZOOM = 3;
 
 export interface PhotoPagerProps {
   photos: Photo[];
   index: number;
   frame: Dimensions;
   onTurn: (index: number) => void;
+  onTap: () => void;
   onClose: () => void;
 }
 

@@ -3,7 +3,7 @@ import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { FullPhoto, MAX_ZOOM, type PhotoPagerProps } from './FullPhoto';
 
 /** Swipe, pinch and double-tap. A swipe down closes it. */
-export function PhotoPager({ photos, index, frame, onTurn, onClose }: PhotoPagerProps): ReactElement {
+export function PhotoPager({ photos, index, frame, onTurn, onTap, onClose }: PhotoPagerProps): ReactElement {
   const gallery = useRef<GalleryRefType>(null);
   useEffect(() => gallery.current?.setIndex(index), [index]);
   return (
@@ -18,6 +18,7 @@ export function PhotoPager({ photos, index, frame, onTurn, onClose }: PhotoPager
       windowSize={3}
       gap={16}
       tapOnEdgeToItem={false}
+      onTap={onTap}
       onIndexChange={onTurn}
       onSwipe={(direction) => direction === 'down' && gallery.current?.getState().scale === 1 && onClose()}
     />

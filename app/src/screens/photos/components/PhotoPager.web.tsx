@@ -7,7 +7,7 @@ import { FullPhoto, MAX_ZOOM, type PhotoPagerProps } from './FullPhoto';
 const WHEEL_PIXELS_PER_DOUBLING = 250;
 
 /** Adds arrows, Escape and the wheel to the gestures. The library's gallery cannot be zoomed from outside. */
-export function PhotoPager({ photos, index, frame, onTurn, onClose }: PhotoPagerProps): ReactElement {
+export function PhotoPager({ photos, index, frame, onTurn, onTap, onClose }: PhotoPagerProps): ReactElement {
   const zoom = useRef<ResumableZoomRefType>(null);
   const photo = photos[index] as Photo;
   const turnBy = (step: number): void => void (photos[index + step] && onTurn(index + step));
@@ -45,6 +45,7 @@ export function PhotoPager({ photos, index, frame, onTurn, onClose }: PhotoPager
       ref={zoom}
       extendGestures
       maxScale={MAX_ZOOM}
+      onTap={onTap}
       onSwipe={(direction) => turnBy({ left: 1, right: -1, up: 0, down: 0 }[direction])}
     >
       <FullPhoto photo={photo} frame={frame} />
