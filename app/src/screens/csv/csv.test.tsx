@@ -2,41 +2,35 @@ import { randomUUID } from 'node:crypto';
 import { addDays } from '@meters/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { navigation } from '@/navigation/navigation';
 import { shownRows } from '@/stores/shown-rows';
 import { home } from '../../../test/homes';
-import { see, startApp, tap } from '../../../test/start-app';
+import { restartApp, see, startApp, tap } from '../../../test/start-app';
 
-const mockFiles = new Map();
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
-jest.mock('expo-file-system', () => {
-  class Entry {
-    constructor(...parts) {
-      this.uri = parts.map((part) => part.uri ?? part).join('/');
-    }
-    create() {}
-    write = (content) => void mockFiles.set(this.uri, Buffer.from(content));
-    bytes = async () => new Uint8Array(mockFiles.get(this.uri));
-    delete = () => void mockFiles.delete(this.uri);
-  }
-  return { File: Entry, Directory: Entry, Paths: { cache: 'file:///cache', document: 'file:///documents' } };
-});
 
 const id = randomUUID();
 const ledger = () => shownRows.getState().ledgers.get(id);
 const stored = () => ledger().entries.map(({ reading }) => [reading.takenOn, ...reading.values]);
 const daily = (count) => Array.from({ length: count }, (_, row) => `${addDays('2020-01-01', row)},${row}`).join('\n');
 
+async function openMenu() {
+  await act(async () => navigation.navigate('MeterHistory', { meterId: id }));
+  await tap('More');
+}
+
 async function openImport(meter = {}) {
   await startApp(home([{ id, name: 'Gas', utility: 'gas', unit: 'm³', ...meter }]));
-  await act(async () => navigation.navigate('ImportReadings', { meterId: id }));
+  await openMenu();
+  await tap(/^Import readings/);
 }
 
 async function choose(content, name = 'readings.csv') {
-  const uri = `file:///cache/${name}`;
-  mockFiles.set(uri, Buffer.from(content));
-  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri, name, size: content.length }] });
+  const copy = new File(Paths.cache, name);
+  copy.write(new Uint8Array(Buffer.from(content)));
+  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri: copy.uri, name, size: content.length }] });
   await tap(/Choose (a|another) file/);
 }
 
@@ -47,7 +41,7 @@ test('a German file is previewed, imported as settled, and undone as a whole', a
   await see('Not a date');
   await see('Line 3');
   expect(stored()).toEqual([]);
-  expect(mockFiles.size).toBe(0);
+  expect(new File(Paths.cache, 'readings.csv').exists).toBe(false);
 
   await tap('Import 2 readings');
   await tap(/Once a month/);
@@ -112,4 +106,27 @@ test('an import that fills the disk is taken back, and the form is kept', async 
   await see(/^Not saved/);
   await see('Import 600 readings');
   expect(stored()).toEqual([]);
+});
+
+test('an import can be undone after a restart, which keeps the readings that were there', async () => {
+  await openImport({ readings: { '2020-01-02': '1.5' } });
+  await choose(daily(3));
+  await see('Date already recorded');
+  await tap('Import 2 readings');
+  await see('Imported 2 readings');
+  await restartApp();
+  await openMenu();
+  await tap('Undo the last import');
+  await tap('Undo import');
+  await see('Import undone');
+  expect(stored()).toEqual([['2020-01-02', '1.5']]);
+});
+
+test('an export goes to the share sheet', async () => {
+  await startApp(home([{ id, tariffs: { '2024-01-01': 3 }, readings: { '2024-01-15': 100, '2024-02-15': 110 } }]));
+  await openMenu();
+  await tap(/^Export as CSV/);
+  const [uri, options] = shareAsync.mock.lastCall;
+  expect(options).toEqual({ mimeType: 'text/csv' });
+  expect(await new File(uri).text()).toContain('2024-02-15,Electricity,110,10,kWh,3,0.00,30.00,USD,priced,no');
 });

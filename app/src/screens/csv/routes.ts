@@ -7,4 +7,4 @@ declare module '@/navigation/routes' {
   }
 }
 
-export const csvRoutes = { ImportReadings: { screen: ImportScreen, path: 'import/:meterId' } } satisfies Routes;
+export const csvRoutes = { ImportReadings: { screen: ImportScreen, path: 'import' } } satisfies Routes;

@@ -34,7 +34,7 @@ export function MeterCsvSection({ ledger, onLeave }: { ledger: Ledger; onLeave: 
     <ListSection className="bg-fill">
       <ListRow icon={FileUp} title={t('csv.title')} description={t('csv.fromFile')} onPress={openImport} />
       <ExportRow name={name} ledgers={[ledger]} onDone={onLeave} />
-      {count > 0 && <ListRow danger icon={Undo2} title={t('csv.undo.title')} onPress={undoImport} />}
+      {count > 0 && <ListRow danger icon={Undo2} title={t('csv.undo.title')} onPress={() => void undoImport()} />}
     </ListSection>
   );
 }
