@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -22,7 +22,7 @@ function NoteEditor({ opened }: { opened: OpenedRow<'note'> }): ReactElement {
   const { t } = useTranslation();
   const draft = usePhotoDraft('NoteEditor');
   const savedPhotos = usePhotos()(opened.id);
-  const { control, formState, getValues, handleSubmit, reset } = useForm({
+  const { control, formState, getValues, handleSubmit, reset, trigger } = useForm({
     resolver: zodResolver(noteFormSchema(opened.row, draft.hasChanges || savedPhotos.length > 0)),
     defaultValues: noteFormOf(opened.row),
   });
@@ -33,6 +33,12 @@ function NoteEditor({ opened }: { opened: OpenedRow<'note'> }): ReactElement {
     const { data } = typedNoteSchema.safeParse(draft.restoredValues);
     if (data) reset(data, { keepDefaultValues: true });
   }, [draft.restoredValues, reset]);
+
+  // One field can settle another's error: a later date mends the time, and a body mends the missing title.
+  const typed = useWatch({ control, disabled: !formState.isSubmitted });
+  useEffect(() => {
+    if (formState.isSubmitted) void trigger();
+  }, [typed, draft.hasChanges, formState.isSubmitted, trigger]);
 
   const submit = handleSubmit(async (fields) => {
     const photos = await draft.edits({ ownerType: 'note', ownerId: opened.id });

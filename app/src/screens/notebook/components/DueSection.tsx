@@ -13,10 +13,9 @@ import type { NoteForm } from '../note-form';
 
 export function DueSection({ control }: { control: Control<NoteForm, unknown, Fields<'note'>> }): ReactElement {
   const { t } = useTranslation();
-  const rules = { deps: 'dueTime' } as const;
   const { value: hasDue, onChange: setHasDue } = useController({ control, name: 'hasDue' }).field;
-  const { value: reminds, onChange: setReminds } = useController({ control, name: 'reminderOn', rules }).field;
-  const { value: done, onChange: setDone } = useController({ control, name: 'done', rules }).field;
+  const { value: reminds, onChange: setReminds } = useController({ control, name: 'reminderOn' }).field;
+  const { value: done, onChange: setDone } = useController({ control, name: 'done' }).field;
   return (
     <>
       <ListSection>

@@ -1,10 +1,10 @@
 import { LAST_DAY_OF_MONTH, localMoment, remindedMeters, type Meter, type Reminder } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
-import { Switch } from 'heroui-native/switch';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { save } from '@/components/feedback/save';
+import { SwitchPicture } from '@/components/List';
 import { UnsyncedMark } from '@/components/sync/UnsyncedMark';
 import { Muted, Strong } from '@/components/Text';
 import { formatMoment } from '@/lib/format';
@@ -50,9 +50,7 @@ export function ReminderRow({ reminder, meters }: { reminder: Reminder; meters: 
         onPress={toggle}
         className="justify-center px-4 active:opacity-60"
       >
-        <View aria-hidden pointerEvents="none">
-          <Switch isSelected={enabled} focusable={false} tabIndex={-1} />
-        </View>
+        <SwitchPicture checked={enabled} />
       </Pressable>
     </View>
   );

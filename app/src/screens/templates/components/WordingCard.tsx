@@ -66,7 +66,7 @@ export function WordingCard({
         name="body"
         label={t('templates.body')}
         multiline
-        inputClassName="min-h-40"
+
         {...tracked('body')}
       />
       <Field label={t('templates.keywords')} hint={t('templates.keywordsHint')}>
