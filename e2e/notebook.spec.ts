@@ -1,0 +1,64 @@
+import { jpeg } from '../app/test/images';
+import { note } from '../app/test/messaging-data';
+import { checkLook, expect, field, fill, see, shown, startApp, tap, test } from './support/app';
+
+const today = '2025-01-15';
+
+test('a note with a due date and a photo outlasts a reload', async ({ page }) => {
+  await startApp(page, [], { path: '/notebook', today });
+  await checkLook(page, 'notebook-empty');
+  await tap(page, 'New note');
+  await tap(page, 'Save');
+  await see(page, 'Write a title or a note.');
+  await fill(page, 'Title', 'Boiler service');
+  await fill(page, 'Note', 'Ask about the pressure valve.');
+  await tap(page, 'Due date', 'switch');
+  await fill(page, 'Date', '2025-01-14');
+  await tap(page, 'Save');
+  await see(page, /This time has passed/);
+  await fill(page, 'Date', '2025-02-03');
+  await expect(shown(page, /This time has passed/)).toHaveCount(0);
+  await checkLook(page, 'note-editor');
+
+  const choosing = page.waitForEvent('filechooser');
+  await tap(page, 'Gallery');
+  await (await choosing).setFiles({ name: 'contract.jpg', mimeType: 'image/jpeg', buffer: await jpeg() });
+  await see(page, '1 of 10');
+  await tap(page, 'Save');
+  await see(page, 'Saved');
+  await page.reload();
+  await see(page, /Due Feb 3, 9:00/);
+  await tap(page, /Photo 1 of 1/);
+  await expect(page.getByRole('button', { name: /Rotate/ }).first()).toBeVisible();
+});
+
+test('search ignores case and accents, and leaving the editor asks first', async ({ page }) => {
+  const notes = [
+    note('Chaudière', { body: 'Révision annuelle', dueAt: '2025-02-03T08:00:00.000Z', reminderOn: true }),
+    note('Return the lease', { dueAt: '2025-01-10T16:00:00.000Z' }),
+    note('', {
+      body: 'Stopcock\nUnder the kitchen sink, behind the bins. Turn it clockwise, and do not force it past the stop.',
+    }),
+    note('Поверка счётчика', { done: true }),
+  ];
+  await startApp(page, notes, { today });
+  await tap(page, 'Notebook', 'tab');
+  await see(page, /Was due Jan 10/);
+  await checkLook(page, 'notebook');
+  await fill(page, 'Search notes', 'REVISION chaudiere');
+  await expect(shown(page, 'Stopcock')).toHaveCount(0);
+  await tap(page, /Chaudière/);
+
+  await fill(page, 'Note', 'Moved to March');
+  await tap(page, 'Back');
+  await tap(page, 'Keep editing');
+  await page.evaluate(() => history.back());
+  await tap(page, 'Keep editing');
+  await expect(field(page, 'Note')).toHaveValue('Moved to March');
+
+  await tap(page, 'Delete note');
+  await tap(page, 'Delete');
+  await see(page, 'No notes match');
+  await tap(page, 'Undo');
+  await see(page, 'Révision annuelle');
+});

@@ -1,0 +1,89 @@
+import { AWKWARD, mailTemplate, template, twoMeters } from '../app/test/messaging-data';
+import { checkLook, expect, field, fill, see, shown, startApp, tap, test } from './support/app';
+
+/** The link that this button opens. It is not followed, since the browser's own prompt would block the page. */
+async function linkOf(page, button) {
+  await page.evaluate(() =>
+    navigation.addEventListener('navigate', (event) => {
+      if (event.destination.url.startsWith('http')) return;
+      event.preventDefault();
+      globalThis.link = event.destination.url;
+    }),
+  );
+  await tap(page, button);
+  return (await page.waitForFunction(() => globalThis.link)).jsonValue();
+}
+
+const historyRow = (page, day) => page.getByRole('button', { name: new RegExp(`^${day}`) });
+
+test('acceptance 6: the preview reaches the composer, and "Sent" marks the reading', async ({ page }) => {
+  await startApp(page, [...twoMeters(), template(), mailTemplate({ name: 'Tax office' })]);
+  await tap(page, 'Send');
+  await tap(page, /Water/, 'checkbox');
+  await see(page, 'Electricity: 1100 / 550');
+  await checkLook(page, 'send');
+  expect(await linkOf(page, 'Send by SMS')).toBe('sms:+15550100199?body=Electricity%3A%201100%20%2F%20550');
+  await checkLook(page, 'send-question');
+  await tap(page, 'Sent');
+  await see(page, 'Reading marked as sent');
+
+  await tap(page, /^Electricity/);
+  await expect(historyRow(page, 'Feb 20, 2024')).toContainText('Sent');
+  await expect(historyRow(page, 'Jan 20, 2024')).not.toContainText('Sent');
+});
+
+test('awkward text reaches the mail app and the clipboard unchanged', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await startApp(page, [...twoMeters('{total}'), mailTemplate({ body: `${AWKWARD} {meter}` })], { path: '/send' });
+  const { pathname, search } = new URL(await linkOf(page, 'Send by e-mail'));
+  expect([pathname, ...search.split('&').map(decodeURIComponent)]).toEqual([
+    'books@example.com',
+    '?subject=Electricity, {total} & #1',
+    `body=${AWKWARD.replace('\n', '\r\n')} Electricity, {total}`,
+  ]);
+  await tap(page, 'Copy text');
+  await see(page, 'Text copied');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(`${AWKWARD} Electricity, {total}`);
+  await tap(page, 'Not sent');
+  await expect(shown(page, /Sent \w+ \d/)).toHaveCount(0);
+});
+
+test('a first template is written with the palette and is then ready to send', async ({ page }) => {
+  await startApp(page, twoMeters(), { path: '/send' });
+  await checkLook(page, 'send-empty');
+  await tap(page, 'New template');
+  await see(page, /Electricity: 1100 \/ 550\s+Water: 12.5\s+Total: —/);
+  await see(page, 'Water has no tariff for this reading’s date.');
+  await fill(page, 'Phone number', '12-34');
+  await tap(page, 'Save');
+  await see(page, 'Fill this in.');
+  await see(page, 'A phone number needs at least 5 digits.');
+  await checkLook(page, 'template-editor');
+
+  await fill(page, 'Message', 'ab');
+  await page.keyboard.press('ArrowLeft');
+  await tap(page, '{meter}');
+  await tap(page, '{#meters}…{/meters}');
+  await tap(page, '{value}');
+  await expect(field(page, 'Message')).toBeFocused();
+  await page.keyboard.type(' m³ {oops}');
+  await expect(field(page, 'Message')).toHaveValue('a{meter}{#meters}{value} m³ {oops}{/meters}b');
+  await see(page, 'Not filled in, so sent as typed: {oops}');
+  await page.keyboard.type(' used so far');
+  await see(page, /Sent as 2 SMS segments\. Because of “³”/);
+  await shown(page, /has no tariff|Not filled in/).scrollIntoViewIfNeeded();
+  await checkLook(page, 'template-preview');
+
+  await tap(page, 'E-mail', 'radio');
+  await see(page, 'Enter one address, such as name@example.com.');
+  await fill(page, 'Subject', 'For ');
+  await tap(page, '{household}');
+  await see(page, 'For Flat');
+  await fill(page, 'Name', 'Landlord');
+  await fill(page, 'E-mail address', ' rent@example.com ');
+  await tap(page, 'Save');
+  await expect(page.getByRole('button', { name: 'Send by e-mail' })).toBeEnabled();
+  await tap(page, 'Manage templates');
+  await see(page, 'E-mail to rent@example.com');
+  await checkLook(page, 'templates');
+});
