@@ -4,7 +4,7 @@ import { checkLook, expect, field, fill, see, shown, startApp, tap, test } from 
 
 const today = '2025-01-15';
 
-test('a note with a due date and a photo outlasts a reload', async ({ page }) => {
+test('a note with a due date and a photo outlasts a reload, before and after it is saved', async ({ page }) => {
   await startApp(page, [], { path: '/notebook', today });
   await checkLook(page, 'notebook-empty');
   await tap(page, 'New note');
@@ -18,15 +18,18 @@ test('a note with a due date and a photo outlasts a reload', async ({ page }) =>
   await see(page, /This time has passed/);
   await fill(page, 'Date', '2025-02-03');
   await expect(shown(page, /This time has passed/)).toHaveCount(0);
-  await checkLook(page, 'note-editor');
 
   const choosing = page.waitForEvent('filechooser');
   await tap(page, 'Gallery');
   await (await choosing).setFiles({ name: 'contract.jpg', mimeType: 'image/jpeg', buffer: await jpeg() });
+  await page.getByRole('button', { name: /Photo 1 of 1/ }).waitFor();
+  await checkLook(page, 'note-editor');
+  await page.reload();
   await see(page, '1 of 10');
+  await expect(field(page, 'Title')).toHaveValue('Boiler service');
   await tap(page, 'Save');
   await see(page, 'Saved');
-  await page.reload();
+  await page.goto('/notebook');
   await see(page, /Due Feb 3, 9:00/);
   await tap(page, /Photo 1 of 1/);
   await expect(page.getByRole('button', { name: /Rotate/ }).first()).toBeVisible();

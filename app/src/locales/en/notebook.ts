@@ -13,6 +13,7 @@ export const notebook = {
   dueTime: 'Time',
   remind: 'Remind me',
   past: 'This time has passed. Choose a later one, or turn the reminder off.',
+  checkDue: 'Not saved: check the due date and time.',
   due: 'Due {{when}}',
   overdue: 'Was due {{when}}',
   done: 'Done',

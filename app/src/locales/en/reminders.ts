@@ -14,6 +14,7 @@ export const reminders = {
   meters: 'Meters',
   chooseMeter: 'Choose at least one meter.',
   noMetersLeft: 'Silent: its meters were deleted or archived',
+  checkForm: 'Not saved: check the meters and the time.',
   day: 'Day of the month',
   lastDay: 'Last day',
   time: 'Time',

@@ -5,6 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { toast } from '@/components/feedback/toast';
 import { TextField } from '@/components/fields/TextField';
 import { ListRow, ListSection } from '@/components/List';
 import { PhotoField } from '@/components/photos/PhotoField';
@@ -40,10 +41,14 @@ function NoteEditor({ opened }: { opened: OpenedRow<'note'> }): ReactElement {
     if (formState.isSubmitted) void trigger();
   }, [typed, draft.hasChanges, formState.isSubmitted, trigger]);
 
-  const submit = handleSubmit(async (fields) => {
-    const photos = await draft.edits({ ownerType: 'note', ownerId: opened.id });
-    if ((await store(fields, photos)) && fields.reminderOn && !fields.done) void askForNotifications();
-  });
+  const submit = handleSubmit(
+    async (fields) => {
+      const photos = await draft.edits({ ownerType: 'note', ownerId: opened.id });
+      if ((await store(fields, photos)) && fields.reminderOn && !fields.done) void askForNotifications();
+    },
+    // A picker cannot take the focus as a text field does, so its error may be out of view.
+    ({ dueDay, dueTime }) => (dueDay || dueTime) && toast(t('notebook.checkDue')),
+  );
 
   return (
     <PageLayout

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { toast } from '@/components/feedback/toast';
 import { Chips } from '@/components/fields/Chips';
 import { Field } from '@/components/fields/Field';
 import { MomentField } from '@/components/fields/MomentField';
@@ -43,9 +44,13 @@ function ReminderEditor({ opened }: { opened: OpenedRow<'reminder'> }): ReactEle
   const { value: enabled, onChange: setEnabled } = useController({ control, name: 'enabled' }).field;
   const { store, remove } = useRowEditor(opened, formState.isDirty);
 
-  const submit = handleSubmit(async (fields) => {
-    if ((await store(fields)) && fields.enabled) void askForNotifications();
-  });
+  const submit = handleSubmit(
+    async (fields) => {
+      if ((await store(fields)) && fields.enabled) void askForNotifications();
+    },
+    // The field at fault may be out of view.
+    () => toast(t('reminders.checkForm')),
+  );
 
   return (
     <PageLayout
