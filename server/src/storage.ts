@@ -29,6 +29,10 @@ export async function openStorage({ DATA_DIR, DATABASE_URL }: Settings): Promise
     return { db, close };
   } catch (error) {
     await close();
-    throw error;
+    if (error instanceof OperatorError) throw error;
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new OperatorError(
+      `Can't open the database in ${DATABASE_URL ? 'DATABASE_URL' : DATA_DIR}: ${message || code}`,
+    );
   }
 }

@@ -124,6 +124,12 @@ describe.runIf(DATABASES.includes('PostgreSQL'))('PostgreSQL', () => {
     expect(await phone.pull()).toEqual({ ...before, epoch: expect.not.stringContaining(before.epoch) });
   });
 
+  it('names a database that it cannot open', async () => {
+    const { settings } = server.services;
+    const missing = startServer({ ...settings, DATABASE_URL: `${settings.DATABASE_URL}_missing` });
+    await expect(missing).rejects.toThrow(/^Can't open the database in DATABASE_URL: .* does not exist/);
+  });
+
   it('may drop every connection without ending the server or a sign-in', async () => {
     const phone = await register(server);
     await Promise.all([1, 2, 3].map(() => phone.push(note())));
