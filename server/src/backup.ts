@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { chmod, cp, readdir, rename, rm } from 'node:fs/promises';
+import { chmodSync, copyFileSync, existsSync, mkdirSync, renameSync } from 'node:fs';
+import { cp, readdir, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { sql } from 'kysely';
-import { DATA, flush, lockDataFolder, makePrivateFolder, PRIVATE_FILE } from './config/data-folder';
+import { DATA, flush, lockDataFolder, makePrivateFolder, PRIVATE_FILE, PRIVATE_FOLDER } from './config/data-folder';
 import { checkpoint, openSqlite } from './config/database';
 import { OperatorError } from './config/operator-error';
 import type { Settings } from './config/settings';
@@ -11,6 +11,14 @@ import type { Database } from './config/tables';
 import { migrate } from './migrations';
 
 const DATABASE_FILES = [DATA.database, `${DATA.database}-wal`, `${DATA.database}-shm`];
+
+/**
+ * libsql closes a database only when it is garbage collected, and its side files vanish then. So nothing may be
+ * awaited between finding one and using it.
+ */
+function forEachPresent(names: readonly string[], folder: string, use: (name: string) => void): void {
+  for (const name of names) if (existsSync(join(folder, name))) use(name);
+}
 
 export const timeInName = (): string => new Date().toISOString().replace(/[:.]/g, '-');
 
@@ -28,13 +36,17 @@ async function copyData(from: string, to: string): Promise<void> {
   await makePrivateFolder(to);
   const db = openSqlite(join(from, DATA.database));
   await sql`vacuum into ${join(to, DATA.database)}`.execute(db).finally(() => db.destroy());
-  await chmod(join(to, DATA.database), PRIVATE_FILE);
+  chmodSync(join(to, DATA.database), PRIVATE_FILE);
   await copyFiles(from, to);
 }
 
+/** Adds the images to a folder that has its database, and waits until both are on the disk. */
 async function copyFiles(from: string, to: string): Promise<void> {
-  if (existsSync(join(from, DATA.files))) await cp(join(from, DATA.files), join(to, DATA.files), { recursive: true });
-  for (const name of ['.', ...(await readdir(to, { recursive: true }))]) await flush(join(to, name));
+  const files = join(to, DATA.files);
+  await makePrivateFolder(files);
+  if (existsSync(join(from, DATA.files))) await cp(join(from, DATA.files), files, { recursive: true });
+  const images = (await readdir(files, { recursive: true })).map((name) => join(files, name));
+  for (const path of [...images, files, join(to, DATA.database), to]) await flush(path);
 }
 
 /** Safe while the server runs. The folder gets its name only once it is whole. */
@@ -57,10 +69,10 @@ export async function backup(settings: Settings, target: string): Promise<void> 
 /** Checks a copy of the backup and makes it ready to serve. The backup itself is only read. */
 async function prepare(source: string, draft: string): Promise<void> {
   await makePrivateFolder(draft);
-  for (const name of DATABASE_FILES.filter((name) => existsSync(join(source, name)))) {
-    await cp(join(source, name), join(draft, name));
-    await chmod(join(draft, name), PRIVATE_FILE);
-  }
+  forEachPresent(DATABASE_FILES, source, (name) => {
+    copyFileSync(join(source, name), join(draft, name));
+    chmodSync(join(draft, name), PRIVATE_FILE);
+  });
   let db: Database | undefined;
   try {
     db = openSqlite(join(draft, DATA.database));
@@ -78,11 +90,11 @@ async function prepare(source: string, draft: string): Promise<void> {
   await copyFiles(source, draft);
 }
 
-async function move(names: readonly string[], from: string, to: string): Promise<void> {
-  for (const name of names.filter((name) => existsSync(join(from, name)))) {
-    await makePrivateFolder(to);
-    await rename(join(from, name), join(to, name));
-  }
+function move(names: readonly string[], from: string, to: string): void {
+  forEachPresent(names, from, (name) => {
+    mkdirSync(to, { recursive: true, mode: PRIVATE_FOLDER });
+    renameSync(join(from, name), join(to, name));
+  });
 }
 
 /** Resolves with the folder that now holds the replaced data, if there was any. */
@@ -98,8 +110,8 @@ export async function restore(settings: Settings, source: string): Promise<strin
     await prepare(source, draft);
     // No server starts while this exists, so none can take half a folder for a new one.
     await makePrivateFolder(marker);
-    await move([...DATABASE_FILES, DATA.files], DATA_DIR, replaced);
-    await move([DATA.database, DATA.files], draft, DATA_DIR);
+    move([...DATABASE_FILES, DATA.files], DATA_DIR, replaced);
+    move([DATA.database, DATA.files], draft, DATA_DIR);
     await flush(DATA_DIR);
     await rm(marker, { recursive: true });
     return existsSync(replaced) ? replaced : undefined;

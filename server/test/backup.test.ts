@@ -1,12 +1,15 @@
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm, stat, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { backup, restore } from '../src/backup';
+import { flush } from '../src/config/data-folder';
 import { startServer } from '../src/server';
 import { note, picture, register } from './client';
 import { readFolder } from './disk';
 import { useServer } from './use-server';
+
+vi.mock('../src/config/data-folder', { spy: true });
 
 const receipt = await picture().jpeg().toBuffer();
 
@@ -31,6 +34,20 @@ describe('backup and restore', () => {
 
     await server.restore(saved);
     expect([before.epoch, after.epoch]).not.toContain((await phone.pull()).epoch);
+  });
+
+  it("restores even if SQLite's side files vanish half-way, as when libsql gets round to closing", async () => {
+    const phone = await register(server);
+    const { id } = await phone.addPhoto(receipt);
+    const saved = await server.backup();
+    vi.mocked(flush).mockImplementationOnce(async () => {
+      const names = await readdir(server.dataDir, { recursive: true });
+      const sideFiles = names.filter((name) => /^restoring-.*-(wal|shm)$/.test(name));
+      for (const name of sideFiles) await rm(join(server.dataDir, name), { force: true });
+    });
+
+    await server.restore(saved);
+    expect((await phone.get(`/attachments/${id}`)).bytes).toEqual(receipt);
   });
 
   it('holds every photo that it names when taken under writes', async () => {

@@ -16,6 +16,7 @@ export const DATA = {
 } as const;
 
 export const PRIVATE_FILE = 0o600;
+export const PRIVATE_FOLDER = 0o700;
 
 /** Waits until a file, or a folder's list of names, is on the disk. */
 export async function flush(path: string): Promise<void> {
@@ -26,7 +27,7 @@ export async function flush(path: string): Promise<void> {
 }
 
 export async function makePrivateFolder(path: string): Promise<void> {
-  if (await mkdir(path, { recursive: true, mode: 0o700 })) await flush(dirname(path));
+  if (await mkdir(path, { recursive: true, mode: PRIVATE_FOLDER })) await flush(dirname(path));
 }
 
 /** Resolves once the file would survive a power cut. */
