@@ -110,7 +110,15 @@ test('the proof holds the calculation and the receipt, and names stay text', asy
 
   const proof = await context.newPage();
   await proof.setContent(await printedPage(page));
-  for (const text of [names.name, names.waterName, 'W-4471', '$65.20', '11.3 m³', '4.00', 'Paid May 2, 2025'])
+  for (const text of [
+    names.name,
+    names.waterName,
+    'W-4471',
+    'Total paid $65.20',
+    '11.3 m³',
+    '4.00',
+    'Paid May 2, 2025',
+  ])
     await see(proof, text);
   await expect(proof.locator('img')).toHaveCount(0);
   await expect(proof.locator('figcaption')).toHaveText([/part 1 of 2/, /part 2 of 2/]);

@@ -92,6 +92,11 @@ test('the viewer turns, zooms, rotates, saves and deletes', async ({ page }) => 
   await see(page, 'Photo 1 of 2');
   await checkLook(page, 'viewer');
 
+  for (const captions of [0, 1]) {
+    await page.mouse.click(195, 350, { delay: 30 });
+    await expect(page.getByRole('button', { name: 'Rotate' })).toHaveCount(captions);
+  }
+
   const width = async () => Math.round((await viewed(page).boundingBox()).width);
   await page.mouse.move(195, 350);
   await page.mouse.wheel(0, -250);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as picker from 'expo-image-picker';
 import { printToFileAsync } from 'expo-print';
@@ -25,12 +25,6 @@ const rows = () => currentStore().records.allLive('attachment');
 const read = (id, size = 'full') => photoFiles.read({ scope: 'local', id, size });
 const open = (name, params) => act(async () => navigation.navigate(name, params));
 const attach = async () => act(async () => addDraftPhotos('test', [source(await images.jpeg(300, 400))], holder));
-
-/** Unlike `tap`, this does not wait for a handler that is itself waiting for an answer. */
-async function press(name) {
-  const control = await screen.findByRole('button', { name }, PATIENCE);
-  await act(async () => void fireEvent.press(control));
-}
 
 async function picked(bytes) {
   const file = new File(Paths.cache, `${randomUUID()}.jpg`);
@@ -165,7 +159,7 @@ test('a form that Android ended behind the camera comes back with its values and
     whenEnded = device.getAllKeys().map((key) => [key, device.getString(key)]);
     return new Promise(() => undefined);
   });
-  await press('Take photo');
+  await tap('Take photo');
   screen.unmount();
   for (const [key, text] of whenEnded) device.set(key, text);
 
@@ -185,7 +179,9 @@ test('the sweep takes abandoned files and old deletions, and nothing that a row 
   await attach();
   await attach();
   const [kept, deleted] = rows().map(({ id }) => id);
-  await act(() => currentStore().edit([{ table: 'attachment', id: deleted, deleted: true }]));
+  await act(() =>
+    currentStore().edit([{ table: 'attachment', id: deleted, deleted: true, fields: { orphaned: true } }]),
+  );
   await storePhoto('local', 'abandoned', source(await images.jpeg(30, 40)));
   await open('Pay');
   jest.mocked(picker.launchCameraAsync).mockResolvedValue(await picked(images.jpeg(30, 40)));
@@ -200,8 +196,12 @@ test('the sweep takes abandoned files and old deletions, and nothing that a row 
   await tap('Back');
   await tap('Discard');
   const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 2 * 86_400_000);
+  await photoFiles.copyScope('local', 'account');
+  await sweepPhotos({ ...currentScope(), scope: 'account' });
   await sweepPhotos(currentScope());
   clock.mockRestore();
+  // In an account, a photo that went with its reading waits until the deletion has synced.
+  expect(new Set(await photoFiles.list('account'))).toEqual(new Set([kept, deleted]));
   expect(await photoFiles.list('local')).toEqual([kept]);
 });
 
@@ -209,7 +209,7 @@ test('deleting a paid reading passes its payment and receipt on, and undo brings
   await startApp(paidHome());
   await attach();
   await open('MeterHistory', { meterId: IDS.water, readingId: IDS.march });
-  await press('Delete reading');
+  await tap('Delete reading');
   await see(/Its payment passes to the reading of May 1, 2025/);
   await tap('Delete');
   await see('$30.00 still due');
@@ -229,7 +229,7 @@ test('a shared receipt stays on the others when the reading that holds it is del
   await see('Marked as paid');
   expect(rows()).toMatchObject([{ ownerId: IDS.april }]);
   await open('MeterHistory', { meterId: IDS.water, readingId: IDS.april });
-  await press('Delete reading');
+  await tap('Delete reading');
   await see(/No reading follows it/);
   await tap('Delete');
   await open('Payment', { readingId: IDS.gasApril });

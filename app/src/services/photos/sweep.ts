@@ -1,15 +1,17 @@
 import { photoFiles } from '@/lib/photos/photo-files';
 import { isSampleId } from '@/stores/sample';
-import type { OpenScope } from '@/stores/scope';
+import { LOCAL_SCOPE, type OpenScope } from '@/stores/scope';
 import { useDraftPhotos } from './drafts';
 import { SAMPLE_SCOPE } from './sample-receipts';
 
 /** Far longer than an undo is offered, here or on a device that has yet to sync it. */
 const KEPT_AFTER_DELETION_MS = 24 * 60 * 60 * 1000;
 
-function isNeeded({ store }: OpenScope, id: string): boolean {
+function isNeeded({ scope, store }: OpenScope, id: string): boolean {
   const held = store.records.held('attachment', id);
   const deletedAt = held?.row?.deletedAt;
+  // The next sync may bring a reading that shows it, and this may be the only copy.
+  if (scope !== LOCAL_SCOPE && held?.row?.orphaned && held.record.queue?.length) return true;
   if (held) return !deletedAt || Date.now() - Date.parse(deletedAt) < KEPT_AFTER_DELETION_MS;
   return (
     useDraftPhotos.getState().photos.some((draft) => draft.id === id) ||
