@@ -24,7 +24,7 @@ export async function storeOnDevice(page, entries, disk = 'rows-local') {
         opening.onupgradeneeded = () => opening.result.createObjectStore('records');
         opening.onsuccess = () => {
           const transaction = opening.result.transaction('records', 'readwrite');
-          for (const [key, value] of JSON.parse(json)) transaction.objectStore('records').put(value, key);
+          for (const [key, value] of JSON.parse(json)) transaction.objectStore('records').put(`${key}\n${value}`, key);
           transaction.oncomplete = () => resolve(opening.result.close());
           transaction.onabort = () => reject(transaction.error);
         };

@@ -2,6 +2,7 @@ import { openDB, unwrap } from 'idb';
 import type { Disk } from './disk.types';
 import { isDisplaced } from './only-window';
 
+// Each value starts with its key and a line break, since reading the keys apart would slow the launch by a second scan.
 const RECORDS = 'records';
 
 export async function openDisk(name: string): Promise<Disk> {
@@ -11,9 +12,10 @@ export async function openDisk(name: string): Promise<Disk> {
 
   return {
     async readAll() {
-      const { store } = database.transaction(RECORDS);
-      const [keys, values] = await Promise.all([store.getAllKeys(), store.getAll()]);
-      return keys.map((key, index) => [key as string, values[index] as string]);
+      return (await database.getAll(RECORDS)).map((stored: string) => {
+        const keyEnd = stored.indexOf('\n');
+        return [stored.slice(0, keyEnd), stored.slice(keyEnd + 1)];
+      });
     },
     async write(entries) {
       if (isDisplaced()) throw new Error('The app is open in another tab.');
@@ -22,7 +24,7 @@ export async function openDisk(name: string): Promise<Disk> {
       const store = unwrap(transaction.store);
       for (const [key, value] of entries) {
         if (value === null) store.delete(key);
-        else store.put(value, key);
+        else store.put(`${key}\n${value}`, key);
       }
       await transaction.done;
     },

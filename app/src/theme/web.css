@@ -8,3 +8,8 @@ body {
   outline: 2px solid var(--link);
   outline-offset: -2px;
 }
+
+/* The layer that holds toasts covers the page, and uniwind has no web rule for its class. */
+.pointer-events-box-none {
+  pointer-events: none;
+}

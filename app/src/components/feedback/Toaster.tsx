@@ -25,7 +25,7 @@ export function Toaster(): null {
               {...props}
               animation={ANIMATION}
               role={isError ? 'alert' : 'status'}
-              className="w-full max-w-md flex-row items-center gap-3 self-center bg-default py-0"
+              className="pointer-events-auto w-full max-w-md flex-row items-center gap-3 self-center bg-default py-0"
             >
               <Body tone={isError ? 'danger' : 'normal'} className="flex-1 py-3 font-medium">
                 {text}

@@ -1,4 +1,4 @@
-import { localDay, localNoon } from '@meters/core';
+import { localClockTime, localDay, localMoment, localNoon } from '@meters/core';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { Platform, Pressable, View } from 'react-native';
@@ -6,18 +6,17 @@ import { formatDay, formatMoment } from '@/lib/format';
 import { Body } from '../Text';
 import type { MomentInputProps } from './MomentInput.types';
 
-const atTime = (time: string): Date => new Date(2000, 0, 1, Number(time.slice(0, 2)), Number(time.slice(3)));
-
-const timeOf = (moment: Date): string => moment.toTimeString().slice(0, 5);
+const ANY_DAY = '2000-01-01';
 
 /** iOS draws its own compact control. Android opens a dialog. */
 export function MomentInput({ mode, label, value, onChange, latestDay }: MomentInputProps): ReactElement {
-  const moment = mode === 'date' ? localNoon(value) : atTime(value);
+  const moment = mode === 'date' ? localNoon(value) : localMoment(ANY_DAY, value);
   const picker = {
     mode,
     value: moment,
-    maximumDate: latestDay ? new Date(localNoon(latestDay).setHours(23, 59, 59)) : undefined,
-    onValueChange: (_event: unknown, picked: Date) => onChange(mode === 'date' ? localDay(picked) : timeOf(picked)),
+    maximumDate: latestDay ? localMoment(latestDay, '23:59') : undefined,
+    onValueChange: (_event: unknown, picked: Date) =>
+      onChange(mode === 'date' ? localDay(picked) : localClockTime(picked)),
   };
   if (Platform.OS === 'ios') {
     return (
