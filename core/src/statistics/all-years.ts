@@ -1,5 +1,4 @@
-import { yearOf } from '../values';
-import { bucketsOf, comparableBuckets, dataExtent, figureOf, type Bucket, type Figure } from './figure';
+import { bucketsOf, comparableBuckets, dataExtent, figureOf, yearsOf, type Bucket, type Figure } from './figure';
 import { monthsOfYear, yearPeriod } from './period';
 import type { Subject } from './subject';
 import type { Counting } from './track';
@@ -27,11 +26,9 @@ export const yearFigures = (subject: Subject, year: number, counting: Counting):
 export function allYears(subject: Subject, counting: Counting): AllYears | null {
   const extent = dataExtent(subject.sources.map(({ ledger }) => ledger));
   if (!extent) return null;
-  const years: YearFigures[] = [];
-  for (let year = yearOf(extent.lastRead); year >= yearOf(extent.first); year--) {
-    const figures = yearFigures(subject, year, counting);
-    if (figures.total) years.push(figures);
-  }
+  const years = yearsOf(extent)
+    .map((year) => yearFigures(subject, year, counting))
+    .filter(({ total }) => total);
   const ranked = comparableBuckets(years.flatMap(({ months }) => months)).sort((a, b) =>
     Number(a.figure.total - b.figure.total),
   );

@@ -1,5 +1,5 @@
 import type { Ledger } from '../ledger';
-import { addDays, addMonths, monthOf, monthsBetween, sum, type Day, type Fixed, type Month } from '../values';
+import { addDays, addMonths, monthOf, monthsBetween, sum, yearOf, type Day, type Fixed, type Month } from '../values';
 import { enclose, monthPeriod, type Span } from './period';
 import { perDay, sliceOf, totalOf } from './slice';
 import { consumptionSubject, type Source, type Subject } from './subject';
@@ -63,8 +63,18 @@ export function averageOfBuckets(buckets: readonly Bucket[]): Fixed | null {
   return totals.length === 0 ? null : perDay(sum(totals), totals.length);
 }
 
-/** From the first day of use to the day of the last reading. */
-export function dataExtent(ledgers: readonly Ledger[]): { first: Day; lastUsed: Day; lastRead: Day } | null {
+export interface DataExtent {
+  /** The first and the last day of use. */
+  first: Day;
+  lastUsed: Day;
+  lastRead: Day;
+}
+
+/** Newest first. */
+export const yearsOf = ({ first, lastRead }: DataExtent): number[] =>
+  Array.from({ length: yearOf(lastRead) - yearOf(first) + 1 }, (_, index) => yearOf(lastRead) - index);
+
+export function dataExtent(ledgers: readonly Ledger[]): DataExtent | null {
   const span = enclose(ledgers.flatMap((ledger) => tracksOf(ledger).measured.cover?.days ?? []));
   return span && { first: span.from, lastUsed: addDays(span.to, -1), lastRead: span.to };
 }

@@ -1,4 +1,4 @@
-import type { Entry, Ledger } from '../ledger';
+import type { Entry, EntryStatus, Ledger } from '../ledger';
 import { compareText, sum, type Fixed } from '../values';
 import { overlap, spanDays, type Span } from './period';
 import { sliceOf, totalOf } from './slice';
@@ -43,13 +43,17 @@ export function readingsBehind(
   return { count, newest: candidates.sort(newestEntryFirst).slice(0, limit) };
 }
 
+export interface LeftOut extends MeterEntry {
+  status: Exclude<EntryStatus, 'baseline' | 'priced'>;
+}
+
 /** Readings of the span that a figure leaves out: those under review, duplicates, and for cost those with no tariff. */
-export function readingsLeftOut({ sources, quantity }: Subject, span: Span, counting: Counting): MeterEntry[] {
+export function readingsLeftOut({ sources, quantity }: Subject, span: Span, counting: Counting): LeftOut[] {
   return sources.flatMap(({ ledger }) => {
     const { unsound, unpriced } = tracksOf(ledger);
     return [
       ...unsound.filter(({ reading }) => reading.takenOn >= span.from && reading.takenOn < span.to),
       ...(quantity ? [] : intervalsIn(unpriced, span, counting)),
-    ].map((entry) => ({ ledger, entry }));
+    ].map((entry) => ({ ledger, entry, status: entry.status as LeftOut['status'] }));
   });
 }

@@ -1,0 +1,92 @@
+import { t } from 'i18next';
+import { useState, type ReactElement } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { formatNumber } from '@/lib/format';
+import { Muted } from '../Text';
+import { axisTop, placeBars, tallestBar, type BarGroup } from './bar-layout';
+import { Bars } from './Bars';
+
+interface ColumnChartProps {
+  label: string;
+  groups: readonly BarGroup[];
+  average?: number;
+}
+
+const HEIGHT = 148;
+const TICK = { width: 32, height: 16, characterWidth: 7.5 };
+/** The page's and the card's padding, for the first frame. */
+const SIDE_ROOM = 64;
+
+// Hermes on iOS has no compact notation.
+function formatTick(value: number): string {
+  const short = (divisor: number): string => formatNumber(value / divisor, { maximumSignificantDigits: 3 });
+  if (value >= 1e9) return t('statistics.chart.billions', { value: short(1e9) });
+  if (value >= 1e6) return t('statistics.chart.millions', { value: short(1e6) });
+  return value >= 1e4 ? t('statistics.chart.thousands', { value: short(1e3) }) : short(1);
+}
+
+const Tick = (props: Parameters<typeof Muted>[0]): ReactElement => (
+  <Muted aria-hidden allowFontScaling={false} numberOfLines={1} className="absolute text-xs" {...props} />
+);
+
+/** Bars with their scale and ticks. Each bar is a button as tall as the chart. */
+export function ColumnChart({ label, groups, average }: ColumnChartProps): ReactElement {
+  const window = useWindowDimensions();
+  const [measured, setMeasured] = useState<number>();
+  const top = axisTop(tallestBar(groups));
+  const scale = [top, top / 2, 0].map(formatTick);
+  const scaleWidth = Math.max(...scale.map(({ length }) => length)) * TICK.characterWidth + 8;
+  const width = (measured ?? window.width - SIDE_ROOM) - scaleWidth;
+  const { bars, barWidth } = placeBars(groups, { width, height: HEIGHT }, top);
+
+  return (
+    <View
+      role="group"
+      aria-label={label}
+      className="mt-1"
+      style={{ height: HEIGHT + TICK.height + 6 }}
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.width > 0 && layout.width !== width + scaleWidth && setMeasured(layout.width)
+      }
+    >
+      <Bars
+        bars={bars}
+        barWidth={barWidth}
+        width={width}
+        height={HEIGHT}
+        lineAt={average ? (average / top) * HEIGHT : undefined}
+      />
+      {scale.map((text, index) => (
+        <Tick key={index} style={{ right: 0, top: (HEIGHT * index - TICK.height) / 2 }}>
+          {text}
+        </Tick>
+      ))}
+      {groups.map(
+        ({ tick }, index) =>
+          tick && (
+            <Tick
+              key={index}
+              style={{
+                bottom: 0,
+                left: ((index + 0.5) * width) / groups.length - TICK.width / 2,
+                width: TICK.width,
+                textAlign: 'center',
+              }}
+            >
+              {tick}
+            </Tick>
+          ),
+      )}
+      {bars.map(({ slot, label: figures, onPress }) => (
+        <Pressable
+          key={slot.left}
+          role="button"
+          aria-label={figures}
+          onPress={onPress}
+          className="absolute inset-y-0 rounded-md active:bg-foreground/10"
+          style={slot}
+        />
+      ))}
+    </View>
+  );
+}

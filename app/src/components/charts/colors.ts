@@ -1,0 +1,19 @@
+import type { Palette } from '@/theme/palette';
+
+const channel = (hex: string, index: number): number => parseInt(hex.slice(1 + index * 2, 3 + index * 2), 16);
+
+/** `color` moved `share` of the way to `towards`. */
+export const blend = (color: string, towards: string, share: number): string =>
+  `#${[0, 1, 2]
+    .map((index) => Math.round(channel(color, index) * (1 - share) + channel(towards, index) * share))
+    .map((value) => value.toString(16).padStart(2, '0'))
+    .join('')}`;
+
+/** Shades of one colour, strongest first. More than two need the room on both sides of it. */
+export function shadesOf(color: string, count: number, { surface, foreground }: Palette): string[] {
+  const [first, last] = count > 2 ? [-0.45, 0.66] : [0, 0.5];
+  return Array.from({ length: count }, (_, index) => {
+    const share = first + ((last - first) * index) / Math.max(count - 1, 1);
+    return share < 0 ? blend(color, foreground, -share) : blend(color, surface, share);
+  });
+}
