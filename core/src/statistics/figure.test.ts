@@ -96,3 +96,11 @@ test('recent use ends with the last month of use', () => {
   const months = recentMonthlyUse(monthlyLedger('2024-01', repeat(2, 4)), 3);
   expect(months.map(({ figure }) => figure?.total)).toEqual([undefined, toFixed('4'), toFixed('4')]);
 });
+
+test("an edit to one meter keeps the other meters' running totals", () => {
+  const untouched = monthlyLedger('2024-01', [1, 2]);
+  const tracksWith = (edited) => costSubject([untouched, edited]).sources.map(({ track }) => track);
+  const [before, after] = [tracksWith(monthlyLedger('2024-01', [3])), tracksWith(monthlyLedger('2024-01', [4]))];
+  expect(after[0]).toBe(before[0]);
+  expect(after[1]).not.toBe(before[1]);
+});

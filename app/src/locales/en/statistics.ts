@@ -106,7 +106,13 @@ export const statistics = {
     total: 'Total for {{year}}: {{total}}',
     nothingShared: 'A change in per cent appears once both years have readings for the same season.',
   },
-  allYears: { title: 'All years', highest: 'Highest', lowest: 'Lowest', earlier: 'Show earlier years' },
+  allYears: {
+    title: 'All years',
+    these: 'these years',
+    highest: 'Highest',
+    lowest: 'Lowest',
+    earlier: 'Show earlier years',
+  },
   forecast: {
     title: 'Forecast',
     subtitle: 'By days used. Never part of a total',

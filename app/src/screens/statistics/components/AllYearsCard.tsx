@@ -16,7 +16,9 @@ import { useSubject } from '../hooks/useSubject';
 import { useSubjectChoice } from '../hooks/useSubjectChoice';
 import { DOT, figureNotes, monthName, shareOf, spanName } from '../text';
 import { ChartOrTable } from './ChartOrTable';
+import { LeftOutNote } from './LeftOutNote';
 
+const ALL_TIME = { from: '0001-01-01', to: '9999-12-31' };
 const PAGE_OF_YEARS = 12;
 const EXTREMES = [
   { name: 'highest', Icon: ArrowUp },
@@ -113,6 +115,7 @@ export const AllYearsCard = memo(function AllYearsCard({
             ))}
           </View>
         )}
+        <LeftOutNote subject={subject} span={ALL_TIME} name={t('statistics.allYears.these')} />
       </ChartOrTable>
       {sheet}
     </Card>
