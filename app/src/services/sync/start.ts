@@ -1,4 +1,34 @@
-// SLOT: runs once data is open and navigation is ready. Returns how to stop.
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+import { currentScope, LOCAL_SCOPE } from '@/stores/scope';
+import { watchLinks } from '../account/links';
+import { finishInterruptedMove, joiningScope } from '../account/local-data';
+import { forgetTokens } from '../account/tokens';
+import { connect, disconnect, requestSync } from './connection';
+
+/** Runs once data is open and navigation is ready. Returns how to stop. */
 export function startSync(): () => void {
-  return () => undefined;
+  let stopped = false;
+
+  async function resume(): Promise<void> {
+    // The keychain outlives a reinstall on iOS.
+    if (currentScope().scope === LOCAL_SCOPE && !joiningScope.get()) return forgetTokens();
+    // A move that fails again leaves the data where it is, for the next launch.
+    await finishInterruptedMove().catch(() => undefined);
+    if (!stopped) await connect();
+  }
+  void resume();
+
+  const stopWatchingLinks = watchLinks();
+  const subscriptions = [
+    AppState.addEventListener('change', (state) => void (state === 'active' && requestSync())),
+    addNetworkStateListener(({ isConnected }) => void (isConnected && requestSync())),
+  ];
+
+  return () => {
+    stopped = true;
+    stopWatchingLinks();
+    for (const subscription of subscriptions) subscription?.remove();
+    disconnect();
+  };
 }

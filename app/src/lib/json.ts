@@ -1,0 +1,10 @@
+import type { z } from 'zod';
+
+/** The value in a JSON text. Nothing where the text is absent, damaged or of another shape. */
+export function parseJson<T>(schema: z.ZodType<T>, text: string | null | undefined): T | undefined {
+  try {
+    return schema.parse(JSON.parse(text ?? ''));
+  } catch {
+    return undefined;
+  }
+}

@@ -1,0 +1,27 @@
+import type { Attachment } from '@meters/core';
+import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
+import { useSyncStatus } from '@/services/sync/connection';
+import { refusedRecords } from '@/services/sync/refused';
+import { storeOwner } from '@/stores/account';
+import type { HeldRecord } from '@/stores/rows/record';
+import { currentStore } from '@/stores/scope';
+import { useRows } from '@/stores/shown-rows';
+
+export const useRefusedRecords = (): HeldRecord[] =>
+  useRows(useShallow(({ meta }) => (storeOwner.parse(meta) ? refusedRecords(currentStore()) : [])));
+
+/** The state of sync in a few words. A photo waits until the server has its file, whichever device holds it. */
+export function useSyncSummary(): string {
+  const { t } = useTranslation();
+  const { isSyncing, problem } = useSyncStatus();
+  const count = useRows(({ queuedCount }) => {
+    const { state, records } = currentStore();
+    const waitsForFile = ({ id, storagePath }: Attachment): boolean =>
+      !storagePath && !records.held('attachment', id)?.record.queue;
+    return queuedCount + state.getState().attachments.filter(waitsForFile).length;
+  });
+  if (isSyncing) return t('sync.state.syncing');
+  if (count > 0) return t('sync.state.waiting', { count });
+  return t(problem ? 'sync.state.stopped' : 'sync.state.synced');
+}

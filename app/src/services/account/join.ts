@@ -1,0 +1,23 @@
+import { TABLE_NAMES } from '@meters/core';
+import { stateOf } from '@/stores/rows/record';
+import type { RowStore } from '@/stores/rows/row-store';
+import { withAdopted } from '../sync/records';
+
+/** Whether the user would see anything of their own in this store. */
+export function hasContent(store: RowStore): boolean {
+  const { households, notes, reminders, templates } = store.state.getState();
+  return [households, notes, reminders, templates].some((rows) => rows.length > 0);
+}
+
+/** Queues every row of `from` in `to`, which has pulled its account. Safe to repeat, and to cut off. */
+export function copyRows(from: RowStore, to: RowStore): Promise<void> {
+  return to.transact(({ records, put }) => {
+    // An account in use keeps its currency, or all its amounts would change their meaning.
+    const keepsSettings = hasContent(to) || to.state.getState().currency !== undefined;
+    for (const { table, id, record } of TABLE_NAMES.flatMap((name) => from.records.all(name))) {
+      const state = stateOf(table, record);
+      if (!state || (table === 'settings' && keepsSettings)) continue;
+      put(table, id, withAdopted(table, records.held(table, id)?.record ?? {}, state));
+    }
+  });
+}

@@ -1,0 +1,45 @@
+import { ApiError } from '../api/api';
+
+const FIRST_RETRY_MS = 2_000;
+const LONGEST_RETRY_MS = 5 * 60_000;
+
+export interface Lane {
+  /** Resolves after a run that began no earlier than this call, whether it worked or not. */
+  run(): Promise<void>;
+  stop(): void;
+}
+
+/** Runs `work` one at a time, and again after a failure, waiting twice as long each time. */
+export function createLane(work: () => Promise<void>, onFailure: (error: unknown) => void): Lane {
+  let running = Promise.resolve();
+  let waiting: Promise<void> | undefined;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+  let failures = 0;
+  let stopped = false;
+
+  async function attempt(): Promise<void> {
+    waiting = undefined;
+    clearTimeout(retry);
+    if (stopped) return;
+    try {
+      await work();
+      failures = 0;
+    } catch (error) {
+      if (stopped) return;
+      // Spread out, so that devices do not all return to a restarted server at once.
+      const backoff = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS) * (0.75 + Math.random() / 4);
+      retry = setTimeout(run, Math.max(backoff, error instanceof ApiError ? error.retryAfterMs : 0));
+      onFailure(error);
+    }
+  }
+
+  const run = (): Promise<void> => (waiting ??= running = running.then(attempt));
+
+  return {
+    run,
+    stop() {
+      stopped = true;
+      clearTimeout(retry);
+    },
+  };
+}

@@ -1,0 +1,178 @@
+import {
+  applyChange,
+  checkPushedChange,
+  MAX_PHOTOS_PER_OWNER,
+  stampAfter,
+  WIRE_LIMITS,
+  type ApiErrorBody,
+  type Change,
+  type LinkKind,
+} from '@meters/core';
+import { ApiError, type AccountApi, type Api } from '../src/services/api/api';
+
+const copy = <T>(value: T): T => value && JSON.parse(JSON.stringify(value));
+
+function refuse(code, message = code): never {
+  throw new ApiError(code, message);
+}
+
+/** The server's endpoints in memory. The contract tests hold it to the real one. */
+export function createFakeServer({ now = Date.now } = {}) {
+  let serial = 0;
+  // Plain JSON, so that a backup is a copy. An account's rows are by `table/id`.
+  let data = { accounts: {}, sessions: {}, links: [] };
+  let epoch = 'epoch-0';
+
+  const switches = {
+    delayMs: 0,
+    offline: false,
+    /** Gives the reason to refuse a change, or an upload by its fields. */
+    refusal: (() => undefined) as (item: Change | { id: string }) => ApiErrorBody | undefined,
+    rowsPerPull: WIRE_LIMITS.rowsPerPull as number,
+    /** Gives the bytes of a form's file. On a phone that is only a description of it. */
+    readFile: async (file: Blob) => new Uint8Array(await file.arrayBuffer()),
+  };
+
+  /** Makes each call asynchronous, and subject to the switches. */
+  const overNetwork = (calls) =>
+    Object.fromEntries(
+      Object.keys(calls).map((name) => [
+        name,
+        async (...inputs) => {
+          if (switches.delayMs) await new Promise((resolve) => setTimeout(resolve, switches.delayMs));
+          return switches.offline ? refuse('unreachable') : calls[name](...inputs);
+        },
+      ]),
+    );
+
+  const accountOf = (email) => Object.values(data.accounts).find((account) => account.email === email);
+
+  function signIn({ id, email }) {
+    const token = `${id}.${++serial}`;
+    data.sessions[token] = id;
+    return { accessToken: token, refreshToken: token, user: { id, email } };
+  }
+
+  function mailLink(email, kind: LinkKind) {
+    if (accountOf(email)) data.links.push({ email, kind, token: `link-${++serial}` });
+  }
+
+  function spendLink(token, kind: LinkKind) {
+    const link = data.links.find((mailed) => mailed.token === token && mailed.kind === kind && !mailed.spent);
+    const account = (link && accountOf(link.email)) ?? refuse('bad-link');
+    link.spent = kind !== 'verify';
+    return account;
+  }
+
+  function endSessions({ id }) {
+    for (const [token, owner] of Object.entries(data.sessions)) if (owner === id) delete data.sessions[token];
+  }
+
+  function store(account, { table, id, ...change }) {
+    const before = account.rows[`${table}/${id}`]?.row;
+    const row = { table, id, ...applyChange(table, before, change) };
+    if (JSON.stringify(row) === JSON.stringify(before)) return;
+    account.stamp = stampAfter(now(), account.stamp);
+    account.rows[`${table}/${id}`] = { row, stamp: account.stamp };
+  }
+
+  function accountCalls(token: string) {
+    const [accountId] = token.split('.');
+    const own = () =>
+      data.accounts[data.sessions[token]] ?? refuse(data.accounts[accountId] ? 'unauthorized' : 'account-gone');
+    return {
+      push(changes) {
+        const account = own();
+        if (changes.length > WIRE_LIMITS.changesPerPush) refuse('invalid-request');
+        return copy(changes).flatMap((input, index) => {
+          const { change, error = switches.refusal(change) } = checkPushedChange(input);
+          if (!error) store(account, change);
+          return error ? { index, ...error } : [];
+        });
+      },
+      pull(since = '') {
+        const account = own();
+        const unseen = Object.values(account.rows)
+          .filter(({ stamp }) => stamp > since)
+          .sort((a, b) => (a.stamp < b.stamp ? -1 : 1));
+        const page = unseen.slice(0, switches.rowsPerPull);
+        const lastSyncAt = page.at(-1)?.stamp ?? account.stamp;
+        return { rows: copy(page.map(({ row }) => row)), lastSyncAt, more: page.length < unseen.length, epoch };
+      },
+      async uploadPhoto({ id, ownerType, ownerId }, file) {
+        const bytes = await switches.readFile(file);
+        const account = own();
+        const refusal = switches.refusal({ id });
+        if (refusal) refuse(refusal.code, refusal.message);
+        if (bytes[0] !== 0xff || bytes[1] !== 0xd8) refuse('bad-image');
+        const rowOf = (photoId) => account.rows[`attachment/${photoId}`]?.row;
+        if (!rowOf(id) || !account.rows[`${ownerType}/${ownerId}`]) refuse('not-found');
+        if (account.files[id]) return;
+        const siblings = Object.keys(account.files)
+          .map(rowOf)
+          .filter(({ fields, deletedAt }) => !deletedAt && fields.ownerId === rowOf(id).fields.ownerId);
+        if (siblings.length >= MAX_PHOTOS_PER_OWNER) refuse('too-many-photos');
+        account.files[id] = [...bytes];
+        const fields = { storagePath: `attachments/${id}` };
+        store(account, { table: 'attachment', id, fields, updatedAt: stampAfter(now(), rowOf(id).updatedAt) });
+      },
+      downloadPhoto: (id) => Uint8Array.from(own().files[id] ?? refuse('not-found')),
+      sendSupportMessage(fields, screenshot) {
+        const account = own();
+        const refusal = switches.refusal(fields);
+        if (refusal) refuse(refusal.code, refusal.message);
+        account.support[fields.id] ??= { ...fields, hasScreenshot: screenshot !== null };
+      },
+      deleteAccount() {
+        const account = own();
+        endSessions(account);
+        delete data.accounts[account.id];
+      },
+    };
+  }
+
+  const api: Api = {
+    ...overNetwork({
+      health: () => ({ status: 'ok', supportEmail: 'support@example.com' }),
+      register({ email, password }) {
+        if (accountOf(email)) refuse('email-taken');
+        const id = `user${++serial}`;
+        const stamp = new Date(0).toISOString();
+        data.accounts[id] = { id, email, password, verified: false, stamp, rows: {}, files: {}, support: {} };
+        mailLink(email, 'verify');
+        return signIn({ id, email });
+      },
+      login: ({ email, password }) =>
+        accountOf(email)?.password === password ? signIn(accountOf(email)) : refuse('wrong-credentials'),
+      logout: (refreshToken) => void delete data.sessions[refreshToken],
+      mailSignInLink: (email) => mailLink(email, 'sign-in'),
+      loginByLink(token) {
+        const account = spendLink(token, 'sign-in');
+        if (!account.verified) {
+          endSessions(account);
+          Object.assign(account, { verified: true, password: null });
+        }
+        return { ...signIn(account), passwordDropped: account.password === null };
+      },
+      confirmAddress: (token) => void (spendLink(token, 'verify').verified = true),
+      mailResetLink: (email) => mailLink(email, 'reset'),
+      resetPassword: (token, password) => endSessions(Object.assign(spendLink(token, 'reset'), { password })),
+    }),
+    account: ({ refreshToken }) => overNetwork(accountCalls(refreshToken)) as AccountApi,
+  };
+
+  return {
+    api,
+    switches,
+    readLink: async (email: string, kind: LinkKind) =>
+      data.links.findLast((link) => link.email === email && link.kind === kind),
+    supportMessages: (email: string) => Object.values(accountOf(email).support),
+    backup: async () => copy(data),
+    async restore(backup) {
+      data = copy(backup);
+      epoch = `epoch-${++serial}`;
+    },
+  };
+}
+
+export type FakeServer = ReturnType<typeof createFakeServer>;

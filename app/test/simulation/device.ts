@@ -1,0 +1,83 @@
+import { ApiError, type AccountApi } from '../../src/services/api/api';
+import { syncRows } from '../../src/services/sync/sync-rows';
+import { uploadPhotos } from '../../src/services/sync/uploads';
+import { openRowStore } from '../../src/stores/rows/row-store';
+import { memoryDisk } from '../memory-disk';
+
+class Crash extends Error {}
+
+const JPEG = { arrayBuffer: async () => Uint8Array.of(0xff, 0xd8).buffer };
+
+/**
+ * A phone that runs the app's own store and sync. `world.meanwhile()` lets anything else happen, and is called on
+ * each side of each request. While `world.stormy`, requests and replies get lost and the app dies between two writes.
+ */
+export async function createDevice(world, server: AccountApi, skewMs: number) {
+  const disk = memoryDisk();
+  const now = () => world.nowMs + skewMs;
+  const fails = (share) => world.stormy && world.random() < share;
+
+  async function launch() {
+    let dead = false;
+    const failingDisk = {
+      ...disk,
+      async write(entries) {
+        if (dead) throw new Crash();
+        if (!device.store || !fails(0.06)) return disk.write(entries);
+        dead = true;
+        await disk.write(entries.slice(0, world.below(entries.length + 1)));
+        throw new Crash();
+      },
+    };
+    device.store = undefined;
+    device.store = await openRowStore(failingDisk, now);
+  }
+
+  const overBadLink =
+    (call) =>
+    async (...inputs) => {
+      await world.meanwhile();
+      if (fails(0.1)) throw new ApiError('unreachable');
+      const reply = await call(...inputs);
+      await world.meanwhile();
+      if (fails(0.1)) throw new ApiError('unreachable');
+      return reply;
+    };
+  const api = {
+    push: overBadLink(server.push),
+    pull: overBadLink(server.pull),
+    uploadPhoto: overBadLink(server.uploadPhoto),
+  };
+
+  const device = {
+    store: undefined,
+    photoIds: [],
+    isSyncing: false,
+
+    /** Says whether the work finished. After a crash, the app starts again from its disk. */
+    async attempt(work) {
+      const { store } = device;
+      try {
+        await work(store);
+        return true;
+      } catch (error) {
+        if (!(error instanceof Crash || error instanceof ApiError)) throw error;
+        if (error instanceof Crash && store === device.store) await launch();
+        return false;
+      }
+    },
+
+    async sync() {
+      if (device.isSyncing) return;
+      device.isSyncing = true;
+      const files = { list: async () => device.photoIds, formPart: async () => JPEG };
+      await device.attempt(async (store) => {
+        await syncRows(store, api);
+        await uploadPhotos({ scope: 'account', store, files }, api, () => undefined);
+      });
+      device.isSyncing = false;
+    },
+  };
+  await launch();
+  return device;
+}
