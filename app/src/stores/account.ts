@@ -1,6 +1,6 @@
 import { accountUserSchema } from '@meters/core';
 import { z } from 'zod';
-import { PAGE_ORIGIN } from '@/lib/page-origin';
+import { PAGE_ORIGIN } from '@/lib/opened-from';
 import { parseServerAddress } from '@/lib/server-address';
 import { definePreference } from './preferences';
 import { defineMeta } from './rows/meta';

@@ -1,6 +1,7 @@
 import { parseMailedLink, type MailedLink } from '@meters/core';
 import { Linking } from 'react-native';
 import { create } from 'zustand';
+import { openingUrl } from '@/lib/opened-from';
 import { parseServerAddress } from '@/lib/server-address';
 import { navigation } from '@/navigation/navigation';
 
@@ -17,7 +18,7 @@ function openLink(url: string | null): void {
 
 /** Shows each mailed link that opens the app. Nothing is spent until the user presses a button. Returns how to stop. */
 export function watchLinks(): () => void {
-  void Linking.getInitialURL().then(openLink);
+  void openingUrl().then(openLink);
   const subscription = Linking.addEventListener('url', ({ url }) => openLink(url));
   return () => subscription.remove();
 }

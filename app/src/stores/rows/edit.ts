@@ -38,7 +38,7 @@ export function update<T extends TableName>(table: T, seen: Row<T>, fields: Part
 const MOVES_ENTERED_AT = ['takenOn', 'values', 'validFrom', 'zoneRates'];
 
 function automaticFields(
-  { table, fields = {} }: Edit,
+  { table, fields = {}, deleted }: Edit,
   changed: readonly string[],
   isNew: boolean,
   at: Timestamp,
@@ -46,6 +46,8 @@ function automaticFields(
   return {
     ...(isNew && 'createdAt' in TABLES[table].defaults && !fields.createdAt && { createdAt: at }),
     ...(changed.some((field) => MOVES_ENTERED_AT.includes(field)) && !('enteredAt' in fields) && { enteredAt: at }),
+    // Said with each deletion, so that an old mark never brings back a photo that the user removed on purpose.
+    ...(table === 'attachment' && deleted && { orphaned: fields.orphaned ?? false }),
   };
 }
 

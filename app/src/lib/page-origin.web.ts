@@ -1,1 +1,0 @@
-export const PAGE_ORIGIN: string | null = location.origin;

@@ -1,0 +1,227 @@
+import { randomUUID } from 'node:crypto';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { composeAsync } from 'expo-mail-composer';
+import { Linking, RefreshControl } from 'react-native';
+import { phoneLinkUrl } from '@meters/core';
+import { photoFiles } from '@/lib/photos/photo-files';
+import { syncRows } from '@/services/sync/sync-rows';
+import { insert } from '@/stores/rows/edit';
+import { openRowStore } from '@/stores/rows/row-store';
+import { currentScope, openScope } from '@/stores/scope';
+import { home } from '../../../test/homes';
+import { memoryDisk } from '../../../test/memory-disk';
+import { fill, restartApp, see, startApp, tap } from '../../../test/start-app';
+
+const ANN = { email: 'ann@example.com', password: 'correct horse' };
+const JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
+const flat = () => home([{ tariffs: { '2024-01-01': 3 }, readings: { '2024-01-15': 100, '2024-02-15': 110 } }]);
+const server = () => jest.requireMock('@/services/api/http-api').server;
+const eventually = (check) => waitFor(check, { timeout: 20_000 });
+
+/** Ann's other device, which has made her account and saved these edits. */
+async function otherDevice(edits = []) {
+  const api = server().api.account(await server().api.register(ANN));
+  const store = await openRowStore(memoryDisk());
+  await store.edit(edits);
+  const sync = () => syncRows(store, api).then(store.state.getState);
+  await sync();
+  return { api, store, sync };
+}
+
+async function submitSignIn({ email, password } = ANN, button = 'Sign in') {
+  await tap('Settings');
+  await tap(/Sign in to sync/);
+  if (button !== 'Sign in') await tap('Create an account');
+  if (screen.queryByLabelText('Server address')) await fill('Server address', 'meters.example.com');
+  await fill('E-mail', email);
+  await fill('Password', password);
+  await tap(button);
+}
+
+async function signIn(credentials = ANN, button?) {
+  await submitSignIn(credentials, button);
+  await see(`Signed in as ${credentials.email}`);
+}
+
+async function addNote(title) {
+  await tap('Notebook', 'tab');
+  await tap('New note');
+  await fill('Title', title);
+  await tap('Save');
+}
+
+async function setOnline(isConnected) {
+  server().switches.offline = !isConnected;
+  await act(async () => jest.requireMock('expo-network').listeners.forEach((listener) => listener({ isConnected })));
+}
+
+const pullToRefresh = () => act(() => screen.UNSAFE_getAllByType(RefreshControl)[0].props.onRefresh());
+
+test('acceptance 1: a new account starts empty, and stays signed in', async () => {
+  await startApp();
+  await signIn(ANN, 'Create account');
+  await restartApp();
+  expect(await see('Create your first household')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add reading' })).toBeNull();
+  await tap('Settings');
+  await see('Everything is synced');
+});
+
+test('acceptance 10: a note added offline reaches the other device in one sync', async () => {
+  const other = await otherDevice();
+  await startApp();
+  await signIn();
+  await setOnline(false);
+  await addNote('Call the plumber');
+  await screen.findByLabelText('Not synced yet');
+  await setOnline(true);
+  await eventually(() => expect(screen.queryByLabelText('Not synced yet')).toBeNull());
+  expect((await other.sync()).notes).toMatchObject([{ title: 'Call the plumber' }]);
+});
+
+test('acceptance 12: a deleted household is gone on the other device after sync', async () => {
+  const other = await otherDevice(flat());
+  await startApp();
+  await signIn();
+  await see('Electricity');
+  await tap(/switch household/);
+  await tap(/Edit household/);
+  await tap('Delete household');
+  await tap('Delete');
+  await see('Create your first household');
+  await pullToRefresh();
+  expect(await other.sync()).toMatchObject({ households: [], ledgers: new Map() });
+  expect([...other.store.records.allLive('meter'), ...other.store.records.allLive('reading')]).toEqual([]);
+});
+
+test('a move into the account that is cut off is finished at the next launch, photos included', async () => {
+  const other = await otherDevice();
+  const [ownerId, id] = [randomUUID(), randomUUID()];
+  server().switches.readFile = ({ uri }) => new (jest.requireMock('expo-file-system').File)(uri).bytes();
+  await photoFiles.write({ scope: 'local', id, size: 'full' }, JPEG);
+  await startApp([
+    ...flat(),
+    insert('note', ownerId, { title: 'Bill' }),
+    insert('attachment', id, { ownerType: 'note', ownerId, width: 4, height: 3 }),
+  ]);
+  jest.spyOn(photoFiles, 'copyScope').mockRejectedValueOnce(new Error('Disk full'));
+  await submitSignIn();
+  await see(/storage refused to save/);
+  expect(currentScope().scope).toBe('local');
+
+  await restartApp();
+  await eventually(async () => expect(await other.api.downloadPhoto(id, 'full')).toEqual(JPEG));
+  expect((await other.sync()).households).toMatchObject([{ name: 'Flat' }]);
+  expect((await openScope('local')).store.queued()).toEqual([]);
+  expect(await photoFiles.list('local')).toEqual([]);
+});
+
+test('data kept apart stays off the account, and unsynced items wait for their own account', async () => {
+  const other = await otherDevice(flat());
+  await startApp(home([], { name: 'Cottage', currency: 'CZK' }));
+  await submitSignIn();
+  await tap(/Keep it apart/);
+  await see('Electricity');
+  await setOnline(false);
+  await addNote('Private');
+  await tap('Settings');
+  await tap('Sign out');
+  await see(/1 item is not synced yet/);
+  await tap('Sign out');
+  await see('Cottage');
+
+  await setOnline(true);
+  const bob = { ...ANN, email: 'bob@example.com' };
+  await signIn(bob, 'Create account');
+  await pullToRefresh();
+  const { rows } = await server()
+    .api.account(await server().api.login(bob))
+    .pull();
+  expect(rows.map(({ table }) => table)).toEqual(['settings', 'household']);
+
+  await tap('Settings');
+  await tap('Sign out');
+  await see('Sign out?');
+  await tap('Sign out');
+  await see('Create your first household');
+  await signIn();
+  await pullToRefresh();
+  expect(await other.sync()).toMatchObject({
+    currency: 'USD',
+    households: [{ name: 'Flat' }],
+    notes: [{ title: 'Private' }],
+  });
+});
+
+test('a link names its server and its account before anything syncs', async () => {
+  const other = await otherDevice();
+  await server().api.confirmAddress((await server().readLink(ANN.email, 'verify')).token);
+  await server().api.mailSignInLink(ANN.email);
+  const link = { ...(await server().readLink(ANN.email, 'sign-in')), server: 'https://meters.example.com' };
+  await startApp(flat());
+  await act(async () =>
+    jest
+      .mocked(Linking.addEventListener)
+      .mock.calls.slice(-2)
+      .forEach(([, listener]) => listener({ url: phoneLinkUrl(link) })),
+  );
+  await see(/not the server that this app has been using/);
+  await tap('Sign in');
+  await see('Sign in as ann@example.com?');
+  await tap('Cancel');
+  await see('Electricity');
+  expect(currentScope().scope).toBe('local');
+  expect((await other.sync()).households).toEqual([]);
+});
+
+test('an ended sign-in returns to Sign-in with the data kept', async () => {
+  await otherDevice(flat());
+  await startApp();
+  await signIn();
+  await server().api.mailResetLink(ANN.email);
+  await server().api.resetPassword((await server().readLink(ANN.email, 'reset')).token, 'another horse');
+  await pullToRefresh();
+  await fill('Password', 'another horse');
+  await tap('Sign in');
+  await see('Electricity');
+  await tap('Settings');
+  expect(await see('Everything is synced')).toBeOnTheScreen();
+});
+
+test('a refused change can be retried or discarded', async () => {
+  await otherDevice();
+  await startApp();
+  await signIn();
+  server().switches.refusal = () => ({ code: 'storage-full', message: 'No room' });
+  await addNote('Boiler');
+  await tap('Settings');
+  await tap('Sync status');
+  await tap('Retry');
+  await see('No room');
+  await tap('Discard');
+  await see('Discard this change?');
+  await tap('Discard');
+  await see('Everything is synced');
+  expect(currentScope().store.state.getState().notes).toEqual([]);
+});
+
+test('a support message outlasts a restart offline, and e-mail goes to the address that the server gives', async () => {
+  await otherDevice();
+  await startApp();
+  await signIn();
+  await tap('Settings');
+  await tap('Write by e-mail');
+  await eventually(() =>
+    expect(composeAsync).toHaveBeenCalledWith(expect.objectContaining({ recipients: ['support@example.com'] })),
+  );
+  await setOnline(false);
+  await tap('Contact support');
+  await fill('Message', 'Hello');
+  await tap('Send message');
+  await see('Waiting to be sent');
+  await restartApp();
+  await setOnline(true);
+  await eventually(() =>
+    expect(server().supportMessages(ANN.email)).toMatchObject([{ text: 'Hello', appVersion: '1.0.0' }]),
+  );
+});

@@ -1,0 +1,171 @@
+import { randomUUID } from 'node:crypto';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { deletionOf } from '@/stores/rows/deletion';
+import { insert } from '@/stores/rows/edit';
+import { openRowStore } from '@/stores/rows/row-store';
+import { createFakeServer } from '../../../test/fake-server';
+import { home } from '../../../test/homes';
+import { memoryDisk } from '../../../test/memory-disk';
+import { copyRows } from '../account/join';
+import { ApiError } from '../api/api';
+import { startEngine } from './engine';
+import { discardRefused, refusedRecords } from './refused';
+import { syncRows } from './sync-rows';
+
+const [meterId, readingId, noteId, photoId, paymentId] = Array.from({ length: 5 }, () => randomUUID());
+const note = (title, id = noteId) => insert('note', id, { title });
+const titles = ({ state }) =>
+  state
+    .getState()
+    .notes.map(({ title }) => title)
+    .sort();
+const photo = (fields) => insert('attachment', photoId, { width: 4, height: 3, ...fields });
+
+async function storeWith(edits = [], disk = memoryDisk()) {
+  const store = await openRowStore(disk);
+  await store.edit(edits);
+  return store;
+}
+
+/** An account, and two devices that both hold `edits`. */
+async function setUp(edits = []) {
+  const server = createFakeServer();
+  const api = server.api.account(await server.api.register({ email: 'a@example.com', password: 'password' }));
+  const disk = memoryDisk();
+  const [a, b] = [await storeWith(edits, disk), await storeWith()];
+  const sync = async (...stores) => {
+    for (const store of stores) await syncRows(store, api);
+  };
+  await sync(a, b);
+  return { server, api, disk, a, b, sync };
+}
+
+test('after a restore, a device sends only what the server lost', async () => {
+  const { server, api, a, sync } = await setUp([note('Kept')]);
+  const backup = await server.backup();
+  await a.edit([{ table: 'note', id: noteId, fields: { done: true } }]);
+  await sync(a);
+  const { updatedAt } = a.records.live('note', noteId);
+  await server.restore(backup);
+  const push = vi.spyOn(api, 'push');
+  await sync(a);
+  expect(push.mock.calls).toEqual([[[{ table: 'note', id: noteId, fields: { done: true }, updatedAt }]]]);
+});
+
+test('a record that became unreadable comes back from the server, by one pull from the start', async () => {
+  const { api, disk, sync } = await setUp([note('Boiler')]);
+  disk.contents.set(`note/${noteId}`, '{"synced":');
+  const damaged = await openRowStore(disk);
+  expect(titles(damaged)).toEqual([]);
+  await sync(damaged);
+  expect(titles(damaged)).toEqual(['Boiler']);
+  const pull = vi.spyOn(api, 'pull');
+  await sync(await openRowStore(disk));
+  expect(pull.mock.calls).toEqual([[expect.any(String)]]);
+});
+
+test('a change that sinks its whole batch is found, blocks no other, and can be discarded', async () => {
+  const { api, a, b, sync } = await setUp([note('Old')]);
+  const { push } = api;
+  api.push = (changes) =>
+    changes.some(({ fields }) => fields.title === 'Bad') ? Promise.reject(new ApiError('too-large')) : push(changes);
+  await a.edit([note('A', randomUUID()), note('B', randomUUID()), note('Bad'), note('C', randomUUID())]);
+  await sync(a, b);
+  expect(titles(b)).toEqual(['A', 'B', 'C', 'Old']);
+  expect(refusedRecords(a)).toMatchObject([{ id: noteId, record: { refused: { code: 'too-large' } } }]);
+  await discardRefused(a, { table: 'note', id: noteId });
+  expect(titles(a)).toEqual(titles(b));
+});
+
+test('a long queue goes in batches that the server takes', async () => {
+  const { a, b, sync } = await setUp();
+  await a.edit(Array.from({ length: 2500 }, () => note('Many', randomUUID())));
+  await sync(a, b);
+  expect([titles(b).length, a.queued().length]).toEqual([2500, 0]);
+});
+
+test('a receipt that went with its last reading comes back for a new one, until the user deletes it', async () => {
+  const { a, b, sync } = await setUp([
+    ...home([{ id: meterId, readings: { '2024-01-15': { id: readingId, values: 1, paymentId } } }]),
+    photo({ ownerType: 'reading', ownerId: readingId, paymentId }),
+  ]);
+  await a.edit(deletionOf(a.records, 'reading', readingId));
+  await b.edit([insert('reading', randomUUID(), { meterId, takenOn: '2024-02-15', values: ['2'], paymentId })]);
+  const photoCounts = () => [a, b].map(({ state }) => state.getState().attachments.length);
+  await sync(a, b, a);
+  expect(photoCounts()).toEqual([1, 1]);
+
+  // A tie between a rescue and another cascade leaves the mark on a live photo.
+  await a.edit([{ table: 'attachment', id: photoId, fields: { orphaned: true } }]);
+  await a.edit([{ table: 'attachment', id: photoId, deleted: true }]);
+  await sync(a, b, a);
+  expect(photoCounts()).toEqual([0, 0]);
+});
+
+test.each([
+  ['an account in use keeps its currency', home([], { currency: 'EUR' }), 'EUR'],
+  ['a new account takes the currency', [], 'CZK'],
+])('when local data joins, %s, and a repeat undoes nothing', async (_, edits, currency) => {
+  const { a, b, sync } = await setUp(edits);
+  const local = await storeWith([...home([], { currency: 'CZK' }), note('Local')]);
+  await copyRows(local, a);
+  await a.edit([note('Edited')]);
+  await sync(a);
+  await copyRows(local, a);
+  expect(a.queued()).toEqual([]);
+  await sync(b);
+  expect(b.state.getState()).toMatchObject({ currency, notes: [{ title: 'Edited' }] });
+});
+
+async function runningEngine(edits = []) {
+  const context = await setUp(edits);
+  vi.useFakeTimers();
+  const statuses = [];
+  const files = { list: async () => [photoId], formPart: async () => new Blob([Uint8Array.of(0xff, 0xd8)]) };
+  const engine = startEngine({ scope: 'a', store: context.a, files }, context.api, (status) => statuses.push(status));
+  onTestFinished(() => void vi.useRealTimers());
+  return { ...context, engine, statuses };
+}
+
+test('an edit syncs by itself, ever less often while the server is away', async () => {
+  const { server, api, a, statuses } = await runningEngine();
+  const push = vi.spyOn(api, 'push');
+  server.switches.offline = true;
+  await a.edit([note('Later')]);
+  await vi.advanceTimersByTimeAsync(40_000);
+  expect(push).toHaveBeenCalledTimes(5);
+  expect(statuses.at(-1).problem).toBe('unreachable');
+  server.switches.offline = false;
+  await vi.advanceTimersByTimeAsync(40_000);
+  expect([statuses.at(-1).problem, a.queued(), vi.getTimerCount()]).toEqual([null, [], 0]);
+});
+
+test('one sync runs at a time, and a reply after the stop is not stored', async () => {
+  const { server, api, a, b, sync, engine } = await runningEngine();
+  await b.edit([note('Late')]);
+  await sync(b);
+  const pull = vi.spyOn(api, 'pull');
+  server.switches.delayMs = 1000;
+  void engine.sync();
+  await vi.advanceTimersByTimeAsync(500);
+  void engine.sync();
+  await vi.advanceTimersByTimeAsync(100);
+  engine.stop();
+  await vi.advanceTimersByTimeAsync(60_000);
+  expect(pull).toHaveBeenCalledTimes(1);
+  expect(titles(a)).toEqual([]);
+});
+
+test('a photo uploads after its row, and again once a restore has lost it', async () => {
+  const { server, a, engine, statuses } = await runningEngine([
+    note('Bill'),
+    photo({ ownerType: 'note', ownerId: noteId }),
+  ]);
+  for (const backup of [await server.backup(), null]) {
+    statuses.length = 0;
+    await engine.sync();
+    await vi.waitFor(() => expect(a.records.live('attachment', photoId).storagePath).not.toBeNull());
+    expect([...new Set(statuses.map(({ uploads }) => uploads[photoId]))]).toEqual([undefined, 'uploading', 'uploaded']);
+    if (backup) await server.restore(backup);
+  }
+});

@@ -1,0 +1,124 @@
+import * as images from '../app/test/images';
+import { readLink, readMail } from '../server/test/mail';
+import { register, signIn, submitSignIn, syncNow, test } from './support/accounts';
+import { checkLook, expect, fill, home, see, shown, startApp, tap } from './support/app';
+import { addPhotos, file, photosDone } from './support/photos';
+
+test('acceptance 1: a new account starts empty', async ({ page, other, email }) => {
+  await startApp(page);
+  await tap(page, 'Sign in to sync');
+  await checkLook(page, 'sign-in');
+  await tap(page, 'Continue without an account');
+  await tap(page, 'Sign in to sync');
+  await submitSignIn(page, email);
+  await see(page, 'The e-mail address or the password is wrong.');
+  await tap(page, 'Create an account');
+  await tap(page, /^Server: /);
+  await submitSignIn(page, 'ann', 'Create account', 'short');
+  await see(page, 'Enter a full e-mail address.');
+  await checkLook(page, 'register');
+  await submitSignIn(page, ` ${email.toUpperCase()} `, 'Create account');
+  await see(page, `Signed in as ${email}`);
+  await see(page, 'Create your first household');
+  await expect(page.getByRole('button', { name: 'Add reading' })).toHaveCount(0);
+  await signIn(other, email);
+  await see(other, 'Create your first household');
+});
+
+test('links sign in and set a password, and only at the press of a button', async ({ page, other, email, server }) => {
+  await register(page, email, home([{}]));
+  await syncNow(page);
+  await startApp(other, [], { path: '/sign-in' });
+  await tap(other, 'E-mail me a one-time link');
+  await fill(other, 'E-mail', email);
+  await tap(other, 'Send the link');
+  await see(other, 'Check your mail');
+
+  const { url } = await readLink(server.dataDir, email, 'sign-in');
+  await other.goto(url);
+  await see(other, `This link is for the server ${server.url}.`);
+  await checkLook(other, 'link');
+  await other.goto('/');
+  await other.goto(url);
+  await tap(other, 'Sign in');
+  await see(other, `Sign in as ${email}?`);
+  await checkLook(other, 'link-whose');
+  await tap(other, 'Sign in');
+  const mailed = other.waitForResponse(/auth\/reset/);
+  await tap(other, 'E-mail me a link to set one');
+  await mailed;
+  await see(other, 'Electricity');
+  expect(other.url()).not.toContain('token');
+
+  await other.goto((await readLink(server.dataDir, email, 'reset')).url);
+  await fill(other, 'New password', 'another horse');
+  await tap(other, 'Set password');
+  await see(other, 'Your sign-in has ended');
+
+  await page.reload();
+  await see(page, 'Your sign-in has ended');
+  await submitSignIn(page, email, 'Sign in', 'another horse');
+  await see(page, 'Electricity');
+});
+
+test('local data joins an account in use only when asked, and goes with no other', async ({ page, other, email }) => {
+  await register(page, email, home([{}], { currency: 'EUR' }));
+  await syncNow(page);
+  await startApp(other, home([], { name: 'Cottage' }), { path: '/sign-in' });
+  await submitSignIn(other, email);
+  await see(other, /account’s currency, EUR/);
+  await checkLook(other, 'join');
+  await tap(other, /^Add it/);
+  await see(other, `Signed in as ${email}`);
+  await syncNow(other);
+  await syncNow(page);
+  await tap(page, /switch household/);
+  await see(page, 'Cottage');
+
+  await tap(other, 'Settings');
+  await see(other, 'EUR');
+  await tap(other, 'Sign out');
+  await checkLook(other, 'sign-out');
+  await tap(other, 'Sign out');
+  await see(other, 'Create your first household');
+  await register(other, `second-${email}`);
+  await see(other, 'Create your first household');
+});
+
+test('a support message waits offline, and a deleted account leaves the other device its data', async ({
+  page,
+  other,
+  email,
+  server,
+}) => {
+  await register(page, email, home([{}]));
+  await syncNow(page);
+  await signIn(other, email);
+  await tap(page, 'Settings');
+  await tap(page, 'Contact support');
+  await page.context().setOffline(true);
+  await fill(page, 'Message', 'My gas meter runs backwards');
+  await addPhotos(page, 'Gallery', await file('screen.jpg', images.jpeg(390, 844)));
+  await photosDone(page);
+  await tap(page, 'Send message');
+  await see(page, 'Waiting to be sent');
+  await checkLook(page, 'support');
+  await page.context().setOffline(false);
+  await see(page, 'Sent');
+  await expect.poll(async () => (await readMail(server.dataDir)).join()).toContain('My gas meter runs backwards');
+
+  await tap(page, 'Back');
+  await tap(page, 'Delete account');
+  await see(page, `Delete ${email}?`);
+  await tap(page, 'Delete account');
+  await see(page, 'Create your first household');
+
+  await other.reload();
+  await see(other, 'Electricity');
+  await tap(other, 'Settings');
+  await tap(other, 'Erase from this device');
+  await see(other, 'Erase this account’s data?');
+  await tap(other, 'Erase from this device');
+  await see(other, 'Create your first household');
+  await expect(shown(other, 'Electricity')).toHaveCount(0);
+});
