@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { composeAsync } from 'expo-mail-composer';
 import { Linking, RefreshControl } from 'react-native';
 import { phoneLinkUrl } from '@meters/core';
@@ -97,7 +98,7 @@ test('acceptance 12: a deleted household is gone on the other device after sync'
 test('a move into the account that is cut off is finished at the next launch, photos included', async () => {
   const other = await otherDevice();
   const [ownerId, id] = [randomUUID(), randomUUID()];
-  server().switches.readFile = ({ uri }) => new (jest.requireMock('expo-file-system').File)(uri).bytes();
+  server().switches.readFile = ({ uri }) => new File(uri).bytes();
   await photoFiles.write({ scope: 'local', id, size: 'full' }, JPEG);
   await startApp([
     ...flat(),
