@@ -1,7 +1,7 @@
 import { rm } from 'node:fs/promises';
 import { findChromium } from '../../scripts/chromium.js';
 import { spawnServer } from '../../server/test/spawn-server';
-import { makeTempFolder } from '../../server/test/start-server';
+import { makeTempFolder } from '../../server/test/environment';
 
 export const LAUNCH = { executablePath: findChromium(), args: ['--disable-quic'] };
 

@@ -17,7 +17,7 @@ export const readings = {
   consumption: 'Consumption',
   amount: 'Amount',
   fee: 'Fixed fee',
-  feeAlreadyCharged: 'None: same month as the previous reading',
+  feeAlreadyCharged: 'None within one month',
   baselineNote: 'The first reading is the baseline. Consumption and cost start with the next one.',
   live: {
     waiting: 'Type what the meter shows to see the consumption and its cost.',
