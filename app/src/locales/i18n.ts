@@ -2,6 +2,7 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { z } from 'zod';
+import { formatNumber } from '@/lib/format';
 import { en } from './en';
 
 declare module 'i18next' {
@@ -17,6 +18,9 @@ void i18next.use(initReactI18next).init({
   // Strings reach React as text, so there is no markup to escape.
   interpolation: { escapeValue: false },
 });
+
+// Counts follow the device's locale like every other figure, though the words are English.
+i18next.services.formatter?.add('number', (count: number) => formatNumber(count));
 
 // Forms reuse the table schemas, whose limits then read as the app's own words.
 z.config({

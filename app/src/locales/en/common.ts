@@ -31,7 +31,7 @@ export const common = {
   },
   invalid: {
     required: 'Fill this in.',
-    tooLong: 'Use at most {{count}} characters.',
+    tooLong: 'Use at most {{count, number}} characters.',
     date: 'Enter a full date.',
     time: 'Enter a time.',
   },
@@ -52,17 +52,17 @@ export const common = {
     text_one:
       'One reading is not a month after the one before it, so the answer changes its amount. You can change it later in the meter’s settings.',
     text_other:
-      '{{count}} readings are not a month after the ones before them, so the answer changes their amounts. You can change it later in the meter’s settings.',
+      '{{count, number}} readings are not a month after the ones before them, so the answer changes their amounts. You can change it later in the meter’s settings.',
     amount_one: 'That reading comes to {{amount}}',
     amount_other: 'Those readings come to {{amount}}',
   },
   effects: {
     amounts_one: 'Changes 1 amount.',
-    amounts_other: 'Changes {{count}} amounts.',
+    amounts_other: 'Changes {{count, number}} amounts.',
     amountsPaid_one: 'Changes 1 amount, which is paid.',
-    amountsPaid_other: 'Changes {{count}} amounts, {{paid}} of them paid.',
+    amountsPaid_other: 'Changes {{count, number}} amounts, {{paid, number}} of them paid.',
     review_one: '1 reading will need review.',
-    review_other: '{{count}} readings will need review.',
+    review_other: '{{count, number}} readings will need review.',
   },
   sample: {
     readOnlyTitle: 'This is the sample home',

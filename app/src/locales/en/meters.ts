@@ -23,9 +23,9 @@ export const meters = {
   deleteText: 'Its {{readings}}, tariffs and photos go with it. To keep them, archive the meter instead.',
   deleted: 'Meter deleted',
   meterCount_one: '1 meter',
-  meterCount_other: '{{count}} meters',
+  meterCount_other: '{{count, number}} meters',
   readingCount_one: '1 reading',
-  readingCount_other: '{{count}} readings',
+  readingCount_other: '{{count, number}} readings',
   household: {
     add: 'Add household',
     new: 'New household',

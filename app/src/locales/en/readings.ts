@@ -24,7 +24,7 @@ export const readings = {
     lower: 'This is below the previous value so far. If the meter really shows it, Save will ask why.',
   },
   futureDate: 'A reading cannot be dated in the future.',
-  tooManyDigits: 'This meter has {{count}} digits before the decimal mark. Is the mark missing?',
+  tooManyDigits: 'This meter has {{count, number}} digits before the decimal mark. Is the mark missing?',
   lower: 'Lower than the previous reading',
   higher: 'Higher than the next reading',
   correct: 'No, let me correct it',
@@ -65,7 +65,7 @@ export const readings = {
   priceChanged:
     'The price changed on {{day}}, and the new one applies to this whole interval. A reading for the day before would split it.',
   unpriced_one: '1 reading has no price yet.',
-  unpriced_other: '{{count}} readings have no price yet.',
+  unpriced_other: '{{count, number}} readings have no price yet.',
   answerFee: 'Choose how',
   history: 'History',
   emptyHistory: 'Add what the meter shows today, or bring past readings in from a CSV file.',
@@ -76,7 +76,7 @@ export const readings = {
   sent: 'Sent',
   sentAt: 'Sent on {{moment}}.',
   since_one: '1 day since {{previous}}.',
-  since_other: '{{count}} days since {{previous}}.',
+  since_other: '{{count, number}} days since {{previous}}.',
   rolledOver: 'The counter rolled over.',
   status: {
     baseline: 'Baseline',
@@ -88,7 +88,7 @@ export const readings = {
   review: {
     drop: '{{reading}} does not follow from {{previous}}. Either may be a slip.',
     zones_one: '{{reading}} should have one value.',
-    zones_other: '{{reading}} should have {{count}} values.',
+    zones_other: '{{reading}} should have {{count, number}} values.',
     check: 'Check {{day}}',
   },
   duplicate: {

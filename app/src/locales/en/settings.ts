@@ -8,7 +8,7 @@ export const settings = {
   version: 'Household Meter Reading {{version}}',
   setAside: {
     title_one: '1 stored record could not be read',
-    title_other: '{{count}} stored records could not be read',
+    title_other: '{{count, number}} stored records could not be read',
     text: 'What could not be read is kept apart on this device, unchanged. Everything else works as usual.',
     saveCopy: 'Save a copy',
     copyFailed: 'The copy could not be saved.',
