@@ -4,7 +4,7 @@ export function memoryDisk(entries = []) {
   const contents = new Map(entries);
   return {
     contents,
-    readAll: async () => [...contents],
+    scan: async (visit) => contents.forEach((value, key) => visit(key, value)),
     async write(writes) {
       for (const [key, value] of writes) {
         if (value === null) contents.delete(key);
@@ -19,5 +19,5 @@ export function memoryDisk(entries = []) {
 export async function storedAfter(edits) {
   const disk = memoryDisk();
   await (await openRowStore(disk)).edit(edits);
-  return disk.readAll();
+  return [...disk.contents];
 }

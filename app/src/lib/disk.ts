@@ -7,7 +7,7 @@ export async function openDisk(name: string): Promise<Disk> {
   const put = ([key, value]: DiskWrite): unknown => (value === null ? mmkv.remove(key) : mmkv.set(key, value));
 
   return {
-    readAll: async () => mmkv.getAllKeys().map((key) => [key, mmkv.getString(key) ?? '']),
+    scan: async (visit) => mmkv.getAllKeys().forEach((key) => visit(key, mmkv.getString(key) ?? '')),
     async write(entries) {
       const overwritten: DiskWrite[] = [];
       try {

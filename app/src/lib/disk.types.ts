@@ -3,7 +3,8 @@ export type DiskWrite = readonly [key: string, value: string | null];
 
 /** One named key-value store on the device. */
 export interface Disk {
-  readAll(): Promise<[key: string, value: string][]>;
+  /** Hands over every entry, in no promised order. */
+  scan(visit: (key: string, value: string) => void): Promise<void>;
   /** Resolves once stored. Entries are written in order; a crash may keep only the first ones. */
   write(entries: readonly DiskWrite[]): Promise<void>;
   erase(): Promise<void>;

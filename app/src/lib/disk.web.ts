@@ -4,6 +4,9 @@ import { isDisplaced } from './only-window';
 
 // Each value starts with its key and a line break, since reading the keys apart would slow the launch by a second scan.
 const RECORDS = 'records';
+const BATCH = 2000;
+
+const keyOf = (stored: string): string => stored.slice(0, stored.indexOf('\n'));
 
 export async function openDisk(name: string): Promise<Disk> {
   const database = await openDB(`meters-${name}`, 1, { upgrade: (created) => created.createObjectStore(RECORDS) });
@@ -11,11 +14,19 @@ export async function openDisk(name: string): Promise<Disk> {
   void navigator.storage?.persist();
 
   return {
-    async readAll() {
-      return (await database.getAll(RECORDS)).map((stored: string) => {
-        const keyEnd = stored.indexOf('\n');
-        return [stored.slice(0, keyEnd), stored.slice(keyEnd + 1)];
-      });
+    async scan(visit) {
+      const { store } = database.transaction(RECORDS);
+      let reading: Promise<string[]> | undefined = store.getAll(null, BATCH);
+      while (reading) {
+        const batch: string[] = await reading;
+        const last = batch[BATCH - 1];
+        // Asked for first, so that the browser reads the next batch while this one is parsed.
+        reading = last === undefined ? undefined : store.getAll(IDBKeyRange.lowerBound(keyOf(last), true), BATCH);
+        for (const stored of batch) {
+          const key = keyOf(stored);
+          visit(key, stored.slice(key.length + 1));
+        }
+      }
     },
     async write(entries) {
       if (isDisplaced()) throw new Error('The app is open in another tab.');

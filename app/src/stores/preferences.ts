@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { create } from 'zustand';
 import { openDisk } from '@/lib/disk';
 import type { Disk } from '@/lib/disk.types';
+import { parseJson } from '@/lib/json';
 
 /** A small value that stays on this device and belongs to no account. */
 export interface Preference<T> {
@@ -18,23 +19,17 @@ let disk: Disk | undefined;
 
 export async function loadPreferences(): Promise<void> {
   disk = await openDisk('device');
-  useStoredTexts.setState(Object.fromEntries(await disk.readAll()), true);
+  const texts: Record<string, string> = {};
+  await disk.scan((name, text) => (texts[name] = text));
+  useStoredTexts.setState(texts, true);
 }
 
 export function definePreference<T>(name: string, schema: z.ZodType<T>, initial: T): Preference<T> {
   let last: { text: string | undefined; value: T } = { text: undefined, value: initial };
 
-  function parse(text: string | undefined): T {
-    try {
-      return text === undefined ? initial : schema.parse(JSON.parse(text));
-    } catch {
-      return initial;
-    }
-  }
-
   function read(texts: Record<string, string | undefined>): T {
     const text = texts[name];
-    if (text !== last.text) last = { text, value: parse(text) };
+    if (text !== last.text) last = { text, value: parseJson(schema, text) ?? initial };
     return last.value;
   }
 

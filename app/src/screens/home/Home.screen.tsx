@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -16,12 +16,16 @@ import { MonthSummary } from './components/MonthSummary';
 import { SampleNotice } from './components/SampleNotice';
 import { Welcome } from './components/Welcome';
 
+const CARDS_IN_VIEW = 2;
+
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const household = useHousehold();
   const ledgers = useHouseholdLedgers();
   const active = ledgers.filter(({ meter }) => !meter.archived);
+  // The cards below the fold are drawn after the first paint.
+  const cardsDrawn = useDeferredValue(Infinity, CARDS_IN_VIEW);
 
   return (
     <TabLayout title={household ? <HouseholdSwitcher household={household} /> : t('home.title')}>
@@ -39,7 +43,7 @@ export function HomeScreen(): ReactElement {
           <ActionTiles />
         </>
       )}
-      {active.map((ledger) => (
+      {active.slice(0, cardsDrawn).map((ledger) => (
         <MeterCard key={ledger.meter.id} ledger={ledger} />
       ))}
       <ArchivedMeters ledgers={ledgers.filter(({ meter }) => meter.archived)} />

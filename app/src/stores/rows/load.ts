@@ -29,24 +29,25 @@ function readRecord(key: string, text: string): HeldRecord | null {
 }
 
 export async function loadRecords(disk: Disk, nowMs: number): Promise<Loaded> {
-  const stored = await disk.readAll();
-  const format = stored.find(([key]) => key === FORMAT_KEY)?.[1];
-  if (Number(format) > FORMAT_VERSION) throw new NewerFormatError(`The stored data has format ${format}.`);
-
   const loaded: Loaded = { records: [], meta: {}, setAside: {} };
-  const repairs: DiskWrite[] = format === undefined ? [[FORMAT_KEY, String(FORMAT_VERSION)]] : [];
-  for (const [key, text] of stored) {
+  const repairs: DiskWrite[] = [];
+  let format: string | undefined;
+  await disk.scan((key, text) => {
     const held = readRecord(key, text);
     if (held) loaded.records.push(held);
+    else if (key === FORMAT_KEY) format = text;
     else if (key.startsWith(META_PREFIX)) loaded.meta[key.slice(META_PREFIX.length)] = text;
     else if (key.startsWith(ASIDE_PREFIX)) loaded.setAside[key] = text;
-    else if (key !== FORMAT_KEY) {
+    else {
       // Moved, so that a later pull of the same row cannot overwrite it.
       const asideKey = `${ASIDE_PREFIX}${nowMs}/${key}`;
       loaded.setAside[asideKey] = text;
       repairs.push([asideKey, text], [key, null]);
     }
-  }
+  });
+
+  if (Number(format) > FORMAT_VERSION) throw new NewerFormatError(`The stored data has format ${format}.`);
+  if (format === undefined) repairs.push([FORMAT_KEY, String(FORMAT_VERSION)]);
   // A full disk must not keep the app shut. The next launch tries again.
   if (repairs.length > 0) await disk.write(repairs).catch(() => undefined);
   return loaded;

@@ -1,32 +1,27 @@
 import {
   applyChange,
-  CHANGED_FIELDS,
-  changeSchema,
-  stampedRowSchema,
+  timestampSchema,
   TABLE_NAMES,
   TABLES,
   type FieldValues,
   type Row,
+  type RowChange,
   type RowState,
   type TableName,
 } from '@meters/core';
 import { z } from 'zod';
 
-const KEY = { table: true, id: true } as const;
-
-const recordSchema = z.object({
-  /** The row as the server is known to hold it. */
-  synced: stampedRowSchema.omit(KEY).optional(),
-  /** Edits that the server has not confirmed, oldest first. They lie over `synced`. */
-  queue: z.array(changeSchema.omit(KEY)).optional(),
-  /** Why the server last refused the queue. The next edit clears it. */
-  refused: z.object({ code: z.string(), message: z.string() }).optional(),
-  /** What never leaves the device, such as a reading's cached results or a photo's upload state. */
-  local: z.custom<FieldValues>((value) => typeof value === 'object').optional(),
-});
-
 /** All that the device holds of one row, under one key, because MMKV cannot write two keys as one. */
-export type StoredRecord = z.output<typeof recordSchema>;
+export interface StoredRecord {
+  /** The row as the server is known to hold it. */
+  synced?: RowState;
+  /** Edits that the server has not confirmed, oldest first. They lie over `synced`. */
+  queue?: RowChange[];
+  /** Why the server last refused the queue. The next edit clears it. */
+  refused?: { code: string; message: string };
+  /** What never leaves the device, such as a reading's cached results or a photo's upload state. */
+  local?: FieldValues;
+}
 
 /** A record with the row that it amounts to. There is no row while sync has brought only some of its fields. */
 export interface HeldRecord<T extends TableName = TableName> {
@@ -70,10 +65,17 @@ export function holdRecord(table: TableName, id: string, record: StoredRecord, b
   };
 }
 
-/** Throws if the text is not a record of this table. */
+const timesSchema = z.object({ updatedAt: timestampSchema, deletedAt: timestampSchema.nullable() });
+
+/** Throws if the text is not a record of this table. It runs for every row at launch, so it checks the result alone. */
 export function parseRecord(table: TableName, id: string, text: string): HeldRecord {
-  const record = recordSchema.parse(JSON.parse(text));
+  const record = JSON.parse(text) as StoredRecord;
   const state = stateOf(table, record);
-  CHANGED_FIELDS[table].parse(state?.fields);
+  const shape: Record<string, z.ZodType> = TABLES[table].fields.shape;
+  const isSound =
+    z.validate(timesSchema, state) &&
+    typeof state?.stamps === 'object' &&
+    Object.keys(state.fields).every((field) => !shape[field] || z.validate(shape[field], state.fields[field]));
+  if (!isSound) throw new Error(`Not a ${table} record.`);
   return { table, id, record, row: rowOf(table, id, state) };
 }

@@ -127,5 +127,5 @@ test('a store of a newer format is refused, untouched', async () => {
   ];
   const disk = memoryDisk(entries);
   await expect(openRowStore(disk)).rejects.toBeInstanceOf(NewerFormatError);
-  expect(await disk.readAll()).toEqual(entries);
+  expect([...disk.contents]).toEqual(entries);
 });

@@ -21,6 +21,7 @@ import { useLeaveGuard } from '@/components/feedback/useLeaveGuard';
 import { confirmChange } from '@/components/ledger/confirm-change';
 import { usePaymentDraft, type PaymentDraft } from '@/components/payments/usePaymentDraft';
 import { newId } from '@/lib/ids';
+import { parseJson } from '@/lib/json';
 import { useToday } from '@/lib/today';
 import { useMoney } from '@/stores/currency';
 import { insert, update, type Edit } from '@/stores/rows/edit';
@@ -52,14 +53,6 @@ export interface ReadingEditor {
 
 const interruptedSchema = z.object({ readingId: z.string(), typed: readingFormSchema });
 
-function readInterrupted(draft: string | undefined): z.output<typeof interruptedSchema> | undefined {
-  try {
-    return interruptedSchema.parse(JSON.parse(draft ?? ''));
-  } catch {
-    return undefined;
-  }
-}
-
 const measurementOf = ({
   takenOn,
   values,
@@ -85,7 +78,7 @@ export function useReadingEditor({ ledger, saved, takenOn, draft }: EditorStart)
   const navigation = useNavigation();
   const money = useMoney();
   const meterId = ledger.meter.id;
-  const [interrupted] = useState(() => readInterrupted(draft));
+  const [interrupted] = useState(() => parseJson(interruptedSchema, draft));
   const [readingId] = useState(() => saved?.id ?? interrupted?.readingId ?? newId());
   const others = useMemo(
     () => (findEntry(ledger, readingId) ? changeLedger(ledger, { removedIds: [readingId] }) : ledger),
