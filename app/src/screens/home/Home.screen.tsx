@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { TabLayout } from '@/layouts/Tab.layout';
 import { useHousehold, useHouseholdLedgers } from '@/stores/household';
+import { AccountNotice } from '../account/components/AccountNotice';
 import { SetAsideNotice } from '../settings/components/SetAsideNotice';
 import { ActionTiles } from './components/ActionTiles';
 import { ArchivedMeters } from './components/ArchivedMeters';
@@ -29,6 +30,7 @@ export function HomeScreen(): ReactElement {
 
   return (
     <TabLayout title={household ? <HouseholdSwitcher household={household} /> : t('home.title')}>
+      <AccountNotice />
       <SetAsideNotice dismissible />
       <SampleNotice />
       {!household && <Welcome />}
