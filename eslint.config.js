@@ -26,6 +26,7 @@ const appFolders = (...names) => `${folders(...names)}|^@meters/server`;
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'app/android/', 'app/ios/', 'data/', 'app/src/uniwind-env.d.ts']),
   { files: ['app/**'], extends: [expo] },
+  { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },
   {
     files: ['app/**'],

@@ -29,7 +29,7 @@ const project = (platform) => {
     moduleNameMapper: { '\\.css$': '<rootDir>/test/no-styles.js', '^@/(.*)$': '<rootDir>/src/$1' },
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     // Each file stands in for the native modules of one area.
-    setupFilesAfterEnv: readdirSync(`${module.path}/test/mocks`).map((file) => `<rootDir>/test/mocks/${file}`),
+    setupFilesAfterEnv: readdirSync(`${__dirname}/test/mocks`).map((file) => `<rootDir>/test/mocks/${file}`),
   };
 };
 
