@@ -50,6 +50,23 @@ test('the filter and the way of counting are remembered', async ({ page }) => {
   await expect(shown(page, 'Unusual use')).toHaveCount(0);
 });
 
+test("the sample home's card leads to its meter's statistics, and its leak is marked in the history", async ({
+  page,
+}) => {
+  await startApp(page, [], { today: '2025-10-10' });
+  await tap(page, 'Look at a sample home');
+  await checkLook(page, 'statistics-home');
+  await tap(page, 'Statistics for Cold water');
+  await see(page, 'Cold water · September 2025');
+  await expect(shown(page, 'kWh by month')).toHaveCount(0);
+  await checkLook(page, 'statistics-sample');
+  await tap(page, 'Per meter');
+  await checkLook(page, 'statistics-causes');
+  await tap(page, 'Close');
+  await tap(page, 'Open the reading');
+  await see(page, 'Unusual use: check for a leak');
+});
+
 const seasons = (months, scale) =>
   Array.from({ length: months }, (_, month) => scale * (1.5 + Math.cos((month * Math.PI) / 6)) + month * scale * 0.004);
 const meter = (name, utility, unit, uses, fields = {}) => ({

@@ -63,3 +63,8 @@ test('a meter with no tariff is named, not priced at nothing', () => {
     leftOut: [{ name: 'Shed' }],
   });
 });
+
+test('it says when readings began inside the period', () => {
+  const startsLate = (month) => useIn(monthlyLedger(month, ONE_A_DAY), yearPeriod(2023), '2023-09-01').startsLate;
+  expect(['2023-01', '2023-06'].map(startsLate)).toEqual([false, true]);
+});

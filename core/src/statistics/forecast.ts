@@ -16,6 +16,8 @@ export interface Forecast {
   bases: { meter: Meter; basis: ForecastBasis }[];
   /** Meters that the forecast leaves out, for too few or too old readings, or for want of a tariff. */
   leftOut: Meter[];
+  /** A meter's first reading, or first priced one, leaves the start of the period uncounted. */
+  startsLate: boolean;
   /** A tariff that starts after a meter's last reading prices some of it. */
   usesNewTariff: boolean;
 }
@@ -79,7 +81,14 @@ function restOf(ledger: Ledger, period: Period, today: Day, asCost: boolean): Re
 
 /** Where a period will end, by days used. None while no meter has enough readings. */
 export function forecastOf(subject: Subject, period: Period, today: Day): Forecast | null {
-  const forecast: Forecast = { actual: 0n, expected: 0n, bases: [], leftOut: [], usesNewTariff: false };
+  const forecast: Forecast = {
+    actual: 0n,
+    expected: 0n,
+    bases: [],
+    leftOut: [],
+    startsLate: false,
+    usesNewTariff: false,
+  };
   for (const source of subject.sources) {
     const { meter } = source.ledger;
     const rest = meter.archived ? null : restOf(source.ledger, period, today, subject.quantity === null);
@@ -91,6 +100,7 @@ export function forecastOf(subject: Subject, period: Period, today: Day): Foreca
     forecast.actual += actual;
     forecast.expected += actual + (rest?.value ?? 0n);
     if (rest) forecast.bases.push({ meter, basis: rest.basis });
+    forecast.startsLate ||= rest !== null && (source.track.cover?.days.from ?? period.to) > period.from;
     forecast.usesNewTariff ||= rest?.usesNewTariff ?? false;
   }
   return forecast.bases.length > 0 ? forecast : null;

@@ -45,25 +45,28 @@ export function Bars({ bars, barWidth, width, height, lineAt }: BarsProps): Reac
 
   return (
     <View aria-hidden pointerEvents="none" style={{ width, height, overflow: 'hidden' }}>
-      <BarChart
-        stackData={stackData}
-        width={width}
-        height={height}
-        maxValue={height}
-        barWidth={barWidth}
-        initialSpacing={bars[0]?.x}
-        endSpacing={0}
-        stackBorderTopLeftRadius={radius}
-        stackBorderTopRightRadius={radius}
-        yAxisLabelWidth={0}
-        yAxisThickness={0}
-        xAxisThickness={0}
-        yAxisExtraHeight={0}
-        hideAxesAndRules
-        disableScroll
-        disablePress
-        animationDuration={0}
-      />
+      {/* The library's own first gap comes out doubled. */}
+      <View style={{ marginLeft: bars[0]?.x }}>
+        <BarChart
+          stackData={stackData}
+          width={width}
+          height={height}
+          maxValue={height}
+          barWidth={barWidth}
+          initialSpacing={0}
+          endSpacing={0}
+          stackBorderTopLeftRadius={radius}
+          stackBorderTopRightRadius={radius}
+          yAxisLabelWidth={0}
+          yAxisThickness={0}
+          xAxisThickness={0}
+          yAxisExtraHeight={0}
+          hideAxesAndRules
+          disableScroll
+          disablePress
+          animationDuration={0}
+        />
+      </View>
       <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
         <Defs>
           <Pattern id={stripes} patternUnits="userSpaceOnUse" width={6} height={6}>

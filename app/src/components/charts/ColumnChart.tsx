@@ -1,10 +1,9 @@
-import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
-import { formatNumber } from '@/lib/format';
 import { Muted } from '../Text';
 import { axisTop, placeBars, tallestBar, type BarGroup } from './bar-layout';
 import { Bars } from './Bars';
+import { formatCompact } from './format-compact';
 
 interface ColumnChartProps {
   label: string;
@@ -17,14 +16,6 @@ const TICK = { width: 32, height: 16, characterWidth: 7.5 };
 /** The page's and the card's padding, for the first frame. */
 const SIDE_ROOM = 64;
 
-// Hermes on iOS has no compact notation.
-function formatTick(value: number): string {
-  const short = (divisor: number): string => formatNumber(value / divisor, { maximumSignificantDigits: 3 });
-  if (value >= 1e9) return t('statistics.chart.billions', { value: short(1e9) });
-  if (value >= 1e6) return t('statistics.chart.millions', { value: short(1e6) });
-  return value >= 1e4 ? t('statistics.chart.thousands', { value: short(1e3) }) : short(1);
-}
-
 const Tick = (props: Parameters<typeof Muted>[0]): ReactElement => (
   <Muted aria-hidden allowFontScaling={false} numberOfLines={1} className="absolute text-xs" {...props} />
 );
@@ -34,7 +25,7 @@ export function ColumnChart({ label, groups, average }: ColumnChartProps): React
   const window = useWindowDimensions();
   const [measured, setMeasured] = useState<number>();
   const top = axisTop(tallestBar(groups));
-  const scale = [top, top / 2, 0].map(formatTick);
+  const scale = [top, top / 2, 0].map(formatCompact);
   const scaleWidth = Math.max(...scale.map(({ length }) => length)) * TICK.characterWidth + 8;
   const width = (measured ?? window.width - SIDE_ROOM) - scaleWidth;
   const { bars, barWidth } = placeBars(groups, { width, height: HEIGHT }, top);

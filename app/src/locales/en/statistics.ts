@@ -69,7 +69,8 @@ export const statistics = {
     fromZero: 'from 0',
     upFromZero: 'Up from nothing in {{period}}',
     against: 'vs {{period}}',
-    limited: 'Like for like, {{from}} – {{to}}',
+    limitedByMeter: 'Like for like: only the days that each meter has in both',
+    limited: 'Like for like, {{days}}',
   },
   totals: {
     costOf: 'Cost in {{period}}',
@@ -124,6 +125,7 @@ export const statistics = {
     seasons_other: 'Rests on the same days of the last {{count}} years, adjusted to your recent use.',
     recent_one: 'Rests on the last day.',
     recent_other: 'Rests on the last {{count}} days, and follows the seasons after a year of readings.',
+    startsLate: '{{period}} counts each meter only from its first reading.',
     newTariff: 'Includes the price changes that you have entered.',
     leftOut: '{{period}} leaves out {{meters}}, for want of readings or a tariff.',
   },

@@ -39,9 +39,12 @@ export const monthName = ({ from }: Span, month: 'long' | 'short' | 'narrow'): s
 export const dayName = (day: string): string => formatDay(day, { day: 'numeric', month: 'short' });
 
 /** Says so when a change is not of one whole period against another. */
-export function comparedDays({ limitedTo }: Comparison): string | null {
+export function comparedDays({ limitedTo, against }: Comparison): string | null {
   if (!limitedTo) return null;
-  return t('statistics.change.limited', { from: dayName(limitedTo.from), to: dayName(lastDayOfSpan(limitedTo)) });
+  if (isWhole(against.kind, limitedTo)) return t('statistics.change.limitedByMeter');
+  const days = `${dayName(limitedTo.from)} –\u2060 ${dayName(lastDayOfSpan(limitedTo))}`;
+  // The days stay on one line in a half-width card.
+  return t('statistics.change.limited', { days: days.replaceAll(' ', '\u00a0') });
 }
 
 /** Three digits that matter, or all the whole ones: 1,235, 12.3, 0.00312. */
@@ -50,8 +53,12 @@ export function formatRounded(value: Fixed): string {
   return formatQuantity(value, abs(value) >= 100n * ONE ? 0 : places);
 }
 
+const LEAST_SHARE = 0.001;
+
 export const formatShare = (share: number): string =>
-  formatNumber(share, { style: 'percent', maximumFractionDigits: share < 0.1 ? 1 : 0 });
+  share > 0 && share < LEAST_SHARE
+    ? `<${formatShare(LEAST_SHARE)}`
+    : formatNumber(share, { style: 'percent', maximumFractionDigits: share < 0.1 ? 1 : 0 });
 
 export const shareOf = (part: Fixed, whole: Fixed): number => (whole === 0n ? 0 : Number(part) / Number(whole));
 

@@ -16,9 +16,6 @@ const LOOKS = {
   same: { icon: Equal, tone: 'muted' },
 } as const;
 
-/** Below this a change would print as 0%. */
-const LEAST_CHANGE = 0.0005;
-
 /** "↑ 8% vs 2025". Where `brief` it is plain text, and only a screen reader hears what it is against. */
 export function ChangeBadge({
   movement: { ratio },
@@ -30,7 +27,7 @@ export function ChangeBadge({
   brief?: boolean;
 }): ReactElement {
   const { t } = useTranslation();
-  const direction = ratio === null || ratio >= LEAST_CHANGE ? 'more' : ratio <= -LEAST_CHANGE ? 'less' : 'same';
+  const direction = ratio === null || ratio > 0 ? 'more' : ratio < 0 ? 'less' : 'same';
   const { muted } = usePalette();
   const { icon: Icon, tone } = LOOKS[direction];
   const amount = ratio === null ? t('statistics.change.fromZero') : formatShare(Math.abs(ratio));

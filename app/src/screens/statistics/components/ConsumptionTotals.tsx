@@ -2,6 +2,7 @@ import { figureOf, trendOf, usualComparison, type Period, type Subject } from '@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Badge } from '@/components/Badge';
 import { Figure, Muted, Strong } from '@/components/Text';
 import { UtilityIcon } from '@/components/TintedIcon';
 import { useFigureSheet } from '../Figure.sheet';
@@ -43,8 +44,10 @@ function Tile({ subject, period, onPress }: { subject: Subject; period: Period; 
             <Muted>{subject.quantity?.unit}</Muted>
           </View>
           {trend && <ChangeBadge movement={trend.total} against={trend.against} />}
-          {(trend?.limitedTo ?? figure.partial) && (
-            <Muted className="text-xs">{(trend && comparedDays(trend)) ?? t('statistics.partial')}</Muted>
+          {trend?.limitedTo ? (
+            <Muted className="text-xs">{comparedDays(trend)}</Muted>
+          ) : (
+            figure.partial && <Badge label={t('statistics.partial')} />
           )}
           <View className="mt-auto flex-row flex-wrap items-center justify-between gap-x-1.5 pt-1">
             <Muted className="text-xs">{t('statistics.perDay', { value: formatRounded(figure.perDay) })}</Muted>

@@ -4,6 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
+import { formatCompact } from '@/components/charts/format-compact';
 import { RowBar } from '@/components/charts/RowBar';
 import { Muted, Strong } from '@/components/Text';
 import { UtilityIcon } from '@/components/TintedIcon';
@@ -16,6 +17,10 @@ import { formatRounded, shareOf, spanName, subjectName } from '../text';
 const KINDS = ['month', 'year'] as const;
 /** Above this, a forecast's cents would claim more than it knows. */
 const WHOLE_FROM = 20;
+const COMPACT_FROM = 10_000;
+
+const roughQuantity = (value: Fixed): string =>
+  `≈\u00a0${toFloat(value) < COMPACT_FROM ? formatRounded(value) : formatCompact(toFloat(value))}`;
 
 const names = (meters: readonly { name: string }[]): string => [...new Set(meters.map(({ name }) => name))].join(', ');
 
@@ -87,11 +92,14 @@ export const ForecastCard = memo(function ForecastCard({
 
   const costs = foresee(cost);
   const headings = periods.map((period) => spanName(period, 'short'));
-  const leftOut = (index: number): { name: string }[] =>
-    [costs, ...rows.map(({ forecasts }) => forecasts)].flatMap((pair) => pair[index]?.leftOut ?? []);
+  const everyPair = [costs, ...rows.map(({ forecasts }) => forecasts)];
+  const leftOut = (index: number): { name: string }[] => everyPair.flatMap((pair) => pair[index]?.leftOut ?? []);
   const notes = [
     ...restsOn(rows.flatMap(({ forecasts }) => forecasts.filter((forecast) => forecast !== null))),
     ...(costs.some((forecast) => forecast?.usesNewTariff) ? [t('statistics.forecast.newTariff')] : []),
+    ...headings
+      .filter((_, index) => everyPair.some((pair) => pair[index]?.startsLate))
+      .map((period) => t('statistics.forecast.startsLate', { period })),
     ...headings.flatMap((period, index) =>
       leftOut(index).length > 0 ? t('statistics.forecast.leftOut', { period, meters: names(leftOut(index)) }) : [],
     ),
@@ -125,15 +133,19 @@ export const ForecastCard = memo(function ForecastCard({
             </View>
             {forecasts.map((forecast, index) => (
               <View key={index} role="cell" className="flex-2">
-                <Strong className="text-right text-sm">
-                  {forecast ? `≈ ${formatRounded(forecast.expected)}` : '–'}
-                </Strong>
+                <Strong className="text-right text-sm">{forecast ? roughQuantity(forecast.expected) : '–'}</Strong>
               </View>
             ))}
           </View>
         ))}
       </View>
-      <Muted className="text-xs">{notes.join(' ')}</Muted>
+      <View className="gap-1">
+        {notes.map((note) => (
+          <Muted key={note} className="text-xs">
+            {note}
+          </Muted>
+        ))}
+      </View>
     </Card>
   );
 });
