@@ -86,6 +86,7 @@ export function Bars({ bars, barWidth, width, height, lineAt }: BarsProps): Reac
               <Rect
                 key={bar.x}
                 {...box(bar, 0.5)}
+                height={bar.height + radius}
                 rx={radius}
                 fill={surface}
                 fillOpacity={0.6}

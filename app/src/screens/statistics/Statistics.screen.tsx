@@ -1,5 +1,5 @@
 import { consumptionSubjects, costSubject, dataExtent, yearOf, type DataExtent, type Ledger } from '@meters/core';
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
@@ -32,6 +32,8 @@ function Report({
 }): ReactElement {
   const choice = usePeriod(extent);
   const { period } = choice;
+  // The totals are painted first, and the charts below them a moment later.
+  const showsCharts = useDeferredValue(true, false);
   const refreshControl = useSyncRefreshControl();
   const { cost, utilities, subjects } = useMemo(() => {
     const money = costSubject(ledgers);
@@ -49,13 +51,17 @@ function Report({
         <ConsumptionTotals subjects={utilities} period={period} />
         <UnusualUseCard ledgers={ledgers} period={period} />
         <CostChangeCard subject={cost} period={period} />
-        {utilities.map((subject) => (
-          <ConsumptionCard key={subject.key} subject={subject} period={period} />
-        ))}
-        <CostByMeterCard subject={cost} ledgers={ledgers} period={period} />
-        <YearAgainstYearCard subjects={subjects} year={yearOf(period.from)} extent={extent} />
-        <ForecastCard cost={cost} utilities={utilities} />
-        <AllYearsCard subjects={subjects} />
+        {showsCharts && (
+          <>
+            {utilities.map((subject) => (
+              <ConsumptionCard key={subject.key} subject={subject} period={period} />
+            ))}
+            <CostByMeterCard subject={cost} ledgers={ledgers} period={period} />
+            <YearAgainstYearCard subjects={subjects} year={yearOf(period.from)} extent={extent} />
+            <ForecastCard cost={cost} utilities={utilities} />
+            <AllYearsCard subjects={subjects} />
+          </>
+        )}
       </ScrollView>
     </>
   );
