@@ -2,7 +2,7 @@ import type { SignIn } from '@meters/core';
 import { chosenServer, scopeOf, storeOwner } from '@/stores/account';
 import type { RowStore } from '@/stores/rows/row-store';
 import { currentScope, LOCAL_SCOPE, openScope, switchScope } from '@/stores/scope';
-import { ApiError } from '../api/api';
+import { ApiError, failedWith } from '../api/api';
 import { httpApi } from '../api/http-api';
 import { supportMessages } from '../support/outbox';
 import { connect, connectedApi, currentHoldings, disconnect } from '../sync/connection';
@@ -81,6 +81,9 @@ export async function leaveAccount(data: 'keep' | 'erase'): Promise<void> {
 export async function deleteAccount(): Promise<void> {
   const api = connectedApi();
   if (!api) throw new ApiError('unauthorized');
-  await api.deleteAccount();
+  await api.deleteAccount().catch((error: unknown) => {
+    // An earlier try worked, and its reply was lost.
+    if (!failedWith(error, 'account-gone')) throw error;
+  });
   await leaveAccount('erase');
 }

@@ -60,9 +60,22 @@ function storeOutcome(store: RowStore, batch: HeldRecord[], refusals: Refusal[])
   });
 }
 
-/** Sends what is queued now, apart from what the server has refused before. */
-export async function pushQueue(store: RowStore, api: AccountApi): Promise<void> {
+/** Waits for both even when one fails, so that nothing of a sync outlives it. */
+async function alongside<T>(storing: Promise<void> | undefined, call: Promise<T>): Promise<T> {
+  await Promise.allSettled([storing, call]);
+  await storing;
+  return call;
+}
+
+/**
+ * Sends what is queued now, apart from what the server has refused before, and then makes `nextCall`.
+ * Each call is under way while the disk takes the outcome of the one before it.
+ */
+export async function pushQueue<T>(store: RowStore, api: AccountApi, nextCall: () => Promise<T>): Promise<T> {
+  let storing: Promise<void> | undefined;
   for (const batch of batchesOf(store.queued().filter(({ record }) => !record.refused))) {
-    await storeOutcome(store, batch, await send(api, batch.flatMap(changesOf)));
+    const refusals = await alongside(storing, send(api, batch.flatMap(changesOf)));
+    storing = storeOutcome(store, batch, refusals);
   }
+  return alongside(storing, nextCall());
 }

@@ -9,8 +9,7 @@ export async function syncRows(store: RowStore, api: AccountApi): Promise<void> 
   // After a restore everything is queued, and a pull shows how little of it the server lacks.
   if (!isCaughtUp(store)) await pullRows(store, api);
   for (let again = true; again;) {
-    await pushQueue(store, api);
-    const wasRestored = await pullRows(store, api);
+    const wasRestored = await pushQueue(store, api, () => pullRows(store, api));
     again = (await rescuePhotos(store)) || wasRestored;
   }
 }
