@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ROOT, run, whenStale } from './run.js';
 
@@ -6,11 +6,15 @@ const sources = ['app/src', 'app/assets', 'core/src']
   .flatMap((folder) => readdirSync(join(ROOT, folder), { recursive: true, withFileTypes: true }))
   .filter((entry) => entry.isFile() && !/\.test\.tsx?$/.test(entry.name))
   .map((entry) => join(entry.parentPath, entry.name))
-  .concat(['package-lock.json', 'app/app.json', 'app/index.ts', 'app/metro.config.cjs'].map((file) => join(ROOT, file)))
+  .concat(
+    ['package-lock.json', 'app/.env', 'app/app.json', 'app/index.ts', 'app/metro.config.cjs'].map((file) =>
+      join(ROOT, file),
+    ),
+  )
+  .filter(existsSync)
   .sort();
 const settings = JSON.stringify(Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')));
 
-whenStale('app/dist/.built', [settings, ...sources.flatMap((file) => [file, readFileSync(file)])], () => {
-  // Metro's cache does not notice a changed setting.
-  run(`npx expo export --platform web${settings === '[]' ? '' : ' --clear'}`, { cwd: 'app' });
-});
+whenStale('app/dist/.built', [settings, ...sources.flatMap((file) => [file, readFileSync(file)])], () =>
+  run('npx expo export --platform web', { cwd: 'app' }),
+);
