@@ -83,11 +83,16 @@ test('a long import shows progress, and a double tap adds each reading once', as
   await openImport();
   await choose(daily(1200));
   const button = await screen.findByRole('button', { name: 'Import 1,200 readings' });
+  let paint;
+  jest
+    .spyOn(jest.requireActual('@/lib/next-paint'), 'nextPaint')
+    .mockReturnValueOnce(new Promise((resolve) => (paint = resolve)));
   await act(async () => {
     fireEvent.press(button);
     fireEvent.press(button);
   });
   expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  await act(async () => paint());
   await see('Imported 1,200 readings');
   expect(stored()).toHaveLength(1200);
 });
