@@ -17,7 +17,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-const SCROLL_SHARE_OF_SCREEN = 0.62;
+const SHARE_OF_SCREEN = 0.79;
 
 /** A bottom sheet as tall as its content. While it slides away it keeps showing what it last held. */
 export function Sheet(props: SheetProps): ReactElement | null {
@@ -28,9 +28,12 @@ export function Sheet(props: SheetProps): ReactElement | null {
   const scroll = useRef<ScrollView>(null);
   const [shown, setShown] = useState<SheetProps | null>(null);
   if (open && shown !== props) setShown(props);
+  // Each opening gets a new sheet, since one that is still sliding away cannot be presented.
+  const [opening, setOpening] = useState({ open, count: 0 });
+  if (opening.open !== open) setOpening({ open, count: opening.count + Number(open) });
 
   useEffect(() => {
-    void (open ? sheet.current?.present() : sheet.current?.dismiss());
+    if (!open) void sheet.current?.dismiss();
   }, [open]);
 
   if (!shown) return null;
@@ -39,26 +42,34 @@ export function Sheet(props: SheetProps): ReactElement | null {
     if (open) onClose();
   }
   return (
-    <BottomSheet ref={sheet} scrollableRef={scroll} onDidDismiss={handleDismissed}>
+    <BottomSheet
+      key={opening.count}
+      ref={sheet}
+      // This waits for the screen to arrive, where `present()` would fail on iOS.
+      initialDetentIndex={open ? 0 : -1}
+      scrollableRef={scroll}
+      onDidDismiss={handleDismissed}
+    >
       <BottomSheet.Content aria-label={shown.title} className="px-4">
-        <View className="mb-4 flex-row items-center gap-3">
-          <View className="flex-1">
-            <Heading className="text-xl">{shown.title}</Heading>
-            {shown.subtitle ? <Muted>{shown.subtitle}</Muted> : null}
+        <View style={{ maxHeight: height * SHARE_OF_SCREEN }}>
+          <View className="mb-4 flex-row items-center gap-3">
+            <View className="flex-1">
+              <Heading className="text-xl">{shown.title}</Heading>
+              {shown.subtitle ? <Muted>{shown.subtitle}</Muted> : null}
+            </View>
+            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
           </View>
-          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+          <ScrollView
+            ref={scroll}
+            tabIndex={0}
+            nestedScrollEnabled
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="gap-4"
+          >
+            {shown.children}
+          </ScrollView>
+          {shown.footer && <View className="mt-4 gap-2">{shown.footer}</View>}
         </View>
-        <ScrollView
-          ref={scroll}
-          tabIndex={0}
-          nestedScrollEnabled
-          keyboardShouldPersistTaps="handled"
-          style={{ maxHeight: height * SCROLL_SHARE_OF_SCREEN }}
-          contentContainerClassName="gap-4"
-        >
-          {shown.children}
-        </ScrollView>
-        {shown.footer && <View className="mt-4 gap-2">{shown.footer}</View>}
       </BottomSheet.Content>
     </BottomSheet>
   );

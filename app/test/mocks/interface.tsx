@@ -33,13 +33,14 @@ jest.mock('@react-native-community/datetimepicker', () => {
   return { __esModule: true, default: (props) => <View {...props} />, DateTimePickerAndroid: { open: jest.fn() } };
 });
 
-// Like the native sheet, this mounts its content only while presented.
+// Like the native sheet, this mounts its content only while presented. `present()` fails as it does on iOS while the
+// sheet's screen is not yet in a window.
 jest.mock('@lodev09/react-native-true-sheet', () => {
   const { useImperativeHandle, useState } = jest.requireActual('react');
-  function TrueSheet({ ref, children, header, footer, onDidDismiss }) {
-    const [presented, setPresented] = useState(false);
+  function TrueSheet({ ref, children, header, footer, initialDetentIndex, onDidDismiss }) {
+    const [presented, setPresented] = useState(initialDetentIndex >= 0);
     useImperativeHandle(ref, () => ({
-      present: async () => setPresented(true),
+      present: () => Promise.reject(new Error('No presenting view controller found')),
       dismiss: async () => {
         setPresented(false);
         onDidDismiss?.({});
