@@ -6,7 +6,8 @@ export function DialogFrame({ label, onDismiss, children }: DialogFrameProps): R
   return (
     <Dialog isOpen onOpenChange={onDismiss}>
       <Dialog.Portal unstable_accessibilityContainerViewIsModal>
-        <Dialog.Overlay variant="default" />
+        {/* The second tap of a double tap lands here, and must not dismiss the question unseen. */}
+        <Dialog.Overlay variant="default" isCloseOnPress={false} />
         <Dialog.Content
           aria-label={label}
           isSwipeable={false}

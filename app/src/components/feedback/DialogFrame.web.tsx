@@ -11,6 +11,7 @@ export function DialogFrame({ label, onDismiss, children }: DialogFrameProps): R
           <Content
             role="alertdialog"
             aria-describedby={undefined}
+            onPointerDownOutside={(event) => event.preventDefault()}
             // A second Enter from the form must not choose the first answer.
             onOpenAutoFocus={(event) => {
               event.preventDefault();
