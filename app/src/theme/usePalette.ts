@@ -1,4 +1,5 @@
-import { useColorScheme } from 'react-native';
+import { useUniwind } from 'uniwind';
 import { PALETTES, type Palette } from './palette';
 
-export const usePalette = (): Palette => PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+/** Follows the theme that the style sheet has, so that icons and their backgrounds can never disagree. */
+export const usePalette = (): Palette => PALETTES[useUniwind().theme];
