@@ -13,3 +13,8 @@ body {
 .pointer-events-box-none {
   pointer-events: none;
 }
+
+/* A sheet overhangs the screen inside this wrapper. If it could scroll, a scroll into view would lift the sheet to the top. */
+[data-vaul-detached-wrapper] {
+  overflow: clip !important;
+}

@@ -1,6 +1,6 @@
 import { Toast, useToast } from 'heroui-native/toast';
 import { useEffect } from 'react';
-import { Platform, Pressable } from 'react-native';
+import { AccessibilityInfo, Platform, Pressable } from 'react-native';
 import { Body, Strong } from '../Text';
 import { useLatestToast, type ToastMessage } from './toast';
 
@@ -17,6 +17,8 @@ export function Toaster(): null {
       useLatestToast.subscribe(({ message }) => {
         if (!message) return;
         const { text, isError, action } = message;
+        // On a phone a role alone is not read out.
+        AccessibilityInfo.announceForAccessibility(text);
         toast.hide('all');
         toast.show({
           duration: durationOf(message),
