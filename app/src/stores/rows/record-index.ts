@@ -30,7 +30,7 @@ export class RecordIndex implements RecordReader {
     const meterId = meterIdOf(held);
     if (!meterId) return;
     const byMeter = (this.base ?? this).idsByMeter[held.table as MeterChild];
-    byMeter.set(meterId, (byMeter.get(meterId) ?? new Set<string>()).add(held.id));
+    if (!byMeter.get(meterId)?.add(held.id)) byMeter.set(meterId, new Set([held.id]));
   }
 
   /** The records put here, parents first. */

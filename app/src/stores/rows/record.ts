@@ -65,17 +65,20 @@ export function holdRecord(table: TableName, id: string, record: StoredRecord, b
   };
 }
 
-const timesSchema = z.object({ updatedAt: timestampSchema, deletedAt: timestampSchema.nullable() });
+function isSound(table: TableName, { fields, updatedAt, deletedAt, stamps }: RowState): boolean {
+  const shape: Record<string, z.ZodType> = TABLES[table].fields.shape;
+  for (const field in fields) {
+    const schema = shape[field];
+    if (schema && !z.validate(schema, fields[field])) return false;
+  }
+  const isDeletionSound = deletedAt === null || z.validate(timestampSchema, deletedAt);
+  return typeof stamps === 'object' && isDeletionSound && z.validate(timestampSchema, updatedAt);
+}
 
 /** Throws if the text is not a record of this table. It runs for every row at launch, so it checks the result alone. */
 export function parseRecord(table: TableName, id: string, text: string): HeldRecord {
   const record = JSON.parse(text) as StoredRecord;
   const state = stateOf(table, record);
-  const shape: Record<string, z.ZodType> = TABLES[table].fields.shape;
-  const isSound =
-    z.validate(timesSchema, state) &&
-    typeof state?.stamps === 'object' &&
-    Object.keys(state.fields).every((field) => !shape[field] || z.validate(shape[field], state.fields[field]));
-  if (!isSound) throw new Error(`Not a ${table} record.`);
+  if (!state || !isSound(table, state)) throw new Error(`Not a ${table} record.`);
   return { table, id, record, row: rowOf(table, id, state) };
 }

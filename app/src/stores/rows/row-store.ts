@@ -37,12 +37,13 @@ export interface RowStore {
 export async function openRowStore(disk: Disk, now: () => number = Date.now): Promise<RowStore> {
   const { records: stored, meta, setAside } = await loadRecords(disk, now());
   const index = new RecordIndex();
-  const queued = new Map<string, HeldRecord>();
+  const queued = new Set<HeldRecord>();
 
   function remember(held: HeldRecord): void {
+    const replaced = index.held(held.table, held.id);
+    if (replaced) queued.delete(replaced);
+    if (held.record.queue?.length) queued.add(held);
     index.put(held);
-    if (held.record.queue?.length) queued.set(recordKey(held.table, held.id), held);
-    else if (queued.size > 0) queued.delete(recordKey(held.table, held.id));
   }
 
   stored.forEach(remember);
@@ -99,7 +100,7 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
   return {
     state,
     records: index,
-    queued: () => [...queued.values()],
+    queued: () => [...queued],
     transact: (work) => saveInTurn(work, false),
     async edit(edits) {
       const undo: Edit[] = [];
