@@ -174,5 +174,3 @@ export function createFakeServer({ now = Date.now } = {}) {
     },
   };
 }
-
-export type FakeServer = ReturnType<typeof createFakeServer>;

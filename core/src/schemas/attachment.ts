@@ -4,7 +4,6 @@ import { defineTable } from './define-table';
 
 export const MAX_PHOTOS_PER_OWNER = 10;
 export const OWNER_TYPES = ['note', 'reading'] as const;
-export type OwnerType = (typeof OWNER_TYPES)[number];
 
 const pixelsSchema = z.int().min(1).max(20_000);
 

@@ -9,7 +9,6 @@ const replacementSchema = z.object({
   oldSerial: serialSchema.nullish(),
   oldCapacity: digitsSchema.nullish(),
 });
-export type Replacement = z.output<typeof replacementSchema>;
 
 export const readingTable = defineTable({
   fields: z.object({

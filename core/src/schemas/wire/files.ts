@@ -8,7 +8,6 @@ export const uploadFieldsSchema = z.object({ id: idSchema, ownerType: z.enum(OWN
 export type UploadFields = z.output<typeof uploadFieldsSchema>;
 
 export const uploadResponseSchema = z.object({ storagePath: z.string() });
-export type UploadResponse = z.output<typeof uploadResponseSchema>;
 
 export const photoQuerySchema = z.object({ size: z.literal('thumb').optional() });
 

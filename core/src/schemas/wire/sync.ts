@@ -12,7 +12,6 @@ export const refusalSchema = apiErrorSchema.extend({ index: z.int() });
 export type Refusal = z.output<typeof refusalSchema>;
 
 export const pushResponseSchema = z.object({ refused: z.array(refusalSchema) });
-export type PushResponse = z.output<typeof pushResponseSchema>;
 
 export const pullQuerySchema = z.object({ since: timestampSchema.optional() });
 
