@@ -120,3 +120,34 @@ test('the sample home calculates live, saves nothing and goes in one step', asyn
   await tap(page, 'Remove sample');
   await see(page, 'Create your first household');
 });
+
+test('a second Enter or a second tap on Save does nothing more', async ({ page }) => {
+  await startApp(page, home([{}]));
+  await tap(page, 'Add reading');
+  await fill(page, 'Reading', '42');
+  await page.getByRole('button', { name: 'Save', exact: true }).hover();
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.waitForFunction(() => location.pathname === '/history');
+  await page.mouse.down();
+  await page.mouse.up();
+  await tap(page, /Baseline/);
+  await see(page, '42 kWh');
+
+  await page.goto('/household');
+  await fill(page, 'Name', 'Cottage');
+  await Promise.all([page.keyboard.press('Enter'), page.keyboard.press('Enter')]);
+  await tap(page, 'Cottage, switch household');
+  await expect(page.getByRole('radio')).toHaveCount(2);
+});
+
+test('the browser’s Back closes a question and keeps the form under it', async ({ page }) => {
+  await startApp(page, home([{ readings: { '2024-07-20': 100 } }]), { today });
+  await tap(page, 'Add reading');
+  await fill(page, 'Reading', '42');
+  await tap(page, 'Save');
+  await see(page, 'No, let me correct it');
+  await page.evaluate(() => history.back());
+  await expect(page.getByRole('alertdialog')).toHaveCount(0);
+  await expect(field(page, 'Reading')).toHaveValue('42');
+});

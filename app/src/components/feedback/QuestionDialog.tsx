@@ -5,6 +5,7 @@ import { Button } from '../Button';
 import { Body, Heading, Muted, Strong } from '../Text';
 import { useOpenQuestions } from './ask';
 import { DialogFrame } from './DialogFrame';
+import { TapShield } from './TapShield';
 
 const SHARE_OF_SCREEN = 0.78;
 
@@ -41,6 +42,7 @@ export function QuestionDialog(): ReactElement | null {
         )}
         {cancelLabel !== null && <Button label={cancelLabel} variant="secondary" onPress={() => answer(undefined)} />}
       </ScrollView>
+      <TapShield />
     </DialogFrame>
   );
 }

@@ -1,7 +1,8 @@
 import { Toast, useToast } from 'heroui-native/toast';
-import { useEffect } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, Pressable } from 'react-native';
 import { Body, Strong } from '../Text';
+import { TapShield } from './TapShield';
 import { useLatestToast, type ToastMessage } from './toast';
 
 // On the web, Reanimated leaves an element that it has animated in at the wrong place.
@@ -9,9 +10,10 @@ const ANIMATION = Platform.OS === 'web' ? 'disable-all' : undefined;
 
 const durationOf = ({ action, isError }: ToastMessage): number => (action || isError ? 8000 : 2500);
 
-/** Shows what `toast` says. */
-export function Toaster(): null {
+/** Shows what `toast` says. A toast often comes with a new screen under the finger, so each shields it. */
+export function Toaster(): ReactElement | null {
   const { toast } = useToast();
+  const [shown, setShown] = useState(0);
   useEffect(
     () =>
       useLatestToast.subscribe(({ message }) => {
@@ -19,6 +21,7 @@ export function Toaster(): null {
         const { text, isError, action } = message;
         // On a phone a role alone is not read out.
         AccessibilityInfo.announceForAccessibility(text);
+        setShown((count) => count + 1);
         toast.hide('all');
         toast.show({
           duration: durationOf(message),
@@ -50,5 +53,5 @@ export function Toaster(): null {
       }),
     [toast],
   );
-  return null;
+  return shown > 0 ? <TapShield key={shown} /> : null;
 }

@@ -40,6 +40,13 @@ export function ask<const T>(question: Question<T>): Promise<T | undefined> {
   });
 }
 
+/** Dismisses the question on screen. Gives whether there was one. */
+export function dismissQuestion(): boolean {
+  const [question] = useOpenQuestions.getState().questions;
+  question?.answer(undefined);
+  return question !== undefined;
+}
+
 export async function confirmDeletion(
   title: string,
   text?: string,

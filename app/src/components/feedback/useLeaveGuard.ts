@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useCallback, useEffect, useRef } from 'react';
 import { askBeforeClosing } from '@/lib/closing';
-import { ask } from './ask';
+import { ask, dismissQuestion } from './ask';
 
 /** Asks before typed text is lost. Call the result once the form is saved, before leaving it. */
 export function useLeaveGuard(hasChanges: boolean): () => void {
@@ -10,6 +10,8 @@ export function useLeaveGuard(hasChanges: boolean): () => void {
   const released = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
+    // The browser's Back reaches the form under a dialog, and means the dialog.
+    if (!released.current && dismissQuestion()) return;
     const leave =
       released.current ||
       (await ask({

@@ -75,8 +75,8 @@ export const readings = {
   credit: 'Credit on this meter',
   sent: 'Sent',
   sentAt: 'Sent on {{moment}}.',
-  since_one: '1 day since {{previous}}.',
-  since_other: '{{count, number}} days since {{previous}}.',
+  since_one: '1 day after the previous reading, {{previous}}.',
+  since_other: '{{count, number}} days after the previous reading, {{previous}}.',
   rolledOver: 'The counter rolled over.',
   status: {
     baseline: 'Baseline',

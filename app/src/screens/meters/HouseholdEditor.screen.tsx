@@ -33,6 +33,8 @@ export function HouseholdEditorScreen({ navigation, route }: ScreenProps<'Househ
   const { t } = useTranslation();
   const householdId = route.params?.householdId;
   const [household] = useState(useRows(({ households }) => households.find(({ id }) => id === householdId)));
+  // Fixed beforehand, so that a second Enter saves the same household again.
+  const [idIfNew] = useState(newId);
   const isSample = useRows((rows) => rows.isSample);
   // The first household fixes the currency, so that a device in another region shows the same one.
   const [asksCurrency] = useState(useRows((rows) => rows.currency === undefined) && !household);
@@ -51,7 +53,7 @@ export function HouseholdEditorScreen({ navigation, route }: ScreenProps<'Househ
   }
 
   const submit = handleSubmit(async (fields) => {
-    const edit = household ? update('household', household, fields) : insert('household', newId(), fields);
+    const edit = household ? update('household', household, fields) : insert('household', idIfNew, fields);
     if (!(await save(asksCurrency ? [setCurrency(currency), edit] : [edit], { done: t('common.saved') }))) return;
     chosenHouseholdId.remember(edit.id);
     leave();

@@ -14,7 +14,6 @@ import { photoContext, toEdits } from '@/components/payments/payment-edits';
 import { describeDue } from '@/components/payments/payment-text';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { usePhotoDraft } from '@/components/photos/usePhotoDraft';
-import { Strong } from '@/components/Text';
 import { UtilityIcon } from '@/components/TintedIcon';
 import { PageLayout } from '@/layouts/Page.layout';
 import { newId } from '@/lib/ids';
@@ -22,6 +21,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useMoney } from '@/stores/currency';
 import { usePhotos } from '@/stores/photos';
 import { PagedSection } from './components/PagedSection';
+import { useAmountInRow } from './hooks/useAmountInRow';
 import { useDuesAround } from './hooks/useDuesAround';
 
 const idOf = ({ entry }: Standing): string => entry.reading.id;
@@ -29,6 +29,7 @@ const idOf = ({ entry }: Standing): string => entry.reading.id;
 export function PayScreen({ route, navigation }: ScreenProps<'Pay'>): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
+  const amountInRow = useAmountInRow();
   const photos = usePhotos();
   const askedIds = route.params?.readingIds;
   const dues = useDuesAround(askedIds);
@@ -103,8 +104,7 @@ export function PayScreen({ route, navigation }: ScreenProps<'Pay'>): ReactEleme
             key={idOf(due)}
             leading={<UtilityIcon utility={due.ledger.meter.utility} />}
             title={due.ledger.meter.name}
-            description={describeDue(due, money)}
-            trailing={<Strong>{money(due.due)}</Strong>}
+            {...amountInRow(due.due, describeDue(due, money))}
             checked={ticked.has(idOf(due))}
             onChange={(on) => tick(due, on)}
             className="py-2"

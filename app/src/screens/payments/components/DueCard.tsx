@@ -8,10 +8,11 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/List';
 import { describeDue } from '@/components/payments/payment-text';
-import { Caption, Figure, Heading, Muted, Strong } from '@/components/Text';
+import { Caption, Figure, Heading, Muted } from '@/components/Text';
 import { TintedIcon, UtilityIcon } from '@/components/TintedIcon';
 import { useMoney } from '@/stores/currency';
 import { usePalette } from '@/theme/usePalette';
+import { useAmountInRow } from '../hooks/useAmountInRow';
 
 /** The rest are a tap away, so that what was paid stays within reach. */
 const DUES_SHOWN = 4;
@@ -26,6 +27,7 @@ export function DueCard({ dues, ledgers, isFiltered }: DueCardProps): ReactEleme
   const { t } = useTranslation();
   const navigation = useNavigation();
   const money = useMoney();
+  const amountInRow = useAmountInRow();
   const { successText } = usePalette();
   const pay = (chosen: readonly Standing[]): void =>
     navigation.navigate('Pay', { readingIds: readingsOfParts(chosen).map(({ id }) => id) });
@@ -63,8 +65,7 @@ export function DueCard({ dues, ledgers, isFiltered }: DueCardProps): ReactEleme
             key={due.entry.reading.id}
             leading={<UtilityIcon utility={due.ledger.meter.utility} />}
             title={due.ledger.meter.name}
-            description={describeDue(due, money)}
-            trailing={<Strong>{money(due.due)}</Strong>}
+            {...amountInRow(due.due, describeDue(due, money))}
             onPress={() => pay([due])}
             className="py-2"
           />
@@ -72,7 +73,7 @@ export function DueCard({ dues, ledgers, isFiltered }: DueCardProps): ReactEleme
         {dues.length > DUES_SHOWN && (
           <ListRow
             title={t('payments.due.more', { count: dues.length - DUES_SHOWN })}
-            trailing={<Strong>{money(dueOn(dues.slice(DUES_SHOWN)))}</Strong>}
+            {...amountInRow(dueOn(dues.slice(DUES_SHOWN)))}
             onPress={payAll}
             className="py-2"
           />

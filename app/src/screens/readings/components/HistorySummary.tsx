@@ -13,9 +13,9 @@ export function HistorySummary({ ledger }: { ledger: Ledger }): ReactElement | n
   if (!lastSoundEntry(ledger)?.previous) return null;
   const { due, credit } = balanceOf(ledger);
   return (
-    <Card className="flex-row items-center">
+    <Card className="flex-row flex-wrap items-center">
       <UtilityIcon utility={ledger.meter.utility} size={52} />
-      <View className="flex-1">
+      <View className="max-w-full">
         <Figure>{money(credit > 0n ? credit : due)}</Figure>
         <Muted>{t(credit > 0n ? 'readings.credit' : 'readings.due')}</Muted>
       </View>
