@@ -25,12 +25,14 @@ import { PagedSection } from './components/PagedSection';
 import { TotalCard } from './components/TotalCard';
 import { usePayment } from './hooks/usePayment';
 import { useProof } from './proof/useProof';
+import { useAmountInRow } from './hooks/useAmountInRow';
 
 type PaymentPageProps = ScreenProps<'Payment'> & { payment: Payment; onLeaving: (payment: Payment) => void };
 
 function PaymentPage({ payment, onLeaving, route, navigation }: PaymentPageProps): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
+  const amountInRow = useAmountInRow();
   const proof = useProof([payment]);
   const { parts, total } = payment;
   const readings = readingsOfParts(parts);
@@ -87,10 +89,10 @@ function PaymentPage({ payment, onLeaving, route, navigation }: PaymentPageProps
               key={readingId}
               leading={<UtilityIcon utility={part.ledger.meter.utility} />}
               title={part.ledger.meter.name}
-              description={[periodOf([part]), parts.length > 1 && describeDifference([part], money)]
-                .filter(Boolean)
-                .join('\n')}
-              trailing={<Strong>{money(part.paid)}</Strong>}
+              {...amountInRow(
+                part.paid,
+                [periodOf([part]), parts.length > 1 && describeDifference([part], money)].filter(Boolean).join('\n'),
+              )}
               onPress={() => navigation.push('MeterHistory', { meterId, readingId })}
             />
           );

@@ -57,6 +57,7 @@ test('acceptance 4: a lower reading is refused until a rollover is confirmed', a
   await tap('Save');
   await tap(/The counter rolled over/);
   expect(await historyRow('Feb 15, 2024')).toHaveTextContent(/Set a tariff.*30 kWh/);
+  expect(screen.queryByText('Due on this meter')).toBeNull();
 });
 
 test('acceptance 5: each reading takes the tariff of its date', async () => {

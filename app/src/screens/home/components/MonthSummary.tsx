@@ -31,7 +31,7 @@ export function MonthSummary({ ledgers }: { ledgers: readonly Ledger[] }): React
   const { width, fontScale } = useWindowDimensions();
   const month = monthOf(useToday());
   const entries = ledgers.flatMap((ledger) => entriesInMonth(ledger, month));
-  const leftOut = entries.filter(({ amount }) => amount === null).length;
+  const leftOut = entries.filter(({ amount, status }) => amount === null && status !== 'duplicate').length;
   const active = ledgers.filter(({ meter }) => !meter.archived);
   const read = active.filter((ledger) => entriesInMonth(ledger, month).length > 0);
 

@@ -1,4 +1,4 @@
-import { balanceOf, lastSoundEntry, type Ledger } from '@meters/core';
+import { balanceOf, type Ledger } from '@meters/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +10,8 @@ import { useMoney } from '@/stores/currency';
 export function HistorySummary({ ledger }: { ledger: Ledger }): ReactElement | null {
   const { t } = useTranslation();
   const money = useMoney();
-  if (!lastSoundEntry(ledger)?.previous) return null;
+  // With no price yet, "0.00 due" would be a claim.
+  if (!ledger.entries.some(({ status }) => status === 'priced')) return null;
   const { due, credit } = balanceOf(ledger);
   return (
     <Card className="flex-row flex-wrap items-center">
