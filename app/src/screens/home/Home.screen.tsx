@@ -17,7 +17,7 @@ import { MonthSummary } from './components/MonthSummary';
 import { SampleNotice } from './components/SampleNotice';
 import { Welcome } from './components/Welcome';
 
-const CARDS_IN_VIEW = 2;
+const CARDS_IN_VIEW = 1;
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();

@@ -65,11 +65,25 @@ export function holdRecord(table: TableName, id: string, record: StoredRecord, b
   };
 }
 
+const REMEMBERED_VALUES = 4000;
+const knownValid = new Map<z.ZodType, Set<unknown>>();
+
+/** Ids, days and flags recur from row to row, and looking one up is faster than checking it again. */
+function isValid(schema: z.ZodType, value: unknown): boolean {
+  const known = knownValid.get(schema);
+  if (known?.has(value)) return true;
+  if (!z.validate(schema, value)) return false;
+  const isSmall = typeof value === 'string' ? value.length <= 36 : typeof value !== 'object';
+  if (!known) knownValid.set(schema, new Set());
+  else if (isSmall && known.size < REMEMBERED_VALUES) known.add(value);
+  return true;
+}
+
 function isSound(table: TableName, { fields, updatedAt, deletedAt, stamps }: RowState): boolean {
   const shape: Record<string, z.ZodType> = TABLES[table].fields.shape;
   for (const field in fields) {
     const schema = shape[field];
-    if (schema && !z.validate(schema, fields[field])) return false;
+    if (schema && !isValid(schema, fields[field])) return false;
   }
   const isDeletionSound = deletedAt === null || z.validate(timestampSchema, deletedAt);
   return typeof stamps === 'object' && isDeletionSound && z.validate(timestampSchema, updatedAt);
