@@ -15,7 +15,6 @@ import { Notice } from '@/components/Notice';
 import { toEdits } from '@/components/payments/payment-edits';
 import { describeDifference, meterNamesOf, paidWhen, periodOf } from '@/components/payments/payment-text';
 import { ReceiptField } from '@/components/payments/ReceiptField';
-import { Strong } from '@/components/Text';
 import { UtilityIcon } from '@/components/TintedIcon';
 import { MissingLayout } from '@/layouts/Missing.layout';
 import { PageLayout } from '@/layouts/Page.layout';
