@@ -74,11 +74,10 @@ test('a failed write says so and keeps the form', async ({ page }) => {
   await tap(page, 'Save');
   await see(page, /^Not saved/);
   const back = await page.getByRole('button', { name: 'Back' }).boundingBox();
-  const onTop = await page.evaluate(
-    ({ x, y }) => document.elementFromPoint(x + 22, y + 22).closest('button')?.ariaLabel,
-    back,
-  );
-  expect(onTop, 'a toast leaves the page usable').toBe('Back');
+  const onTop = () =>
+    page.evaluate(({ x, y }) => document.elementFromPoint(x + 22, y + 22).closest('button')?.ariaLabel, back);
+  await expect.poll(onTop, 'a toast leaves the page usable').toBe('Back');
+  await see(page, /^Not saved/);
   await expect(field(page, 'Reading')).toHaveValue('42');
   await tap(page, 'Save');
   await see(page, 'Baseline');
