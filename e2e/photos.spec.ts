@@ -97,7 +97,8 @@ test('the viewer turns, zooms, rotates, saves and deletes', async ({ page }) => 
     await expect(page.getByRole('button', { name: 'Rotate' })).toHaveCount(captions);
   }
 
-  const width = async () => Math.round((await viewed(page).boundingBox()).width);
+  // A rotated photo is mounted anew, and has no box for a moment.
+  const width = async () => Math.round((await viewed(page).boundingBox())?.width ?? 0);
   await page.mouse.move(195, 350);
   await page.mouse.wheel(0, -250);
   await expect.poll(width).toBe(780);

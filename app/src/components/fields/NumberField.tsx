@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { formatTyped } from '@/lib/format';
 import { Notice } from '../Notice';
 import { Muted } from '../Text';
-import { TextField, type Bound, type TextBoxProps } from './TextField';
+import { TextField, type Bound, type TextFieldProps } from './TextField';
 import { readNumber } from './typed-number-schema';
 
-type NumberFieldProps = Omit<TextBoxProps, 'ref'> & {
+type NumberFieldProps = TextFieldProps & {
   /** Decides between the two senses of a number such as 12,345. */
   previous?: Decimal | null;
 };

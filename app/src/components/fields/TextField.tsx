@@ -57,12 +57,18 @@ export interface Bound<Form extends FieldValues, Output> {
   name: FieldPath<Form>;
 }
 
+export interface TextFieldProps extends Omit<TextBoxProps, 'ref'> {
+  /** Is given the input itself, to move the focus to it. */
+  inputRef?: (input: TextInput | null) => void;
+}
+
 export function TextField<Form extends FieldValues, Output>({
   control,
   name,
   onChangeText,
+  inputRef,
   ...box
-}: Bound<Form, Output> & Omit<TextBoxProps, 'ref'>): ReactElement {
+}: Bound<Form, Output> & TextFieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
   function handleChange(text: string): void {
@@ -73,7 +79,10 @@ export function TextField<Form extends FieldValues, Output>({
     <TextBox
       error={fieldState.error?.message}
       {...box}
-      ref={ref}
+      ref={(input) => {
+        ref(input);
+        inputRef?.(input);
+      }}
       value={value ?? ''}
       onChangeText={handleChange}
       onBlur={onBlur}

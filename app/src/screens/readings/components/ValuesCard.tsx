@@ -1,6 +1,7 @@
 import { soundReadingBefore } from '@meters/core';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { Card } from '@/components/Card';
 import { NumberField } from '@/components/fields/NumberField';
 import { zoneName } from '@/components/meter-text';
@@ -17,6 +18,8 @@ export function ValuesCard({
 }): ReactElement {
   const { t } = useTranslation();
   const { meter } = others;
+  // The form's own `setFocus` waits for a timer, and a quick next digit would land in the zone before.
+  const inputs = useRef<(TextInput | null)[]>([]);
   const previous = soundReadingBefore(others, typed.takenOn);
   const from = startingValues(typed, others);
 
@@ -41,11 +44,12 @@ export function ValuesCard({
             hint={hintFor(zone)}
             previous={from[zone]}
             suffix={meter.unit}
+            inputRef={(input) => (inputs.current[zone] = input)}
             autoFocus={zone === 0}
             enterKeyHint={isLast ? 'done' : 'next'}
             submitBehavior="submit"
             blurOnSubmit={false}
-            onSubmitEditing={() => (isLast ? onDone() : form.setFocus(`values.${zone + 1}`))}
+            onSubmitEditing={() => (isLast ? onDone() : inputs.current[zone + 1]?.focus())}
             inputClassName="min-h-14 text-2xl font-semibold tabular-nums"
           />
         );
