@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { checkLook, expect, home, see, startApp, tap, test, twoZoneMeter } from './support/app';
+import { checkLook, expect, historyRow, home, see, startApp, tap, test, twoZoneMeter } from './support/app';
 
 const meterId = randomUUID();
 const history = { path: `/history?meterId=${meterId}` };
-const historyRow = (page, day) => page.getByRole('button', { name: new RegExp(`^${day}`) });
 
 async function openImport(page) {
   await tap(page, 'More');

@@ -1,8 +1,20 @@
-import { checkLook, expect, field, fill, home, see, shown, startApp, tap, test, twoZoneMeter } from './support/app';
+import {
+  checkLook,
+  expect,
+  field,
+  fill,
+  historyRow,
+  home,
+  see,
+  shown,
+  startApp,
+  tap,
+  test,
+  twoZoneMeter,
+} from './support/app';
 
 const today = '2024-08-20';
 const addReading = (page) => tap(page, 'Add reading for Electricity');
-const historyRow = (page, day) => page.getByRole('button', { name: new RegExp(`^${day}`) });
 
 test('acceptance 2: a new user sets up a meter, and its first reading is a baseline', async ({ page }) => {
   await startApp(page, [], { today });

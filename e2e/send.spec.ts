@@ -1,5 +1,5 @@
 import { AWKWARD, mailTemplate, template, twoMeters } from '../app/test/messaging-data';
-import { checkLook, expect, field, fill, see, shown, startApp, tap, test } from './support/app';
+import { checkLook, expect, field, fill, historyRow, see, shown, startApp, tap, test } from './support/app';
 
 /** The link that this button opens. It is not followed, since the browser's own prompt would block the page. */
 async function linkOf(page, button) {
@@ -13,8 +13,6 @@ async function linkOf(page, button) {
   await tap(page, button);
   return (await page.waitForFunction(() => globalThis.link)).jsonValue();
 }
-
-const historyRow = (page, day) => page.getByRole('button', { name: new RegExp(`^${day}`) });
 
 test('acceptance 6: the preview reaches the composer, and "Sent" marks the reading', async ({ page }) => {
   await startApp(page, [...twoMeters(), template(), mailTemplate({ name: 'Tax office' })]);

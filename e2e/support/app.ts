@@ -48,6 +48,8 @@ export const shown = (page, text) =>
 
 export const see = (page, text) => expect(shown(page, text).first()).toBeVisible();
 
+export const historyRow = (page, day) => page.getByRole('button', { name: new RegExp(`^${day}`) });
+
 const stillAnimating = () =>
   document
     .getAnimations()
