@@ -77,21 +77,6 @@ describe('backup and restore', () => {
     }
   });
 
-  it.each([
-    ['missing', (file: string) => rm(file)],
-    ['empty', (file: string) => truncate(file)],
-    ['cut short', async (file: string) => truncate(file, (await stat(file)).size - 4096)],
-    ['no database', (file: string) => writeFile(file, 'text '.repeat(1000))],
-  ])('refuses a backup whose database is %s, and changes nothing', async (_, damage) => {
-    const phone = await register(server);
-    const saved = await server.backup();
-    await damage(join(saved, 'meters.db'));
-    await phone.push(note());
-    const [before, names] = [await phone.pull(), await readdir(server.dataDir)];
-    await expect(server.restore(saved)).rejects.toThrow(saved);
-    expect([await phone.pull(), await readdir(server.dataDir)]).toEqual([before, names]);
-  });
-
   it('lets neither a restore nor a second server into a folder in use', async () => {
     const { settings } = server.services;
     await expect(restore(settings, await server.backup())).rejects.toThrow('A server is running');
@@ -114,5 +99,25 @@ describe('backup and restore', () => {
     await expect(backup({ ...settings, DATA_DIR: `${target}-data` }, target)).rejects.toThrow('holds no database');
     await expect(backup({ ...settings, DATABASE_URL: 'postgres://db/meters' }, target)).rejects.toThrow('pg_dump');
     expect(existsSync(target)).toBe(false);
+  });
+});
+
+// A folder of its own: in one that was restored into, libsql's late close of the old database removes a side file.
+describe('a damaged backup', () => {
+  const server = useServer('SQLite');
+
+  it.each([
+    ['missing', (file: string) => rm(file)],
+    ['empty', (file: string) => truncate(file)],
+    ['cut short', async (file: string) => truncate(file, (await stat(file)).size - 4096)],
+    ['no database', (file: string) => writeFile(file, 'text '.repeat(1000))],
+  ])('refuses a backup whose database is %s, and changes nothing', async (_, damage) => {
+    const phone = await register(server);
+    const saved = await server.backup();
+    await damage(join(saved, 'meters.db'));
+    await phone.push(note());
+    const [before, names] = [await phone.pull(), await readdir(server.dataDir)];
+    await expect(server.restore(saved)).rejects.toThrow(saved);
+    expect([await phone.pull(), await readdir(server.dataDir)]).toEqual([before, names]);
   });
 });
