@@ -38,11 +38,17 @@ function canChangeHands(photo: Attachment, from: Reading, { liveReading }: Photo
   return !owner || owner.id === from.id || owner.paymentId === photo.paymentId;
 }
 
+const laterDay = (a: Day | null, b: Day | null): Day | null => (a === null || (b !== null && b > a) ? b : a);
+
+/** A reading has one date paid: that of its latest part, so that the whole sum was paid by then. */
+const withPart = ({ entry, paid }: Standing, paidOn: Day, amount: Fixed, paymentId: string | null): PaymentFields =>
+  paidFields(laterDay(paidOn, paid > 0n ? entry.reading.paidOn : null), paid + amount, paymentId);
+
 /** Adds `amount` to what the reading has been paid so far. */
-export const payOne = ({ entry, paid }: Standing, paidOn: Day, amount: Fixed): PaymentEdits => ({
-  readings: [{ id: entry.reading.id, fields: paidFields(paidOn, paid + amount, entry.reading.paymentId) }],
-  photos: [],
-});
+export function payOne(standing: Standing, paidOn: Day, amount: Fixed): PaymentEdits {
+  const { id, paymentId } = standing.entry.reading;
+  return { readings: [{ id, fields: withPart(standing, paidOn, amount, paymentId) }], photos: [] };
+}
 
 /** Pays each reading what is due on it, as one payment that their photos join. */
 export function payTogether(
@@ -63,9 +69,9 @@ export function payTogether(
     }
   }
   return {
-    readings: standings.map(({ entry, paid, due }) => ({
-      id: entry.reading.id,
-      fields: paidFields(paidOn, paid + due, paymentId),
+    readings: standings.map((standing) => ({
+      id: standing.entry.reading.id,
+      fields: withPart(standing, paidOn, standing.due, paymentId),
     })),
     photos: [...photos].map(([id, fields]) => ({ id, fields })),
   };
@@ -91,15 +97,18 @@ export interface Handover extends PaymentEdits {
   heir: Reading | null;
 }
 
-const laterDay = (a: Day | null, b: Day | null): Day | null => (a === null || (b !== null && b > a) ? b : a);
+/** The reading that carries the use of one that was deleted from the ledger. */
+export function heirOf(ledger: Ledger, { takenOn }: Reading): Reading | null {
+  const start = indexFrom(ledger, takenOn);
+  return (seekEntry(ledger, start, 1, isSound) ?? ledger.entries[start])?.reading ?? null;
+}
 
 /** What must be written before a reading is deleted, so that no payment or receipt is lost with it. */
 export function handOverPayment(ledger: Ledger, deleted: Entry, context: PhotoContext): Handover {
   const { reading } = deleted;
   const after = changeLedger(ledger, { removedIds: [reading.id] });
   const pinned = pinPayments(ledger, after);
-  const start = indexFrom(after, reading.takenOn);
-  const heir = reading.paid ? (seekEntry(after, start, 1, isSound) ?? after.entries[start])?.reading : undefined;
+  const heir = reading.paid ? heirOf(after, reading) : null;
   if (!heir) return { heir: null, readings: pinned, photos: [] };
 
   const heirBefore = findEntry(ledger, heir.id) as Entry;

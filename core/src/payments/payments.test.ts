@@ -81,6 +81,13 @@ describe('paying', () => {
     expect(readings[0].fields).toMatchObject({ paidAmount: '100.00', paidOn: '2025-02-01' });
   });
 
+  it('never dates a sum before one of its parts was paid', () => {
+    const ledger = meterWith(at(0), at(100, paid('60')));
+    const { dues } = balanceOf(ledger);
+    const edits = [payOne(dues[0], '2024-12-01', 40n * ONE), payTogether(dues, '2024-12-01', 'P', contextOf([ledger]))];
+    expect(edits.map(({ readings }) => readings[0].fields.paidOn)).toEqual(['2025-01-01', '2025-01-01']);
+  });
+
   it('gives readings paid together one id, their own amounts and all their photos', () => {
     const ledger = meterWith(at(0), at(10), at(30));
     const photos = [photo('bill', 'r10')];
