@@ -1,4 +1,5 @@
 import { rm } from 'node:fs/promises';
+import { logPages } from '../../app/src/lib/disk-log';
 import { findChromium } from '../../scripts/chromium.js';
 import { spawnServer } from '../../server/test/spawn-server';
 import { makeTempFolder } from '../../server/test/environment';
@@ -24,11 +25,13 @@ export async function storeOnDevice(page, entries, disk = 'rows-local') {
         opening.onupgradeneeded = () => opening.result.createObjectStore('records');
         opening.onsuccess = () => {
           const transaction = opening.result.transaction('records', 'readwrite');
-          for (const [key, value] of JSON.parse(json)) transaction.objectStore('records').put(`${key}\n${value}`, key);
+          const log = transaction.objectStore('records');
+          log.count().onsuccess = ({ target: { result: count } }) =>
+            JSON.parse(json).forEach((text, index) => log.put(text, [count + index]));
           transaction.oncomplete = () => resolve(opening.result.close());
           transaction.onabort = () => reject(transaction.error);
         };
       }),
-    [`meters-${disk}`, JSON.stringify(entries)],
+    [`meters-${disk}`, JSON.stringify(logPages(entries))],
   );
 }

@@ -1,4 +1,4 @@
-/** A value of `null` removes its key. */
+/** A value is JSON, and so one line of text. A value of `null` removes its key. */
 export type DiskWrite = readonly [key: string, value: string | null];
 
 /** One named key-value store on the device. */

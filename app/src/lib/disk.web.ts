@@ -1,43 +1,42 @@
-import { openDB, unwrap } from 'idb';
-import type { Disk } from './disk.types';
+import { openDB, type IDBPObjectStore } from 'idb';
+import { logPages, replayLog } from './disk-log';
+import type { Disk, DiskWrite } from './disk.types';
 import { isDisplaced } from './only-window';
 
-// Each value starts with its key and a line break, since reading the keys apart would slow the launch by a second scan.
+// A log, as MMKV is: IndexedDB takes twenty times as long to store thousands of rows each under its own key.
 const RECORDS = 'records';
-const BATCH = 2000;
 
-const keyOf = (stored: string): string => stored.slice(0, stored.indexOf('\n'));
+type Log = IDBPObjectStore<unknown, [typeof RECORDS], typeof RECORDS, 'readwrite'>;
+
+/** A page's key is its number in an array, which sorts after any other kind of key. */
+const putPages = (log: Log, pages: string[], first: number): Promise<unknown> =>
+  Promise.all(pages.map((page, index) => log.put(page, [first + index])));
+
+async function append(log: Log, entries: readonly DiskWrite[]): Promise<void> {
+  const last = (await log.openKeyCursor(null, 'prev'))?.key;
+  await putPages(log, logPages(entries), Array.isArray(last) ? Number(last[0]) + 1 : 0);
+}
+
+const rewrite = (log: Log, pages: string[]): Promise<unknown> => Promise.all([log.clear(), putPages(log, pages, 0)]);
 
 export async function openDisk(name: string): Promise<Disk> {
   const database = await openDB(`meters-${name}`, 1, { upgrade: (created) => created.createObjectStore(RECORDS) });
   // Absent on plain http, where the browser offers no such promise.
   void navigator.storage?.persist();
+  const openLog = (): Log => database.transaction(RECORDS, 'readwrite', { durability: 'strict' }).store;
 
   return {
     async scan(visit) {
-      const { store } = database.transaction(RECORDS);
-      let reading: Promise<string[]> | undefined = store.getAll(null, BATCH);
-      while (reading) {
-        const batch: string[] = await reading;
-        const last = batch[BATCH - 1];
-        // Asked for first, so that the browser reads the next batch while this one is parsed.
-        reading = last === undefined ? undefined : store.getAll(IDBKeyRange.lowerBound(keyOf(last), true), BATCH);
-        for (const stored of batch) {
-          const key = keyOf(stored);
-          visit(key, stored.slice(key.length + 1));
-        }
-      }
+      const log = openLog();
+      const { contents, isWasteful } = replayLog(await log.getAll());
+      // A rewrite that fails, as on a full disk, is rolled back and tried at the next launch.
+      void Promise.allSettled([isWasteful && rewrite(log, logPages([...contents])), log.transaction.done]);
+      contents.forEach((value, key) => visit(key, value));
     },
     async write(entries) {
       if (isDisplaced()) throw new Error('The app is open in another tab.');
-      const transaction = database.transaction(RECORDS, 'readwrite', { durability: 'strict' });
-      // The bare store, since a promise for each of thousands of rows costs more than writing them.
-      const store = unwrap(transaction.store);
-      for (const [key, value] of entries) {
-        if (value === null) store.delete(key);
-        else store.put(`${key}\n${value}`, key);
-      }
-      await transaction.done;
+      const log = openLog();
+      await Promise.all([append(log, entries), log.transaction.done]);
     },
     erase: () => database.clear(RECORDS),
   };
