@@ -77,6 +77,16 @@ test('a change that sinks its whole batch is found, blocks no other, and can be 
   expect(titles(a)).toEqual(titles(b));
 });
 
+test('a new row that is refused and discarded leaves nothing to report at the next launch', async () => {
+  const { api, a, disk, sync } = await setUp();
+  api.push = () => Promise.reject(new ApiError('too-large'));
+  await a.edit([note('Bad')]);
+  await sync(a);
+  await discardRefused(a, { table: 'note', id: noteId });
+  const reopened = await openRowStore(disk);
+  expect([titles(reopened), reopened.state.getState().setAside]).toEqual([[], {}]);
+});
+
 test('a long queue goes in batches that the server takes', async () => {
   const { a, b, sync } = await setUp();
   await a.edit(Array.from({ length: 2500 }, () => note('Many', randomUUID())));

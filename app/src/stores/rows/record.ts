@@ -89,6 +89,10 @@ function isSound(table: TableName, { fields, updatedAt, deletedAt, stamps }: Row
   return typeof stamps === 'object' && isDeletionSound && z.validate(timestampSchema, updatedAt);
 }
 
+/** None for a record that holds nothing of its row, as when a refused new row is discarded. */
+export const recordText = (record: StoredRecord): string | null =>
+  record.synced || record.queue?.length ? JSON.stringify(record) : null;
+
 /** Throws if the text is not a record of this table. It runs for every row at launch, so it checks the result alone. */
 export function parseRecord(table: TableName, id: string, text: string): HeldRecord {
   const record = JSON.parse(text) as StoredRecord;

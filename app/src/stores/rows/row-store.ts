@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Disk, DiskWrite } from '@/lib/disk.types';
 import { queueEdit, type Edit } from './edit';
 import { loadRecords, META_PREFIX, type Loaded } from './load';
-import { holdRecord, recordKey, type HeldRecord, type StoredRecord } from './record';
+import { holdRecord, recordKey, recordText, type HeldRecord, type StoredRecord } from './record';
 import { RecordIndex, type RecordReader } from './record-index';
 import { EMPTY_VIEW, refreshResults, refreshView, type RowsView } from './view';
 
@@ -75,7 +75,7 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
     for (const held of refreshResults(before, view, draft)) draft.put(held);
     const saved = draft.own();
     const writes = [
-      ...saved.map(({ table, id, record }): DiskWrite => [recordKey(table, id), JSON.stringify(record)]),
+      ...saved.map(({ table, id, record }): DiskWrite => [recordKey(table, id), recordText(record)]),
       ...Object.entries(newMeta).map(([name, value]): DiskWrite => [META_PREFIX + name, value]),
     ];
     if (writes.length === 0) return;
