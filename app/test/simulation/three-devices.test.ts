@@ -82,6 +82,9 @@ function checkNoEditIsMissing(writes, { records }) {
     // Sync itself brings back a receipt that went with a reading and is still needed.
     const wasOrphaned = rivals.some((other) => other.shown.orphaned);
     if (wasOrphaned && ['deleted', 'orphaned'].includes(field) && !final[field]) continue;
+    // It also passes on a photo whose reading was deleted.
+    const lostOwner = ({ shown }) => writes.some((other) => other.id === shown.ownerId && other.shown.deleted);
+    if (table === 'attachment' && fieldGroup(table, field).includes('ownerId') && rivals.some(lostOwner)) continue;
     // Of edits with one stamp, one wins whole.
     const groupOf = (values) => fieldGroup(table, field).map((name) => values[name]);
     const latest = rivals.filter((other) => other.stamp === stamp).map((other) => groupOf(other.shown));
@@ -99,6 +102,9 @@ async function checkReceipts(devices, account) {
     expect(Boolean(row.deletedAt && row.orphaned && isNeeded), 'a needed receipt went with another reading').toBe(
       false,
     );
+    const owner = records.held('reading', row.ownerId)?.row;
+    const hasHeir = owner && readings.some((next) => next.meterId === owner.meterId && next.takenOn >= owner.takenOn);
+    expect(Boolean(!row.deletedAt && !isNeeded && hasHeir), 'a receipt is kept but shown nowhere').toBe(false);
     if (row.storagePath) await account.downloadPhoto(row.id, 'full');
     else if (!row.deletedAt)
       expect(devices.map(({ store }) => uploadRefusal(store, row.id))).toContain('too-many-photos');

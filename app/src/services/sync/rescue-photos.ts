@@ -1,29 +1,40 @@
-import type { Attachment } from '@meters/core';
-import { queueEdit } from '@/stores/rows/edit';
+import { heirOf, type Attachment } from '@meters/core';
+import { queueEdit, type Edit } from '@/stores/rows/edit';
 import type { RowStore } from '@/stores/rows/row-store';
 
-function stillNeeded({ records, state }: RowStore): Attachment[] {
-  const orphans = records.all('attachment').flatMap(({ row }) => (row?.deletedAt && row.orphaned ? row : []));
-  if (orphans.length === 0) return [];
+function rescuesOf({ records, state }: RowStore): Edit[] {
+  const { ledgers } = state.getState();
+  const isAtRisk = ({ deletedAt, orphaned, ownerType, ownerId }: Attachment): boolean =>
+    deletedAt ? orphaned : ownerType === 'reading' && !records.live('reading', ownerId);
+  const atRisk = records.all('attachment').flatMap(({ row }) => (row && isAtRisk(row) ? row : []));
+  if (atRisk.length === 0) return [];
+
   const holders = new Set<string | null>();
-  for (const meterId of state.getState().ledgers.keys()) {
+  for (const meterId of ledgers.keys()) {
     for (const { id, paymentId } of records.liveOfMeter('reading', meterId)) holders.add(id).add(paymentId ?? id);
   }
-  return orphans.filter(({ ownerId, paymentId }) => holders.has(ownerId) || holders.has(paymentId));
+  return atRisk.flatMap(({ id, deletedAt, ownerId, paymentId }): Edit | [] => {
+    const isHeld = holders.has(ownerId) || holders.has(paymentId);
+    if (deletedAt) return isHeld ? { table: 'attachment', id, fields: { orphaned: false }, deleted: false } : [];
+    const owner = isHeld ? undefined : records.held('reading', ownerId)?.row;
+    const ledger = owner && ledgers.get(owner.meterId);
+    const heir = ledger && heirOf(ledger, owner);
+    return heir ? { table: 'attachment', id, fields: { ownerId: heir.id } } : [];
+  });
 }
 
 /**
- * One device may delete a receipt with its last reading while another gives that payment or photo a new reading.
- * This brings such receipts back, and says whether there were any.
+ * One device may delete a receipt with its last reading while another gives it a new one, or hand a receipt to a
+ * reading that another deletes. This shows such receipts again, and says whether there were any.
  */
 export async function rescuePhotos(store: RowStore): Promise<boolean> {
   let rescued = false;
   await store.transact(({ records, put }) => {
-    for (const { id } of stillNeeded(store)) {
-      const { record = {} } = records.held('attachment', id) ?? {};
-      // The earliest stamp that beats the deletion, so that it never beats what a user does afterwards.
-      const result = queueEdit(record, { table: 'attachment', id, fields: { orphaned: false }, deleted: false }, 0);
-      if (result) put('attachment', id, result.record);
+    for (const edit of rescuesOf(store)) {
+      const { record = {} } = records.held('attachment', edit.id) ?? {};
+      // The earliest stamp that wins, so that it never beats what a user does afterwards.
+      const result = queueEdit(record, edit, 0);
+      if (result) put('attachment', edit.id, result.record);
       rescued = true;
     }
   });

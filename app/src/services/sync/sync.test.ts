@@ -112,6 +112,24 @@ test('a receipt that went with its last reading comes back for a new one, until 
   expect(photoCounts()).toEqual([0, 0]);
 });
 
+test('a receipt that is handed to a reading which another device deletes passes to the next one', async () => {
+  const [secondId, thirdId] = [randomUUID(), randomUUID()];
+  const readings = {
+    '2024-01-15': { id: readingId, values: 1, paymentId },
+    '2024-02-15': { id: secondId, values: 2, paymentId },
+    '2024-03-15': { id: thirdId, values: 3 },
+  };
+  const { a, b, sync } = await setUp([
+    ...home([{ id: meterId, readings }]),
+    photo({ ownerType: 'reading', ownerId: readingId, paymentId }),
+  ]);
+  await a.edit([{ table: 'attachment', id: photoId, fields: { ownerId: secondId } }]);
+  await a.edit(deletionOf(a.records, 'reading', readingId));
+  await b.edit(deletionOf(b.records, 'reading', secondId));
+  await sync(a, b, a);
+  for (const { state } of [a, b]) expect(state.getState().attachments).toMatchObject([{ ownerId: thirdId }]);
+});
+
 test.each([
   ['an account in use keeps its currency', home([], { currency: 'EUR' }), 'EUR'],
   ['a new account takes the currency', [], 'CZK'],
