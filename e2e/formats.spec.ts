@@ -1,7 +1,7 @@
 import { test as base, expect, see, startApp, tap } from './support/app';
 import formatOne from './fixtures/device-format-1.json' with { type: 'json' };
 
-// All that a signed-in browser held under format 1: synced rows, a queued one and a receipt. Never rewrite it.
+// All that a signed-in browser held under format 1: synced rows, queued ones and a receipt. Never rewrite it.
 const test = base.extend({
   storageState: ({ server }, use) =>
     use({ cookies: [], origins: [{ origin: server.url, localStorage: [], indexedDB: formatOne }] }),
@@ -33,6 +33,7 @@ test('a device store of format 1 opens whole', async ({ page }) => {
     .toBe(64);
 
   for (const [path, text] of [
+    ['/notebook', 'Ask about the main valve'],
     ['/notebook', 'Ask about the valve'],
     ['/templates', 'Landlord'],
     ['/reminders', /6:00/],

@@ -1,12 +1,13 @@
 import { TABLE_NAMES } from '@meters/core';
 import { expect, test } from 'vitest';
+import { replayLog } from '@/lib/disk-log';
 import formatOne from '../../../../e2e/fixtures/device-format-1.json';
 import { memoryDisk } from '../../../test/memory-disk';
 import { openRowStore } from './row-store';
 
 test('the records of format 1 open whole, with their queue', async () => {
   const { stores } = formatOne.find(({ name }) => name.startsWith('meters-rows-http'));
-  const entries = stores[0].records.map(({ key, value }) => [key, value.slice(key.length + 1)]);
+  const entries = [...replayLog(stores[0].records.map(({ value }) => value)).contents];
   const disk = memoryDisk(entries);
   const store = await openRowStore(disk);
 
@@ -21,6 +22,9 @@ test('the records of format 1 open whole, with their queue', async () => {
     reminder: 1,
     template: 1,
   });
-  expect(store.queued().map(({ row }) => row.values)).toEqual([['160.5', '30']]);
+  expect(store.queued().map(({ row }) => row.values ?? row.title)).toEqual([
+    'Ask about the main valve',
+    ['160.5', '30'],
+  ]);
   expect([...disk.contents]).toEqual(entries);
 });
