@@ -36,6 +36,16 @@ test('before that it projects recent days, and prices them with tariffs and fees
   });
 });
 
+test('in its first year, the month follows recent days and the year all of them', () => {
+  const ledger = monthlyLedger('2023-01', [...ONE_A_DAY, 30, 31, 30, 93, 93, 90]);
+  expect(useIn(ledger, monthPeriod('2023-10'), '2023-10-01').expected).toBe(toFixed('93'));
+  expect(useIn(ledger, yearPeriod(2023), '2023-10-01')).toMatchObject({
+    // 457 in 273 days, and 92 more days at that rate.
+    expected: toFixed('611.007326'),
+    bases: [{ basis: { kind: 'recent', days: 273 } }],
+  });
+});
+
 test('a leap day is forecast', () => {
   const ledger = ledgerOf({
     readings: [

@@ -61,7 +61,7 @@ function restOf(ledger: Ledger, period: Period, today: Day, asCost: boolean): Re
   const cover = tracksOf(ledger).measured.cover?.days;
   if (!cover || spanDays(cover) < NEEDED_DAYS[period.kind] || daysBetween(cover.to, today) > STALE_AFTER_DAYS)
     return null;
-  const { basis, useIn } = projectionOf(ledger, cover);
+  const { basis, useIn } = projectionOf(ledger, cover, period.kind);
   if (period.kind === 'year' && basis.kind === 'recent' && HEATING.includes(ledger.meter.utility)) return null;
   const rest = overlap(period, { from: cover.to, to: period.to });
   let value = 0n;

@@ -1,6 +1,6 @@
 import type { Ledger } from '../ledger';
 import { addDays, divide, divideRounded, multiply, ONE, sum, type Day, type Fixed } from '../values';
-import { shiftSpan, spanDays, type Span } from './period';
+import { shiftSpan, spanDays, type PeriodKind, type Span } from './period';
 import { sliceOf, ZONE_USE, zoneTotals } from './slice';
 import { tracksOf } from './track';
 
@@ -63,9 +63,10 @@ function levelOf(ledger: Ledger, cover: Span): Fixed {
   return usual + pull === 0n ? ONE : divide(used + pull, usual + pull);
 }
 
-export function projectionOf(ledger: Ledger, cover: Span): Projection {
+export function projectionOf(ledger: Ledger, cover: Span, kind: PeriodKind): Projection {
   if (shiftSpan(cover, -12).to < cover.from) {
-    const recent = measuredUse(ledger, daysBefore(cover.to, RECENT_DAYS));
+    // The rest of a year spans seasons, so no one season should stand for it.
+    const recent = measuredUse(ledger, kind === 'year' ? cover : daysBefore(cover.to, RECENT_DAYS));
     return {
       basis: { kind: 'recent', days: recent?.days ?? 0 },
       useIn: (span) => atRateOf(recent ? [recent] : [], span),
