@@ -66,6 +66,21 @@ test('a file is imported after its questions and preview, changes nothing twice,
   await expect(historyRow(page, 'Mar 1, 2024')).toHaveCount(0);
 });
 
+test('an unquoted decimal comma is asked about, and a file over the limits is refused', async ({ page }) => {
+  await startApp(page, home([{ id: meterId }]), history);
+  await openImport(page);
+  await choose(page, '2024-01-01,1\n'.repeat(50_001));
+  await see(page, 'This file has over 50,000 rows');
+  await choose(page, 'x'.repeat(10 * 2 ** 20 + 1));
+  await see(page, 'This file is over 10 MB');
+
+  await choose(page, 'Date,Reading,Note\n2024-01-01,998\n2024-02-01,1012,5');
+  await expect(page.getByRole('button', { name: 'Answer the question first' })).toBeDisabled();
+  await tap(page, /^Yes, it is one number/, 'radio');
+  await see(page, '14.5 kWh');
+  await checkLook(page, 'csv-split-number');
+});
+
 test.describe('on a German device', () => {
   test.use({ locale: 'de-DE' });
 

@@ -1,32 +1,13 @@
 import type { Day } from '../values';
-import { parseDateCell, type DateCell, type DateOrder } from './date-cell';
+import { parseDateCell } from './date-cell';
 import { dateSenses } from './dates';
-import { numberSenses, type DecimalMark } from './numbers';
+import { numberSenses } from './numbers';
 import { cellAt, type CsvRow } from './parse-table';
+import type { ColumnForm, CsvAnswers, CsvOption, CsvQuestion } from './questions';
 import type { Sense } from './settle-form';
 
-export type ColumnForm = DateOrder | DecimalMark;
-
-/** The form that the user chose for a column, by its index. */
-export type CsvAnswers = Readonly<Record<number, ColumnForm>>;
-
-export interface CsvOption {
-  form: ColumnForm;
-  /** A cell of the file, and the day or number that this form makes of it. */
-  example: { line: number; cell: string; value: string };
-  /** Rows that another option reads and this one would leave out. */
-  unread: number;
-}
-
-export interface CsvQuestion {
-  kind: 'date-order' | 'decimal-mark';
-  column: number;
-  options: CsvOption[];
-  answer: ColumnForm | null;
-}
-
 /** One value a row, or none where the cell is blank or does not fit the column's form. */
-export type ColumnValues = readonly (string | null)[];
+type ColumnValues = readonly (string | null)[];
 
 /** Reads whole columns, each in one form, and gathers a question for each that has more than one. */
 export class ColumnReader {
@@ -46,9 +27,8 @@ export class ColumnReader {
     return this.settle('decimal-mark', column, numberSenses(cells, unit));
   }
 
-  dates(column: number): { days: ColumnValues; cells: (DateCell | null)[] } {
-    const cells = this.cells(column).map(parseDateCell);
-    return { days: this.settle('date-order', column, dateSenses(cells, this.today)), cells };
+  dates(column: number, cells = this.cells(column).map(parseDateCell)): ColumnValues {
+    return this.settle('date-order', column, dateSenses(cells, this.today));
   }
 
   private settle(kind: CsvQuestion['kind'], column: number, senses: Sense<ColumnForm>[]): ColumnValues {

@@ -14,8 +14,15 @@ export interface DateCell {
   seconds: number | null;
 }
 
-const TIME =
-  /(?:T|,?\s+(?:at\s|-\s)?)(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?\s?m\.?)?\s*(?:[a-z]{1,4})?\s*(?:[+-]\d\d?(?::?\d\d)?)?$/i;
+const BEFORE_TIME = /(?:[T_]|,?\s+(?:[a-zàа-я.-]{1,4}\s)?)/;
+const CLOCK = /(\d{1,2})[:.h](\d\d)(?:[:.](\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?\s?m\.?)?/;
+const ZONE = /\s*[a-z]{0,4}\s*(?:[+-]\d\d?(?::?\d\d)?)?(?:\s?[([].*)?/;
+/** Java puts the year after the time. */
+const TIME = new RegExp(`${BEFORE_TIME.source}${CLOCK.source}${ZONE.source}(\\s\\d{4})?$`, 'i');
+const TIME_ALONE = new RegExp(`^(?=.*:)${CLOCK.source}${ZONE.source}$`, 'i');
+/** Russian, Ukrainian and Polish write "year" after it. */
+const YEAR_WORD = /(\d{4})\s?[грr]\.?$/;
+const EAST_ASIAN = /^(\d{4})[年년]\s?(\d{1,2})[月월]\s?(\d{1,2})[日일]$/;
 const NUMERIC = /^(\d{1,4})\s?([./-])\s?(\d{1,2})\s?\2\s?(\d{1,4})\.?$/;
 const COMPACT = /^((?:19|20)\d\d)(\d\d)(\d\d)$/;
 const NAME_BETWEEN = /^(\d{1,4})(?:st|nd|rd|th|er)?[\s./-]*(?:de |of )?([^\d\s.,/-]+)[\s.,/-]*(?:de )?(\d{1,4})$/i;
@@ -30,16 +37,15 @@ function secondsOf([, hours, minutes, seconds = '0', half]: RegExpExecArray): nu
   return hour * 3600 + Number(minutes) * 60 + Number(seconds);
 }
 
+function dateCell(parts: DateCell['parts'], order: DateOrder | null, seconds: number | null, dotted = false): DateCell {
+  return { parts, order: parts[0].length === 4 ? 'ymd' : order, dotted, seconds };
+}
+
 function splitDate(text: string, seconds: number | null): DateCell | null {
-  const cell = (order: DateOrder | null, a = '', b = '', c = '', dotted = false): DateCell => ({
-    parts: [a, b, c],
-    order: a.length === 4 ? 'ymd' : order,
-    dotted,
-    seconds,
-  });
   let match = NUMERIC.exec(text);
-  if (match) return cell(null, match[1], match[3], match[4], match[2] === '.');
-  if ((match = COMPACT.exec(text))) return cell('ymd', match[1], match[2], match[3]);
+  if (match) return dateCell([match[1] ?? '', match[3] ?? '', match[4] ?? ''], null, seconds, match[2] === '.');
+  const cell = (order: DateOrder, a = '', b = '', c = ''): DateCell => dateCell([a, b, c], order, seconds);
+  if ((match = COMPACT.exec(text) ?? EAST_ASIAN.exec(text))) return cell('ymd', match[1], match[2], match[3]);
   if ((match = NAME_BETWEEN.exec(text))) {
     const month = monthNamed(match[2] ?? '');
     return month ? cell('dmy', match[1], String(month), match[3]) : null;
@@ -51,17 +57,27 @@ function splitDate(text: string, seconds: number | null): DateCell | null {
   return null;
 }
 
-/** The day is taken as it is written, whatever time zone follows it. */
-export function parseDateCell(cell: string): DateCell | null {
-  const text = bareValue(cell);
-  const time = TIME.exec(text);
-  const date = time ? text.slice(0, time.index) : text;
-  const seconds = time && secondsOf(time);
+function splitWordedDate(text: string, seconds: number | null): DateCell | null {
+  const date = text.replace(YEAR_WORD, '$1');
   const parsed = splitDate(date, seconds);
   if (parsed) return parsed;
   const word = LEADING_WORD.exec(date);
   const afterWord = word && splitDate(date.slice(word[0].length), seconds);
   return afterWord && isWeekday(word[1] ?? '') ? afterWord : null;
+}
+
+/** The day is taken as it is written, whatever time zone follows it. */
+export function parseDateCell(cell: string): DateCell | null {
+  const text = bareValue(cell);
+  const time = TIME.exec(text);
+  const timed = time && splitWordedDate(text.slice(0, time.index) + (time[5] ?? ''), secondsOf(time));
+  return timed ?? splitWordedDate(text, null);
+}
+
+/** Seconds since midnight, where a cell holds a time and no date. */
+export function parseTimeCell(cell: string): number | null {
+  const time = TIME_ALONE.exec(bareValue(cell));
+  return time && secondsOf(time);
 }
 
 function calendarDay(yearText: string, monthText: string, dayText: string): Day | null {

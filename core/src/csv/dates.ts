@@ -1,41 +1,54 @@
-import { yearOf, type Day } from '../values';
+import { daysBetween, monthOf, yearOf, type Day } from '../values';
 import { dayOfCell, type DateCell, type DateOrder } from './date-cell';
-import { openSenses, readsAlike, readsMore, type Sense } from './settle-form';
+import { countSteps, openSenses, readsAlike, readsMore, type Sense } from './settle-form';
 
-/** `15/03/24` is not offered as 2015 when it can be 2024. */
-const MAX_YEARS_OLDER = 5;
+/** Nobody reads a meter less often. */
+const LONGEST_USUAL_GAP_DAYS = 5 * 365;
 
-/** How often a list steps forwards and backwards. */
-export function countSteps<T>(items: readonly T[]): { up: number; down: number } {
-  const steps = { up: 0, down: 0 };
-  for (let index = 1; index < items.length; index++) {
-    const [before, item] = [items[index - 1] as T, items[index] as T];
-    if (item > before) steps.up++;
-    else if (item < before) steps.down++;
-  }
-  return steps;
+/** The days that one sense makes of a column, those after today aside. */
+interface Rhythm {
+  days: Day[];
+  /** Steps against the direction in which the file runs. */
+  turns: number;
 }
 
-function profileOf(
-  { values }: Sense<DateOrder>,
-  today: Day | undefined,
-): Record<'days' | 'turns' | 'lastYear', number> {
+function rhythmOf({ values }: Sense<DateOrder>, today?: Day): Rhythm {
   const days = values.filter((day): day is Day => day !== null && (today === undefined || day <= today));
   const { up, down } = countSteps(days);
-  return {
-    days: days.length,
-    turns: Math.min(up, down),
-    lastYear: days.reduce((last, day) => Math.max(last, yearOf(day)), 0),
-  };
+  return { days, turns: Math.min(up, down) };
+}
+
+/** A shuffled file turns about as often in every sense, and so settles nothing. */
+const isLessOrderly = (a: Rhythm, b: Rhythm): boolean => a.turns > b.turns * 2;
+
+function meanGap({ days }: Rhythm): number {
+  const sorted = [...new Set(days)].sort();
+  return sorted.length < 2 ? 0 : daysBetween(sorted[0] as Day, sorted.at(-1) as Day) / (sorted.length - 1);
+}
+
+/** Several readings a year, all within one month of it: what monthly readings become when day and month change places. */
+function isBunched({ days }: Rhythm): boolean {
+  const years = new Set(days.map(yearOf)).size;
+  return new Set(days).size > years && new Set(days.map(monthOf)).size === years;
+}
+
+/** Dots nearly always have the day first, so that sense needs only the rhythm of the readings on its side. */
+function dottedSenses(dayFirst: Sense<DateOrder>, monthFirst: Sense<DateOrder>): Sense<DateOrder>[] {
+  const open = openSenses(dayFirst, monthFirst);
+  if (open.length === 1 || readsMore(monthFirst, dayFirst)) return open;
+  const [byDay, byMonth] = [rhythmOf(dayFirst), rhythmOf(monthFirst)];
+  return isLessOrderly(byMonth, byDay) || (isBunched(byMonth) && !isBunched(byDay)) ? [dayFirst] : open;
 }
 
 /** Nearly every `24/03/15` can have its year at either end. The rare year-first sense stays open while it is credible. */
 function mayBeYearFirst(yearFirst: Sense<DateOrder>, yearLast: Sense<DateOrder>, today: Day | undefined): boolean {
   if (readsAlike(yearFirst, yearLast)) return false;
-  const first = profileOf(yearFirst, today);
-  const last = profileOf(yearLast, today);
-  if (first.days > last.days) return true;
-  return first.days * 2 > last.days && first.turns <= last.turns && first.lastYear >= last.lastYear - MAX_YEARS_OLDER;
+  const [first, last] = [rhythmOf(yearFirst, today), rhythmOf(yearLast, today)];
+  if (first.days.length > last.days.length) return true;
+  if (first.days.length * 2 <= last.days.length || isLessOrderly(first, last)) return false;
+  // Readings on the first of each month are far likelier than a file that lies wholly in 2001.
+  if (first.days.every((day) => yearOf(day) === 2001)) return false;
+  return meanGap(first) <= Math.max(LONGEST_USUAL_GAP_DAYS, meanGap(last));
 }
 
 /** The ways in which a column of dates can be read. More than one calls for a question. */
@@ -48,9 +61,7 @@ export function dateSenses(cells: readonly (DateCell | null)[], today?: Day): Se
   const unsettled = cells.filter((cell): cell is DateCell => cell?.order === null);
   if (unsettled.length === 0) return [dayFirst];
 
-  const monthFirst = senseOf('mdy');
-  const byDots = unsettled.every(({ dotted }) => dotted) && !readsMore(monthFirst, dayFirst);
-  const yearLast = byDots ? [dayFirst] : openSenses(dayFirst, monthFirst);
+  const yearLast = (unsettled.every(({ dotted }) => dotted) ? dottedSenses : openSenses)(dayFirst, senseOf('mdy'));
   if (!unsettled.some(({ parts }) => parts[0].length === 2 && parts[2].length <= 2)) return yearLast;
 
   const yearFirst = senseOf('ymd');

@@ -12,15 +12,13 @@ export interface ExportSettings {
   currency: string;
 }
 
-interface ExportRow extends Entry {
-  meter: Meter;
-  meterName: string;
-}
-
-type Column = [heading: string, cell: (row: ExportRow) => string];
+type Text = string | number | false | null | undefined;
+type Column = [heading: string, cell: (entry: Entry) => string];
 
 /** Without it, Excel reads the file in a legacy encoding and garbles `m³`. */
 const BYTE_ORDER_MARK = '\ufeff';
+
+const DELIMITERS: Record<DecimalMark, string> = { '.': ',', ',': ';' };
 
 const money = (value: Fixed | null): Decimal | null => (value === null ? null : toMoney(value));
 
@@ -29,49 +27,54 @@ const paidWord = ({ reading }: Entry): string => (!reading.paid ? 'no' : reading
 const paidAmount = ({ reading, amount }: Entry): Decimal | null =>
   reading.paid ? (reading.paidAmount ?? money(amount)) : null;
 
-function columnsOf(zoneCount: number, { decimalMark, currency }: ExportSettings): Column[] {
-  const text = (heading: string, read: (row: ExportRow) => string | number | false | null | undefined): Column => [
+function columnsOf(meter: Meter, meterName: string, zoneCount: number, settings: ExportSettings): Column[] {
+  const { decimalMark, currency } = settings;
+  const format = { delimiter: DELIMITERS[decimalMark] };
+  // Only text can need quotes. Quoting whole rows would take most of an export's time.
+  const textCell = (value: Text): string => (value ? Papa.unparse([[defuseFormulas(String(value))]], format) : '');
+  const plain = (heading: string, read: (entry: Entry) => Text): Column => [
     heading,
-    (row) => defuseFormulas(String(read(row) || '')),
+    (entry) => String(read(entry) || ''),
   ];
-  const number = (heading: string, read: (row: ExportRow) => Decimal | null | undefined): Column => [
+  const constant = (heading: string, value: Text): Column => {
+    const cell = textCell(value);
+    return [heading, () => cell];
+  };
+  const number = (heading: string, read: (entry: Entry) => Decimal | null | undefined): Column => [
     heading,
-    (row) => writeNumber(read(row) ?? '', decimalMark),
+    (entry) => writeNumber(read(entry) ?? '', decimalMark),
   ];
-  const byZone = (
-    heading: string,
-    read: (row: ExportRow) => readonly (Decimal | Fixed)[] | null | undefined,
-  ): Column[] =>
+  const byZone = (heading: string, read: (entry: Entry) => readonly (Decimal | Fixed)[] | null | undefined): Column[] =>
     Array.from({ length: zoneCount }, (_, zone) =>
-      number(zoneCount === 1 ? heading : `${heading} ${zone + 1}`, (row) => {
-        const value = read(row)?.[zone];
+      number(zoneCount === 1 ? heading : `${heading} ${zone + 1}`, (entry) => {
+        const value = read(entry)?.[zone];
         return typeof value === 'bigint' ? toDecimal(value) : value;
       }),
     );
 
   return [
-    text(HEADINGS.date, ({ reading }) => reading.takenOn),
-    text(HEADINGS.meter, ({ meterName }) => meterName),
-    ...(zoneCount > 1 ? [text('Zones', ({ meter }) => meter.zoneCount > 1 && meter.zoneNames.join(' / '))] : []),
+    plain(HEADINGS.date, ({ reading }) => reading.takenOn),
+    constant(HEADINGS.meter, meterName),
+    ...(zoneCount > 1 ? [constant('Zones', meter.zoneCount > 1 && meter.zoneNames.join(' / '))] : []),
     ...byZone(HEADINGS.reading, ({ reading }) => reading.values),
     ...byZone('Consumption', ({ consumption }) => consumption),
-    text('Unit', ({ meter }) => meter.unit),
+    constant('Unit', meter.unit),
     ...byZone('Rate', ({ tariff }) => tariff?.zoneRates),
     number('Fee', ({ status, fee }) => money(status === 'priced' ? fee : null)),
     number(HEADINGS.amount, ({ amount }) => money(amount)),
-    text('Currency', () => currency),
-    text('Status', ({ status }) => status.replace('-', ' ')),
-    text(HEADINGS.paid, paidWord),
-    text(HEADINGS.paidOn, ({ reading }) => reading.paid && reading.paidOn),
+    constant('Currency', currency),
+    plain('Status', ({ status }) => status.replace('-', ' ')),
+    plain(HEADINGS.paid, paidWord),
+    plain(HEADINGS.paidOn, ({ reading }) => reading.paid && reading.paidOn),
     number(HEADINGS.paidAmount, paidAmount),
-    text(
+    plain(
       HEADINGS.rolloverDigits,
-      ({ reading, meter }) => reading.rollover && (reading.rolloverDigits ?? meter.digitCapacity),
+      ({ reading }) => reading.rollover && (reading.rolloverDigits ?? meter.digitCapacity),
     ),
     ...byZone(HEADINGS.oldFinal, ({ reading }) => reading.replacement?.oldFinal),
     ...byZone(HEADINGS.newStart, ({ reading }) => reading.replacement?.newStart),
-    text(HEADINGS.oldSerial, ({ reading }) => reading.replacement?.oldSerial),
-    text(HEADINGS.oldCapacity, ({ reading }) => reading.replacement?.oldCapacity),
+    [HEADINGS.oldSerial, ({ reading }) => textCell(reading.replacement?.oldSerial)],
+    plain(HEADINGS.oldCapacity, ({ reading }) => reading.replacement?.oldCapacity),
   ];
 }
 
@@ -81,17 +84,17 @@ function distinctName(ledgers: readonly Ledger[], { meter }: Ledger): string {
   return namesakes.length > 1 ? `${meter.name} (${namesakes.findIndex((o) => o.meter === meter) + 1})` : meter.name;
 }
 
+const zonesIn = ({ meter, entries }: Ledger): number =>
+  entries.reduce((most, { reading }) => Math.max(most, meter.zoneCount, reading.values.length), 1);
+
 /** One row a reading, meter by meter and oldest first. */
 export function writeReadingsCsv(ledgers: readonly Ledger[], settings: ExportSettings): string {
-  const rows = ledgers.flatMap((ledger) => {
-    const meterName = distinctName(ledgers, ledger);
-    return ledger.entries.map((entry): ExportRow => ({ ...entry, meter: ledger.meter, meterName }));
+  const zoneCount = ledgers.reduce((most, ledger) => Math.max(most, zonesIn(ledger)), 1);
+  const lineOf = (cells: string[]): string => `${cells.join(DELIMITERS[settings.decimalMark])}\r\n`;
+  const lines = ledgers.flatMap((ledger, index) => {
+    const columns = columnsOf(ledger.meter, distinctName(ledgers, ledger), zoneCount, settings);
+    const rows = ledger.entries.map((entry) => lineOf(columns.map(([, cell]) => cell(entry))));
+    return index === 0 ? [lineOf(columns.map(([heading]) => heading)), ...rows] : rows;
   });
-  const zoneCount = rows.reduce(
-    (most, { meter, reading }) => Math.max(most, meter.zoneCount, reading.values.length),
-    1,
-  );
-  const columns = columnsOf(zoneCount, settings);
-  const cells = [columns.map(([heading]) => heading), ...rows.map((row) => columns.map(([, cell]) => cell(row)))];
-  return `${BYTE_ORDER_MARK}${Papa.unparse(cells, { delimiter: settings.decimalMark === ',' ? ';' : ',' })}\r\n`;
+  return BYTE_ORDER_MARK + lines.join('');
 }

@@ -1,11 +1,11 @@
 import type { Meter, Utility } from '../schemas';
 import { labelKey, restoreDefused } from './cell-text';
+import { filterTest } from './choose-rows';
 import { parseDateCell } from './date-cell';
-import { countSteps } from './dates';
-import { columnHeaded, foldHeading, HEADINGS } from './headings';
+import { columnHeaded, foldHeading, HEADINGS, NOTE_HEADING } from './headings';
 import { looksLikeNumber, numberSenses } from './numbers';
 import { cellAt, isComment, type CsvRow, type CsvTable } from './parse-table';
-import { matchesFilter } from './read-readings';
+import { countSteps } from './settle-form';
 
 /** What the import screen has been told so far. A part that is not plain from the file is left for the user. */
 export interface ColumnChoice {
@@ -92,7 +92,7 @@ function runsOneWay({ cells }: Column, unit: string): boolean {
 
 function guessZones(numeric: readonly Column[], meter: MeterFacts): (Column | undefined)[] {
   const zones = Array.from({ length: meter.zoneCount }, (_, zone) => meter.zoneNames[zone] ?? '');
-  const candidates = numeric.filter(({ heading }) => !NOT_A_COUNTER.test(heading));
+  const candidates = numeric.filter(({ heading }) => !NOT_A_COUNTER.test(heading) && !NOTE_HEADING.test(heading));
   const named =
     zones.length === 1
       ? [namedColumn(candidates, [meter.name, ...UTILITY_WORDS[meter.utility]])]
@@ -110,7 +110,7 @@ function guessZones(numeric: readonly Column[], meter: MeterFacts): (Column | un
 /** Guesses the columns where they are plain. */
 export function guessColumns(table: CsvTable, meter: MeterFacts, filter = guessFilter(table, meter)): ColumnChoice {
   const wanted = filter?.value == null ? null : { column: filter.column, value: filter.value };
-  const rows = wanted ? table.rows.filter((row) => matchesFilter(row, wanted)) : table.rows;
+  const rows = wanted ? table.rows.filter(filterTest(wanted)) : table.rows;
   const columns = table.header
     .map((name, index) => ({ index, heading: foldHeading(name), cells: sampleCells(rows, index, SAMPLE_CELLS) }))
     .filter(({ index }) => index !== filter?.column);

@@ -19,6 +19,9 @@ export const HEADINGS = {
 /** In the Paid column: paid in full, whatever the amount comes to. */
 export const SETTLED = 'settled';
 
+/** Tests a folded heading. */
+export const NOTE_HEADING = /\b(notes?|comments?|remarks?|memo|description|notiz(en)?|kommentar|bemerkung(en)?)\b/;
+
 /** The words of a heading, whatever its case, accents and punctuation: `paidOn` and `PAID_ON` are `paid on`. */
 export const foldHeading = (text: string): string =>
   foldForSearch(text.replace(/([a-z])([A-Z])/g, '$1 $2'))

@@ -1,4 +1,3 @@
-export type { ColumnForm, CsvAnswers, CsvOption, CsvQuestion } from './column-reader';
 export * from './export';
 export * from './guess-columns';
 export * from './import-rows';
@@ -6,4 +5,6 @@ export type { DecimalMark } from './numbers';
 export { isRefusal, MAX_CSV_BYTES, MAX_CSV_ROWS, parseCsvTable, refuseFile } from './parse-table';
 export type { CsvRefusal, CsvTable } from './parse-table';
 export * from './plan-import';
+export type * from './questions';
 export * from './read-readings';
+export { SKIP_CAUSES, type SkipCause, type SkippedRow } from './skipped-rows';

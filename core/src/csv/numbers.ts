@@ -1,11 +1,12 @@
-import { counterLimit, PLACES, toDecimal, toFixed, type Decimal } from '../values';
+import { PLACES, toDecimal, toFixed, type Decimal } from '../values';
 import { bareValue } from './cell-text';
 import { openSenses, type Sense } from './settle-form';
 
 export type DecimalMark = '.' | ',';
 
-/** No stored decimal has more than twelve digits before its mark. */
-const TOO_LARGE = counterLimit(12);
+/** No stored decimal has more digits before its mark. */
+const MAX_WHOLE_DIGITS = 12;
+const LOOKS_GROUPED = /^[1-9]\d{0,2}\.\d{3}$/;
 const USUAL_UNITS = ['kWh', 'm³'];
 
 /** Groups are of three digits, or of two before the last as in India. A grouped number never starts with 0. */
@@ -22,16 +23,17 @@ function withoutUnit(text: string, units: readonly string[]): string {
   return start > 0 && units.includes(foldUnit(text.slice(start))) ? text.slice(0, start).trimEnd() : text;
 }
 
+/** Rounding at the last place that is kept turns a spreadsheet's 46.413999999999994 back into 46.414. */
+const rounded = (whole: string, fraction: string): Decimal =>
+  toDecimal(toFixed(`${whole}.${fraction.slice(0, PLACES)}`) + (fraction.charAt(PLACES) >= '5' ? 1n : 0n));
+
 function readNumber(text: string, mark: DecimalMark): Decimal | null {
   const match = PATTERNS[mark].exec(text);
-  if (!match) return null;
-  const [, grouped = '', groupingMark, fraction = ''] = match;
-  const whole = groupingMark ? grouped.replace(/\D/g, '') : grouped;
-  if (whole + fraction === '') return null;
-  // Rounding at the last place that is kept turns a spreadsheet's 46.413999999999994 back into 46.414.
-  const carry = fraction.charAt(PLACES) >= '5' ? 1n : 0n;
-  const value = toFixed(`0${whole}.${fraction.slice(0, PLACES)}`) + carry;
-  return value < TOO_LARGE ? toDecimal(value) : null;
+  if (!match || !(match[1] || match[3])) return null;
+  const whole = match[1]?.replace(/^0+|\D/g, '') || '0';
+  const fraction = match[3]?.replace(/0+$/, '') ?? '';
+  const value = fraction.length > PLACES ? rounded(whole, fraction) : fraction ? `${whole}.${fraction}` : whole;
+  return (value.includes('.') ? value.indexOf('.') : value.length) > MAX_WHOLE_DIGITS ? null : value;
 }
 
 /** The ways in which a column of numbers can be read: one, or two if nothing in it tells the decimal mark. */
@@ -51,6 +53,7 @@ export const looksLikeNumber = (cell: string): boolean =>
 
 /** Writes a number that reads one way only: 350.237 gains a zero, or it could be a grouped 350237. */
 export function writeNumber(value: Decimal, mark: DecimalMark): string {
+  if (!value.includes('.')) return value;
   const text = value.replace('.', mark);
-  return /^[1-9]\d{0,2}\.\d{3}$/.test(value) ? `${text}0` : text;
+  return LOOKS_GROUPED.test(value) ? `${text}0` : text;
 }

@@ -2,9 +2,9 @@ import { previewChange, type ChangePreview, type Entry, type Ledger } from '../l
 import { makeRow } from '../schemas';
 import { counterLimit, ONE, sum, toFixed, type Fixed } from '../values';
 import type { MeterEvent } from './read-meter-events';
-import type { CsvReading, CsvReadings, SkippedRow } from './read-readings';
+import type { CsvReading, CsvReadings } from './read-readings';
+import type { SkippedRow } from './skipped-rows';
 
-/** A reading as the ledger would hold it after the import. */
 export interface PlannedEntry extends Entry {
   line: number;
 }
@@ -12,7 +12,8 @@ export interface PlannedEntry extends Entry {
 export interface ImportPlan {
   /** What to save, oldest first. */
   readings: CsvReading[];
-  entries: PlannedEntry[];
+  /** The same, as the ledger would hold them. */
+  entries: Entry[];
   skipped: SkippedRow[];
   /** One total a zone. */
   consumption: Fixed[];
@@ -57,6 +58,7 @@ export function planImport(ledger: Ledger, file: CsvReadings): ImportPlan {
   const taken = new Set(ledger.entries.map(({ reading }) => reading.takenOn));
   const limit = counterLimit(mostDigits(ledger, file.readings));
   const lineOf = (day: string): number => file.lineOf.get(day) ?? 0;
+  const withLine = (entry: Entry): PlannedEntry => ({ line: lineOf(entry.reading.takenOn), ...entry });
   const skipped = [...file.skipped];
 
   const readings = file.readings.filter(({ takenOn, values }) => {
@@ -67,14 +69,12 @@ export function planImport(ledger: Ledger, file: CsvReadings): ImportPlan {
     return false;
   });
 
-  const drafts = readings.map(({ takenOn, values, event }) =>
-    makeRow('reading', takenOn, { meterId: meter.id, takenOn, values, ...event }),
-  );
+  // A copy of one shape is many times faster than a row merged from its parts.
+  const blank = makeRow('reading', '', { meterId: meter.id, takenOn: '', values: [] });
+  const drafts = readings.map(({ takenOn, values, event }) => ({ ...blank, id: takenOn, takenOn, values, ...event }));
   const change = previewChange(ledger, { readings: drafts });
-  const entries = change.after.entries
-    .filter(({ reading }) => !taken.has(reading.takenOn))
-    .map((entry) => ({ ...entry, line: lineOf(entry.reading.takenOn) }));
-  const drops = entries.filter(({ status }) => status === 'needs-review');
+  const entries = change.after.entries.filter(({ reading }) => !taken.has(reading.takenOn));
+  const drops = entries.filter(({ status }) => status === 'needs-review').map(withLine);
   const repeats = skipped.filter(({ cause }) => cause === 'same-date').length;
   return {
     readings,
@@ -86,7 +86,7 @@ export function planImport(ledger: Ledger, file: CsvReadings): ImportPlan {
     drops,
     manyDrops: drops.length > 1 && drops.length >= entries.length * MANY_DROPS_SHARE,
     manyRepeats: repeats > 1 && repeats * 2 >= file.readings.length,
-    leaps: entries.filter(isLeap),
+    leaps: entries.filter(isLeap).map(withLine),
     change,
   };
 }

@@ -12,8 +12,11 @@ export type RowDetail<T> = (index: number) => T | undefined | 'unreadable';
 const YES = new Set([SETTLED, 'yes', 'y', 'true', '1', 'x', '✓', '✔', 'paid', 'ja', 'wahr', 'oui', 'si', 'да']);
 const NO = new Set(['no', 'n', 'false', '0', '-', 'unpaid', 'due', 'nein', 'nee', 'falsch', 'non', 'нет']);
 
+const CURRENCY = /(?:[A-Z]{0,2}\$|[€£¥₽₴₹]|[A-Z]{3}|(?:zł|Kč|kr|Fr|руб|грн)\.?)/;
+const CURRENCY_AT_AN_END = new RegExp(`^${CURRENCY.source}|${CURRENCY.source}$`);
+
 const withoutDash = (cell: string): string => (/^[-–—]$/.test(cell) ? '' : cell);
-const withoutCurrency = (cell: string): string => cell.replace(/^(?:[$€£¥₽₴₹]|[A-Z]{3})|(?:[$€£¥₽₴₹]|[A-Z]{3})$/, '');
+const withoutCurrency = (cell: string): string => cell.replace(CURRENCY_AT_AN_END, '');
 
 function findColumns(reader: ColumnReader, header: readonly string[]): Record<'flag' | 'day' | 'amount', number> {
   const flag = columnHeaded(header, HEADINGS.paid);
@@ -36,7 +39,7 @@ export function readPayments(reader: ColumnReader, header: readonly string[]): R
   const amountCells = reader
     .cells(columns.amount)
     .map((cell, index) => (flags[index] === SETTLED && cell === owed[index] ? '' : withoutCurrency(withoutDash(cell))));
-  const { days } = reader.dates(columns.day);
+  const days = reader.dates(columns.day);
   const amounts = reader.numbers(columns.amount, undefined, amountCells);
 
   return (index) => {

@@ -78,6 +78,13 @@ describe('dates', () => {
     ['Thu, 1 Feb 2024', 'Friday, March 15, 2024'],
     ['2024-02-01T23:59:59.000Z', '2024-03-15T00:10:00+02:00'],
     ['01.02.2024 7:05', '15.03.2024, 18:30:10'],
+    ['1.2.2024 klo 7.05', '15/03/2024 à 18h30'],
+    ['1 февраля 2024 г. в 18:30', '15.03.2024г.'],
+    ['2024年2月1日', '2024년 3월 15일'],
+    ['Thu Feb 01 07:05:00 CET 2024', 'Fri Mar 15 2024 08:15:00 GMT+0100 (Central European Standard Time)'],
+    ['2024-02-01_07:05', '2024-03-15T08:15:00+01:00[Europe/Berlin]'],
+    ['\u200e2/\u200e1/\u200e2024', '\u200e3/\u200e15/\u200e2024'],
+    ['1. 2.24', '15. 03.24'],
     ['2/1/2024 7:05 PM', '3/15/2024 12:00:00\u202fAM'],
   ])('reads %s and %s', (...dates) => {
     expect(days(ofDates(dates))).toEqual(['2024-02-01', '2024-03-15']);
@@ -97,6 +104,46 @@ describe('dates', () => {
   it('does not ask where both orders give the same days, or where dots put the day first', () => {
     expect(days(ofDates(['01/01/2024', '02/02/2024']))).toEqual(['2024-01-01', '2024-02-02']);
     expect(days(ofDates(['01.02.2024', '01.03.2024']))).toEqual(['2024-02-01', '2024-03-01']);
+  });
+
+  it.each([
+    [
+      ['02.01.2024', '03.01.2024', '04.01.2024'],
+      ['2024-02-01', '2024-03-01', '2024-04-01'],
+    ],
+    [
+      ['12.01.2023', '01.01.2024', '02.01.2024'],
+      ['2023-12-01', '2024-01-01', '2024-02-01'],
+    ],
+    [
+      ['01.05.2024', '02.03.2024', '03.07.2024'],
+      ['2024-01-05', '2024-02-03', '2024-03-07'],
+    ],
+    [
+      ['07.01.2023', '07.01.2024'],
+      ['2023-07-01', '2024-07-01'],
+    ],
+  ])('asks whether %j has the month first', (dates, expected) => {
+    expect(ofDates(dates).readings).toEqual([]);
+    expect(days(ofDates(dates, { answers: { 0: 'mdy' } }))).toEqual(expected);
+  });
+
+  it.each([
+    [['01.01.24', '01.02.24', '01.03.24'], '2024-03-01'],
+    [['01.12.2023', '02.01.2024', '01.02.2024'], '2024-02-01'],
+    [['03.01.2024', '01.02.2024', '04.03.2024'], '2024-03-04'],
+    [['15/11/23', '15/12/23', '15/01/24'], '2024-01-15'],
+    [['04/03/24', '11/03/24', '18/03/24'], '2024-03-18'],
+  ])('lets the rhythm of %j settle the order', (dates, last) => {
+    expect(days(ofDates(dates)).at(-1)).toBe(last);
+  });
+
+  it.each([
+    ['12/01/25', '12/02/25', '12/03/26'],
+    ['09.12.24', '10.12.24', '11.12.24'],
+  ])('offers the year first for %s, however long ago that is', (...dates) => {
+    const expected = dates.map((date) => `20${date.replace(/\D/g, '-')}`);
+    expect(days(ofDates(dates, { answers: { 0: 'ymd' }, today: '2027-01-01' }))).toEqual(expected);
   });
 
   it('asks when a short year may come first', () => {
@@ -181,6 +228,12 @@ describe('numbers', () => {
     },
   );
 
+  it('lets no row without a date settle the decimal mark', () => {
+    const text = 'Date;Gas\n2024-01-01;998\n2024-02-01;1.104\nAverage;1051.0';
+    expect(read(text).readings).toEqual([]);
+    expect(values(read(text, { answers: { 1: ',' } }))).toEqual(['998', '1104']);
+  });
+
   it('leaves out a row that an unquoted decimal comma has split', () => {
     const file = read('Date,Gas\n2024-01-01,998\n2024-02-01,1012,5\n2024-03-15,1104,25');
     expect(pairs(file)).toEqual([['2024-01-01', '998']]);
@@ -205,9 +258,11 @@ describe('rows left out', () => {
     ['the lower row', '2024-01-01,1\n2024-01-02,2\n2024-01-02,3', 2],
     ['the upper row of a file that runs backwards', '2024-01-02,3\n2024-01-02,2\n2024-01-01,1', 2],
     ['the later time', '2024-01-01,1\n2024-01-02 1:00 pm,3\n2024-01-02 11:00 am,2', 3],
-  ])('of two rows on one date takes %s', (_, text, line) => {
-    expect(values(read(text))).toEqual(['1', '3']);
-    expect(causes(read(text))).toEqual([[line, 'same-date']]);
+    ['the later time in the next column', '2024-01-01,8:00,1\n2024-01-02,18:00,3\n2024-01-02,8:00,2', 3, 2],
+  ])('of two rows on one date takes %s', (_, text, line, column = 1) => {
+    const file = read(text, { zoneColumns: [column] });
+    expect(values(file)).toEqual(['1', '3']);
+    expect(causes(file)).toEqual([[line, 'same-date']]);
   });
 });
 
@@ -227,6 +282,10 @@ describe('payments', () => {
   it('takes a "Paid" column of sums or of dates for what it holds', () => {
     expect(payments('Date,Gas,Paid\n2024-01-01,1,$12.50')).toEqual([{ paid: true, paidOn: null, paidAmount: '12.5' }]);
     expect(payments('Date,Gas,Paid\n2024-01-01,1,2024-01-09')[0].paidOn).toBe('2024-01-09');
+  });
+
+  it.each(['45,20 zł', 'kr. 45,20', 'R$ 45,20', '45,20 руб.', 'CHF 45.20'])('reads the sum %s', (amount) => {
+    expect(payments(`Date;Gas;Paid amount\n2024-01-01;1;${amount}`)[0].paidAmount).toBe('45.2');
   });
 
   it('never guesses at a payment', () => {
@@ -271,6 +330,9 @@ it('reads any ordinary file right, or asks a question that has the right answer'
     ['mdy', (y, m, d) => `${+m}/${+d}/${y}`],
     ['mdy', (y, m, d) => `${m}/${d}/${y.slice(2)}`],
     ['ymd', (y, m, d) => `${y.slice(2)}/${m}/${d}`],
+    ['ymd', (y, m, d) => `${y.slice(2)}.${m}.${d}`],
+    ['dmy', (y, m, d) => `${d}.${m}.${y.slice(2)}`],
+    ['mdy', (y, m, d) => `${m}.${d}.${y}`],
   ];
   const steps = fc.array(fc.tuple(fc.integer({ min: 1, max: 120 }), fc.nat(99_999_999)), {
     minLength: 1,
@@ -278,6 +340,7 @@ it('reads any ordinary file right, or asks a question that has the right answer'
   });
   const file = fc.record({
     steps,
+    year: fc.integer({ min: 2002, max: 2023 }),
     dateForm: fc.constantFrom(...dateForms),
     locale: fc.constantFrom('en-US', 'de-DE', 'fr-FR', 'de-CH', 'en-IN'),
     useGrouping: fc.boolean(),
@@ -286,17 +349,27 @@ it('reads any ordinary file right, or asks a question that has the right answer'
     newestFirst: fc.boolean(),
   });
   fc.assert(
-    fc.property(file, ({ steps, dateForm: [order, spell], locale, useGrouping, delimiter, header, newestFirst }) => {
-      const format = new Intl.NumberFormat(locale, { useGrouping });
-      let day = '2023-01-01';
-      const expected = steps.map(([gap, thousandths]) => [(day = addDays(day, gap)), String(thousandths / 1000)]);
-      const lines = expected.map(
-        ([date, value]) => `${spell(...date.split('-'))}${delimiter}"${format.format(value)}"`,
-      );
-      const text = [...(header ? [`Date${delimiter}Gas`] : []), ...(newestFirst ? lines.reverse() : lines)].join('\n');
-      const answers = { 0: order, 1: format.format(0.5).charAt(1) };
-      expect(pairs(read(text, { answers, today: '2026-01-01' }))).toEqual(expected);
-    }),
+    fc.property(
+      file,
+      ({ steps, year, dateForm: [order, spell], locale, useGrouping, delimiter, header, newestFirst }) => {
+        const format = new Intl.NumberFormat(locale, { useGrouping });
+        let day = `${year}-01-01`;
+        const expected = steps.map(([gap, thousandths]) => [(day = addDays(day, gap)), String(thousandths / 1000)]);
+        // Month first with dots, the first days of one month read exactly like a day-first file of monthly readings.
+        const isOneMonth = expected[0][0].slice(0, 7) === day.slice(0, 7) && expected.length > 1;
+        fc.pre(!(isOneMonth && order === 'mdy' && spell('2024', '01', '01').includes('.')));
+        const lines = expected.map(
+          ([date, value]) => `${spell(...date.split('-'))}${delimiter}"${format.format(value)}"`,
+        );
+        const text = [...(header ? [`Date${delimiter}Gas`] : []), ...(newestFirst ? lines.reverse() : lines)].join(
+          '\n',
+        );
+        // Where day and month are alike in every row, one option stands for both orders.
+        const isAlike = order === 'mdy' && expected.every(([date]) => date.slice(5, 7) === date.slice(8));
+        const answers = { 0: isAlike ? 'dmy' : order, 1: format.format(0.5).charAt(1) };
+        expect(pairs(read(text, { answers, today: '2026-01-01' }))).toEqual(expected);
+      },
+    ),
     { numRuns: 2000 },
   );
 });

@@ -1,31 +1,17 @@
 import { compareText, type Day, type Decimal } from '../values';
-import { bareValue, labelKey } from './cell-text';
-import { ColumnReader, type CsvAnswers, type CsvQuestion } from './column-reader';
-import { countSteps } from './dates';
-import {
-  cellAt,
-  isComment,
-  isRefusal,
-  parseCsvTable,
-  type CsvRefusal,
-  type CsvRow,
-  type CsvTable,
-} from './parse-table';
+import { bareValue } from './cell-text';
+import { chooseRows, type RowChoice } from './choose-rows';
+import { ColumnReader } from './column-reader';
+import { parseDateCell, parseTimeCell } from './date-cell';
+import { cellAt, isRefusal, parseCsvTable, type CsvRefusal, type CsvRow, type CsvTable } from './parse-table';
+import type { CsvQuestion } from './questions';
 import { readMeterEvents, type MeterEvent } from './read-meter-events';
 import { readPayments, type CsvPayment } from './read-payments';
+import { countSteps } from './settle-form';
+import { skip, type SkippedRow } from './skipped-rows';
 
-export interface CsvFilter {
-  column: number;
-  value: string;
-}
-
-export interface CsvOptions {
-  /** Columns count from 0. */
+export interface CsvOptions extends RowChoice {
   dateColumn: number;
-  zoneColumns: readonly number[];
-  /** Keeps only the rows in which a column has this value. */
-  filter?: CsvFilter | null;
-  answers?: CsvAnswers;
   /** The unit that may follow a value. Without it, kWh and m³ may. */
   unit?: string;
   /** Rows dated after it are left out. */
@@ -37,31 +23,6 @@ export interface CsvReading {
   values: Decimal[];
   payment?: CsvPayment;
   event?: MeterEvent;
-}
-
-/** Faults in the file first, then rows that are left out as a matter of course. */
-export const SKIP_CAUSES = [
-  'extra-cells',
-  'bad-date',
-  'future',
-  'bad-number',
-  'missing-zone',
-  'too-many-digits',
-  'bad-payment',
-  'bad-event',
-  'same-date',
-  'already-there',
-  'no-value',
-  'filtered',
-  'comment',
-] as const;
-export type SkipCause = (typeof SKIP_CAUSES)[number];
-
-export interface SkippedRow {
-  line: number;
-  cause: SkipCause;
-  /** The part of the row that is at fault. */
-  text: string;
 }
 
 export interface CsvReadings {
@@ -90,30 +51,6 @@ const NOTHING: CsvReadings = {
   refusal: null,
 };
 
-const skip = ({ line, cells }: CsvRow, cause: SkipCause, text?: string): SkippedRow => ({
-  line,
-  cause,
-  text: text || cells.filter(Boolean).join(' · '),
-});
-
-export const matchesFilter = (row: CsvRow, { column, value }: CsvFilter): boolean =>
-  labelKey(cellAt(row, column)) === labelKey(value);
-
-/** A separator inside an unquoted cell, such as a decimal comma, moves every cell after it. */
-function mayBeShifted({ cells }: CsvRow, { header, delimiter }: CsvTable): boolean {
-  if (cells.length <= header.length) return false;
-  const headed = cells.slice(0, header.length);
-  if (headed.some((cell) => /\s#/.test(cell))) return false;
-  // Only a comma can split a figure, so what follows figures alone is a note without a heading.
-  return delimiter === ',' || headed.some((cell) => /[^\d\s.,:/-]/.test(cell));
-}
-
-function causeToPassOver(row: CsvRow, table: CsvTable, filter: CsvOptions['filter']): SkipCause | null {
-  if (isComment(row)) return 'comment';
-  if (mayBeShifted(row, table)) return 'extra-cells';
-  return filter && !matchesFilter(row, filter) ? 'filtered' : null;
-}
-
 /** Keeps each date's later row: by its time, or else by the direction in which the file runs. */
 function latestOfEachDay(candidates: readonly Candidate[], skipped: SkippedRow[]): Candidate[] {
   const { up, down } = countSteps(candidates.map(({ reading }) => reading.takenOn));
@@ -129,32 +66,31 @@ function latestOfEachDay(candidates: readonly Candidate[], skipped: SkippedRow[]
 
 /** Reads a table that is already split, so that a change of column does not split the file again. */
 export function readTableReadings(table: CsvTable, options: CsvOptions): CsvReadings {
-  const { header, titles } = table;
-  const { dateColumn, zoneColumns, filter, answers, unit, today } = options;
-  const skipped = titles.map((row) => skip(row, 'comment'));
-  const rows = table.rows.filter((row) => {
-    const cause = causeToPassOver(row, table, filter);
-    if (cause) skipped.push(skip(row, cause));
-    return cause === null;
-  });
-
+  const { header } = table;
+  const { dateColumn, zoneColumns, answers, unit, today } = options;
+  const { rows, skipped, questions: aboutRows } = chooseRows(table, options);
   const reader = new ColumnReader(rows, answers, today);
-  const dates = reader.dates(dateColumn);
-  const zones = zoneColumns.map((column) => reader.numbers(column, unit));
+  const dateCells = reader.cells(dateColumn).map(parseDateCell);
+  const days = reader.dates(dateColumn, dateCells);
+  // A row of totals or averages has no say in how the readings are written.
+  const datedCells = (column: number): string[] =>
+    rows.map((row, index) => (dateCells[index] ? cellAt(row, column) : ''));
+  const zones = zoneColumns.map((column) => reader.numbers(column, unit, datedCells(column)));
   const paymentAt = readPayments(reader, header);
   const eventAt = readMeterEvents(reader, header, zoneColumns);
-  const questions = reader.questions.filter(({ answer }) => answer === null);
-  const answered = reader.questions.filter(({ answer }) => answer !== null);
+  const asked = [...aboutRows, ...reader.questions];
+  const questions = asked.filter(({ answer }) => answer === null);
+  const answered = asked.filter(({ answer }) => answer !== null);
   if (questions.length > 0) return { ...NOTHING, questions, answered };
 
   const readRow = (row: CsvRow, index: number): CsvReading | SkippedRow => {
-    const takenOn = dates.days[index];
-    const cells = zoneColumns.map((column) => bareValue(cellAt(row, column)));
+    const takenOn = days[index];
     const values = zones.map((column) => column[index]).filter((value) => typeof value === 'string');
-    if (!cells.some(Boolean)) return skip(row, 'no-value');
+    const cells = values.length < zones.length ? zoneColumns.map((column) => bareValue(cellAt(row, column))) : null;
+    if (cells && !cells.some(Boolean)) return skip(row, 'no-value');
     if (!takenOn) return skip(row, 'bad-date', cellAt(row, dateColumn));
     if (today !== undefined && takenOn > today) return skip(row, 'future', cellAt(row, dateColumn));
-    if (values.length < zones.length) {
+    if (cells) {
       const unread = cells.find((cell, zone) => cell && !zones[zone]?.[index]);
       return skip(row, unread ? 'bad-number' : 'missing-zone', unread);
     }
@@ -168,8 +104,9 @@ export function readTableReadings(table: CsvTable, options: CsvOptions): CsvRead
   const candidates: Candidate[] = [];
   rows.forEach((row, index) => {
     const read = readRow(row, index);
+    const seconds = dateCells[index]?.seconds ?? parseTimeCell(cellAt(row, dateColumn + 1));
     if ('cause' in read) skipped.push(read);
-    else candidates.push({ reading: read, row, seconds: dates.cells[index]?.seconds ?? null });
+    else candidates.push({ reading: read, row, seconds });
   });
   const kept = latestOfEachDay(candidates, skipped);
   return {

@@ -19,3 +19,15 @@ export function openSenses<Form extends string>(a: Sense<Form>, b: Sense<Form>):
   if (onlyA !== readsMore(b, a)) return [onlyA ? a : b];
   return readsAlike(a, b) ? [a] : [a, b];
 }
+
+/** How often a list steps forwards and backwards. */
+export function countSteps<T>(items: readonly T[]): { up: number; down: number } {
+  const steps = { up: 0, down: 0 };
+  for (let index = 1; index < items.length; index++) {
+    const before = items[index - 1] as T;
+    const item = items[index] as T;
+    if (item > before) steps.up++;
+    else if (item < before) steps.down++;
+  }
+  return steps;
+}

@@ -54,6 +54,8 @@ export const csv = {
   question: {
     'date-order': 'Which is the day?',
     'decimal-mark': 'Which is the decimal mark?',
+    'split-number': 'Is the comma part of the number?',
+    splitText: 'Line {{line}} has “{{cell}}”, in a file whose cells are also separated by commas.',
     text: '“{{column}}” can be read in more than one way.',
     forms: {
       dmy: 'Day first',
@@ -61,8 +63,11 @@ export const csv = {
       ymd: 'Year first',
       dot: 'The dot; commas group thousands',
       comma: 'The comma; dots group thousands',
+      apart: 'No, it separates two cells',
+      joined: 'Yes, it is one number',
     },
     example: '“{{cell}}” is {{meaning}}',
+    splitExample: 'The value is {{value}}',
     about: '{{value}}, or about {{whole}}',
     unread_one: '(leaves out 1 row)',
     unread_other: '(leaves out {{count, number}} rows)',

@@ -23,7 +23,15 @@ interface QuestionSectionProps {
   onAnswer: (form: ColumnForm) => void;
 }
 
-const FORM_KEYS = { dmy: 'dmy', mdy: 'mdy', ymd: 'ymd', '.': 'dot', ',': 'comma' } as const;
+const FORM_KEYS = {
+  dmy: 'dmy',
+  mdy: 'mdy',
+  ymd: 'ymd',
+  '.': 'dot',
+  ',': 'comma',
+  apart: 'apart',
+  joined: 'joined',
+} as const;
 
 // Spelled so that the senses cannot look as alike as they do in the file.
 const spellDay = (day: Day): string => formatDay(day, { day: 'numeric', month: 'long', year: 'numeric' });
@@ -36,15 +44,25 @@ function spellNumber(value: Decimal): string {
 export function QuestionSection({ table, question, onAnswer }: QuestionSectionProps): ReactElement {
   const { kind, column, options, answer } = question;
   const title = t(`csv.question.${kind}`);
+  const { line, cell } = (options[0] as CsvOption).example;
+  const subtitle =
+    kind === 'split-number'
+      ? t('csv.question.splitText', { line, cell })
+      : t('csv.question.text', { column: columnName(table, column) });
 
-  function describe({ example: { cell, value }, unread }: CsvOption): string {
-    const meaning = kind === 'date-order' ? spellDay(value) : spellNumber(value);
-    const example = t('csv.question.example', { cell, meaning });
+  function describe({ example: { value, cell: written }, unread }: CsvOption): string {
+    const example =
+      kind === 'split-number'
+        ? t('csv.question.splitExample', { value })
+        : t('csv.question.example', {
+            cell: written,
+            meaning: (kind === 'date-order' ? spellDay : spellNumber)(value),
+          });
     return unread > 0 ? `${example} ${t('csv.question.unread', { count: unread })}` : example;
   }
 
   return (
-    <Card title={title} subtitle={t('csv.question.text', { column: columnName(table, column) })}>
+    <Card title={title} subtitle={subtitle}>
       <View role="radiogroup" aria-label={title}>
         <ListSection className="bg-fill">
           {options.map((option) => (

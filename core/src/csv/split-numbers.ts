@@ -1,0 +1,87 @@
+import { bareValue } from './cell-text';
+import { foldHeading, NOTE_HEADING } from './headings';
+import { looksLikeNumber } from './numbers';
+import { cellAt, type CsvRow, type CsvTable } from './parse-table';
+import type { CsvQuestion } from './questions';
+import { countSteps } from './settle-form';
+
+/** The question about commas is not about one column, so its answer has a key of its own. */
+export const WHOLE_FILE = -1;
+
+const BEFORE_COMMA = /^\d[\d.\s'’]*$/;
+/** A fraction, or the last group of `1,012.5`. */
+const AFTER_COMMA = /^(?:\d{1,4}|\d{3}\.\d+)$/;
+/** Fractions do not run one way for this many steps. */
+const COUNTER_STEPS = 4;
+
+/** A separator inside an unquoted cell, such as a decimal comma, moves every cell after it. */
+export function overflows({ cells }: CsvRow, { header, delimiter }: CsvTable): boolean {
+  if (cells.length <= header.length) return false;
+  const headed = cells.slice(0, header.length);
+  if (headed.some((cell) => /\s#/.test(cell))) return false;
+  // Only a comma can split a figure, so what follows figures alone is a note without a heading.
+  return delimiter === ',' || headed.some((cell) => /[^\d\s.,:/-]/.test(cell));
+}
+
+/** Whether a column has figures of its own, and not just the ends of its neighbour's. */
+function holdsFigures(rows: readonly CsvRow[], column: number, heading: string, isRagged: boolean): boolean {
+  if (NOTE_HEADING.test(foldHeading(heading))) return false;
+  const cells = rows.map((row) => bareValue(cellAt(row, column))).filter(Boolean);
+  const figures = cells.filter(looksLikeNumber);
+  if (figures.length * 2 <= cells.length) return false;
+  if ((heading !== '' && !isRagged) || figures.some((figure) => !AFTER_COMMA.test(figure))) return true;
+  const { up, down } = countSteps(figures.map(Number));
+  return Math.min(up, down) === 0 && Math.max(up, down) >= COUNTER_STEPS;
+}
+
+/** The columns before `end` at which a row has what may be the start of a split number. */
+function seamsOf(row: CsvRow, end: number): number[] {
+  return row.cells
+    .slice(0, end)
+    .flatMap((cell, column) =>
+      BEFORE_COMMA.test(cell) && AFTER_COMMA.test(bareValue(cellAt(row, column + 1))) ? column : [],
+    );
+}
+
+export interface SplitNumbers {
+  question: Omit<CsvQuestion, 'answer'>;
+  /** Each row in doubt with its number whole again, or none where more than one comma could be the number's. */
+  joined: ReadonlyMap<CsvRow, CsvRow | null>;
+}
+
+/**
+ * An unquoted `1012,5` still fits the header if the row leaves a later cell out.
+ * It then pushes a figure into the first column after the values that has none of its own.
+ */
+export function findSplitNumbers(table: CsvTable, rows: readonly CsvRow[], lastValue: number): SplitNumbers | null {
+  const { header, delimiter } = table;
+  if (delimiter !== ',') return null;
+  const isRagged = rows.some(({ cells }) => cells.length !== header.length);
+  const spill = header.findIndex((name, column) => column > lastValue && !holdsFigures(rows, column, name, isRagged));
+  const doubts = rows
+    .filter((row) => !overflows(row, table) && looksLikeNumber(cellAt(row, spill)))
+    .map((row) => ({ row, seams: seamsOf(row, spill) }))
+    .filter(({ seams }) => seams.some((seam) => seam <= lastValue));
+  const [first] = doubts;
+  if (!first) return null;
+
+  const numberAt = (row: CsvRow, seam: number): string => `${cellAt(row, seam)},${cellAt(row, seam + 1)}`;
+  const join = (row: CsvRow, seam: number): CsvRow => ({
+    line: row.line,
+    cells: [...row.cells.slice(0, seam), numberAt(row, seam), ...row.cells.slice(seam + 2)],
+  });
+  const seam = first.seams[0] as number;
+  const example = { line: first.row.line, cell: numberAt(first.row, seam) };
+  const unread = doubts.filter(({ seams }) => seams.length > 1).length;
+  return {
+    question: {
+      kind: 'split-number',
+      column: WHOLE_FILE,
+      options: [
+        { form: 'apart', example: { ...example, value: cellAt(first.row, seam) }, unread: 0 },
+        { form: 'joined', example: { ...example, value: example.cell }, unread },
+      ],
+    },
+    joined: new Map(doubts.map(({ row, seams }) => [row, seams.length > 1 ? null : join(row, seams[0] as number)])),
+  };
+}
