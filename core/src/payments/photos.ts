@@ -6,7 +6,7 @@ export type PhotosByHolder = (holderId: string) => readonly Attachment[];
 
 type Holder = Pick<Reading, 'id' | 'paymentId'>;
 
-export const byTimeAdded = (a: Attachment, b: Attachment): number =>
+const byTimeAdded = (a: Attachment, b: Attachment): number =>
   compareText(a.createdAt ?? '', b.createdAt ?? '') || compareText(a.id, b.id);
 
 export function indexPhotos(photos: Iterable<Attachment>): PhotosByHolder {

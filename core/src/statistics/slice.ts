@@ -60,7 +60,7 @@ const inside = (index: number, { from, to }: Span, day: Day): Position => ({
 });
 
 /** The days of an interval that count in a span. */
-export function daysCounted(used: Span, span: Span, counting: Counting): number {
+function daysCounted(used: Span, span: Span, counting: Counting): number {
   const counted = counting === 'days' ? overlap(used, span) : used;
   return counted ? spanDays(counted) : 0;
 }
