@@ -10,6 +10,8 @@ import {
   type Month,
 } from '@meters/core';
 
+const MINUTE_MS = 60_000;
+
 const numberFormats = new Map<string, Intl.NumberFormat>();
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
@@ -29,8 +31,14 @@ function cached<Options, Format>(
 export const formatNumber = (value: number, options: Intl.NumberFormatOptions = {}): string =>
   cached(numberFormats, options, Intl.NumberFormat).format(value);
 
-export const formatMoment = (moment: Date, options: Intl.DateTimeFormatOptions): string =>
-  cached(dateFormats, options, Intl.DateTimeFormat).format(moment);
+/**
+ * Shows the day and time that `Date` itself reads. A format left to find them can disagree: it keeps the zone that it
+ * was built in, and it knows a zone's former offsets, which Hermes's `Date` does not.
+ */
+export function formatMoment(moment: Date, options: Intl.DateTimeFormatOptions): string {
+  const wallClock = moment.getTime() - moment.getTimezoneOffset() * MINUTE_MS;
+  return cached(dateFormats, { ...options, timeZone: 'UTC' }, Intl.DateTimeFormat).format(wallClock);
+}
 
 // Rounded exactly first. A double then carries the 15 digits that a meter or an amount can have.
 const formatFixed = (value: Fixed, places: number, options: Intl.NumberFormatOptions): string =>

@@ -1,0 +1,22 @@
+import { localMoment } from '@meters/core';
+import { afterEach, expect, test, vi } from 'vitest';
+import { formatDay, formatMoment } from './format';
+
+const CLOCK = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
+
+afterEach(() => void vi.unstubAllEnvs());
+
+test('days and times stay as entered after a flight across the date line', () => {
+  const shown = ['Pacific/Honolulu', 'Pacific/Auckland', 'Asia/Kolkata'].map((zone) => {
+    vi.stubEnv('TZ', zone);
+    return [formatDay('2025-03-01', { day: 'numeric' }), formatMoment(localMoment('2025-03-01', '09:05'), CLOCK)];
+  });
+  expect(shown).toEqual(Array(3).fill(['1', '09:05']));
+});
+
+test('a time in a zone that has since moved its clocks is shown as Hermes reads it', () => {
+  vi.stubEnv('TZ', 'Europe/Istanbul');
+  // Istanbul was two hours ahead in 2000. Hermes applies the three of today.
+  const nine = Object.assign(new Date('2000-01-01T06:00Z'), { getTimezoneOffset: () => -180 });
+  expect(formatMoment(nine, CLOCK)).toBe('09:00');
+});
