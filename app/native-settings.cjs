@@ -1,10 +1,20 @@
 // The native settings that app.json has no key for. Listed first there, so that it runs after the other plugins.
 const { AndroidConfig, withAndroidManifest, withEntitlementsPlist } = require('expo/config-plugins');
 
-/** A server on the home network has no certificate, and a release build would refuse it. iOS allows it already. */
-const withPlainHttp = (config) =>
+const LAST_ANDROID_WHOSE_CAMERA_NEEDS_STORAGE = '28';
+
+const withManifestSettings = (config) =>
   withAndroidManifest(config, (mod) => {
-    AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$['android:usesCleartextTraffic'] = 'true';
+    Object.assign(AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$, {
+      // A server on the home network has no certificate, and a release build would refuse it.
+      'android:usesCleartextTraffic': 'true',
+      // The words are English, and a mirrored chart would part from the marks that are drawn over it.
+      'android:supportsRtl': 'false',
+    });
+    const storage = mod.modResults.manifest['uses-permission'].find(
+      ({ $ }) => $['android:name'] === 'android.permission.WRITE_EXTERNAL_STORAGE',
+    );
+    storage.$['android:maxSdkVersion'] = LAST_ANDROID_WHOSE_CAMERA_NEEDS_STORAGE;
     return mod;
   });
 
@@ -15,4 +25,4 @@ const withoutPush = (config) =>
     return mod;
   });
 
-module.exports = (config) => withoutPush(withPlainHttp(config));
+module.exports = (config) => withoutPush(withManifestSettings(config));

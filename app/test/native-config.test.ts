@@ -1,6 +1,8 @@
 import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { expect, test } from 'vitest';
+import { dependencies } from '../package.json';
 
 const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
 const { ios, android } = JSON.parse(
@@ -33,6 +35,39 @@ test('Android declares only what the app uses', () => {
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
   ]);
+});
+
+test('the libraries’ own manifests add only what the app uses', () => {
+  const libraries = Object.keys(dependencies).flatMap((name) => {
+    const file = new URL(`../../node_modules/${name}/android/src/main/AndroidManifest.xml`, import.meta.url);
+    return existsSync(file) ? [readFileSync(file, 'utf8')] : [];
+  });
+  const asked = libraries.join().matchAll(/<uses-permission[^>]*android:name="([^"]+)"/g);
+  const settled = manifest['uses-permission'].map(({ $ }) => $['android:name']);
+  const added = new Set([...asked].map(([, name]) => name).filter((name) => !settled.includes(name)));
+  expect([...added].map((name) => name.split('.').pop()).sort()).toEqual([
+    'ACCESS_NETWORK_STATE',
+    'CAMERA',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
+  ]);
+});
+
+test('storage is asked for only up to Android 9', () => {
+  const storage = manifest['uses-permission'].find(({ $ }) => $['android:name'].endsWith('WRITE_EXTERNAL_STORAGE'));
+  expect(storage.$).toMatchObject({ 'android:maxSdkVersion': '28', 'tools:replace': 'android:maxSdkVersion' });
+});
+
+test('a phone set to a right-to-left language does not mirror the English screens', () => {
+  expect(application['android:supportsRtl']).toBe('false');
+  expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+});
+
+test('iOS allows plain HTTP on the home network alone', () => {
+  expect(ios.infoPlist.NSAppTransportSecurity).toMatchObject({
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: true,
+  });
 });
 
 test('an Android release build reaches a server without a certificate', () => {
