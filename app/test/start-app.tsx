@@ -45,5 +45,6 @@ export async function pick(label, moment) {
     Platform.OS === 'android'
       ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0]
       : (await screen.findByLabelText(label, {}, PATIENCE)).props;
-  await act(async () => picker.onValueChange({}, new Date(moment)));
+  // A picker turns what its face shows into a moment by the zone that it was given.
+  await act(async () => picker.onValueChange({}, new Date(picker.timeZoneName === 'UTC' ? `${moment}Z` : moment)));
 }

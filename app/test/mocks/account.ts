@@ -1,15 +1,20 @@
 import { Linking } from 'react-native';
 import { createFakeServer } from '../fake-server';
 
-jest.mock('expo-secure-store', () => {
+// Only the native half, so that the library's own checks of keys and values run.
+jest.mock('expo-secure-store/build/ExpoSecureStore', () => {
   const items = new Map();
   return {
     items,
-    getItemAsync: async (key) => items.get(key) ?? null,
-    setItemAsync: async (key, value) => void items.set(key, value),
-    deleteItemAsync: async (key) => void items.delete(key),
+    getValueWithKeyAsync: async (key) => items.get(key) ?? null,
+    setValueWithKeyAsync: async (value, key) => void items.set(key, value),
+    deleteValueWithKeyAsync: async (key) => void items.delete(key),
   };
 });
+jest.mock('expo-secure-store', () => ({
+  ...jest.requireActual('expo-secure-store'),
+  items: jest.requireMock('expo-secure-store/build/ExpoSecureStore').items,
+}));
 
 jest.mock('expo-network', () => {
   const listeners = new Set();

@@ -34,18 +34,25 @@ jest.mock('@react-native-community/datetimepicker', () => {
 });
 
 // Like the native sheet, this mounts its content only while presented. `present()` fails as it does on iOS while the
-// sheet's screen is not yet in a window.
+// sheet's screen is not yet in a window, and Android's Back closes it.
 jest.mock('@lodev09/react-native-true-sheet', () => {
-  const { useImperativeHandle, useState } = jest.requireActual('react');
+  const { useEffect, useEffectEvent, useImperativeHandle, useState } = jest.requireActual('react');
+  const { BackHandler } = jest.requireActual('react-native');
   function TrueSheet({ ref, children, header, footer, initialDetentIndex, onDidDismiss }) {
     const [presented, setPresented] = useState(initialDetentIndex >= 0);
+    async function dismiss() {
+      if (!presented) return;
+      setPresented(false);
+      onDidDismiss?.({});
+    }
     useImperativeHandle(ref, () => ({
       present: () => Promise.reject(new Error('No presenting view controller found')),
-      dismiss: async () => {
-        setPresented(false);
-        onDidDismiss?.({});
-      },
+      dismiss,
     }));
+    const handleBack = useEffectEvent(() => Boolean(dismiss()));
+    useEffect(() => {
+      if (presented) return BackHandler.addEventListener('hardwareBackPress', () => handleBack()).remove;
+    }, [presented]);
     return presented ? (
       <>
         {header}

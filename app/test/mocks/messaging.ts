@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 jest.mock('expo-sms', () => ({ isAvailableAsync: jest.fn(), sendSMSAsync: jest.fn() }));
 jest.mock('expo-mail-composer', () => ({ isAvailableAsync: jest.fn(), composeAsync: jest.fn() }));
 
@@ -27,7 +29,7 @@ jest.mock('expo-notifications', () => {
 beforeEach(() => {
   const sms = jest.requireMock('expo-sms');
   sms.isAvailableAsync.mockResolvedValue(true);
-  sms.sendSMSAsync.mockReset().mockResolvedValue({ result: 'unknown' });
+  sms.sendSMSAsync.mockReset().mockResolvedValue({ result: Platform.OS === 'ios' ? 'sent' : 'unknown' });
 
   const mail = jest.requireMock('expo-mail-composer');
   mail.isAvailableAsync.mockResolvedValue(true);
