@@ -12,6 +12,7 @@ import {
   explainDrop,
   feeOn,
   feeQuestionOf,
+  knownTotal,
   planReading,
   previewChange,
   priceChangeInside,
@@ -214,6 +215,34 @@ describe('the fixed fee', () => {
     const ledger = meterWith([on('2024-01-01', 0), on('2024-04-01', 10)], { fixedFee: '15', feeBasis: 'month' });
     expect(calculationOf(ledger, ledger.entries[1]).fee).toEqual({ each: 15n * ONE, count: 3, cost: 45n * ONE });
   });
+});
+
+test('the lines of a calculation are whole cents, and add up with the rounding', () => {
+  const linesOf = (zoneRates, values, fixedFee) => {
+    const readings = [on('2024-01-01', [0, 0]), on('2024-02-01', values)];
+    const ledger = ledgerOf({
+      meter: { zoneCount: 2, fixedFee },
+      tariffs: [{ validFrom: '2020-01-01', zoneRates }],
+      readings,
+    });
+    const { zones, fee, rounding, amount } = calculationOf(ledger, ledger.entries[1]);
+    return [...zones.map(({ cost }) => cost), fee.cost, rounding, amount].map(toMoney);
+  };
+  expect(linesOf(['0.3055', '0.1255'], [10, 10], '9.999')).toEqual(['3.06', '1.26', '10.00', '-0.01', '14.31']);
+  expect(linesOf(['0.3054', '0.1254'], [10, 10], '10')).toEqual(['3.05', '1.25', '10.00', '0.01', '14.31']);
+  expect(linesOf(['5', '2'], [100, 50], '1')).toEqual(['500.00', '100.00', '1.00', '0.00', '601.00']);
+});
+
+test('a total is unknown, not zero, until a reading has a price or all are baselines', () => {
+  const readings = [on('2024-01-01', 0), on('2024-01-20', 10)];
+  const priced = meterWith(readings).entries;
+  const unpriced = ledgerOf({ tariffs: [], readings }).entries;
+  expect([[], unpriced, priced.slice(0, 1), [...priced, ...unpriced]].map(knownTotal)).toEqual([
+    null,
+    null,
+    0n,
+    10n * ONE,
+  ]);
 });
 
 test('a preview names the amounts that move and the readings left unexplained', () => {

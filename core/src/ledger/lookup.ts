@@ -15,6 +15,12 @@ export const entriesInMonth = (ledger: Ledger, month: Month): Entry[] =>
 
 export const totalAmount = (entries: readonly Entry[]): Fixed => sum(entries.map(({ amount }) => amount ?? 0n));
 
+/** No data is not zero: none where nothing was read, or where a baseline's 0 would stand for unpriced use. */
+export function knownTotal(entries: readonly Entry[]): Fixed | null {
+  const onlyBaselines = entries.length > 0 && entries.every(({ status }) => status === 'baseline');
+  return onlyBaselines || entries.some(({ status }) => status === 'priced') ? totalAmount(entries) : null;
+}
+
 export const findEntry = ({ entries }: Ledger, readingId: string): Entry | undefined =>
   entries.find(({ reading }) => reading.id === readingId);
 

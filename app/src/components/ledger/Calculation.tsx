@@ -9,8 +9,8 @@ import { Body, Figure, Muted, Strong } from '../Text';
 
 function Line({ label, working, result }: { label: string; working?: string; result?: string }): ReactElement {
   return (
-    <View className="flex-row items-end gap-3">
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-end justify-end gap-x-3">
+      <View className="max-w-full grow">
         <Muted>{label}</Muted>
         {working ? <Body>{working}</Body> : null}
       </View>
@@ -36,7 +36,7 @@ export function Calculation({ ledger, entry }: { ledger: Ledger; entry: Entry })
             key={zone}
             label={meter.zoneCount > 1 ? zoneName(meter, zone) : t('readings.consumption')}
             working={line ? `${used} × ${formatRate(line.rate)}` : used}
-            result={line && formatRate(line.cost)}
+            result={line && money(line.cost)}
           />
         );
       })}
@@ -44,9 +44,10 @@ export function Calculation({ ledger, entry }: { ledger: Ledger; entry: Entry })
         <Line
           label={t('readings.fee')}
           working={fee.count === 0 ? t('readings.feeAlreadyCharged') : `${fee.count} × ${formatRate(fee.each)}`}
-          result={formatRate(fee.cost)}
+          result={money(fee.cost)}
         />
       )}
+      {calculation?.rounding ? <Line label={t('readings.rounding')} result={money(calculation.rounding)} /> : null}
       {entry.status === 'baseline' && <Muted>{t('readings.baselineNote')}</Muted>}
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-separator pt-3">
         <Strong>{t('readings.amount')}</Strong>

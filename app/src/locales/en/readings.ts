@@ -17,6 +17,7 @@ export const readings = {
   consumption: 'Consumption',
   amount: 'Amount',
   fee: 'Fixed fee',
+  rounding: 'Rounding',
   feeAlreadyCharged: 'None within one month',
   baselineNote: 'The first reading is the baseline. Consumption and cost start with the next one.',
   live: {

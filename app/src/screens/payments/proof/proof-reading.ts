@@ -55,6 +55,7 @@ export function readingSection(part: Standing, money: MoneyFormat): Markup {
       <tr><th></th>${COLUMNS.map((column) => markup`<th>${t(`payments.proof.columns.${column}`)}</th>`)}</tr>
       ${zones}
       ${fee && wideRow(t('payments.proof.fee', { times: fee.count, each: formatRate(fee.each) }), formatRate(fee.cost))}
+      ${calculation?.rounding ? wideRow(t('readings.rounding'), formatRate(calculation.rounding)) : null}
       ${difference && amount !== null && wideRow(t('payments.proof.amount'), money(amount))}
       ${wideRow(t('payments.status.paid'), money(paid), 'sum')}
     </table>
