@@ -80,9 +80,11 @@ test('local data joins an account in use only when asked, and goes with no other
   await tap(other, 'Sign out');
   await checkLook(other, 'sign-out');
   await tap(other, 'Sign out');
-  await see(other, 'Create your first household');
+  await see(other, 'You are signed out');
+  await checkLook(other, 'signed-out');
   await register(other, `second-${email}`);
   await see(other, 'Create your first household');
+  await expect(shown(other, 'You are signed out')).toHaveCount(0);
 });
 
 test('a support message waits offline, and a deleted account leaves the other device its data', async ({
@@ -121,4 +123,24 @@ test('a support message waits offline, and a deleted account leaves the other de
   await tap(other, 'Erase from this device');
   await see(other, 'Create your first household');
   await expect(shown(other, 'Electricity')).toHaveCount(0);
+});
+
+test('Undo does not outlive its account, and signing in again brings the data back', async ({ page, email }) => {
+  await register(page, email, [...home([{}]), ...home([], { name: 'Cottage' })]);
+  await tap(page, /switch household/);
+  await tap(page, 'Cottage', 'radio');
+  await tap(page, 'Cottage, switch household');
+  await tap(page, /Edit household/);
+  await tap(page, 'Delete household');
+  await tap(page, 'Delete');
+  await see(page, 'Undo');
+  await tap(page, 'Settings');
+  await tap(page, 'Sign out');
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out', exact: true }).click();
+  await see(page, 'You are signed out');
+  expect(await shown(page, 'Undo').count()).toBe(0);
+
+  await tap(page, 'Sign in again');
+  await submitSignIn(page, ` ${email.toUpperCase()} `);
+  await see(page, 'Electricity');
 });

@@ -11,10 +11,10 @@ import { Toaster } from '@/components/feedback/Toaster';
 import { Root } from '@/navigation/Root';
 import { Launch } from '@/screens/launch/Launch.screen';
 
-// Toasts sit clear of the tab bar and of a page's main buttons.
+// The library's toasts float over the page. Ours take room in it.
 const HERO_CONFIG: HeroUINativeConfig = {
   devInfo: { stylingPrinciples: false },
-  toast: { defaultProps: { placement: 'bottom' }, insets: { bottom: 120 } },
+  toast: false,
 };
 
 export function App(): ReactElement {

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, Text } from 'react-native';
 import { ON_ACCENT } from '@/theme/palette';
 import { usePalette } from '@/theme/usePalette';
+import { PINNED_TEXT } from '@/theme/useRoom';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'ghost' | 'danger' | 'danger-soft';
 
@@ -47,7 +48,7 @@ export function Button({
       className={cn('h-auto min-h-12 py-2', className)}
     >
       {busy ? <ActivityIndicator color={color} aria-hidden /> : Icon && <Icon size={20} color={color} />}
-      <Text className="shrink text-center text-base font-semibold" style={{ color }}>
+      <Text {...PINNED_TEXT} className="min-w-0 shrink text-center text-base font-semibold" style={{ color }}>
         {label}
       </Text>
     </HeroButton>

@@ -5,6 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 import { usePalette } from '@/theme/usePalette';
+import { useRoom } from '@/theme/useRoom';
 import { Body, Muted } from './Text';
 
 interface ListSectionProps {
@@ -40,6 +41,8 @@ export function ListSection({ title, footnote, className, children }: ListSectio
 interface RowContent {
   title: string;
   description?: string | null;
+  /** A line under the description that should not be missed. */
+  warning?: string | null;
   icon?: LucideIcon;
   /** Takes the icon's place. */
   leading?: ReactNode;
@@ -52,6 +55,7 @@ interface RowContent {
 function Row({
   title,
   description,
+  warning,
   icon: Icon,
   leading,
   trailing,
@@ -60,15 +64,18 @@ function Row({
   ...press
 }: RowContent & PressableProps): ReactElement {
   const { foreground, dangerText } = usePalette();
+  // With very large text, the words need the icon's room.
+  const { isCramped } = useRoom();
   const classes = cn('min-h-14 flex-row items-center gap-3 px-4 py-3', className);
   const content = (
     <>
-      {leading ?? (Icon && <Icon size={22} color={danger ? dangerText : foreground} />)}
+      {!isCramped && (leading ?? (Icon && <Icon size={22} color={danger ? dangerText : foreground} />))}
       <View className="flex-1">
         <Body tone={danger ? 'danger' : 'normal'} className="font-medium">
           {title}
         </Body>
         {description ? <Muted>{description}</Muted> : null}
+        {warning ? <Muted tone="warning">{warning}</Muted> : null}
       </View>
       {trailing}
     </>
@@ -88,9 +95,11 @@ export function ListRow({
   ...row
 }: RowContent & { value?: string; onPress?: () => void }): ReactElement {
   const { muted } = usePalette();
+  const { isNarrow } = useRoom();
+  const description = [isNarrow && value, row.description].filter(Boolean).join('\n');
   const end = (
     <>
-      {value ? (
+      {value && !isNarrow ? (
         <Body tone="muted" className="max-w-1/2 text-right">
           {value}
         </Body>
@@ -99,7 +108,7 @@ export function ListRow({
       {onPress && !row.danger && <ChevronRight size={20} color={muted} />}
     </>
   );
-  return <Row {...row} role="button" onPress={onPress && (() => onPress())} trailing={end} />;
+  return <Row {...row} description={description} role="button" onPress={onPress && (() => onPress())} trailing={end} />;
 }
 
 type ToggleProps = RowContent & { checked: boolean; onChange: (checked: boolean) => void; disabled?: boolean };

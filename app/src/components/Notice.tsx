@@ -5,6 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { usePalette } from '@/theme/usePalette';
+import { useAlert } from './feedback/announce';
 import { Muted, Strong } from './Text';
 
 const KINDS = {
@@ -23,16 +24,26 @@ interface NoticeProps {
   title?: string;
   text?: string;
   actions?: readonly NoticeAction[];
+  /** Is read out as it appears. */
+  isAlert?: boolean;
   children?: ReactNode;
 }
 
 /** A banner inside a page, a card or a sheet, with the ways to settle it. */
-export function Notice({ kind = 'info', title, text, actions = [], children }: NoticeProps): ReactElement {
+export function Notice({
+  kind = 'info',
+  title,
+  text,
+  actions = [],
+  isAlert = kind === 'danger',
+  children,
+}: NoticeProps): ReactElement {
   const { icon: Icon, background, color } = KINDS[kind];
   const palette = usePalette();
+  useAlert(isAlert ? [title, text].filter(Boolean).join('. ') : undefined);
   return (
     <View
-      role={kind === 'danger' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       className={cn('flex-row gap-3 rounded-2xl p-3', background, actions.length > 0 && 'pb-0.5')}
     >
       <View className="pt-0.5">
@@ -49,7 +60,7 @@ export function Notice({ kind = 'info', title, text, actions = [], children }: N
                 key={label}
                 role="button"
                 onPress={() => onPress()}
-                className="min-h-11 min-w-11 max-w-full justify-center active:opacity-60"
+                className="min-h-11 min-w-11 max-w-full justify-center py-1.5 active:opacity-60"
               >
                 <Muted tone="link" className="font-semibold">
                   {label}

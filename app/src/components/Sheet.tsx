@@ -3,7 +3,10 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { PINNED_TEXT } from '@/theme/useRoom';
 import { IconButton } from './Button';
+import { SheetToastBar } from './feedback/ToastBar';
+import { useBrowserBack } from './feedback/useBrowserBack';
 import { Heading, Muted } from './Text';
 
 interface SheetProps {
@@ -36,6 +39,8 @@ export function Sheet(props: SheetProps): ReactElement | null {
     if (!open) void sheet.current?.dismiss();
   }, [open]);
 
+  useBrowserBack(open, onClose);
+
   if (!shown) return null;
   function handleDismissed(): void {
     setShown(null);
@@ -54,8 +59,10 @@ export function Sheet(props: SheetProps): ReactElement | null {
         <View style={{ maxHeight: height * SHARE_OF_SCREEN }}>
           <View className="mb-4 flex-row items-center gap-3">
             <View className="flex-1">
-              <Heading className="text-xl">{shown.title}</Heading>
-              {shown.subtitle ? <Muted>{shown.subtitle}</Muted> : null}
+              <Heading {...PINNED_TEXT} className="text-xl">
+                {shown.title}
+              </Heading>
+              {shown.subtitle ? <Muted {...PINNED_TEXT}>{shown.subtitle}</Muted> : null}
             </View>
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />
           </View>
@@ -68,6 +75,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
           >
             {shown.children}
           </ScrollView>
+          {open && <SheetToastBar />}
           {shown.footer && <View className="mt-4 gap-2">{shown.footer}</View>}
         </View>
       </BottomSheet.Content>

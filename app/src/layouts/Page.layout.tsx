@@ -6,7 +6,9 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/Button';
+import { ToastBar } from '@/components/feedback/ToastBar';
 import { Muted, Title } from '@/components/Text';
+import { PINNED_TEXT } from '@/theme/useRoom';
 import { STACKED_COLUMN } from './column';
 import { HeaderBar } from './HeaderBar';
 
@@ -45,7 +47,11 @@ export function PageLayout({
           <Title numberOfLines={2} className="text-xl">
             {title}
           </Title>
-          {subtitle ? <Muted numberOfLines={1}>{subtitle}</Muted> : null}
+          {subtitle ? (
+            <Muted {...PINNED_TEXT} numberOfLines={1}>
+              {subtitle}
+            </Muted>
+          ) : null}
         </View>
         {actions}
       </HeaderBar>
@@ -61,16 +67,12 @@ export function PageLayout({
       ) : (
         <View className="flex-1">{children}</View>
       )}
-      {footer && (
-        <KeyboardStickyView offset={{ opened: bottom }}>
-          <View
-            className="w-full max-w-2xl gap-2 self-center bg-background px-4 py-3"
-            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          >
-            {footer}
-          </View>
-        </KeyboardStickyView>
-      )}
+      <KeyboardStickyView offset={{ opened: bottom }}>
+        <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+          <ToastBar className={footer ? 'pb-0' : undefined} />
+          {footer && <View className="w-full max-w-2xl gap-2 self-center bg-background px-4 py-3">{footer}</View>}
+        </View>
+      </KeyboardStickyView>
     </View>
   );
 }

@@ -4,8 +4,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { IconButton } from '@/components/Button';
+import { ToastBar } from '@/components/feedback/ToastBar';
 import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
 import { Muted, Title } from '@/components/Text';
+import { PINNED_TEXT } from '@/theme/useRoom';
 import { STACKED_COLUMN } from './column';
 import { HeaderBar } from './HeaderBar';
 
@@ -28,8 +30,18 @@ export function TabLayout({ title, subtitle, actions, scrolls = true, children }
     <View className="flex-1 bg-background">
       <HeaderBar>
         <View className="flex-1">
-          {typeof title === 'string' ? <Title numberOfLines={1}>{title}</Title> : title}
-          {subtitle ? <Muted numberOfLines={1}>{subtitle}</Muted> : null}
+          {typeof title === 'string' ? (
+            <Title numberOfLines={1} maxFontSizeMultiplier={1.1}>
+              {title}
+            </Title>
+          ) : (
+            title
+          )}
+          {subtitle ? (
+            <Muted {...PINNED_TEXT} numberOfLines={1}>
+              {subtitle}
+            </Muted>
+          ) : null}
         </View>
         {actions}
         <IconButton icon={User} label={t('settings.title')} onPress={() => navigation.navigate('Settings')} />
@@ -45,6 +57,7 @@ export function TabLayout({ title, subtitle, actions, scrolls = true, children }
       ) : (
         children
       )}
+      <ToastBar />
     </View>
   );
 }

@@ -9,11 +9,6 @@ body {
   outline-offset: -2px;
 }
 
-/* The layer that holds toasts covers the page, and uniwind has no web rule for its class. */
-.pointer-events-box-none {
-  pointer-events: none;
-}
-
 /* A sheet overhangs the screen inside this wrapper. If it could scroll, a scroll into view would lift the sheet to the top. */
 [data-vaul-detached-wrapper] {
   overflow: clip !important;

@@ -1,9 +1,11 @@
 import { Content, Overlay, Portal, Root, Title } from '@radix-ui/react-dialog';
 import type { ReactElement } from 'react';
 import type { DialogFrameProps } from './DialogFrame.types';
+import { useBrowserBack } from './useBrowserBack';
 
 /** Radix, like the sheets on the web: it holds the focus, closes on Escape, and stacks over them. */
 export function DialogFrame({ label, onDismiss, children }: DialogFrameProps): ReactElement {
+  useBrowserBack(true, onDismiss);
   return (
     <Root open onOpenChange={onDismiss}>
       <Portal>

@@ -10,3 +10,5 @@ export const useLatestToast = create<{ message: ToastMessage | null }>(() => ({ 
 
 export const toast = (text: string, options: Omit<ToastMessage, 'text'> = {}): void =>
   useLatestToast.setState({ message: { text, ...options } });
+
+export const hideToast = (): void => useLatestToast.setState({ message: null });

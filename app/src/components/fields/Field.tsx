@@ -1,6 +1,7 @@
 import { cn } from 'heroui-native/utils';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAlert } from '../feedback/announce';
 import { Muted } from '../Text';
 
 export interface FieldProps {
@@ -8,6 +9,15 @@ export interface FieldProps {
   hint?: string | null;
   error?: string;
   className?: string;
+}
+
+export function FieldError({ label, error, className }: FieldProps & { error: string }): ReactElement {
+  useAlert(`${label}: ${error}`);
+  return (
+    <Muted role="alert" tone="danger" className={className}>
+      {error}
+    </Muted>
+  );
 }
 
 /** A control with its label above, and its error or hint below. The control itself carries the label for screen readers. */
@@ -19,9 +29,7 @@ export function Field({ label, hint, error, className, children }: FieldProps & 
       </Muted>
       {children}
       {error ? (
-        <Muted role="alert" tone="danger" className="px-1">
-          {error}
-        </Muted>
+        <FieldError label={label} error={error} className="px-1" />
       ) : hint ? (
         <Muted className="px-1">{hint}</Muted>
       ) : null}

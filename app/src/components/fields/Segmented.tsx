@@ -1,6 +1,7 @@
 import { cn } from 'heroui-native/utils';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { PINNED_TEXT } from '@/theme/useRoom';
 import { Muted } from '../Text';
 import type { ChoiceProps } from './Chips';
 
@@ -24,7 +25,7 @@ export function Segmented<T>({ label, options, value, onChange, disabled, classN
             className="min-h-11 flex-1 rounded-3xl p-0.75 active:opacity-60"
           >
             <View className={cn('grow items-center justify-center rounded-3xl px-2 py-1', selected && 'bg-segment')}>
-              <Muted tone={selected ? 'normal' : 'muted'} className="text-center font-semibold">
+              <Muted {...PINNED_TEXT} tone={selected ? 'normal' : 'muted'} className="text-center font-semibold">
                 {option.label}
               </Muted>
             </View>

@@ -2,7 +2,7 @@ import { Input } from 'heroui-native/input';
 import { cn } from 'heroui-native/utils';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { View, type TextInput, type TextInputProps } from 'react-native';
+import { useWindowDimensions, View, type TextInput, type TextInputProps } from 'react-native';
 import { usePalette } from '@/theme/usePalette';
 import { Body } from '../Text';
 import { Field, type FieldProps } from './Field';
@@ -16,6 +16,8 @@ export interface TextBoxProps extends FieldProps, Omit<TextInputProps, 'classNam
   children?: ReactNode;
 }
 
+const MOST_SUFFIX_SCALE = 1.2;
+
 export function TextBox({
   label,
   hint,
@@ -27,21 +29,28 @@ export function TextBox({
   ...input
 }: TextBoxProps): ReactElement {
   const { muted } = usePalette();
+  const suffixScale = Math.min(useWindowDimensions().fontScale, MOST_SUFFIX_SCALE);
   return (
     <Field label={label} hint={hint} error={error} className={className}>
       <View className="justify-center">
         <Input
           variant="secondary"
           aria-label={label}
+          accessibilityHint={error ?? hint ?? undefined}
           isInvalid={Boolean(error)}
           placeholderTextColor={muted}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={cn('text-base', input.multiline && 'min-h-32 py-3', inputClassName)}
-          style={suffix ? { paddingRight: 24 + suffix.length * 10 } : undefined}
+          style={suffix ? { paddingRight: 24 + suffix.length * 10 * suffixScale } : undefined}
           {...input}
         />
         {suffix ? (
-          <Body aria-hidden tone="muted" maxFontSizeMultiplier={1.2} className="pointer-events-none absolute right-3">
+          <Body
+            aria-hidden
+            tone="muted"
+            maxFontSizeMultiplier={MOST_SUFFIX_SCALE}
+            className="pointer-events-none absolute right-3"
+          >
             {suffix}
           </Body>
         ) : null}

@@ -7,6 +7,7 @@ import { ActivityIndicator, View } from 'react-native';
 import type { Photo } from '@/services/photos/drafts';
 import { usePalette } from '@/theme/usePalette';
 import { Button } from '../Button';
+import { useLiveRegion } from '../feedback/announce';
 import { Notice } from '../Notice';
 import { Muted, Strong } from '../Text';
 import { PhotoStrip } from './PhotoStrip';
@@ -36,13 +37,15 @@ export function PhotoField({
   const working = unsaved.filter(({ state }) => state === 'working');
   const count = saved.length + unsaved.length;
   const { notices, pick } = usePicking({ ...options, limit, room: limit - count });
+  const counted = t('photos.count', { count, limit });
+  useLiveRegion(counted);
 
   return (
     <View className="gap-3">
       <View>
         <View className="flex-row items-baseline gap-3">
           <Strong className="flex-1">{label}</Strong>
-          <Muted aria-live="polite">{t('photos.count', { count, limit })}</Muted>
+          <Muted aria-live="polite">{counted}</Muted>
         </View>
         {count === 0 && hint ? <Muted>{hint}</Muted> : null}
       </View>
@@ -67,9 +70,7 @@ export function PhotoField({
         />
       )}
       {notices.map((notice) => (
-        <View key={notice.text} role="alert">
-          <Notice kind="warning" {...notice} />
-        </View>
+        <Notice key={notice.text} kind="warning" isAlert {...notice} />
       ))}
       <View className="flex-row flex-wrap gap-2">
         <Button

@@ -66,6 +66,11 @@ export const account = {
     unsynced_other: '{{count}} items are not synced yet. They stay on this device, and sync when you sign in again.',
     erase: 'Sign out and erase this device’s copy',
   },
+  signedOut: {
+    title: 'You are signed out',
+    text: 'Your households, readings and notes come back when you sign in.',
+    signIn: 'Sign in again',
+  },
   deletion: {
     label: 'Delete account',
     title: 'Delete {{email}}?',

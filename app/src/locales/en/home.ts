@@ -14,6 +14,7 @@ export const home = {
   switch: '{{name}}, switch household',
   households: 'Households',
   thisMonth: 'This month',
+  noAmount: 'no amount yet',
   due: 'Due',
   read: 'Meters read',
   readOf: '{{read}} of {{all}}',

@@ -4,6 +4,7 @@ import { ask, confirmDeletion } from '@/components/feedback/ask';
 import { toast } from '@/components/feedback/toast';
 import { countUnsynced, deleteAccount, enterAccount, leaveAccount } from '@/services/account/session';
 import { problemOf } from '@/services/sync/engine';
+import { signedOut } from './signed-out';
 
 export const describeFailure = (error: unknown): string => t(`sync.problem.${problemOf(error)}`);
 
@@ -25,8 +26,10 @@ export async function completeSignIn(server: string, signIn: SignIn): Promise<bo
       ],
     });
   });
-  if (entered) toast(t('account.signedIn', { email }));
-  return entered;
+  if (!entered) return false;
+  signedOut.remember(false);
+  toast(t('account.signedIn', { email }));
+  return true;
 }
 
 export async function askToSignOut(): Promise<void> {
@@ -37,7 +40,9 @@ export async function askToSignOut(): Promise<void> {
     text: count > 0 ? t('account.signOut.unsynced', { count }) : t('account.signOut.synced'),
     choices: [{ value: 'keep', label: t('account.signOut.label') }, ...(count > 0 ? [] : [erase])],
   });
-  if (data) await leaveAccount(data);
+  if (!data) return;
+  await leaveAccount(data);
+  signedOut.remember(true);
 }
 
 export async function askToDeleteAccount(email: string): Promise<void> {

@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { TabLayout } from '@/layouts/Tab.layout';
 import { useHousehold, useHouseholdLedgers } from '@/stores/household';
 import { AccountNotice } from '../account/components/AccountNotice';
+import { SignedOutNotice } from '../account/components/SignedOutNotice';
 import { SetAsideNotice } from '../settings/components/SetAsideNotice';
 import { ActionTiles } from './components/ActionTiles';
 import { ArchivedMeters } from './components/ArchivedMeters';
@@ -33,6 +34,7 @@ export function HomeScreen(): ReactElement {
       <AccountNotice />
       <SetAsideNotice dismissible />
       <SampleNotice />
+      {!household && <SignedOutNotice />}
       {!household && <Welcome />}
       {household && active.length === 0 && (
         <EmptyState icon={Gauge} title={t('home.noMeters.title')} text={t('home.noMeters.text')}>

@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastBar } from '@/components/feedback/ToastBar';
 import type { ScreenProps } from '@/navigation/routes';
 import { PhotoPager } from './components/PhotoPager';
 import { ViewerFooter } from './components/ViewerFooter';
@@ -41,6 +42,7 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
               onClose={close}
             />
           </View>
+          <ToastBar className="bg-black" />
           {showsControls && <ViewerFooter photo={photo} />}
         </>
       )}

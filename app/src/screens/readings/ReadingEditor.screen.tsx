@@ -71,10 +71,15 @@ function Editor({
                   label={t('readings.saveAndNext')}
                   disabled={busy}
                   onPress={() => submit(() => openMeter(next.meter.id))}
-                  className="flex-2"
+                  className="flex-1"
                 />
               )}
-              <Button label={t('common.save')} busy={busy} onPress={saveAndClose} className="flex-1" />
+              <Button
+                label={t('common.save')}
+                busy={busy}
+                onPress={saveAndClose}
+                className={next ? 'min-w-1/3' : 'flex-1'}
+              />
             </View>
           </>
         }

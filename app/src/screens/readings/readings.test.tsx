@@ -1,4 +1,5 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Dimensions, Platform } from 'react-native';
 import { home, twoZoneMeter } from '../../../test/homes';
 import { fill, pick, restartApp, see, startApp, tap } from '../../../test/start-app';
 
@@ -107,4 +108,28 @@ test('a write that fails half way is taken back whole, and the form is kept', as
   await see(/^Not saved/);
   expect(screen.getByLabelText('Reading')).toHaveDisplayValue('10');
   expect(contents()).toEqual(before);
+});
+
+test('a field’s error is read out with its label, and again on reaching the field', async () => {
+  await startApp(home([{}]));
+  await tap('Add reading for Electricity');
+  await tap('Save');
+  await see('Enter a number.');
+  const announce =
+    AccessibilityInfo[Platform.OS === 'ios' ? 'announceForAccessibilityWithOptions' : 'announceForAccessibility'];
+  expect(announce.mock.lastCall[0]).toBe('Reading: Enter a number.');
+  expect(screen.getByLabelText('Reading').props.accessibilityHint).toBe('Enter a number.');
+});
+
+test('Home’s figures grow with the text size', async () => {
+  const usual = Dimensions.get('window');
+  const resize = (window) => act(async () => Dimensions.set({ window }));
+  const figureSize = () =>
+    within(screen.getByRole('button', { name: /^Meters read/ })).getByText('0 of 1').props.style.fontSize;
+  await startApp(home([{}]));
+  await resize({ ...usual, width: 390, fontScale: 1 });
+  expect(figureSize()).toBe(22);
+  await resize({ ...usual, width: 390, fontScale: 2 });
+  expect(figureSize()).toBe(44);
+  await resize(usual);
 });

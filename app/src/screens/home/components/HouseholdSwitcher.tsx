@@ -13,6 +13,7 @@ import { Muted, Title } from '@/components/Text';
 import { chosenHouseholdId } from '@/stores/household';
 import { useRows } from '@/stores/shown-rows';
 import { usePalette } from '@/theme/usePalette';
+import { PINNED_TEXT } from '@/theme/useRoom';
 
 export function HouseholdSwitcher({ household }: { household: Household }): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +40,7 @@ export function HouseholdSwitcher({ household }: { household: Household }): Reac
         className="min-h-11 justify-center active:opacity-60"
       >
         <View className="flex-row items-center gap-1.5">
-          <Title numberOfLines={1} className="shrink">
+          <Title numberOfLines={1} maxFontSizeMultiplier={1.1} className="shrink">
             {household.name}
           </Title>
           <View>
@@ -47,7 +48,11 @@ export function HouseholdSwitcher({ household }: { household: Household }): Reac
           </View>
           <UnsyncedMark table="household" id={household.id} />
         </View>
-        {household.addressLabel ? <Muted numberOfLines={1}>{household.addressLabel}</Muted> : null}
+        {household.addressLabel ? (
+          <Muted {...PINNED_TEXT} numberOfLines={1}>
+            {household.addressLabel}
+          </Muted>
+        ) : null}
       </Pressable>
       <Sheet open={open} onClose={() => setOpen(false)} title={t('home.households')}>
         <ListSection className="bg-fill">

@@ -1,11 +1,11 @@
-import { daysBetween, entriesInMonth, monthOf, totalAmount, type Entry, type Ledger } from '@meters/core';
+import { daysBetween, entriesInMonth, knownTotal, monthOf, type Entry, type Ledger } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { MeterSparkline } from '@/components/charts/MeterSparkline';
@@ -17,16 +17,20 @@ import { formatValues } from '@/lib/format';
 import { useToday } from '@/lib/today';
 import { useMoney } from '@/stores/currency';
 import { usePalette } from '@/theme/usePalette';
+import { useRoom } from '@/theme/useRoom';
 
-function MonthAmount({ entries }: { entries: readonly Entry[] }): ReactElement {
+const AMOUNT = { characterWidth: 14, mostScale: 1.6 };
+const CHART_AND_PADDING = 206;
+
+function MonthAmount({ last, amount }: { last: Entry | undefined; amount: string }): ReactElement {
   const { t } = useTranslation();
-  const money = useMoney();
-  const last = entries.at(-1);
   if (!last) return <Body tone="muted">{t('home.noReadingThisMonth')}</Body>;
   return (
     <View>
-      {entries.some(({ amount }) => amount !== null) ? (
-        <Figure className="text-2xl">{money(totalAmount(entries))}</Figure>
+      {amount ? (
+        <Figure maxFontSizeMultiplier={AMOUNT.mostScale} className="text-2xl">
+          {amount}
+        </Figure>
       ) : (
         <Strong tone="warning">
           {last.status === 'no-tariff' ? t('common.setTariff') : t('readings.status.needs-review')}
@@ -41,10 +45,19 @@ export const MeterCard = memo(function MeterCard({ ledger }: { ledger: Ledger })
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { muted } = usePalette();
+  const { isCramped } = useRoom();
+  const { width, fontScale } = useWindowDimensions();
+  const money = useMoney();
   const today = useToday();
   const { id: meterId, name, utility, unit } = ledger.meter;
   const last = ledger.entries.at(-1)?.reading;
   const daysSince = last && Math.max(0, daysBetween(last.takenOn, today));
+  const thisMonth = entriesInMonth(ledger, monthOf(today));
+  const total = knownTotal(thisMonth);
+  const amount = total === null ? '' : money(total);
+  // The chart moves under an amount that would not fit beside it.
+  const amountWidth = amount.length * AMOUNT.characterWidth * Math.min(fontScale, AMOUNT.mostScale);
+  const stacks = isCramped || amountWidth > width - CHART_AND_PADDING;
 
   return (
     <Card>
@@ -54,7 +67,7 @@ export const MeterCard = memo(function MeterCard({ ledger }: { ledger: Ledger })
         className="gap-3 active:opacity-60"
       >
         <View className="flex-row items-center gap-3">
-          <UtilityIcon utility={utility} />
+          {!isCramped && <UtilityIcon utility={utility} />}
           <View className="flex-1">
             <Heading numberOfLines={2}>{name}</Heading>
             <Muted>{daysSince === undefined ? t('home.noReadings') : t('home.daysSince', { count: daysSince })}</Muted>
@@ -63,9 +76,9 @@ export const MeterCard = memo(function MeterCard({ ledger }: { ledger: Ledger })
           <ChevronRight size={22} color={muted} />
         </View>
         {last && (
-          <View className="flex-row items-end gap-3">
-            <View className="flex-1 gap-2">
-              <MonthAmount entries={entriesInMonth(ledger, monthOf(today))} />
+          <View className={stacks ? 'gap-3' : 'flex-row items-end gap-3'}>
+            <View className={stacks ? 'gap-2' : 'flex-1 gap-2'}>
+              <MonthAmount last={thisMonth.at(-1)} amount={amount} />
               <View>
                 <Strong>{`${formatValues(last.values)} ${unit}`}</Strong>
                 <Muted>{t('home.lastReading')}</Muted>

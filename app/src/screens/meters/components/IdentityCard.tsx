@@ -8,11 +8,13 @@ import { Chips } from '@/components/fields/Chips';
 import { Field } from '@/components/fields/Field';
 import { TextField } from '@/components/fields/TextField';
 import { UTILITY_ICONS } from '@/components/TintedIcon';
+import { useRoom } from '@/theme/useRoom';
 import { presetOf, type MeterForm } from '../meter-form';
 
 export function IdentityCard({ isNew }: { isNew: boolean }): ReactElement {
   const { t } = useTranslation();
   const { control, getValues, setValue } = useFormContext<MeterForm>();
+  const { isCramped } = useRoom();
   const utility = useWatch({ control, name: 'utility' });
 
   /** Fills in what the user has not changed. */
@@ -37,15 +39,15 @@ export function IdentityCard({ isNew }: { isNew: boolean }): ReactElement {
           onChange={chooseUtility}
         />
       </Field>
-      <View className="flex-row gap-3">
-        <TextField control={control} name="name" label={t('meters.name')} className="flex-1" />
+      <View className={isCramped ? 'gap-4' : 'flex-row gap-3'}>
+        <TextField control={control} name="name" label={t('meters.name')} className={isCramped ? '' : 'flex-1'} />
         <TextField
           control={control}
           name="unit"
           label={t('meters.unit')}
           autoCapitalize="none"
           autoCorrect={false}
-          className="w-24"
+          className={isCramped ? '' : 'w-24'}
         />
       </View>
       <TextField

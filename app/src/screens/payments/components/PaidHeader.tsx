@@ -9,6 +9,7 @@ import { IconButton } from '@/components/Button';
 import { Chip } from '@/components/fields/Chips';
 import { Heading, Muted } from '@/components/Text';
 import { useMoney } from '@/stores/currency';
+import { useRoom } from '@/theme/useRoom';
 import { useProof } from '../proof/useProof';
 
 export type PaidView = 'list' | 'grid';
@@ -23,10 +24,11 @@ export function PaidHeader({ payments, view, onViewChange }: PaidHeaderProps): R
   const { t } = useTranslation();
   const money = useMoney();
   const proof = useProof(payments);
+  const { isCramped } = useRoom();
   const otherView = view === 'list' ? 'grid' : 'list';
   return (
-    <View className="flex-row items-center gap-2 pl-4 pt-2">
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-2 pl-4 pt-2">
+      <View className={isCramped ? 'w-full' : 'flex-1'}>
         <Heading className="text-2xl font-bold">{t('payments.paid.title')}</Heading>
         <Muted>{t('payments.paid.summary', { count: payments.length, total: money(totalPaid(payments)) })}</Muted>
       </View>

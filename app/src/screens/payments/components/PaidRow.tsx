@@ -31,8 +31,8 @@ const PICTURE_SIZE = 56;
 function GroupRow({ title, total }: { title: string; total: Fixed }): ReactElement {
   const money = useMoney();
   return (
-    <View className="flex-row gap-3 px-4 pb-2 pt-5">
-      <Muted role="heading" className="flex-1 font-medium">
+    <View className="flex-row flex-wrap gap-x-3 px-4 pb-2 pt-5">
+      <Muted role="heading" className="max-w-full grow font-medium">
         {title}
       </Muted>
       <Muted className="font-medium">{money(total)}</Muted>
@@ -81,8 +81,8 @@ function PaymentRow({ payment, isFirst, isLast }: Extract<PaidItem, { kind: 'pay
         >
           <View className="size-14">{photos.length === 0 && icon}</View>
           <View className="flex-1">
-            <View className="flex-row items-center gap-2">
-              <Body numberOfLines={1} className="flex-1 font-medium">
+            <View className="flex-row flex-wrap items-center gap-x-2">
+              <Body numberOfLines={2} className="max-w-full grow font-medium">
                 {shortMeterNamesOf(parts)}
               </Body>
               <Strong>{money(total)}</Strong>

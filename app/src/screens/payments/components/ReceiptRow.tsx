@@ -7,6 +7,9 @@ import { Muted } from '@/components/Text';
 import { useMoney } from '@/stores/currency';
 import { GRID_COLUMNS, type Receipt } from '../paid-items';
 
+// A tile is a third of the screen whatever the text size. The viewer has the same facts in large.
+const IN_TILE = { maxFontSizeMultiplier: 1.2 };
+
 function ReceiptTile({ payment: { day, parts, total }, photo, among }: Receipt): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
@@ -19,12 +22,14 @@ function ReceiptTile({ payment: { day, parts, total }, photo, among }: Receipt):
         className="aspect-square h-auto w-full rounded-2xl"
       />
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-1 px-1 pt-1">
-        <Muted tone="normal" className="font-semibold">
+        <Muted {...IN_TILE} tone="normal" className="font-semibold">
           {money(total)}
         </Muted>
-        <Muted className="text-xs">{formatShortDay(day)}</Muted>
+        <Muted {...IN_TILE} className="text-xs">
+          {formatShortDay(day)}
+        </Muted>
       </View>
-      <Muted numberOfLines={1} className="px-1 text-xs">
+      <Muted {...IN_TILE} numberOfLines={1} className="px-1 text-xs">
         {shortMeterNamesOf(parts)}
       </Muted>
     </>

@@ -5,6 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { IconButton } from '@/components/Button';
+import { useLiveRegion } from '@/components/feedback/announce';
+import { PINNED_TEXT } from '@/theme/useRoom';
 
 interface ViewerHeaderProps {
   index: number;
@@ -17,11 +19,18 @@ const ON_BLACK = { color: 'white', className: 'bg-white/15' };
 
 export function ViewerHeader({ index, count, onTurn, onClose }: ViewerHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const position = t('photos.numbered', { number: index + 1, count });
+  useLiveRegion(position);
   return (
     <View className="flex-row items-center gap-2 px-4 py-3">
       <IconButton {...ON_BLACK} icon={X} label={t('common.close')} onPress={onClose} />
-      <Text role="heading" aria-live="polite" className="flex-1 pl-1 text-base font-semibold tabular-nums text-white">
-        {t('photos.numbered', { number: index + 1, count })}
+      <Text
+        {...PINNED_TEXT}
+        role="heading"
+        aria-live="polite"
+        className="flex-1 pl-1 text-base font-semibold tabular-nums text-white"
+      >
+        {position}
       </Text>
       {count > 1 && (
         <>

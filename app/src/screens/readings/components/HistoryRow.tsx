@@ -36,8 +36,8 @@ export const HistoryRow = memo(function HistoryRow({
     <View className={cn('overflow-hidden bg-surface', isFirst && 'rounded-t-3xl', isLast && 'rounded-b-3xl')}>
       {!isFirst && <View className="mx-4 h-px bg-separator" />}
       <Pressable role="button" onPress={() => onOpen(reading.id)} className="px-4 pt-3 pb-1.5 active:bg-fill">
-        <View className="flex-row items-center gap-2">
-          <Strong className="flex-1">{formatDay(reading.takenOn)}</Strong>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Strong className="max-w-full grow">{formatDay(reading.takenOn)}</Strong>
           <UnsyncedMark table="reading" id={reading.id} />
           {amount !== null && <Strong>{money(amount)}</Strong>}
           {status === 'no-tariff' && <Strong tone="warning">{t('common.setTariff')}</Strong>}

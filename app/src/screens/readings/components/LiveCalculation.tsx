@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
+import { useLiveRegion } from '@/components/feedback/announce';
 import { Calculation } from '@/components/ledger/Calculation';
 import { formatConsumption } from '@/components/meter-text';
 import { Muted, Strong } from '@/components/Text';
 import { useMoney } from '@/stores/currency';
+import { PINNED_TEXT } from '@/theme/useRoom';
 import type { ReadingEditor } from '../hooks/useReadingEditor';
 import { PriceNotices } from './PriceNotices';
 
@@ -35,11 +37,16 @@ export function LiveCalculation({ editor: { entry, others, typed } }: { editor: 
 /** The result in one line, for when the keyboard covers the calculation. */
 export function LiveAmount({ entry, unit }: { entry: Entry | null; unit: string }): ReactElement | null {
   const money = useMoney();
-  if (!entry?.consumption) return null;
+  const used = entry?.consumption ? formatConsumption(entry.consumption, unit) : '';
+  const amount = entry && entry.amount !== null ? money(entry.amount) : '';
+  useLiveRegion(`${used} ${amount}`.trim());
+  if (!used) return null;
   return (
     <View aria-live="polite" className="flex-row items-center justify-between gap-3 px-2">
-      <Muted className="shrink">{formatConsumption(entry.consumption, unit)}</Muted>
-      {entry.amount !== null && <Strong>{money(entry.amount)}</Strong>}
+      <Muted {...PINNED_TEXT} className="shrink">
+        {used}
+      </Muted>
+      <Strong {...PINNED_TEXT}>{amount}</Strong>
     </View>
   );
 }

@@ -50,6 +50,7 @@ export function ValuesCard({
             submitBehavior="submit"
             blurOnSubmit={false}
             onSubmitEditing={() => (isLast ? onDone() : inputs.current[zone + 1]?.focus())}
+            maxFontSizeMultiplier={1.4}
             inputClassName="min-h-14 text-2xl font-semibold tabular-nums"
           />
         );

@@ -2,8 +2,8 @@ import type { Fields, Meter } from '@meters/core';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FieldError } from '@/components/fields/Field';
 import { CheckRow, ListSection } from '@/components/List';
-import { Muted } from '@/components/Text';
 import { UtilityIcon } from '@/components/TintedIcon';
 import { useRows } from '@/stores/shown-rows';
 
@@ -32,10 +32,8 @@ export function MeterChecklist({
           />
         ))}
       </ListSection>
-      {fieldState.error && (
-        <Muted role="alert" tone="danger" className="-mt-2 px-4">
-          {fieldState.error.message}
-        </Muted>
+      {fieldState.error?.message && (
+        <FieldError label={t('reminders.meters')} error={fieldState.error.message} className="-mt-2 px-4" />
       )}
     </>
   );

@@ -12,6 +12,7 @@ import { formatNumber } from '@/lib/format';
 import { useToday } from '@/lib/today';
 import { useCurrency, useMoney } from '@/stores/currency';
 import { usePalette } from '@/theme/usePalette';
+import { useRoom } from '@/theme/useRoom';
 import { formatRounded, shareOf, spanName, subjectName } from '../text';
 
 const KINDS = ['month', 'year'] as const;
@@ -55,7 +56,9 @@ function CostTile({ name, forecast }: { name: string; forecast: Forecast | null 
       <Muted className="font-medium">{name}</Muted>
       {forecast ? (
         <>
-          <Strong className="text-2xl font-bold tracking-tight">≈ {roughly(forecast.expected)}</Strong>
+          <Strong maxFontSizeMultiplier={1.4} className="text-2xl font-bold tracking-tight">
+            ≈ {roughly(forecast.expected)}
+          </Strong>
           {forecast.actual > 0n && (
             <RowBar parts={[{ share: shareOf(forecast.actual, forecast.expected), color: link }]} />
           )}
@@ -82,6 +85,9 @@ export const ForecastCard = memo(function ForecastCard({
 }): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
+  // With very large text a name takes a line of its own, over its figures.
+  const { isCramped } = useRoom();
+  const nameColumn = isCramped ? 'w-full' : 'flex-3';
   const periods = KINDS.map((kind) => periodAround(kind, today));
   const foresee = (subject: Subject): (Forecast | null)[] =>
     periods.map((period) => forecastOf(subject, period, today));
@@ -115,16 +121,16 @@ export const ForecastCard = memo(function ForecastCard({
         </View>
       )}
       <View role="table" aria-label={t('statistics.forecast.title')} className="gap-2.5">
-        <View role="row" className="flex-row gap-2">
+        <View role="row" className="flex-row flex-wrap gap-x-2">
           {[t('statistics.forecast.consumption'), ...headings].map((heading, index) => (
-            <View key={heading} role="columnheader" className={index === 0 ? 'flex-3' : 'flex-2 items-end'}>
+            <View key={heading} role="columnheader" className={index === 0 ? nameColumn : 'flex-2 items-end'}>
               <Muted className="text-xs font-semibold">{heading}</Muted>
             </View>
           ))}
         </View>
         {rows.map(({ subject, forecasts }) => (
-          <View key={subject.key} accessible role="row" className="flex-row items-center gap-2">
-            <View role="rowheader" className="flex-3 flex-row items-center gap-2">
+          <View key={subject.key} accessible role="row" className="flex-row flex-wrap items-center gap-x-2">
+            <View role="rowheader" className={`${nameColumn} flex-row items-center gap-2`}>
               {subject.quantity && <UtilityIcon utility={subject.quantity.utility} size={28} />}
               <View className="flex-1">
                 <Muted tone="normal">{subjectName(subject)}</Muted>

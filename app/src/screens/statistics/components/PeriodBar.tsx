@@ -6,10 +6,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/Button';
+import { useLiveRegion } from '@/components/feedback/announce';
 import { Segmented } from '@/components/fields/Segmented';
 import { Strong } from '@/components/Text';
 import { COLUMN } from '@/layouts/column';
 import { usePalette } from '@/theme/usePalette';
+import { PINNED_TEXT } from '@/theme/useRoom';
 import type { PeriodChoice } from '../hooks/usePeriod';
 import { PeriodSheet } from '../Period.sheet';
 import { spanName } from '../text';
@@ -23,6 +25,7 @@ export function PeriodBar({ period, show, setKind, extent }: PeriodChoice & { ex
   const { muted } = usePalette();
   const { width, fontScale } = useWindowDimensions();
   const [choosing, setChoosing] = useState(false);
+  useLiveRegion(spanName(period));
   const { kind } = period;
   const roomy = width >= ROOMY_WIDTH;
   return (
@@ -41,7 +44,7 @@ export function PeriodBar({ period, show, setKind, extent }: PeriodChoice & { ex
           onPress={() => setChoosing(true)}
           className="-mx-2 min-h-11 grow flex-row items-center justify-center gap-1 active:opacity-60"
         >
-          <Strong aria-live="polite" className={roomy ? '' : 'text-sm'}>
+          <Strong {...PINNED_TEXT} aria-live="polite" className={roomy ? '' : 'text-sm'}>
             {spanName(period, 'short')}
           </Strong>
           {roomy && <ChevronDown size={14} color={muted} />}
@@ -54,7 +57,7 @@ export function PeriodBar({ period, show, setKind, extent }: PeriodChoice & { ex
           onPress={() => show(stepPeriod(period, 1))}
         />
       </View>
-      <View style={{ width: 136 * fontScale }}>
+      <View style={{ width: 136 * Math.min(fontScale, PINNED_TEXT.maxFontSizeMultiplier) }}>
         <Segmented
           label={t('statistics.period.label')}
           options={KINDS.map((value) => ({ value, label: t(`statistics.period.${value}`) }))}

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { ListRow, ListSection } from '@/components/List';
-import { Muted } from '@/components/Text';
 import { formatDay } from '@/lib/format';
 import { useOpenReading } from '../hooks/useOpenReading';
 import { DOT } from '../text';
@@ -31,13 +30,7 @@ export function ReadingList({ title, readings, count, onMore, onLeave }: Reading
             key={entry.reading.id}
             title={formatDay(entry.reading.takenOn)}
             description={ledger.meter.name + DOT + note}
-            trailing={
-              value && (
-                <Muted tone="normal" className="max-w-1/2 text-right font-semibold">
-                  {value}
-                </Muted>
-              )
-            }
+            value={value}
             onPress={() => {
               onLeave();
               openReading(entry);

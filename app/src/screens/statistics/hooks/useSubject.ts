@@ -1,4 +1,4 @@
-import { toFloat, type Bucket, type Counting, type Fixed, type Subject } from '@meters/core';
+import { ONE, PLACES, toFloat, type Bucket, type Counting, type Fixed, type Subject } from '@meters/core';
 import { t } from 'i18next';
 import { z } from 'zod';
 import type { Bar } from '@/components/charts/bar-layout';
@@ -14,6 +14,9 @@ const consumptionCounting = definePreference<Counting>('statistics-consumption-c
 
 export const countingOf = ({ quantity }: Subject): Preference<Counting> =>
   quantity ? consumptionCounting : costCounting;
+
+/** As fine as a meter counts. A share of an interval has more places, which mean nothing. */
+const METER_PLACES = 3;
 
 /** How a subject is counted, named, coloured and printed. */
 export interface SubjectView {
@@ -60,7 +63,8 @@ export function useSubject(subject: Subject): SubjectView {
     color: quantity ? palette.utility[quantity.utility] : palette.link,
     counting: countingOf(subject).useValue(),
     format,
-    formatExact: (value) => (quantity ? `${formatQuantity(value)} ${quantity.unit}` : money(value)),
+    formatExact: (value) =>
+      quantity ? `${formatQuantity(value, value < ONE / 100n ? PLACES : METER_PLACES)} ${quantity.unit}` : money(value),
     describe,
     toBar,
   };
