@@ -48,6 +48,7 @@ test('acceptance 3: the next reading is priced at each key, and outlasts a reloa
   await startApp(page, home([twoZoneMeter({ '2024-07-20': [1000, 500] })]), { today });
   await see(page, 'No reading this month');
   await see(page, 'Read 31 days ago');
+  await expect(page.getByRole('button', { name: 'This month: no amount yet' })).toContainText('—');
   await addReading(page);
   await see(page, 'Previous: 1000 on Jul 20, 2024');
   await checkLook(page, 'reading-empty');
@@ -92,6 +93,7 @@ test('acceptance 5: each reading takes the tariff of its date', async ({ page })
   await tap(page, 'More');
   await checkLook(page, 'meter-menu');
   await tap(page, 'Add tariff');
+  await see(page, 'Now 3.00, since Jan 1, 2024');
   await fill(page, 'Price', '4');
   await fill(page, 'Valid from', '2024-07-01');
   await checkLook(page, 'tariff-editor');

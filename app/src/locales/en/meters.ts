@@ -62,6 +62,7 @@ export const meters = {
     editNote: 'If the price has changed, add a new tariff instead, so that older readings keep this one.',
     price: 'Price',
     zonePrice: '{{zone}} price',
+    inForce: 'Now {{price}}, since {{day}}',
     validFrom: 'Valid from',
     validFromHint: 'Readings from this date on use this price.',
     from: 'From {{day}}',

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { daySchema, makeRow, type Ledger, type Tariff } from '@meters/core';
+import { daySchema, makeRow, tariffOn, type Ledger, type Tariff } from '@meters/core';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -83,7 +83,7 @@ function TariffEditor(props: TariffEditorProps): ReactElement {
         footer={<Button label={t('common.save')} busy={form.formState.isSubmitting} onPress={submit} />}
       >
         <Card>
-          <TariffFields meter={meter} ledger={ledger} />
+          <TariffFields meter={meter} ledger={ledger} inForce={opened ? null : tariffOn(ledger, today())} />
         </Card>
         {opened && (
           <ListSection footnote={t('meters.tariff.editNote')}>

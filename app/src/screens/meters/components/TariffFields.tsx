@@ -1,4 +1,4 @@
-import { feeOn, price, toFixed, typicalMonth, type Ledger, type Meter } from '@meters/core';
+import { feeOn, price, toFixed, typicalMonth, type Ledger, type Meter, type Tariff } from '@meters/core';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { NumberField } from '@/components/fields/NumberField';
 import { readNumber } from '@/components/fields/typed-number-schema';
 import { formatConsumption, zoneName } from '@/components/meter-text';
 import { Notice } from '@/components/Notice';
-import { formatTyped } from '@/lib/format';
+import { formatDay, formatRate, formatTyped } from '@/lib/format';
 import { useCurrency, useMoney } from '@/stores/currency';
 import type { TariffForm } from '../tariff-form';
 import { GasPriceHelper } from './GasPriceHelper';
@@ -16,9 +16,11 @@ interface TariffFieldsProps {
   meter: Pick<Meter, 'utility' | 'unit' | 'zoneCount' | 'zoneNames'>;
   /** None while the meter is being created. */
   ledger?: Ledger;
+  /** The version that a new one follows, for comparison. */
+  inForce?: Tariff | null;
 }
 
-export function TariffFields({ meter, ledger }: TariffFieldsProps): ReactElement {
+export function TariffFields({ meter, ledger, inForce }: TariffFieldsProps): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
   const currency = useCurrency();
@@ -41,6 +43,13 @@ export function TariffFields({ meter, ledger }: TariffFieldsProps): ReactElement
           name={`tariff.zoneRates.${zone}`}
           label={
             zoneCount > 1 ? t('meters.tariff.zonePrice', { zone: zoneName(meter, zone) }) : t('meters.tariff.price')
+          }
+          hint={
+            inForce &&
+            t('meters.tariff.inForce', {
+              price: formatRate(toFixed(inForce.zoneRates[zone] ?? '0')),
+              day: formatDay(inForce.validFrom),
+            })
           }
           suffix={unit ? `${currency}/${unit}` : currency}
           autoFocus={ledger !== undefined && zone === 0}
