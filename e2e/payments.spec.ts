@@ -59,6 +59,9 @@ test('a part payment leaves the rest due', async ({ page }) => {
   await tap(page, /Underpaid by \$34.50/);
   await see(page, 'The amount is $55.00, and $20.50 was paid.');
   await checkLook(page, 'payment-part');
+  await tap(page, /Mark the remaining/);
+  await see(page, /added to what was already paid/);
+  await tap(page, 'Back');
 
   await tap(page, 'Edit payment');
   await fill(page, 'Amount paid', '60');

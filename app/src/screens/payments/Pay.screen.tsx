@@ -14,6 +14,7 @@ import { photoContext, toEdits } from '@/components/payments/payment-edits';
 import { describeDue } from '@/components/payments/payment-text';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { usePhotoDraft } from '@/components/photos/usePhotoDraft';
+import { Muted } from '@/components/Text';
 import { UtilityIcon } from '@/components/TintedIcon';
 import { PageLayout } from '@/layouts/Page.layout';
 import { newId } from '@/lib/ids';
@@ -113,6 +114,7 @@ export function PayScreen({ route, navigation }: ScreenProps<'Pay'>): ReactEleme
       />
       <Card>
         <PaidFields form={form} fullAmount={total} asksAmount={alone !== undefined} />
+        {chosen.some(({ paid }) => paid > 0n) && <Muted>{t('payments.pay.addsToPart')}</Muted>}
       </Card>
       <Card>
         <PhotoField

@@ -31,16 +31,20 @@ const overview = ({ payments, money }: Proof): Markup => markup`
   )}</table>`;
 
 function paymentSection({ parts, total, wholeTotal, receipts }: ProvenPayment, money: MoneyFormat): Markup {
-  const when = paidWhen(parts);
   const figures = receipts.map(({ photo, dataUri }, index) =>
     receiptFigure(
       photo,
       dataUri,
-      t('payments.proof.receipt', { number: index + 1, count: receipts.length, meters: meterNamesOf(parts), when }),
+      t('payments.proof.receipt', {
+        number: index + 1,
+        count: receipts.length,
+        meters: meterNamesOf(parts),
+        period: periodOf(parts),
+      }),
     ),
   );
   return markup`<section>
-    <h2 class="spread"><span>${when}</span><span>${money(total)}</span></h2>
+    <h2 class="spread"><span>${paidWhen(parts)}</span><span>${money(total)}</span></h2>
     ${wholeTotal !== undefined && markup`<p class="quiet">${t('payments.proof.partOf', { total: money(wholeTotal) })}</p>`}
     ${parts.map((part) => readingSection(part, money))}
     ${receipts.length > 0 ? figures : markup`<p class="quiet">${t('payments.proof.noReceipt')}</p>`}
@@ -64,6 +68,7 @@ export function proofPage(proof: Proof): string {
       <p class="quiet">${t('payments.proof.madeOn', { day: formatDay(madeOn) })}</p>
     </div>
     ${household.addressLabel && markup`<p><bdi>${household.addressLabel}</bdi></p>`}
+    <p class="quiet">${t('payments.proof.inParts')}</p>
   </header>
   ${payments.length > 1 && overview(proof)}
   ${payments.map((payment) => paymentSection(payment, money))}
