@@ -1,4 +1,4 @@
-import { note, reminder, template, twoMeters, WATER } from '../app/test/messaging-data';
+import { newReading, note, reminder, template, twoMeters, WATER } from '../app/test/messaging-data';
 import { checkLook, expect, fill, see, startApp, tap, test } from './support/app';
 
 /** A headless browser has no notification centre, so this one keeps what it is given. */
@@ -25,7 +25,7 @@ async function advanceTo(page, time) {
 test('acceptance 7: a reminder set two minutes ahead appears at that time, and opens Send', async ({ page }) => {
   await standInNotifications(page, 'granted');
   await page.clock.install({ time: '2025-01-15T12:00:00+01:00' });
-  await startApp(page, [...twoMeters(), template()]);
+  await startApp(page, [...twoMeters(), newReading(), template()]);
   await tap(page, 'Settings');
   await tap(page, 'Reminders');
   await see(page, /reminders show only while this app is open/);
@@ -42,7 +42,7 @@ test('acceptance 7: a reminder set two minutes ahead appears at that time, and o
   await advanceTo(page, '2025-01-15T12:02:00');
   expect(await notified(page)).toEqual(['Time to send your readings: Electricity']);
   await page.evaluate(() => globalThis.notified[0].onclick());
-  await see(page, 'Electricity: 1100 / 550');
+  await see(page, 'Electricity: 1200 / 600');
 
   await advanceTo(page, '2025-02-01T12:00:00');
   await advanceTo(page, '2025-02-15T12:02:00');

@@ -1,5 +1,7 @@
 import { AWKWARD, mailTemplate, template, twoMeters } from '../app/test/messaging-data';
-import { checkLook, expect, field, fill, historyRow, see, shown, startApp, tap, test } from './support/app';
+import { checkLook, expect, field, fill, historyRow, home, see, shown, startApp, tap, test } from './support/app';
+
+const today = '2024-02-22';
 
 /** The link that this button opens. It is not followed, since the browser's own prompt would block the page. */
 async function linkOf(page, button) {
@@ -15,7 +17,7 @@ async function linkOf(page, button) {
 }
 
 test('acceptance 6: the preview reaches the composer, and "Sent" marks the reading', async ({ page }) => {
-  await startApp(page, [...twoMeters(), template(), mailTemplate({ name: 'Tax office' })]);
+  await startApp(page, [...twoMeters(), template(), mailTemplate({ name: 'Tax office' })], { today });
   await tap(page, 'Send');
   await tap(page, /Water/, 'checkbox');
   await see(page, 'Electricity: 1100 / 550');
@@ -32,7 +34,10 @@ test('acceptance 6: the preview reaches the composer, and "Sent" marks the readi
 
 test('awkward text reaches the mail app and the clipboard unchanged', async ({ page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  await startApp(page, [...twoMeters('{total}'), mailTemplate({ body: `${AWKWARD} {meter}` })], { path: '/send' });
+  await startApp(page, [...twoMeters('{total}'), mailTemplate({ body: `${AWKWARD} {meter}` })], {
+    path: '/send',
+    today,
+  });
   const { pathname, search } = new URL(await linkOf(page, 'Send by e-mail'));
   expect([pathname, ...search.split('&').map(decodeURIComponent)]).toEqual([
     'books@example.com',
@@ -43,11 +48,11 @@ test('awkward text reaches the mail app and the clipboard unchanged', async ({ p
   await see(page, 'Text copied');
   expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(`${AWKWARD} Electricity, {total}`);
   await tap(page, 'Not sent');
-  await expect(shown(page, /Sent \w+ \d/)).toHaveCount(0);
+  await expect(shown(page, /Already sent/)).toHaveCount(0);
 });
 
 test('a first template is written with the palette and is then ready to send', async ({ page }) => {
-  await startApp(page, twoMeters(), { path: '/send' });
+  await startApp(page, twoMeters(), { path: '/send', today });
   await checkLook(page, 'send-empty');
   await tap(page, 'New template');
   await see(page, /Electricity: 1100 \/ 550\s+Water: 12.5\s+Total: —/);
@@ -84,4 +89,26 @@ test('a first template is written with the palette and is then ready to send', a
   await tap(page, 'Manage templates');
   await see(page, 'E-mail to rent@example.com');
   await checkLook(page, 'templates');
+});
+
+test('an old or already sent reading goes into the message only when ticked', async ({ page }) => {
+  const meters = [
+    { name: 'Electricity', readings: { '2024-02-20': 1100 } },
+    { name: 'Gas', readings: { '2023-11-14': 500 } },
+    { name: 'Water', readings: { '2024-02-20': { values: 12, submittedAt: '2024-02-21T12:00:00.000Z' } } },
+  ];
+  await startApp(page, [...home(meters), template()], { path: '/send', today });
+  await see(page, 'Electricity: 1100');
+  await expect(page.getByRole('checkbox', { name: /Water.*Already sent on Feb 21, 2024/ })).not.toBeChecked();
+  await checkLook(page, 'send-doubts');
+  await tap(page, /Gas.*Read 100 days ago/, 'checkbox');
+  await see(page, 'Electricity, Gas: 1100, 500');
+
+  await startApp(page, [], { path: '/send', today: '2024-04-01' });
+  await see(page, /There is no new reading to send/);
+  await expect(page.getByRole('button', { name: 'Send by SMS' })).toBeDisabled();
+  await tap(page, 'Add reading');
+  await fill(page, 'Reading', '1200');
+  await tap(page, 'Save and send');
+  await see(page, 'Electricity: 1200');
 });

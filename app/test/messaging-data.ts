@@ -43,3 +43,7 @@ export const reminder = (fields = {}) =>
   insert('reminder', randomUUID(), { kind: 'submit', meterIds: [POWER], dayOfMonth: 20, time: '09:00', ...fields });
 
 export const note = (title, fields = {}) => insert('note', randomUUID(), { title, ...fields });
+
+/** A reading of the electricity meter that is new in the middle of January 2025. */
+export const newReading = () =>
+  insert('reading', randomUUID(), { meterId: POWER, takenOn: '2025-01-14', values: ['1200', '600'] });

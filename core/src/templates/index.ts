@@ -1,5 +1,6 @@
 export * from './insert-tag';
 export * from './keywords';
+export * from './ready-to-send';
 export * from './recipient';
 export * from './render-message';
 export * from './sms-length';

@@ -3,10 +3,10 @@ export const send = {
   template: 'Template',
   manageTemplates: 'Manage templates',
   meters: 'Meters',
-  reading: '{{values}} on {{day}}',
-  sentOn: 'Sent {{day}}',
+  sentOn: 'Already sent on {{day}}',
   noReading: 'No reading yet',
   chooseMeter: 'Choose at least one meter.',
+  nothingNew: 'There is no new reading to send. Add one, or tick a meter to send its last reading anyway.',
   by: { sms: 'Send by SMS', email: 'Send by e-mail' },
   noTemplate: {
     title: 'Who gets your readings?',

@@ -6,7 +6,7 @@ import { App } from '@/App';
 import { navigation } from '@/navigation/navigation';
 import { reschedule } from '@/services/reminders/reschedule';
 import { currentStore } from '@/stores/scope';
-import { note, POWER, reminder, template, twoMeters, WATER } from '../../../test/messaging-data';
+import { newReading, note, POWER, reminder, template, twoMeters, WATER } from '../../../test/messaging-data';
 import { fill, pick, restartApp, see, startApp, tap } from '../../../test/start-app';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openSettings: jest.fn() }));
@@ -41,7 +41,7 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 test('acceptance 7: a reminder set two minutes ahead is handed to the system for that time', async () => {
-  await openReminders([template()]);
+  await openReminders([newReading(), template()]);
   await tap('New reminder');
   await tap('Send readings', 'radio');
   await tap(/Water/, 'checkbox');
@@ -61,7 +61,7 @@ test('acceptance 7: a reminder set two minutes ahead is handed to the system for
   expect(Notifications.setNotificationChannelAsync.mock.lastCall?.[0]).toBe(Platform.select({ android: 'reminders' }));
 
   await act(async () => system.tapListeners.forEach((listener) => listener(tapOn(pending()[0]))));
-  await see('Electricity: 1100 / 550');
+  await see('Electricity: 1200 / 600');
 });
 
 test('acceptance 8: without permission a banner links to settings, and reminders wait for it', async () => {

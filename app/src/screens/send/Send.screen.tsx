@@ -16,6 +16,7 @@ import { MessagePreview } from '../templates/components/MessagePreview';
 import { useMessage } from '../templates/hooks/useMessage';
 import { chosenTemplateId, describeTemplate, useTemplates } from '../templates/hooks/useTemplates';
 import { MeterChoices } from './components/MeterChoices';
+import { NothingChosen } from './components/NothingChosen';
 import { useMeterChoices, type MeterChoice } from './hooks/useMeterChoices';
 import { sendMessage } from './send-message';
 
@@ -85,7 +86,7 @@ function SendForm({ templates, template, choices }: SendFormProps): ReactElement
       {chosen.length > 0 ? (
         <MessagePreview channel={template.channel} message={message} />
       ) : (
-        <Notice text={t('send.chooseMeter')} />
+        <NothingChosen choices={choices} />
       )}
     </SendPage>
   );

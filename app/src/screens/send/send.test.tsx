@@ -10,6 +10,15 @@ import { navigation } from '@/navigation/navigation';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
+beforeEach(() =>
+  jest.useFakeTimers({
+    now: new Date('2024-02-22T12:00'),
+    advanceTimers: true,
+    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask', 'performance'],
+  }),
+);
+afterEach(() => jest.useRealTimers());
+
 const entries = () => [...shownRows.getState().ledgers.values()].flatMap((ledger) => ledger.entries);
 
 const submitted = () => entries().flatMap(({ reading }) => (reading.submittedAt ? reading.values.join(' / ') : []));

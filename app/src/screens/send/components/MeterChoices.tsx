@@ -1,33 +1,39 @@
-import { localDay, type MessageReading } from '@meters/core';
+import { daysBetween, localDay, type Reading } from '@meters/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckRow, ListSection } from '@/components/List';
+import { describeReading } from '@/components/meter-text';
 import { UtilityIcon } from '@/components/TintedIcon';
-import { formatDay, formatValues } from '@/lib/format';
+import { formatDay } from '@/lib/format';
+import { useToday } from '@/lib/today';
 import type { MeterChoice } from '../hooks/useMeterChoices';
 
 export function MeterChoices({ choices }: { choices: readonly MeterChoice[] }): ReactElement {
   const { t } = useTranslation();
+  const today = useToday();
   const spansHouseholds = new Set(choices.map(({ meter }) => meter.householdId)).size > 1;
 
-  function describe({ householdName, entry }: MessageReading): string {
-    const { values, takenOn, submittedAt } = entry.reading;
-    const lines = [
-      spansHouseholds && householdName,
-      t('send.reading', { values: formatValues(values), day: formatDay(takenOn) }),
-      submittedAt && t('send.sentOn', { day: formatDay(localDay(new Date(submittedAt))) }),
-    ];
-    return lines.filter(Boolean).join('\n');
+  function describeDoubt({ takenOn, submittedAt }: Reading, doubt: MeterChoice['doubt']): string | null {
+    if (submittedAt) return t('send.sentOn', { day: formatDay(localDay(new Date(submittedAt))) });
+    if (doubt === 'old') return t('home.daysSince', { count: daysBetween(takenOn, today) });
+    return doubt && t('readings.status.needs-review');
   }
 
   return (
     <ListSection title={t('send.meters')}>
-      {choices.map(({ meter, reading, chosen, choose }) => (
+      {choices.map(({ meter, reading, doubt, chosen, choose }) => (
         <CheckRow
           key={meter.id}
           leading={<UtilityIcon utility={meter.utility} />}
           title={meter.name}
-          description={reading ? describe(reading) : t('send.noReading')}
+          description={
+            reading
+              ? [spansHouseholds && reading.householdName, describeReading(reading.entry.reading)]
+                  .filter(Boolean)
+                  .join('\n')
+              : t('send.noReading')
+          }
+          warning={reading && describeDoubt(reading.entry.reading, doubt)}
           disabled={!reading}
           checked={chosen}
           onChange={choose}
