@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Caption, Figure } from '@/components/Text';
 import { TintedIcon } from '@/components/TintedIcon';
+import { fittingSize, PAGE_AND_CARD_PADDING } from '@/components/TotalFigure';
 
 export interface SummaryFigure {
   icon: LucideIcon;
@@ -14,9 +15,7 @@ export interface SummaryFigure {
   onPress: () => void;
 }
 
-const PAGE_AND_CARD_PADDING = 64;
 const ICON_AND_GAP = 48;
-const DIGIT_WIDTH_IN_EM = 0.62;
 const FONT_SIZE = { usual: 22, least: 15 };
 
 /** An amount must never wrap or be cut. The figures shrink to fit side by side, and below a readable size they stack. */
@@ -24,7 +23,7 @@ export function SummaryFigures({ figures }: { figures: readonly SummaryFigure[] 
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const longest = Math.max(...figures.map(({ value }) => value?.length ?? 1));
-  const fitting = (room: number): number => Math.min(FONT_SIZE.usual * fontScale, room / (longest * DIGIT_WIDTH_IN_EM));
+  const fitting = (room: number): number => Math.min(FONT_SIZE.usual * fontScale, fittingSize(longest, room));
   const sideBySide = fitting((width - PAGE_AND_CARD_PADDING) / figures.length);
   const stacks = sideBySide < FONT_SIZE.least * fontScale;
   const fontSize = stacks ? fitting(width - PAGE_AND_CARD_PADDING - ICON_AND_GAP) : sideBySide;

@@ -8,8 +8,9 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/List';
 import { describeDue } from '@/components/payments/payment-text';
-import { Caption, Figure, Heading, Muted } from '@/components/Text';
+import { Caption, Heading, Muted } from '@/components/Text';
 import { TintedIcon, UtilityIcon } from '@/components/TintedIcon';
+import { TotalFigure } from '@/components/TotalFigure';
 import { useMoney } from '@/stores/currency';
 import { usePalette } from '@/theme/usePalette';
 import { useAmountInRow } from '../hooks/useAmountInRow';
@@ -56,7 +57,7 @@ export function DueCard({ dues, ledgers, isFiltered }: DueCardProps): ReactEleme
     <Card className="gap-2 px-0">
       <View className="gap-0.5 px-4">
         <Caption role="heading">{t(isFiltered ? 'payments.due.matching' : 'payments.due.total')}</Caption>
-        <Figure className="text-4xl">{money(dueOn(dues))}</Figure>
+        <TotalFigure>{money(dueOn(dues))}</TotalFigure>
         {credits}
       </View>
       <View>

@@ -2,6 +2,7 @@ import type { Fixed } from '@meters/core';
 import type { ReactElement, ReactNode } from 'react';
 import { Card } from '@/components/Card';
 import { Figure } from '@/components/Text';
+import { TotalFigure } from '@/components/TotalFigure';
 import { useMoney } from '@/stores/currency';
 
 /** A payment's sum, large, over what explains it. */
@@ -9,7 +10,7 @@ export function TotalCard({ total, children }: { total: Fixed; children: ReactNo
   const money = useMoney();
   return (
     <Card className="items-center gap-2 py-6">
-      <Figure className="text-center text-4xl">{money(total)}</Figure>
+      <TotalFigure>{money(total)}</TotalFigure>
       {children}
     </Card>
   );

@@ -6,7 +6,8 @@ import { Pressable, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
-import { Caption, Figure, Muted, Strong } from '@/components/Text';
+import { Caption, Muted, Strong } from '@/components/Text';
+import { TotalFigure } from '@/components/TotalFigure';
 import { useFigureSheet } from '../Figure.sheet';
 import { countingOf, useSubject } from '../hooks/useSubject';
 import { comparedDays, spanName } from '../text';
@@ -37,9 +38,6 @@ function NoCost({ subject, period }: { subject: Subject; period: Period }): Reac
   );
 }
 
-/** Longer amounts than this would not fit a small phone at the largest size. */
-const LONGEST_LARGE = 11;
-
 export function CostTotalCard({ subject, period }: { subject: Subject; period: Period }): ReactElement {
   const { t } = useTranslation();
   const { counting, format } = useSubject(subject);
@@ -59,9 +57,7 @@ export function CostTotalCard({ subject, period }: { subject: Subject; period: P
           </View>
           <View className="flex-row flex-wrap items-end justify-between gap-x-4 gap-y-3">
             <View className="max-w-full gap-1.5">
-              <Figure className={format(figure.total).length > LONGEST_LARGE ? '' : 'text-4xl'}>
-                {format(figure.total)}
-              </Figure>
+              <TotalFigure>{format(figure.total)}</TotalFigure>
               {trend && <ChangeBadge movement={trend.total} against={trend.against} />}
             </View>
             <View className="max-w-full gap-2">
