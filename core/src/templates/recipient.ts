@@ -17,7 +17,10 @@ const DOMAIN = /^([a-z\d\u00c0-\uffff-]+\.)+[a-z\d\u00c0-\uffff-]{2,}$/i;
 
 function parsePhone(text: string): ParsedRecipient {
   // In "+44 (0)20 …" the zero is dialled only without the country code.
-  const address = text.replace(/^(\+\d{1,3}\s*)\(0\)/, '$1').replace(PHONE_PUNCTUATION, '');
+  const address = text
+    .replace(/^(tel|sms):/i, '')
+    .replace(/^(\+\d{1,3}\s*)\(0\)/, '$1')
+    .replace(PHONE_PUNCTUATION, '');
   if (!/^\+?\d*$/.test(address)) return { problem: 'not-a-number' };
   const digits = address.replace('+', '').length;
   if (digits < MIN_PHONE_DIGITS) return { problem: 'too-few-digits' };

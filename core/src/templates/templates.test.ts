@@ -136,6 +136,7 @@ test.each([
   ['sms', '12345', { address: '12345' }],
   ['sms', '\u202a+1 (555) 010\u20110199\u202c', { address: '+15550100199' }],
   ['sms', '+44 (0)20 7946 0000', { address: '+442079460000' }],
+  ['sms', 'tel:+1-555-0100', { address: '+15550100' }],
   ['sms', '+12-34', { problem: 'too-few-digits' }],
   ['sms', '', { problem: 'too-few-digits' }],
   ['sms', '12345, 67890', { problem: 'not-a-number' }],
