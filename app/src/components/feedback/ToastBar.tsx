@@ -7,13 +7,14 @@ import { Body, Strong } from '../Text';
 import { hideToast, useLatestToast, type ToastMessage } from './toast';
 
 function Bar({ text, isError, action, className }: ToastMessage & { className: string }): ReactElement {
+  const ink = isError ? 'text-white' : 'text-background';
   return (
     <View className={cn('w-full max-w-2xl self-center', className)}>
       <View
         role={isError ? 'alert' : 'status'}
-        className="flex-row items-center gap-3 rounded-2xl border border-muted/40 bg-default px-4"
+        className={cn('flex-row items-center gap-3 rounded-2xl px-4', isError ? 'bg-danger' : 'bg-foreground')}
       >
-        <Body tone={isError ? 'danger' : 'normal'} {...PINNED_TEXT} className="flex-1 py-2.5 font-medium">
+        <Body {...PINNED_TEXT} className={cn('flex-1 py-2.5 font-medium', ink)}>
           {text}
         </Body>
         {action && (
@@ -25,7 +26,7 @@ function Bar({ text, isError, action, className }: ToastMessage & { className: s
               action.onPress();
             }}
           >
-            <Strong tone="link" {...PINNED_TEXT}>
+            <Strong {...PINNED_TEXT} className={cn('underline', ink)}>
               {action.label}
             </Strong>
           </Pressable>

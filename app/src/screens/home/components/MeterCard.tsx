@@ -84,7 +84,7 @@ export const MeterCard = memo(function MeterCard({ ledger }: { ledger: Ledger })
                 <Muted>{t('home.lastReading')}</Muted>
               </View>
             </View>
-            <View aria-hidden className="pointer-events-none h-18 w-32.5">
+            <View aria-hidden className="pointer-events-none">
               <MeterSparkline ledger={ledger} />
             </View>
           </View>

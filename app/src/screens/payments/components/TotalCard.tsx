@@ -1,7 +1,6 @@
 import type { Fixed } from '@meters/core';
 import type { ReactElement, ReactNode } from 'react';
 import { Card } from '@/components/Card';
-import { Figure } from '@/components/Text';
 import { TotalFigure } from '@/components/TotalFigure';
 import { useMoney } from '@/stores/currency';
 
