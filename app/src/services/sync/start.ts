@@ -1,5 +1,5 @@
-import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
+import { onNetworkReturn } from '@/lib/network';
 import { currentScope, LOCAL_SCOPE } from '@/stores/scope';
 import { watchLinks } from '../account/links';
 import { finishInterruptedMove, joiningScope } from '../account/local-data';
@@ -20,15 +20,14 @@ export function startSync(): () => void {
   void resume();
 
   const stopWatchingLinks = watchLinks();
-  const subscriptions = [
-    AppState.addEventListener('change', (state) => void (state === 'active' && requestSync())),
-    addNetworkStateListener(({ isConnected }) => void (isConnected && requestSync())),
-  ];
+  const stopWatchingNetwork = onNetworkReturn(() => void requestSync());
+  const foreground = AppState.addEventListener('change', (state) => void (state === 'active' && requestSync()));
 
   return () => {
     stopped = true;
     stopWatchingLinks();
-    for (const subscription of subscriptions) subscription?.remove();
+    stopWatchingNetwork();
+    foreground?.remove();
     disconnect();
   };
 }
