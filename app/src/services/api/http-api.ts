@@ -16,9 +16,6 @@ const pageSchema = pullResponseSchema.refine(({ rows }) =>
   rows.every(({ table, fields }) => CHANGED_FIELDS[table].safeParse(fields).success),
 );
 
-// Named outright, or axios would label the form as URL-encoded, which Android refuses to send.
-const MULTIPART = { headers: { 'Content-Type': 'multipart/form-data' } };
-
 async function parsed<T>(schema: z.ZodType<T>, call: Promise<AxiosResponse>): Promise<T> {
   const { success, data } = schema.safeParse((await call).data);
   if (!success) throw new ApiError('bad-reply');
@@ -66,7 +63,7 @@ const accountApi = (http: AxiosInstance): AccountApi => ({
   push: async (changes) => (await parsed(pushResponseSchema, http.post('/sync/push', { changes }))).refused,
   pull: (since) => parsed(pageSchema, http.get('/sync/pull', { params: { since } })),
   async uploadPhoto(fields, file) {
-    await parsed(uploadResponseSchema, http.post('/attachments', formOf(fields, 'file', file), MULTIPART));
+    await parsed(uploadResponseSchema, http.post('/attachments', formOf(fields, 'file', file)));
   },
   async downloadPhoto(id, size) {
     const params = size === 'thumb' ? { size } : {};
@@ -77,8 +74,7 @@ const accountApi = (http: AxiosInstance): AccountApi => ({
     if (headers['content-type'] !== 'image/jpeg') throw new ApiError('bad-reply');
     return new Uint8Array(data);
   },
-  sendSupportMessage: (fields, screenshot) =>
-    accepted(http.post('/support', formOf(fields, 'screenshot', screenshot), MULTIPART)),
+  sendSupportMessage: (fields, screenshot) => accepted(http.post('/support', formOf(fields, 'screenshot', screenshot))),
   deleteAccount: () => accepted(http.delete('/account')),
 });
 
