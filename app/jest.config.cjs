@@ -33,4 +33,9 @@ const project = (platform) => {
   };
 };
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 120_000,
+  // Each file leaves a whole app as garbage. A worker that grows to 2 GB takes longer to exit than Jest waits.
+  workerIdleMemoryLimit: '500MB',
+};

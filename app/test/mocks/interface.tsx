@@ -76,3 +76,8 @@ jest.mock('@lodev09/react-native-true-sheet/reanimated', () => {
     }),
   };
 });
+
+// gifted-charts never stops the fade that it starts on mounting, whose frames would keep Jest's worker alive.
+afterAll(() => {
+  global.requestAnimationFrame = () => 0;
+});
