@@ -1,4 +1,4 @@
-import { localClockTime, localDay, localMoment, localNoon } from '@meters/core';
+import { localDay, localMoment, localNoon } from '@meters/core';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { Platform, Pressable, View } from 'react-native';
@@ -10,14 +10,21 @@ const ANY_DAY = '2000-01-01';
 
 /** iOS draws its own compact control. Android opens a dialog. */
 export function MomentInput({ mode, label, value, onChange, latestDay }: MomentInputProps): ReactElement {
-  const moment = mode === 'date' ? localNoon(value) : localMoment(ANY_DAY, value);
-  const picker = {
-    mode,
-    value: moment,
-    maximumDate: latestDay ? localMoment(latestDay, '23:59') : undefined,
-    onValueChange: (_event: unknown, picked: Date) =>
-      onChange(mode === 'date' ? localDay(picked) : localClockTime(picked)),
-  };
+  const picker =
+    mode === 'date'
+      ? {
+          mode,
+          value: localNoon(value),
+          maximumDate: latestDay ? localMoment(latestDay, '23:59') : undefined,
+          onValueChange: (_event: unknown, picked: Date) => onChange(localDay(picked)),
+        }
+      : {
+          mode,
+          // In a zone that has moved its clocks, the system and Hermes read a past moment an hour apart.
+          timeZoneName: 'UTC',
+          value: new Date(`${ANY_DAY}T${value}Z`),
+          onValueChange: (_event: unknown, picked: Date) => onChange(picked.toISOString().slice(11, 16)),
+        };
   if (Platform.OS === 'ios') {
     return (
       <View className="min-h-12 items-start justify-center">
@@ -25,7 +32,10 @@ export function MomentInput({ mode, label, value, onChange, latestDay }: MomentI
       </View>
     );
   }
-  const text = mode === 'date' ? formatDay(value) : formatMoment(moment, { hour: 'numeric', minute: '2-digit' });
+  const text =
+    mode === 'date'
+      ? formatDay(value)
+      : formatMoment(localMoment(ANY_DAY, value), { hour: 'numeric', minute: '2-digit' });
   return (
     <Pressable
       role="button"
