@@ -3,6 +3,7 @@ import { compareText, toFixed, type Fixed } from '../values';
 import { measure } from './consumption';
 import type { Entry, EntryStatus, Ledger } from './entry';
 import { feeCount, feeOn } from './fees';
+import { lastSoundEntry } from './lookup';
 import { price } from './pricing';
 
 const byEntryTime = (a: Reading | Tariff, b: Reading | Tariff): number =>
@@ -20,21 +21,38 @@ const unpriced = (
   consumption: readonly Fixed[] | null,
 ): Entry => ({ reading, status, previous, consumption, amount: null, tariff: null, fee: 0n });
 
-/** Turns a meter's live tariffs and readings, in any order, into entries in date order. */
-export function buildLedger(meter: Meter, liveTariffs: readonly Tariff[], liveReadings: readonly Reading[]): Ledger {
+/** An entry follows from the readings up to the next one, so those well before the first changed reading still hold. */
+function entriesThatHold(before: Ledger | undefined, meter: Meter, tariffs: Tariff[], readings: Reading[]): Entry[] {
+  if (before?.meter !== meter || before.tariffs.length !== tariffs.length) return [];
+  if (tariffs.some((tariff, index) => tariff !== before.tariffs[index])) return [];
+  let unchanged = 0;
+  while (unchanged < readings.length && before.entries[unchanged]?.reading === readings[unchanged]) unchanged++;
+  return before.entries.slice(0, Math.max(unchanged - 1, 0));
+}
+
+/**
+ * Turns a meter's live tariffs and readings, in any order, into entries in date order.
+ * `before`, an earlier ledger of the meter, only saves work.
+ */
+export function buildLedger(
+  meter: Meter,
+  liveTariffs: readonly Tariff[],
+  liveReadings: readonly Reading[],
+  before?: Ledger,
+): Ledger {
   const tariffs = [...liveTariffs].sort(byValidFrom);
   const readings = [...liveReadings].sort(byTakenOn);
   const onlyFee = meter.pastFees.length === 0 ? feeOn(meter, '') : null;
-  const entries: Entry[] = [];
+  const entries = entriesThatHold(before, meter, tariffs, readings);
 
-  let previous: Reading | null = null;
-  let previousValues: Fixed[] = [];
+  let previous = lastSoundEntry({ meter, tariffs, entries })?.reading ?? null;
+  let previousValues = previous?.values.map(toFixed) ?? [];
   let tariff: Tariff | null = null;
   let rates: Fixed[] = [];
   let tariffsPassed = 0;
   let comingTariff = tariffs[0];
 
-  for (let index = 0; index < readings.length; index++) {
+  for (let index = entries.length; index < readings.length; index++) {
     const reading = readings[index] as Reading;
     const { takenOn } = reading;
     if (readings[index + 1]?.takenOn === takenOn) {

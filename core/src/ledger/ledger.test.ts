@@ -4,6 +4,7 @@ import { ledgerOf } from '../../test/run-case';
 import { makeRow } from '../schemas';
 import { addDays, ONE, sum, toDecimal, toFixed, toMoney } from '../values';
 import {
+  buildLedger,
   calculationOf,
   changeFee,
   changeLedger,
@@ -61,6 +62,26 @@ describe('properties', () => {
           ledgerOf({ meter, readings: readings[0], tariffs: versions[0] }),
         );
       }),
+    );
+  });
+
+  test('a ledger built from an earlier one equals one built afresh', () => {
+    // Few days, so that many readings share one.
+    const crowded = anyReadings.map((all) => all.map((one) => ({ ...one, takenOn: `${one.takenOn.slice(0, 7)}-01` })));
+    const removed = fc.array(fc.nat(24), { maxLength: 2 });
+    fc.assert(
+      fc.property(crowded, anyTariffs, removed, removed, fc.nat(12), (readings, versions, first, second, dropped) => {
+        const whole = ledgerOf({ meter, readings, tariffs: versions });
+        const without = (gone) => whole.entries.flatMap(({ reading }, index) => (gone.includes(index) ? [] : reading));
+        const before = buildLedger(whole.meter, whole.tariffs, without(first));
+        const rows = [
+          dropped === 12 ? { ...whole.meter, fixedFee: '1' } : whole.meter,
+          whole.tariffs.filter((_, index) => index !== dropped),
+          without(second),
+        ];
+        expect(buildLedger(...rows, before)).toEqual(buildLedger(...rows));
+      }),
+      { numRuns: 300 },
     );
   });
 

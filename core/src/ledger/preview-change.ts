@@ -44,9 +44,10 @@ export function changeLedger(
   { meter, tariffs = [], readings = [], removedIds = [] }: LedgerChange,
 ): Ledger {
   return buildLedger(
-    { ...ledger.meter, ...meter },
+    meter ? { ...ledger.meter, ...meter } : ledger.meter,
     replaceRows(ledger.tariffs, tariffs, removedIds),
     replaceRows(readingsOf(ledger), readings, removedIds),
+    ledger,
   );
 }
 

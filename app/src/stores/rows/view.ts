@@ -53,10 +53,8 @@ function refreshLedgers(
     oldestFirst(meters).map((meter) => {
       const kept = before.get(meter.id);
       if (kept?.meter === meter && !staleMeters.has(meter.id)) return [meter.id, kept];
-      return [
-        meter.id,
-        buildLedger(meter, records.liveOfMeter('tariff', meter.id), records.liveOfMeter('reading', meter.id)),
-      ];
+      const tariffs = records.liveOfMeter('tariff', meter.id);
+      return [meter.id, buildLedger(meter, tariffs, records.liveOfMeter('reading', meter.id), kept)];
     }),
   );
 }
