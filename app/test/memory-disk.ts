@@ -1,3 +1,4 @@
+import { LogReader } from '../src/lib/disk-log';
 import { openRowStore } from '../src/stores/rows/row-store';
 
 export function memoryDisk(entries = []) {
@@ -13,6 +14,14 @@ export function memoryDisk(entries = []) {
     },
     erase: async () => contents.clear(),
   };
+}
+
+/** What a browser's log holds. Its pages are given oldest first. */
+export function replayLog(pages) {
+  const contents = new Map();
+  const reader = new LogReader((key, value) => contents.set(key, value));
+  [...pages].reverse().forEach((page) => reader.read(page));
+  return { contents, reader };
 }
 
 /** What a device holds after these edits. */

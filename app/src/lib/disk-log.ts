@@ -13,18 +13,31 @@ export function logPages(entries: readonly DiskWrite[]): string[] {
   return pages;
 }
 
-/** What the pages, oldest first, amount to, and whether writing that afresh would make them much quicker to read. */
-export function replayLog(pages: readonly string[]): { contents: Map<string, string>; isWasteful: boolean } {
-  const contents = new Map<string, string>();
-  let entries = 0;
-  for (const page of pages) {
+/** Takes a log's pages from the newest to the oldest, and hands over each entry that counts as soon as it is met. */
+export class LogReader {
+  private readonly latest = new Map<string, string>();
+  private pagesAndEntries = 0;
+
+  constructor(private readonly visit: (key: string, value: string) => void) {}
+
+  read(page: string): void {
     const lines = page.split('\n');
-    for (let index = 0; index < lines.length; index += 2, entries++) {
+    this.pagesAndEntries += 1 + lines.length / 2;
+    for (let index = 2 * Math.floor(lines.length / 2) - 2; index >= 0; index -= 2) {
       const key = lines[index] as string;
-      const value = lines[index + 1];
-      if (value) contents.set(key, value);
-      else contents.delete(key);
+      const value = lines[index + 1] as string;
+      if (this.latest.has(key)) continue;
+      this.latest.set(key, value);
+      if (value) this.visit(key, value);
     }
   }
-  return { contents, isWasteful: entries + pages.length > 1.25 * contents.size + ENTRIES_PER_PAGE };
+
+  /** Whether `freshPages` would be much quicker to read. */
+  isWasteful(): boolean {
+    return this.pagesAndEntries > 1.25 * this.latest.size + ENTRIES_PER_PAGE;
+  }
+
+  freshPages(): string[] {
+    return logPages([...this.latest].filter(([, value]) => value).reverse());
+  }
 }

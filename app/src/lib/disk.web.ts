@@ -1,5 +1,5 @@
 import { openDB, type IDBPObjectStore } from 'idb';
-import { logPages, replayLog } from './disk-log';
+import { LogReader, logPages } from './disk-log';
 import type { Disk, DiskWrite } from './disk.types';
 import { isDisplaced } from './only-window';
 
@@ -28,10 +28,12 @@ export async function openDisk(name: string): Promise<Disk> {
   return {
     async scan(visit) {
       const log = openLog();
-      const { contents, isWasteful } = replayLog(await log.getAll());
+      const reader = new LogReader(visit);
+      // All are asked for at once and come in that order, so the browser reads the next while one is parsed.
+      const newestFirst = (await log.getAllKeys()).reverse();
+      await Promise.all(newestFirst.map(async (key) => reader.read(await log.get(key))));
       // A rewrite that fails, as on a full disk, is rolled back and tried at the next launch.
-      void Promise.allSettled([isWasteful && rewrite(log, logPages([...contents])), log.transaction.done]);
-      contents.forEach((value, key) => visit(key, value));
+      void Promise.allSettled([reader.isWasteful() && rewrite(log, reader.freshPages()), log.transaction.done]);
     },
     async write(entries) {
       if (isDisplaced()) throw new Error('The app is open in another tab.');

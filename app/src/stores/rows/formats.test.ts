@@ -1,8 +1,7 @@
 import { TABLE_NAMES } from '@meters/core';
 import { expect, test } from 'vitest';
-import { replayLog } from '@/lib/disk-log';
 import formatOne from '../../../../e2e/fixtures/device-format-1.json';
-import { memoryDisk } from '../../../test/memory-disk';
+import { memoryDisk, replayLog } from '../../../test/memory-disk';
 import { openRowStore } from './row-store';
 
 test('the records of format 1 open whole, with their queue', async () => {

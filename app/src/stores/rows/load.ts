@@ -1,4 +1,4 @@
-import { TABLES, type TableName } from '@meters/core';
+import { TABLE_NAMES } from '@meters/core';
 import type { Disk, DiskWrite } from '@/lib/disk.types';
 import { parseRecord, type HeldRecord } from './record';
 
@@ -18,11 +18,14 @@ export interface Loaded {
   setAside: Record<string, string>;
 }
 
+/** Gives the name's own constant, which is quicker to look things up by than a part of a key. */
+const TABLE_NAMED = new Map<string, HeldRecord['table']>(TABLE_NAMES.map((table) => [table, table]));
+
 function readRecord(key: string, text: string): HeldRecord | null {
   const slash = key.indexOf('/');
-  const table = key.slice(0, slash);
+  const table = TABLE_NAMED.get(key.slice(0, slash));
   try {
-    return table in TABLES ? parseRecord(table as TableName, key.slice(slash + 1), text) : null;
+    return table ? parseRecord(table, key.slice(slash + 1), text) : null;
   } catch {
     return null;
   }
