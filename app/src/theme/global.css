@@ -20,6 +20,10 @@
       --danger-text: #b42028;
       --warning-text: #874d00;
       --success-text: #146c36;
+      --accent-pressed: #0055b3;
+      --default-pressed: #cfcfd5;
+      --danger-pressed: #a31f26;
+      --danger-soft-pressed: #c4262e14;
       --backdrop: #00000066;
       --surface-shadow: 0 0 #0000;
       --field-shadow: 0 0 #0000;
@@ -38,6 +42,10 @@
       --danger-text: #ff8a8a;
       --warning-text: #f5b84f;
       --success-text: #5bd48a;
+      --accent-pressed: #085cba;
+      --default-pressed: #42424a;
+      --danger-pressed: #ac282f;
+      --danger-soft-pressed: #cf303833;
       --backdrop: #000000b3;
       --surface-shadow: 0 0 #0000;
       --field-shadow: 0 0 #0000;
@@ -49,4 +57,10 @@
   --color-danger-text: var(--danger-text);
   --color-warning-text: var(--warning-text);
   --color-success-text: var(--success-text);
+
+  /* Buttons read these from script, which in a browser cannot resolve heroui's color-mix(). */
+  --color-accent-hover: var(--accent-pressed);
+  --color-default-hover: var(--default-pressed);
+  --color-danger-hover: var(--danger-pressed);
+  --color-danger-soft-hover: var(--danger-soft-pressed);
 }
