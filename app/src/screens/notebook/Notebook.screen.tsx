@@ -20,6 +20,8 @@ import { NoteCard } from './components/NoteCard';
 
 // A new or newly found note belongs in view at the top, not above what was showing.
 const FOLLOW_THE_TOP = { disabled: true };
+// As on a phone. A browser's default is twice this, and each key of a search redraws every card beyond the edge.
+const DRAWN_BEYOND_THE_EDGE = 250;
 
 function NoteList({ notes }: { notes: readonly Note[] }): ReactElement {
   const { t } = useTranslation();
@@ -49,6 +51,7 @@ function NoteList({ notes }: { notes: readonly Note[] }): ReactElement {
           <EmptyState icon={SearchX} title={t('notebook.noMatch.title')} text={t('notebook.noMatch.text')} />
         }
         contentContainerStyle={{ ...COLUMN, paddingTop: 8 }}
+        drawDistance={DRAWN_BEYOND_THE_EDGE}
         maintainVisibleContentPosition={FOLLOW_THE_TOP}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
