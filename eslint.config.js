@@ -20,6 +20,22 @@ const layer = (files, forbidden) => ({
     ],
   },
 });
+const hasComment = (source, node) => source.getCommentsInside(node).length > 0;
+const statementOf = (node) => (/Statement|Declaration/.test(node.type) ? node : statementOf(node.parent));
+
+/** A `catch` takes its error, to log it or pass it on, or else a comment says why it need not. */
+const explainedCatch = {
+  create({ sourceCode, report }) {
+    const check = (node, isExplained) =>
+      isExplained || report({ node, message: 'Log this error or pass it on, or say in a comment why it is dropped.' });
+    return {
+      'CatchClause[param=null]': (node) => check(node, hasComment(sourceCode, node)),
+      "CallExpression[callee.property.name='catch'] > :function[params.length=0]": (node) =>
+        check(node, sourceCode.getCommentsBefore(statementOf(node)).length > 0),
+    };
+  },
+};
+
 const folders = (...names) => `^(@/|(\\.\\./)+)(${names.join('|')})(/|$)`;
 const appFolders = (...names) => `${folders(...names)}|^@meters/server`;
 
@@ -77,10 +93,16 @@ export default defineConfig([
       ],
     },
   },
+  {
+    files: ['*/src/**'],
+    ignores: TESTS,
+    plugins: { own: { rules: { 'explained-catch': explainedCatch } } },
+    rules: { 'own/explained-catch': 'error' },
+  },
   layer(['core/src/**'], '^(@meters/|@/|node:|react|expo)'),
   layer(['app/src/**'], '^@meters/server'),
   layer(['app/src/{components,layouts}/**'], appFolders('screens')),
-  layer(['app/src/services/**'], appFolders('screens', 'components', 'layouts')),
+  layer(['app/src/services/**'], appFolders('screens', 'components', 'layouts', 'navigation')),
   layer(['app/src/stores/**'], appFolders('screens', 'components', 'layouts', 'navigation', 'services')),
   layer(['app/src/lib/**'], appFolders('screens', 'components', 'layouts', 'navigation', 'services', 'stores')),
   layer(['server/src/services/**'], folders('routes', 'middleware')),

@@ -9,6 +9,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { QuestionDialog } from '@/components/feedback/QuestionDialog';
 import { Toaster } from '@/components/feedback/Toaster';
 import { Root } from '@/navigation/Root';
+import { CrashBoundary } from '@/screens/launch/CrashBoundary';
 import { Launch } from '@/screens/launch/Launch.screen';
 
 // The library's toasts float over the page. Ours take room in it.
@@ -24,11 +25,13 @@ export function App(): ReactElement {
         <KeyboardProvider>
           <HeroUINativeProvider config={HERO_CONFIG}>
             <StatusBar style="auto" />
-            <Launch>
-              <Root />
-            </Launch>
-            <QuestionDialog />
-            <Toaster />
+            <CrashBoundary>
+              <Launch>
+                <Root />
+              </Launch>
+              <QuestionDialog />
+              <Toaster />
+            </CrashBoundary>
           </HeroUINativeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { SETTINGS_ID } from '@meters/core';
-import { insert } from '../src/stores/rows/edit';
+import { insert, SETTINGS_ID } from '@meters/core';
 
 const toValues = (values) => [values].flat().map(String);
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { insert } from '../src/stores/rows/edit';
+import { insert } from '@meters/core';
 import { home, twoZoneMeter } from './homes';
 
 export const POWER = randomUUID();

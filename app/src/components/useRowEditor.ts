@@ -1,10 +1,8 @@
-import type { Fields, Row } from '@meters/core';
+import { deletionOf, update, type Edit, type Fields, type Row } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useState } from 'react';
 import { newId } from '@/lib/ids';
-import { deletionOf } from '@/stores/rows/deletion';
-import { update, type Edit } from '@/stores/rows/edit';
 import { currentStore } from '@/stores/scope';
 import { confirmDeletion } from './feedback/ask';
 import { save } from './feedback/save';

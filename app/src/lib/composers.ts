@@ -1,14 +1,16 @@
 import * as MailComposer from 'expo-mail-composer';
 import * as SMS from 'expo-sms';
 import { Linking, Platform } from 'react-native';
+import { logError, logFailure } from './error-log';
 import { mailtoLink, type ComposerResult, type OutgoingMessage } from './message-links';
 
 async function present(isAvailable: () => Promise<boolean>, open: () => Promise<unknown>): Promise<ComposerResult> {
-  if (!(await isAvailable().catch(() => false))) return 'unavailable';
+  if (!(await isAvailable().catch(logFailure('find a composer')))) return 'unavailable';
   try {
     await open();
     return 'opened';
-  } catch {
+  } catch (error) {
+    logError('open a composer', error);
     // Android throws when no app is set. iOS throws after its composer has failed to send, and has said so.
     return Platform.OS === 'ios' ? 'opened' : 'unavailable';
   }

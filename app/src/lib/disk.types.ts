@@ -5,7 +5,7 @@ export type DiskWrite = readonly [key: string, value: string | null];
 export interface Disk {
   /** Hands over every entry, in no promised order. */
   scan(visit: (key: string, value: string) => void): Promise<void>;
-  /** Resolves once stored. Entries are written in order; a crash may keep only the first ones. */
+  /** Resolves once stored. A crash or a `StorageError` leaves none of the entries, however many there are. */
   write(entries: readonly DiskWrite[]): Promise<void>;
   erase(): Promise<void>;
 }

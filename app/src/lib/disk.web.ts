@@ -2,6 +2,7 @@ import { openDB, type IDBPObjectStore } from 'idb';
 import { LogReader, logPages } from './disk-log';
 import type { Disk, DiskWrite } from './disk.types';
 import { isDisplaced } from './only-window';
+import { asStorageError, StorageError } from './storage-error';
 
 // A log, as MMKV is: IndexedDB takes twenty times as long to store thousands of rows each under its own key.
 const RECORDS = 'records';
@@ -36,9 +37,13 @@ export async function openDisk(name: string): Promise<Disk> {
       void Promise.allSettled([reader.isWasteful() && rewrite(log, reader.freshPages()), log.transaction.done]);
     },
     async write(entries) {
-      if (isDisplaced()) throw new Error('The app is open in another tab.');
-      const log = openLog();
-      await Promise.all([append(log, entries), log.transaction.done]);
+      if (isDisplaced()) throw new StorageError('other-tab');
+      try {
+        const log = openLog();
+        await Promise.all([append(log, entries), log.transaction.done]);
+      } catch (error) {
+        throw asStorageError(error);
+      }
     },
     erase: () => database.clear(RECORDS),
   };

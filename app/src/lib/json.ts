@@ -5,6 +5,7 @@ export function parseJson<T>(schema: z.ZodType<T>, text: string | null | undefin
   try {
     return schema.parse(JSON.parse(text ?? ''));
   } catch {
+    // Callers treat a damaged text as an absent one.
     return undefined;
   }
 }

@@ -9,6 +9,7 @@ export function parseServerAddress(typed: string): string | null {
     const url = new URL(text.includes('://') ? text : `${HOME_NETWORK.test(text) ? 'http' : 'https'}://${text}`);
     return /^https?:$/.test(url.protocol) && url.hostname && !url.username ? url.origin : null;
   } catch {
+    // Throwing is how `URL` says that the text is no address.
     return null;
   }
 }

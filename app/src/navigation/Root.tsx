@@ -14,13 +14,11 @@ import { reminderRoutes } from '@/screens/reminders/routes';
 import { sendRoutes } from '@/screens/send/routes';
 import { settingsRoutes } from '@/screens/settings/routes';
 import { templateRoutes } from '@/screens/templates/routes';
-import { startPhotos } from '@/services/photos/start';
-import { startReminders } from '@/services/reminders/start';
-import { startSync } from '@/services/sync/start';
 import { useOpenScope } from '@/stores/scope';
 import { usePalette } from '@/theme/usePalette';
 import { navigation } from './navigation';
 import type { Routes, StackParams } from './routes';
+import { startServices } from './start-services';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -55,11 +53,8 @@ export function Root(): ReactElement {
   const [ready, setReady] = useState(false);
   const theme = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
-  // Services start once navigation can, since each may open a screen.
-  useEffect(() => {
-    const stops = ready ? [startSync(), startPhotos(), startReminders()] : [];
-    return () => stops.forEach((stop) => stop());
-  }, [ready]);
+  // Services start once navigation can, since what they report may open a screen.
+  useEffect(() => (ready ? startServices() : undefined), [ready]);
 
   return (
     <NavigationContainer

@@ -1,8 +1,7 @@
-import { SETTINGS_ID, type Fixed } from '@meters/core';
+import { insert, SETTINGS_ID, type Edit, type Fixed } from '@meters/core';
 import { useCallback } from 'react';
 import { formatMoney } from '@/lib/format';
 import { REGION_CURRENCY } from '@/lib/region';
-import { insert, type Edit } from './rows/edit';
 import { useRows } from './shown-rows';
 
 export const useCurrency = (): string => useRows(({ currency }) => currency ?? REGION_CURRENCY);

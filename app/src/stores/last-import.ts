@@ -1,8 +1,6 @@
-import { tableNameSchema, timestampSchema, type Ledger, type Reading } from '@meters/core';
+import { deletionOf, tableNameSchema, timestampSchema, type Edit, type Ledger, type Reading } from '@meters/core';
 import { z } from 'zod';
 import { definePreference } from './preferences';
-import { deletionOf } from './rows/deletion';
-import type { Edit } from './rows/edit';
 import type { RecordReader } from './rows/record-index';
 
 const lastImportSchema = z.object({

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { create } from 'zustand';
 import { openDisk } from '@/lib/disk';
 import type { Disk } from '@/lib/disk.types';
+import { logFailure } from '@/lib/error-log';
 import { parseJson } from '@/lib/json';
 
 /** A small value that stays on this device and belongs to no account. */
@@ -42,7 +43,7 @@ export function definePreference<T>(name: string, schema: z.ZodType<T>, initial:
   return {
     get: () => read(useStoredTexts.getState()),
     set,
-    remember: (value) => void set(value).catch(() => undefined),
+    remember: (value) => void set(value).catch(logFailure('remember a choice')),
     useValue: function useValue() {
       return useStoredTexts(read);
     },

@@ -1,35 +1,52 @@
-import { buildLedger, sampleHome, type Day } from '@meters/core';
+import {
+  EMPTY_VIEW,
+  refreshView,
+  RowIndex,
+  sampleHome,
+  type Day,
+  type Edit,
+  type KeyedRow,
+  type Row,
+  type RowReader,
+  type RowsView,
+  type TableName,
+} from '@meters/core';
 import { z } from 'zod';
 import { definePreference } from './preferences';
-import type { Edit } from './rows/edit';
-import { EMPTY_VIEW, type RowsView } from './rows/view';
 import { sampleSlips, type SampleSlip } from './sample-slips';
 
 /** The sample home lives only in memory, so it can be neither changed nor synced. */
 export const sampleShown = definePreference('sample-shown', z.boolean(), false);
 
-let built: { day: Day; view: RowsView; slips: SampleSlip[]; ids: ReadonlySet<unknown> } | undefined;
+let built: { day: Day; view: RowsView; slips: SampleSlip[]; rows: KeyedRow[]; ids: ReadonlySet<unknown> } | undefined;
+
+const keyed = <T extends TableName>(table: T, rows: readonly Row<T>[]): KeyedRow<T>[] =>
+  rows.map((row) => ({ table, id: row.id, row }));
+
+function indexOf(rows: readonly KeyedRow[], base?: RowReader): RowReader {
+  const index = new RowIndex(base);
+  rows.forEach((row) => index.put(row));
+  return index;
+}
 
 export function sampleView(day: Day): RowsView {
   if (built?.day === day) return built.view;
   const { household, meters, tariffs, readings } = sampleHome(day);
-  const ledgers = new Map(
-    meters.map((meter) => {
-      const ofMeter = ({ meterId }: { meterId: string }): boolean => meterId === meter.id;
-      return [meter.id, buildLedger(meter, tariffs.filter(ofMeter), readings.filter(ofMeter))];
-    }),
-  );
-  const slips = sampleSlips([...ledgers.values()]);
+  const home = [
+    ...keyed('household', [household]),
+    ...keyed('meter', meters),
+    ...keyed('tariff', tariffs),
+    ...keyed('reading', readings),
+  ];
+  const view = refreshView(EMPTY_VIEW, indexOf(home), home);
+  const slips = sampleSlips([...view.ledgers.values()]);
   const attachments = slips.map(({ attachment }) => attachment);
-  const view: RowsView = { ...EMPTY_VIEW, households: [household], ledgers, attachments };
-  built = {
-    day,
-    view,
-    slips,
-    ids: new Set([household, ...meters, ...tariffs, ...readings, ...view.attachments].map(({ id }) => id)),
-  };
-  return view;
+  const rows = [...home, ...keyed('attachment', attachments)];
+  built = { day, view: { ...view, attachments }, slips, rows, ids: new Set(rows.map(({ id }) => id)) };
+  return built.view;
 }
+
+export const withSampleRows = (own: RowReader): RowReader => indexOf(built?.rows ?? [], own);
 
 export const sampleSlipLines = (attachmentId: string): string[] =>
   built?.slips.find(({ attachment }) => attachment.id === attachmentId)?.lines ?? [];

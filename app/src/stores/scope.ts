@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { openDisk } from '@/lib/disk';
 import type { Disk } from '@/lib/disk.types';
+import { keepErrorLog } from './error-log';
 import { definePreference, loadPreferences } from './preferences';
 import { openRowStore, type RowStore } from './rows/row-store';
 
@@ -32,6 +33,7 @@ export async function switchScope(opened: OpenScope): Promise<void> {
 
 export async function openStoredData(): Promise<void> {
   await loadPreferences();
+  keepErrorLog();
   useOpenScope.setState(await openScope(lastScope.get()), true);
 }
 

@@ -1,7 +1,7 @@
+import { EMPTY_VIEW } from '@meters/core';
 import { createStore, useStore } from 'zustand';
 import { today } from '@/lib/today';
 import type { RowStoreState } from './rows/row-store';
-import { EMPTY_VIEW } from './rows/view';
 import { sampleShown, sampleView } from './sample';
 import { useOpenScope } from './scope';
 

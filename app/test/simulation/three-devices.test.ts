@@ -94,7 +94,9 @@ function checkNoEditIsMissing(writes, { records }) {
 
 async function checkReceipts(devices, account) {
   const { records, state } = devices[0].store;
-  const readings = [...state.getState().ledgers.keys()].flatMap((meterId) => records.liveOfMeter('reading', meterId));
+  const readings = [...state.getState().ledgers.keys()].flatMap((meterId) =>
+    records.liveWhere('reading', 'meterId', meterId),
+  );
   for (const { row } of records.all('attachment')) {
     const isNeeded = readings.some(
       ({ id, paymentId }) => id === row.ownerId || (paymentId && paymentId === row.paymentId),

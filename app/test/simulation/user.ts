@@ -1,6 +1,4 @@
-import { SETTINGS_ID } from '@meters/core';
-import { deletionOf } from '../../src/stores/rows/deletion';
-import { insert } from '../../src/stores/rows/edit';
+import { deletionOf, insert, SETTINGS_ID } from '@meters/core';
 
 const NEW_ROWS = {
   household: ({ word }) => ({ name: word() }),

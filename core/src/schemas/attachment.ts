@@ -25,4 +25,10 @@ export const attachmentTable = defineTable({
   }),
   defaults: { paymentId: null, storagePath: null, rotation: 0, orphaned: false, createdAt: null },
   groups: [['ownerType', 'ownerId', 'paymentId']],
+  parents: [
+    { field: 'ownerId', table: 'note' },
+    { field: 'ownerId', table: 'reading' },
+    { field: 'paymentId', table: 'reading', key: 'paymentId' },
+  ],
+  cascadeFlag: 'orphaned',
 });

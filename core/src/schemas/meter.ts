@@ -41,4 +41,5 @@ export const meterTable = defineTable({
     ['fixedFee', 'pastFees', 'feeBasis'],
     ['zoneCount', 'zoneNames'],
   ],
+  parents: [{ field: 'householdId', table: 'household' }],
 });

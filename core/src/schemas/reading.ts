@@ -42,4 +42,6 @@ export const readingTable = defineTable({
     ['takenOn', 'values', 'rollover', 'rolloverDigits', 'replacement', 'enteredAt'],
     ['paid', 'paidOn', 'paidAmount', 'paymentId'],
   ],
+  parents: [{ field: 'meterId', table: 'meter' }],
+  entered: ['takenOn', 'values'],
 });

@@ -12,4 +12,6 @@ export const tariffTable = defineTable({
   }),
   defaults: { enteredAt: null },
   groups: [['validFrom', 'zoneRates', 'enteredAt']],
+  parents: [{ field: 'meterId', table: 'meter' }],
+  entered: ['validFrom', 'zoneRates'],
 });

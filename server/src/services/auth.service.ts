@@ -96,6 +96,7 @@ export class AuthService {
 
   /** The account behind an access token. Its sign-in is looked up each time, so that ending one takes effect at once. */
   async authenticate(accessToken: string): Promise<string> {
+    // Whatever is wrong with a token, the answer is the same.
     const { sub, sid } = (await verify(accessToken, await this.key, 'HS256').catch(() => ({}))) as Partial<Claims>;
     if (!sub || !sid) throw unauthorized();
     const session = await this.db.selectFrom('session').select('userId').where('id', '=', sid).executeTakeFirst();

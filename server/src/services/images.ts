@@ -26,6 +26,7 @@ export async function readImage(file: File): Promise<{ full: Buffer; thumb: Buff
       full: format === 'jpeg' && !exif && !xmp ? upload : await image.jpeg({ quality: 90 }).toBuffer(),
     };
   } catch {
+    // The decoder's own words would mean nothing to the sender.
     const megapixels = WIRE_LIMITS.imagePixels / 1e6;
     throw new ApiError(
       'bad-image',

@@ -11,7 +11,7 @@ export interface Choice<T> {
   variant?: ButtonVariant;
 }
 
-export interface Question<T> {
+export interface Dialog<T> {
   title: string;
   text?: string;
   choices: readonly Choice<T>[];
@@ -19,14 +19,14 @@ export interface Question<T> {
   cancelLabel?: string | null;
 }
 
-export interface OpenQuestion extends Question<unknown> {
+export interface OpenQuestion extends Dialog<unknown> {
   answer(value: unknown): void;
 }
 
 export const useOpenQuestions = create<{ questions: OpenQuestion[] }>(() => ({ questions: [] }));
 
 /** Shows a dialog. Gives the chosen value, or nothing if it was dismissed. */
-export function ask<const T>(question: Question<T>): Promise<T | undefined> {
+export function ask<const T>(question: Dialog<T>): Promise<T | undefined> {
   Keyboard.dismiss();
   return new Promise((resolve) => {
     const open: OpenQuestion = {

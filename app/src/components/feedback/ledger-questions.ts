@@ -1,7 +1,14 @@
-import { FEE_BASES, type ChangePreview, type FeeBasis, type FeeQuestion, type Ledger } from '@meters/core';
+import {
+  FEE_BASES,
+  update,
+  type ChangePreview,
+  type Edit,
+  type FeeBasis,
+  type FeeQuestion,
+  type Ledger,
+} from '@meters/core';
 import { t } from 'i18next';
 import type { MoneyFormat } from '@/stores/currency';
-import { update, type Edit } from '@/stores/rows/edit';
 import { ask } from './ask';
 
 export const askFeeBasis = ({ readings, amounts }: FeeQuestion, money: MoneyFormat): Promise<FeeBasis | undefined> =>

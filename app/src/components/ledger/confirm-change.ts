@@ -1,7 +1,6 @@
-import { previewChange, type Ledger, type LedgerChange } from '@meters/core';
+import { previewChange, type Edit, type Ledger, type LedgerChange } from '@meters/core';
 import { t } from 'i18next';
 import type { MoneyFormat } from '@/stores/currency';
-import type { Edit } from '@/stores/rows/edit';
 import { ask } from '../feedback/ask';
 import { describeEffects, settleFeeBasis } from '../feedback/ledger-questions';
 

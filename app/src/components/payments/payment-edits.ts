@@ -1,7 +1,6 @@
-import type { PaymentEdits, PhotoContext, Reading } from '@meters/core';
+import type { Edit, PaymentEdits, PhotoContext, Reading } from '@meters/core';
 import type { PhotoHolder } from '@/services/photos/drafts';
 import { currentPhotos } from '@/stores/photos';
-import type { Edit } from '@/stores/rows/edit';
 import { currentStore } from '@/stores/scope';
 
 export const photoContext = (): PhotoContext => ({

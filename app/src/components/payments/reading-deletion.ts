@@ -1,8 +1,6 @@
-import { handOverPayment, paidOnEntry, type Entry, type Ledger } from '@meters/core';
+import { deletionOf, handOverPayment, paidOnEntry, type Edit, type Entry, type Ledger } from '@meters/core';
 import { t } from 'i18next';
 import { formatDay } from '@/lib/format';
-import { deletionOf } from '@/stores/rows/deletion';
-import type { Edit } from '@/stores/rows/edit';
 import { currentStore } from '@/stores/scope';
 import { photoContext, toEdits } from './payment-edits';
 

@@ -1,10 +1,17 @@
-import { paidFields, photosOfReadings, unpaidFields, type Fixed, type PaymentFields, type Reading } from '@meters/core';
+import {
+  paidFields,
+  photosOfReadings,
+  unpaidFields,
+  type Edit,
+  type Fixed,
+  type PaymentFields,
+  type Reading,
+} from '@meters/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { usePhotos } from '@/stores/photos';
-import type { Edit } from '@/stores/rows/edit';
 import { Card } from '../Card';
 import { toast } from '../feedback/toast';
 import { SwitchRow } from '../List';

@@ -1,3 +1,4 @@
+import type { Edit } from '@meters/core';
 import { t } from 'i18next';
 import { useEffect, useRef, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
@@ -17,7 +18,6 @@ import {
   type PhotoHolder,
 } from '@/services/photos/drafts';
 import { finishRestoring, forgetForm, restoredForm } from '@/services/photos/interrupted-form';
-import type { Edit } from '@/stores/rows/edit';
 import { ask } from '../feedback/ask';
 
 export interface PhotoDraft {

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { logFailure } from '@/lib/error-log';
 import { photoFiles } from '@/lib/photos/photo-files';
 import type { PhotoSize } from '@/lib/photos/types';
 import { findPhotoFile } from '@/services/photos/find-photo';
@@ -16,7 +17,7 @@ export function usePhotoUri(id: string, size: PhotoSize): string | null | undefi
     let wanted = true;
     const opening = findPhotoFile(id, size)
       .then((file) => file && photoFiles.open(file))
-      .catch(() => null);
+      .catch(logFailure('open a photo'));
     void opening.then((opened) => wanted && setFound({ id, uri: opened?.uri ?? null, round: attempt }));
     return () => {
       wanted = false;

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState, Keyboard } from 'react-native';
+import { logError } from '@/lib/error-log';
 import { choosePhotos, takePhoto } from '@/lib/photos/picker';
 import type { SourceImage } from '@/lib/photos/types';
 import { openAppSettings } from '@/lib/system-settings';
@@ -73,7 +74,8 @@ export function usePicking({ draft, limit, room, formState, onLeave }: PickingOp
       const sources = await askDevice(from);
       if (sources.length > room) tell({ text: t('photos.leftOut', { count: sources.length - room, limit }) });
       draft.add(sources.slice(0, room));
-    } catch {
+    } catch (error) {
+      logError('pick a photo', error);
       tell({ text: t('photos.pickFailed') });
     }
     setPicking(false);

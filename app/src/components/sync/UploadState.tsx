@@ -16,7 +16,7 @@ import { currentStore } from '@/stores/scope';
 import { useRows } from '@/stores/shown-rows';
 import { usePalette } from '@/theme/usePalette';
 import { Badge } from '../Badge';
-import { toast } from '../feedback/toast';
+import { toastFailure } from '../feedback/toast';
 import { Notice } from '../Notice';
 
 const ICONS = { pending: CloudOff, uploading: CloudUpload, uploaded: CloudCheck, failed: CloudAlert };
@@ -57,7 +57,7 @@ export function UploadState({ attachment, detailed }: UploadStateProps): ReactEl
     { label: t('sync.refused.retry'), onPress: syncNow },
     {
       label: t('sync.upload.saveCopy'),
-      onPress: () => saveCopy().catch(() => toast(t('sync.upload.copyFailed'), { isError: true })),
+      onPress: () => saveCopy().catch(toastFailure('save a photo', t('sync.upload.copyFailed'))),
     },
   ];
   return <Notice kind="danger" title={label} text={t(`sync.problem.${refusal}`)} actions={actions} />;

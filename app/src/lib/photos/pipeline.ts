@@ -1,3 +1,4 @@
+import { logFailure } from '../error-log';
 import { encodeJpeg } from './encode-jpeg';
 import { isCutShort, isJpeg, isPng, withoutMetadata } from './image-bytes';
 import { photoFiles } from './photo-files';
@@ -34,7 +35,7 @@ async function encodeAndWrite(scope: string, id: string, source: SourceImage): P
     await photoFiles.write({ scope, id, size: 'full' }, full.bytes);
     await photoFiles.write({ scope, id, size: 'thumb' }, thumb.bytes);
   } catch (cause) {
-    await photoFiles.remove(scope, id).catch(() => undefined);
+    await photoFiles.remove(scope, id).catch(logFailure('remove a photo'));
     throw new PhotoError('no-space', cause);
   }
   return { width: full.width, height: full.height };
@@ -48,6 +49,6 @@ let queue: Promise<unknown> = Promise.resolve();
  */
 export function storePhoto(scope: string, id: string, source: SourceImage): Promise<Dimensions> {
   const stored = queue.then(() => encodeAndWrite(scope, id, source));
-  queue = stored.catch(() => undefined);
+  queue = stored.catch(logFailure('store a photo'));
   return stored;
 }

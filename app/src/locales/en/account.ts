@@ -82,6 +82,8 @@ export const account = {
     title: 'Contact support',
     message: 'Message',
     screenshot: 'Screenshot (optional)',
+    addLog: 'Add the error log',
+    addLogDetail: 'What failed on this device and when. It holds nothing that you typed.',
     send: 'Send message',
     queued: 'Message saved. It is sent as soon as the server can be reached.',
     earlier: 'Your messages',

@@ -155,7 +155,7 @@ export const csv = {
     text_zero: 'No readings to export yet',
     text_one: '1 reading, with its cost and payment',
     text_other: '{{count, number}} readings, with costs and payments',
-    failed: 'The file could not be shared. Free some space and try again.',
+    failed: 'The file could not be shared. Try again.',
     importHint: 'To import readings, open a meter’s history.',
   },
 } as const;

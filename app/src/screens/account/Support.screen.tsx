@@ -22,6 +22,7 @@ import { requestSync } from '@/services/sync/connection';
 import { useAccount } from '@/stores/account';
 import { currentScope } from '@/stores/scope';
 import { reportFailure } from './account-actions';
+import { ErrorLogOffer } from './components/ErrorLogOffer';
 import { SignInOffer } from './components/SignInOffer';
 import { SupportMessages } from './components/SupportMessages';
 import { writeByMail } from './write-by-mail';
@@ -69,6 +70,7 @@ function SupportForm(): ReactElement {
           formState={() => ({ params: undefined, values: getValues('text') })}
         />
       </Card>
+      <ErrorLogOffer onAdd={(log) => setValue('text', `${getValues('text')}\n\n${log}`, { shouldDirty: true })} />
       <SupportMessages />
     </PageLayout>
   );
@@ -83,6 +85,7 @@ export function SupportScreen(): ReactElement {
         <Button label={t('account.support.byMail')} onPress={() => writeByMail().catch(reportFailure)} />
         <SignInOffer />
       </EmptyState>
+      <ErrorLogOffer onAdd={(log) => void writeByMail(log).catch(reportFailure)} />
     </PageLayout>
   );
 }

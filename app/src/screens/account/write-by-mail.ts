@@ -12,11 +12,11 @@ async function supportAddress(): Promise<string | null> {
   return process.env.EXPO_PUBLIC_SUPPORT_EMAIL || (server && (await httpApi(server).health()).supportEmail);
 }
 
-export async function writeByMail(): Promise<void> {
+export async function writeByMail(body = ''): Promise<void> {
   const address = await supportAddress();
   if (!address) return toast(t('account.support.noAddress'), { isError: true });
   const subject = t('settings.version', { version: APP_VERSION });
-  if ((await composeMail({ recipient: address, subject, body: '' })) === 'opened') return;
+  if ((await composeMail({ recipient: address, subject, body })) === 'opened') return;
   const copies = await ask({
     title: t('account.support.noMailApp'),
     text: t('account.support.writeTo', { address }),

@@ -1,10 +1,10 @@
-import type { ImportRows, Timestamp } from '@meters/core';
+import { insert, type Edit, type ImportRows, type Timestamp } from '@meters/core';
 import { t } from 'i18next';
 import { save } from '@/components/feedback/save';
+import { logFailure } from '@/lib/error-log';
 import { newId } from '@/lib/ids';
 import { nextPaint } from '@/lib/next-paint';
 import { importUndoEdits, lastImports } from '@/stores/last-import';
-import { insert, type Edit } from '@/stores/rows/edit';
 import { currentStore } from '@/stores/scope';
 
 // Each save rebuilds the meter's ledger, so their number is fixed and their size grows with the file.
@@ -34,7 +34,7 @@ export async function saveImport(job: ImportJob, onProgress: (saved: number) => 
     const undoPart = await save(start === 0 ? [...changes, ...inserts] : inserts);
     if (!undoPart) {
       // Should this fail too, "Undo the last import" still finds what was saved.
-      if (await store.edit(undo).catch(() => null)) lastImports.remember(earlier);
+      if (await store.edit(undo).catch(logFailure('undo an import'))) lastImports.remember(earlier);
       return false;
     }
     undo = undoPart.concat(undo);

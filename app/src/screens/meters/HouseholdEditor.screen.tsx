@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { householdTable } from '@meters/core';
+import { deletionOf, householdTable, insert, update } from '@meters/core';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -20,8 +20,6 @@ import { newId } from '@/lib/ids';
 import type { ScreenProps } from '@/navigation/routes';
 import { setCurrency, useCurrency } from '@/stores/currency';
 import { chosenHouseholdId, useLedgersOf } from '@/stores/household';
-import { deletionOf } from '@/stores/rows/deletion';
-import { insert, update } from '@/stores/rows/edit';
 import { currentStore } from '@/stores/scope';
 import { showSample, useRows } from '@/stores/shown-rows';
 import { HouseholdCsvSection } from '../csv/components/HouseholdCsvSection';

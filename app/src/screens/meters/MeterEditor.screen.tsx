@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { insert, update, type Edit } from '@meters/core';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,6 @@ import { today } from '@/lib/today';
 import type { ScreenProps } from '@/navigation/routes';
 import { useMoney } from '@/stores/currency';
 import { useHousehold, useLedger } from '@/stores/household';
-import { insert, update, type Edit } from '@/stores/rows/edit';
 import { CounterCard } from './components/CounterCard';
 import { FeeCard } from './components/FeeCard';
 import { IdentityCard } from './components/IdentityCard';

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { daySchema, makeRow, tariffOn, type Ledger, type Tariff } from '@meters/core';
+import { daySchema, insert, makeRow, tariffOn, update, type Ledger, type Tariff } from '@meters/core';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -18,7 +18,6 @@ import { nowOrAfter, today } from '@/lib/today';
 import type { ScreenProps } from '@/navigation/routes';
 import { useMoney } from '@/stores/currency';
 import { useLedger } from '@/stores/household';
-import { insert, update } from '@/stores/rows/edit';
 import { TariffFields } from './components/TariffFields';
 import { tariffFormOf, tariffSchema, type TariffForm } from './tariff-form';
 

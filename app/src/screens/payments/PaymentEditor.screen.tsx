@@ -1,4 +1,4 @@
-import { paidFields, type Payment } from '@meters/core';
+import { paidFields, update, type Payment } from '@meters/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -11,7 +11,6 @@ import { Muted } from '@/components/Text';
 import { MissingLayout } from '@/layouts/Missing.layout';
 import { PageLayout } from '@/layouts/Page.layout';
 import type { ScreenProps } from '@/navigation/routes';
-import { update } from '@/stores/rows/edit';
 import { usePayment } from './hooks/usePayment';
 
 function PaymentForm({ payment: { parts }, onSaved }: { payment: Payment; onSaved: () => void }): ReactElement {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { insert } from '@meters/core';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as picker from 'expo-image-picker';
@@ -11,7 +12,6 @@ import { navigation } from '@/navigation/navigation';
 import { addDraftPhotos } from '@/services/photos/drafts';
 import { setPhotoFetcher } from '@/services/photos/missing-photos';
 import { sweepPhotos } from '@/services/photos/sweep';
-import { insert } from '@/stores/rows/edit';
 import { currentScope, currentStore } from '@/stores/scope';
 import { ImageManipulator, unreleased } from '../../../test/image-manipulator';
 import * as images from '../../../test/images';

@@ -1,12 +1,12 @@
-import type { Attachment } from '@meters/core';
+import { update, type Attachment } from '@meters/core';
 import { t } from 'i18next';
 import { useMemo } from 'react';
 import { save } from '@/components/feedback/save';
 import { toast } from '@/components/feedback/toast';
+import { logError } from '@/lib/error-log';
 import { shareFile } from '@/lib/share-file';
 import { changeDraftPhoto, useDraftPhotos, type DraftPhoto } from '@/services/photos/drafts';
 import { exportPhoto } from '@/services/photos/find-photo';
-import { update } from '@/stores/rows/edit';
 import { useRows } from '@/stores/shown-rows';
 
 /** A photo with a row, or one that waits in a form for its Save. */
@@ -45,7 +45,8 @@ export async function sharePhoto(photo: ViewedPhoto, name: string): Promise<void
     const content = await exportPhoto(photo);
     if (content) await shareFile({ name: `${name}.jpg`, mimeType: 'image/jpeg', content });
     else toast(t('photos.missing.title'), { isError: true });
-  } catch {
+  } catch (error) {
+    logError('share a photo', error);
     toast(t('photos.shareFailed'), { isError: true });
   }
 }

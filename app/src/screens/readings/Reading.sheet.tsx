@@ -1,4 +1,4 @@
-import { daysBetween, readingOn, type Entry, type Ledger, type Reading } from '@meters/core';
+import { daysBetween, readingOn, update, type Entry, type Ledger, type Reading } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -19,7 +19,6 @@ import { Muted } from '@/components/Text';
 import { formatDay, formatMoment, formatValues } from '@/lib/format';
 import { nowOrAfter } from '@/lib/today';
 import { useMoney } from '@/stores/currency';
-import { update } from '@/stores/rows/edit';
 import { PriceNotices } from './components/PriceNotices';
 
 interface DetailsProps {

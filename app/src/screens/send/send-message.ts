@@ -1,15 +1,15 @@
-import type { Reading, Template } from '@meters/core';
+import { update, type Reading, type Template } from '@meters/core';
 import { setStringAsync } from 'expo-clipboard';
 import { t } from 'i18next';
 import { ask } from '@/components/feedback/ask';
 import { save } from '@/components/feedback/save';
 import { toast } from '@/components/feedback/toast';
 import { composeMail, composeSms } from '@/lib/composers';
+import { logFailure } from '@/lib/error-log';
 import type { OutgoingMessage } from '@/lib/message-links';
-import { update } from '@/stores/rows/edit';
 
 async function copy({ subject, body }: OutgoingMessage): Promise<void> {
-  const copied = await setStringAsync(subject ? `${subject}\n\n${body}` : body).catch(() => false);
+  const copied = await setStringAsync(subject ? `${subject}\n\n${body}` : body).catch(logFailure('copy a message'));
   toast(t(copied ? 'send.copied' : 'send.copyFailed'), { isError: !copied });
 }
 

@@ -3,22 +3,21 @@ import { Linking } from 'react-native';
 import { create } from 'zustand';
 import { openingUrl } from '@/lib/opened-from';
 import { parseServerAddress } from '@/lib/server-address';
-import { navigation } from '@/navigation/navigation';
 
 /** Held here and not in the route's parameters, which on the web would put the token in the address. */
 export const useOpenedLink = create<MailedLink | null>(() => null);
 
-function openLink(url: string | null): void {
+function openLink(url: string | null, onOpened: () => void): void {
   const link = parseMailedLink(url ?? '');
   const server = link && parseServerAddress(link.server);
   if (!server) return;
   useOpenedLink.setState({ ...link, server }, true);
-  navigation.navigate('MailedLink');
+  onOpened();
 }
 
-/** Shows each mailed link that opens the app. Nothing is spent until the user presses a button. Returns how to stop. */
-export function watchLinks(): () => void {
-  void openingUrl().then(openLink);
-  const subscription = Linking.addEventListener('url', ({ url }) => openLink(url));
+/** Reports each mailed link that opens the app. Nothing is spent until the user presses a button. Returns how to stop. */
+export function watchLinks(onOpened: () => void): () => void {
+  void openingUrl().then((url) => openLink(url, onOpened));
+  const subscription = Linking.addEventListener('url', ({ url }) => openLink(url, onOpened));
   return () => subscription.remove();
 }

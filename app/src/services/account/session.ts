@@ -1,4 +1,5 @@
 import type { SignIn } from '@meters/core';
+import { logFailure } from '@/lib/error-log';
 import { chosenServer, scopeOf, storeOwner } from '@/stores/account';
 import type { RowStore } from '@/stores/rows/row-store';
 import { currentScope, LOCAL_SCOPE, openScope, switchScope } from '@/stores/scope';
@@ -17,9 +18,7 @@ export type AskToJoin = (local: RowStore, account: RowStore) => Promise<boolean 
 
 /** Tells the server if it can be reached. Otherwise the sign-in expires there by itself. */
 export const endOnServer = (server: string, refreshToken: string): void =>
-  void httpApi(server)
-    .logout(refreshToken)
-    .catch(() => undefined);
+  void httpApi(server).logout(refreshToken).catch(logFailure('sign out on the server'));
 
 async function endCurrentSignIn(): Promise<void> {
   const { scope, store } = currentScope();

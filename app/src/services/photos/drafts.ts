@@ -1,9 +1,8 @@
-import type { Attachment } from '@meters/core';
+import { insert, type Attachment, type Edit } from '@meters/core';
 import { create } from 'zustand';
 import { newId } from '@/lib/ids';
 import { storePhoto } from '@/lib/photos/pipeline';
 import { PhotoError, type PhotoFault, type SourceImage } from '@/lib/photos/types';
-import { insert, type Edit } from '@/stores/rows/edit';
 import { currentScope } from '@/stores/scope';
 
 /** What it takes to show a photo, whether or not it has a row yet. */

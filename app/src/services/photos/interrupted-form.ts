@@ -1,7 +1,7 @@
 import { attachmentTable } from '@meters/core';
 import { z } from 'zod';
+import { logFailure } from '@/lib/error-log';
 import { newId } from '@/lib/ids';
-import { navigation } from '@/navigation/navigation';
 import { definePreference } from '@/stores/preferences';
 import { currentScope } from '@/stores/scope';
 import { holdDraftPhotos, storedDraftPhotos } from './drafts';
@@ -35,7 +35,7 @@ let restored: RestoredForm | null = null;
 export const rememberForm = (form: Omit<OpenForm, 'scope' | 'photos'>): Promise<void> =>
   openForm
     .set({ ...form, scope: currentScope().scope, photos: storedDraftPhotos(form.draftKey) })
-    .catch(() => undefined);
+    .catch(logFailure('remember a form'));
 
 export function forgetForm(draftKey: string): void {
   if (openForm.get()?.draftKey === draftKey) openForm.remember(null);
@@ -47,17 +47,17 @@ export function finishRestoring(): void {
   restored = null;
 }
 
-/** Reopens the form that was open when the app was ended. */
-export function restoreForm(): void {
+/** Takes up the form that was open when the app was ended, and says which screen holds it. */
+export function restoreForm(): Pick<OpenForm, 'screen' | 'params'> | null {
   const form = openForm.get();
-  if (!form) return;
+  if (!form) return null;
   openForm.remember(null);
   const { scope, store } = currentScope();
   const unsaved = form.photos.filter(({ id }) => !store.records.held('attachment', id));
-  if (form.scope !== scope || (unsaved.length === 0 && !form.isPicking)) return;
+  if (form.scope !== scope || (unsaved.length === 0 && !form.isPicking)) return null;
 
   const draftKey = newId();
   holdDraftPhotos(unsaved.map((photo) => ({ ...photo, draftKey, state: 'stored' })));
   restored = { draftKey, screen: form.screen, values: form.values };
-  navigation.reset({ routes: [{ name: 'Tabs' }, { name: form.screen, params: form.params }] });
+  return form;
 }

@@ -1,3 +1,4 @@
+import { logFailure } from '@/lib/error-log';
 import { photoFiles } from '@/lib/photos/photo-files';
 import type { Bytes, PhotoFile } from '@/lib/photos/types';
 import { create } from 'zustand';
@@ -33,7 +34,8 @@ export async function ensurePhotoFile(file: PhotoFile): Promise<boolean> {
   let running = downloads.get(key);
   if (!running) {
     running = download(file)
-      .catch(() => false)
+      .catch(logFailure('download a photo'))
+      .then(Boolean)
       .finally(() => downloads.delete(key));
     downloads.set(key, running);
   }

@@ -1,5 +1,6 @@
 import { planAlerts, summariseNote, type AlertRows, type AlertSource, type PlannedAlert } from '@meters/core';
 import { t } from 'i18next';
+import { logError, logFailure } from '@/lib/error-log';
 import type { LocalNotification } from '@/lib/notification-types';
 import { notifier } from '@/lib/notifications';
 import { useNotificationState } from '@/stores/notification-state';
@@ -56,13 +57,17 @@ export function reschedule(): Promise<void> {
       isWaiting = false;
       return applyPlan();
     })
-    .catch(() => useNotificationState.setState({ failed: true }));
+    .catch((error: unknown) => {
+      logError('schedule reminders', error);
+      useNotificationState.setState({ failed: true });
+    });
   return latest;
 }
 
 /** Shows the system's prompt, if it has one left to show. */
 export async function askForNotifications(): Promise<void> {
   // Whatever came of the prompt, rescheduling reads the permission afresh and reports a failure.
-  if (useNotificationState.getState().permission?.canAsk) await notifier.requestPermission().catch(() => undefined);
+  if (useNotificationState.getState().permission?.canAsk)
+    await notifier.requestPermission().catch(logFailure('ask for notifications'));
   await reschedule();
 }

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
+import { logFailure } from '@/lib/error-log';
 import { photoFiles } from '@/lib/photos/photo-files';
-import { navigation } from '@/navigation/navigation';
 import { storeOwner } from '@/stores/account';
 import { currentScope, currentStore } from '@/stores/scope';
 import { forgetTokens, readTokens, storeTokens } from '../account/tokens';
@@ -12,6 +12,11 @@ import { retryRefused } from './refused';
 import type { Holdings } from './uploads';
 
 export const useSyncStatus = create<SyncStatus>(() => IDLE);
+
+const endedSignIns = create<number>(() => 0);
+
+/** Calls back when the server ends the sign-in. Returns how to stop. */
+export const onSignInEnded = (listener: () => void): (() => void) => endedSignIns.subscribe(listener);
 
 let connection: { api: AccountApi; engine: SyncEngine } | undefined;
 /** Rises with each disconnection, so that what was begun before it can tell. */
@@ -26,7 +31,7 @@ export const requestSync = async (): Promise<void> => connection?.engine.sync();
 /** The sync that a user asks for, which also gives refused changes another try. */
 export async function syncNow(): Promise<void> {
   // If the device's storage refuses this, the sync says so.
-  await retryRefused(currentStore()).catch(() => undefined);
+  await retryRefused(currentStore()).catch(logFailure('retry refused changes'));
   await requestSync();
 }
 
@@ -36,7 +41,7 @@ function showStatus(status: SyncStatus): void {
   if (status.syncedAt !== before.syncedAt) retryMissingPhotos();
   if (status.problem === 'unauthorized' && before.problem !== 'unauthorized') {
     void forgetTokens();
-    navigation.navigate('SignIn');
+    endedSignIns.setState((count) => count + 1, true);
   }
 }
 
@@ -62,7 +67,7 @@ export async function connect(): Promise<void> {
 
   // A fresh access token that cannot be stored costs one more refresh at the next launch.
   const api = httpApi(account.server).account(tokens, (fresh) => {
-    if (isCurrent()) storeTokens(scope, fresh).catch(() => undefined);
+    if (isCurrent()) storeTokens(scope, fresh).catch(logFailure('store tokens'));
   });
   connection = { api, engine: startEngine(holdings, api, showStatus) };
   setPhotoFetcher(async ({ scope: wanted, id, size }) => {

@@ -1,5 +1,5 @@
-import { stateOfChange, TABLE_NAMES, WIRE_LIMITS, type Change, type Refusal } from '@meters/core';
-import { sameValue, type HeldRecord } from '@/stores/rows/record';
+import { sameValue, stateOfChange, TABLE_NAMES, WIRE_LIMITS, type Change, type Refusal } from '@meters/core';
+import { type HeldRecord } from '@/stores/rows/record';
 import type { RowStore } from '@/stores/rows/row-store';
 import { isRefusal, type AccountApi } from '../api/api';
 import { withConfirmed } from './records';

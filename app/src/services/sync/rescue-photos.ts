@@ -1,5 +1,5 @@
-import { heirOf, type Attachment } from '@meters/core';
-import { queueEdit, type Edit } from '@/stores/rows/edit';
+import { heirOf, type Attachment, type Edit } from '@meters/core';
+import { queueEdit } from '@/stores/rows/edit';
 import type { RowStore } from '@/stores/rows/row-store';
 
 function rescuesOf({ records, state }: RowStore): Edit[] {
@@ -11,7 +11,8 @@ function rescuesOf({ records, state }: RowStore): Edit[] {
 
   const holders = new Set<string | null>();
   for (const meterId of ledgers.keys()) {
-    for (const { id, paymentId } of records.liveOfMeter('reading', meterId)) holders.add(id).add(paymentId ?? id);
+    for (const { id, paymentId } of records.liveWhere('reading', 'meterId', meterId))
+      holders.add(id).add(paymentId ?? id);
   }
   return atRisk.flatMap(({ id, deletedAt, ownerId, paymentId }): Edit | [] => {
     const isHeld = holders.has(ownerId) || holders.has(paymentId);

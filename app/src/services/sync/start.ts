@@ -1,12 +1,12 @@
 import { AppState } from 'react-native';
+import { logFailure } from '@/lib/error-log';
 import { onNetworkReturn } from '@/lib/network';
 import { currentScope, LOCAL_SCOPE } from '@/stores/scope';
-import { watchLinks } from '../account/links';
 import { finishInterruptedMove, joiningScope } from '../account/local-data';
 import { forgetTokens } from '../account/tokens';
 import { connect, disconnect, requestSync } from './connection';
 
-/** Runs once data is open and navigation is ready. Returns how to stop. */
+/** Runs once data is open. Returns how to stop. */
 export function startSync(): () => void {
   let stopped = false;
 
@@ -14,18 +14,16 @@ export function startSync(): () => void {
     // The keychain outlives a reinstall on iOS.
     if (currentScope().scope === LOCAL_SCOPE && !joiningScope.get()) return forgetTokens();
     // A move that fails again leaves the data where it is, for the next launch.
-    await finishInterruptedMove().catch(() => undefined);
+    await finishInterruptedMove().catch(logFailure('move local data'));
     if (!stopped) await connect();
   }
   void resume();
 
-  const stopWatchingLinks = watchLinks();
   const stopWatchingNetwork = onNetworkReturn(() => void requestSync());
   const foreground = AppState.addEventListener('change', (state) => void (state === 'active' && requestSync()));
 
   return () => {
     stopped = true;
-    stopWatchingLinks();
     stopWatchingNetwork();
     foreground?.remove();
     disconnect();

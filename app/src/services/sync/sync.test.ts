@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { deletionOf, insert } from '@meters/core';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { deletionOf } from '@/stores/rows/deletion';
-import { insert } from '@/stores/rows/edit';
 import { openRowStore } from '@/stores/rows/row-store';
 import { createFakeServer } from '../../../test/fake-server';
 import { home } from '../../../test/homes';

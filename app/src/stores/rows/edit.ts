@@ -1,55 +1,15 @@
 import {
   CHANGED_FIELDS,
+  changedFields,
   fieldGroup,
+  fieldsToSave,
   stampAfter,
   TABLES,
-  type Fields,
+  type Edit,
   type FieldValues,
-  type NewFields,
-  type Row,
   type RowChange,
-  type TableName,
-  type Timestamp,
 } from '@meters/core';
-import { sameValue, stateOf, type StoredRecord } from './record';
-
-/** One change that the user makes to one row. `deleted: false` undoes a deletion. */
-export interface Edit {
-  table: TableName;
-  id: string;
-  fields?: FieldValues;
-  deleted?: boolean;
-}
-
-export const insert = <T extends TableName>(table: T, id: string, fields: NewFields<T>): Edit => ({
-  table,
-  id,
-  fields,
-});
-
-/** Names only what differs from `seen`, so that a form left open does not undo what sync brought meanwhile. */
-export function update<T extends TableName>(table: T, seen: Row<T>, fields: Partial<Fields<T>>): Edit {
-  const differs = (field: string): boolean =>
-    field in fields && !sameValue((fields as FieldValues)[field], (seen as FieldValues)[field]);
-  const changed = Object.entries(fields).filter(([field]) => fieldGroup(table, field).some(differs));
-  return { table, id: seen.id, fields: Object.fromEntries(changed) };
-}
-
-const MOVES_ENTERED_AT = ['takenOn', 'values', 'validFrom', 'zoneRates'];
-
-function automaticFields(
-  { table, fields = {}, deleted }: Edit,
-  changed: readonly string[],
-  isNew: boolean,
-  at: Timestamp,
-): FieldValues {
-  return {
-    ...(isNew && 'createdAt' in TABLES[table].defaults && !fields.createdAt && { createdAt: at }),
-    ...(changed.some((field) => MOVES_ENTERED_AT.includes(field)) && !('enteredAt' in fields) && { enteredAt: at }),
-    // Said with each deletion, so that an old mark never brings back a photo that the user removed on purpose.
-    ...(table === 'attachment' && deleted && { orphaned: fields.orphaned ?? false }),
-  };
-}
+import { stateOf, type StoredRecord } from './record';
 
 /** Older changes give up what the new one replaces, so a queue stays no larger than its row. */
 function enqueue(queue: readonly RowChange[], change: RowChange): RowChange[] {
@@ -70,18 +30,15 @@ export function queueEdit(
   edit: Edit,
   nowMs: number,
 ): { record: StoredRecord; undo: Edit } | null {
-  const { table, id, fields: given = {} } = edit;
+  const { table, id } = edit;
   const state = stateOf(table, record);
   const current: FieldValues = { ...TABLES[table].defaults, ...state?.fields };
-  const changed = Object.keys(given).filter(
-    (field) => given[field] !== undefined && !sameValue(given[field], current[field]),
-  );
+  const changed = changedFields(edit, current);
   const deleted = edit.deleted === Boolean(state?.deletedAt) ? undefined : edit.deleted;
   if (changed.length === 0 && (deleted === undefined || !state)) return null;
 
   const updatedAt = stampAfter(nowMs, state?.updatedAt);
-  const values: FieldValues = automaticFields(edit, changed, !state, updatedAt);
-  for (const field of changed) values[field] = given[field];
+  const values = fieldsToSave(edit, changed, !state, updatedAt);
   // A new row leaves its defaults unsaid. An edit carries each group whole.
   const sent = state ? Object.keys(values).flatMap((field) => fieldGroup(table, field)) : Object.keys(values);
   const pick = (source: FieldValues): FieldValues => Object.fromEntries(sent.map((field) => [field, source[field]]));

@@ -1,5 +1,6 @@
 import { TABLE_NAMES } from '@meters/core';
 import type { Disk, DiskWrite } from '@/lib/disk.types';
+import { logError, logFailure } from '@/lib/error-log';
 import { parseRecord, type HeldRecord } from './record';
 
 /** Raise this, with a migration in `loadRecords`, whenever the shape of a record changes. */
@@ -26,7 +27,8 @@ function readRecord(key: string, text: string): HeldRecord | null {
   const table = TABLE_NAMED.get(key.slice(0, slash));
   try {
     return table ? parseRecord(table, key.slice(slash + 1), text) : null;
-  } catch {
+  } catch (error) {
+    logError('read a record', error);
     return null;
   }
 }
@@ -52,6 +54,6 @@ export async function loadRecords(disk: Disk, nowMs: number): Promise<Loaded> {
   if (Number(format) > FORMAT_VERSION) throw new NewerFormatError(`The stored data has format ${format}.`);
   if (format === undefined) repairs.push([FORMAT_KEY, String(FORMAT_VERSION)]);
   // A full disk must not keep the app shut. The next launch tries again.
-  if (repairs.length > 0) await disk.write(repairs).catch(() => undefined);
+  if (repairs.length > 0) await disk.write(repairs).catch(logFailure('set records aside'));
   return loaded;
 }

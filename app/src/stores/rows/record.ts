@@ -1,9 +1,11 @@
 import {
   applyChange,
-  timestampSchema,
+  sameValue,
   TABLE_NAMES,
   TABLES,
+  timestampSchema,
   type FieldValues,
+  type KeyedRow,
   type Row,
   type RowChange,
   type RowState,
@@ -11,7 +13,7 @@ import {
 } from '@meters/core';
 import { z } from 'zod';
 
-/** All that the device holds of one row, under one key, because MMKV cannot write two keys as one. */
+/** All that the device holds of one row, under one key. */
 export interface StoredRecord {
   /** The row as the server is known to hold it. */
   synced?: RowState;
@@ -23,12 +25,9 @@ export interface StoredRecord {
   local?: FieldValues;
 }
 
-/** A record with the row that it amounts to. There is no row while sync has brought only some of its fields. */
-export interface HeldRecord<T extends TableName = TableName> {
-  table: T;
-  id: string;
+/** A record with the row that it amounts to. */
+export interface HeldRecord<T extends TableName = TableName> extends KeyedRow<T> {
   record: StoredRecord;
-  row: Row<T> | null;
 }
 
 const REQUIRED_FIELDS = new Map(
@@ -39,8 +38,6 @@ const REQUIRED_FIELDS = new Map(
 );
 
 export const recordKey = (table: TableName, id: string): string => `${table}/${id}`;
-
-export const sameValue = (a: unknown, b: unknown): boolean => a === b || JSON.stringify(a) === JSON.stringify(b);
 
 export function stateOf(table: TableName, { synced, queue = [] }: StoredRecord): RowState | undefined {
   let state = synced;

@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { toMoney } from '@meters/core';
+import { deletionOf, insert, toMoney, update } from '@meters/core';
 import { expect, test, vi } from 'vitest';
 import { home } from '../../../test/homes';
 import { memoryDisk } from '../../../test/memory-disk';
-import { deletionOf } from './deletion';
-import { insert, update } from './edit';
 import { NewerFormatError } from './load';
 import { openRowStore } from './row-store';
 

@@ -1,11 +1,19 @@
-import type { TableName } from '@meters/core';
+import {
+  changedResults,
+  EMPTY_VIEW,
+  refreshView,
+  sameValue,
+  type Edit,
+  type RowsView,
+  type TableName,
+} from '@meters/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Disk, DiskWrite } from '@/lib/disk.types';
-import { queueEdit, type Edit } from './edit';
+import { logFailure } from '@/lib/error-log';
+import { queueEdit } from './edit';
 import { loadRecords, META_PREFIX, type Loaded } from './load';
 import { holdRecord, recordKey, recordText, type HeldRecord, type StoredRecord } from './record';
 import { RecordIndex, type RecordReader } from './record-index';
-import { EMPTY_VIEW, refreshResults, refreshView, type RowsView } from './view';
 
 export interface RowStoreState extends RowsView, Pick<Loaded, 'meta' | 'setAside'> {
   /** How many records hold changes that the server has not confirmed. */
@@ -14,11 +22,10 @@ export interface RowStoreState extends RowsView, Pick<Loaded, 'meta' | 'setAside
   editCount: number;
 }
 
-/** One save. What it has put, it reads back. */
+/** One save, stored whole or not at all. What it has put, it reads back. */
 export interface Transaction {
   records: RecordReader;
   put(table: TableName, id: string, record: StoredRecord): void;
-  /** Stored after the records, so that a sync cursor never runs ahead of its page. */
   setMeta(name: string, value: string): void;
 }
 
@@ -72,7 +79,10 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
 
     const before = state.getState();
     const view = refreshView(before, draft, changed);
-    for (const held of refreshResults(before, view, draft)) draft.put(held);
+    for (const { table, id, local } of changedResults(before, view)) {
+      const held = draft.held(table, id);
+      if (held && !sameValue(held.record.local, local)) draft.put({ ...held, record: { ...held.record, local } });
+    }
     const saved = draft.own();
     const writes = [
       ...saved.map(({ table, id, record }): DiskWrite => [recordKey(table, id), recordText(record)]),
@@ -93,7 +103,7 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
   let lastSave: Promise<unknown> = Promise.resolve();
   function saveInTurn(work: (transaction: Transaction) => void, isEdit: boolean): Promise<void> {
     const saving = lastSave.then(() => save(work, isEdit));
-    lastSave = saving.catch(() => undefined);
+    lastSave = saving.catch(logFailure('save'));
     return saving;
   }
 

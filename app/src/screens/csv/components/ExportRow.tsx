@@ -2,7 +2,7 @@ import { writeReadingsCsv, type Ledger } from '@meters/core';
 import FileDown from 'lucide-react-native/icons/file-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from '@/components/feedback/toast';
+import { toastFailure } from '@/components/feedback/toast';
 import { ListRow } from '@/components/List';
 import { DECIMAL_MARK } from '@/lib/format';
 import { shareFile } from '@/lib/share-file';
@@ -24,8 +24,8 @@ export function ExportRow({ name, ledgers, onDone }: ExportRowProps): ReactEleme
 
   async function exportFile(): Promise<void> {
     const content = writeReadingsCsv(ledgers, { decimalMark: DECIMAL_MARK === ',' ? ',' : '.', currency });
-    await shareFile({ name: `${name} ${today()}.csv`, mimeType: 'text/csv', content }).catch(() =>
-      toast(t('csv.export.failed'), { isError: true }),
+    await shareFile({ name: `${name} ${today()}.csv`, mimeType: 'text/csv', content }).catch(
+      toastFailure('export', t('csv.export.failed')),
     );
     onDone?.();
   }

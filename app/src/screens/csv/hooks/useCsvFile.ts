@@ -1,6 +1,7 @@
 import { isRefusal, parseCsvTable, refuseFile, type CsvRefusal, type CsvTable } from '@meters/core';
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { useState } from 'react';
+import { logError } from '@/lib/error-log';
 import { nextPaint } from '@/lib/next-paint';
 import { readPickedText, releasePicked } from '@/lib/picked-file';
 
@@ -35,7 +36,8 @@ export function useCsvFile(onOpened: (name: string, table: CsvTable) => void): F
       const table = await readTable(asset);
       setProblem(isRefusal(table) ? table : null);
       if (!isRefusal(table)) onOpened(asset.name, table);
-    } catch {
+    } catch (error) {
+      logError('read a spreadsheet', error);
       setProblem({ cause: 'unreadable' });
     } finally {
       setReading(false);

@@ -1,4 +1,4 @@
-import type { Ledger } from '@meters/core';
+import { deletionOf, update, type Ledger } from '@meters/core';
 import Archive from 'lucide-react-native/icons/archive';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -6,8 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { confirmDeletion } from '@/components/feedback/ask';
 import { save } from '@/components/feedback/save';
 import { ListRow, ListSection, SwitchRow } from '@/components/List';
-import { deletionOf } from '@/stores/rows/deletion';
-import { update } from '@/stores/rows/edit';
 import { currentStore } from '@/stores/scope';
 
 export function MeterActions({

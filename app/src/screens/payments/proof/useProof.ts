@@ -2,7 +2,7 @@ import { photosOfReadings, readingsOfParts, type Payment } from '@meters/core';
 import { t } from 'i18next';
 import { useState } from 'react';
 import { ask } from '@/components/feedback/ask';
-import { toast } from '@/components/feedback/toast';
+import { toastFailure } from '@/components/feedback/toast';
 import { photoFiles } from '@/lib/photos/photo-files';
 import { printDocument } from '@/lib/print-document';
 import { today } from '@/lib/today';
@@ -58,7 +58,7 @@ export function useProof(payments: readonly Payment[]): { busy: boolean; make: (
   function make(): void {
     setBusy(true);
     makeProof(payments, money)
-      .catch(() => toast(t('payments.proof.failed'), { isError: true }))
+      .catch(toastFailure('make a proof', t('payments.proof.failed')))
       .finally(() => setBusy(false));
   }
   return { busy, make };

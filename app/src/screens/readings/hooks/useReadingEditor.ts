@@ -3,9 +3,12 @@ import {
   changeLedger,
   draftEntry,
   findEntry,
+  insert,
   makeRow,
   pinPayments,
+  update,
   type Day,
+  type Edit,
   type Entry,
   type Ledger,
   type LedgerChange,
@@ -24,7 +27,6 @@ import { newId } from '@/lib/ids';
 import { parseJson } from '@/lib/json';
 import { useToday } from '@/lib/today';
 import { useMoney } from '@/stores/currency';
-import { insert, update, type Edit } from '@/stores/rows/edit';
 import {
   readingFormOf,
   readingFormSchema,

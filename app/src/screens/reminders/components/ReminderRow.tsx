@@ -1,4 +1,4 @@
-import { LAST_DAY_OF_MONTH, localMoment, remindedMeters, type Meter, type Reminder } from '@meters/core';
+import { LAST_DAY_OF_MONTH, localMoment, remindedMeters, update, type Meter, type Reminder } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,6 @@ import { UnsyncedMark } from '@/components/sync/UnsyncedMark';
 import { Muted, Strong } from '@/components/Text';
 import { formatMoment } from '@/lib/format';
 import { askForNotifications } from '@/services/reminders/reschedule';
-import { update } from '@/stores/rows/edit';
 
 /** A day on which no clock changes, so every time exists. */
 const ANY_DAY = '2000-01-01';

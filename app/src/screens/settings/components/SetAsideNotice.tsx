@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { toast } from '@/components/feedback/toast';
+import { toastFailure } from '@/components/feedback/toast';
 import { Notice } from '@/components/Notice';
 import { shareFile } from '@/lib/share-file';
 import { definePreference } from '@/stores/preferences';
@@ -22,7 +22,7 @@ export function SetAsideNotice({ dismissible }: { dismissible?: boolean }): Reac
       name: 'unreadable-records.json',
       mimeType: 'application/json',
       content: JSON.stringify(setAside, null, 2),
-    }).catch(() => toast(t('settings.setAside.copyFailed'), { isError: true }));
+    }).catch(toastFailure('share unreadable records', t('settings.setAside.copyFailed')));
   return (
     <Notice
       kind="warning"

@@ -1,9 +1,9 @@
 import { remindedMeters } from '@meters/core';
 import { StackActions } from '@react-navigation/native';
 import { z } from 'zod';
-import { navigation } from '@/navigation/navigation';
-import type { StackParams } from '@/navigation/routes';
-import { alertRows } from './reschedule';
+import { alertRows } from '@/services/reminders/reschedule';
+import { navigation } from './navigation';
+import type { StackParams } from './routes';
 
 const tappedSchema = z.object({ rowId: z.string() });
 

@@ -1,0 +1,3 @@
+export * from './command';
+export * from './effects';
+export * from './run-command';

@@ -1,0 +1,55 @@
+import {
+  TABLES,
+  type Fields,
+  type FieldValues,
+  type NewFields,
+  type Row,
+  type TableName,
+  type Timestamp,
+} from '../schemas';
+import { fieldGroup } from '../sync';
+
+/** One change that the user makes to one row. `deleted: false` undoes a deletion. */
+export interface Edit {
+  table: TableName;
+  id: string;
+  fields?: FieldValues;
+  deleted?: boolean;
+}
+
+export const sameValue = (a: unknown, b: unknown): boolean => a === b || JSON.stringify(a) === JSON.stringify(b);
+
+export const insert = <T extends TableName>(table: T, id: string, fields: NewFields<T>): Edit => ({
+  table,
+  id,
+  fields,
+});
+
+/** Names only what differs from `seen`, so that a form left open does not undo what sync brought meanwhile. */
+export function update<T extends TableName>(table: T, seen: Row<T>, fields: Partial<Fields<T>>): Edit {
+  const differs = (field: string): boolean =>
+    field in fields && !sameValue((fields as FieldValues)[field], (seen as FieldValues)[field]);
+  const changed = Object.entries(fields).filter(([field]) => fieldGroup(table, field).some(differs));
+  return { table, id: seen.id, fields: Object.fromEntries(changed) };
+}
+
+/** The fields to which an edit gives another value than they have in `current`. */
+export const changedFields = ({ fields = {} }: Edit, current: FieldValues): string[] =>
+  Object.keys(fields).filter((field) => fields[field] !== undefined && !sameValue(fields[field], current[field]));
+
+/** The changed fields of an edit, with those that its table sets by itself when such an edit is saved. */
+export function fieldsToSave(
+  { table, fields = {}, deleted }: Edit,
+  changed: readonly string[],
+  isNew: boolean,
+  at: Timestamp,
+): FieldValues {
+  const { defaults, entered = [], cascadeFlag } = TABLES[table];
+  const values: FieldValues = {
+    ...(isNew && 'createdAt' in defaults && !fields.createdAt && { createdAt: at }),
+    ...(entered.some((field) => changed.includes(field)) && !('enteredAt' in fields) && { enteredAt: at }),
+    ...(cascadeFlag && deleted && { [cascadeFlag]: fields[cascadeFlag] ?? false }),
+  };
+  for (const field of changed) values[field] = fields[field];
+  return values;
+}

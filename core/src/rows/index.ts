@@ -1,0 +1,6 @@
+export * from './cached-results';
+export * from './edit';
+export * from './parents';
+export * from './row-index';
+export * from './snapshot';
+export * from './view';

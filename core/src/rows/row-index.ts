@@ -1,0 +1,92 @@
+import { TABLE_NAMES, type FieldValues, type Row, type TableName } from '../schemas';
+
+/** A row under its key. There is no row while sync has brought only some of its fields. */
+export interface KeyedRow<T extends TableName = TableName> {
+  table: T;
+  id: string;
+  row: Row<T> | null;
+}
+
+export interface RowReader {
+  /** A row, also a deleted one. */
+  stored<T extends TableName>(table: T, id: string): Row<T> | undefined;
+  /** A row, unless it is deleted. Its parent may be deleted. */
+  live<T extends TableName>(table: T, id: string): Row<T> | undefined;
+  allStored<T extends TableName>(table: T): Row<T>[];
+  allLive<T extends TableName>(table: T): Row<T>[];
+  /** The live rows that have a value in a field. After the first call for a field, it reads only those rows. */
+  liveWhere<T extends TableName>(table: T, field: string, value: unknown): Row<T>[];
+}
+
+type IdsByValue = Map<unknown, Set<string>>;
+
+const isLive = <T extends TableName>(row: Row<T> | undefined): row is Row<T> => row?.deletedAt === null;
+
+function addToIndex(index: IdsByValue, field: string, { id, row }: KeyedRow): void {
+  const value = (row as FieldValues | null)?.[field];
+  if (value != null && !index.get(value)?.add(id)) index.set(value, new Set([id]));
+}
+
+/** Rows by key and by field. One made over a `base` holds changes that are not saved yet. */
+export class RowIndex<Item extends KeyedRow = KeyedRow> implements RowReader {
+  private readonly tables = Object.fromEntries(
+    TABLE_NAMES.map((table) => [table, { items: new Map(), indexes: new Map() }]),
+  ) as Record<TableName, { items: Map<string, Item>; indexes: Map<string, IdsByValue> }>;
+
+  constructor(private readonly base?: RowReader) {}
+
+  put(item: Item): void {
+    const { items, indexes } = this.tables[item.table];
+    items.set(item.id, item);
+    indexes.forEach((index, field) => addToIndex(index, field, item));
+  }
+
+  /** What was put here, parents first. */
+  own(): Item[] {
+    return TABLE_NAMES.flatMap((table) => [...this.ownOf(table).values()]);
+  }
+
+  protected ownOf<T extends TableName>(table: T): ReadonlyMap<string, Item & KeyedRow<T>> {
+    return this.tables[table].items as Map<string, Item & KeyedRow<T>>;
+  }
+
+  stored<T extends TableName>(table: T, id: string): Row<T> | undefined {
+    const item = this.ownOf(table).get(id);
+    return item ? (item.row ?? undefined) : this.base?.stored(table, id);
+  }
+
+  live<T extends TableName>(table: T, id: string): Row<T> | undefined {
+    const row = this.stored(table, id);
+    return isLive(row) ? row : undefined;
+  }
+
+  allStored<T extends TableName>(table: T): Row<T>[] {
+    const own = this.ownOf(table);
+    const rows = this.base?.allStored(table).filter(({ id }) => !own.has(id)) ?? [];
+    for (const { row } of own.values()) if (row) rows.push(row);
+    return rows;
+  }
+
+  allLive<T extends TableName>(table: T): Row<T>[] {
+    return this.allStored(table).filter(isLive);
+  }
+
+  liveWhere<T extends TableName>(table: T, field: string, value: unknown): Row<T>[] {
+    const own = this.ownOf(table);
+    const rows = this.base?.liveWhere(table, field, value).filter(({ id }) => !own.has(id)) ?? [];
+    for (const id of this.indexOf(table, field).get(value) ?? []) {
+      // An index only ever grows, so each row is checked.
+      const row = this.live(table, id);
+      if (row && (row as FieldValues)[field] === value) rows.push(row);
+    }
+    return rows;
+  }
+
+  private indexOf(table: TableName, field: string): IdsByValue {
+    const { items, indexes } = this.tables[table];
+    const index: IdsByValue = indexes.get(field) ?? new Map();
+    if (!indexes.has(field)) for (const item of items.values()) addToIndex(index, field, item);
+    indexes.set(field, index);
+    return index;
+  }
+}

@@ -1,0 +1,75 @@
+import { buildLedger, type Ledger } from '../ledger';
+import {
+  SETTINGS_ID,
+  type Attachment,
+  type Household,
+  type Note,
+  type Reminder,
+  type TableName,
+  type Template,
+} from '../schemas';
+import { compareText } from '../values';
+import { isShown } from './parents';
+import type { KeyedRow, RowReader } from './row-index';
+
+/** The live rows as screens read them. Each part keeps its identity until its own rows change. */
+export interface RowsView {
+  currency: string | undefined;
+  /** Oldest first. */
+  households: readonly Household[];
+  /** By meter id, oldest meter first. Archived meters are here; those under a deleted household are not. */
+  ledgers: ReadonlyMap<string, Ledger>;
+  /** Not deleted themselves. Reach them from a visible owner or payment. */
+  attachments: readonly Attachment[];
+  notes: readonly Note[];
+  reminders: readonly Reminder[];
+  templates: readonly Template[];
+}
+
+export const EMPTY_VIEW: RowsView = {
+  currency: undefined,
+  households: [],
+  ledgers: new Map(),
+  attachments: [],
+  notes: [],
+  reminders: [],
+  templates: [],
+};
+
+const oldestFirst = <T extends Pick<Household, 'createdAt' | 'id'>>(rows: T[]): T[] =>
+  rows.sort((a, b) => compareText(a.createdAt ?? '', b.createdAt ?? '') || compareText(a.id, b.id));
+
+const meterIdOf = ({ row }: KeyedRow): unknown => row && 'meterId' in row && row.meterId;
+
+function refreshLedgers(
+  before: RowsView['ledgers'],
+  rows: RowReader,
+  staleMeters: ReadonlySet<unknown>,
+): RowsView['ledgers'] {
+  const meters = rows.allLive('meter').filter((meter) => isShown(rows, 'meter', meter));
+  return new Map(
+    oldestFirst(meters).map((meter) => {
+      const kept = before.get(meter.id);
+      if (kept?.meter === meter && !staleMeters.has(meter.id)) return [meter.id, kept];
+      const tariffs = rows.liveWhere('tariff', 'meterId', meter.id);
+      return [meter.id, buildLedger(meter, tariffs, rows.liveWhere('reading', 'meterId', meter.id), kept)];
+    }),
+  );
+}
+
+/** `changed` has each changed row, and what it was before. Only the meters among them are recomputed. */
+export function refreshView(before: RowsView, rows: RowReader, changed: readonly KeyedRow[]): RowsView {
+  const tables = new Set(changed.map(({ table }) => table));
+  const touches = (...names: TableName[]): boolean => names.some((name) => tables.has(name));
+  return {
+    currency: rows.live('settings', SETTINGS_ID)?.currency,
+    households: touches('household') ? oldestFirst(rows.allLive('household')) : before.households,
+    ledgers: touches('household', 'meter', 'tariff', 'reading')
+      ? refreshLedgers(before.ledgers, rows, new Set(changed.map(meterIdOf)))
+      : before.ledgers,
+    attachments: touches('attachment') ? oldestFirst(rows.allLive('attachment')) : before.attachments,
+    notes: touches('note') ? rows.allLive('note') : before.notes,
+    reminders: touches('reminder') ? rows.allLive('reminder') : before.reminders,
+    templates: touches('template') ? rows.allLive('template') : before.templates,
+  };
+}
