@@ -9,7 +9,7 @@ export interface Tables {
 
   server_state: { epoch: string };
   /** Every write to an account locks its row here first. */
-  vault: { user_id: string; last_stamp: Generated<number>; used_bytes: Generated<number> };
+  account_state: { user_id: string; last_stamp: Generated<number>; used_bytes: Generated<number> };
   synced_row: {
     /** Account, table and id in one column, so that no query plan can scan an account to find a row. */
     key: string;
@@ -35,6 +35,8 @@ export interface Tables {
   };
   /** Deleted accounts whose files may still be on the disk. */
   pending_erasure: { user_id: string };
+  /** Empty, apart from the moment in which the health check writes to it. */
+  write_check: { filler: string };
 }
 
 export type Database = Kysely<Tables>;

@@ -3,9 +3,14 @@ import { OperatorError } from '../config/operator-error';
 import type { Database } from '../config/tables';
 import * as signIn from './001-sign-in';
 import * as sync from './002-sync';
+import * as accountState from './003-account-state';
 
 /** A released migration never changes: add another. */
-const MIGRATIONS: Record<string, Migration> = { '001-sign-in': signIn, '002-sync': sync };
+const MIGRATIONS: Record<string, Migration> = {
+  '001-sign-in': signIn,
+  '002-sync': sync,
+  '003-account-state': accountState,
+};
 
 /** Brings the schema up to date in one transaction. One from a newer release is refused before any write. */
 export async function migrate(db: Database): Promise<void> {

@@ -3,7 +3,7 @@ import type { Database } from '../config/tables';
 import type { AccountFiles } from './account-files';
 import { revokeLinks } from './identity';
 import type { MailService } from './mail.service';
-import { Vault } from './vault';
+import { LockedAccount } from './locked-account';
 
 export class AccountService {
   constructor(
@@ -14,7 +14,7 @@ export class AccountService {
 
   /** The lock lets an upload in progress finish first, and turns away any that follows. */
   async delete(userId: string): Promise<void> {
-    await Vault.open(this.db, userId, async ({ db }) => {
+    await LockedAccount.open(this.db, userId, async ({ db }) => {
       const user = await db.deleteFrom('user').where('id', '=', userId).returningAll().executeTakeFirstOrThrow();
       await revokeLinks(db, user);
       await db.insertInto('pending_erasure').values({ user_id: userId }).execute();

@@ -4,7 +4,7 @@ import type { Database } from '../config/tables';
 import type { AccountFiles } from './account-files';
 import { ApiError } from './api-error';
 import { readImage } from './images';
-import { rowKey, Vault } from './vault';
+import { rowKey, LockedAccount } from './locked-account';
 
 const KEEP_DELETED_MS = 30 * 24 * 3_600_000;
 
@@ -24,22 +24,22 @@ export class PhotoService {
   async store(userId: string, { id, ownerType, ownerId }: UploadFields, file: File): Promise<string> {
     const { full, thumb } = await readImage(file);
     const storagePath = `attachments/${id}`;
-    await Vault.open(this.db, userId, async (vault) => {
-      await vault.load([
+    await LockedAccount.open(this.db, userId, async (account) => {
+      await account.load([
         { table: 'attachment', id },
         { table: ownerType, id: ownerId },
       ]);
-      const stored = vault.get('attachment', id);
-      if (!stored || !vault.get(ownerType, ownerId)) {
+      const stored = account.get('attachment', id);
+      if (!stored || !account.get(ownerType, ownerId)) {
         throw new ApiError('not-found', `The photo's ${stored ? ownerType : 'row'} has not reached the server yet.`);
       }
       const { row, fileBytes } = stored;
       if (fileBytes !== null && existsSync(this.files.pathOf(userId, id, 'photo'))) return;
       if (fileBytes === null && !row.deletedAt) {
         // The row has the last word: another device may have passed the photo to the next reading.
-        await this.refuseCrowdedOwner(vault, userId, (row.fields.ownerId as string | undefined) ?? ownerId);
+        await this.refuseCrowdedOwner(account, userId, (row.fields.ownerId as string | undefined) ?? ownerId);
       }
-      if (!vault.put(withStoragePath(row, storagePath), full.length + thumb.length, this.maxBytes)) {
+      if (!account.put(withStoragePath(row, storagePath), full.length + thumb.length, this.maxBytes)) {
         throw new ApiError(
           'storage-full',
           'This account has no room for more photos. Deleted ones free theirs in 30 days.',
@@ -76,19 +76,19 @@ export class PhotoService {
       .execute();
     for (const { user_id, json } of expired) {
       const row = JSON.parse(json) as StampedRow;
-      await Vault.open(this.db, user_id, async (vault) => {
-        await vault.load([row]);
+      await LockedAccount.open(this.db, user_id, async (account) => {
+        await account.load([row]);
         // An undo may have come in before the lock.
-        if (vault.get('attachment', row.id)?.json !== json) return;
-        vault.put(withStoragePath(row, null), null);
+        if (account.get('attachment', row.id)?.json !== json) return;
+        account.put(withStoragePath(row, null), null);
         await this.files.remove(user_id, row.id, 'photo');
         await this.files.remove(user_id, row.id, 'thumb');
       });
     }
   }
 
-  private async refuseCrowdedOwner(vault: Vault, userId: string, ownerId: string): Promise<void> {
-    const photos = await vault.db
+  private async refuseCrowdedOwner(account: LockedAccount, userId: string, ownerId: string): Promise<void> {
+    const photos = await account.db
       .selectFrom('synced_row')
       .select('key')
       .where('user_id', '=', userId)

@@ -4,7 +4,7 @@ import type { AccountFiles } from './account-files';
 import { ApiError } from './api-error';
 import { readImage } from './images';
 import { APP_NAME, type MailService } from './mail.service';
-import { Vault } from './vault';
+import { LockedAccount } from './locked-account';
 
 const RETRY_MS = 5 * 60_000;
 
@@ -23,9 +23,9 @@ export class SupportService {
 
   async store(userId: string, { id, text, appVersion }: SupportFields, screenshot: File | undefined): Promise<void> {
     const image = screenshot && (await readImage(screenshot)).full;
-    await Vault.open(this.db, userId, async (vault) => {
+    await LockedAccount.open(this.db, userId, async (account) => {
       const content = JSON.stringify({ text, appVersion, hasScreenshot: Boolean(image) } satisfies Content);
-      const isNew = await vault.db
+      const isNew = await account.db
         .insertInto('support_message')
         .values({ user_id: userId, id, content, received_at: Date.now(), mail_at: 0 })
         .onConflict((conflict) => conflict.doNothing())
@@ -33,8 +33,8 @@ export class SupportService {
         .executeTakeFirst();
       // The text is taken even from a full account, which may be just what the message is about.
       if (!isNew || !image) return;
-      vault.usedBytes += image.length;
-      if (vault.usedBytes > this.maxBytes) {
+      account.usedBytes += image.length;
+      if (account.usedBytes > this.maxBytes) {
         throw new ApiError('storage-full', 'This account has no room for a screenshot. Send the message without it.');
       }
       await this.files.write(userId, id, 'screenshot', image);

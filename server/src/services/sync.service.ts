@@ -1,7 +1,7 @@
 import { applyChange, checkPushedChange, WIRE_LIMITS, type Refusal, type Timestamp } from '@meters/core';
 import { sql } from 'kysely';
 import type { Database } from '../config/tables';
-import { Vault } from './vault';
+import { LockedAccount } from './locked-account';
 
 interface Page {
   epoch: string;
@@ -19,8 +19,8 @@ export class SyncService {
   /** Stores every change that it does not return, in one commit. */
   push(userId: string, inputs: unknown[]): Promise<Refusal[]> {
     const checked = inputs.map(checkPushedChange);
-    return Vault.open(this.db, userId, async (vault) => {
-      await vault.load(checked.flatMap(({ change }) => change ?? []));
+    return LockedAccount.open(this.db, userId, async (account) => {
+      await account.load(checked.flatMap(({ change }) => change ?? []));
       const refused: Refusal[] = [];
       for (const [index, { change, error }] of checked.entries()) {
         if (error) {
@@ -28,11 +28,11 @@ export class SyncService {
           continue;
         }
         const { table, id } = change;
-        const stored = vault.get(table, id);
+        const stored = account.get(table, id);
         const row = { table, id, ...applyChange(table, stored?.row, change) };
         // A full account must still be able to delete, and to undo that.
         const onlyDeletes = stored && Object.keys(change.fields).length === 0;
-        if (!vault.put(row, stored?.fileBytes ?? null, onlyDeletes ? Infinity : this.maxBytes)) {
+        if (!account.put(row, stored?.fileBytes ?? null, onlyDeletes ? Infinity : this.maxBytes)) {
           refused.push({ index, code: 'storage-full', message: "This account's storage on the server is full." });
         }
       }
@@ -53,7 +53,7 @@ export class SyncService {
         page as (select max(stamp) as reached from sized where start < ${WIRE_LIMITS.pullBytes})
       select reached,
         (select epoch from server_state) as epoch,
-        (select last_stamp from vault where user_id = ${userId}) as latest,
+        (select last_stamp from account_state where user_id = ${userId}) as latest,
         (select string_agg(json, ',') from ${unseen} and stamp <= reached) as json
       from page`.execute(this.db);
 

@@ -18,14 +18,14 @@ const sizeOf = (stored: StoredRow | undefined): number =>
   stored ? Buffer.byteLength(stored.json) + (stored.fileBytes ?? 0) : 0;
 
 /** One account's rows, inside a transaction that holds the account's lock. */
-export class Vault {
+export class LockedAccount {
   usedBytes: number;
   private readonly rows = new Map<string, StoredRow>();
   private readonly changed = new Map<string, StoredRow>();
 
   private constructor(
     readonly db: Database,
-    private readonly state: Selectable<Tables['vault']>,
+    private readonly state: Selectable<Tables['account_state']>,
   ) {
     this.usedBytes = state.used_bytes;
   }
@@ -34,22 +34,26 @@ export class Vault {
    * Runs `work` and stores what it put. The lock lasts until the commit, so stamps rise in commit order and a pull
    * that pages by stamp misses nothing, however many processes write.
    */
-  static open<Result>(db: Database, userId: string, work: (vault: Vault) => Promise<Result>): Promise<Result> {
+  static open<Result>(
+    db: Database,
+    userId: string,
+    work: (account: LockedAccount) => Promise<Result>,
+  ): Promise<Result> {
     return db.transaction().execute(async (transaction) => {
       const state = await transaction
-        .insertInto('vault')
+        .insertInto('account_state')
         .columns(['user_id'])
         .expression(transaction.selectFrom('user').select('id').where('id', '=', userId))
-        .onConflict((conflict) => conflict.column('user_id').doUpdateSet({ last_stamp: sql`vault.last_stamp` }))
+        .onConflict((conflict) => conflict.column('user_id').doUpdateSet({ last_stamp: sql`account_state.last_stamp` }))
         .returningAll()
         .executeTakeFirstOrThrow(accountGone)
         .catch((error: NodeJS.ErrnoException) => {
           // On PostgreSQL, the account was deleted while this waited for the lock.
           throw error.code === FOREIGN_KEY_VIOLATION ? accountGone() : error;
         });
-      const vault = new Vault(transaction, state);
-      const result = await work(vault);
-      await vault.save();
+      const account = new LockedAccount(transaction, state);
+      const result = await work(account);
+      await account.save();
       return result;
     });
   }
@@ -103,8 +107,11 @@ export class Vault {
       json_bytes: Buffer.byteLength(json),
       json,
     }));
-    const account = this.db.updateTable('vault').where('user_id', '=', user_id).set('used_bytes', this.usedBytes);
-    if (values.length === 0) return void (await account.execute());
+    const update = this.db
+      .updateTable('account_state')
+      .where('user_id', '=', user_id)
+      .set('used_bytes', this.usedBytes);
+    if (values.length === 0) return void (await update.execute());
 
     await this.db
       .insertInto('synced_row')
@@ -120,6 +127,6 @@ export class Vault {
         })),
       )
       .execute();
-    await account.set('last_stamp', stamp).execute();
+    await update.set('last_stamp', stamp).execute();
   }
 }
