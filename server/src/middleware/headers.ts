@@ -15,6 +15,10 @@ export const protectPages: MiddlewareHandler = secureHeaders({
   strictTransportSecurity: false,
   contentSecurityPolicy: {
     defaultSrc: ["'self'"],
+    // The PDF reader decodes scanned pages in WebAssembly. This allows no `eval` of script.
+    scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+    // The HEIC decoder starts its worker from a blob.
+    workerSrc: ["'self'", 'blob:'],
     // React Native for Web writes its styles into the page.
     styleSrc: ["'self'", "'unsafe-inline'"],
     imgSrc: ["'self'", 'blob:', 'data:'],
