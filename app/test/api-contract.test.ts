@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { FORMAT } from '@meters/core';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { picture } from '../../server/test/client';
 import { startTestServer } from '../../server/test/start-server';
@@ -43,8 +44,12 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
     return { id, ownerType: 'note', ownerId };
   }
 
-  test('reports its support address', async () => {
-    expect(await server.api.health()).toEqual({ status: 'ok', supportEmail: 'support@example.com' });
+  test('reports its format and support address', async () => {
+    expect(await server.api.health()).toMatchObject({
+      status: 'ok',
+      format: FORMAT,
+      supportEmail: 'support@example.com',
+    });
   });
 
   test('signs in by password, and out again', async () => {

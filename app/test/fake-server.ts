@@ -1,6 +1,7 @@
 import {
   applyChange,
   checkPushedChange,
+  FORMAT,
   MAX_PHOTOS_PER_OWNER,
   stampAfter,
   WIRE_LIMITS,
@@ -97,7 +98,13 @@ export function createFakeServer({ now = Date.now } = {}) {
           .sort((a, b) => (a.stamp < b.stamp ? -1 : 1));
         const page = unseen.slice(0, switches.rowsPerPull);
         const lastSyncAt = page.at(-1)?.stamp ?? account.stamp;
-        return { rows: copy(page.map(({ row }) => row)), lastSyncAt, more: page.length < unseen.length, epoch };
+        return {
+          rows: copy(page.map(({ row }) => row)),
+          lastSyncAt,
+          more: page.length < unseen.length,
+          epoch,
+          unreadCount: 0,
+        };
       },
       async uploadPhoto({ id, ownerType, ownerId }, file) {
         const bytes = await switches.readFile(file);
@@ -133,7 +140,7 @@ export function createFakeServer({ now = Date.now } = {}) {
 
   const api: Api = {
     ...overNetwork({
-      health: () => ({ status: 'ok', supportEmail: 'support@example.com' }),
+      health: () => ({ status: 'ok', format: FORMAT, supportEmail: 'support@example.com' }),
       register({ email, password }) {
         if (accountOf(email)) refuse('email-taken');
         const id = `user${++serial}`;

@@ -20,7 +20,7 @@ describe.each(DATABASES)('support on %s', (kind) => {
   }
 
   it('reports its address to anyone', async () => {
-    expect((await new Client(server).get('/health')).json).toEqual({ status: 'ok', supportEmail: SUPPORT_EMAIL });
+    expect((await new Client(server).get('/health')).json).toMatchObject({ status: 'ok', supportEmail: SUPPORT_EMAIL });
     expect((await new Client(unconfigured).get('/health')).json.supportEmail).toBeNull();
   });
 

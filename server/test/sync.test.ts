@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { applyChange, SETTINGS_ID, WIRE_LIMITS } from '@meters/core';
+import { applyChange, FORMAT, FORMAT_HEADER, SETTINGS_ID, WIRE_LIMITS } from '@meters/core';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { at, change, login, note, register } from './client';
@@ -14,6 +14,19 @@ describe.each(DATABASES)('sync on %s', (kind) => {
 
   it('starts empty', async () => {
     expect(await (await register(server)).pull()).toMatchObject({ rows: [], more: false });
+  });
+
+  it.each([
+    [FORMAT - 1, 'app-outdated'],
+    [FORMAT + 1, 'server-outdated'],
+  ])('exchanges nothing with an app of format %i', async (format, code) => {
+    const phone = await register(server);
+    expect((await phone.get('/health')).json.format).toBe(FORMAT);
+    phone.headers[FORMAT_HEADER] = String(format);
+    expect(await phone.post('/sync/push', { changes: [note()] })).toMatchObject({ status: 426, code });
+    expect(await phone.get('/sync/pull')).toMatchObject({ status: 426, code });
+    phone.headers[FORMAT_HEADER] = String(FORMAT);
+    expect(await phone.pullAll()).toEqual([]);
   });
 
   it("gives one device's rows to another, once", async () => {

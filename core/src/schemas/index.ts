@@ -2,6 +2,7 @@ export * from './attachment';
 export * from './change';
 export * from './common';
 export type { ParentLink } from './define-table';
+export * from './format';
 export * from './household';
 export * from './make-row';
 export * from './meter';

@@ -1,10 +1,11 @@
+import { FORMAT_HEADER } from '@meters/core';
 import type { MiddlewareHandler } from 'hono';
 import { cors } from 'hono/cors';
 import { secureHeaders } from 'hono/secure-headers';
 
 /** Any page may call the API: it uses no cookies, so a page can do only what its own token allows. */
 export const allowAnyOrigin: MiddlewareHandler = cors({
-  allowHeaders: ['Authorization', 'Content-Type'],
+  allowHeaders: ['Authorization', 'Content-Type', FORMAT_HEADER],
   allowMethods: ['GET', 'POST', 'DELETE'],
   exposeHeaders: ['Retry-After'],
   maxAge: 86_400,

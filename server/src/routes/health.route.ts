@@ -1,4 +1,4 @@
-import { healthSchema } from '@meters/core';
+import { FORMAT, healthSchema } from '@meters/core';
 import type { Services } from '../services';
 import { jsonReply, type App } from './describe';
 
@@ -8,12 +8,12 @@ export function addHealthRoute(app: App, { db, settings }: Services): void {
       method: 'get',
       path: '/health',
       tags: ['Server'],
-      summary: 'Check the server and its database, and get its support address',
+      summary: 'Check the server and its database, and get its format and support address',
       responses: { 200: jsonReply(healthSchema, 'Working') },
     },
     async (c) => {
       await db.selectFrom('server_state').select('epoch').execute();
-      return c.json({ status: 'ok' as const, supportEmail: settings.SUPPORT_EMAIL ?? null }, 200);
+      return c.json({ status: 'ok' as const, format: FORMAT, supportEmail: settings.SUPPORT_EMAIL ?? null }, 200);
     },
   );
 }

@@ -2,6 +2,7 @@ import { pullQuerySchema, pullResponseSchema, pushRequestSchema, pushResponseSch
 import { compress } from 'hono/compress';
 import { limitBody } from '../middleware/limit-body';
 import { requireAccount } from '../middleware/require-account';
+import { requireFormat } from '../middleware/require-format';
 import type { Services } from '../services';
 import { BEARER, jsonBody, jsonReply, REFUSALS, type App } from './describe';
 
@@ -14,7 +15,7 @@ export function addSyncRoutes(app: App, { auth, sync }: Services): void {
       summary: 'Store changes',
       description: 'A change is `{ table, id, fields, updatedAt, deletedAt? }`, with only the fields that changed.',
       security: BEARER,
-      middleware: [requireAccount(auth), limitBody(WIRE_LIMITS.pushBytes)],
+      middleware: [requireFormat, requireAccount(auth), limitBody(WIRE_LIMITS.pushBytes)],
       request: jsonBody(pushRequestSchema),
       responses: { 200: jsonReply(pushResponseSchema, 'Every change that is not listed is stored'), ...REFUSALS },
     },
@@ -28,7 +29,7 @@ export function addSyncRoutes(app: App, { auth, sync }: Services): void {
       tags: ['Sync'],
       summary: 'Get the rows that changed since the last `lastSyncAt`',
       security: BEARER,
-      middleware: [requireAccount(auth), compress()],
+      middleware: [requireFormat, requireAccount(auth), compress()],
       request: { query: pullQuerySchema },
       responses: { 200: jsonReply(pullResponseSchema, 'One page'), ...REFUSALS },
     },

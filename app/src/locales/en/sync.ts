@@ -27,9 +27,12 @@ export const sync = {
     'too-large': 'This is too large for the server.',
     'storage-full': 'Your account’s storage on the server is full.',
     'bad-image': 'The server could not read this photo.',
+    'app-outdated': 'This app is older than its server. Update the app to sync again.',
+    'server-outdated': 'The server is older than this app. Sync goes on once the server is updated.',
     'rate-limited': 'Too many tries. Wait a few minutes.',
     'server-error': 'The server has a problem. Try again later.',
   },
+  unread: { title: 'Some items need a newer app', text: 'Update the app to see them. Everything else syncs as usual.' },
   refused: {
     title_one: 'The server refused 1 change',
     title_other: 'The server refused {{count}} changes',

@@ -37,10 +37,15 @@ export const isRefusal = (error: unknown): error is ApiError =>
 
 export type Tokens = Pick<SignIn, 'accessToken' | 'refreshToken'>;
 
+export interface Page extends PullResponse {
+  /** How many rows were left out, because this release of the app cannot read them. */
+  unreadCount: number;
+}
+
 /** The calls of one signed-in account. `unauthorized` from them means that a refresh was tried and refused. */
 export interface AccountApi {
   push(changes: readonly Change[]): Promise<Refusal[]>;
-  pull(since?: Timestamp): Promise<PullResponse>;
+  pull(since?: Timestamp): Promise<Page>;
   uploadPhoto(fields: UploadFields, file: Blob): Promise<void>;
   downloadPhoto(id: string, size: PhotoSize): Promise<Bytes>;
   sendSupportMessage(fields: SupportFields, screenshot: Blob | null): Promise<void>;

@@ -1,20 +1,31 @@
 import {
   CHANGED_FIELDS,
+  FORMAT,
+  FORMAT_HEADER,
+  formatProblem,
   healthSchema,
   linkSignInSchema,
   pullResponseSchema,
   pushResponseSchema,
   signInSchema,
+  stampedRowSchema,
   uploadResponseSchema,
+  type StampedRow,
 } from '@meters/core';
-import axios, { type AxiosAdapter, type AxiosInstance, type AxiosResponse } from 'axios';
-import type { z } from 'zod';
-import { ApiError, failedWith, type AccountApi, type Api } from './api';
+import axios, { type AxiosAdapter, type AxiosInstance, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { z } from 'zod';
+import { ApiError, failedWith, type AccountApi, type Api, type Page } from './api';
 import { createTransport, TIMEOUT_MS } from './transport';
 
-const pageSchema = pullResponseSchema.refine(({ rows }) =>
-  rows.every(({ table, fields }) => CHANGED_FIELDS[table].safeParse(fields).success),
-);
+function isReadable(row: unknown): row is StampedRow {
+  const { data } = stampedRowSchema.safeParse(row);
+  return data !== undefined && z.validate(CHANGED_FIELDS[data.table], data.fields);
+}
+
+const pageSchema = pullResponseSchema.extend({ rows: z.array(z.unknown()) }).transform((page): Page => {
+  const rows = page.rows.filter(isReadable);
+  return { ...page, rows, unreadCount: page.rows.length - rows.length };
+});
 
 async function parsed<T>(schema: z.ZodType<T>, call: Promise<AxiosResponse>): Promise<T> {
   const { success, data } = schema.safeParse((await call).data);
@@ -59,9 +70,31 @@ function authorize(http: AxiosInstance, accessToken: string, refresh: () => Prom
   return http.create({ adapter });
 }
 
+function syncApi(http: AxiosInstance): Pick<AccountApi, 'push' | 'pull'> {
+  let isFormatChecked = false;
+
+  /** Release 1.0 ignores the header, so its format is read first, and again after a failure: it may have been replaced. */
+  async function call<T>(schema: z.ZodType<T>, request: AxiosRequestConfig): Promise<T> {
+    if (!isFormatChecked) {
+      const problem = formatProblem(FORMAT, (await parsed(healthSchema, http.get('/health'))).format);
+      if (problem) throw new ApiError(problem);
+      isFormatChecked = true;
+    }
+    return parsed(schema, http({ ...request, headers: { [FORMAT_HEADER]: FORMAT } })).catch((error: unknown) => {
+      isFormatChecked = false;
+      throw error;
+    });
+  }
+
+  return {
+    push: async (changes) =>
+      (await call(pushResponseSchema, { method: 'post', url: '/sync/push', data: { changes } })).refused,
+    pull: (since) => call(pageSchema, { url: '/sync/pull', params: { since } }),
+  };
+}
+
 const accountApi = (http: AxiosInstance): AccountApi => ({
-  push: async (changes) => (await parsed(pushResponseSchema, http.post('/sync/push', { changes }))).refused,
-  pull: (since) => parsed(pageSchema, http.get('/sync/pull', { params: { since } })),
+  ...syncApi(http),
   async uploadPhoto(fields, file) {
     await parsed(uploadResponseSchema, http.post('/attachments', formOf(fields, 'file', file)));
   },

@@ -1,9 +1,11 @@
-import { apiErrorSchema } from '@meters/core';
+import { isKnownErrorCode, receivedErrorSchema } from '@meters/core';
 import axios, { type AxiosAdapter, type AxiosInstance, type AxiosResponse } from 'axios';
 import { parseJson } from '@/lib/json';
 import { ApiError } from './api';
 
 export const TIMEOUT_MS = 15_000;
+
+const REFUSING_STATUSES = [400, 409, 413, 415, 422];
 
 const textOf = (body: string | ArrayBuffer): string =>
   typeof body === 'string' ? body : new TextDecoder().decode(body);
@@ -11,10 +13,11 @@ const textOf = (body: string | ArrayBuffer): string =>
 function errorOf(response: AxiosResponse | undefined): ApiError {
   if (!response) return new ApiError('unreachable');
   const retryAfterMs = Number(response.headers['retry-after']) * 1000 || 0;
-  const body = parseJson(apiErrorSchema, textOf(response.data ?? ''));
-  if (body) return new ApiError(body.code, body.message, retryAfterMs);
-  // A proxy answers in words of its own. Its 401 must not end a sign-in.
   const { status } = response;
+  const body = parseJson(receivedErrorSchema, textOf(response.data ?? ''));
+  if (body && isKnownErrorCode(body.code)) return new ApiError(body.code, body.message, retryAfterMs);
+  if (body && REFUSING_STATUSES.includes(status)) return new ApiError('invalid-request', body.message);
+  // A proxy answers in words of its own. Its 401 must not end a sign-in.
   const code = status === 413 ? 'too-large' : status >= 500 ? 'server-error' : 'bad-reply';
   return new ApiError(code, `HTTP ${status}`, retryAfterMs);
 }

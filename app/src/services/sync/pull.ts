@@ -1,5 +1,6 @@
-import { changesBeyond, TABLE_NAMES, timestampSchema, type PullResponse } from '@meters/core';
+import { changesBeyond, FORMAT, TABLE_NAMES, timestampSchema, type PullResponse } from '@meters/core';
 import { z } from 'zod';
+import { APP_VERSION } from '@/lib/app-version';
 import { defineMeta } from '@/stores/rows/meta';
 import type { RowStore, Transaction } from '@/stores/rows/row-store';
 import type { AccountApi } from '../api/api';
@@ -12,17 +13,27 @@ const cursorSchema = z.object({
   more: z.boolean(),
   /** How many unreadable records there were at the last pull from the start. */
   setAsideCount: z.int(),
+  format: z.int().default(1),
+  /** The release of the app that passed over rows which it could not read. */
+  unreadBy: z.string().optional(),
 });
 type Cursor = z.output<typeof cursorSchema>;
 
 const storedCursor = defineMeta('cursor', cursorSchema);
 
-/** A record that has become unreadable comes back only by a pull from the start. */
+/** Rows that were damaged, lifted to a new format or passed over come back only by a pull from the start. */
 function cursorOf(store: RowStore): Cursor {
   const cursor = storedCursor.read(store);
   const setAsideCount = Object.keys(store.state.getState().setAside).length;
-  return cursor?.setAsideCount === setAsideCount ? cursor : { epoch: cursor?.epoch ?? '', more: true, setAsideCount };
+  const isUsable =
+    cursor?.setAsideCount === setAsideCount &&
+    cursor.format === FORMAT &&
+    (cursor.unreadBy ?? APP_VERSION) === APP_VERSION;
+  return isUsable ? cursor : { epoch: cursor?.epoch ?? '', more: true, setAsideCount, format: FORMAT };
 }
+
+export const hasUnreadRows = (meta: Record<string, string>): boolean =>
+  storedCursor.parse(meta)?.unreadBy === APP_VERSION;
 
 export const isCaughtUp = (store: RowStore): boolean => !cursorOf(store).more;
 
@@ -47,16 +58,16 @@ export async function pullRows(store: RowStore, api: AccountApi): Promise<boolea
   let cursor = cursorOf(store);
   do {
     const before = cursor;
-    const { rows, epoch, lastSyncAt, more } = await api.pull(before.lastSyncAt);
+    const { rows, epoch, lastSyncAt, more, unreadCount } = await api.pull(before.lastSyncAt);
     const isNewEpoch = epoch !== before.epoch;
-    const { setAsideCount } = before;
+    const unreadBy = unreadCount > 0 ? APP_VERSION : before.unreadBy;
     // A stamp from before a restore means nothing to the server, and neither does the page that it gave.
     cursor =
       isNewEpoch && before.lastSyncAt
-        ? { epoch, more: true, setAsideCount }
-        : { epoch, lastSyncAt, more, setAsideCount };
+        ? { ...before, epoch, lastSyncAt: undefined, more: true }
+        : { ...before, epoch, lastSyncAt, more, unreadBy };
     wasRestored ||= isNewEpoch;
-    if (!isNewEpoch && rows.length === 0 && more === before.more) break;
+    if (!isNewEpoch && rows.length + unreadCount === 0 && more === before.more) break;
     await store.transact((transaction) => {
       if (isNewEpoch) forgetServer(transaction);
       takeRows(transaction, rows);

@@ -34,7 +34,7 @@ async function send(api: AccountApi, changes: Change[]): Promise<Refusal[]> {
     return await api.push(changes);
   } catch (error) {
     if (!isRefusal(error)) throw error;
-    if (changes.length === 1) return [{ index: 0, code: error.code as Refusal['code'], message: error.message }];
+    if (changes.length === 1) return [{ index: 0, code: error.code, message: error.message }];
     const half = changes.length >> 1;
     const first = await send(api, changes.slice(0, half));
     const second = await send(api, changes.slice(half));

@@ -29,5 +29,10 @@ export const linkSignInSchema = signInSchema.extend({
 });
 export type LinkSignIn = z.output<typeof linkSignInSchema>;
 
-export const healthSchema = z.object({ status: z.literal('ok'), supportEmail: z.string().nullable() });
+export const healthSchema = z.object({
+  status: z.literal('ok'),
+  /** Release 1.0 gives none. The app must be able to read this from any release, so new fields need a default. */
+  format: z.int().default(1),
+  supportEmail: z.string().nullable(),
+});
 export type Health = z.output<typeof healthSchema>;

@@ -16,6 +16,8 @@ export const API_ERROR_STATUS = {
   'storage-full': 413,
   'bad-image': 415,
   'invalid-change': 422,
+  'app-outdated': 426,
+  'server-outdated': 426,
   'rate-limited': 429,
   'server-error': 500,
 } as const;
@@ -27,6 +29,11 @@ export const apiErrorSchema = z.object({
   message: z.string(),
 });
 export type ApiErrorBody = z.output<typeof apiErrorSchema>;
+
+/** An error as a client reads it: a later release of the server may give a code that is not listed here. */
+export const receivedErrorSchema = apiErrorSchema.extend({ code: z.string() });
+
+export const isKnownErrorCode = (code: string): code is ApiErrorCode => Object.hasOwn(API_ERROR_STATUS, code);
 
 /** The first thing that is wrong, with the name of its field. */
 export function describeIssue({ issues: [issue] }: z.ZodError): string {

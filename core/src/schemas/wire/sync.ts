@@ -1,14 +1,14 @@
 import { z } from 'zod';
-import { CHANGED_FIELDS, changeSchema, stampedRowSchema, type Change } from '../change';
+import { CHANGED_FIELDS, changeSchema, stampedRowSchema, type Change, type FieldValues } from '../change';
 import { timestampSchema } from '../common';
 import { SETTINGS_ID } from '../settings';
-import { apiErrorSchema, describeIssue, type ApiErrorBody } from './errors';
+import { describeIssue, receivedErrorSchema, type ApiErrorBody } from './errors';
 import { WIRE_LIMITS } from './limits';
 
 /** Each change is checked by itself, with `checkPushedChange`, so that a bad one blocks no other. */
 export const pushRequestSchema = z.object({ changes: z.array(z.unknown()).max(WIRE_LIMITS.changesPerPush) });
 
-export const refusalSchema = apiErrorSchema.extend({ index: z.int() });
+export const refusalSchema = receivedErrorSchema.extend({ index: z.int() });
 export type Refusal = z.output<typeof refusalSchema>;
 
 export const pushResponseSchema = z.object({ refused: z.array(refusalSchema) });
@@ -30,6 +30,17 @@ const LATEST_STAMP = '9000';
 
 const invalid = (message: string): CheckedChange => ({ error: { code: 'invalid-change', message } });
 
+/** The path of the first name, at any depth, that parsing dropped. */
+function droppedName(sent: unknown, kept: unknown): string | undefined {
+  if (!sent || !kept || typeof sent !== 'object' || typeof kept !== 'object') return undefined;
+  for (const [name, value] of Object.entries(sent)) {
+    if (!Object.hasOwn(kept, name)) return name;
+    const inner = droppedName(value, (kept as FieldValues)[name]);
+    if (inner !== undefined) return `${name}.${inner}`;
+  }
+  return undefined;
+}
+
 /** A change as the server stores it, or why it is refused. It may carry any of its table's fields, or none. */
 export function checkPushedChange(input: unknown): CheckedChange {
   const { data: change, error } = changeSchema.safeParse(input);
@@ -39,6 +50,8 @@ export function checkPushedChange(input: unknown): CheckedChange {
 
   const fields = CHANGED_FIELDS[change.table].safeParse(change.fields);
   if (fields.error) return invalid(describeIssue(fields.error));
+  const unknown = droppedName(change.fields, fields.data);
+  if (unknown !== undefined) return invalid(`${unknown.slice(0, 100)}: this server does not know the field`);
   // Only the server knows whether it holds a file. After a restore, a device's word for it would hide a lost photo.
   if (change.table === 'attachment') delete fields.data.storagePath;
   change.fields = fields.data;

@@ -4,8 +4,8 @@ import { checkPushedChange, emailRequestSchema, LINK_KINDS, parseMailedLink, pho
 const change = { table: 'note', id: '3f0c1a52-7d1e-4b55-9c0a-0d6f1f1b2a11', updatedAt: '2025-03-01T10:00:00.000Z' };
 
 describe('checkPushedChange', () => {
-  it('takes any subset of the fields and drops names that the table lacks', () => {
-    expect(checkPushedChange({ ...change, fields: { done: true, localUri: 'x' } })).toStrictEqual({
+  it('takes any subset of the fields', () => {
+    expect(checkPushedChange({ ...change, fields: { done: true } })).toStrictEqual({
       change: { ...change, fields: { done: true } },
     });
   });
@@ -22,6 +22,8 @@ describe('checkPushedChange', () => {
 
   it.each([
     ['title', { fields: { title: 'x'.repeat(121) } }],
+    ['localUri', { fields: { done: true, localUri: 'x' } }],
+    ['replacement.by', { table: 'reading', fields: { replacement: { oldFinal: ['1'], newStart: ['0'], by: 'x' } } }],
     ['table', { table: 'user', fields: {} }],
     ['id', { table: 'settings', fields: {} }],
     ['updatedAt', { fields: {}, updatedAt: '2025-03-01T10:00:00Z' }],
