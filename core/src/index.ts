@@ -3,6 +3,7 @@ export * from './csv';
 export * from './ledger';
 export * from './notes';
 export * from './payments';
+export * from './pricing';
 export * from './reminders';
 export * from './rows';
 export * from './sample';

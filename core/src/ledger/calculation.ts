@@ -1,6 +1,6 @@
+import { feeCount, feeOn } from '../pricing';
 import { addDays, roundToPlaces, sum, toFixed, type Day, type Fixed } from '../values';
 import type { Entry, Ledger } from './entry';
-import { feeCount, feeOn } from './fees';
 import { price } from './pricing';
 
 export interface ZoneLine {

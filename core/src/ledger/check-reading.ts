@@ -1,13 +1,16 @@
 import type { Reading } from '../schemas';
 import { counterLimit, toFixed, type Day, type Decimal } from '../values';
-import { buildLedger } from './build-ledger';
+import { entryAfter } from './build-ledger';
 import { isSound, type Entry, type Ledger, type Measurement } from './entry';
 import { dialOn, indexFrom, seekEntry } from './lookup';
 
 // Throughout, `others` is the meter's ledger without the reading that is being entered.
 
+const soundEntryBefore = (others: Ledger, day: Day): Entry | null =>
+  seekEntry(others, indexFrom(others, day) - 1, -1, isSound);
+
 export const soundReadingBefore = (others: Ledger, day: Day): Reading | null =>
-  seekEntry(others, indexFrom(others, day) - 1, -1, isSound)?.reading ?? null;
+  soundEntryBefore(others, day)?.reading ?? null;
 
 /** The reading that counts on a day, if the meter has one. */
 export function readingOn(ledger: Ledger, day: Day): Reading | null {
@@ -18,10 +21,8 @@ export function readingOn(ledger: Ledger, day: Day): Reading | null {
 export const fitsCounter = (value: Decimal, digits: number): boolean => toFixed(value) < counterLimit(digits);
 
 /** The entry that a draft would get. It costs the same however long the history is, so it can run at each key. */
-export function draftEntry(others: Ledger, draft: Reading): Entry {
-  const previous = soundReadingBefore(others, draft.takenOn);
-  return buildLedger(others.meter, others.tariffs, previous ? [previous, draft] : [draft]).entries.at(-1) as Entry;
-}
+export const draftEntry = (others: Ledger, draft: Reading): Entry =>
+  entryAfter(others, soundEntryBefore(others, draft.takenOn), draft);
 
 export const zonesThatFell = (previous: Reading | null, { values }: Measurement): number[] =>
   values.flatMap((value, zone) => (toFixed(value) < toFixed(previous?.values[zone] ?? '0') ? [zone] : []));

@@ -1,3 +1,4 @@
+import type { Bill } from '../pricing';
 import type { Meter, Reading, Tariff } from '../schemas';
 import type { Fixed } from '../values';
 
@@ -11,10 +12,13 @@ export interface Entry {
   previous: Reading | null;
   /** One quantity a zone. None while the reading needs review or is a duplicate. */
   consumption: readonly Fixed[] | null;
-  /** Whole cents, fee included. */
+  /** What the reading adds to its bill. `linesOf` gives it line by line. */
   amount: Fixed | null;
   tariff: Tariff | null;
-  /** The fixed fees inside `amount`. */
+  /** The reading's bill so far, and the same bill up to the reading before, if that is on it. */
+  bill: Bill | null;
+  billBefore: Bill | null;
+  /** The meter's fixed fees inside a plain reading's amount. */
   fee: Fixed;
 }
 

@@ -2,7 +2,6 @@ export * from './build-ledger';
 export * from './calculation';
 export * from './check-reading';
 export * from './entry';
-export * from './fees';
 export * from './lookup';
 export * from './plan-reading';
 export * from './preview-change';

@@ -1,17 +1,16 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { ledgerOf } from '../../test/run-case';
+import { changeFee, feeOn } from '../pricing';
 import { makeRow } from '../schemas';
 import { addDays, ONE, sum, toDecimal, toFixed, toMoney } from '../values';
 import {
   buildLedger,
   calculationOf,
-  changeFee,
   changeLedger,
   dialOn,
   draftEntry,
   explainDrop,
-  feeOn,
   feeQuestionOf,
   knownTotal,
   planReading,

@@ -1,4 +1,5 @@
-import { feeOn, price, tariffOn, type Ledger } from '../ledger';
+import { price, type Ledger } from '../ledger';
+import { feeOn, tariffOn } from '../pricing';
 import type { Meter, Utility } from '../schemas';
 import { daysBetween, daysInMonth, divideRounded, monthOf, sum, yearOf, type Day, type Fixed } from '../values';
 import { figureOf } from './figure';

@@ -3,7 +3,7 @@ import { compareText, monthsBetween, toFixed, type Day, type Decimal, type Fixed
 
 type FeeHistory = Pick<Meter, 'fixedFee' | 'pastFees'>;
 
-function storedFeeOn({ fixedFee, pastFees }: FeeHistory, day: Day): Decimal | null {
+export function storedFeeOn({ fixedFee, pastFees }: FeeHistory, day: Day): Decimal | null {
   let inForce: Meter['pastFees'][number] | undefined;
   for (const past of pastFees) {
     if (day < past.before && (!inForce || past.before < inForce.before)) inForce = past;

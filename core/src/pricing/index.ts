@@ -1,0 +1,7 @@
+export * from './charge';
+export * from './fees';
+export * from './lines';
+export { convertsUnit, plainLines } from './price-stretch';
+export { defaultZones, type PricedMeter } from './stretch';
+export * from './tariff-problem';
+export { tariffOn, versionBefore, versionOn, type PriceList, type UseInterval } from './versions';

@@ -1,0 +1,67 @@
+import type { ChargePeriod, Meter, Tariff } from '../schemas';
+import { daysBetween, makeDay, yearOf, type Day, type Decimal } from '../values';
+import { plus, ratio, times, ZERO, type Ratio } from './ratio';
+
+/** What pricing needs to know of a meter. */
+export type PricedMeter = Pick<Meter, 'zoneCount' | 'fixedFee' | 'pastFees' | 'feeBasis'>;
+
+/** The days that one version prices, and what was used on them. */
+export interface VersionShare {
+  tariff: Tariff;
+  /** The day before its first. */
+  after: Day;
+  through: Day;
+  /** One quantity a zone, in the meter's unit. */
+  use: readonly Ratio[];
+  /** The use of every interval and zone, without signs. */
+  turnover: Ratio;
+}
+
+/** Days that are priced together: a bill so far, or a plain reading's interval. */
+export interface PricedStretch {
+  meter: PricedMeter;
+  /** The version in force on the last day. Its roundings apply to all shares. */
+  tariff: Tariff;
+  after: Day;
+  through: Day;
+  /** Oldest first. */
+  shares: readonly VersionShare[];
+  /** Its length for fixed charges and minimums. */
+  months: Ratio;
+  /** Its length for the limits of price steps. */
+  limitMonths: Ratio;
+  /** The meter's monthly fee, which only plain versions charge. */
+  fee: Decimal | null;
+}
+
+/** The zones that a line prices unless it names its own. */
+export const defaultZones = ({ zoneCount }: Pick<PricedMeter, 'zoneCount'>): number[] =>
+  [0, 1, 2, 3].slice(0, zoneCount);
+
+/** Each day is a 365th or a 366th of its own year. */
+function yearsIn({ after, through }: VersionShare): Ratio {
+  let years = ZERO;
+  for (let year = yearOf(after), from = after; from < through; year++) {
+    const lastDay = makeDay(year, 12, 31);
+    const to = lastDay < through ? lastDay : through;
+    years = plus(years, ratio(daysBetween(from, to), daysBetween(makeDay(year, 1, 1), lastDay) + 1));
+    from = to;
+  }
+  return years;
+}
+
+/** How many periods long a share is, given its part of the stretch's months. */
+export function lengthIn(period: ChargePeriod, share: VersionShare, months: Ratio): Ratio {
+  switch (period) {
+    case 'month':
+      return months;
+    case 'bill':
+      return times(months, ratio(1, share.tariff.cycle?.months));
+    case 'day':
+      return ratio(daysBetween(share.after, share.through));
+    case 'month-by-days':
+      return ratio(daysBetween(share.after, share.through) * 12, 365);
+    case 'year':
+      return yearsIn(share);
+  }
+}

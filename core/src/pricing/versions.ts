@@ -1,0 +1,67 @@
+import type { Tariff } from '../schemas';
+import { abs, addDays, daysBetween, firstIndexWhere, sum, type Day, type Fixed } from '../values';
+import { fromFixed, ratio, times, WHOLE } from './ratio';
+import type { PricedMeter, VersionShare } from './stretch';
+import { canPrice } from './tariff-problem';
+
+/** A meter with its versions, oldest first. Of two with one start date, the one that counts is last. A ledger is one. */
+export interface PriceList {
+  meter: PricedMeter;
+  tariffs: readonly Tariff[];
+}
+
+export const versionOn = (tariffs: readonly Tariff[], day: Day): Tariff | undefined =>
+  tariffs[firstIndexWhere(tariffs, ({ validFrom }) => validFrom > day) - 1];
+
+/** The last version that began before a day. */
+export const versionBefore = (tariffs: readonly Tariff[], day: Day): Tariff | undefined =>
+  tariffs[firstIndexWhere(tariffs, ({ validFrom }) => validFrom >= day) - 1];
+
+/** The version in force on a day, if it can be priced. */
+export function tariffOn({ meter, tariffs }: PriceList, day: Day): Tariff | null {
+  const tariff = versionOn(tariffs, day);
+  return tariff && canPrice(tariff, meter.zoneCount) ? tariff : null;
+}
+
+/** The version to which this one leaves the days before its start, if it does. */
+function splitsWith(tariffs: readonly Tariff[], tariff: Tariff): Tariff | undefined {
+  const before = versionBefore(tariffs, tariff.validFrom);
+  return tariff.lines || (tariff.split && !before?.lines) ? before : undefined;
+}
+
+/** A version that splits leaves a reading on its first day to the one before, or that one day would be a line. */
+export function versionForReading(tariffs: readonly Tariff[], day: Day): Tariff | undefined {
+  const tariff = versionOn(tariffs, day);
+  return (tariff?.validFrom === day && splitsWith(tariffs, tariff)) || tariff;
+}
+
+/** The days from one reading to the next, and what was used. */
+export interface UseInterval {
+  /** The earlier reading's date. */
+  after: Day;
+  through: Day;
+  use: readonly Fixed[];
+}
+
+/** Shares an interval's use by days among `last` and the versions before it. */
+export function shareByDays(tariffs: readonly Tariff[], last: Tariff, interval: UseInterval): VersionShare[] {
+  const shares: VersionShare[] = [];
+  const turnover = fromFixed(sum(interval.use.map(abs)));
+  let { through } = interval;
+  let tariff: Tariff | undefined = last;
+  while (tariff && through > interval.after) {
+    let earlier: Tariff | undefined;
+    // On an itemised bill every version takes its own days, even a plain one that does not split.
+    if (tariff.validFrom > interval.after) {
+      earlier = last.lines ? versionBefore(tariffs, tariff.validFrom) : splitsWith(tariffs, tariff);
+    }
+    const after = earlier ? addDays(tariff.validFrom, -1) : interval.after;
+    const isAll = after === interval.after && through === interval.through;
+    const part = isAll ? WHOLE : ratio(daysBetween(after, through), daysBetween(interval.after, interval.through));
+    const use = interval.use.map((quantity) => times(fromFixed(quantity), part));
+    shares.push({ tariff, after, through, use, turnover: times(turnover, part) });
+    through = after;
+    tariff = earlier;
+  }
+  return shares.reverse();
+}
