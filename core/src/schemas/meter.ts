@@ -25,6 +25,8 @@ export const meterTable = defineTable({
     /** Each fee applied to readings dated before its day. */
     pastFees: z.array(z.object({ before: daySchema, fee: decimalSchema.nullable() })).max(600),
     feeBasis: z.enum(FEE_BASES).nullable(),
+    /** Whether its use follows the heating season. None leaves that to its utility. */
+    heats: z.boolean().nullable(),
     archived: z.boolean(),
     createdAt: timestampSchema.nullable(),
   }),
@@ -34,6 +36,7 @@ export const meterTable = defineTable({
     fixedFee: null,
     pastFees: [],
     feeBasis: null,
+    heats: null,
     archived: false,
     createdAt: null,
   },

@@ -26,6 +26,8 @@ export const readingTable = defineTable({
     paidAmount: decimalSchema.nullable(),
     paymentId: idSchema.nullable(),
     submittedAt: timestampSchema.nullable(),
+    /** The user has said that the high use up to this reading is no leak. */
+    useExpected: z.boolean(),
   }),
   defaults: {
     rollover: false,
@@ -37,6 +39,7 @@ export const readingTable = defineTable({
     paidAmount: null,
     paymentId: null,
     submittedAt: null,
+    useExpected: false,
   },
   groups: [
     ['takenOn', 'values', 'rollover', 'rolloverDigits', 'replacement', 'enteredAt'],

@@ -9,3 +9,4 @@ export * from './subject';
 export * from './trace';
 export type { Counting } from './track';
 export * from './unusual';
+export { meterHeats, type Hemisphere } from './typical-year';

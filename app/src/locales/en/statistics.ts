@@ -129,6 +129,7 @@ export const statistics = {
     newTariff: 'Includes the price changes that you have entered.',
     leftOut: '{{period}} leaves out {{meters}}, for want of readings or a tariff.',
   },
+  heats: { title: 'Heats the home', text: 'Forecasts and warnings then expect more in winter.' },
   unusual: {
     title: 'Unusual use',
     leakMark: 'Unusual use: check for a leak',

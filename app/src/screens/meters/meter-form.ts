@@ -26,7 +26,7 @@ import { tariffFormOf, tariffSchema, type TariffFields, type TariffForm } from '
 export interface MeterForm
   extends
     TariffForm,
-    Pick<Meter, 'utility' | 'name' | 'unit' | 'zoneCount' | 'zoneNames' | 'digitCapacity' | 'feeBasis'> {
+    Pick<Meter, 'utility' | 'name' | 'unit' | 'zoneCount' | 'zoneNames' | 'digitCapacity' | 'feeBasis' | 'heats'> {
   serial: string;
   fixedFee: string;
   /** Whether a changed fee corrects every reading, or starts on `feeFrom`. */
@@ -58,6 +58,7 @@ export function meterFormOf(meter: Meter | undefined, today: Day): MeterForm {
     zoneNames: Array.from({ length: MAX_ZONES }, (_, zone) => usualZoneNames[zone] ?? ''),
     fixedFee: formatTyped(meter?.fixedFee ?? ''),
     feeBasis: meter?.feeBasis ?? null,
+    heats: meter?.heats ?? null,
     feeForAll: false,
     feeFrom: today,
     // A year back, so that readings copied from recent bills get a price too.
@@ -89,6 +90,7 @@ export function meterSchema(
       ),
       fixedFee: optionalTypedNumber(),
       feeBasis: shape.feeBasis,
+      heats: shape.heats,
       feeForAll: z.boolean(),
       feeFrom: keepsHistory ? daySchema : z.string(),
       tariff: hasTariff ? tariffSchema(typed.zoneCount) : z.custom<TariffForm['tariff']>().transform(() => null),

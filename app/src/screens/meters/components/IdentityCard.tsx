@@ -1,4 +1,4 @@
-import { UTILITIES, type Utility } from '@meters/core';
+import { meterHeats, UTILITIES, type Utility } from '@meters/core';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { Chips } from '@/components/fields/Chips';
 import { Field } from '@/components/fields/Field';
 import { TextField } from '@/components/fields/TextField';
+import { SwitchRow } from '@/components/List';
 import { UTILITY_ICONS } from '@/components/TintedIcon';
 import { useRoom } from '@/theme/useRoom';
 import { presetOf, type MeterForm } from '../meter-form';
@@ -15,7 +16,7 @@ export function IdentityCard({ isNew }: { isNew: boolean }): ReactElement {
   const { t } = useTranslation();
   const { control, getValues, setValue } = useFormContext<MeterForm>();
   const { isCramped } = useRoom();
-  const utility = useWatch({ control, name: 'utility' });
+  const [utility, heats] = useWatch({ control, name: ['utility', 'heats'] });
 
   /** Fills in what the user has not changed. */
   function chooseUtility(chosen: Utility): void {
@@ -58,6 +59,15 @@ export function IdentityCard({ isNew }: { isNew: boolean }): ReactElement {
         autoCapitalize="characters"
         autoCorrect={false}
       />
+      {!isNew && utility !== 'cold-water' && (
+        <SwitchRow
+          title={t('statistics.heats.title')}
+          description={t('statistics.heats.text')}
+          checked={meterHeats({ utility, heats })}
+          onChange={(checked) => setValue('heats', checked, { shouldDirty: true })}
+          className="-mx-4 -my-2"
+        />
+      )}
     </Card>
   );
 }
