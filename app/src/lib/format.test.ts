@@ -20,3 +20,7 @@ test('a time in a zone that has since moved its clocks is shown as Hermes reads 
   const nine = Object.assign(new Date('2000-01-01T06:00Z'), { getTimezoneOffset: () => -180 });
   expect(formatMoment(nine, CLOCK)).toBe('09:00');
 });
+
+test('a mistyped year shows with all four digits', () => {
+  expect(['0026-03-01', '0225-03-01'].map((day) => formatDay(day))).toEqual(['0026-03-01', '0225-03-01']);
+});

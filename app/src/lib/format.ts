@@ -1,4 +1,5 @@
 import {
+  EARLIEST_DAY,
   firstDayOf,
   localNoon,
   PLACES,
@@ -60,10 +61,12 @@ export const formatTyped = (decimal: Decimal): string => decimal.replace('.', DE
 
 export const formatValues = (values: readonly Decimal[]): string => values.map(formatTyped).join(' / ');
 
+/** A day before 1970 is a slip. It shows as stored, since "Mar 1, 26" would hide that the year is 0026. */
 export const formatDay = (
   day: Day,
   options: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'short', year: 'numeric' },
-): string => formatMoment(localNoon(day), options);
+): string =>
+  day < EARLIEST_DAY && options.year ? day.slice(0, options.day ? 10 : 7) : formatMoment(localNoon(day), options);
 
 export const formatMonth = (
   month: Month,

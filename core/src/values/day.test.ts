@@ -1,6 +1,16 @@
 import fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { addDays, addMonths, dayFromNumber, daysBetween, daysInMonth, localDay, localNoon, monthsBetween } from './day';
+import {
+  addDays,
+  addMonths,
+  dayFromNumber,
+  daysBetween,
+  daysInMonth,
+  isDayInBounds,
+  localDay,
+  localNoon,
+  monthsBetween,
+} from './day';
 
 describe.each([
   ['America/New_York', '2025-02-28'],
@@ -32,4 +42,13 @@ test('months are counted by their names', () => {
   expect(monthsBetween('2024-01-31', '2024-02-01')).toBe(1);
   expect(monthsBetween('2024-03-01', '2024-03-31')).toBe(0);
   expect(addMonths('2024-01', -13)).toBe('2022-12');
+});
+
+test('a day lies between 1970 and 30 years ahead', () => {
+  const days = ['0026-03-01', '0225-03-01', '1969-12-31', '1970-01-01', '2056-12-31', '2057-01-01', '9999-12-31'];
+  expect(days.filter((day) => isDayInBounds(day, '2026-03-01'))).toEqual(['1970-01-01', '2056-12-31']);
+});
+
+test('the year 0026 does not become 1926', () => {
+  expect(localDay(localNoon('0026-03-01'))).toBe('0026-03-01');
 });

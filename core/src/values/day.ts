@@ -44,5 +44,17 @@ export const daysInMonth = (month: Month): number => daysBetween(firstDayOf(mont
 export const localDay = (moment: Date): Day => makeDay(moment.getFullYear(), moment.getMonth() + 1, moment.getDate());
 
 /** Noon, because some zones skip midnight when their clocks change. */
-export const localNoon = (day: Day): Date =>
-  new Date(yearOf(day), Number(day.slice(5, 7)) - 1, Number(day.slice(8)), 12);
+export function localNoon(day: Day): Date {
+  // The constructor would take the year 26 for 1926.
+  const noon = new Date(2000, 0, 1, 12);
+  noon.setFullYear(yearOf(day), Number(day.slice(5, 7)) - 1, Number(day.slice(8)));
+  return noon;
+}
+
+export const EARLIEST_DAY: Day = '1970-01-01';
+const MOST_YEARS_AHEAD = 30;
+
+export const latestDayFrom = (today: Day): Day => makeDay(yearOf(today) + MOST_YEARS_AHEAD, 12, 31);
+
+/** A day outside these bounds is a slip. Fields refuse it, and one that is stored already is pointed out. */
+export const isDayInBounds = (day: Day, today: Day): boolean => day >= EARLIEST_DAY && day <= latestDayFrom(today);

@@ -58,3 +58,9 @@ test("a stored value, written with the device's decimal mark, reads back as itse
     }),
   );
 });
+
+test('a million zeros are read in one pass', () => {
+  const zeros = '0'.repeat(1_000_000);
+  expect(read(`1.${zeros}1`)).toEqual({ kind: 'refused', cause: 'too-precise' });
+  expect(read(`${zeros}1.5${zeros}`).value).toBe('1.5');
+});

@@ -25,9 +25,9 @@ const toPlainDigits = (text: string): string =>
   text.replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16)).replace(/\u066b/g, '.');
 
 function exact(whole: string, fraction: string): TypedNumber {
-  const places = fraction.replace(/0+$/, '');
-  if (places.length > PLACES) return refused('too-precise');
+  if (/[1-9]/.test(fraction.slice(PLACES))) return refused('too-precise');
   if (whole.length > MAX_WHOLE_DIGITS) return refused('too-long');
+  const places = fraction.slice(0, PLACES).replace(/0+$/, '');
   return { kind: 'number', value: (whole || '0') + (places && `.${places}`), inferred: false };
 }
 

@@ -1,5 +1,8 @@
+import { isDayInBounds, latestDayFrom } from '@meters/core';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { today } from '@/lib/today';
 import { Field, type FieldProps } from './Field';
 import { MomentInput } from './MomentInput';
 import type { MomentInputProps } from './MomentInput.types';
@@ -15,11 +18,20 @@ export function MomentField<Form extends FieldValues, Output>({
   latestDay,
   ...frame
 }: Bound<Form, Output> & MomentFieldProps): ReactElement {
+  const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const { value, onChange } = field;
+  const isStoredSlip = mode === 'date' && value && !fieldState.isDirty && !isDayInBounds(value, today());
+  const error = isStoredSlip ? t('readings.dates.stored', { day: value }) : fieldState.error?.message;
   return (
-    <Field error={fieldState.error?.message} {...frame}>
-      <MomentInput mode={mode} label={frame.label} value={value} onChange={onChange} latestDay={latestDay} />
+    <Field error={error} {...frame}>
+      <MomentInput
+        mode={mode}
+        label={frame.label}
+        value={value}
+        onChange={onChange}
+        latestDay={latestDay ?? latestDayFrom(today())}
+      />
     </Field>
   );
 }

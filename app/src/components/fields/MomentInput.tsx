@@ -1,8 +1,9 @@
-import { localDay, localMoment, localNoon } from '@meters/core';
+import { EARLIEST_DAY, isDayInBounds, localDay, localMoment, localNoon } from '@meters/core';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 import { formatDay, formatMoment } from '@/lib/format';
+import { today } from '@/lib/today';
 import { Body } from '../Text';
 import type { MomentInputProps } from './MomentInput.types';
 
@@ -14,8 +15,10 @@ export function MomentInput({ mode, label, value, onChange, latestDay }: MomentI
     mode === 'date'
       ? {
           mode,
-          value: localNoon(value),
-          maximumDate: latestDay ? localMoment(latestDay, '23:59') : undefined,
+          // A stored slip opens at today, since the picker cannot show it.
+          value: localNoon(isDayInBounds(value, today()) ? value : today()),
+          minimumDate: localNoon(EARLIEST_DAY),
+          maximumDate: localMoment(latestDay, '23:59'),
           onValueChange: (_event: unknown, picked: Date) => onChange(localDay(picked)),
         }
       : {

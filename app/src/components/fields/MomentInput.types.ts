@@ -6,5 +6,5 @@ export interface MomentInputProps {
   /** `YYYY-MM-DD` or `hh:mm`. A browser gives an empty text while one is half typed. */
   value: string;
   onChange: (value: string) => void;
-  latestDay?: Day;
+  latestDay: Day;
 }

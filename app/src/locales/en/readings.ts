@@ -24,6 +24,10 @@ export const readings = {
     waiting: 'Type what the meter shows to see the consumption and its cost.',
     lower: 'This is below the previous value so far. If the meter really shows it, Save will ask why.',
   },
+  dates: {
+    bounds: 'Enter a year from {{first}} to {{last}}.',
+    stored: 'This is dated {{day}}. Check the year.',
+  },
   futureDate: 'A reading cannot be dated in the future.',
   tooManyDigits: 'This meter has {{count, number}} digits before the decimal mark. Is the mark missing?',
   lower: 'Lower than the previous reading',
