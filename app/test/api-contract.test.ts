@@ -70,13 +70,21 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
 
   test.each([true, false])('a sign-in link works once (address confirmed: %s)', async (confirmed) => {
     const { email, password, signIn } = await register();
-    if (confirmed) await server.api.confirmAddress((await server.readLink(email, 'verify')).token);
+    if (confirmed) await server.api.confirmAddress((await server.readLink(email, 'verify')).token, password);
     await server.api.mailSignInLink(email);
     await server.api.mailSignInLink('nobody@example.com');
     const { token } = await server.readLink(email, 'sign-in');
+    expect(await server.api.linkOwner({ kind: 'sign-in', token })).toEqual({ user: signIn.user, confirmed });
     expect(await server.api.loginByLink(token)).toMatchObject({ user: signIn.user, passwordDropped: !confirmed });
     expect(await failure(server.api.loginByLink(token))).toBe('bad-link');
     expect(await failure(server.api.login({ email, password }))).toBe(confirmed ? 'no failure' : 'wrong-credentials');
+  });
+
+  test.each([true, false])('confirming an address keeps its sign-ins only if it comes from one (%s)', async (isOwn) => {
+    const { email, account } = await register();
+    const { token } = await server.readLink(email, 'verify');
+    await (isOwn ? account.confirmOwnAddress(token) : server.api.confirmAddress(token));
+    expect(await failure(account.pull())).toBe(isOwn ? 'no failure' : 'unauthorized');
   });
 
   test('a reset sets the password and ends every sign-in', async () => {

@@ -27,6 +27,8 @@ export function createFakeServer({ now = Date.now } = {}) {
   const switches = {
     delayMs: 0,
     offline: false,
+    sendsMail: true,
+    takesNewAccounts: true,
     /** Gives the reason to refuse a change, or an upload by its fields. */
     refusal: (() => undefined) as (item: Change | { id: string }) => ApiErrorBody | undefined,
     rowsPerPull: WIRE_LIMITS.rowsPerPull as number,
@@ -58,11 +60,20 @@ export function createFakeServer({ now = Date.now } = {}) {
     if (accountOf(email)) data.links.push({ email, kind, token: `link-${++serial}` });
   }
 
-  function spendLink(token, kind: LinkKind) {
+  function ownerOf(token, kind: LinkKind) {
     const link = data.links.find((mailed) => mailed.token === token && mailed.kind === kind && !mailed.spent);
-    const account = (link && accountOf(link.email)) ?? refuse('bad-link');
-    link.spent = kind !== 'verify';
+    return (link && accountOf(link.email)) ?? refuse('bad-link');
+  }
+
+  function spendLink(token, kind: LinkKind) {
+    const account = ownerOf(token, kind);
+    for (const link of data.links) if (link.email === account.email && link.kind === kind) link.spent = true;
     return account;
+  }
+
+  function confirmAddress(account, holdsAccount = false) {
+    if (!account.verified && !holdsAccount) endSessions(Object.assign(account, { password: null }));
+    account.verified = true;
   }
 
   function endSessions({ id }) {
@@ -130,6 +141,10 @@ export function createFakeServer({ now = Date.now } = {}) {
         if (refusal) refuse(refusal.code, refusal.message);
         account.support[fields.id] ??= { ...fields, hasScreenshot: screenshot !== null };
       },
+      confirmOwnAddress(linkToken) {
+        const account = ownerOf(linkToken, 'verify');
+        confirmAddress(account, account === own());
+      },
       deleteAccount() {
         const account = own();
         endSessions(account);
@@ -140,8 +155,14 @@ export function createFakeServer({ now = Date.now } = {}) {
 
   const api: Api = {
     ...overNetwork({
-      health: () => ({ status: 'ok', format: FORMAT, supportEmail: 'support@example.com' }),
+      health: () => ({
+        status: 'ok',
+        format: FORMAT,
+        mails: { links: switches.sendsMail, support: switches.sendsMail },
+        supportEmail: 'support@example.com',
+      }),
       register({ email, password }) {
+        if (!switches.takesNewAccounts) refuse('registration-closed');
         if (accountOf(email)) refuse('email-taken');
         const id = `user${++serial}`;
         const stamp = new Date(0).toISOString();
@@ -153,15 +174,20 @@ export function createFakeServer({ now = Date.now } = {}) {
         accountOf(email)?.password === password ? signIn(accountOf(email)) : refuse('wrong-credentials'),
       logout: (refreshToken) => void delete data.sessions[refreshToken],
       mailSignInLink: (email) => mailLink(email, 'sign-in'),
+      linkOwner({ token, kind }) {
+        const { id, email, verified } = ownerOf(token, kind);
+        return { user: { id, email }, confirmed: verified };
+      },
       loginByLink(token) {
         const account = spendLink(token, 'sign-in');
-        if (!account.verified) {
-          endSessions(account);
-          Object.assign(account, { verified: true, password: null });
-        }
+        confirmAddress(account);
         return { ...signIn(account), passwordDropped: account.password === null };
       },
-      confirmAddress: (token) => void (spendLink(token, 'verify').verified = true),
+      confirmAddress(token, password) {
+        const account = ownerOf(token, 'verify');
+        if (password && password !== account.password) refuse('wrong-credentials');
+        confirmAddress(account, Boolean(password));
+      },
       mailResetLink: (email) => mailLink(email, 'reset'),
       resetPassword: (token, password) => endSessions(Object.assign(spendLink(token, 'reset'), { password })),
     }),

@@ -15,6 +15,7 @@ Commands:
   backup [folder]     Copy the database and photos to a new folder (backups/<time>), also while serving
   restore <folder>    Replace the data with a backup; stop the server first
   new-epoch           After restoring PostgreSQL: have devices send what the backup lacks
+  reset-link <e-mail> Print a link that sets a new password for an account, also while serving
   --help, --version
 
 Settings, as environment variables:
@@ -40,26 +41,29 @@ async function serve(settings: Settings): Promise<void> {
 async function run(args: string[]): Promise<void> {
   if (args.includes('--help') || args.includes('-h')) return console.log(HELP);
   if (args.includes('--version')) return console.log(manifest.version);
-  const [command = 'serve', folder, ...extra] = args;
+  const [command = 'serve', argument, ...extra] = args;
   const usage = new OperatorError(`Can't run "${args.join(' ')}".\n\n${HELP}`);
-  if (extra.length > 0 || folder?.startsWith('-')) throw usage;
+  if (extra.length > 0 || argument?.startsWith('-')) throw usage;
   const settings = readSettings(process.env);
 
-  if (command === 'serve' && !folder) {
+  if (command === 'serve' && !argument) {
     await serve(settings);
   } else if (command === 'backup') {
-    const target = resolve(folder ?? `backups/${timeInName()}`);
+    const target = resolve(argument ?? `backups/${timeInName()}`);
     await backup(settings, target);
     console.log(`Backed up to ${target}`);
-  } else if (command === 'restore' && folder) {
-    const replaced = await restore(settings, resolve(folder));
-    console.log(`Restored ${folder}. Devices will send what it lacks when they next sync.`);
+  } else if (command === 'restore' && argument) {
+    const replaced = await restore(settings, resolve(argument));
+    console.log(`Restored ${argument}. Devices will send what it lacks when they next sync.`);
     if (replaced) console.log(`The data that it replaced is in ${replaced}. Delete that once all is well.`);
-  } else if (command === 'new-epoch' && !folder) {
+  } else if (command === 'new-epoch' && !argument) {
     if (!settings.DATABASE_URL) throw new OperatorError('Set DATABASE_URL. With SQLite, "restore" does this itself.');
     const { db, close } = await openStorage(settings);
     await beginEpoch(db).finally(close);
     console.log('Devices will send what the database lacks when they next sync.');
+  } else if (command === 'reset-link' && argument) {
+    const { writeResetMail } = await import('./reset-link');
+    console.log(await writeResetMail(settings, argument));
   } else {
     throw usage;
   }

@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
-import { isIPv6, type AddressInfo } from 'node:net';
+import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import { createApp } from './app';
+import { isEveryInterface, localUrl } from './config/addresses';
 import { readSecret } from './config/data-folder';
 import { checkpoint } from './config/database';
 import { createLogger } from './config/logger';
@@ -13,7 +14,6 @@ import { openStorage } from './storage';
 
 const CHORES_EVERY_MS = 10 * 60_000;
 const SHUTDOWN_GRACE_MS = 8000;
-const EVERY_INTERFACE = ['0.0.0.0', '::'];
 
 export interface RunningServer {
   /** Where it listens, as this machine reaches it. */
@@ -27,8 +27,7 @@ async function listen(server: Server, { HOST, PORT }: Settings): Promise<string>
   await once(server.listen(PORT, HOST), 'listening').catch(({ code }: NodeJS.ErrnoException) => {
     throw new OperatorError(`Can't listen on port ${PORT} of ${HOST} (${code}). Set another PORT or HOST.`);
   });
-  const host = EVERY_INTERFACE.includes(HOST) ? 'localhost' : isIPv6(HOST) ? `[${HOST}]` : HOST;
-  return `http://${host}:${(server.address() as AddressInfo).port}`;
+  return localUrl(HOST, (server.address() as AddressInfo).port);
 }
 
 async function drain(server: Server): Promise<void> {
@@ -47,7 +46,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     // Longer than proxies keep an idle connection, so that they never reuse one that is closing.
     const server = createServer({ keepAliveTimeout: 125_000 });
     const url = await listen(server, settings);
-    if (!settings.PUBLIC_URL && EVERY_INTERFACE.includes(settings.HOST)) {
+    if (!settings.PUBLIC_URL && isEveryInterface(settings.HOST)) {
       log.warn('PUBLIC_URL is not set, so mailed links open only on this machine');
     }
     const services = createServices({ settings, db: storage.db, log, secret, publicUrl: settings.PUBLIC_URL ?? url });

@@ -4,6 +4,12 @@ import { join } from 'node:path';
 
 export type Env = Record<string, string | undefined>;
 
-export const TEST_ENV: Env = { HOST: '127.0.0.1', PORT: '0', RATE_LIMITS: 'off', LOG_LEVEL: 'silent' };
+export const TEST_ENV: Env = {
+  HOST: '127.0.0.1',
+  PORT: '0',
+  REGISTRATION: 'open',
+  RATE_LIMITS: 'off',
+  LOG_LEVEL: 'silent',
+};
 
 export const makeTempFolder = () => mkdtemp(join(tmpdir(), 'meters-'));

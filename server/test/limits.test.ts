@@ -3,7 +3,7 @@ import { WIRE_LIMITS } from '@meters/core';
 import { sql } from 'kysely';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-import { RATE_LIMITS } from '../src/middleware/rate-limit';
+import { RATE_LIMITS, SPARE_PASSWORD_TRIES } from '../src/middleware/rate-limit';
 import { at, change, Client, formOf, newEmail, note, register } from './client';
 import { MINUTE, passTime } from './clock';
 import { DATABASES } from './databases';
@@ -111,14 +111,19 @@ describe('rate limits', () => {
     return count;
   }
 
-  it('limits passwords for one account from any address, for a while', async () => {
-    const credentials = { email: newEmail(), password: 'a guess' };
-    const guess = (count: number) => from(`192.0.2.${count}`).post('/auth/login', credentials);
-    expect(await triesAllowed(guess)).toBe(RATE_LIMITS.signIn.perAccount);
-    const { status, headers } = await guess(99);
+  it('limits wrong passwords for a while, and lets the owner in meanwhile', async () => {
+    const { email } = (await register(proxied)).user;
+    const guessFrom = (address: string) => from(address).post('/auth/login', { email, password: 'a guess' });
+    expect(await triesAllowed(() => guessFrom('192.0.2.1'))).toBe(RATE_LIMITS.signIn.perAccount);
+    expect(await triesAllowed(() => guessFrom('192.0.2.2'))).toBe(SPARE_PASSWORD_TRIES);
+    expect(await triesAllowed((count) => guessFrom(`2001:db8::${count}:1`))).toBe(SPARE_PASSWORD_TRIES);
+    const { status, headers } = await guessFrom('192.0.2.1');
     expect([status, Math.ceil(Number(headers.get('Retry-After')) / 60)]).toEqual([429, 15]);
+
+    await guessFrom('192.0.2.3');
+    for (let device = 0; device < 5; device++) await from('192.0.2.3').enter('/auth/login', email);
     passTime(16 * MINUTE);
-    expect((await guess(99)).code).toBe('wrong-credentials');
+    expect((await guessFrom('192.0.2.1')).code).toBe('wrong-credentials');
   });
 
   it('limits mail to one recipient, whatever kind is asked for', async () => {

@@ -1,6 +1,6 @@
 import type { LinkKind } from '@meters/core';
 import { describe, expect, it } from 'vitest';
-import { Client, login, newEmail, note, register } from './client';
+import { Client, login, newEmail, note, PASSWORD, register } from './client';
 import { MINUTE, passTime } from './clock';
 import { DATABASES } from './databases';
 import { linksIn } from './mail';
@@ -42,7 +42,7 @@ describe.each(DATABASES)('mailed links on %s', (kind) => {
   it('signs in once with a link, which opening does not spend', async () => {
     const { user } = await register(server);
     const [{ token: confirmation }] = await newestLinks(user.email);
-    expect((await stranger.post('/auth/verify', { token: confirmation })).status).toBe(204);
+    expect((await stranger.post('/auth/verify', { token: confirmation, password: PASSWORD })).status).toBe(204);
     const token = await askFor('sign-in', user.email);
     await stranger.get(`/auth/magic-link/verify?token=${token}`);
 
@@ -62,6 +62,65 @@ describe.each(DATABASES)('mailed links on %s', (kind) => {
 
     await reset(await askFor('reset', email));
     expect(await (await login(server, email, 'a new password')).pullAll()).toHaveLength(1);
+  });
+
+  it('shuts out a stranger who registered the address, once its owner confirms it', async () => {
+    const theirs = await register(server);
+    const { email } = theirs.user;
+    expect((await stranger.post('/auth/verify', (await newestLinks(email))[0])).status).toBe(204);
+    const mine = new Client(server);
+    mine.signIn = (await spend(await askFor('sign-in', email))).json;
+    await mine.push(note());
+
+    expect(mine.signIn).toMatchObject({ passwordDropped: true });
+    expect((await theirs.get('/sync/pull')).code).toBe('unauthorized');
+    expect((await theirs.post('/auth/refresh', theirs.signIn)).code).toBe('unauthorized');
+    await expect(login(server, email)).rejects.toThrow('wrong-credentials');
+  });
+
+  it('leaves no sign-in whose password was being checked while the address was confirmed', async () => {
+    const { email } = (await register(server)).user;
+    const [confirmation] = await newestLinks(email);
+    const logins = Array.from({ length: 6 }, () => stranger.post('/auth/login', { email, password: PASSWORD }));
+    await Promise.race(logins);
+    await stranger.post('/auth/verify', confirmation);
+    for (const { code, json } of await Promise.all(logins)) {
+      expect(['wrong-credentials', 'unauthorized']).toContain(
+        code ?? (await stranger.post('/auth/refresh', json)).code,
+      );
+    }
+  });
+
+  it("takes the account's own sign-in as proof, but not a wrong password or another account's sign-in", async () => {
+    const [phone, other] = [await register(server), await register(server)];
+    const [{ token }] = await newestLinks(phone.user.email);
+    expect((await stranger.post('/auth/verify', { token, password: 'a slip' })).code).toBe('wrong-credentials');
+    expect((await phone.post('/auth/verify', { token })).status).toBe(204);
+    expect((await stranger.post('/auth/verify', { token })).status).toBe(204);
+    expect((await login(server, phone.user.email)).user).toEqual(phone.user);
+
+    expect((await phone.post('/auth/verify', (await newestLinks(other.user.email))[0])).status).toBe(204);
+    expect((await other.get('/sync/pull')).code).toBe('unauthorized');
+  });
+
+  it('says whose a link is, and changes nothing by that', async () => {
+    const phone = await register(server);
+    const { user } = phone;
+    const links = [(await newestLinks(user.email))[0], { kind: 'sign-in', token: await askFor('sign-in', user.email) }];
+    const owners = () => Promise.all(links.map(async (link) => (await stranger.post('/auth/link-owner', link)).json));
+    expect(await owners()).toEqual(Array(2).fill({ user, confirmed: false }));
+    expect(await owners()).toEqual(Array(2).fill({ user, confirmed: false }));
+    expect((await phone.get('/sync/pull')).status).toBe(200);
+    expect((await login(server, user.email)).user).toEqual(user);
+    passTime(73 * 60 * MINUTE);
+    expect(await owners()).toMatchObject(Array(2).fill({ code: 'bad-link' }));
+  });
+
+  it('ends the other sign-in links when one is used, and leaves a reset link', async () => {
+    const { email } = (await register(server)).user;
+    const [older, resetLink] = [await askFor('sign-in', email), await askFor('reset', email)];
+    expect((await spend(await askFor('sign-in', email))).status).toBe(200);
+    expect([(await spend(older)).code, (await reset(resetLink)).status]).toEqual(['bad-link', 204]);
   });
 
   it('ends every sign-in and every other link on a reset', async () => {

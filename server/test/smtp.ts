@@ -1,11 +1,11 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { simpleParser, type ParsedMail } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { afterAll, beforeAll } from 'vitest';
 
 /** A real SMTP server on a free loopback port, for the tests of the enclosing `describe`. */
-export function useSmtp() {
+export function useSmtp(options: SMTPServerOptions = {}) {
   const received: { to: string; mail: ParsedMail }[] = [];
   const smtp = {
     url: '',
@@ -22,6 +22,7 @@ export function useSmtp() {
         done();
       }, done);
     },
+    ...options,
   });
   beforeAll(async () => {
     await once(server.listen(0, '127.0.0.1'), 'listening');

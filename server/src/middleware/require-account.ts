@@ -1,4 +1,4 @@
-import type { MiddlewareHandler } from 'hono';
+import type { Context, MiddlewareHandler } from 'hono';
 import type { AuthService } from '../services/auth.service';
 
 export interface AppEnv {
@@ -6,9 +6,12 @@ export interface AppEnv {
   Variables: { userId: string };
 }
 
+/** Empty where the call has none. */
+export const accessTokenOf = (c: Context): string => c.req.header('Authorization')?.replace(/^Bearer /i, '') ?? '';
+
 export const requireAccount =
   (auth: AuthService): MiddlewareHandler<AppEnv> =>
   async (c, next) => {
-    c.set('userId', await auth.authenticate(c.req.header('Authorization')?.replace(/^Bearer /i, '') ?? ''));
+    c.set('userId', await auth.authenticate(accessTokenOf(c)));
     await next();
   };

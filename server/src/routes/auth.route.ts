@@ -1,5 +1,8 @@
 import {
+  confirmRequestSchema,
   emailRequestSchema,
+  linkOwnerRequestSchema,
+  linkOwnerSchema,
   linkRequestSchema,
   linkSignInSchema,
   loginRequestSchema,
@@ -9,14 +12,18 @@ import {
   signInSchema,
 } from '@meters/core';
 import { FORM_BYTES, limitBody } from '../middleware/limit-body';
-import { createRateLimit } from '../middleware/rate-limit';
+import { createPasswordLimit, createRateLimit } from '../middleware/rate-limit';
+import { accessTokenOf } from '../middleware/require-account';
 import type { Services } from '../services';
 import { DONE, jsonBody, jsonReply, REFUSALS, type App } from './describe';
 
 const SIGNED_IN = { 200: jsonReply(signInSchema, 'Signed in'), ...REFUSALS };
 
-export function addAuthRoutes(app: App, { auth, settings }: Services): void {
+export function addAuthRoutes(app: App, { auth, links, settings }: Services): void {
   const limitSignIns = createRateLimit(settings, 'signIn');
+  const limitPasswords = createPasswordLimit(settings);
+  // Counted apart, or refused registrations of an address would use up the links that its owner may ask for.
+  const limitRegistrations = createRateLimit(settings, 'mail');
   const limitMail = createRateLimit(settings, 'mail');
   const post = { method: 'post' as const, tags: ['Accounts'], middleware: limitBody(FORM_BYTES) };
 
@@ -30,7 +37,7 @@ export function addAuthRoutes(app: App, { auth, settings }: Services): void {
     },
     async (c) => {
       const credentials = c.req.valid('json');
-      await limitMail(c, credentials.email);
+      await limitRegistrations(c, credentials.email);
       return c.json(await auth.register(credentials), 200);
     },
   );
@@ -45,8 +52,8 @@ export function addAuthRoutes(app: App, { auth, settings }: Services): void {
     },
     async (c) => {
       const credentials = c.req.valid('json');
-      await limitSignIns(c, credentials.email);
-      return c.json(await auth.login(credentials), 200);
+      await limitSignIns(c);
+      return c.json(await limitPasswords(c, credentials.email, () => auth.login(credentials)), 200);
     },
   );
 
@@ -86,7 +93,7 @@ export function addAuthRoutes(app: App, { auth, settings }: Services): void {
     async (c) => {
       const { email } = c.req.valid('json');
       await limitMail(c, email);
-      await auth.mailSignInLink(email);
+      await links.mailSignInLink(email);
       return c.body(null, 204);
     },
   );
@@ -108,14 +115,35 @@ export function addAuthRoutes(app: App, { auth, settings }: Services): void {
   app.openapi(
     {
       ...post,
-      path: '/auth/verify',
-      summary: 'Confirm an address',
-      request: jsonBody(linkRequestSchema),
-      responses: DONE,
+      path: '/auth/link-owner',
+      summary: 'Say whose a sign-in or confirmation link is, without spending it',
+      request: jsonBody(linkOwnerRequestSchema),
+      responses: { 200: jsonReply(linkOwnerSchema, 'The account'), ...REFUSALS },
     },
     async (c) => {
       await limitSignIns(c);
-      await auth.confirmAddress(c.req.valid('json').token);
+      return c.json(await links.ownerOf(c.req.valid('json')), 200);
+    },
+  );
+
+  app.openapi(
+    {
+      ...post,
+      path: '/auth/verify',
+      summary:
+        "Confirm an address. Without the account's access token or password, this ends its password and sign-ins",
+      request: jsonBody(confirmRequestSchema),
+      responses: DONE,
+    },
+    async (c) => {
+      const { token, password } = c.req.valid('json');
+      await limitSignIns(c);
+      const owner = await links.ownerOf({ kind: 'verify', token });
+      const { id, email } = owner.user;
+      if (password) await limitPasswords(c, email, () => auth.checkPassword({ email, password }));
+      const accessToken = accessTokenOf(c);
+      const holdsAccount = Boolean(password) || (accessToken !== '' && (await auth.authenticate(accessToken)) === id);
+      await links.confirmAddress(token, owner, holdsAccount);
       return c.body(null, 204);
     },
   );
@@ -131,7 +159,7 @@ export function addAuthRoutes(app: App, { auth, settings }: Services): void {
     async (c) => {
       const { email } = c.req.valid('json');
       await limitMail(c, email);
-      await auth.mailResetLink(email);
+      await links.mailResetLink(email);
       return c.body(null, 204);
     },
   );
@@ -147,7 +175,7 @@ export function addAuthRoutes(app: App, { auth, settings }: Services): void {
     async (c) => {
       const { token, password } = c.req.valid('json');
       await limitSignIns(c);
-      await auth.resetPassword(token, password);
+      await links.resetPassword(token, password);
       return c.body(null, 204);
     },
   );

@@ -1,23 +1,15 @@
 import { webcrypto } from 'node:crypto';
 import { WIRE_LIMITS, type Credentials, type LinkSignIn, type SignIn } from '@meters/core';
-import { isAPIError } from 'better-auth/api';
 import { sign, verify } from 'hono/jwt';
 import type { Database } from '../config/tables';
 import { accountGone, ApiError } from './api-error';
-import type { Identity } from './identity';
+import { findUser, refuseWith, type Identity } from './identity';
+import type { LinkService } from './link.service';
+import type { Registration } from './registration';
 
 type Claims = { sub: string; sid: string; exp: number };
 
-/** Turns a refusal by better-auth into ours. A fault, such as a database that is down, stays a fault. */
-const refuseWith =
-  (refusal: ApiError) =>
-  (error: unknown): never => {
-    throw isAPIError(error) && error.statusCode < 500 ? refusal : error;
-  };
-
-const refuseLink = refuseWith(
-  new ApiError('bad-link', 'This link has expired or was already used. Ask for a new one.'),
-);
+const WRONG_CREDENTIALS = new ApiError('wrong-credentials', 'The e-mail address or the password is wrong.');
 const unauthorized = (): ApiError => new ApiError('unauthorized', 'Sign in again.');
 
 /** A refresh token names its account, so that a device can learn that the account is gone. */
@@ -33,6 +25,8 @@ export class AuthService {
   constructor(
     private readonly db: Database,
     private readonly identity: Identity,
+    private readonly registration: Registration,
+    private readonly links: LinkService,
     secret: string,
   ) {
     const algorithm = { name: 'HMAC', hash: 'SHA-256' };
@@ -40,20 +34,26 @@ export class AuthService {
   }
 
   async register(credentials: Credentials): Promise<SignIn> {
-    const { token, user } = await this.identity
-      .signUpEmail({ body: { ...credentials, name: '' } })
-      .catch(async (error: unknown) => {
-        if (!(await this.findUser('email', credentials.email))) throw error;
-        throw new ApiError('email-taken', 'This address already has an account. Sign in, or reset the password.');
-      });
-    return this.issueTokens(user.id, token ?? '');
+    const { userId, token } = await this.registration.createAccount(credentials);
+    return this.issueTokens(userId, token);
   }
 
   async login(credentials: Credentials): Promise<SignIn> {
-    const { token, user } = await this.identity
+    const checkedHash = await this.passwordHashOf(credentials.email);
+    const { token, user } = await this.identity.api
       .signInEmail({ body: credentials })
-      .catch(refuseWith(new ApiError('wrong-credentials', 'The e-mail address or the password is wrong.')));
+      .catch(refuseWith(WRONG_CREDENTIALS));
+    // Checking a password takes a while. If it was dropped meanwhile, this sign-in began too late to be ended with it.
+    if ((await this.passwordHashOf(user.email)) !== checkedHash) {
+      await this.db.deleteFrom('session').where('token', '=', token).execute();
+      throw WRONG_CREDENTIALS;
+    }
     return this.issueTokens(user.id, token);
+  }
+
+  /** Rejects unless this is the account's password. It leaves no sign-in behind. */
+  async checkPassword(credentials: Credentials): Promise<void> {
+    await this.logout((await this.login(credentials)).refreshToken);
   }
 
   refresh(refreshToken: string): Promise<SignIn> {
@@ -65,33 +65,10 @@ export class AuthService {
     await this.db.deleteFrom('session').where('token', '=', splitRefreshToken(refreshToken).token).execute();
   }
 
-  async mailSignInLink(email: string): Promise<void> {
-    const user = await this.findUser('email', email);
-    if (user) await this.identity.signInMagicLink({ body: { email, metadata: user }, headers: new Headers() });
-  }
-
   async loginByLink(linkToken: string): Promise<LinkSignIn> {
-    const { token, user } = await this.identity
-      .magicLinkVerify({ query: { token: linkToken }, headers: new Headers() })
-      .catch(refuseLink);
-    const password = await this.db
-      .selectFrom('account')
-      .select('userId')
-      .where('userId', '=', user.id)
-      .executeTakeFirst();
-    return { ...(await this.issueTokens(user.id, token)), passwordDropped: !password };
-  }
-
-  async confirmAddress(token: string): Promise<void> {
-    await this.identity.verifyEmail({ query: { token } }).catch(refuseLink);
-  }
-
-  async mailResetLink(email: string): Promise<void> {
-    await this.identity.requestPasswordReset({ body: { email } });
-  }
-
-  async resetPassword(token: string, newPassword: string): Promise<void> {
-    await this.identity.resetPassword({ body: { token, newPassword } }).catch(refuseLink);
+    const { userId, token } = await this.links.spendSignInLink(linkToken);
+    const signIn = await this.issueTokens(userId, token);
+    return { ...signIn, passwordDropped: !(await this.passwordHashOf(signIn.user.email)) };
   }
 
   /** The account behind an access token. Its sign-in is looked up each time, so that ending one takes effect at once. */
@@ -105,7 +82,7 @@ export class AuthService {
   }
 
   private async issueTokens(userId: string, token: string): Promise<SignIn> {
-    const found = await this.identity.getSession({ headers: new Headers({ authorization: `Bearer ${token}` }) });
+    const found = await this.identity.api.getSession({ headers: new Headers({ authorization: `Bearer ${token}` }) });
     if (!found) throw token ? await this.whyEnded(userId) : unauthorized();
     const { id, email } = found.user;
     const exp = Math.floor(Date.now() / 1000) + WIRE_LIMITS.accessTokenSeconds;
@@ -114,10 +91,16 @@ export class AuthService {
   }
 
   private async whyEnded(userId: string): Promise<ApiError> {
-    return (await this.findUser('id', userId)) ? unauthorized() : accountGone();
+    return (await findUser(this.db, 'id', userId)) ? unauthorized() : accountGone();
   }
 
-  private findUser(by: 'id' | 'email', value: string): Promise<SignIn['user'] | undefined> {
-    return this.db.selectFrom('user').select(['id', 'email']).where(by, '=', value).executeTakeFirst();
+  private async passwordHashOf(email: string): Promise<string | null | undefined> {
+    const found = await this.db
+      .selectFrom('account')
+      .innerJoin('user', 'user.id', 'account.userId')
+      .select('password')
+      .where('email', '=', email)
+      .executeTakeFirst();
+    return found?.password;
   }
 }

@@ -6,10 +6,13 @@ import { AccountService } from './account.service';
 import { AuthService } from './auth.service';
 import { Background } from './background';
 import { createIdentity } from './identity';
+import { LinkService } from './link.service';
 import { MailService } from './mail.service';
 import { PhotoService } from './photo.service';
+import { Registration } from './registration';
 import { SupportService } from './support.service';
 import { SyncService } from './sync.service';
+import { WriteCheck } from './write-check';
 
 export interface Resources {
   settings: Settings;
@@ -23,9 +26,11 @@ export interface Services extends Resources {
   accounts: AccountService;
   auth: AuthService;
   background: Background;
+  links: LinkService;
   photos: PhotoService;
   support: SupportService;
   sync: SyncService;
+  writeCheck: WriteCheck;
 }
 
 export function createServices(resources: Resources): Services {
@@ -36,11 +41,15 @@ export function createServices(resources: Resources): Services {
   const background = new Background(log);
   const files = new AccountFiles(settings.DATA_DIR);
   const mail = new MailService(settings, publicUrl, background, log);
+  const identity = createIdentity(db, mail.sendLink.bind(mail), secret, publicUrl);
+  const links = new LinkService(db, identity, secret);
   return {
     ...resources,
     background,
+    links,
+    writeCheck: new WriteCheck(db, settings.DATA_DIR),
     accounts: new AccountService(db, files, mail),
-    auth: new AuthService(db, createIdentity(db, mail, secret, publicUrl), secret),
+    auth: new AuthService(db, identity, new Registration(db, identity, settings.REGISTRATION), links, secret),
     photos: new PhotoService(db, files, maxBytesForImages),
     support: new SupportService(db, files, mail, maxBytesForImages, settings.SUPPORT_EMAIL),
     sync: new SyncService(db, maxBytes),

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { phoneLinkUrl, webLinkUrl, type AccountUser, type LinkKind } from '@meters/core';
+import { phoneLinkUrl, webLinkUrl, type AccountUser, type LinkKind, type MailedLink } from '@meters/core';
 import { createTransport, type Transporter } from 'nodemailer';
+import { isLoopback } from '../config/addresses';
 import { DATA, makePrivateFolder, writePrivateFile } from '../config/data-folder';
 import type { Logger } from '../config/logger';
 import type { Settings } from '../config/settings';
@@ -17,6 +18,23 @@ const LINK_MAILS: Record<LinkKind, { subject: string; action: string }> = {
   reset: { subject: 'Set a new password', action: 'set a new password' },
   verify: { subject: 'Confirm your e-mail address', action: 'confirm the address of your new account' },
 };
+
+export function linkMailText(link: MailedLink): string {
+  const hours = LINK_HOURS[link.kind];
+  return [
+    `Open this link to ${LINK_MAILS[link.kind].action}:\n${webLinkUrl(link)}`,
+    `Or, on a phone with ${APP_NAME} installed:\n${phoneLinkUrl(link)}`,
+    `The link works for ${hours === 1 ? 'an hour' : `${hours} hours`}. If you did not ask for it, do not open it.\n`,
+  ].join('\n\n');
+}
+
+/** Left to itself, nodemailer sends the password and the links in the clear to a mail server that offers no TLS. */
+function requiringTls(smtpUrl: string): string {
+  const url = new URL(smtpUrl);
+  const isLocalRelay = isLoopback(url.hostname) && !url.password;
+  if (!isLocalRelay && !url.searchParams.has('requireTLS')) url.searchParams.set('requireTLS', 'true');
+  return url.href;
+}
 
 export interface Mail {
   /** The account that it is to or from. */
@@ -41,7 +59,7 @@ export class MailService {
   ) {
     this.folder = join(settings.DATA_DIR, DATA.mail);
     const timeouts = { connectionTimeout: 15_000, greetingTimeout: 15_000, socketTimeout: 30_000 };
-    if (settings.SMTP_URL) this.smtp = createTransport({ url: settings.SMTP_URL, ...timeouts });
+    if (settings.SMTP_URL) this.smtp = createTransport({ url: requiringTls(settings.SMTP_URL), ...timeouts });
     else log.info({ folder: this.folder }, 'SMTP_URL is not set, so mail is written to a folder');
   }
 
@@ -54,16 +72,9 @@ export class MailService {
   }
 
   async sendLink(kind: LinkKind, user: AccountUser, token: string): Promise<void> {
-    const link = { kind, token, server: this.publicUrl };
-    const { subject, action } = LINK_MAILS[kind];
-    const hours = LINK_HOURS[kind];
-    const text = [
-      `Open this link to ${action}:\n${webLinkUrl(link)}`,
-      `Or, on a phone with ${APP_NAME} installed:\n${phoneLinkUrl(link)}`,
-      `The link works for ${hours === 1 ? 'an hour' : `${hours} hours`}. If you did not ask for it, do not open it.\n`,
-    ].join('\n\n');
-    const sending = this.send({ userId: user.id, to: user.email, subject, text });
-    // A mail server's delay or refusal would tell the caller that the account exists.
+    const text = linkMailText({ kind, token, server: this.publicUrl });
+    const sending = this.send({ userId: user.id, to: user.email, subject: LINK_MAILS[kind].subject, text });
+    // The reply does not wait for a mail server, whose delay or refusal would tell that the account exists.
     if (this.smtp) this.background.run('Sending a link', sending);
     else await sending;
   }

@@ -22,6 +22,10 @@ export const account = {
     reset: { title: 'Reset your password', submit: 'Send the link', offer: 'Forgot your password?' },
   },
   mailed: { title: 'Check your mail', text: 'If {{email}} has an account, a link is on its way there.' },
+  notMailed: {
+    title: 'This server sends no mail',
+    text: 'No link is on its way. Ask the person who runs the server for a link that sets a new password for {{email}}.',
+  },
   join: {
     title: 'Add this device’s data to {{email}}?',
     text: 'The account already has data, and so does this device.',
@@ -42,12 +46,22 @@ export const account = {
     missingText: 'Go back to the mail and tap its link.',
     whose: 'Sign in as {{email}}?',
     whoseText: 'What you enter will sync to this account at {{server}}. Go on only if it is yours.',
+    whoseUnconfirmed:
+      'What you enter will sync to this account at {{server}}. Go on only if it is yours.\n\nIts address was never confirmed, so signing in by link removes its password and signs out its other devices. Its data stays.',
+    passwordNeeded: 'Enter the password of {{email}}, to show that it was you who created the account.',
+    withoutPassword: 'I don’t have the password',
+    withoutPasswordTitle: 'Confirm without the password?',
+    withoutPasswordText:
+      'Someone else may have registered your address. So this removes the account’s password and signs out all its devices. Its data stays.',
     confirmed: 'Address confirmed',
     passwordSet: 'Password set. Sign in with it.',
     droppedTitle: 'This account has no password now',
     droppedText:
       'Its address had not been confirmed, so the link removed the password. Set a new one, or keep signing in by link.',
     droppedSet: 'E-mail me a link to set one',
+    droppedNoMail:
+      'Its address had not been confirmed, so the link removed the password. This server sends no mail: ask the person who runs it for a link that sets a new one.',
+    understood: 'OK',
     droppedLater: 'Not now',
   },
   ended: { title: 'Your sign-in has ended', text: 'Your data is safe on this device. Sign in again to sync it.' },
@@ -85,9 +99,11 @@ export const account = {
     addLog: 'Add the error log',
     addLogDetail: 'What failed on this device and when. It holds nothing that you typed.',
     send: 'Send message',
-    queued: 'Message saved. It is sent as soon as the server can be reached.',
+    queued: 'Message saved. It goes to the server as soon as that can be reached.',
     earlier: 'Your messages',
-    status: { queued: 'Waiting to be sent', sent: 'Sent', failed: 'Not sent' },
+    status: { queued: 'Waiting to be sent', stored: 'Saved on the server', sent: 'Sent', failed: 'Not sent' },
+    notMailed:
+      'This server does not mail support messages. It saves them for the person who runs it, so tell them to look.',
     needsAccount: 'Sign in to send a message from here, or write by e-mail.',
     byMail: 'Write by e-mail',
     noAddress: 'No support address is set for this app. Ask the person who runs your server.',

@@ -21,6 +21,8 @@ export const sync = {
     'wrong-credentials': 'The e-mail address or the password is wrong.',
     unauthorized: 'Your sign-in has ended. Sign in again.',
     'account-gone': 'This account no longer exists.',
+    'registration-closed':
+      'This server takes no new account for this address. Sign in if you have one, or ask the person who runs the server to add your address.',
     'not-found': 'The server does not have this.',
     'email-taken': 'This address already has an account. Sign in, or reset the password.',
     'too-many-photos': 'A reading or a note holds 10 photos at most. Delete one to make room.',

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { phoneLinkUrl, type MailedLink } from '@meters/core';
+import { loginRequestSchema, phoneLinkUrl, type MailedLink } from '@meters/core';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -21,7 +21,7 @@ import { chosenServer } from '@/stores/account';
 import { describeFailure } from './account-actions';
 import { PasswordField } from './components/PasswordField';
 import { newPasswordField } from './sign-in-form';
-import { signInByLink } from './spend-link';
+import { confirmIfSignedIn, confirmWithoutPassword, signInByLink } from './spend-link';
 
 type Props = ScreenProps<'MailedLink'>;
 
@@ -29,10 +29,16 @@ function LinkForm({ link, navigation }: { link: MailedLink } & Pick<Props, 'navi
   const { kind, token, server } = link;
   const { t } = useTranslation();
   const [failure, setFailure] = useState<string>();
+  // The address whose confirmation waits for its password.
+  const [unproven, setUnproven] = useState<string>();
+  const oldPasswordField = unproven ? loginRequestSchema.shape.password : z.string();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(z.object({ password: kind === 'reset' ? newPasswordField : z.string() })),
+    resolver: zodResolver(z.object({ password: kind === 'reset' ? newPasswordField : oldPasswordField })),
     defaultValues: { password: '' },
   });
+
+  const showFailure = (error: unknown): void => setFailure(describeFailure(error));
+  const leave = (): void => void (navigation.isFocused() && navigation.popTo('Tabs'));
 
   async function spend(password: string): Promise<void> {
     if (kind === 'reset') {
@@ -42,17 +48,19 @@ function LinkForm({ link, navigation }: { link: MailedLink } & Pick<Props, 'navi
       // The reset ended this device's sign-in too, if it is that account's.
       return void requestSync();
     }
-    if (kind === 'sign-in') await signInByLink(link);
+    if (kind === 'sign-in') return signInByLink(link).then(leave);
+    if (unproven) await httpApi(server).confirmAddress(token, password);
     else {
-      await httpApi(server).confirmAddress(token);
-      toast(t('account.link.confirmed'));
+      const email = await confirmIfSignedIn(link);
+      if (email) return setUnproven(email);
     }
-    if (navigation.isFocused()) navigation.popTo('Tabs');
+    toast(t('account.link.confirmed'));
+    leave();
   }
 
   const submit = handleSubmit(({ password }) => {
     setFailure(undefined);
-    return spend(password).catch((error: unknown) => setFailure(describeFailure(error)));
+    return spend(password).catch(showFailure);
   });
 
   return (
@@ -63,9 +71,28 @@ function LinkForm({ link, navigation }: { link: MailedLink } & Pick<Props, 'navi
         {kind === 'reset' && (
           <PasswordField control={control} name="password" label={t('account.newPassword')} isNew onSubmit={submit} />
         )}
+        {unproven && (
+          <>
+            <Body>{t('account.link.passwordNeeded', { email: unproven })}</Body>
+            <PasswordField
+              control={control}
+              name="password"
+              label={t('account.password')}
+              isNew={false}
+              onSubmit={submit}
+            />
+          </>
+        )}
         {failure && <Notice kind="danger" text={failure} />}
         <Button label={t(`account.link.${kind}.submit`)} busy={formState.isSubmitting} onPress={submit} />
       </Card>
+      {unproven && (
+        <Button
+          variant="secondary"
+          label={t('account.link.withoutPassword')}
+          onPress={() => confirmWithoutPassword(link, unproven).then((done) => done && leave(), showFailure)}
+        />
+      )}
       {Platform.OS === 'web' && kind === 'sign-in' && (
         <Button
           variant="secondary"

@@ -25,7 +25,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const knownServer = account?.server ?? chosenServer.get() ?? '';
   const [mode, setMode] = useState<Mode>('password');
   const [showsServer, setShowsServer] = useState(!knownServer);
-  const [outcome, setOutcome] = useState<{ mailedTo?: string; failure?: string }>({});
+  const [outcome, setOutcome] = useState<{
+    link?: { email: string; status: 'mailed' | 'notMailed' };
+    failure?: string;
+  }>({});
   const { control, handleSubmit, setFocus, clearErrors, formState } = useForm<SignInForm, unknown, SignInForm>({
     resolver: zodResolver(signInFormSchema(mode)),
     defaultValues: { email: account?.email ?? '', password: '', server: knownServer },
@@ -35,9 +38,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   async function send({ email, password, server }: SignInForm): Promise<void> {
     const api = httpApi(server);
     if (!hasPassword) {
+      const { mails } = await api.health();
       await (mode === 'link' ? api.mailSignInLink(email) : api.mailResetLink(email));
       chosenServer.remember(server);
-      return setOutcome({ mailedTo: email });
+      return setOutcome({ link: { email, status: mails?.links === false ? 'notMailed' : 'mailed' } });
     }
     const signIn = await (mode === 'register' ? api.register({ email, password }) : api.login({ email, password }));
     // Another account's screens replace this one. The same account carries on where it was.
@@ -92,8 +96,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           />
         )}
         {outcome.failure && <Notice kind="danger" text={outcome.failure} />}
-        {outcome.mailedTo && (
-          <Notice title={t('account.mailed.title')} text={t('account.mailed.text', { email: outcome.mailedTo })} />
+        {outcome.link && (
+          <Notice
+            isAlert
+            kind={outcome.link.status === 'mailed' ? 'info' : 'warning'}
+            title={t(`account.${outcome.link.status}.title`)}
+            text={t(`account.${outcome.link.status}.text`, { email: outcome.link.email })}
+          />
         )}
         <Button label={t(`account.mode.${mode}.submit`)} busy={isSubmitting} onPress={submitOnce} />
       </Card>

@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { toast } from '@/components/feedback/toast';
 import { useLeaveGuard } from '@/components/feedback/useLeaveGuard';
 import { TextField } from '@/components/fields/TextField';
+import { Notice } from '@/components/Notice';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { usePhotoDraft } from '@/components/photos/usePhotoDraft';
 import { PageLayout } from '@/layouts/Page.layout';
@@ -25,12 +26,14 @@ import { reportFailure } from './account-actions';
 import { ErrorLogOffer } from './components/ErrorLogOffer';
 import { SignInOffer } from './components/SignInOffer';
 import { SupportMessages } from './components/SupportMessages';
+import { useMailsSupport } from './hooks/useMailsSupport';
 import { writeByMail } from './write-by-mail';
 
 const formSchema = supportFieldsSchema.pick({ text: true });
 
-function SupportForm(): ReactElement {
+function SupportForm({ server }: { server: string }): ReactElement {
   const { t } = useTranslation();
+  const mailsSupport = useMailsSupport(server);
   const draft = usePhotoDraft('Support');
   const { control, handleSubmit, getValues, setValue, reset, formState } = useForm({
     resolver: zodResolver(formSchema),
@@ -61,6 +64,7 @@ function SupportForm(): ReactElement {
       title={t('account.support.title')}
       footer={<Button label={t('account.support.send')} busy={formState.isSubmitting} onPress={submit} />}
     >
+      {mailsSupport === false && <Notice text={t('account.support.notMailed')} />}
       <Card>
         <TextField control={control} name="text" label={t('account.support.message')} multiline />
         <PhotoField
@@ -71,14 +75,15 @@ function SupportForm(): ReactElement {
         />
       </Card>
       <ErrorLogOffer onAdd={(log) => setValue('text', `${getValues('text')}\n\n${log}`, { shouldDirty: true })} />
-      <SupportMessages />
+      <SupportMessages isMailed={mailsSupport === true} />
     </PageLayout>
   );
 }
 
 export function SupportScreen(): ReactElement {
   const { t } = useTranslation();
-  if (useAccount()) return <SupportForm />;
+  const account = useAccount();
+  if (account) return <SupportForm server={account.server} />;
   return (
     <PageLayout title={t('account.support.title')}>
       <EmptyState icon={LifeBuoy} title={t('account.support.section')} text={t('account.support.needsAccount')}>

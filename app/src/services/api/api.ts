@@ -3,6 +3,8 @@ import type {
   Change,
   Credentials,
   Health,
+  LinkOwner,
+  LinkOwnerRequest,
   LinkSignIn,
   PullResponse,
   Refusal,
@@ -49,6 +51,7 @@ export interface AccountApi {
   uploadPhoto(fields: UploadFields, file: Blob): Promise<void>;
   downloadPhoto(id: string, size: PhotoSize): Promise<Bytes>;
   sendSupportMessage(fields: SupportFields, screenshot: Blob | null): Promise<void>;
+  confirmOwnAddress(token: string): Promise<void>;
   deleteAccount(): Promise<void>;
 }
 
@@ -59,8 +62,11 @@ export interface Api {
   login(credentials: Credentials): Promise<SignIn>;
   logout(refreshToken: string): Promise<void>;
   mailSignInLink(email: string): Promise<void>;
+  /** Does not spend the link. */
+  linkOwner(link: LinkOwnerRequest): Promise<LinkOwner>;
   loginByLink(token: string): Promise<LinkSignIn>;
-  confirmAddress(token: string): Promise<void>;
+  /** With no password, the account loses its password and its sign-ins. */
+  confirmAddress(token: string, password?: string): Promise<void>;
   mailResetLink(email: string): Promise<void>;
   resetPassword(token: string, password: string): Promise<void>;
   account(tokens: Tokens, onRefresh?: (tokens: Tokens) => void): AccountApi;

@@ -20,7 +20,7 @@ const answer = (response, status, body, headers = {}) =>
 const withHealth =
   (handler, format = FORMAT) =>
   (request, response) =>
-    request.url === '/health'
+    request.url.startsWith('/health')
       ? answer(response, 200, { status: 'ok', format, supportEmail: null })
       : handler(request, response);
 

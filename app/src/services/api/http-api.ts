@@ -4,12 +4,14 @@ import {
   FORMAT_HEADER,
   formatProblem,
   healthSchema,
+  linkOwnerSchema,
   linkSignInSchema,
   pullResponseSchema,
   pushResponseSchema,
   signInSchema,
   stampedRowSchema,
   uploadResponseSchema,
+  type Health,
   type StampedRow,
 } from '@meters/core';
 import axios, { type AxiosAdapter, type AxiosInstance, type AxiosRequestConfig, type AxiosResponse } from 'axios';
@@ -32,6 +34,10 @@ async function parsed<T>(schema: z.ZodType<T>, call: Promise<AxiosResponse>): Pr
   if (!success) throw new ApiError('bad-reply');
   return data;
 }
+
+/** A server that cannot write still has rows to give and a support address to tell. */
+const readHealth = (http: AxiosInstance): Promise<Health> =>
+  parsed(healthSchema, http.get('/health', { params: { check: 'reads' } }));
 
 /** A Wi-Fi login page answers 200 to anything, and must not pass for "stored". */
 async function accepted(call: Promise<AxiosResponse>): Promise<void> {
@@ -76,7 +82,7 @@ function syncApi(http: AxiosInstance): Pick<AccountApi, 'push' | 'pull'> {
   /** Release 1.0 ignores the header, so its format is read first, and again after a failure: it may have been replaced. */
   async function call<T>(schema: z.ZodType<T>, request: AxiosRequestConfig): Promise<T> {
     if (!isFormatChecked) {
-      const problem = formatProblem(FORMAT, (await parsed(healthSchema, http.get('/health'))).format);
+      const problem = formatProblem(FORMAT, (await readHealth(http)).format);
       if (problem) throw new ApiError(problem);
       isFormatChecked = true;
     }
@@ -108,19 +114,21 @@ const accountApi = (http: AxiosInstance): AccountApi => ({
     return new Uint8Array(data);
   },
   sendSupportMessage: (fields, screenshot) => accepted(http.post('/support', formOf(fields, 'screenshot', screenshot))),
+  confirmOwnAddress: (token) => accepted(http.post('/auth/verify', { token })),
   deleteAccount: () => accepted(http.delete('/account')),
 });
 
 export function httpApi(server: string, timeoutMs = TIMEOUT_MS): Api {
   const http = createTransport(server, timeoutMs);
   return {
-    health: () => parsed(healthSchema, http.get('/health')),
+    health: () => readHealth(http),
     register: (credentials) => parsed(signInSchema, http.post('/auth/register', credentials)),
     login: (credentials) => parsed(signInSchema, http.post('/auth/login', credentials)),
     logout: (refreshToken) => accepted(http.post('/auth/logout', { refreshToken })),
     mailSignInLink: (email) => accepted(http.post('/auth/magic-link', { email })),
+    linkOwner: (link) => parsed(linkOwnerSchema, http.post('/auth/link-owner', link)),
     loginByLink: (token) => parsed(linkSignInSchema, http.post('/auth/magic-link/verify', { token })),
-    confirmAddress: (token) => accepted(http.post('/auth/verify', { token })),
+    confirmAddress: (token, password) => accepted(http.post('/auth/verify', { token, password })),
     mailResetLink: (email) => accepted(http.post('/auth/reset', { email })),
     resetPassword: (token, password) => accepted(http.post('/auth/reset/confirm', { token, password })),
     account({ accessToken, refreshToken }, onRefresh) {

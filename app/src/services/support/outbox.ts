@@ -8,7 +8,7 @@ import type { Holdings } from '../sync/uploads';
 const messageSchema = supportFieldsSchema.extend({
   sentAt: timestampSchema,
   status: z.enum(['queued', 'sent', 'failed']),
-  /** The server's reason, on a failed one. */
+  /** The server's error code, on a failed one. */
   reason: z.string().optional(),
   screenshotId: z.string().nullable(),
 });
@@ -57,7 +57,7 @@ export async function sendSupportMessages({ scope, store, files }: Holdings, api
       await api.sendSupportMessage({ id, text, appVersion }, screenshot);
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      await setSupportStatus(store, id, 'failed', error.message);
+      await setSupportStatus(store, id, 'failed', error.code);
       continue;
     }
     await setSupportStatus(store, id, 'sent');

@@ -15,10 +15,20 @@ export type Credentials = z.output<typeof loginRequestSchema>;
 
 export const refreshRequestSchema = z.object({ refreshToken: tokenSchema });
 export const linkRequestSchema = z.object({ token: tokenSchema });
+export const confirmRequestSchema = linkRequestSchema.extend({
+  password: loginRequestSchema.shape.password.optional(),
+});
 export const resetConfirmRequestSchema = linkRequestSchema.extend({ password: newPasswordSchema });
 
 export const accountUserSchema = z.object({ id: z.string(), email: z.string() });
 export type AccountUser = z.output<typeof accountUserSchema>;
+
+export const linkOwnerRequestSchema = linkRequestSchema.extend({ kind: z.enum(['sign-in', 'verify']) });
+export type LinkOwnerRequest = z.output<typeof linkOwnerRequestSchema>;
+
+/** The account that a link is for, and whether its address has been confirmed. */
+export const linkOwnerSchema = z.object({ user: accountUserSchema, confirmed: z.boolean() });
+export type LinkOwner = z.output<typeof linkOwnerSchema>;
 
 export const signInSchema = z.object({ accessToken: z.string(), refreshToken: z.string(), user: accountUserSchema });
 export type SignIn = z.output<typeof signInSchema>;
@@ -34,5 +44,7 @@ export const healthSchema = z.object({
   /** Release 1.0 gives none. The app must be able to read this from any release, so new fields need a default. */
   format: z.int().default(1),
   supportEmail: z.string().nullable(),
+  /** What the server sends as mail. The rest it writes to a folder, for whoever runs it. */
+  mails: z.object({ links: z.boolean(), support: z.boolean() }).optional(),
 });
 export type Health = z.output<typeof healthSchema>;

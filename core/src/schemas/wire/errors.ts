@@ -9,6 +9,7 @@ export const API_ERROR_STATUS = {
   /** The token is missing, expired or revoked: refresh once, then sign in. */
   unauthorized: 401,
   'account-gone': 401,
+  'registration-closed': 403,
   'not-found': 404,
   'email-taken': 409,
   'too-many-photos': 409,

@@ -1,3 +1,4 @@
+import { isKnownErrorCode } from '@meters/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,9 +17,10 @@ import { currentStore } from '@/stores/scope';
 import { useRows } from '@/stores/shown-rows';
 import { reportFailure } from '../account-actions';
 
-function Status({ message }: { message: SupportMessage }): ReactElement {
+function Status({ message, isMailed }: { message: SupportMessage; isMailed: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { id, status, reason } = message;
+  const { id, reason = '' } = message;
+  const status = message.status === 'sent' && !isMailed ? 'stored' : message.status;
   const label = t(`account.support.status.${status}`);
   if (status !== 'failed') return <Badge label={label} tone={status === 'sent' ? 'success' : 'muted'} />;
   const actions = [
@@ -31,10 +33,12 @@ function Status({ message }: { message: SupportMessage }): ReactElement {
       onPress: () => discardSupportMessage(currentHoldings(), message).catch(reportFailure),
     },
   ];
-  return <Notice kind="warning" title={label} text={reason} actions={actions} />;
+  const text = t(`sync.problem.${isKnownErrorCode(reason) ? reason : 'invalid-request'}`);
+  return <Notice kind="warning" title={label} text={text} actions={actions} />;
 }
 
-export function SupportMessages(): ReactElement | null {
+/** A message counts as sent only where the server is known to mail it on. */
+export function SupportMessages({ isMailed }: { isMailed: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const messages = useRows(({ meta }) => supportMessages.parse(meta));
   if (!messages?.length) return null;
@@ -45,7 +49,7 @@ export function SupportMessages(): ReactElement | null {
           <Body selectable numberOfLines={message.status === 'failed' ? undefined : 3}>
             {message.text}
           </Body>
-          <Status message={message} />
+          <Status message={message} isMailed={isMailed} />
         </View>
       ))}
     </Card>
