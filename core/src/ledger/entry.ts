@@ -1,5 +1,5 @@
 import type { Bill } from '../pricing';
-import type { Meter, Reading, Tariff } from '../schemas';
+import type { Meter, PaymentShare, Reading, Tariff } from '../schemas';
 import type { Fixed } from '../values';
 
 export type EntryStatus = 'baseline' | 'priced' | 'no-tariff' | 'needs-review' | 'duplicate';
@@ -29,6 +29,8 @@ export interface Ledger {
   tariffs: readonly Tariff[];
   /** Oldest first. On a date with duplicates, the one that counts is last. */
   entries: readonly Entry[];
+  /** The meter's live payment rows, in no order. They change no entry, so the view adds them to what was built. */
+  payments?: readonly PaymentShare[];
 }
 
 /** The part of a reading that decides its consumption. */

@@ -15,6 +15,8 @@ export interface Edit {
   id: string;
   fields?: FieldValues;
   deleted?: boolean;
+  /** Made by the app itself. It takes the earliest stamp that counts, so any user's edit wins, and is not undone. */
+  automatic?: boolean;
 }
 
 export const sameValue = (a: unknown, b: unknown): boolean => a === b || JSON.stringify(a) === JSON.stringify(b);

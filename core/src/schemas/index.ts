@@ -7,6 +7,7 @@ export * from './household';
 export * from './make-row';
 export * from './meter';
 export * from './note';
+export * from './payment';
 export * from './reading';
 export * from './reminder';
 export * from './settings';

@@ -4,6 +4,7 @@ import type { Timestamp } from './common';
 import { householdTable } from './household';
 import { meterTable } from './meter';
 import { noteTable } from './note';
+import { paymentTable } from './payment';
 import { readingTable } from './reading';
 import { reminderTable } from './reminder';
 import { settingsTable } from './settings';
@@ -17,6 +18,7 @@ export const TABLES = {
   meter: meterTable,
   tariff: tariffTable,
   reading: readingTable,
+  payment: paymentTable,
   note: noteTable,
   attachment: attachmentTable,
   reminder: reminderTable,
@@ -37,6 +39,7 @@ export type Household = Row<'household'>;
 export type Meter = Row<'meter'>;
 export type Tariff = Row<'tariff'>;
 export type Reading = Row<'reading'>;
+export type PaymentShare = Row<'payment'>;
 export type Attachment = Row<'attachment'>;
 export type Note = Row<'note'>;
 export type Reminder = Row<'reminder'>;

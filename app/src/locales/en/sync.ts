@@ -51,6 +51,7 @@ export const sync = {
     meter: 'Meter',
     tariff: 'Tariff',
     reading: 'Reading',
+    payment: 'Payment',
     note: 'Note',
     attachment: 'Photo',
     reminder: 'Reminder',

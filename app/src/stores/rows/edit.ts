@@ -34,10 +34,10 @@ export function queueEdit(
   const state = stateOf(table, record);
   const current: FieldValues = { ...TABLES[table].defaults, ...state?.fields };
   const changed = changedFields(edit, current);
-  const deleted = edit.deleted === Boolean(state?.deletedAt) ? undefined : edit.deleted;
+  const deleted = state && edit.deleted === Boolean(state.deletedAt) ? undefined : edit.deleted;
   if (changed.length === 0 && (deleted === undefined || !state)) return null;
 
-  const updatedAt = stampAfter(nowMs, state?.updatedAt);
+  const updatedAt = stampAfter(edit.automatic ? 0 : nowMs, state?.updatedAt);
   const values = fieldsToSave(edit, changed, !state, updatedAt);
   // A new row leaves its defaults unsaid. An edit carries each group whole.
   const sent = state ? Object.keys(values).flatMap((field) => fieldGroup(table, field)) : Object.keys(values);

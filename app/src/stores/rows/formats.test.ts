@@ -16,6 +16,7 @@ test('the records of format 1 open whole, with their queue', async () => {
     meter: 1,
     tariff: 1,
     reading: 4,
+    payment: 0,
     note: 1,
     attachment: 1,
     reminder: 1,

@@ -119,7 +119,7 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
           const result = queueEdit(records.held(edit.table, edit.id)?.record ?? {}, edit, now());
           if (!result) continue;
           put(edit.table, edit.id, result.record);
-          undo.push(result.undo);
+          if (!edit.automatic) undo.push(result.undo);
         }
       }, true);
       return undo.reverse();

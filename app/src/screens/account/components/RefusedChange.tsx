@@ -30,6 +30,10 @@ const HANDLING: { [T in TableName]: Handling<T> } = {
     names: [meterName(meterId), formatDay(takenOn)],
     edit: () => navigation.navigate('ReadingEditor', { meterId, readingId: id }),
   }),
+  payment: ({ id, meterId, paidOn }) => ({
+    names: [meterName(meterId), paidOn ? formatDay(paidOn) : undefined],
+    edit: () => navigation.navigate('PaymentEditor', { readingId: id }),
+  }),
   note: ({ id, title }) => ({ names: [title], edit: () => navigation.navigate('NoteEditor', { noteId: id }) }),
   attachment: ({ id }) => ({
     names: [],

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { daySchema, idSchema, timestampSchema } from './common';
+import { defineTable } from './define-table';
+
+export const MAX_PAYMENT_NOTE_LENGTH = 500;
+
+/** A row is one reading's share of a payment. Most payments have a single share. */
+export const paymentTable = defineTable({
+  fields: z.object({
+    meterId: idSchema,
+    /** The reading that it was made for. It is no parent: the payment stays when the reading goes. */
+    readingId: idSchema.nullable(),
+    /** Off where format 1 marked the reading as not paid. Such a row is no payment, but its stamp outvotes older ones. */
+    paid: z.boolean(),
+    /** None means the day of the reading. */
+    paidOn: daySchema.nullable(),
+    /** Below zero for a refund. None means that it follows the reading's amount. */
+    paidAmount: z
+      .string()
+      .regex(/^-?\d{1,12}(\.\d{1,6})?$/)
+      .nullable(),
+    /** The same in all shares of one transfer for several readings. */
+    paymentId: idSchema.nullable(),
+    note: z.string().max(MAX_PAYMENT_NOTE_LENGTH),
+    /** The user has said that this is not another payment recorded again. */
+    isSeparate: z.boolean(),
+    createdAt: timestampSchema.nullable(),
+  }),
+  defaults: {
+    readingId: null,
+    paid: false,
+    paidOn: null,
+    paidAmount: null,
+    paymentId: null,
+    note: '',
+    isSeparate: false,
+    createdAt: null,
+  },
+  // In the order of format 1, so that a tie has the same winner before and after an upgrade.
+  groups: [['paid', 'paidOn', 'paidAmount', 'paymentId']],
+  parents: [{ field: 'meterId', table: 'meter' }],
+});
