@@ -15,6 +15,9 @@ const ESM_PACKAGES = [
   '@shopify/flash-list',
   'standard-navigation',
   'country-to-currency',
+  'p-limit',
+  'yocto-queue',
+  'uuid',
 ];
 
 const project = (platform) => {
