@@ -1,6 +1,6 @@
-import { localMoment } from '@meters/core';
+import { localMoment, toFixed } from '@meters/core';
 import { afterEach, expect, test, vi } from 'vitest';
-import { formatDay, formatMoment } from './format';
+import { formatDay, formatMoment, formatMoney } from './format';
 
 const CLOCK = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
 
@@ -23,4 +23,14 @@ test('a time in a zone that has since moved its clocks is shown as Hermes reads 
 
 test('a mistyped year shows with all four digits', () => {
   expect(['0026-03-01', '0225-03-01'].map((day) => formatDay(day))).toEqual(['0026-03-01', '0225-03-01']);
+});
+
+test.each([
+  ['600', 'JPY', '600'],
+  ['35.55', 'JPY', '35.55'],
+  ['35.5', 'JPY', '35.50'],
+  ['600', 'USD', '600.00'],
+  ['1.235', 'KWD', '1.235'],
+])('%s %s prints as %s', (sum, currency, digits) => {
+  expect(/[\d.]+/.exec(formatMoney(toFixed(sum), currency))[0]).toBe(digits);
 });

@@ -50,11 +50,26 @@ export const GROUPING_MARK: string = /[.,]/.exec(formatNumber(1_234_567))?.[0] ?
 
 export const formatQuantity = (value: Fixed, places = PLACES): string => formatFixed(value, places, {});
 
-/** A price or a part of a sum: at least two places, and as many more as it has. */
-export const formatRate = (value: Fixed): string => formatFixed(value, PLACES, { minimumFractionDigits: 2 });
+const digitsByCurrency: Record<string, number> = {};
 
-export const formatMoney = (value: Fixed, currency: string): string =>
-  formatFixed(value, 2, { style: 'currency', currency, minimumFractionDigits: 2 });
+/** How many places a currency's smallest unit has: 0 for the yen, 3 for the Kuwaiti dinar. */
+export const currencyDigits = (currency: string): number =>
+  (digitsByCurrency[currency] ??=
+    new Intl.NumberFormat(undefined, { style: 'currency', currency }).resolvedOptions().maximumFractionDigits ?? 2);
+
+/** The most places that a sum shows. A plain tariff gives hundredths in every currency. */
+export const moneyPlaces = (currency: string): number => Math.max(currencyDigits(currency), 2);
+
+/** A price or a part of a sum: its currency's places or else two, and as many more as it has. */
+export const formatRate = (value: Fixed, currency?: string): string =>
+  formatFixed(value, PLACES, { minimumFractionDigits: currency ? currencyDigits(currency) : 2 });
+
+/** With the currency's own places, unless that would hide a fraction: ¥600, but ¥35.55. */
+export function formatMoney(value: Fixed, currency: string): string {
+  const [own, most] = [currencyDigits(currency), moneyPlaces(currency)];
+  const places = own === most || roundToPlaces(value, own) === roundToPlaces(value, most) ? own : most;
+  return formatFixed(value, places, { style: 'currency', currency, minimumFractionDigits: places });
+}
 
 /** A stored decimal as the meter shows it and a field takes it: the device's decimal mark and no grouping. */
 export const formatTyped = (decimal: Decimal): string => decimal.replace('.', DECIMAL_MARK);

@@ -1,7 +1,7 @@
 import type { Meter } from '../schemas';
 import { compareText, monthsBetween, toFixed, type Day, type Decimal, type Fixed } from '../values';
 
-type FeeHistory = Pick<Meter, 'fixedFee' | 'pastFees'>;
+export type FeeHistory = Pick<Meter, 'fixedFee' | 'pastFees'>;
 
 export function storedFeeOn({ fixedFee, pastFees }: FeeHistory, day: Day): Decimal | null {
   let inForce: Meter['pastFees'][number] | undefined;
@@ -16,6 +16,9 @@ export function feeOn(meter: FeeHistory, day: Day): Fixed {
   const fee = storedFeeOn(meter, day);
   return fee === null ? 0n : toFixed(fee);
 }
+
+/** No fee is the same as a fee of 0. */
+export const isSameFee = (a: Decimal | null, b: Decimal | null): boolean => toFixed(a ?? '0') === toFixed(b ?? '0');
 
 /** How many fees a reading on `to` carries when the one before it was on `from`. */
 export const feeCount = (meter: Pick<Meter, 'feeBasis'>, from: Day, to: Day): number =>

@@ -1,7 +1,9 @@
+export * from './calculation';
 export * from './charge';
 export * from './fees';
 export * from './lines';
 export { convertsUnit, plainLines } from './price-stretch';
 export { defaultZones, type PricedMeter } from './stretch';
 export * from './tariff-problem';
+export * from './try-bill';
 export { tariffOn, versionBefore, versionOn, type PriceList, type UseInterval } from './versions';

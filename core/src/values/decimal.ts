@@ -27,6 +27,12 @@ export function toDecimal(value: Fixed, minPlaces = 0): Decimal {
 
 export const toMoney = (value: Fixed): Decimal => toDecimal(value, 2);
 
+/** A price in cents as one in whole units. None where that would take more than six places. */
+export function fromHundredths(cents: Decimal): Decimal | null {
+  const value = toFixed(cents);
+  return value % 100n === 0n ? toDecimal(value / 100n) : null;
+}
+
 /** For chart geometry and estimates only: the result is a float. */
 export const toFloat = (value: Fixed): number => Number(value) / 1e6;
 

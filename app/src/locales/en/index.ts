@@ -1,4 +1,5 @@
 import { account } from './account';
+import { bill } from './bill';
 import { common } from './common';
 import { csv } from './csv';
 import { home } from './home';
@@ -16,6 +17,7 @@ import { templates } from './templates';
 
 export const en = {
   account,
+  bill,
   common,
   csv,
   home,

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { deletionOf, householdTable, insert, update } from '@meters/core';
+import { changeHousehold, createHousehold, deleteHousehold, householdTable } from '@meters/core';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { useCommand } from '@/components/commands/useCommand';
+import { deletionDialog } from '@/components/commands/wording';
 import { CurrencyRow } from '@/components/CurrencyRow';
-import { confirmDeletion } from '@/components/feedback/ask';
-import { save } from '@/components/feedback/save';
 import { useLeaveGuard } from '@/components/feedback/useLeaveGuard';
 import { trimmed, trimmedOrNull } from '@/components/fields/text-schemas';
 import { TextField } from '@/components/fields/TextField';
@@ -18,11 +18,11 @@ import { MissingLayout } from '@/layouts/Missing.layout';
 import { PageLayout } from '@/layouts/Page.layout';
 import { newId } from '@/lib/ids';
 import type { ScreenProps } from '@/navigation/routes';
-import { setCurrency, useCurrency } from '@/stores/currency';
-import { chosenHouseholdId, useLedgersOf } from '@/stores/household';
-import { currentStore } from '@/stores/scope';
+import { useDefaultCurrency } from '@/stores/currency';
+import { chosenHouseholdId } from '@/stores/household';
 import { showSample, useRows } from '@/stores/shown-rows';
 import { HouseholdCsvSection } from '../csv/components/HouseholdCsvSection';
+import { describeGoing } from './wording';
 
 const { shape } = householdTable.fields;
 const schema = z.object({ name: trimmed(shape.name), addressLabel: trimmedOrNull(shape.addressLabel) });
@@ -34,15 +34,15 @@ export function HouseholdEditorScreen({ navigation, route }: ScreenProps<'Househ
   // Fixed beforehand, so that a second Enter saves the same household again.
   const [idIfNew] = useState(newId);
   const isSample = useRows((rows) => rows.isSample);
-  // The first household fixes the currency, so that a device in another region shows the same one.
-  const [asksCurrency] = useState(useRows((rows) => rows.currency === undefined) && !household);
-  const [currency, chooseCurrency] = useState(useCurrency());
-  const ledgers = useLedgersOf(householdId);
+  const run = useCommand();
+  const defaultCurrency = useDefaultCurrency();
+  const [chosenCurrency, chooseCurrency] = useState<string>();
+  const currency = chosenCurrency ?? household?.currency ?? defaultCurrency;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { name: household?.name ?? '', addressLabel: household?.addressLabel ?? '' },
   });
-  const release = useLeaveGuard(formState.isDirty);
+  const release = useLeaveGuard(formState.isDirty || chosenCurrency !== undefined);
   if (householdId && !household) return <MissingLayout />;
 
   function leave(): void {
@@ -51,9 +51,12 @@ export function HouseholdEditorScreen({ navigation, route }: ScreenProps<'Househ
   }
 
   const submit = handleSubmit(async (fields) => {
-    const edit = household ? update('household', household, fields) : insert('household', idIfNew, fields);
-    if (!(await save(asksCurrency ? [setCurrency(currency), edit] : [edit], { done: t('common.saved') }))) return;
-    chosenHouseholdId.remember(edit.id);
+    const options = { done: t('common.saved'), undoable: false };
+    const saved = await (household
+      ? run(changeHousehold, { ...fields, seen: household, currency: chosenCurrency }, options)
+      : run(createHousehold, { ...fields, id: idIfNew, currency }, options));
+    if (!saved) return;
+    chosenHouseholdId.remember(household?.id ?? idIfNew);
     leave();
   });
 
@@ -62,19 +65,14 @@ export function HouseholdEditorScreen({ navigation, route }: ScreenProps<'Househ
       showSample(false);
       return leave();
     }
-    const readings = ledgers.reduce((count, { entries }) => count + entries.length, 0);
-    const text = t('meters.household.deleteText', {
-      meters: t('meters.meterCount', { count: ledgers.length }),
-      readings: t('meters.readingCount', { count: readings }),
+    const deleted = await run(deleteHousehold, id, {
+      done: t('meters.household.deleted'),
+      questions: {
+        deletion: ({ going }) =>
+          deletionDialog(t('meters.deleteTitle', { name }), t('meters.household.deleteText', describeGoing(going))),
+      },
     });
-    if (!(await confirmDeletion(t('meters.deleteTitle', { name }), text))) return;
-    if (
-      await save(deletionOf(currentStore().records, 'household', id), {
-        done: t('meters.household.deleted'),
-        undoable: true,
-      })
-    )
-      leave();
+    if (deleted) leave();
   }
 
   return (
@@ -99,11 +97,9 @@ export function HouseholdEditorScreen({ navigation, route }: ScreenProps<'Househ
           onSubmitEditing={() => submit()}
         />
       </Card>
-      {asksCurrency && (
-        <ListSection>
-          <CurrencyRow value={currency} onChange={chooseCurrency} />
-        </ListSection>
-      )}
+      <ListSection>
+        <CurrencyRow value={currency} onChange={chooseCurrency} />
+      </ListSection>
       {household && (
         <>
           <HouseholdCsvSection household={household} />

@@ -1,12 +1,13 @@
+import { setDefaultCurrency } from '@meters/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCommand } from '@/components/commands/useCommand';
 import { CurrencyRow } from '@/components/CurrencyRow';
-import { save } from '@/components/feedback/save';
 import { ListSection } from '@/components/List';
 import { Muted } from '@/components/Text';
 import { PageLayout } from '@/layouts/Page.layout';
 import { APP_VERSION } from '@/lib/app-version';
-import { setCurrency, useCurrency } from '@/stores/currency';
+import { useDefaultCurrency } from '@/stores/currency';
 import { AccountSection } from '../account/components/AccountSection';
 import { SupportSection } from '../account/components/SupportSection';
 import { RemindersSection } from '../reminders/components/RemindersSection';
@@ -14,13 +15,17 @@ import { SetAsideNotice } from './components/SetAsideNotice';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const currency = useCurrency();
+  const run = useCommand();
+  const currency = useDefaultCurrency();
   return (
     <PageLayout title={t('settings.title')}>
       <SetAsideNotice />
       <AccountSection />
       <ListSection title={t('settings.general')}>
-        <CurrencyRow value={currency} onChange={(chosen) => save([setCurrency(chosen)], { done: t('common.saved') })} />
+        <CurrencyRow
+          value={currency}
+          onChange={(chosen) => run(setDefaultCurrency, chosen, { done: t('common.saved') })}
+        />
       </ListSection>
       <RemindersSection />
       <SupportSection />

@@ -1,9 +1,10 @@
 import { calculationOf, dialOn, type Standing } from '@meters/core';
 import { t } from 'i18next';
+import { calculationRows } from '@/components/ledger/calculation-rows';
 import { zoneName } from '@/components/meter-text';
 import { describeDifference, periodOf } from '@/components/payments/payment-text';
-import { formatQuantity, formatRate, formatTyped, formatValues } from '@/lib/format';
-import type { MoneyFormat } from '@/stores/currency';
+import { formatQuantity, formatRate, formatTyped, formatValues, moneyPlaces } from '@/lib/format';
+import { homeCurrency, type MoneyFormat } from '@/stores/currency';
 import { markup, type Markup } from './markup';
 
 const COLUMNS = ['previous', 'current', 'used', 'price', 'cost'] as const;
@@ -27,21 +28,32 @@ export function readingSection(part: Standing, money: MoneyFormat): Markup {
   const { meter } = ledger;
   const { reading, previous, consumption, amount } = entry;
   const { serial } = dialOn(ledger, reading.takenOn);
-  const calculation = calculationOf(ledger, entry);
-  const fee = calculation?.fee;
+  const { bill } = entry;
+  const currency = homeCurrency(meter.householdId);
+  // One price a zone fits beside the zone's values. Any other calculation follows them, row by row.
+  const zoneLines =
+    bill?.shares.length === 1 && !bill.tariff.lines
+      ? calculationOf(bill, moneyPlaces(currency)).parts[0]?.lines
+      : undefined;
+  const otherRows = calculationRows(meter, entry, currency)
+    .slice(zoneLines ? meter.zoneCount : 0)
+    .filter(({ kind }) => kind !== 'note')
+    .map(({ label, working, result }) =>
+      wideRow(working ? `${label}: ${working}` : label, result === undefined ? '' : formatRate(result, currency)),
+    );
   const difference = describeDifference([part], money);
 
   const zones = reading.values.map((value, zone) => {
     const before = previous?.values[zone];
     const used = consumption?.[zone];
-    const line = calculation?.zones[zone];
+    const line = zoneLines?.[zone];
     const cells = [
       meter.zoneCount > 1 ? zoneName(meter, zone) : t('payments.proof.use'),
       before && formatTyped(before),
       formatTyped(value),
       used === undefined ? undefined : `${formatQuantity(used)} ${meter.unit}`,
-      line && formatRate(line.rate),
-      line && formatRate(line.cost),
+      line && formatRate(line.price, currency),
+      line && formatRate(line.amount, currency),
     ];
     return markup`<tr>${cells.map((cell) => markup`<td><bdi>${cell ?? '—'}</bdi></td>`)}</tr>`;
   });
@@ -54,8 +66,7 @@ export function readingSection(part: Standing, money: MoneyFormat): Markup {
     <table>
       <tr><th></th>${COLUMNS.map((column) => markup`<th>${t(`payments.proof.columns.${column}`)}</th>`)}</tr>
       ${zones}
-      ${fee && wideRow(t('payments.proof.fee', { times: fee.count, each: formatRate(fee.each) }), formatRate(fee.cost))}
-      ${calculation?.rounding ? wideRow(t('readings.rounding'), formatRate(calculation.rounding)) : null}
+      ${otherRows}
       ${difference && amount !== null && wideRow(t('payments.proof.amount'), money(amount))}
       ${wideRow(t('payments.status.paid'), money(paid), 'sum')}
     </table>

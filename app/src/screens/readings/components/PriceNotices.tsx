@@ -1,9 +1,11 @@
-import { priceChangeInside, type Entry, type Ledger } from '@meters/core';
+import { priceChangeInside, splitTariff, type Entry, type Ledger } from '@meters/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCommand } from '@/components/commands/useCommand';
 import { Notice } from '@/components/Notice';
 import { formatDay } from '@/lib/format';
+import { useMoney } from '@/stores/currency';
 
 /** Says where an entry's price is missing, or began part of the way through its interval. */
 export function PriceNotices({
@@ -17,6 +19,8 @@ export function PriceNotices({
 }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const run = useCommand();
+  const money = useMoney(ledger.meter.householdId);
   const meterId = ledger.meter.id;
   const change = priceChangeInside(ledger, entry);
 
@@ -35,15 +39,23 @@ export function PriceNotices({
     );
   }
   if (!change) return null;
+  const { tariff, splitOn, amountIfSplit } = change;
+  const day = formatDay(tariff.validFrom);
+  const addReading = {
+    label: t('bill.priceChange.addReading', { day: formatDay(splitOn) }),
+    onPress: () => open('ReadingEditor', { takenOn: splitOn }),
+  };
+  if (amountIfSplit === null || entry.amount === null) {
+    return <Notice text={t('bill.priceChange.text', { day })} actions={[addReading]} />;
+  }
+  const split = {
+    label: t('bill.priceChange.split'),
+    onPress: () => run(splitTariff, { tariff, shownId: entry.reading.id }, { done: t('bill.priceChange.done') }),
+  };
   return (
     <Notice
-      text={t('readings.priceChanged', { day: formatDay(change.changedOn) })}
-      actions={[
-        {
-          label: t('readings.addOn', { day: formatDay(change.splitOn) }),
-          onPress: () => open('ReadingEditor', { takenOn: change.splitOn }),
-        },
-      ]}
+      text={t('bill.priceChange.withAmounts', { day, whole: money(entry.amount), split: money(amountIfSplit) })}
+      actions={[split, addReading]}
     />
   );
 }
