@@ -40,7 +40,15 @@ const folders = (...names) => `^(@/|(\\.\\./)+)(${names.join('|')})(/|$)`;
 const appFolders = (...names) => `${folders(...names)}|^@meters/server`;
 
 export default defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', 'app/android/', 'app/ios/', 'data/', 'app/src/uniwind-env.d.ts']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    'app/android/',
+    'app/ios/',
+    'app/public/pdfjs/',
+    'data/',
+    'app/src/uniwind-env.d.ts',
+  ]),
   { files: ['app/**'], extends: [expo] },
   { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },

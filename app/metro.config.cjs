@@ -1,5 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withUniwindConfig } = require('uniwind/metro');
+const { copyPdfReader } = require('./pdf-reader-files.cjs');
+
+copyPdfReader();
 
 const config = getDefaultConfig(__dirname);
 // Settings are compiled into the code, and Metro's cache would not notice a changed one.

@@ -1,4 +1,5 @@
-// Stands in for expo-image-manipulator with real pixels. As on Android, transparency turns black in a JPEG.
+// Stands in for expo-image-manipulator and react-native-nitro-image, with real pixels. As on Android, transparency
+// turns black in a JPEG.
 import { randomUUID } from 'node:crypto';
 import { File, Paths } from 'expo-file-system';
 
@@ -6,22 +7,8 @@ const sharp = (...input) => jest.requireActual('sharp')(...input);
 const pixelsOf = (image) => image.ensureAlpha().raw().toBuffer({ resolveWithObject: true });
 const imageOf = ({ data, info }) => sharp(data, { raw: { width: info.width, height: info.height, channels: 4 } });
 
-/** Phones read BMP, and sharp does not. */
-function readBitmap(bytes: Buffer) {
-  const [start, width, height] = [10, 18, 22].map((at) => bytes.readUInt32LE(at));
-  const rowLength = (bytes.length - start) / height;
-  const rows = Array.from({ length: height }, (_, row) =>
-    bytes.subarray(start + row * rowLength).subarray(0, width * 3),
-  );
-  return sharp(Buffer.concat(rows).reverse(), { raw: { width, height, channels: 3 } }).flop();
-}
-
-async function load(uri: string) {
-  const bytes = Buffer.from(await new File(uri).bytes());
-  return pixelsOf(
-    bytes.toString('latin1', 0, 2) === 'BM' ? readBitmap(bytes) : sharp(bytes, { failOn: 'none' }).rotate(),
-  );
-}
+const load = async (uri: string) =>
+  pixelsOf(sharp(Buffer.from(await new File(uri).bytes()), { failOn: 'none' }).rotate());
 
 /** The native objects that were made and not released. */
 export const unreleased = new Set();
@@ -58,5 +45,28 @@ export const ImageManipulator = {
       },
       renderAsync: () => task.then(imageRef),
     });
+  },
+};
+
+function nitroImage(pixels) {
+  const image = shared({
+    pixels,
+    dispose: () => image.release(),
+    async renderIntoAsync({ pixels: { data, info } }, left, top) {
+      return nitroImage(await pixelsOf(imageOf(pixels).composite([{ input: data, raw: info, left, top }])));
+    },
+    async toEncodedImageDataAsync(_, quality) {
+      const jpeg = await imageOf(pixels).flatten({ background: 'black' }).jpeg({ quality }).toBuffer();
+      return { buffer: new Uint8Array(jpeg).buffer };
+    },
+  });
+  return image;
+}
+
+export const Images = {
+  loadFromEncodedImageDataAsync: async ({ buffer }) => nitroImage(await pixelsOf(sharp(Buffer.from(buffer)))),
+  async createBlankImageAsync(width, height, _, { r, g, b }) {
+    const background = { r: r * 255, g: g * 255, b: b * 255 };
+    return nitroImage(await pixelsOf(sharp({ create: { width, height, channels: 4, background } })));
   },
 };

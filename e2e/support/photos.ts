@@ -1,4 +1,5 @@
-import { expect } from './app';
+import { readFile } from 'node:fs/promises';
+import { expect, tap } from './app';
 
 export const file = async (name, bytes) => ({ name, mimeType: 'image/jpeg', buffer: await bytes });
 
@@ -31,3 +32,9 @@ export const expectLoaded = (image) => expect.poll(() => image.evaluate((img) =>
 
 /** The page that the app handed to the print dialog. */
 export const printedPage = (page) => page.locator('iframe').getAttribute('srcdoc');
+
+/** Presses a button and gives the file that it downloads. */
+export async function downloaded(page, button) {
+  const [download] = await Promise.all([page.waitForEvent('download', { timeout: 60_000 }), tap(page, button)]);
+  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+}

@@ -1,12 +1,16 @@
-import { readdir, rm, writeFile } from 'node:fs/promises';
+import { readdir, rm, statfs, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Change } from '@meters/core';
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { readImage } from '../src/services/images';
 import { at, change, Client, login, note, picture, register } from './client';
 import { DAY, passTime } from './clock';
 import { DATABASES } from './databases';
 import { useServer } from './use-server';
+
+vi.mock('node:fs/promises', { spy: true });
+vi.mock('../src/services/images', { spy: true });
 
 const receipt = await picture().jpeg().toBuffer();
 const deletion = (row: Change, deletedAt: string | null = at(1)) => ({
@@ -70,6 +74,62 @@ describe.each(DATABASES)('photos on %s', (kind) => {
       const { format, width, exif } = await sharp((await phone.get(`/attachments/${id}`)).bytes).metadata();
       expect({ format, width, exif }).toEqual({ format: 'jpeg', width: 800, exif: undefined });
     }
+  });
+
+  it('keeps only the picture of a JPEG that carries other bytes', async () => {
+    const phone = await register(server);
+    const secret = Buffer.from('not a picture');
+    const segment = (marker: number) => [
+      receipt.subarray(0, 2),
+      Buffer.of(0xff, marker, 0, secret.length + 2),
+      secret,
+      receipt.subarray(2),
+    ];
+    for (const parts of [[receipt, secret], [receipt, secret, receipt.subarray(-2)], segment(0xfe), segment(0xe5)]) {
+      const { id } = await phone.addPhoto(Buffer.concat(parts));
+      const { bytes } = await phone.get(`/attachments/${id}`);
+      expect([bytes.includes(secret), (await sharp(bytes).metadata()).width]).toEqual([false, 800]);
+    }
+  });
+
+  it('decodes nothing for a row that is missing or has its file', async () => {
+    const phone = await register(server);
+    const row = await phone.addPhoto(receipt);
+    vi.mocked(readImage).mockClear();
+    expect((await phone.upload({ ...row, id: note().id }, receipt)).code).toBe('not-found');
+    expect((await phone.upload(row, receipt)).status).toBe(200);
+    expect(readImage).not.toHaveBeenCalled();
+  });
+
+  it('takes a PDF only for a row that names one, and serves it unchanged as a download', async () => {
+    const phone = await register(server);
+    const pdf = Buffer.from('%PDF-1.7 which the server never opens');
+    const row = await phone.addPhotoRow();
+    expect((await phone.upload(row, pdf)).code).toBe('bad-image');
+    await phone.push({ ...row, fields: { pageCount: 2 } });
+    expect((await phone.upload(row, receipt)).code).toBe('bad-image');
+    expect((await phone.upload(row, Buffer.concat([pdf, Buffer.alloc(10 * 2 ** 20)]))).code).toBe('too-large');
+    expect((await phone.upload(row, pdf)).status).toBe(200);
+
+    const { bytes, headers } = await phone.get(`/attachments/${row.id}`);
+    expect(bytes).toEqual(pdf);
+    expect(Object.fromEntries(headers)).toMatchObject({
+      'content-type': 'application/pdf',
+      'content-disposition': `attachment; filename="${row.id}.pdf"`,
+      'x-content-type-options': 'nosniff',
+    });
+    expect((await phone.get(`/attachments/${row.id}?size=thumb`)).code).toBe('not-found');
+  });
+
+  it('stops taking files while the disk still has room for rows', async () => {
+    const phone = await register(server);
+    const row = await phone.addPhotoRow();
+    vi.mocked(statfs).mockResolvedValue({ ...(await statfs('.')), bavail: 400, bsize: 2 ** 20 });
+    expect((await phone.upload(row, receipt)).code).toBe('storage-full');
+    await phone.push(note());
+    expect(await phone.pullAll()).toHaveLength(3);
+    vi.mocked(statfs).mockRestore();
+    expect((await phone.upload(row, receipt)).status).toBe(200);
   });
 
   it('refuses what is not a whole image of a listed kind and size', async () => {

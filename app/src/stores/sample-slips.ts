@@ -1,14 +1,13 @@
 import { listPayments, makeRow, toMoney, type Attachment, type Ledger, type Payment } from '@meters/core';
-import { SLIP_COLUMNS, slipSize } from '@/lib/photos/dot-matrix';
+import { SLIP, slipSize } from '@/lib/photos/slip-layout';
 
 /** Counted back from the latest payment. The gap shows what a payment without a receipt looks like. */
 const PAYMENTS_WITH_RECEIPTS = [0, 1, 3, 4, 5, 6];
 
-const RULE = '-'.repeat(SLIP_COLUMNS);
-const BARCODE = '|!||!|!!|!|||!!|!|';
+const RULE = '-'.repeat(SLIP.columns);
 
-const centred = (text: string): string => text.padStart((SLIP_COLUMNS + text.length) / 2);
-const spread = (left: string, right: string): string => left + right.padStart(SLIP_COLUMNS - left.length);
+const centred = (text: string): string => text.padStart((SLIP.columns + text.length) / 2);
+const spread = (left: string, right: string): string => left + right.padStart(SLIP.columns - left.length);
 
 const linesOf = ({ day, parts, total }: Payment): string[] => [
   centred('City utilities'),
@@ -21,9 +20,6 @@ const linesOf = ({ day, parts, total }: Payment): string[] => [
   spread('Total', toMoney(total)),
   '',
   centred('*** Paid ***'),
-  '',
-  centred(BARCODE),
-  centred(BARCODE),
   '',
   centred('Thank you'),
 ];

@@ -11,7 +11,7 @@ export function addAttachmentRoutes(app: App, { auth, photos }: Services): void 
       method: 'post',
       path: '/attachments',
       tags: ['Photos'],
-      summary: 'Store a photo whose row and owner have been pushed. Safe to repeat',
+      summary: 'Store a photo, or a PDF if its row has a `pageCount`, once row and owner are pushed. Safe to repeat',
       security: BEARER,
       middleware: [requireAccount(auth), limitBody(WIRE_LIMITS.imageBytes + FORM_BYTES)],
       request: formBody(uploadFieldsSchema.extend({ file: imageSchema })),
@@ -28,15 +28,24 @@ export function addAttachmentRoutes(app: App, { auth, photos }: Services): void 
       method: 'get',
       path: '/attachments/{id}',
       tags: ['Photos'],
-      summary: 'Get a photo or its thumbnail',
+      summary: 'Get a photo, its thumbnail or a PDF',
       security: BEARER,
       middleware: requireAccount(auth),
       request: { params: z.object({ id: idSchema }), query: photoQuerySchema },
-      responses: { 200: { description: 'The photo', content: { 'image/jpeg': { schema: imageSchema } } }, ...REFUSALS },
+      responses: {
+        200: {
+          description: 'The file',
+          content: { 'image/jpeg': { schema: imageSchema }, 'application/pdf': { schema: imageSchema } },
+        },
+        ...REFUSALS,
+      },
     },
     async (c) => {
-      const image = await photos.read(c.var.userId, c.req.valid('param').id, c.req.valid('query').size ?? 'photo');
-      return c.body(image, 200, { 'Content-Type': 'image/jpeg' });
+      const { id } = c.req.valid('param');
+      const { content, isPdf } = await photos.read(c.var.userId, id, c.req.valid('query').size);
+      // A PDF can hold script, so no browser is to open it under this server's address.
+      if (isPdf) c.header('Content-Disposition', `attachment; filename="${id}.pdf"`);
+      return c.body(content, 200, { 'Content-Type': isPdf ? 'application/pdf' : 'image/jpeg' });
     },
   );
 }

@@ -2,8 +2,8 @@ import { serveStatic } from '@hono/node-server/serve-static';
 import { compress } from 'hono/compress';
 import type { App } from './describe';
 
-/** Expo names the files in these folders by their content. */
-const HASHED = /^\/(_expo\/static|assets)\//;
+/** The files in these folders are named by their content or their version. */
+const HASHED = /^\/(_expo\/static|assets|pdfjs)\//;
 
 export function addWebRoutes(app: App, root: string): void {
   const appPage = serveStatic({ root, path: 'index.html' });

@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import { applyChange, MAX_PHOTOS_PER_OWNER, stampAfter, type StampedRow, type UploadFields } from '@meters/core';
 import type { Database } from '../config/tables';
-import type { AccountFiles } from './account-files';
+import type { AccountFiles, FileKind } from './account-files';
 import { ApiError } from './api-error';
-import { readImage } from './images';
+import { readImage, readPdf } from './images';
 import { rowKey, LockedAccount } from './locked-account';
 
 const KEEP_DELETED_MS = 30 * 24 * 3_600_000;
@@ -13,6 +13,17 @@ const withStoragePath = (row: StampedRow, storagePath: string | null): StampedRo
   ...applyChange('attachment', row, { fields: { storagePath }, updatedAt: stampAfter(Date.now(), row.updatedAt) }),
 });
 
+const ORIGINALS = ['photo', 'pdf'] as const;
+
+async function filesOf(row: StampedRow, upload: File): Promise<[FileKind, Buffer][]> {
+  if (row.fields.pageCount) return [['pdf', await readPdf(upload)]];
+  const { full, thumb } = await readImage(upload);
+  return [
+    ['photo', full],
+    ['thumb', thumb],
+  ];
+}
+
 export class PhotoService {
   constructor(
     private readonly db: Database,
@@ -21,45 +32,42 @@ export class PhotoService {
   ) {}
 
   /** Resolves with the photo's `storagePath` once the files are on the disk and its row says so. */
-  async store(userId: string, { id, ownerType, ownerId }: UploadFields, file: File): Promise<string> {
-    const { full, thumb } = await readImage(file);
+  async store(userId: string, fields: UploadFields, file: File): Promise<string> {
+    const { id } = fields;
     const storagePath = `attachments/${id}`;
+    // Decoding is costly, so the row is checked before it. It is slow too, so the account is not locked meanwhile.
+    const waiting = await LockedAccount.open(this.db, userId, (account) =>
+      this.rowWithoutFile(account, userId, fields),
+    );
+    if (!waiting) return storagePath;
+    const files = await filesOf(waiting, file);
+
     await LockedAccount.open(this.db, userId, async (account) => {
-      await account.load([
-        { table: 'attachment', id },
-        { table: ownerType, id: ownerId },
-      ]);
-      const stored = account.get('attachment', id);
-      if (!stored || !account.get(ownerType, ownerId)) {
-        throw new ApiError('not-found', `The photo's ${stored ? ownerType : 'row'} has not reached the server yet.`);
-      }
-      const { row, fileBytes } = stored;
-      if (fileBytes !== null && existsSync(this.files.pathOf(userId, id, 'photo'))) return;
-      if (fileBytes === null && !row.deletedAt) {
-        // The row has the last word: another device may have passed the photo to the next reading.
-        await this.refuseCrowdedOwner(account, userId, (row.fields.ownerId as string | undefined) ?? ownerId);
-      }
-      if (!account.put(withStoragePath(row, storagePath), full.length + thumb.length, this.maxBytes)) {
+      const row = await this.rowWithoutFile(account, userId, fields);
+      if (!row) return;
+      const byteCount = files.reduce((total, [, content]) => total + content.length, 0);
+      if (!account.put(withStoragePath(row, storagePath), byteCount, this.maxBytes)) {
         throw new ApiError(
           'storage-full',
           'This account has no room for more photos. Deleted ones free theirs in 30 days.',
         );
       }
-      await this.files.write(userId, id, 'thumb', thumb);
-      await this.files.write(userId, id, 'photo', full);
+      for (const [kind, content] of files) await this.files.write(userId, id, kind, content);
     });
     return storagePath;
   }
 
-  async read(userId: string, id: string, kind: 'photo' | 'thumb'): Promise<Buffer<ArrayBuffer>> {
+  /** A PDF has no thumbnail here. */
+  async read(userId: string, id: string, size?: 'thumb'): Promise<{ content: Buffer<ArrayBuffer>; isPdf: boolean }> {
     const stored = await this.db
       .selectFrom('synced_row')
       .select('file_bytes')
       .where('key', '=', rowKey(userId, 'attachment', id))
       .executeTakeFirst();
-    const image = stored?.file_bytes ? await this.files.read(userId, id, kind) : null;
-    if (!image) throw new ApiError('not-found', 'This photo is not on the server.');
-    return image;
+    const kind = size ?? this.kindOnDisk(userId, id);
+    const content = stored?.file_bytes && kind ? await this.files.read(userId, id, kind) : null;
+    if (!content) throw new ApiError('not-found', 'This photo is not on the server.');
+    return { content, isPdf: kind === 'pdf' };
   }
 
   /**
@@ -81,10 +89,36 @@ export class PhotoService {
         // An undo may have come in before the lock.
         if (account.get('attachment', row.id)?.json !== json) return;
         account.put(withStoragePath(row, null), null);
-        await this.files.remove(user_id, row.id, 'photo');
-        await this.files.remove(user_id, row.id, 'thumb');
+        for (const kind of [...ORIGINALS, 'thumb'] as const) await this.files.remove(user_id, row.id, kind);
       });
     }
+  }
+
+  private kindOnDisk(userId: string, id: string): FileKind | undefined {
+    return ORIGINALS.find((kind) => existsSync(this.files.pathOf(userId, id, kind)));
+  }
+
+  /** The attachment's row, unless its file is here already. Throws where no file may be stored for it. */
+  private async rowWithoutFile(
+    account: LockedAccount,
+    userId: string,
+    { id, ownerType, ownerId }: UploadFields,
+  ): Promise<StampedRow | null> {
+    await account.load([
+      { table: 'attachment', id },
+      { table: ownerType, id: ownerId },
+    ]);
+    const stored = account.get('attachment', id);
+    if (!stored || !account.get(ownerType, ownerId)) {
+      throw new ApiError('not-found', `The photo's ${stored ? ownerType : 'row'} has not reached the server yet.`);
+    }
+    const { row, fileBytes } = stored;
+    if (fileBytes !== null && this.kindOnDisk(userId, id)) return null;
+    if (fileBytes === null && !row.deletedAt) {
+      // The row has the last word: another device may have given the photo another owner.
+      await this.refuseCrowdedOwner(account, userId, (row.fields.ownerId as string | undefined) ?? ownerId);
+    }
+    return row;
   }
 
   private async refuseCrowdedOwner(account: LockedAccount, userId: string, ownerId: string): Promise<void> {

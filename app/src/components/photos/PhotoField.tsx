@@ -1,19 +1,20 @@
 import { MAX_PHOTOS_PER_OWNER } from '@meters/core';
 import Camera from 'lucide-react-native/icons/camera';
+import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import type { Photo } from '@/services/photos/drafts';
 import { usePalette } from '@/theme/usePalette';
-import { Button } from '../Button';
 import { useLiveRegion } from '../feedback/announce';
 import { Notice } from '../Notice';
 import { Muted, Strong } from '../Text';
+import { ActionTile } from './ActionTile';
 import { PhotoStrip } from './PhotoStrip';
 import { usePicking, type PickingOptions } from './usePicking';
 
-interface PhotoFieldProps extends Pick<PickingOptions, 'draft' | 'formState' | 'onLeave'> {
+interface PhotoFieldProps extends Pick<PickingOptions, 'draft' | 'photosOnly' | 'formState' | 'onLeave'> {
   label: string;
   /** Shown while there is no photo. */
   hint?: string;
@@ -22,7 +23,7 @@ interface PhotoFieldProps extends Pick<PickingOptions, 'draft' | 'formState' | '
   limit?: number;
 }
 
-/** A row's photos, with the camera and the gallery to add more. */
+/** A row's photos and PDFs, with the ways to add more. */
 export function PhotoField({
   label,
   hint,
@@ -32,10 +33,11 @@ export function PhotoField({
 }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation();
   const { muted } = usePalette();
-  const { draft, onLeave } = options;
+  const { draft, photosOnly, onLeave } = options;
+  const kept = saved.filter(({ id }) => !draft.removedIds.includes(id));
   const unsaved = draft.photos.filter((photo) => !saved.some(({ id }) => id === photo.id));
   const working = unsaved.filter(({ state }) => state === 'working');
-  const count = saved.length + unsaved.length;
+  const count = kept.length + unsaved.length;
   const { notices, pick } = usePicking({ ...options, limit, room: limit - count });
   const counted = t('photos.count', { count, limit });
   useLiveRegion(counted);
@@ -51,8 +53,9 @@ export function PhotoField({
       </View>
       {count > 0 && (
         <PhotoStrip
-          photos={[...saved, ...unsaved.filter(({ state }) => state === 'stored')]}
+          photos={[...kept, ...unsaved.filter(({ state }) => state === 'stored')]}
           thumbnailClassName="size-19 rounded-2xl"
+          draftKey={draft.holder ? undefined : draft.key}
           onLeave={onLeave}
         >
           {working.map(({ id }) => (
@@ -72,21 +75,14 @@ export function PhotoField({
       {notices.map((notice) => (
         <Notice key={notice.text} kind="warning" isAlert {...notice} />
       ))}
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          variant="secondary"
+      <View className="flex-row gap-2">
+        <ActionTile
           icon={Camera}
           label={t(count > 0 && limit > 1 ? 'photos.takeAnother' : 'photos.take')}
           onPress={() => pick('camera')}
-          className="grow"
         />
-        <Button
-          variant="secondary"
-          icon={Images}
-          label={t('photos.choose')}
-          onPress={() => pick('gallery')}
-          className="grow"
-        />
+        <ActionTile icon={Images} label={t('photos.choose')} onPress={() => pick('gallery')} />
+        {!photosOnly && <ActionTile icon={FileText} label={t('photos.choosePdf')} onPress={() => pick('files')} />}
       </View>
     </View>
   );

@@ -1,17 +1,16 @@
 import { cn } from 'heroui-native/utils';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Photo } from '@/services/photos/drafts';
-import { Thumbnail } from './Thumbnail';
+import { positionLabel } from './position-label';
+import { Thumbnail, type ThumbnailProps } from './Thumbnail';
 
-interface PhotoStripProps {
+interface PhotoStripProps extends Pick<ThumbnailProps, 'draftKey' | 'onLeave'> {
   photos: readonly Photo[];
   /** Past this many, the last thumbnail counts the rest. */
   most?: number;
   className?: string;
   thumbnailClassName?: string;
-  onLeave?: () => void;
   children?: ReactNode;
 }
 
@@ -20,10 +19,9 @@ export function PhotoStrip({
   most = photos.length,
   className,
   thumbnailClassName,
-  onLeave,
   children,
+  ...opening
 }: PhotoStripProps): ReactElement | null {
-  const { t } = useTranslation();
   if (photos.length === 0 && !children) return null;
   return (
     <View className={cn('flex-row flex-wrap gap-2', className)}>
@@ -32,10 +30,10 @@ export function PhotoStrip({
           key={photo.id}
           photo={photo}
           among={photos}
-          label={t('photos.numbered', { number: index + 1, count: photos.length })}
+          label={positionLabel(photo, photos)}
           more={index === most - 1 ? photos.length - most : 0}
           className={thumbnailClassName}
-          onLeave={onLeave}
+          {...opening}
         />
       ))}
       {children}

@@ -20,20 +20,35 @@ export interface ThumbnailProps {
   more?: number;
   /** Its size. */
   className?: string;
+  /** The form that shows it, if a deletion is to wait for that form's Save. */
+  draftKey?: string;
   /** Called before the viewer opens, to close a sheet. */
   onLeave?: () => void;
 }
 
-/** A square that opens the viewer. It never loads the full photo. */
-export function Thumbnail({ photo, among, label, more = 0, className, onLeave }: ThumbnailProps): ReactElement {
+/** A square that opens the viewer. */
+export function Thumbnail({
+  photo,
+  among,
+  label,
+  more = 0,
+  className,
+  draftKey,
+  onLeave,
+}: ThumbnailProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { muted } = usePalette();
-  const uri = usePhotoUri(photo.id, 'thumb');
+  const uri = usePhotoUri(photo, 'thumb');
+  const badge = more > 0 ? `+${more}` : photo.pageCount && t('photos.pdf');
 
   function open(): void {
     onLeave?.();
-    navigation.navigate('PhotoViewer', { photoIds: among.map(({ id }) => id), startId: photo.id });
+    navigation.navigate('PhotoViewer', {
+      photoIds: among.map(({ id }) => id),
+      startId: photo.id,
+      ...(draftKey && { draftKey }),
+    });
   }
 
   return (
@@ -60,13 +75,13 @@ export function Thumbnail({ photo, among, label, more = 0, className, onLeave }:
           />
         </View>
       ) : null}
-      {more > 0 && (
+      {badge ? (
         <View aria-hidden className="absolute bottom-0.5 left-0.5 rounded-lg bg-black/75 px-1.5">
           <Text maxFontSizeMultiplier={1.2} className="text-xs font-semibold text-white">
-            +{more}
+            {badge}
           </Text>
         </View>
-      )}
+      ) : null}
       {'ownerId' in photo && (
         <View className="absolute right-0.5 top-0.5">
           <UploadState attachment={photo} />

@@ -1,16 +1,17 @@
-import type { Edit } from '@meters/core';
+import { MAX_PDF_PAGES, type Edit } from '@meters/core';
 import { t } from 'i18next';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { newId } from '@/lib/ids';
 import { interruptedPick } from '@/lib/photos/picker';
-import { MAX_SOURCE_MEGABYTES } from '@/lib/photos/pipeline';
+import { MAX_PDF_MEGABYTES, MAX_SOURCE_MEGABYTES } from '@/lib/photos/pipeline';
 import type { SourceImage } from '@/lib/photos/types';
 import type { StackParams } from '@/navigation/routes';
 import {
   addDraftPhotos,
   attachmentOf,
   dropDraftPhotos,
+  openDrafts,
   storedDraftPhotos,
   useDraftPhotos,
   type DraftPhoto,
@@ -18,6 +19,7 @@ import {
   type PhotoHolder,
 } from '@/services/photos/drafts';
 import { finishRestoring, forgetForm, restoredForm } from '@/services/photos/interrupted-form';
+import { currentStore } from '@/stores/scope';
 import { ask } from '../feedback/ask';
 
 export interface PhotoDraft {
@@ -28,29 +30,35 @@ export interface PhotoDraft {
   /** The `values` that the field remembered, if this form was reopened after the app was ended. */
   restoredValues: unknown;
   photos: readonly DraftPhoto[];
+  /** The photos with rows that were taken out of the form. They go when it is saved. */
+  removedIds: readonly string[];
   hasChanges: boolean;
   /** Why the last photos were not added. */
   failures: readonly string[];
   add(sources: readonly SourceImage[]): void;
   /** Waits for the photos in progress, and gives those whose files are stored. */
   finish(): Promise<DraftPhoto[]>;
-  /** The rows for `finish`'s photos, to be saved after their owner's. */
+  /** The rows for `finish`'s photos and the deletions of the removed ones, to be saved after their owner's edit. */
   edits(holder: PhotoHolder): Promise<Edit[]>;
   /** For a form that stays open after its save. */
   clear(): void;
 }
 
+const LIMITS = { megabytes: MAX_SOURCE_MEGABYTES, pdfMegabytes: MAX_PDF_MEGABYTES, pages: MAX_PDF_PAGES };
+
 const describeFailure = ({ name, fault }: PhotoFailure): string =>
-  t(`photos.fault.${fault}`, { name: name ? `“${name}”` : t('photos.unnamed'), megabytes: MAX_SOURCE_MEGABYTES });
+  t(`photos.fault.${fault}`, { name: name ? `“${name}”` : t('photos.unnamed'), ...LIMITS });
 
 /** The new photos of the form on `screen`, for a `PhotoField`. */
 export function usePhotoDraft(screen: keyof StackParams, holder?: PhotoHolder): PhotoDraft {
   const [restored] = useState(() => restoredForm(screen));
   const [key] = useState(() => restored?.draftKey ?? newId());
   const [failures, setFailures] = useState<string[]>([]);
-  const photos = useDraftPhotos(
-    useShallow((all) => all.photos.filter(({ draftKey, state }) => draftKey === key && state !== 'removed')),
-  );
+  const changes = useDraftPhotos(useShallow((all) => all.photos.filter(({ draftKey }) => draftKey === key)));
+  const photos = useMemo(() => changes.filter(({ state }) => state !== 'removed'), [changes]);
+  const removedIds = changes
+    .filter(({ id, state }) => state === 'removed' && currentStore().records.live('attachment', id))
+    .map(({ id }) => id);
   const work = useRef({ running: Promise.resolve() as Promise<unknown>, isLeaving: false });
 
   function add(sources: readonly SourceImage[]): void {
@@ -81,12 +89,14 @@ export function usePhotoDraft(screen: keyof StackParams, holder?: PhotoHolder): 
 
   useEffect(() => {
     const state = work.current;
+    openDrafts.add(key);
     if (restored) {
       finishRestoring();
-      interruptedPick().then(add, () => setFailures([t('photos.pickFailed')]));
+      interruptedPick(restored.isInCamera).then(add, () => setFailures([t('photos.pickFailed')]));
     }
     return () => {
       state.isLeaving = true;
+      openDrafts.delete(key);
       forgetForm(key);
       void state.running.then(clear);
     };
@@ -99,11 +109,15 @@ export function usePhotoDraft(screen: keyof StackParams, holder?: PhotoHolder): 
     holder,
     restoredValues: restored?.values,
     photos,
-    hasChanges: photos.length > 0,
+    removedIds,
+    hasChanges: photos.length + removedIds.length > 0,
     failures,
     add,
     finish,
-    edits: async (owner) => (await finish()).map((photo) => attachmentOf(photo, owner)),
+    edits: async (owner) => [
+      ...(await finish()).map((photo) => attachmentOf(photo, owner)),
+      ...removedIds.map((id): Edit => ({ table: 'attachment', id, deleted: true })),
+    ],
     clear,
   };
 }

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState, Keyboard } from 'react-native';
 import { logError } from '@/lib/error-log';
-import { choosePhotos, takePhoto } from '@/lib/photos/picker';
+import { choosePdfs, choosePhotos, takePhoto } from '@/lib/photos/picker';
 import type { SourceImage } from '@/lib/photos/types';
 import { openAppSettings } from '@/lib/system-settings';
 import { forgetForm, rememberForm, type FormState } from '@/services/photos/interrupted-form';
@@ -11,11 +11,15 @@ import { offerOwnHousehold } from '../feedback/save';
 import type { NoticeAction } from '../Notice';
 import type { PhotoDraft } from './usePhotoDraft';
 
+type PickFrom = 'camera' | 'gallery' | 'files';
+
 export interface PickingOptions {
   draft: PhotoDraft;
   limit: number;
   /** How many more photos fit. */
   room: number;
+  /** Takes no PDFs. */
+  photosOnly?: boolean;
   formState: () => FormState;
   onLeave?: () => void;
 }
@@ -27,7 +31,7 @@ interface PickingNotice {
 
 export interface Picking {
   notices: PickingNotice[];
-  pick(from: 'camera' | 'gallery'): Promise<void>;
+  pick(from: PickFrom): Promise<void>;
 }
 
 const cameraNotice = (cause: 'denied' | 'unavailable'): PickingNotice => ({
@@ -36,31 +40,39 @@ const cameraNotice = (cause: 'denied' | 'unavailable'): PickingNotice => ({
 });
 
 /** Opens the camera or the gallery, having first stored what brings the form back should the app be ended. */
-export function usePicking({ draft, limit, room, formState, onLeave }: PickingOptions): Picking {
+export function usePicking({ draft, limit, room, photosOnly, formState, onLeave }: PickingOptions): Picking {
   const [notices, setNotices] = useState<PickingNotice[]>([]);
-  const [isPicking, setPicking] = useState(false);
+  const [picking, setPicking] = useState<PickFrom | null>(null);
   const tell = (notice: PickingNotice): void => setNotices((earlier) => [...earlier, notice]);
-  const remember = (picking: boolean): Promise<void> =>
-    rememberForm({ ...formState(), draftKey: draft.key, screen: draft.screen, isPicking: picking });
+  const remember = (from: PickFrom | null): Promise<void> =>
+    rememberForm({
+      ...formState(),
+      draftKey: draft.key,
+      screen: draft.screen,
+      isPicking: from !== null,
+      isInCamera: from === 'camera',
+    });
 
   const keepInStep = useEffectEvent(() => {
-    if (isPicking || draft.hasChanges) void remember(isPicking);
+    if (picking || draft.hasChanges) void remember(picking);
     else forgetForm(draft.key);
   });
   useEffect(() => {
     keepInStep();
     const leaving = AppState.addEventListener('change', () => keepInStep());
     return () => leaving.remove();
-  }, [isPicking, draft.photos]);
+  }, [picking, draft.photos]);
 
-  async function askDevice(from: 'camera' | 'gallery'): Promise<SourceImage[]> {
+  async function askDevice(from: PickFrom): Promise<SourceImage[]> {
+    if (from === 'files') return choosePdfs(room);
     const taken = from === 'camera' ? await takePhoto() : null;
     if (Array.isArray(taken)) return taken;
     if (taken) tell(cameraNotice(taken));
+    setPicking('gallery');
     return choosePhotos(room);
   }
 
-  async function pick(from: 'camera' | 'gallery'): Promise<void> {
+  async function pick(from: PickFrom): Promise<void> {
     if (isSampleId(draft.holder?.ownerId)) {
       onLeave?.();
       return offerOwnHousehold();
@@ -68,17 +80,17 @@ export function usePicking({ draft, limit, room, formState, onLeave }: PickingOp
     setNotices(room > 0 ? [] : [{ text: t('photos.full', { count: limit }) }]);
     if (room <= 0) return;
     Keyboard.dismiss();
-    setPicking(true);
+    setPicking(from);
     try {
-      await remember(true);
+      await remember(from);
       const sources = await askDevice(from);
       if (sources.length > room) tell({ text: t('photos.leftOut', { count: sources.length - room, limit }) });
-      draft.add(sources.slice(0, room));
+      draft.add(sources.slice(0, room).map((source) => ({ ...source, mustBePhoto: photosOnly })));
     } catch (error) {
       logError('pick a photo', error);
       tell({ text: t('photos.pickFailed') });
     }
-    setPicking(false);
+    setPicking(null);
   }
 
   return { notices, pick };

@@ -1,12 +1,12 @@
-import UPNG from '@pdf-lib/upng';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef, type SaveOptions } from 'expo-image-manipulator';
-import { fitLongEdge } from './fit';
-import { bitmapOverWhite, isCutShort, isJpeg } from './image-bytes';
-import { PhotoError, type Bytes, type Dimensions, type Jpeg, type JpegTarget } from './types';
-import { writeWhole } from './write-whole';
+import { Images } from 'react-native-nitro-image';
+import { shrinkingSteps } from './fit';
+import { isJpeg } from './image-bytes';
+import type { Bytes, Dimensions, Jpeg, JpegTarget } from './types';
+import { readWrittenImage, writeFailure, writeWhole } from './write-whole';
 
-const TRANSPARENCY_PROBE_EDGE = 96;
+const WHITE = { r: 1, g: 1, b: 1 };
 
 /** Native images, which are large, are held here until the work is over. */
 type Held = { release: () => void }[];
@@ -30,46 +30,34 @@ async function decode(bytes: Bytes, held: Held): Promise<ImageRef> {
   }
 }
 
-/** By halves, because one long step on Android skips pixels, and small print with them. */
-function shrink(image: ImageRef, longEdge: number, held: Held): Promise<ImageRef> {
-  const sizes: Dimensions[] = [];
-  for (let edge = longEdge; edge < Math.max(image.width, image.height); edge *= 2) {
-    sizes.unshift(fitLongEdge(image, edge));
-  }
-  return render(image, sizes, held);
-}
-
 async function save(image: ImageRef, options: SaveOptions): Promise<Bytes> {
   const { uri } = await image.saveAsync(options).catch((cause: unknown) => {
-    throw new PhotoError('no-space', cause);
+    throw writeFailure(cause);
   });
-  const file = new File(uri);
-  const bytes = await file.bytes();
-  file.delete();
-  // Android ignores a write that failed halfway.
-  if (bytes.length === 0 || isCutShort(bytes)) throw new PhotoError('no-space');
-  return bytes;
+  return readWrittenImage(uri);
 }
 
-async function pixelsOf(image: ImageRef): Promise<Uint8Array> {
-  const png = await save(image, { format: SaveFormat.PNG });
-  return new Uint8Array(UPNG.toRGBA8(UPNG.decode(png.slice().buffer))[0] as ArrayBuffer);
-}
-
-/** A JPEG has no transparency, and Android would make it black. */
-async function overWhite(image: ImageRef, held: Held): Promise<ImageRef> {
-  const probe = await pixelsOf(await shrink(image, TRANSPARENCY_PROBE_EDGE, held));
-  const isOpaque = probe.every((value, index) => index % 4 < 3 || value === 255);
-  return isOpaque ? image : decode(bitmapOverWhite(await pixelsOf(image), image), held);
+/** A JPEG has no transparency. Android would make it black, and the manipulator cannot draw a background. */
+async function jpegOnWhite(image: ImageRef, quality: number, held: Held): Promise<Bytes> {
+  const { width, height } = image;
+  const { buffer } = (await save(image, { format: SaveFormat.PNG })).slice();
+  const picture = await Images.loadFromEncodedImageDataAsync({ buffer, width, height, imageFormat: 'png' });
+  // Without an alpha channel Android would keep only 16 bits of colour.
+  const paper = await Images.createBlankImageAsync(width, height, true, WHITE);
+  const drawn = await paper.renderIntoAsync(picture, 0, 0, width, height);
+  held.push(...[picture, paper, drawn].map((made) => ({ release: () => made.dispose() })));
+  return new Uint8Array((await drawn.toEncodedImageDataAsync('jpg', quality * 100)).buffer);
 }
 
 /** Upright, on white and no larger than the target. One call at a time. */
 export async function encodeJpeg(source: Bytes, { longEdge, quality }: JpegTarget): Promise<Jpeg> {
   const held: Held = [];
   try {
-    const fitted = await shrink(await decode(source, held), longEdge, held);
-    const image = isJpeg(source) ? fitted : await overWhite(fitted, held);
-    const bytes = await save(image, { format: SaveFormat.JPEG, compress: quality });
+    const decoded = await decode(source, held);
+    const image = await render(decoded, shrinkingSteps(decoded, longEdge), held);
+    const bytes = isJpeg(source)
+      ? await save(image, { format: SaveFormat.JPEG, compress: quality })
+      : await jpegOnWhite(image, quality, held);
     return { bytes, width: image.width, height: image.height };
   } finally {
     for (const resource of held) resource.release();

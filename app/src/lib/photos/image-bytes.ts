@@ -1,10 +1,15 @@
-import type { Bytes, Dimensions } from './types';
+import type { Bytes } from './types';
+
+const ascii = (text: string): number[] => Array.from(text, (letter) => letter.charCodeAt(0));
 
 const JPEG_START = [0xff, 0xd8];
 const JPEG_END = [0xff, 0xd9];
 const PNG_START = [0x89, 0x50, 0x4e, 0x47];
 const PNG_END = [0x49, 0x45, 0x4e, 0x44];
 const START_OF_SCAN = 0xda;
+const HEIC_BRANDS = ['heic', 'heix', 'hevc', 'hevx', 'mif1', 'msf1'].map((brand) => ascii(`ftyp${brand}`));
+/** Readers allow this many other bytes before a PDF's first line. */
+const PDF_LEAD = 1024;
 
 /** EXIF and XMP, IPTC, and comments. */
 const METADATA_MARKERS = [0xe1, 0xed, 0xfe];
@@ -14,15 +19,20 @@ const holdsAt = (bytes: Bytes, at: number, pattern: number[]): boolean =>
 
 export const isJpeg = (bytes: Bytes): boolean => holdsAt(bytes, 0, JPEG_START);
 export const isPng = (bytes: Bytes): boolean => holdsAt(bytes, 0, PNG_START);
+export const isHeic = (bytes: Bytes): boolean => HEIC_BRANDS.some((brand) => holdsAt(bytes, 4, brand));
 
-/** Searches from the end, since a motion photo keeps a video after its image. */
-function holdsAfter(bytes: Bytes, from: number, pattern: number[]): boolean {
+/** Where the pattern last starts, or -1. */
+function lastPlaceOf(bytes: Bytes, pattern: number[]): number {
   const first = pattern[0] as number;
-  for (let at = bytes.lastIndexOf(first); at > from; at = bytes.lastIndexOf(first, at - 1)) {
-    if (holdsAt(bytes, at, pattern)) return true;
-  }
-  return false;
+  let at = bytes.lastIndexOf(first);
+  while (at >= 0 && !holdsAt(bytes, at, pattern)) at = at === 0 ? -1 : bytes.lastIndexOf(first, at - 1);
+  return at;
 }
+
+export const isPdf = (bytes: Bytes): boolean =>
+  !isJpeg(bytes) && !isPng(bytes) && lastPlaceOf(bytes.subarray(0, PDF_LEAD), ascii('%PDF-')) >= 0;
+
+export const isEncryptedPdf = (pdf: Bytes): boolean => lastPlaceOf(pdf, ascii('/Encrypt')) >= 0;
 
 /** The segments that come before a JPEG's pixels, and where those begin. */
 function jpegHeader(bytes: Bytes): { segments: Bytes[]; scanStart: number } {
@@ -38,10 +48,14 @@ function jpegHeader(bytes: Bytes): { segments: Bytes[]; scanStart: number } {
   return { segments, scanStart: at };
 }
 
-/** Decoders fill the lost part of such a file with grey and report nothing. */
+/**
+ * Decoders leave the lost part of such a file blank and report nothing. Its end mark need not be its last bytes: a
+ * motion photo keeps a video after its image.
+ */
 export function isCutShort(bytes: Bytes): boolean {
-  if (isJpeg(bytes)) return !holdsAfter(bytes, jpegHeader(bytes).scanStart, JPEG_END);
-  return isPng(bytes) && !holdsAfter(bytes, 0, PNG_END);
+  if (isJpeg(bytes)) return lastPlaceOf(bytes, JPEG_END) <= jpegHeader(bytes).scanStart;
+  if (isPdf(bytes)) return lastPlaceOf(bytes, ascii('%%EOF')) <= lastPlaceOf(bytes, ascii('endobj'));
+  return isPng(bytes) && lastPlaceOf(bytes, PNG_END) < 0;
 }
 
 function join(parts: ArrayLike<number>[]): Bytes {
@@ -69,28 +83,4 @@ export function withRotation(jpeg: Bytes, rotation: 0 | 90 | 180 | 270): Bytes {
   const tiffHeader = [0x4d, 0x4d, 0, 42, 0, 0, 0, 8];
   const oneTag = [0, 1, 0x01, 0x12, 0, 3, 0, 0, 0, 1, 0, EXIF_ORIENTATIONS[rotation], 0, 0, 0, 0, 0, 0];
   return join([JPEG_START, segmentStart, tiffHeader, oneTag, jpeg.subarray(JPEG_START.length)]);
-}
-
-const BMP_HEADER_LENGTH = 54;
-
-/** RGBA pixels over white, as a BMP: the one format that every decoder reads and that needs no compressing. */
-export function bitmapOverWhite(rgba: Uint8Array, { width, height }: Dimensions): Bytes {
-  const rowLength = Math.ceil((width * 3) / 4) * 4;
-  const bitmap = new Uint8Array(BMP_HEADER_LENGTH + rowLength * height);
-  const header = new DataView(bitmap.buffer);
-  header.setUint16(0, 0x424d);
-  const onePlaneOf24Bits = (24 << 16) | 1;
-  [bitmap.length, 0, BMP_HEADER_LENGTH, 40, width, height, onePlaneOf24Bits].forEach((value, index) =>
-    header.setUint32(2 + index * 4, value, true),
-  );
-
-  for (let row = 0, from = 0; row < height; row++) {
-    // Rows run upwards, and colours backwards.
-    let to = BMP_HEADER_LENGTH + (height - 1 - row) * rowLength;
-    for (let column = 0; column < width; column++, from += 4) {
-      const alpha = (rgba[from + 3] as number) / 255;
-      for (let colour = 2; colour >= 0; colour--) bitmap[to++] = 255 - (255 - (rgba[from + colour] as number)) * alpha;
-    }
-  }
-  return bitmap;
 }

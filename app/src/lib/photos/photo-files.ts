@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { PHOTO_SIZES, type PhotoFile, type PhotoFiles } from './types';
+import type { PhotoFile, PhotoFiles } from './types';
 import { writeWhole } from './write-whole';
 
 const folderOf = (scope: string): Directory =>
@@ -9,6 +9,7 @@ const folderOf = (scope: string): Directory =>
     scope.replace(/[^\da-z-]/g, (character) => `_${character.charCodeAt(0)}_`),
   );
 
+/** A PDF's original has this ending too, so that a file is found without its row. */
 const fileOf = ({ scope, id, size }: PhotoFile): File => new File(folderOf(scope), `${id}.${size}.jpg`);
 
 /** A file gets its real name only once it is complete. */
@@ -19,8 +20,11 @@ function existing(photo: PhotoFile): File | null {
   return file.exists ? file : null;
 }
 
-function removeIfThere(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
+const idOf = (fileName: string): string => fileName.slice(0, fileName.indexOf('.'));
+
+function namesIn(scope: string): string[] {
+  const folder = folderOf(scope);
+  return folder.exists ? (folder.info().files ?? []) : [];
 }
 
 export const photoFiles: PhotoFiles = {
@@ -52,28 +56,23 @@ export const photoFiles: PhotoFiles = {
     return file && ({ uri: file.uri, name: file.name, type: 'image/jpeg' } as unknown as Blob);
   },
 
-  async list(scope) {
-    const folder = folderOf(scope);
-    const names = folder.exists ? (folder.info().files ?? []) : [];
-    return [...new Set(names.map((name) => name.slice(0, name.indexOf('.'))))];
-  },
+  list: async (scope) => [...new Set(namesIn(scope).map(idOf))],
 
-  async remove(scope, id) {
-    for (const size of PHOTO_SIZES) {
-      const file = fileOf({ scope, id, size });
-      removeIfThere(file);
-      removeIfThere(unfinished(file));
-    }
+  async remove(scope, ...ids) {
+    const going = new Set(ids);
+    for (const name of namesIn(scope)) if (going.has(idOf(name))) new File(folderOf(scope), name).delete();
   },
 
   async copyScope(from, to) {
     for (const id of await photoFiles.list(from)) {
-      for (const size of PHOTO_SIZES) {
+      for (const size of ['full', 'thumb'] as const) {
         const bytes = await photoFiles.read({ scope: from, id, size });
         if (bytes) await photoFiles.write({ scope: to, id, size }, bytes);
       }
     }
   },
 
-  eraseScope: async (scope) => removeIfThere(folderOf(scope)),
+  async eraseScope(scope) {
+    if (folderOf(scope).exists) folderOf(scope).delete();
+  },
 };

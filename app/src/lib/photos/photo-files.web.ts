@@ -10,7 +10,11 @@ interface Schema extends DBSchema {
 let opened: Promise<IDBPDatabase<Schema>> | undefined;
 
 const database = (): Promise<IDBPDatabase<Schema>> =>
-  (opened ??= openDB<Schema>('meter-photos', 1, { upgrade: (created) => created.createObjectStore('files') }));
+  (opened ??= openDB<Schema>('meter-photos', 1, {
+    upgrade: (created) => created.createObjectStore('files'),
+    // Safari cuts the connection of a tab in the background.
+    terminated: () => (opened = undefined),
+  }));
 
 const keyOf = ({ scope, id, size }: PhotoFile): Key => [scope, id, size];
 
@@ -51,7 +55,10 @@ export const photoFiles: PhotoFiles = {
 
   list: async (scope) => [...new Set((await keysIn(scope)).map(([, id]) => id))],
 
-  remove: async (scope, id) => (await database()).delete('files', under(scope, id)),
+  async remove(scope, ...ids) {
+    const { store, done } = (await database()).transaction('files', 'readwrite');
+    await Promise.all([...ids.map((id) => store.delete(under(scope, id))), done]);
+  },
 
   async copyScope(from, to) {
     for (const [, id, size] of await keysIn(from)) {

@@ -1,4 +1,5 @@
-import { File, Paths } from 'expo-file-system';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -7,12 +8,13 @@ import {
   type ImagePickerAsset,
   type ImagePickerOptions,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import type { CameraResult, SourceImage } from './types';
 
 /** Full quality makes the picker hand over the file as it is, so that it is compressed only once. */
 const OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1, exif: false };
 
-const sourcesOf = (assets: ImagePickerAsset[] | null): SourceImage[] =>
+const sourcesOf = (assets: Pick<ImagePickerAsset, 'uri' | 'fileName' | 'fileSize'>[] | null): SourceImage[] =>
   (assets ?? []).map(({ uri, fileName, fileSize }) => ({
     name: fileName ?? null,
     byteCount: fileSize ?? 0,
@@ -39,8 +41,22 @@ export async function choosePhotos(limit: number): Promise<SourceImage[]> {
   return sourcesOf((await launchImageLibraryAsync({ ...OPTIONS, ...several })).assets);
 }
 
-/** What was picked while Android had closed the app to free memory. */
-export async function interruptedPick(): Promise<SourceImage[]> {
+export async function choosePdfs(limit: number): Promise<SourceImage[]> {
+  const { assets } = await getDocumentAsync({ type: 'application/pdf', multiple: limit > 1 });
+  return sourcesOf(assets && assets.map(({ uri, name, size }) => ({ uri, fileName: name, fileSize: size })));
+}
+
+/** Android's picker makes an empty file here as it starts the camera, which fills it if a photo is taken. */
+function lastCameraPhoto(): SourceImage[] {
+  const folder = new Directory(Paths.cache, 'ImagePicker');
+  const files = folder.exists ? folder.list().filter((entry) => entry instanceof File) : [];
+  const [newest] = files.sort((a, b) => (b.lastModified ?? 0) - (a.lastModified ?? 0));
+  return newest?.size ? sourcesOf([{ uri: newest.uri, fileSize: newest.size }]) : [];
+}
+
+/** What was picked while Android had closed the app. The picker forgets it if the whole process was ended. */
+export async function interruptedPick(wasCamera: boolean): Promise<SourceImage[]> {
   const result = await getPendingResultAsync();
-  return result && 'assets' in result ? sourcesOf(result.assets) : [];
+  if (result && 'assets' in result) return sourcesOf(result.assets);
+  return wasCamera && Platform.OS === 'android' ? lastCameraPhoto() : [];
 }

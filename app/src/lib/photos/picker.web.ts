@@ -25,4 +25,7 @@ export const takePhoto = (): Promise<CameraResult> => askForFiles({ capture: 'en
 
 export const choosePhotos = (limit: number): Promise<SourceImage[]> => askForFiles({ multiple: limit > 1 });
 
+export const choosePdfs = (limit: number): Promise<SourceImage[]> =>
+  askForFiles({ accept: 'application/pdf,.pdf', multiple: limit > 1 });
+
 export const interruptedPick = async (): Promise<SourceImage[]> => [];

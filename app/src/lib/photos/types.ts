@@ -1,7 +1,9 @@
 export type Bytes = Uint8Array<ArrayBuffer>;
 
-export const PHOTO_SIZES = ['full', 'thumb'] as const;
-export type PhotoSize = (typeof PHOTO_SIZES)[number];
+/** `full` is the original, a JPEG or a PDF. The others are JPEGs that can be drawn from it again. */
+export type PhotoSize = 'full' | 'thumb' | `page-${number}`;
+
+export const pageNumberOf = (size: PhotoSize): number | null => Number(size.split('-')[1]) || null;
 
 /** A photo's file is found by these alone: iOS moves the documents folder, so no path is ever stored. */
 export interface PhotoFile {
@@ -30,17 +32,19 @@ export interface PhotoFiles {
   formPart: (file: PhotoFile) => Promise<Blob | null>;
   /** The ids that have a file of any size. */
   list: (scope: string) => Promise<string[]>;
-  /** Removes both sizes. */
-  remove: (scope: string, id: string) => Promise<void>;
+  /** Removes every size. */
+  remove: (scope: string, ...ids: string[]) => Promise<void>;
   /** Safe to repeat. */
   copyScope: (from: string, to: string) => Promise<void>;
   eraseScope: (scope: string) => Promise<void>;
 }
 
-/** An image as the camera, the gallery or a drawing gave it. */
+/** An image or a PDF as the camera, a picker or a drawing gave it. */
 export interface SourceImage {
   name: string | null;
   byteCount: number;
+  /** Set where a PDF is of no use, as for a dial or a screenshot. */
+  mustBePhoto?: boolean;
   /** Called once: a picker's temporary copy is gone afterwards. */
   take: () => Promise<Bytes>;
 }
@@ -56,12 +60,26 @@ export interface Jpeg extends Dimensions {
   bytes: Bytes;
 }
 
+export interface PdfPage extends Jpeg {
+  /** How many pages the whole document has. */
+  pageCount: number;
+}
+
 export interface JpegTarget {
   longEdge: number;
   quality: number;
 }
 
-export type PhotoFault = 'not-an-image' | 'broken' | 'too-large' | 'no-space';
+export type PhotoFault =
+  | 'not-an-image'
+  | 'not-a-pdf'
+  | 'broken'
+  | 'unreadable'
+  | 'locked'
+  | 'too-large'
+  | 'pdf-too-large'
+  | 'too-many-pages'
+  | 'no-decoder';
 
 export class PhotoError extends Error {
   readonly fault: PhotoFault;
@@ -71,3 +89,10 @@ export class PhotoError extends Error {
     this.fault = fault;
   }
 }
+
+/** For `.catch`, where a step can fail for one reason only. */
+export const failAs =
+  (fault: PhotoFault) =>
+  (cause: unknown): never => {
+    throw new PhotoError(fault, cause);
+  };

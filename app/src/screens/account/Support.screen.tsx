@@ -68,6 +68,7 @@ function SupportForm({ server }: { server: string }): ReactElement {
       <Card>
         <TextField control={control} name="text" label={t('account.support.message')} multiline />
         <PhotoField
+          photosOnly
           draft={draft}
           label={t('account.support.screenshot')}
           limit={1}

@@ -23,8 +23,9 @@ function NoteEditor({ opened }: { opened: OpenedRow<'note'> }): ReactElement {
   const { t } = useTranslation();
   const draft = usePhotoDraft('NoteEditor');
   const savedPhotos = usePhotos()(opened.id);
+  const hasPhotos = draft.photos.length + savedPhotos.length > draft.removedIds.length;
   const { control, formState, getValues, handleSubmit, reset, trigger } = useForm({
-    resolver: zodResolver(noteFormSchema(opened.row, draft.hasChanges || savedPhotos.length > 0)),
+    resolver: zodResolver(noteFormSchema(opened.row, hasPhotos)),
     defaultValues: noteFormOf(opened.row),
   });
   const { store, remove } = useRowEditor(opened, formState.isDirty || draft.hasChanges);
@@ -39,7 +40,7 @@ function NoteEditor({ opened }: { opened: OpenedRow<'note'> }): ReactElement {
   const typed = useWatch({ control, disabled: !formState.isSubmitted });
   useEffect(() => {
     if (formState.isSubmitted) void trigger();
-  }, [typed, draft.hasChanges, formState.isSubmitted, trigger]);
+  }, [typed, hasPhotos, formState.isSubmitted, trigger]);
 
   const submit = handleSubmit(
     async (fields) => {

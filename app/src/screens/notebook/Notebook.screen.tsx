@@ -23,12 +23,17 @@ const FOLLOW_THE_TOP = { disabled: true };
 // As on a phone. A browser's default is twice this, and each key of a search redraws every card beyond the edge.
 const DRAWN_BEYOND_THE_EDGE = 250;
 
-function NoteList({ notes }: { notes: readonly Note[] }): ReactElement {
+interface NoteListProps {
+  notes: readonly Note[];
+  query: string;
+  setQuery: (query: string) => void;
+}
+
+function NoteList({ notes, query, setQuery }: NoteListProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const refreshControl = useSyncRefreshControl();
   const list = useRef<FlashListRef<Note>>(null);
-  const [query, setQuery] = useState('');
   const search = useMemo(() => noteSearch(sortNotes(notes)), [notes]);
   const found = useMemo(() => search(query), [search, query]);
 
@@ -64,7 +69,15 @@ export function NotebookScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const notes = useRows((rows) => rows.notes);
-  const add = { icon: Plus, label: t('notebook.add'), onPress: () => navigation.navigate('NoteEditor') };
+  const [query, setQuery] = useState('');
+
+  function addNote(): void {
+    // A search that was left on would hide the new note.
+    setQuery('');
+    navigation.navigate('NoteEditor');
+  }
+
+  const add = { icon: Plus, label: t('notebook.add'), onPress: addNote };
   const isEmpty = notes.length === 0;
   return (
     <TabLayout
@@ -77,7 +90,7 @@ export function NotebookScreen(): ReactElement {
           <Button {...add} />
         </EmptyState>
       ) : (
-        <NoteList notes={notes} />
+        <NoteList notes={notes} query={query} setQuery={setQuery} />
       )}
     </TabLayout>
   );

@@ -3,7 +3,7 @@ import { PhotoViewerScreen } from './PhotoViewer.screen';
 
 declare module '@/navigation/routes' {
   interface ScreenParams {
-    PhotoViewer: { photoIds: string[]; startId: string };
+    PhotoViewer: { photoIds: string[]; startId: string; draftKey?: string };
   }
 }
 

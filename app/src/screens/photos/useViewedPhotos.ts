@@ -5,7 +5,13 @@ import { save } from '@/components/feedback/save';
 import { toast } from '@/components/feedback/toast';
 import { logError } from '@/lib/error-log';
 import { shareFile } from '@/lib/share-file';
-import { changeDraftPhoto, useDraftPhotos, type DraftPhoto } from '@/services/photos/drafts';
+import {
+  changeDraftPhoto,
+  openDrafts,
+  removeFromDraft,
+  useDraftPhotos,
+  type DraftPhoto,
+} from '@/services/photos/drafts';
 import { exportPhoto } from '@/services/photos/find-photo';
 import { useRows } from '@/stores/shown-rows';
 
@@ -32,18 +38,24 @@ export function rotatePhoto(photo: ViewedPhoto): void {
   else changeDraftPhoto(photo.id, { rotation });
 }
 
-export function deletePhoto(photo: ViewedPhoto): void {
-  const { id } = photo;
-  const done = t('photos.deleted');
-  if (hasRow(photo)) return void save([{ table: 'attachment', id, deleted: true }], { done, undoable: true });
-  changeDraftPhoto(id, { state: 'removed' });
-  toast(done, { action: { label: t('common.undo'), onPress: () => changeDraftPhoto(id, { state: 'stored' }) } });
+/** In a form, named by `draftKey`, a photo goes only when that form is saved. */
+export function deletePhoto(photo: ViewedPhoto, draftKey: string | undefined): void {
+  const done = t(photo.pageCount ? 'photos.deletedPdf' : 'photos.deleted');
+  const form = hasRow(photo) ? draftKey : photo.draftKey;
+  if (form && openDrafts.has(form)) {
+    toast(done, { action: { label: t('common.undo'), onPress: removeFromDraft(form, photo) } });
+  } else {
+    void save([{ table: 'attachment', id: photo.id, deleted: true }], { done, undoable: true });
+  }
 }
 
 export async function sharePhoto(photo: ViewedPhoto, name: string): Promise<void> {
   try {
     const content = await exportPhoto(photo);
-    if (content) await shareFile({ name: `${name}.jpg`, mimeType: 'image/jpeg', content });
+    const kind = photo.pageCount
+      ? { name: `${photo.fileName ?? name}.pdf`, mimeType: 'application/pdf' }
+      : { name: `${name}.jpg`, mimeType: 'image/jpeg' };
+    if (content) await shareFile({ ...kind, content });
     else toast(t('photos.missing.title'), { isError: true });
   } catch (error) {
     logError('share a photo', error);

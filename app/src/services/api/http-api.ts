@@ -110,7 +110,7 @@ const accountApi = (http: AxiosInstance): AccountApi => ({
       params,
       responseType: 'arraybuffer',
     });
-    if (headers['content-type'] !== 'image/jpeg') throw new ApiError('bad-reply');
+    if (!['image/jpeg', 'application/pdf'].includes(String(headers['content-type']))) throw new ApiError('bad-reply');
     return new Uint8Array(data);
   },
   sendSupportMessage: (fields, screenshot) => accepted(http.post('/support', formOf(fields, 'screenshot', screenshot))),

@@ -8,15 +8,18 @@ import { ensurePhotoFile } from './missing-photos';
 import { drawSampleReceipt, SAMPLE_SCOPE } from './sample-receipts';
 
 /** A photo's file on the device, fetched or drawn first if need be. None where it is not to be had. */
-export async function findPhotoFile(id: string, size: PhotoSize): Promise<PhotoFile | null> {
+export async function findPhotoFile(
+  { id, pageCount }: Pick<Photo, 'id' | 'pageCount'>,
+  size: PhotoSize,
+): Promise<PhotoFile | null> {
   const file = { scope: isSampleId(id) ? SAMPLE_SCOPE : currentScope().scope, id, size };
   if (isSampleId(id)) await drawSampleReceipt(id);
-  return (await ensurePhotoFile(file)) ? file : null;
+  return (await ensurePhotoFile(file, pageCount !== null)) ? file : null;
 }
 
-/** The photo as other apps should get it. */
-export async function exportPhoto({ id, rotation }: Photo): Promise<Bytes | null> {
-  const file = await findPhotoFile(id, 'full');
+/** The photo as other apps should get it. A PDF stays exactly as it came. */
+export async function exportPhoto(photo: Photo): Promise<Bytes | null> {
+  const file = await findPhotoFile(photo, 'full');
   const bytes = file && (await photoFiles.read(file));
-  return bytes && withRotation(bytes, rotation);
+  return bytes && !photo.pageCount ? withRotation(bytes, photo.rotation) : bytes;
 }

@@ -6,6 +6,8 @@ import { definePreference } from '@/stores/preferences';
 import { currentScope } from '@/stores/scope';
 import { holdDraftPhotos, storedDraftPhotos } from './drafts';
 
+const { pageCount, fileName } = attachmentTable.fields.shape;
+
 const openFormSchema = z.object({
   scope: z.string(),
   draftKey: z.string(),
@@ -13,10 +15,11 @@ const openFormSchema = z.object({
   params: z.custom<object>().optional(),
   values: z.unknown().optional(),
   isPicking: z.boolean(),
+  isInCamera: z.boolean().default(false),
   photos: z.array(
     attachmentTable.fields
       .pick({ width: true, height: true, rotation: true, createdAt: true })
-      .extend({ id: z.string() }),
+      .extend({ id: z.string(), pageCount: pageCount.default(null), fileName: fileName.default(null) }),
   ),
 });
 type OpenForm = z.output<typeof openFormSchema>;
@@ -24,7 +27,7 @@ type OpenForm = z.output<typeof openFormSchema>;
 /** What reopens a form: its screen's params, and whatever it holds that they do not. */
 export type FormState = Pick<OpenForm, 'params' | 'values'>;
 
-export type RestoredForm = Pick<OpenForm, 'draftKey' | 'screen' | 'values'>;
+export type RestoredForm = Pick<OpenForm, 'draftKey' | 'screen' | 'values' | 'isInCamera'>;
 
 /** Set while the camera is open or a form holds unsaved photos, since the system may end the app at any time. */
 const openForm = definePreference('form-with-photos', openFormSchema.nullable(), null);
@@ -58,6 +61,6 @@ export function restoreForm(): Pick<OpenForm, 'screen' | 'params'> | null {
 
   const draftKey = newId();
   holdDraftPhotos(unsaved.map((photo) => ({ ...photo, draftKey, state: 'stored' })));
-  restored = { draftKey, screen: form.screen, values: form.values };
+  restored = { draftKey, screen: form.screen, values: form.values, isInCamera: form.isInCamera };
   return form;
 }

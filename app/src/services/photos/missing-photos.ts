@@ -1,5 +1,6 @@
 import { logFailure } from '@/lib/error-log';
 import { photoFiles } from '@/lib/photos/photo-files';
+import { drawFromOriginal } from '@/lib/photos/pipeline';
 import type { Bytes, PhotoFile } from '@/lib/photos/types';
 import { create } from 'zustand';
 
@@ -19,25 +20,35 @@ export function setPhotoFetcher(fetcher: PhotoFetcher | null): void {
   retryMissingPhotos();
 }
 
-const downloads = new Map<string, Promise<boolean>>();
+const fetchFromServer = async (file: PhotoFile): Promise<Bytes | null | undefined> =>
+  usePhotoSource.getState().fetcher?.(file).catch(logFailure('download a photo'));
 
-async function download(file: PhotoFile): Promise<boolean> {
-  const bytes = await usePhotoSource.getState().fetcher?.(file);
+/** The server has a photo's thumbnail. It never opens a PDF, so each device draws a PDF's pictures itself. */
+async function bytesOf(file: PhotoFile, isPdf: boolean): Promise<Bytes | null | undefined> {
+  const original: PhotoFile = { ...file, size: 'full' };
+  if (file.size === 'full' || !(isPdf || (await photoFiles.has(original)))) return fetchFromServer(file);
+  return (await ensurePhotoFile(original, isPdf)) ? drawFromOriginal(file) : null;
+}
+
+async function obtain(file: PhotoFile, isPdf: boolean): Promise<boolean> {
+  const bytes = await bytesOf(file, isPdf);
   if (bytes) await photoFiles.write(file, bytes);
   return Boolean(bytes);
 }
 
-/** Whether the file is on the device, after fetching it if it was not. */
-export async function ensurePhotoFile(file: PhotoFile): Promise<boolean> {
+const beingObtained = new Map<string, Promise<boolean>>();
+
+/** Whether the file is on the device, after fetching or drawing it if it was not. */
+export async function ensurePhotoFile(file: PhotoFile, isPdf: boolean): Promise<boolean> {
   if (await photoFiles.has(file)) return true;
   const key = `${file.scope}/${file.id}/${file.size}`;
-  let running = downloads.get(key);
+  let running = beingObtained.get(key);
   if (!running) {
-    running = download(file)
-      .catch(logFailure('download a photo'))
+    running = obtain(file, isPdf)
+      .catch(logFailure('obtain a photo'))
       .then(Boolean)
-      .finally(() => downloads.delete(key));
-    downloads.set(key, running);
+      .finally(() => beingObtained.delete(key));
+    beingObtained.set(key, running);
   }
   return running;
 }

@@ -1,4 +1,4 @@
-import { printSlip } from '@/lib/photos/dot-matrix';
+import { drawSlip } from '@/lib/photos/draw-slip';
 import { photoFiles } from '@/lib/photos/photo-files';
 import { storePhoto } from '@/lib/photos/pipeline';
 import { sampleSlipLines } from '@/stores/sample';
@@ -14,7 +14,7 @@ export async function drawSampleReceipt(id: string): Promise<void> {
     const drawn = storePhoto(SAMPLE_SCOPE, id, {
       name: null,
       byteCount: 0,
-      take: async () => printSlip(sampleSlipLines(id)),
+      take: () => drawSlip(sampleSlipLines(id)),
     });
     drawing.set(
       id,

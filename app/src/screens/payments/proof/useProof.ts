@@ -6,6 +6,7 @@ import { toastFailure } from '@/components/feedback/toast';
 import { photoFiles } from '@/lib/photos/photo-files';
 import { printDocument } from '@/lib/print-document';
 import { today } from '@/lib/today';
+import type { Photo } from '@/services/photos/drafts';
 import { findPhotoFile } from '@/services/photos/find-photo';
 import { useMoney, type MoneyFormat } from '@/stores/currency';
 import { currentPhotos } from '@/stores/photos';
@@ -15,8 +16,8 @@ import { proofPage, type ProvenPayment } from './proof-page';
 /** The whole document is held in a phone's memory. */
 const LIMITS = { receipts: 100, readings: 1000 };
 
-async function embed(id: string): Promise<string | null> {
-  const file = await findPhotoFile(id, 'full');
+async function embed(photo: Photo): Promise<string | null> {
+  const file = await findPhotoFile(photo, photo.pageCount ? 'page-1' : 'full');
   return file && photoFiles.dataUri(file);
 }
 
@@ -35,7 +36,7 @@ async function makeProof(payments: readonly Payment[], money: MoneyFormat): Prom
     return void ask({ title: t('payments.proof.tooMuch.title'), text, choices: [], cancelLabel: t('common.close') });
   }
 
-  await Promise.all(receipts.map(async (receipt) => (receipt.dataUri = await embed(receipt.photo.id))));
+  await Promise.all(receipts.map(async (receipt) => (receipt.dataUri = await embed(receipt.photo))));
   const missing = receipts.filter(({ dataUri }) => dataUri === null).length;
   const goOn =
     missing === 0 ||

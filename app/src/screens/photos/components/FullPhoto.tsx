@@ -7,12 +7,12 @@ import { fitContainer } from 'react-native-zoom-toolkit';
 import { usePhotoUri } from '@/components/photos/usePhotoUri';
 import { turned } from '@/lib/photos/fit';
 import type { Dimensions } from '@/lib/photos/types';
-import type { Photo } from '@/services/photos/drafts';
+import type { Page } from '@/services/photos/pages';
 
 export const MAX_ZOOM = 3;
 
 export interface PhotoPagerProps {
-  photos: Photo[];
+  pages: Page[];
   index: number;
   frame: Dimensions;
   onTurn: (index: number) => void;
@@ -20,10 +20,10 @@ export interface PhotoPagerProps {
   onClose: () => void;
 }
 
-/** A photo as large as fits the frame, turned by its rotation. */
-export function FullPhoto({ photo, frame }: { photo: Photo; frame: Dimensions }): ReactElement {
+/** A photo or a PDF's page as large as fits the frame, turned by its rotation. */
+export function FullPhoto({ page: { photo, size }, frame }: { page: Page; frame: Dimensions }): ReactElement {
   const { t } = useTranslation();
-  const uri = usePhotoUri(photo.id, 'full');
+  const uri = usePhotoUri(photo, size);
   const upright = turned(photo, photo.rotation);
   const box = fitContainer(upright.width / upright.height, frame);
 
@@ -48,7 +48,8 @@ export function FullPhoto({ photo, frame }: { photo: Photo; frame: Dimensions })
           {/* Downscaled to the frame, small print would blur when zoomed. */}
           <Image
             source={{ uri }}
-            accessibilityLabel={t('photos.photo')}
+            accessibilityLabel={t(photo.pageCount ? 'photos.pdf' : 'photos.photo')}
+            contentFit="contain"
             allowDownscaling={false}
             cachePolicy="none"
             style={{ flex: 1 }}

@@ -3,17 +3,17 @@ import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { FullPhoto, MAX_ZOOM, type PhotoPagerProps } from './FullPhoto';
 
 /** Swipe, pinch and double-tap. A swipe down closes it. */
-export function PhotoPager({ photos, index, frame, onTurn, onTap, onClose }: PhotoPagerProps): ReactElement {
+export function PhotoPager({ pages, index, frame, onTurn, onTap, onClose }: PhotoPagerProps): ReactElement {
   const gallery = useRef<GalleryRefType>(null);
   useEffect(() => gallery.current?.setIndex(index), [index]);
   return (
     <Gallery
-      key={photos.length}
+      key={pages.length}
       ref={gallery}
-      data={photos}
+      data={pages}
       initialIndex={index}
-      keyExtractor={({ id }) => id}
-      renderItem={(photo) => <FullPhoto photo={photo} frame={frame} />}
+      keyExtractor={({ key }) => key}
+      renderItem={(page) => <FullPhoto page={page} frame={frame} />}
       maxScale={MAX_ZOOM}
       windowSize={3}
       gap={16}

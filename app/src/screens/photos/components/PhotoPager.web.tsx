@@ -1,16 +1,16 @@
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 import { useOpenQuestions } from '@/components/feedback/ask';
-import type { Photo } from '@/services/photos/drafts';
+import type { Page } from '@/services/photos/pages';
 import { FullPhoto, MAX_ZOOM, type PhotoPagerProps } from './FullPhoto';
 
 const WHEEL_PIXELS_PER_DOUBLING = 250;
 
 /** Adds arrows, Escape and the wheel to the gestures. The library's gallery cannot be zoomed from outside. */
-export function PhotoPager({ photos, index, frame, onTurn, onTap, onClose }: PhotoPagerProps): ReactElement {
+export function PhotoPager({ pages, index, frame, onTurn, onTap, onClose }: PhotoPagerProps): ReactElement {
   const zoom = useRef<ResumableZoomRefType>(null);
-  const photo = photos[index] as Photo;
-  const turnBy = (step: number): void => void (photos[index + step] && onTurn(index + step));
+  const page = pages[index] as Page;
+  const turnBy = (step: number): void => void (pages[index + step] && onTurn(index + step));
 
   const handleKey = useEffectEvent(({ key }: KeyboardEvent) => {
     if (useOpenQuestions.getState().questions.length > 0) return;
@@ -41,14 +41,14 @@ export function PhotoPager({ photos, index, frame, onTurn, onTap, onClose }: Pho
 
   return (
     <ResumableZoom
-      key={`${photo.id}/${photo.rotation}`}
+      key={`${page.key}/${page.photo.rotation}`}
       ref={zoom}
       extendGestures
       maxScale={MAX_ZOOM}
       onTap={onTap}
       onSwipe={(direction) => turnBy({ left: 1, right: -1, up: 0, down: 0 }[direction])}
     >
-      <FullPhoto photo={photo} frame={frame} />
+      <FullPhoto page={page} frame={frame} />
     </ResumableZoom>
   );
 }

@@ -1,44 +1,21 @@
-import type { LucideIcon } from 'lucide-react-native';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { ActionTile } from '@/components/photos/ActionTile';
 import { UploadState } from '@/components/sync/UploadState';
 import { Muted, Strong } from '@/components/Text';
-import { usePalette } from '@/theme/usePalette';
 import { useCaption } from '../useCaption';
-import { deletePhoto, hasRow, rotatePhoto, sharePhoto, type ViewedPhoto } from '../useViewedPhotos';
+import { hasRow, rotatePhoto, sharePhoto, type ViewedPhoto } from '../useViewedPhotos';
 
-interface ActionProps {
-  icon: LucideIcon;
-  label: string;
-  danger?: boolean;
-  onPress: () => void;
+interface ViewerFooterProps {
+  photo: ViewedPhoto;
+  onDelete: (photo: ViewedPhoto) => void;
 }
 
-function Action({ icon: Icon, label, danger, onPress }: ActionProps): ReactElement {
-  const { foreground, dangerText } = usePalette();
-  return (
-    <Pressable
-      role="button"
-      onPress={onPress}
-      className="min-h-14 flex-1 items-center justify-center gap-1 rounded-2xl bg-fill px-1 active:opacity-60"
-    >
-      <Icon size={20} color={danger ? dangerText : foreground} />
-      <Muted
-        tone={danger ? 'danger' : 'normal'}
-        maxFontSizeMultiplier={1.3}
-        className="text-center text-xs font-medium"
-      >
-        {label}
-      </Muted>
-    </Pressable>
-  );
-}
-
-export function ViewerFooter({ photo }: { photo: ViewedPhoto }): ReactElement {
+export function ViewerFooter({ photo, onDelete }: ViewerFooterProps): ReactElement {
   const { t } = useTranslation();
   const { title, period, amount, status } = useCaption(photo);
   return (
@@ -55,16 +32,17 @@ export function ViewerFooter({ photo }: { photo: ViewedPhoto }): ReactElement {
             {period && <Muted>{period}</Muted>}
             {status && <Muted>{status}</Muted>}
           </View>
+          {photo.fileName ? <Muted numberOfLines={1}>{`${photo.fileName}.pdf`}</Muted> : null}
         </View>
         {hasRow(photo) && <UploadState attachment={photo} detailed />}
         <View className="flex-row gap-2">
-          <Action icon={RotateCw} label={t('photos.rotate')} onPress={() => rotatePhoto(photo)} />
-          <Action
+          <ActionTile icon={RotateCw} label={t('photos.rotate')} onPress={() => rotatePhoto(photo)} />
+          <ActionTile
             icon={Share}
             label={t('photos.share')}
             onPress={() => sharePhoto(photo, [title, period].filter(Boolean).join(' '))}
           />
-          <Action icon={Trash} label={t('common.delete')} danger onPress={() => deletePhoto(photo)} />
+          <ActionTile icon={Trash} label={t('common.delete')} danger onPress={() => onDelete(photo)} />
         </View>
       </View>
     </View>

@@ -6,9 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { useLiveRegion } from '@/components/feedback/announce';
+import { positionLabel } from '@/components/photos/position-label';
+import type { Photo } from '@/services/photos/drafts';
+import type { Page } from '@/services/photos/pages';
 import { PINNED_TEXT } from '@/theme/useRoom';
 
 interface ViewerHeaderProps {
+  page: Page;
+  among: readonly Photo[];
+  /** The page's place among the pages of all the photos and PDFs. */
   index: number;
   count: number;
   onTurn: (index: number) => void;
@@ -17,9 +23,12 @@ interface ViewerHeaderProps {
 
 const ON_BLACK = { color: 'white', className: 'bg-white/15' };
 
-export function ViewerHeader({ index, count, onTurn, onClose }: ViewerHeaderProps): ReactElement {
+export function ViewerHeader({ page, among, index, count, onTurn, onClose }: ViewerHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const position = t('photos.numbered', { number: index + 1, count });
+  const { photo, number } = page;
+  const position = photo.pageCount
+    ? t('photos.pdfPage', { number, count: photo.pageCount })
+    : positionLabel(photo, among);
   useLiveRegion(position);
   return (
     <View className="flex-row items-center gap-2 px-4 py-3">

@@ -1,0 +1,91 @@
+import { readFile } from 'node:fs/promises';
+import * as images from '../app/test/images';
+import { IDS, paidHome } from '../app/test/paid-home';
+import { bill, PAGE_COLOURS } from '../app/test/pdfs';
+import { register, signIn, test } from './support/accounts';
+import { checkLook, expect, see, startApp, tap } from './support/app';
+import { addPhotos, downloaded, expectLoaded, file, photosDone, storedPhotos } from './support/photos';
+
+const PAYMENT = `/payment/${IDS.march}`;
+const SLOW = { timeout: 60_000 };
+
+/** The decoders that the page has asked for, and what the content security policy has refused it. */
+function watchLoading(page) {
+  const seen = { decoders: new Set(), refused: [] };
+  page.on('request', (request) => request.url().replace(/pdfjs|heic-to/, (name) => seen.decoders.add(name)));
+  page.on('console', (line) => /Content Security Policy/.test(line.text()) && seen.refused.push(line.text()));
+  return seen;
+}
+
+async function expectPage(page, number) {
+  await see(page, `PDF, page ${number} of 3`);
+  const picture = page.getByRole('img', { name: 'PDF', exact: true });
+  const corner = async () => (await images.cornersOf(await picture.screenshot({ type: 'jpeg' })))[0];
+  await expect.poll(corner, SLOW).toBe(PAGE_COLOURS[number - 1]);
+}
+
+test('a PDF shows its pages and keeps its original, on a second device too', async ({ page, other, email }) => {
+  const seen = watchLoading(page);
+  const original = await bill(3);
+  await register(page, email, paidHome());
+  await page.goto(PAYMENT);
+  await see(page, '0 of 10');
+  expect([...seen.decoders]).toEqual([]);
+  const uploaded = page.waitForResponse((reply) => reply.url().endsWith('/attachments') && reply.ok(), SLOW);
+  await addPhotos(page, 'Add PDF', await file('Water März.pdf', original));
+  await uploaded;
+  await expectLoaded(page.getByRole('button', { name: /^PDF 1 of 1/ }).locator('img'));
+  await checkLook(page, 'pdf-receipt');
+  expect(seen).toEqual({ decoders: new Set(['pdfjs']), refused: [] });
+
+  await signIn(other, email);
+  await other.goto(PAYMENT);
+  await tap(other, /^PDF 1 of 1/);
+  await expectPage(other, 1);
+  for (const number of [2, 3]) {
+    await other.keyboard.press('ArrowRight');
+    await expectPage(other, number);
+  }
+  await checkLook(other, 'pdf-viewer');
+  expect(await downloaded(other, 'Share or save')).toEqual({ name: 'Water März.pdf', bytes: original });
+  await tap(other, 'Close');
+  await expectLoaded(other.getByRole('button', { name: /^PDF 1 of 1/ }).locator('img'));
+});
+
+test('a PDF that is locked, damaged or too large is named with its cause', async ({ page }) => {
+  const whole = await bill(2);
+  await startApp(page, paidHome(), { path: PAYMENT });
+  await page.context().setOffline(true);
+  await addPhotos(page, 'Add PDF', await file('offline.pdf', whole));
+  await see(page, /“offline.pdf” needs a part of the app/);
+  await page.context().setOffline(false);
+  await addPhotos(page, 'Add PDF', [
+    await file('locked.pdf', bill(1, { userPassword: '1234' })),
+    await file('half.pdf', whole.subarray(0, whole.length >> 1)),
+    await file('scrambled.pdf', Buffer.from('%PDF-1.7\nnothing\n%%EOF')),
+    await file('login.pdf', Buffer.from('<html>Sign in</html>')),
+    await file('heavy.pdf', Buffer.concat([whole, Buffer.alloc(10 * 2 ** 20)])),
+    await file('long.pdf', bill(101)),
+    await file('no editing.pdf', bill(1, { ownerPassword: 'bank', userPassword: '' })),
+  ]);
+  await expect(page.getByRole('button', { name: 'PDF 1 of 1' })).toBeVisible(SLOW);
+  await see(page, /“locked.pdf” is locked[^]*“half.pdf” is damaged[^]*“scrambled.pdf” is damaged/);
+  await see(
+    page,
+    /“login.pdf” is not really a PDF[^]*“heavy.pdf” is larger than 10 MB[^]*“long.pdf” has more than 100/,
+  );
+});
+
+test('a HEIC photo is stored as a JPEG', async ({ page }) => {
+  const seen = watchLoading(page);
+  const heic = await readFile(new URL('fixtures/quarters.heic', import.meta.url));
+  await startApp(page, paidHome(), { path: PAYMENT });
+  await addPhotos(page, 'Gallery', [await file('IMG_1.HEIC', heic), await file('IMG_2.HEIC', heic.subarray(0, 300))]);
+  await see(page, /[12] of 10/);
+  await photosDone(page);
+  await see(page, /“IMG_2.HEIC” is damaged/);
+  const [stored] = await storedPhotos(page);
+  expect(await images.measure(stored)).toEqual({ format: 'jpeg', width: 1600, height: 1200, hasMetadata: false });
+  expect(await images.cornersOf(stored)).toEqual(images.UPRIGHT);
+  expect(seen).toEqual({ decoders: new Set(['heic-to']), refused: [] });
+});
