@@ -71,6 +71,15 @@ export function effectsBetween(before: RowsView, after: RowsView, { shownIds = [
   return effects;
 }
 
+/** Asks how a meter's fee is charged, if that is open and now matters. */
+export function* askFeeBasis(ledger: Ledger): Steps<FeeBasisQuestion, never, Edit[]> {
+  const question = feeQuestionOf(ledger);
+  if (!question) return [];
+  const { meter } = ledger;
+  const feeBasis = yield* askUser({ kind: 'fee-basis', choices: FEE_BASES, meterName: meter.name, ...question });
+  return [update('meter', meter, { feeBasis })];
+}
+
 /** Adds what edits to a meter, its tariffs or its readings make necessary: a fee basis, and sums for payments. */
 export function* completeEdits(
   context: CommandContext,
@@ -79,13 +88,7 @@ export function* completeEdits(
 ): Steps<FeeBasisQuestion, never, ReviewedPlan> {
   let after: Snapshot = withEdits(context, given, context.now);
   const feeEdits: Edit[] = [];
-  for (const { ledger } of rebuiltLedgers(context.view, after.view)) {
-    const question = feeQuestionOf(ledger);
-    if (!question) continue;
-    const { meter } = ledger;
-    const feeBasis = yield* askUser({ kind: 'fee-basis', choices: FEE_BASES, meterName: meter.name, ...question });
-    feeEdits.push(update('meter', meter, { feeBasis }));
-  }
+  for (const { ledger } of rebuiltLedgers(context.view, after.view)) feeEdits.push(...(yield* askFeeBasis(ledger)));
   after = withEdits(after, feeEdits, context.now);
 
   const pins = given.some(({ table }) => table === 'reading')

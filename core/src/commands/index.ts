@@ -2,5 +2,8 @@ export * from './command';
 export * from './effects';
 export * from './households';
 export * from './meters';
+export * from './reading-edits';
+export * from './reading-questions';
+export * from './readings';
 export * from './run-command';
 export * from './tariffs';

@@ -1,7 +1,7 @@
 import { chargeFor, feeCount, type Bill } from '../pricing';
 import type { Meter, Reading, Tariff } from '../schemas';
 import { compareText, toFixed, type Fixed } from '../values';
-import { measure } from './consumption';
+import { counterUse, exceedsConfirmedUse, isOpenReplacement } from './consumption';
 import { isSound, type Entry, type EntryStatus, type Ledger } from './entry';
 import { lastSoundEntry } from './lookup';
 
@@ -40,7 +40,7 @@ export function entryAfter(ledger: Pick<Ledger, 'meter' | 'tariffs'>, last: Entr
   if (!last) return { ...unpriced(reading, 'baseline', null, Array<Fixed>(meter.zoneCount).fill(0n)), amount: 0n };
 
   const previous = last.reading;
-  const consumption = measure(meter, reading, previous.values.map(toFixed), reading.values.map(toFixed));
+  const consumption = counterUse(meter, previous, reading);
   if (!consumption) return unpriced(reading, 'needs-review', previous, null);
 
   const charge = chargeFor(ledger, { after: previous.takenOn, through: reading.takenOn, use: consumption }, last.bill);
@@ -75,14 +75,19 @@ export function buildLedger(
   const ledger = { meter, tariffs, entries };
 
   let last = lastSoundEntry(ledger);
+  let isHeld = entries.some(isOpenReplacement);
   for (let index = entries.length; index < readings.length; index++) {
     const reading = readings[index] as Reading;
     const isDuplicate = readings[index + 1]?.takenOn === reading.takenOn;
-    const entry = isDuplicate
-      ? unpriced(reading, 'duplicate', last?.reading ?? null, null)
-      : entryAfter(ledger, last, reading);
+    const previous = last?.reading ?? null;
+    const isInDoubt = isHeld || (previous !== null && exceedsConfirmedUse(ledger, previous, reading));
+    const entry: Entry =
+      isDuplicate || isInDoubt
+        ? unpriced(reading, isDuplicate ? 'duplicate' : 'needs-review', previous, null)
+        : entryAfter(ledger, last, reading);
     entries.push(entry);
     if (isSound(entry)) last = entry;
+    isHeld ||= isOpenReplacement(entry);
   }
   return ledger;
 }

@@ -1,4 +1,4 @@
-import type { Meter } from '../schemas';
+import type { Meter, Reading } from '../schemas';
 import { addMonths, firstDayOf, firstIndexWhere, sum, type Day, type Fixed, type Month } from '../values';
 import { isSound, type Entry, type Ledger } from './entry';
 
@@ -42,20 +42,22 @@ export const lastSoundEntry = (ledger: Ledger): Entry | null =>
 
 export type Dial = Pick<Meter, 'serial' | 'digitCapacity'>;
 
+export const changesDevice = (reading: Reading | null | undefined): boolean =>
+  Boolean(reading?.replacement && !reading.replacement.reset);
+
 /** The first replacement after a day. It describes the device that hung on the wall on that day. */
-export const replacementAfter = (ledger: Ledger, day: Day, ignoredId?: string): Entry | null =>
+export const replacementAfter = (ledger: Ledger, day: Day): Entry | null =>
   seekEntry(
     ledger,
     indexFrom(ledger, day),
     1,
-    ({ reading, status }) =>
-      reading.replacement !== null && reading.takenOn > day && status !== 'duplicate' && reading.id !== ignoredId,
+    ({ reading, status }) => changesDevice(reading) && reading.takenOn > day && status !== 'duplicate',
   );
 
 /** The serial and capacity of the device that was read on a day. */
-export function dialOn(ledger: Ledger, day: Day, ignoredId?: string): Dial {
+export function dialOn(ledger: Ledger, day: Day): Dial {
   const { serial, digitCapacity } = ledger.meter;
-  const replacement = replacementAfter(ledger, day, ignoredId)?.reading.replacement;
+  const replacement = replacementAfter(ledger, day)?.reading.replacement;
   if (!replacement) return { serial, digitCapacity };
   return { serial: replacement.oldSerial ?? null, digitCapacity: replacement.oldCapacity ?? digitCapacity };
 }

@@ -1,6 +1,6 @@
 import type { Meter, Utility } from '../schemas';
 import { addDays, daysBetween, divideRounded, ONE, roundToPlaces, sum, type Fixed } from '../values';
-import type { Entry, Ledger } from './entry';
+import type { Ledger } from './entry';
 import { indexFrom, lastSoundEntry } from './lookup';
 
 const DAYS_IN_YEAR = 365;
@@ -30,16 +30,17 @@ function recentUse(ledger: Ledger): { zones: Fixed[]; days: bigint } | null {
   };
 }
 
-/** The use a day that an entry implies, and the meter's usual, if it is over five times that. */
+/** The use a day in an interval, and the meter's usual, if it is over five times that. */
 export function surprisingUse(
   ledger: Ledger,
-  { reading, previous, consumption }: Entry,
-): { daily: Fixed; usual: Fixed } | null {
+  use: readonly Fixed[],
+  days: number,
+): { daily: Fixed; usual: Fixed } | 'no-history' | null {
   const recent = recentUse(ledger);
-  if (!recent || !previous || !consumption) return null;
-  const daily = divideRounded(sum(consumption), BigInt(daysBetween(previous.takenOn, reading.takenOn)));
-  const usual = divideRounded(sum(recent.zones), recent.days);
-  return usual > 0n && daily > usual * SURPRISING_FACTOR ? { daily, usual } : null;
+  const usual = recent ? divideRounded(sum(recent.zones), recent.days) : 0n;
+  if (usual <= 0n) return 'no-history';
+  const daily = divideRounded(sum(use), BigInt(days));
+  return daily > usual * SURPRISING_FACTOR ? { daily, usual } : null;
 }
 
 /** A month's use per zone: the meter's own average, or else a round figure for its utility. */

@@ -8,7 +8,10 @@ const replacementSchema = z.object({
   newStart: zoneDecimalsSchema,
   oldSerial: serialSchema.nullish(),
   oldCapacity: digitsSchema.nullish(),
+  /** The same device started again from zero, as a heat cost allocator does each year. */
+  reset: z.literal(true).optional(),
 });
+export type Replacement = z.output<typeof replacementSchema>;
 
 export const readingTable = defineTable({
   fields: z.object({
@@ -18,6 +21,11 @@ export const readingTable = defineTable({
     rollover: z.boolean(),
     rolloverDigits: digitsSchema.nullable(),
     replacement: replacementSchema.nullable(),
+    /**
+     * The use that the user saw on saving. A rollover or a replacement never bills more. It is outside the group, since
+     * an edit of a neighbour writes it too, and must not overrule another device's correction of the values.
+     */
+    confirmedUse: zoneDecimalsSchema.nullable(),
     /** When the date or values were last saved. */
     enteredAt: timestampSchema.nullable(),
     paid: z.boolean(),
@@ -26,6 +34,8 @@ export const readingTable = defineTable({
     paidAmount: decimalSchema.nullable(),
     paymentId: idSchema.nullable(),
     submittedAt: timestampSchema.nullable(),
+    /** The figures that were sent, by which a later change shows. */
+    submittedFigures: z.string().max(400).nullable(),
     /** The user has said that the high use up to this reading is no leak. */
     useExpected: z.boolean(),
   }),
@@ -33,12 +43,14 @@ export const readingTable = defineTable({
     rollover: false,
     rolloverDigits: null,
     replacement: null,
+    confirmedUse: null,
     enteredAt: null,
     paid: false,
     paidOn: null,
     paidAmount: null,
     paymentId: null,
     submittedAt: null,
+    submittedFigures: null,
     useExpected: false,
   },
   groups: [

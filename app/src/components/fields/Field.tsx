@@ -20,14 +20,32 @@ export function FieldError({ label, error, className }: FieldProps & { error: st
   );
 }
 
+interface FrameProps extends FieldProps {
+  /** Puts a short control beside its label. */
+  inline?: boolean;
+  children: ReactNode;
+}
+
 /** A control with its label above, and its error or hint below. The control itself carries the label for screen readers. */
-export function Field({ label, hint, error, className, children }: FieldProps & { children: ReactNode }): ReactElement {
+export function Field({ label, hint, error, className, inline, children }: FrameProps): ReactElement {
+  const caption = (
+    <Muted aria-hidden tone="normal" className="px-1 font-medium">
+      {label}
+    </Muted>
+  );
   return (
     <View className={cn('gap-1.5', className)}>
-      <Muted aria-hidden tone="normal" className="px-1 font-medium">
-        {label}
-      </Muted>
-      {children}
+      {inline ? (
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5">
+          {caption}
+          <View className="max-w-full">{children}</View>
+        </View>
+      ) : (
+        <>
+          {caption}
+          {children}
+        </>
+      )}
       {error ? (
         <FieldError label={label} error={error} className="px-1" />
       ) : hint ? (

@@ -8,7 +8,7 @@ import { MomentInput } from './MomentInput';
 import type { MomentInputProps } from './MomentInput.types';
 import type { Bound } from './TextField';
 
-type MomentFieldProps = FieldProps & Partial<Pick<MomentInputProps, 'mode' | 'latestDay'>>;
+type MomentFieldProps = FieldProps & Partial<Pick<MomentInputProps, 'mode' | 'latestDay'>> & { inline?: boolean };
 
 /** A date, or with `mode="time"` a time of day. */
 export function MomentField<Form extends FieldValues, Output>({

@@ -1,12 +1,21 @@
-import { feeQuestionOf, type Entry, type Ledger, type Reading } from '@meters/core';
+import {
+  chooseFeeBasis,
+  counterUse,
+  feeQuestionOf,
+  hasEvent,
+  isDayInBounds,
+  toFixed,
+  type Entry,
+  type Ledger,
+  type Reading,
+} from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatDay } from '@/lib/format';
-import { useMoney } from '@/stores/currency';
-import { settleFeeBasis } from '../feedback/ledger-questions';
-import { save } from '../feedback/save';
-import { describeReading } from '../meter-text';
+import { today } from '@/lib/today';
+import { useCommand } from '../commands/useCommand';
+import { describeReading, formatConsumption } from '../meter-text';
 import { Notice, type NoticeAction } from '../Notice';
 
 interface ReviewNoticeProps {
@@ -15,13 +24,22 @@ interface ReviewNoticeProps {
   onLeave?: () => void;
 }
 
+function whyUnderReview({ meter }: Ledger, { reading, previous }: Entry): string {
+  const words = { reading: describeReading(reading), previous: previous ? describeReading(previous) : '' };
+  if (reading.values.length !== meter.zoneCount)
+    return t('readings.review.zones', { ...words, count: meter.zoneCount });
+  const use = previous && counterUse(meter, previous, reading);
+  if (previous && !use) return t('readings.review.drop', words);
+  if (!use || !hasEvent(reading)) return t('readings.review.waits', words);
+  const consumption = formatConsumption(use, meter.unit);
+  const confirmed = reading.confirmedUse ? formatConsumption(reading.confirmedUse.map(toFixed), meter.unit) : '';
+  return t(confirmed ? 'readings.review.moreUse' : 'readings.review.unconfirmed', { ...words, consumption, confirmed });
+}
+
 /** Points to a drop and to the reading before it, since either may be the slip. */
-export function ReviewNotice({
-  ledger: { meter },
-  entry: { reading, previous },
-  onLeave,
-}: ReviewNoticeProps): ReactElement {
-  const { t } = useTranslation();
+export function ReviewNotice({ ledger, entry, onLeave }: ReviewNoticeProps): ReactElement {
+  const { meter } = ledger;
+  const { reading, previous } = entry;
   const navigation = useNavigation();
   const check = ({ id, takenOn }: Reading): NoticeAction => ({
     label: t('readings.review.check', { day: formatDay(takenOn) }),
@@ -35,21 +53,37 @@ export function ReviewNotice({
     <Notice
       kind="warning"
       title={t('readings.status.needs-review')}
-      text={
-        dropFrom
-          ? t('readings.review.drop', { reading: describeReading(reading), previous: describeReading(dropFrom) })
-          : t('readings.review.zones', { reading: describeReading(reading), count: meter.zoneCount })
-      }
+      text={whyUnderReview(ledger, entry)}
       actions={dropFrom ? [check(reading), check(dropFrom)] : [check(reading)]}
+    />
+  );
+}
+
+/** Points to a stored reading or tariff whose year no date field would take. */
+function StrayDateNotice({ ledger: { meter, entries, tariffs } }: { ledger: Ledger }): ReactElement | null {
+  const navigation = useNavigation();
+  const isStray = (day: string | undefined): boolean => day !== undefined && !isDayInBounds(day, today());
+  const reading = [entries[0], entries.at(-1)].find((entry) => isStray(entry?.reading.takenOn))?.reading;
+  const tariff = tariffs.find(({ validFrom }) => isStray(validFrom));
+  const day = reading?.takenOn ?? tariff?.validFrom;
+  if (!day) return null;
+  const correct = (): void =>
+    reading
+      ? navigation.navigate('ReadingEditor', { meterId: meter.id, readingId: reading.id })
+      : navigation.navigate('TariffEditor', { meterId: meter.id, tariffId: tariff?.id });
+  return (
+    <Notice
+      kind="warning"
+      text={t(reading ? 'readings.dates.strayReading' : 'readings.dates.strayTariff', { day: formatDay(day) })}
+      actions={[{ label: t('readings.dates.correct'), onPress: correct }]}
     />
   );
 }
 
 /** What a meter is waiting for before all its amounts can be trusted. */
 export function LedgerNotices({ ledger }: { ledger: Ledger }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const money = useMoney();
+  const run = useCommand();
   const meterId = ledger.meter.id;
   const { drop, duplicate, unpriced, feeQuestion } = useMemo(
     () => ({
@@ -61,13 +95,9 @@ export function LedgerNotices({ ledger }: { ledger: Ledger }): ReactElement {
     [ledger],
   );
 
-  async function chooseFeeBasis(): Promise<void> {
-    const edits = await settleFeeBasis(ledger, feeQuestion, money);
-    if (edits) await save(edits, { done: t('common.saved') });
-  }
-
   return (
     <>
+      <StrayDateNotice ledger={ledger} />
       {drop && <ReviewNotice ledger={ledger} entry={drop} />}
       {duplicate && (
         <Notice
@@ -91,7 +121,12 @@ export function LedgerNotices({ ledger }: { ledger: Ledger }): ReactElement {
         <Notice
           kind="warning"
           text={t('common.feeQuestion.title')}
-          actions={[{ label: t('readings.answerFee'), onPress: chooseFeeBasis }]}
+          actions={[
+            {
+              label: t('readings.answerFee'),
+              onPress: () => run(chooseFeeBasis, { meterId }, { done: t('common.saved') }),
+            },
+          ]}
         />
       )}
     </>

@@ -35,7 +35,7 @@ export interface PaymentDraft {
   fields: ReactElement | null;
   hasChanges: boolean;
   /** Waits for photos in progress. Gives the edits to save after the reading's own, or none if a field is wrong. */
-  edits(amount: Fixed | null): Promise<Edit[] | null>;
+  edits(): Promise<((amount: Fixed | null) => Edit[]) | null>;
 }
 
 const switchSchema = z.object({ paid: z.boolean() });
@@ -50,23 +50,22 @@ export function usePaymentDraft({ saved, readingId, amount, resumeRoute }: Payme
   const [paid, setPaid] = useState(() => switchSchema.safeParse(draft.restoredValues).data?.paid ?? wasPaid);
   const paymentChanged = (form.formState.isDirty && paid) || paid !== wasPaid;
 
-  async function changedFields(finalAmount: Fixed | null): Promise<PaymentFields | 'unchanged' | 'invalid'> {
-    if (!paymentChanged) return 'unchanged';
-    if (!paid) return unpaidFields({ paymentId });
-    const values = await new Promise<PaidValues | null>((resolve) => form.handleSubmit(resolve, () => resolve(null))());
-    return values ? paidFields(values.paidOn, values.amount ?? finalAmount, paymentId) : 'invalid';
-  }
-
-  async function edits(finalAmount: Fixed | null): Promise<Edit[] | null> {
-    const fields = await changedFields(finalAmount);
-    if (fields === 'invalid') {
+  async function edits(): ReturnType<PaymentDraft['edits']> {
+    const values =
+      paymentChanged && paid
+        ? await new Promise<PaidValues | null>((resolve) => form.handleSubmit(resolve, () => resolve(null))())
+        : undefined;
+    if (values === null) {
       // The fields may be far below the Save button.
       toast(t('payments.form.invalid'), { isError: true });
       return null;
     }
-    return [
-      ...toEdits({ readings: fields === 'unchanged' ? [] : [{ id: readingId, fields }] }),
-      ...(await draft.edits(holderOf({ id: readingId, paid, paymentId }))),
+    const photoEdits = await draft.edits(holderOf({ id: readingId, paid, paymentId }));
+    const fieldsFor = (finalAmount: Fixed | null): PaymentFields =>
+      values ? paidFields(values.paidOn, values.amount ?? finalAmount, paymentId) : unpaidFields({ paymentId });
+    return (finalAmount) => [
+      ...toEdits({ readings: paymentChanged ? [{ id: readingId, fields: fieldsFor(finalAmount) }] : [] }),
+      ...photoEdits,
     ];
   }
 

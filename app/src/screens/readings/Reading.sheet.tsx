@@ -1,4 +1,4 @@
-import { daysBetween, readingOn, update, type Entry, type Ledger, type Reading } from '@meters/core';
+import { daysBetween, deleteReading, type Entry, type Ledger } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -6,20 +6,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
-import { save } from '@/components/feedback/save';
+import { useCommand } from '@/components/commands/useCommand';
+import { deletionDialog, describeEffects } from '@/components/commands/wording';
+import { toast } from '@/components/feedback/toast';
 import { Calculation } from '@/components/ledger/Calculation';
-import { confirmChange } from '@/components/ledger/confirm-change';
+import { describeCounterEvents, describeHandover } from '@/components/ledger/event-text';
 import { ReviewNotice } from '@/components/ledger/LedgerNotices';
 import { describeReading } from '@/components/meter-text';
-import { Notice } from '@/components/Notice';
 import { PaymentDetails } from '@/components/payments/PaymentDetails';
 import { planReadingDeletion } from '@/components/payments/reading-deletion';
 import { Sheet } from '@/components/Sheet';
 import { Muted } from '@/components/Text';
 import { formatDay, formatMoment, formatValues } from '@/lib/format';
-import { nowOrAfter } from '@/lib/today';
-import { useMoney } from '@/stores/currency';
+import { DuplicateNotice } from './components/DuplicateNotice';
 import { PriceNotices } from './components/PriceNotices';
+import { readingWording } from './reading-questions';
 
 interface DetailsProps {
   ledger: Ledger;
@@ -27,35 +28,10 @@ interface DetailsProps {
   onClose: () => void;
 }
 
-function DuplicateNotice({ ledger, reading }: { ledger: Ledger; reading: Reading }): ReactElement | null {
-  const { t } = useTranslation();
-  const money = useMoney();
-  const counting = readingOn(ledger, reading.takenOn);
-  if (!counting) return null;
-
-  async function makeItCount(rival: Reading): Promise<void> {
-    const enteredAt = nowOrAfter(rival.enteredAt);
-    const confirmed = await confirmChange(ledger, { readings: [{ ...reading, enteredAt }] }, money, {
-      shownId: rival.id,
-    });
-    if (confirmed)
-      await save([update('reading', reading, { enteredAt }), ...confirmed.feeEdits], { done: t('common.saved') });
-  }
-
-  return (
-    <Notice
-      kind="warning"
-      title={t('readings.status.duplicate')}
-      text={t('readings.duplicate.text', { value: formatValues(counting.values) })}
-      actions={[{ label: t('readings.duplicate.use'), onPress: () => makeItCount(counting) }]}
-    />
-  );
-}
-
 function Details({ ledger, entry, onClose }: DetailsProps): ReactElement {
   const { t } = useTranslation();
   const { reading, previous, status, consumption } = entry;
-  const { replacement, submittedAt } = reading;
+  const { submittedAt } = reading;
   const facts = [
     previous &&
       consumption &&
@@ -63,13 +39,7 @@ function Details({ ledger, entry, onClose }: DetailsProps): ReactElement {
         count: daysBetween(previous.takenOn, reading.takenOn),
         previous: describeReading(previous),
       }),
-    reading.rollover && t('readings.rolledOver'),
-    replacement &&
-      t('readings.replaced.fact', {
-        oldFinal: formatValues(replacement.oldFinal),
-        newStart: formatValues(replacement.newStart),
-      }),
-    replacement?.oldSerial && t('readings.replaced.oldSerial', { serial: replacement.oldSerial }),
+    ...describeCounterEvents(entry),
     submittedAt &&
       t('readings.sentAt', {
         moment: formatMoment(new Date(submittedAt), { day: 'numeric', month: 'short', year: 'numeric' }),
@@ -79,7 +49,7 @@ function Details({ ledger, entry, onClose }: DetailsProps): ReactElement {
     <>
       {facts.length > 0 && <Muted>{facts.join(' ')}</Muted>}
       {status === 'needs-review' && <ReviewNotice ledger={ledger} entry={entry} onLeave={onClose} />}
-      {status === 'duplicate' && <DuplicateNotice ledger={ledger} reading={reading} />}
+      {status === 'duplicate' && <DuplicateNotice ledger={ledger} reading={reading} onLeave={onClose} />}
       {consumption && (
         <View className="rounded-3xl bg-fill p-4">
           <Calculation ledger={ledger} entry={entry} />
@@ -94,7 +64,7 @@ function Details({ ledger, entry, onClose }: DetailsProps): ReactElement {
 function Actions({ ledger, entry, onClose }: DetailsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const money = useMoney();
+  const run = useCommand();
   const { id: readingId, meterId } = entry.reading;
 
   function edit(): void {
@@ -103,11 +73,25 @@ function Actions({ ledger, entry, onClose }: DetailsProps): ReactElement {
   }
   async function remove(): Promise<void> {
     onClose();
-    const { edits, warning } = planReadingDeletion(ledger, entry);
-    const confirmed = await confirmChange(ledger, { removedIds: [readingId] }, money, {
-      deletion: { title: t('readings.deleteTitle'), warning },
-    });
-    if (confirmed) await save([...edits, ...confirmed.feeEdits], { done: t('readings.deleted'), undoable: true });
+    const { warning } = planReadingDeletion(ledger, entry);
+    await run(
+      deleteReading,
+      { meterId, readingId },
+      {
+        done: t('readings.deleted'),
+        onRefusal: ({ kind }) => toast(t(`readings.refused.${kind}`), { isError: true }),
+        questions: {
+          ...readingWording(),
+          deletion: ({ effects }, money) =>
+            deletionDialog(
+              t('readings.deleteTitle'),
+              describeEffects(effects, money),
+              describeHandover(ledger, entry),
+              warning,
+            ),
+        },
+      },
+    );
   }
 
   return (

@@ -13,11 +13,11 @@ import { today } from '@/lib/today';
 import type { ScreenProps } from '@/navigation/routes';
 import { useHousehold, useLedger } from '@/stores/household';
 import { useRows } from '@/stores/shown-rows';
-import { DateCard } from './components/DateCard';
 import { LiveAmount, LiveCalculation } from './components/LiveCalculation';
 import { MeterPicker } from './components/MeterPicker';
 import { ReplacementCard } from './components/ReplacementCard';
 import { ValuesCard } from './components/ValuesCard';
+import { useHomeName } from './hooks/useHomeName';
 import { useReadingEditor, type EditorStart } from './hooks/useReadingEditor';
 
 type Props = ScreenProps<'ReadingEditor'>;
@@ -40,11 +40,14 @@ function Editor({
   const editor = useReadingEditor(start);
   const { form, typed, submit } = editor;
   const { meter } = start.ledger;
+  const meterIds = route.params?.meterIds;
+  const home = useHomeName(meter.householdId);
+  const action = start.saved ? 'edit' : 'add';
   const busy = form.formState.isSubmitting;
   const next = start.saved ? undefined : nextUnread(round, typed.takenOn, start.ledger);
 
   const openMeter = (meterId: string): void =>
-    navigation.replace('ReadingEditor', { meterId, meterIds: route.params?.meterIds, takenOn: typed.takenOn });
+    navigation.replace('ReadingEditor', { meterId, takenOn: typed.takenOn, ...(meterIds && { meterIds }) });
   const isOverAnotherForm = (): boolean => navigation.getState().routes.at(-2)?.name === 'ReadingEditor';
   const saveAndClose = (): Promise<void> =>
     submit(() => (isOverAnotherForm() ? navigation.goBack() : navigation.popTo('MeterHistory', { meterId: meter.id })));
@@ -53,7 +56,7 @@ function Editor({
     <FormProvider {...form}>
       <PageLayout
         title={meter.name}
-        subtitle={t(start.saved ? 'readings.edit' : 'readings.add')}
+        subtitle={home ? t(`readings.inHome.${action}`, { home }) : t(`readings.${action}`)}
         actions={
           !start.saved && round.length > 1 ? (
             <MeterPicker round={round} meterId={meter.id} onChoose={openMeter} />
@@ -85,9 +88,8 @@ function Editor({
         }
       >
         <ValuesCard editor={editor} onDone={saveAndClose} />
-        {typed.replaced && <ReplacementCard editor={editor} />}
+        <ReplacementCard editor={editor} />
         <LiveCalculation editor={editor} />
-        <DateCard editor={editor} saved={start.saved} />
         {editor.payment.fields}
         <Button
           variant="secondary"

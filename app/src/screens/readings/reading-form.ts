@@ -1,29 +1,29 @@
 import {
-  daySchema,
+  dialBefore,
   dialOn,
   digitsSchema,
   fitsCounter,
   meterTable,
-  soundReadingBefore,
-  toFixed,
   type Day,
   type Decimal,
-  type Dial,
   type Ledger,
-  type Measurement,
   type Reading,
+  type ReadingPlace,
+  type TypedReading,
 } from '@meters/core';
 import { t } from 'i18next';
 import { z } from 'zod';
 import { trimmedOrNull } from '@/components/fields/text-schemas';
+import { typedDay } from '@/components/fields/typed-day-schema';
 import { readNumber, typedNumber } from '@/components/fields/typed-number-schema';
 import { formatTyped } from '@/lib/format';
+import { today } from '@/lib/today';
 
 /** The form as typed. Every list has one text a zone. */
 export const readingFormSchema = z.object({
   takenOn: z.string(),
   values: z.array(z.string()),
-  replaced: z.boolean(),
+  change: z.enum(['none', 'replaced', 'reset']),
   oldFinal: z.array(z.string()),
   newStart: z.array(z.string()),
   serial: z.string(),
@@ -31,91 +31,81 @@ export const readingFormSchema = z.object({
 });
 export type ReadingForm = z.output<typeof readingFormSchema>;
 
-export interface ReadingFormResult {
-  measurement: Measurement;
-  /** The device in use from this reading on, where the form changes it. */
-  dial: Dial | null;
-}
+export type ReadingFormResult = Omit<TypedReading, 'meterId' | 'readingId'>;
 
-export interface ReadingContext {
-  /** The meter's ledger without the reading that is being edited. */
-  others: Ledger;
-  saved: Reading | undefined;
-  today: Day;
-}
+/** A form that is carried in a route, past the camera or from the list of all meters. */
+export const carriedFormSchema = z.object({ readingId: z.string(), typed: readingFormSchema });
 
-export function readingFormOf({ others, saved }: ReadingContext, takenOn: Day): ReadingForm {
+export const carryForm = (readingId: string, typed: ReadingForm): string => JSON.stringify({ readingId, typed });
+
+export function readingFormOf(ledger: Ledger, takenOn: Day, saved?: Reading): ReadingForm {
   const perZone = (values: readonly Decimal[] | undefined, blank = ''): string[] =>
-    Array.from({ length: others.meter.zoneCount }, (_, zone) => formatTyped(values?.[zone] ?? blank));
-  const { serial, digitCapacity } = dialOn(others, takenOn);
+    Array.from({ length: ledger.meter.zoneCount }, (_, zone) => formatTyped(values?.[zone] ?? blank));
+  const { serial, digitCapacity } = dialOn(ledger, takenOn);
+  const replacement = saved?.replacement;
   return {
     takenOn,
     values: perZone(saved?.values),
-    replaced: Boolean(saved?.replacement),
-    oldFinal: perZone(saved?.replacement?.oldFinal),
-    newStart: perZone(saved?.replacement?.newStart, '0'),
-    serial: saved?.replacement ? (serial ?? '') : '',
+    change: replacement ? (replacement.reset ? 'reset' : 'replaced') : 'none',
+    oldFinal: perZone(replacement?.oldFinal),
+    newStart: perZone(replacement?.newStart, '0'),
+    serial: replacement ? (serial ?? '') : '',
     digitCapacity,
   };
 }
 
 /** What each zone's value counts up from: the previous reading, or the start of a new meter. */
-export function startingValues({ replaced, newStart, takenOn }: ReadingForm, others: Ledger): (Decimal | undefined)[] {
-  if (!replaced) return soundReadingBefore(others, takenOn)?.values ?? [];
+export function startingValues({ change, newStart }: ReadingForm, { previous }: ReadingPlace): (Decimal | undefined)[] {
+  if (change === 'none') return previous?.values ?? [];
+  if (change === 'reset') return [];
   return newStart.map((text) => readNumber(text)).map((typed) => (typed.kind === 'number' ? typed.value : undefined));
 }
 
-function counterValue(digits: number, from: Decimal | undefined, whenLower?: string): z.ZodType<Decimal, string> {
-  return typedNumber(from)
-    .refine((value) => fitsCounter(value, digits), t('readings.tooManyDigits', { count: digits }))
-    .refine((value) => !whenLower || toFixed(value) >= toFixed(from ?? '0'), whenLower);
-}
+/** "Future" is judged at entry only: a saved date may be ahead of a device in another time zone. */
+export const readingDay = (saved?: Reading): z.ZodType<Day, string> =>
+  typedDay.refine((day) => day <= today() || day === saved?.takenOn, t('readings.futureDate'));
+
+export const counterValue = (digits: number, from: Decimal | undefined): z.ZodType<Decimal, string> =>
+  typedNumber(from).refine((value) => fitsCounter(value, digits), t('readings.tooManyDigits', { count: digits }));
+
+/** A reading just before a recorded replacement may turn out to be from the new meter. */
+export const mostDigitsAt = (place: ReadingPlace, day: Day): number =>
+  Math.max(
+    dialBefore(place, day).digitCapacity,
+    place.next ? dialOn(place.others, place.next.takenOn).digitCapacity : 0,
+  );
 
 /** The rules depend on what is typed: the date decides the previous values and which device was read. */
-export function readingSchema(
-  typed: ReadingForm,
-  { others, saved, today }: ReadingContext,
-): z.ZodType<ReadingFormResult, ReadingForm> {
-  const inUse = dialOn(others, typed.takenOn);
-  const old: Dial = saved?.replacement
-    ? {
-        serial: saved.replacement.oldSerial ?? null,
-        digitCapacity: saved.replacement.oldCapacity ?? inUse.digitCapacity,
-      }
-    : inUse;
-  const previous = soundReadingBefore(others, typed.takenOn)?.values;
-  const from = startingValues(typed, others);
-  const perZone = (schemaOf: (zone: number) => z.ZodType<Decimal, string>): z.ZodType<Decimal[], string[]> =>
-    z.tuple(typed.values.map((_, zone) => schemaOf(zone)) as [z.ZodType<Decimal, string>]);
-  // "Future" is judged at entry only: a saved date may be ahead of a device in another time zone.
-  const takenOn = daySchema.refine((day) => day <= today || day === saved?.takenOn, t('readings.futureDate'));
+export function readingSchema(typed: ReadingForm, place: ReadingPlace): z.ZodType<ReadingFormResult, ReadingForm> {
+  const perZone = (digits: number, from: readonly (Decimal | undefined)[] = []): z.ZodType<Decimal[], string[]> =>
+    z.tuple(typed.values.map((_, zone) => counterValue(digits, from[zone])) as [z.ZodType<Decimal, string>]);
+  const digits = typed.change === 'replaced' ? typed.digitCapacity : mostDigitsAt(place, typed.takenOn);
+  const plain = readingFormSchema.extend({
+    takenOn: readingDay(place.saved),
+    values: perZone(digits, startingValues(typed, place)),
+  });
+  if (typed.change === 'none') return plain.transform(({ takenOn, values }) => ({ takenOn, values }));
 
-  if (!typed.replaced) {
-    const rollover = { rollover: saved?.rollover ?? false, rolloverDigits: saved?.rolloverDigits ?? null };
-    return readingFormSchema
-      .extend({ takenOn, values: perZone((zone) => counterValue(old.digitCapacity, from[zone])) })
-      .transform((form) => ({
-        measurement: { takenOn: form.takenOn, values: form.values, replacement: null, ...rollover },
-        dial: saved?.replacement ? old : null,
-      }));
-  }
-  return readingFormSchema
-    .extend({
+  const ended = plain.extend({
+    oldFinal: perZone(dialBefore(place, typed.takenOn).digitCapacity, place.previous?.values),
+  });
+  if (typed.change === 'reset') {
+    return ended.transform(({ takenOn, values, oldFinal }) => ({
       takenOn,
-      values: perZone((zone) => counterValue(typed.digitCapacity, from[zone], t('readings.replaced.belowStart'))),
-      oldFinal: perZone((zone) => counterValue(old.digitCapacity, previous?.[zone], t('readings.lower'))),
-      newStart: perZone(() => counterValue(typed.digitCapacity, undefined)),
+      values,
+      replacement: { oldFinal, newStart: oldFinal.map(() => '0'), reset: true as const },
+    }));
+  }
+  return ended
+    .extend({
+      newStart: perZone(digits),
       serial: trimmedOrNull(meterTable.fields.shape.serial),
       digitCapacity: digitsSchema,
     })
-    .transform(({ values, oldFinal, newStart, serial, digitCapacity, ...form }) => ({
-      measurement: {
-        takenOn: form.takenOn,
-        values,
-        rollover: false,
-        rolloverDigits: null,
-        replacement: { oldFinal, newStart, oldSerial: old.serial, oldCapacity: old.digitCapacity },
-      },
-      dial: { serial, digitCapacity },
+    .transform(({ takenOn, values, oldFinal, newStart, serial, digitCapacity }) => ({
+      takenOn,
+      values,
+      replacement: { oldFinal, newStart },
+      newDial: { serial, digitCapacity },
     }));
 }

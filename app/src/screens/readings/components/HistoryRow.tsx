@@ -1,4 +1,4 @@
-import type { Entry, Ledger } from '@meters/core';
+import { hasRolledOver, type Entry, type Ledger } from '@meters/core';
 import { cn } from 'heroui-native/utils';
 import Send from 'lucide-react-native/icons/send';
 import { memo, type ReactElement } from 'react';
@@ -53,8 +53,10 @@ export const HistoryRow = memo(function HistoryRow({
           )}
           <PaymentStatus ledger={ledger} entry={entry} />
           {reading.submittedAt && <Badge tone="link" icon={Send} label={t('readings.sent')} />}
-          {reading.rollover && <Badge label={t('readings.status.rollover')} />}
-          {reading.replacement && <Badge label={t('readings.status.replaced')} />}
+          {hasRolledOver(entry) && <Badge label={t('readings.status.rollover')} />}
+          {reading.replacement && (
+            <Badge label={t(`readings.status.${reading.replacement.reset ? 'reset' : 'replaced'}`)} />
+          )}
           <UnusualUseMark ledger={ledger} entry={entry} />
         </View>
       </Pressable>

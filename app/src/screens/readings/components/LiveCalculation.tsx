@@ -1,4 +1,4 @@
-import { soundReadingBefore, type Entry } from '@meters/core';
+import type { Entry } from '@meters/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,8 +12,9 @@ import { PINNED_TEXT } from '@/theme/useRoom';
 import type { ReadingEditor } from '../hooks/useReadingEditor';
 import { PriceNotices } from './PriceNotices';
 
-export function LiveCalculation({ editor: { entry, others, typed } }: { editor: ReadingEditor }): ReactElement {
+export function LiveCalculation({ editor: { entry, place } }: { editor: ReadingEditor }): ReactElement {
   const { t } = useTranslation();
+  const { others, previous } = place;
   if (entry?.consumption) {
     return (
       <Card>
@@ -22,11 +23,7 @@ export function LiveCalculation({ editor: { entry, others, typed } }: { editor: 
       </Card>
     );
   }
-  const waiting = entry
-    ? 'readings.live.lower'
-    : soundReadingBefore(others, typed.takenOn)
-      ? 'readings.live.waiting'
-      : 'readings.baselineNote';
+  const waiting = entry ? 'readings.live.lower' : previous ? 'readings.live.waiting' : 'readings.baselineNote';
   return (
     <Card>
       <Muted>{t(waiting)}</Muted>

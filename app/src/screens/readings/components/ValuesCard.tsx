@@ -1,57 +1,61 @@
-import { soundReadingBefore } from '@meters/core';
+import { readingOn, type Reading } from '@meters/core';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Card } from '@/components/Card';
-import { NumberField } from '@/components/fields/NumberField';
+import { MomentField } from '@/components/fields/MomentField';
 import { zoneName } from '@/components/meter-text';
-import { formatDay, formatTyped } from '@/lib/format';
+import { Notice } from '@/components/Notice';
+import { useToday } from '@/lib/today';
 import type { ReadingEditor } from '../hooks/useReadingEditor';
 import { startingValues } from '../reading-form';
+import { CounterField, previousHint } from './CounterField';
 
+/** The date comes first, so that it stays in view however many zones follow. */
 export function ValuesCard({
-  editor: { form, typed, others },
+  editor: { form, typed, place, doubt },
   onDone,
 }: {
   editor: ReadingEditor;
   onDone: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { meter } = others;
+  const navigation = useNavigation();
+  const { meter, others, previous, saved } = place;
   // The form's own `setFocus` waits for a timer, and a quick next digit would land in the zone before.
   const inputs = useRef<(TextInput | null)[]>([]);
-  const previous = soundReadingBefore(others, typed.takenOn);
-  const from = startingValues(typed, others);
-
-  function hintFor(zone: number): string | null {
-    if (typed.replaced) return t('readings.replaced.valueHint');
-    return (
-      previous &&
-      t('readings.previous', { value: formatTyped(previous.values[zone] ?? ''), day: formatDay(previous.takenOn) })
-    );
-  }
+  const from = startingValues(typed, place);
+  const taken = typed.takenOn !== saved?.takenOn && readingOn(others, typed.takenOn);
+  const edit = ({ meterId, id }: Reading): void =>
+    navigation.dispatch(StackActions.replace('ReadingEditor', { meterId, readingId: id }));
 
   return (
     <Card>
-      {typed.values.map((_, zone) => {
+      <MomentField control={form.control} name="takenOn" label={t('readings.date')} latestDay={useToday()} inline />
+      {taken && (
+        <Notice
+          kind="warning"
+          text={t('readings.taken.title')}
+          actions={[{ label: t('readings.taken.edit'), onPress: () => edit(taken) }]}
+        />
+      )}
+      {typed.values.map((text, zone) => {
         const isLast = zone === typed.values.length - 1;
         return (
-          <NumberField
+          <CounterField
             key={zone}
             control={form.control}
             name={`values.${zone}`}
             label={meter.zoneCount > 1 ? zoneName(meter, zone) : t('readings.value')}
-            hint={hintFor(zone)}
+            hint={typed.change === 'none' ? previousHint(previous, zone) : t(`readings.${typed.change}.valueHint`)}
             previous={from[zone]}
             suffix={meter.unit}
             inputRef={(input) => (inputs.current[zone] = input)}
-            autoFocus={zone === 0}
-            enterKeyHint={isLast ? 'done' : 'next'}
-            submitBehavior="submit"
-            blurOnSubmit={false}
+            autoFocus={zone === 0 && (typed.change === 'none' || !text)}
+            isLast={isLast}
             onSubmitEditing={() => (isLast ? onDone() : inputs.current[zone + 1]?.focus())}
-            maxFontSizeMultiplier={1.4}
-            inputClassName="min-h-14 text-2xl font-semibold tabular-nums"
+            {...doubt.about(meter.id, 'values', zone)}
           />
         );
       })}

@@ -1,0 +1,110 @@
+import { makeRow, type Meter, type Reading, type Replacement } from '../schemas';
+import { addDays, type Day, type Decimal, type Fixed } from '../values';
+import { readingBefore } from './check-reading';
+import { hasEvent, wrapDigits } from './consumption';
+import { addUse, asConfirmed, counterUseOf, isSameReplacement } from './counter-events';
+import { isSound, type Entry, type Ledger } from './entry';
+import { handOverEvents, type EventHandover } from './hand-over';
+import { dialOn, findEntry, indexFrom, seekEntry, type Dial } from './lookup';
+import { changeLedger } from './preview-change';
+
+/** A reading as a form gives it. */
+export interface TypedReading {
+  meterId: string;
+  readingId: string;
+  takenOn: Day;
+  values: Decimal[];
+  replacement?: Pick<Replacement, 'oldFinal' | 'newStart' | 'reset'> | null;
+  /** The device that a replacement put in. */
+  newDial?: Dial;
+}
+
+/** The two sound readings between which a draft must fit. */
+export interface Neighbours {
+  meter: Meter;
+  previous: Reading | null;
+  next: Reading | null;
+  /** The reading that stood between them so far, where the draft takes the place of one. */
+  former: Reading | null;
+  /** The use from `previous` to `next` so far. None unless there are both. */
+  total: Fixed[] | null;
+}
+
+export interface ReadingPlace extends Neighbours {
+  /** The meter's ledger without the reading that is being entered. */
+  others: Ledger;
+  saved: Reading | undefined;
+  /** What the reading leaves behind, where a new date takes it past another. */
+  handover: EventHandover;
+}
+
+/** Where a new or edited reading would stand on a day. */
+export function placeOfReading(ledger: Ledger, readingId: string, day: Day): ReadingPlace {
+  const { meter } = ledger;
+  const saved = findEntry(ledger, readingId);
+  const soundFrom = (from: Day): Entry | null => seekEntry(ledger, indexFrom(ledger, from), 1, isSound);
+  // A duplicate that is saved again counts, in place of the other reading of its date.
+  const former = (saved?.status === 'duplicate' && sameDay(soundFrom(day), saved, day)) || saved;
+  const follower = former && isSound(former) ? soundFrom(addDays(former.reading.takenOn, 1)) : null;
+  const leaves =
+    former !== undefined &&
+    isSound(former) &&
+    (day <= (former.previous?.takenOn ?? '') || (follower !== null && day >= follower.reading.takenOn));
+
+  const handover = leaves ? handOverEvents(ledger, former) : {};
+  const readings = handover.receiver ? [handover.receiver] : [];
+  const others = saved ? changeLedger(ledger, { readings, removedIds: [readingId] }) : ledger;
+  const around = leaves ? others : ledger;
+  const next = seekEntry(around, indexFrom(around, day), 1, (entry) => isSound(entry) && entry !== former);
+  const previous = readingBefore(others, day);
+  const formerUse = former && isSound(former) && !leaves ? counterUseOf(meter, former) : [];
+  return {
+    meter,
+    others,
+    handover,
+    previous,
+    saved: saved?.reading,
+    next: next && asConfirmed(meter, next),
+    former: former && !leaves ? asConfirmed(meter, former) : null,
+    total: previous && next && addUse(counterUseOf(meter, next), formerUse),
+  };
+}
+
+const sameDay = (entry: Entry | null, saved: Entry, day: Day): Entry | null =>
+  entry?.reading.takenOn === day && saved.reading.takenOn === day ? entry : null;
+
+/** The device that was on the wall before a draft's own replacement, if it has one. */
+export function dialBefore({ others, former, saved, handover }: ReadingPlace, day: Day): Dial {
+  const inUse = dialOn(others, day);
+  const own = former?.replacement ?? (handover.receiver ? null : saved?.replacement);
+  if (!own || own.reset) return inUse;
+  return { serial: own.oldSerial ?? null, digitCapacity: own.oldCapacity ?? inUse.digitCapacity };
+}
+
+function replacementOf(place: ReadingPlace, { readingId, takenOn, replacement }: TypedReading): Replacement | null {
+  const { former, saved, handover } = place;
+  if (!replacement) return former && former.id !== readingId ? former.replacement : null;
+  const staysBehind = handover.receiver && isSameReplacement(replacement, saved?.replacement);
+  if (staysBehind) return null;
+  const { oldFinal, newStart, reset } = replacement;
+  if (reset) return { oldFinal, newStart, reset };
+  const { serial, digitCapacity } = dialBefore(place, takenOn);
+  return { oldFinal, newStart, oldSerial: serial, oldCapacity: digitCapacity };
+}
+
+/** The row for what was typed. It keeps what the user confirmed earlier, as long as it is the same kind of event. */
+export function draftOf(place: ReadingPlace, typed: TypedReading): Reading {
+  const { meter, saved, former } = place;
+  const { meterId, readingId, takenOn, values } = typed;
+  const replacement = replacementOf(place, typed);
+  const confirmed = former && hasEvent(former) && !former.replacement === !replacement ? former : null;
+  return {
+    ...(saved ?? makeRow('reading', readingId, { meterId, takenOn, values })),
+    takenOn,
+    values,
+    replacement,
+    rollover: confirmed?.rollover ?? false,
+    rolloverDigits: confirmed && wrapDigits(meter, confirmed),
+    confirmedUse: confirmed?.confirmedUse ?? null,
+  };
+}
