@@ -24,7 +24,7 @@ export function ActionTile({ icon: Icon, label, danger, onPress }: ActionTilePro
       <Muted
         tone={danger ? 'danger' : 'normal'}
         maxFontSizeMultiplier={1.3}
-        className="text-center text-[13px] font-semibold"
+        className="select-none text-center text-[13px] font-semibold"
       >
         {label}
       </Muted>

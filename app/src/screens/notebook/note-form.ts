@@ -1,6 +1,5 @@
 import {
   addDays,
-  daySchema,
   localClockTime,
   localDay,
   localMoment,
@@ -12,6 +11,7 @@ import {
 import { t } from 'i18next';
 import { z } from 'zod';
 import { trimmed } from '@/components/fields/text-schemas';
+import { typedDay } from '@/components/fields/typed-day-schema';
 import { today } from '@/lib/today';
 
 const { title, body, reminderOn, done } = noteTable.fields.shape;
@@ -52,7 +52,8 @@ export const noteFormSchema = (opened: Note | undefined, hasPhotos: boolean): z.
       }
       if (!fields.title && !fields.body.trim() && !hasPhotos) return refuse('title', t('notebook.blank'));
       if (!hasDue) return { ...fields, dueAt: null, reminderOn: false };
-      if (!daySchema.safeParse(dueDay).success) return refuse('dueDay', t('common.invalid.date'));
+      const dayProblem = typedDay.safeParse(dueDay).error?.issues[0];
+      if (dayProblem) return refuse('dueDay', dayProblem.message);
       if (!reminderTable.fields.shape.time.safeParse(dueTime).success)
         return refuse('dueTime', t('common.invalid.time'));
 

@@ -26,7 +26,8 @@ export function useViewedPhotos(ids: readonly string[]): ViewedPhoto[] {
   const drafts = useDraftPhotos(({ photos }) => photos);
   return useMemo(() => {
     const known: ViewedPhoto[] = [...attachments, ...drafts.filter(({ state }) => state === 'stored')];
-    return ids.flatMap((id) => known.find((photo) => photo.id === id) ?? []);
+    const isRemoved = (id: string): boolean => drafts.some((draft) => draft.id === id && draft.state === 'removed');
+    return ids.filter((id) => !isRemoved(id)).flatMap((id) => known.find((photo) => photo.id === id) ?? []);
   }, [ids, attachments, drafts]);
 }
 
