@@ -1,4 +1,12 @@
-import { agreedFit, arrangementsOf, measureBoth, type Arrangement, type Fit, type ReadingPlace } from '../ledger';
+import {
+  agreedFit,
+  arrangementsOf,
+  lowValues,
+  measureBoth,
+  type Arrangement,
+  type Fit,
+  type ReadingPlace,
+} from '../ledger';
 import type { Reading } from '../schemas';
 import { askUser, type Steps } from './command';
 import { capacityThatFell, settleStep } from './reading-misfit';
@@ -17,7 +25,7 @@ function* arrangeReplacements(place: ReadingPlace, draft: Reading): Steps<Replac
   if (!draft.replacement) {
     // With no reading before it, there is no agreed use to go by.
     const fits = (arrangement: Arrangement): boolean => (total ? agreedFit : measureBoth)(place, arrangement) !== null;
-    if (!fits(other)) return likelier;
+    if (!fits(other) || (!total && lowValues(null, other.own).length > 0)) return likelier;
     if (total && !fits(likelier)) return other;
     if (former?.takenOn === draft.takenOn && !former.replacement && agreedFit(place, likelier)) return likelier;
   }

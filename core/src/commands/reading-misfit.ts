@@ -10,7 +10,7 @@ import {
   type ReadingPlace,
 } from '../ledger';
 import { MIN_DIGITS, type Reading } from '../schemas';
-import { toFixed, type Decimal } from '../values';
+import { sum, toFixed, type Decimal } from '../values';
 import { askUser, refuse, type Steps } from './command';
 import {
   aboutMeter,
@@ -23,7 +23,7 @@ import {
 /** The step from the previous reading to the draft (`own`), or from the draft to the next reading. */
 interface CounterStep {
   place: ReadingPlace;
-  side: 'own' | 'next';
+  side: MisfitQuestion['side'];
   from: Reading | null;
   to: Reading;
   capacity: number;
@@ -92,14 +92,16 @@ function questionAbout(step: CounterStep, explanations: Map<MisfitChoice, Measur
   if (side === 'own' || problem === 'between') choices.push('previous-wrong');
   if (side === 'next' || problem === 'between') choices.push('next-wrong');
   const low = lowValues(from, to);
+  const confirmedUse = to.confirmedUse?.map(toFixed) ?? [];
   return {
     kind: 'misfit',
     choices,
     problem,
+    side,
     previous: previous && figuresOf(previous),
     next: next && figuresOf(next),
     doubtful: side === 'own' ? low : low.map(({ zone }) => ({ field: 'values', zone })),
-    confirmed: hasEvent(to) && to.confirmedUse ? { day: to.takenOn, use: to.confirmedUse.map(toFixed) } : null,
+    confirmed: hasEvent(to) && sum(confirmedUse) > 0n ? { day: to.takenOn, use: confirmedUse } : null,
     outcomes: Object.fromEntries(
       [...explanations].map(([choice, { use, reading }]) => [choice, { use, digits: reading.rolloverDigits }]),
     ),

@@ -47,6 +47,8 @@ export type MisfitChoice =
 export interface MisfitQuestion extends Question<MisfitChoice>, AboutMeter {
   kind: 'misfit';
   problem: 'lower' | 'higher' | 'between' | 'more-use';
+  /** Whose use is in question: the draft's own, or the next reading's. */
+  side: 'own' | 'next';
   previous: ReadingFigures | null;
   next: ReadingFigures | null;
   /** The figures of the form that are in doubt. */

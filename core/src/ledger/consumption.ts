@@ -1,7 +1,7 @@
 import type { Meter, Reading } from '../schemas';
 import { counterLimit, toFixed, type Decimal, type Fixed } from '../values';
 import { isSound, type Entry, type Ledger, type Measurement } from './entry';
-import { seekEntry } from './lookup';
+import { indexFrom, seekEntry } from './lookup';
 
 export const hasEvent = ({ rollover, replacement }: Measurement): boolean => rollover || replacement !== null;
 
@@ -39,21 +39,21 @@ const timeEntered = ({ enteredAt, updatedAt }: Reading): string => enteredAt ?? 
  * An event that was stored with no confirmed use, as format 1 did, is confirmed for the use since the last reading that
  * its author can have seen. A reading that has a confirmed use and was entered later is not among those.
  */
-function confirmedUseOf(earlier: Ledger, reading: Reading): Fixed[] | null {
+export function confirmedUseOf(ledger: Ledger, reading: Reading): Fixed[] | null {
   if (reading.confirmedUse) return reading.confirmedUse.map(toFixed);
   const seen = seekEntry(
-    earlier,
-    earlier.entries.length - 1,
+    ledger,
+    indexFrom(ledger, reading.takenOn) - 1,
     -1,
     (entry) => isSound(entry) && (!entry.reading.confirmedUse || timeEntered(entry.reading) <= timeEntered(reading)),
   );
-  return seen && counterUse(earlier.meter, seen.reading, reading);
+  return seen && counterUse(ledger.meter, seen.reading, reading);
 }
 
-/** Whether a rollover or a replacement would bill more than the user agreed to. `earlier` has the entries before it. */
-export function exceedsConfirmedUse(earlier: Ledger, previous: Reading, reading: Reading): boolean {
-  const use = hasEvent(reading) && counterUse(earlier.meter, previous, reading);
-  return use ? !isWithinUse(use, confirmedUseOf(earlier, reading) ?? []) : false;
+/** Whether a rollover or a replacement would bill more than the user agreed to. */
+export function exceedsConfirmedUse(ledger: Ledger, previous: Reading, reading: Reading): boolean {
+  const use = hasEvent(reading) && counterUse(ledger.meter, previous, reading);
+  return use ? !isWithinUse(use, confirmedUseOf(ledger, reading) ?? []) : false;
 }
 
 /**

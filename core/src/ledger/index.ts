@@ -3,6 +3,7 @@ export * from './check-reading';
 export * from './consumption';
 export * from './counter-events';
 export * from './entry';
+export * from './fit-imported';
 export * from './hand-over';
 export * from './lookup';
 export * from './preview-change';

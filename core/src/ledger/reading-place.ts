@@ -1,7 +1,7 @@
 import { makeRow, type Meter, type Reading, type Replacement } from '../schemas';
-import { addDays, type Day, type Decimal, type Fixed } from '../values';
+import { addDays, toDecimal, type Day, type Decimal, type Fixed } from '../values';
 import { readingBefore } from './check-reading';
-import { hasEvent, wrapDigits } from './consumption';
+import { confirmedUseOf, hasEvent, wrapDigits } from './consumption';
 import { addUse, asConfirmed, counterUseOf, isSameReplacement } from './counter-events';
 import { isSound, type Entry, type Ledger } from './entry';
 import { handOverEvents, type EventHandover } from './hand-over';
@@ -38,13 +38,21 @@ export interface ReadingPlace extends Neighbours {
   handover: EventHandover;
 }
 
+function asLastConfirmed(ledger: Ledger, entry: Entry): Reading {
+  const { reading } = entry;
+  if (isSound(entry) || !hasEvent(reading)) return asConfirmed(ledger.meter, entry);
+  const use = confirmedUseOf(ledger, reading) ?? reading.values.map(() => 0n);
+  return { ...reading, confirmedUse: use.map((quantity) => toDecimal(quantity)) };
+}
+
 /** Where a new or edited reading would stand on a day. */
 export function placeOfReading(ledger: Ledger, readingId: string, day: Day): ReadingPlace {
   const { meter } = ledger;
   const saved = findEntry(ledger, readingId);
   const soundFrom = (from: Day): Entry | null => seekEntry(ledger, indexFrom(ledger, from), 1, isSound);
   // A duplicate that is saved again counts, in place of the other reading of its date.
-  const former = (saved?.status === 'duplicate' && sameDay(soundFrom(day), saved, day)) || saved;
+  const counting = saved?.status === 'duplicate' && saved.reading.takenOn === day ? soundFrom(day) : null;
+  const former = counting?.reading.takenOn === day ? counting : saved;
   const follower = former && isSound(former) ? soundFrom(addDays(former.reading.takenOn, 1)) : null;
   const leaves =
     former !== undefined &&
@@ -65,13 +73,10 @@ export function placeOfReading(ledger: Ledger, readingId: string, day: Day): Rea
     previous,
     saved: saved?.reading,
     next: next && asConfirmed(meter, next),
-    former: former && !leaves ? asConfirmed(meter, former) : null,
+    former: former && !leaves ? asLastConfirmed(ledger, former) : null,
     total: previous && next && addUse(counterUseOf(meter, next), formerUse),
   };
 }
-
-const sameDay = (entry: Entry | null, saved: Entry, day: Day): Entry | null =>
-  entry?.reading.takenOn === day && saved.reading.takenOn === day ? entry : null;
 
 /** The device that was on the wall before a draft's own replacement, if it has one. */
 export function dialBefore({ others, former, saved, handover }: ReadingPlace, day: Day): Dial {
