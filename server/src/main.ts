@@ -4,6 +4,7 @@ import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import manifest from '../package.json' with { type: 'json' };
 import { backup, beginEpoch, restore, timeInName } from './backup';
+import { isNewDataFolder } from './config/data-folder';
 import { OperatorError } from './config/operator-error';
 import { readSettings, SETTINGS_HELP, type Settings } from './config/settings';
 import { openStorage } from './storage';
@@ -28,11 +29,14 @@ async function serve(settings: Settings): Promise<void> {
   const { startServer } = await import('./server');
   const webDir = settings.WEB_DIR ?? BUILT_WEB_APP;
   const WEB_DIR = existsSync(webDir) ? webDir : undefined;
+  const isNew = isNewDataFolder(settings);
   const { url, services, close } = await startServer({ ...settings, WEB_DIR });
   if (!WEB_DIR) services.log.warn({ folder: webDir }, 'There is no web app in this folder, so only the API is served');
 
   // npm passes on a Ctrl+C that the terminal has sent here too, so signals come in pairs.
   const stopAsked = new Promise((stop) => process.on('SIGINT', stop).on('SIGTERM', stop));
+  console.log(`Data folder: ${settings.DATA_DIR}`);
+  if (isNew) console.log('This data folder is new. If you had one before, stop the server and set DATA_DIR to it.');
   console.log(`Household Meter Reading is running at ${url}`);
   await stopAsked;
   await close();

@@ -10,6 +10,8 @@ import { createLogger } from './config/logger';
 import { OperatorError } from './config/operator-error';
 import type { Settings } from './config/settings';
 import { createServices, runChores, type Services } from './services';
+import { ChangeFeed } from './services/change-feed';
+import { relayChanges } from './services/change-relay';
 import { openStorage } from './storage';
 
 const CHORES_EVERY_MS = 10 * 60_000;
@@ -53,10 +55,13 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     server.on('request', getRequestListener(createApp(services).fetch));
     runChores(services);
     const chores = setInterval(() => runChores(services), CHORES_EVERY_MS);
+    const stopRelay = settings.DATABASE_URL ? relayChanges(settings.DATABASE_URL, services) : undefined;
 
     const close = async (): Promise<void> => {
       clearInterval(chores);
+      ChangeFeed.of(storage.db).close();
       await drain(server);
+      await stopRelay?.();
       await services.background.finish();
       await checkpoint(storage.db);
       await storage.close();

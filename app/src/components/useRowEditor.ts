@@ -1,4 +1,4 @@
-import { deletionOf, update, type Edit, type Fields, type Row } from '@meters/core';
+import { deletionOf, update, type Edit, type NewFields, type Row } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useState } from 'react';
@@ -29,7 +29,7 @@ export function useOpenedRow<T extends EditedTable>(table: T, id: string | undef
 
 interface RowEditor<T extends EditedTable> {
   /** Leaves the editor once stored. Gives whether it did. */
-  store: (fields: Fields<T>, alongside?: readonly Edit[]) => Promise<boolean>;
+  store: (fields: NewFields<T>, alongside?: readonly Edit[]) => Promise<boolean>;
   remove: () => Promise<void>;
 }
 

@@ -6,8 +6,9 @@ import {
   type Row,
   type TableName,
   type Timestamp,
+  type TypedBody,
 } from '../schemas';
-import { fieldGroup } from '../sync';
+import { bodiesReplaced, fieldGroup, hasTypedBody } from '../sync';
 
 /** One change that the user makes to one row. `deleted: false` undoes a deletion. */
 export interface Edit {
@@ -17,6 +18,8 @@ export interface Edit {
   deleted?: boolean;
   /** Made by the app itself. It takes the earliest stamp that counts, so any user's edit wins, and is not undone. */
   automatic?: boolean;
+  /** The text that the user had before them, where sync may have brought another since. */
+  seenText?: TypedBody;
 }
 
 export const sameValue = (a: unknown, b: unknown): boolean => a === b || JSON.stringify(a) === JSON.stringify(b);
@@ -32,12 +35,31 @@ export function update<T extends TableName>(table: T, seen: Row<T>, fields: Part
   const differs = (field: string): boolean =>
     field in fields && !sameValue((fields as FieldValues)[field], (seen as FieldValues)[field]);
   const changed = Object.entries(fields).filter(([field]) => fieldGroup(table, field).some(differs));
-  return { table, id: seen.id, fields: Object.fromEntries(changed) };
+  const seenText = 'replacedBodies' in seen && differs('body') && { seenText: seen as TypedBody };
+  return { table, id: seen.id, fields: Object.fromEntries(changed), ...seenText };
 }
 
 /** The fields to which an edit gives another value than they have in `current`. */
 export const changedFields = ({ fields = {} }: Edit, current: FieldValues): string[] =>
   Object.keys(fields).filter((field) => fields[field] !== undefined && !sameValue(fields[field], current[field]));
+
+/** What an edit of a stored note or template sets beside its own fields, so that sync can tell a race from a rewrite. */
+export function typedBodyUpkeep(
+  edit: Edit,
+  changed: readonly string[],
+  current: FieldValues,
+  isDeleted: boolean,
+): FieldValues {
+  if (!hasTypedBody(edit.table) || changed.length === 0) return {};
+  // A text that is erased for good leaves no digest from which a short one could be guessed.
+  const isErased = isDeleted && edit.fields?.body === '';
+  return {
+    ...(current.isOtherVersion === true && { isOtherVersion: false }),
+    ...(changed.includes('body') && {
+      replacedBodies: isErased ? null : bodiesReplaced(edit.seenText ?? (current as TypedBody)),
+    }),
+  };
+}
 
 /** The changed fields of an edit, with those that its table sets by itself when such an edit is saved. */
 export function fieldsToSave(

@@ -14,4 +14,5 @@ export * from './settings';
 export * from './tables';
 export * from './tariff';
 export * from './template';
+export * from './typed-body';
 export * from './wire';

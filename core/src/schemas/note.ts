@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { timestampSchema } from './common';
 import { defineTable } from './define-table';
+import { typedBodyDefaults, typedBodyFields } from './typed-body';
 
 export const noteTable = defineTable({
   fields: z.object({
@@ -9,6 +10,8 @@ export const noteTable = defineTable({
     dueAt: timestampSchema.nullable(),
     reminderOn: z.boolean(),
     done: z.boolean(),
+    ...typedBodyFields,
   }),
-  defaults: { body: '', dueAt: null, reminderOn: false, done: false },
+  defaults: { body: '', dueAt: null, reminderOn: false, done: false, ...typedBodyDefaults },
+  groups: [['body', 'replacedBodies']],
 });

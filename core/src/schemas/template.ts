@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { nameSchema } from './common';
 import { defineTable } from './define-table';
+import { typedBodyDefaults, typedBodyFields } from './typed-body';
 
 export const templateTable = defineTable({
   fields: z.object({
@@ -9,7 +10,11 @@ export const templateTable = defineTable({
     recipient: z.string().max(254),
     subject: z.string().max(200).nullable(),
     body: z.string().max(2000),
+    ...typedBodyFields,
   }),
-  defaults: { subject: null },
-  groups: [['channel', 'recipient']],
+  defaults: { subject: null, ...typedBodyDefaults },
+  groups: [
+    ['channel', 'recipient'],
+    ['body', 'replacedBodies'],
+  ],
 });

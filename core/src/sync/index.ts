@@ -1,3 +1,5 @@
 export * from './changes';
 export * from './lift';
+export * from './history-mark';
 export * from './merge';
+export * from './text-races';

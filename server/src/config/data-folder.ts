@@ -4,6 +4,7 @@ import { link, mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import Sqlite from 'libsql';
 import { OperatorError } from './operator-error';
+import type { Settings } from './settings';
 
 /** What a data folder holds. A backup is a folder with `database` and `files` alone. */
 export const DATA = {
@@ -17,6 +18,10 @@ export const DATA = {
 
 export const PRIVATE_FILE = 0o600;
 export const PRIVATE_FOLDER = 0o700;
+
+/** Whether a server that starts here begins with nothing. With PostgreSQL the folder holds no database. */
+export const isNewDataFolder = ({ DATA_DIR, DATABASE_URL }: Settings): boolean =>
+  !existsSync(join(DATA_DIR, DATABASE_URL ? DATA.secret : DATA.database));
 
 /** Waits until a file, or a folder's list of names, is on the disk. */
 export async function flush(path: string): Promise<void> {

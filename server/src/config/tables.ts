@@ -7,9 +7,16 @@ export interface Tables {
   account: { userId: string; password: string | null };
   verification: { value: string };
 
-  server_state: { epoch: string };
+  server_state: { id: string; epoch: string };
   /** Every write to an account locks its row here first. */
-  account_state: { user_id: string; last_stamp: Generated<number>; used_bytes: Generated<number> };
+  account_state: {
+    user_id: string;
+    last_stamp: Generated<number>;
+    used_bytes: Generated<number>;
+    mark: Generated<string>;
+  };
+  /** The marks of an account's latest commits. A new one takes the slot of the oldest. */
+  account_mark: { user_id: string; slot: number; mark: string };
   synced_row: {
     /** Account, table and id in one column, so that no query plan can scan an account to find a row. */
     key: string;

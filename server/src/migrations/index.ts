@@ -4,12 +4,14 @@ import type { Database } from '../config/tables';
 import * as signIn from './001-sign-in';
 import * as sync from './002-sync';
 import * as accountState from './003-account-state';
+import * as history from './004-history';
 
 /** A released migration never changes: add another. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-sign-in': signIn,
   '002-sync': sync,
   '003-account-state': accountState,
+  '004-history': history,
 };
 
 /** Brings the schema up to date in one transaction. One from a newer release is refused before any write. */

@@ -22,10 +22,10 @@ export function addHealthRoute(app: App, { db, settings, writeCheck }: Services)
       },
     },
     async (c) => {
-      await db.selectFrom('server_state').select('epoch').execute();
+      const { id: serverId } = await db.selectFrom('server_state').select('id').executeTakeFirstOrThrow();
       if (!c.req.valid('query').check) await writeCheck.run();
       return c.json(
-        { status: 'ok' as const, format: FORMAT, mails, supportEmail: settings.SUPPORT_EMAIL ?? null },
+        { status: 'ok' as const, format: FORMAT, serverId, mails, supportEmail: settings.SUPPORT_EMAIL ?? null },
         200,
       );
     },

@@ -1,3 +1,4 @@
+import type { HttpBindings } from '@hono/node-server';
 import { pullQuerySchema, pullResponseSchema, pushRequestSchema, pushResponseSchema, WIRE_LIMITS } from '@meters/core';
 import { compress } from 'hono/compress';
 import { limitBody } from '../middleware/limit-body';
@@ -7,6 +8,8 @@ import type { Services } from '../services';
 import { BEARER, jsonBody, jsonReply, REFUSALS, type App } from './describe';
 
 export function addSyncRoutes(app: App, { auth, sync }: Services): void {
+  const signedIn = requireAccount(auth);
+
   app.openapi(
     {
       method: 'post',
@@ -15,11 +18,14 @@ export function addSyncRoutes(app: App, { auth, sync }: Services): void {
       summary: 'Store changes',
       description: 'A change is `{ table, id, fields, updatedAt, deletedAt? }`, with only the fields that changed.',
       security: BEARER,
-      middleware: [requireFormat, requireAccount(auth), limitBody(WIRE_LIMITS.pushBytes)],
+      middleware: [requireFormat, signedIn, limitBody(WIRE_LIMITS.pushBytes)],
       request: jsonBody(pushRequestSchema),
       responses: { 200: jsonReply(pushResponseSchema, 'Every change that is not listed is stored'), ...REFUSALS },
     },
-    async (c) => c.json({ refused: await sync.push(c.var.userId, c.req.valid('json').changes) }, 200),
+    async (c) => {
+      const { changes, seen } = c.req.valid('json');
+      return c.json(await sync.push(c.var.userId, changes, seen), 200);
+    },
   );
 
   app.openapi(
@@ -29,12 +35,15 @@ export function addSyncRoutes(app: App, { auth, sync }: Services): void {
       tags: ['Sync'],
       summary: 'Get the rows that changed since the last `lastSyncAt`',
       security: BEARER,
-      middleware: [requireFormat, requireAccount(auth), compress()],
+      middleware: [requireFormat, signedIn, compress()],
       request: { query: pullQuerySchema },
       responses: { 200: jsonReply(pullResponseSchema, 'One page'), ...REFUSALS },
     },
     async (c) => {
-      const page = await sync.pull(c.var.userId, c.req.valid('query').since);
+      const page = await sync.pull(c.var.userId, c.req.valid('query'), {
+        onClose: (listener) => (c.env as HttpBindings).outgoing.once('close', listener),
+        checkSignIn: () => signedIn(c, async () => undefined),
+      });
       // The length lets `compress` pass over small pages.
       const headers = { 'Content-Type': 'application/json', 'Content-Length': String(Buffer.byteLength(page)) };
       // The page is JSON text already, which the route's types can't know.

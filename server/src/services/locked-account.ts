@@ -1,7 +1,9 @@
 import type { StampedRow, TableName } from '@meters/core';
 import { sql, type Selectable } from 'kysely';
 import type { Database, Tables } from '../config/tables';
+import { addMark } from './account-marks';
 import { accountGone } from './api-error';
+import { ChangeFeed } from './change-feed';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
@@ -20,6 +22,8 @@ const sizeOf = (stored: StoredRow | undefined): number =>
 /** One account's rows, inside a transaction that holds the account's lock. */
 export class LockedAccount {
   usedBytes: number;
+  /** The mark of the account's last commit, which becomes this one's once it is saved. */
+  mark: string;
   private readonly rows = new Map<string, StoredRow>();
   private readonly changed = new Map<string, StoredRow>();
 
@@ -28,18 +32,19 @@ export class LockedAccount {
     private readonly state: Selectable<Tables['account_state']>,
   ) {
     this.usedBytes = state.used_bytes;
+    this.mark = state.mark;
   }
 
   /**
    * Runs `work` and stores what it put. The lock lasts until the commit, so stamps rise in commit order and a pull
    * that pages by stamp misses nothing, however many processes write.
    */
-  static open<Result>(
+  static async open<Result>(
     db: Database,
     userId: string,
     work: (account: LockedAccount) => Promise<Result>,
   ): Promise<Result> {
-    return db.transaction().execute(async (transaction) => {
+    const { result, hasChanged } = await db.transaction().execute(async (transaction) => {
       const state = await transaction
         .insertInto('account_state')
         .columns(['user_id'])
@@ -54,8 +59,10 @@ export class LockedAccount {
       const account = new LockedAccount(transaction, state);
       const result = await work(account);
       await account.save();
-      return result;
+      return { result, hasChanged: account.changed.size > 0 };
     });
+    if (hasChanged) ChangeFeed.of(db).announce(userId);
+    return result;
   }
 
   /** Reads these rows in one query, for `get`. */
@@ -127,6 +134,7 @@ export class LockedAccount {
         })),
       )
       .execute();
-    await update.set('last_stamp', stamp).execute();
+    this.mark = await addMark(this.db, user_id, this.mark);
+    await update.set({ last_stamp: stamp, mark: this.mark }).execute();
   }
 }

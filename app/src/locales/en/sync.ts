@@ -26,6 +26,7 @@ export const sync = {
     'not-found': 'The server does not have this.',
     'email-taken': 'This address already has an account. Sign in, or reset the password.',
     'too-many-photos': 'A reading or a note holds 10 photos at most. Delete one to make room.',
+    'rolled-back': 'The server keeps going back to older data. Tell the person who runs it.',
     'too-large': 'This is too large for the server.',
     'storage-full': 'Your account’s storage on the server is full.',
     'bad-image': 'The server could not read this photo.',

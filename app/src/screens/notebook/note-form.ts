@@ -5,7 +5,7 @@ import {
   localMoment,
   noteTable,
   reminderTable,
-  type Fields,
+  type NewFields,
   type Note,
 } from '@meters/core';
 import { t } from 'i18next';
@@ -42,7 +42,7 @@ export function noteFormOf(note: Note | undefined): NoteForm {
 }
 
 /** Turns the form into a note's fields. A reminder that was set before may lie in the past; a new one may not. */
-export const noteFormSchema = (opened: Note | undefined, hasPhotos: boolean): z.ZodType<Fields<'note'>, NoteForm> =>
+export const noteFormSchema = (opened: Note | undefined, hasPhotos: boolean): z.ZodType<NewFields<'note'>, NoteForm> =>
   typedNoteSchema
     .extend({ title: trimmed(title), body })
     .transform(({ hasDue, dueDay, dueTime, ...fields }, context) => {

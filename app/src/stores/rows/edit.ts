@@ -5,6 +5,7 @@ import {
   fieldsToSave,
   stampAfter,
   TABLES,
+  typedBodyUpkeep,
   type Edit,
   type FieldValues,
   type RowChange,
@@ -39,6 +40,7 @@ export function queueEdit(
 
   const updatedAt = stampAfter(edit.automatic ? 0 : nowMs, state?.updatedAt);
   const values = fieldsToSave(edit, changed, !state, updatedAt);
+  if (state) Object.assign(values, typedBodyUpkeep(edit, changed, current, deleted ?? state.deletedAt !== null));
   // A new row leaves its defaults unsaid. An edit carries each group whole.
   const sent = state ? Object.keys(values).flatMap((field) => fieldGroup(table, field)) : Object.keys(values);
   const pick = (source: FieldValues): FieldValues => Object.fromEntries(sent.map((field) => [field, source[field]]));

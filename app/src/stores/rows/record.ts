@@ -19,6 +19,8 @@ export interface StoredRecord {
   synced?: RowState;
   /** Edits that the server has not confirmed, oldest first. They lie over `synced`. */
   queue?: RowChange[];
+  /** Queued changes up to this stamp may be on other devices already, as when a server has lost them. */
+  sharedUpTo?: string;
   /** Why the server last refused the queue. The next edit clears it. */
   refused?: { code: string; message: string };
   /** What never leaves the device, such as a reading's cached results or a photo's upload state. */

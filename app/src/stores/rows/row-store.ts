@@ -7,6 +7,7 @@ import {
   type RowsView,
   type TableName,
 } from '@meters/core';
+import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Disk, DiskWrite } from '@/lib/disk.types';
 import { logFailure } from '@/lib/error-log';
@@ -33,6 +34,8 @@ export interface Transaction {
 export interface RowStore {
   state: StoreApi<RowStoreState>;
   records: RecordReader;
+  /** The clock that stamps its edits. */
+  now(): number;
   /** The records with unconfirmed changes, in no order. */
   queued(): HeldRecord[];
   /** Saves and queues the user's edits. Gives the edits that undo them. */
@@ -100,16 +103,17 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
     });
   }
 
-  let lastSave: Promise<unknown> = Promise.resolve();
+  const oneAtATime = pLimit(1);
   function saveInTurn(work: (transaction: Transaction) => void, isEdit: boolean): Promise<void> {
-    const saving = lastSave.then(() => save(work, isEdit));
-    lastSave = saving.catch(logFailure('save'));
+    const saving = oneAtATime(save, work, isEdit);
+    saving.catch(logFailure('save'));
     return saving;
   }
 
   return {
     state,
     records: index,
+    now,
     queued: () => [...queued],
     transact: (work) => saveInTurn(work, false),
     async edit(edits) {

@@ -43,6 +43,8 @@ export const healthSchema = z.object({
   status: z.literal('ok'),
   /** Release 1.0 gives none. The app must be able to read this from any release, so new fields need a default. */
   format: z.int().default(1),
+  /** Stays with the server's database, at whatever address it is reached. */
+  serverId: z.string().optional(),
   supportEmail: z.string().nullable(),
   /** What the server sends as mail. The rest it writes to a folder, for whoever runs it. */
   mails: z.object({ links: z.boolean(), support: z.boolean() }).optional(),

@@ -13,6 +13,8 @@ export const API_ERROR_STATUS = {
   'not-found': 404,
   'email-taken': 409,
   'too-many-photos': 409,
+  /** The mark that a sync call showed is not in the server's history. */
+  'rolled-back': 409,
   'too-large': 413,
   'storage-full': 413,
   'bad-image': 415,

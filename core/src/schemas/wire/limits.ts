@@ -7,6 +7,7 @@ export const WIRE_LIMITS = {
   rowsPerPull: 5000,
   /** A page ends with the row that passes this size. */
   pullBytes: 2 * MEGABYTE,
+  pullWaitSeconds: 55,
   imageBytes: 10 * MEGABYTE,
   imagePixels: 50_000_000,
   minPasswordLength: 8,

@@ -5,21 +5,42 @@ import { SETTINGS_ID } from '../settings';
 import { describeIssue, receivedErrorSchema, type ApiErrorBody } from './errors';
 import { WIRE_LIMITS } from './limits';
 
+const markSchema = z.string().regex(/^\d{1,15}(\.[\w-]{1,40})?$/);
+const seenSchema = markSchema
+  .optional()
+  .describe('The last `mark` that the caller got, or 0. Only a call with it gets a `mark`');
+
 /** Each change is checked by itself, with `checkPushedChange`, so that a bad one blocks no other. */
-export const pushRequestSchema = z.object({ changes: z.array(z.unknown()).max(WIRE_LIMITS.changesPerPush) });
+export const pushRequestSchema = z.object({
+  changes: z.array(z.unknown()).max(WIRE_LIMITS.changesPerPush),
+  seen: seenSchema,
+});
 
 export const refusalSchema = receivedErrorSchema.extend({ index: z.int() });
 export type Refusal = z.output<typeof refusalSchema>;
 
-export const pushResponseSchema = z.object({ refused: z.array(refusalSchema) });
+export const pushResponseSchema = z.object({ refused: z.array(refusalSchema), mark: markSchema.optional() });
+export type PushResponse = z.output<typeof pushResponseSchema>;
 
-export const pullQuerySchema = z.object({ since: timestampSchema.optional() });
+export const pullQuerySchema = z.object({
+  since: timestampSchema.optional(),
+  seen: seenSchema,
+  wait: z.coerce
+    .number()
+    .min(0)
+    .max(WIRE_LIMITS.pullWaitSeconds)
+    .optional()
+    .describe('Seconds to wait for a change, if there is none yet'),
+});
+export type PullQuery = z.output<typeof pullQuerySchema>;
 
 export const pullResponseSchema = z.object({
   rows: z.array(stampedRowSchema),
   lastSyncAt: timestampSchema,
   more: z.boolean(),
   epoch: z.string(),
+  mark: markSchema.optional(),
+  serverTime: timestampSchema.optional(),
 });
 export type PullResponse = z.output<typeof pullResponseSchema>;
 

@@ -1,4 +1,4 @@
-import type { Fields } from '@meters/core';
+import type { NewFields } from '@meters/core';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -11,7 +11,7 @@ import { ListSection, SwitchRow } from '@/components/List';
 import { PermissionBanner } from '../../reminders/components/PermissionBanner';
 import type { NoteForm } from '../note-form';
 
-export function DueSection({ control }: { control: Control<NoteForm, unknown, Fields<'note'>> }): ReactElement {
+export function DueSection({ control }: { control: Control<NoteForm, unknown, NewFields<'note'>> }): ReactElement {
   const { t } = useTranslation();
   const { value: hasDue, onChange: setHasDue } = useController({ control, name: 'hasDue' }).field;
   const { value: reminds, onChange: setReminds } = useController({ control, name: 'reminderOn' }).field;
