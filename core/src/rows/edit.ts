@@ -16,11 +16,20 @@ export interface Edit {
   id: string;
   fields?: FieldValues;
   deleted?: boolean;
+  /** With `deleted`, also on a row that is deleted already: it is no longer offered for restoring, and its file goes. */
+  forGood?: boolean;
   /** Made by the app itself. It takes the earliest stamp that counts, so any user's edit wins, and is not undone. */
   automatic?: boolean;
   /** The text that the user had before them, where sync may have brought another since. */
   seenText?: TypedBody;
 }
+
+/** The `deletedAt` of a row that was deleted for good: so long ago that nothing keeps it, on any device. */
+export const DELETED_FOR_GOOD: Timestamp = '1970-01-01T00:00:00.000Z';
+
+/** All rows of one save get the same `deletedAt`, whatever their stamps. That is how they are restored together. */
+export const deletedAtOf = ({ deleted, forGood }: Edit, savedAt: Timestamp): Timestamp | null =>
+  deleted ? (forGood ? DELETED_FOR_GOOD : savedAt) : null;
 
 export const sameValue = (a: unknown, b: unknown): boolean => a === b || JSON.stringify(a) === JSON.stringify(b);
 

@@ -1,6 +1,6 @@
 import { TABLES, type Row, type TableName, type Timestamp } from '../schemas';
 import { stampAfter } from '../sync';
-import { changedFields, fieldsToSave, type Edit } from './edit';
+import { changedFields, deletedAtOf, fieldsToSave, type Edit } from './edit';
 import { RowIndex, type KeyedRow, type RowReader } from './row-index';
 import { EMPTY_VIEW, refreshView, type RowsView } from './view';
 
@@ -25,7 +25,7 @@ export function withEdits(before: Snapshot, edits: readonly Edit[], now: Timesta
 
     const updatedAt = old ? stampAfter(Date.parse(now), old.updatedAt) : now;
     const row = { ...current, ...fieldsToSave(edit, fields, !old, updatedAt), updatedAt } as Row<TableName>;
-    if (deleted !== undefined) row.deletedAt = deleted ? updatedAt : null;
+    if (deleted !== undefined) row.deletedAt = deletedAtOf(edit, now);
     rows.put({ table, id, row });
     changed.push({ table, id, row }, { table, id, row: old ?? null });
   }

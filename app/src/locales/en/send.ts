@@ -4,6 +4,12 @@ export const send = {
   manageTemplates: 'Manage templates',
   meters: 'Meters',
   sentOn: 'Already sent on {{day}}',
+  changed: {
+    badge: 'Changed since sent',
+    since: 'Changed since it was sent on {{day}}',
+    text: 'The recipient still has the earlier figures.',
+    sendAgain: 'Send again',
+  },
   noReading: 'No reading yet',
   chooseMeter: 'Choose at least one meter.',
   nothingNew: 'There is no new reading to send. Add one, or tick a meter to send its last reading anyway.',

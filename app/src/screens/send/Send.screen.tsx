@@ -1,4 +1,4 @@
-import { parseRecipient, type Template } from '@meters/core';
+import { markSent, parseRecipient, type Template } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -7,6 +7,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/Button';
+import { useCommand } from '@/components/commands/useCommand';
 import { EmptyState } from '@/components/EmptyState';
 import { CheckRow, ListRow, ListSection } from '@/components/List';
 import { Notice } from '@/components/Notice';
@@ -42,6 +43,7 @@ interface SendFormProps {
 function SendForm({ templates, template, choices }: SendFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const run = useCommand();
   const [busy, setBusy] = useState(false);
   const chosen = choices.flatMap((choice) => (choice.chosen && choice.reading) || []);
   const message = useMessage(template, chosen);
@@ -52,7 +54,10 @@ function SendForm({ templates, template, choices }: SendFormProps): ReactElement
     setBusy(true);
     const outgoing = { recipient: address, subject: message.subject.text, body: message.body.text };
     const readings = chosen.map(({ entry }) => entry.reading);
-    const sent = await sendMessage(template.channel, outgoing, readings);
+    const count = readings.length;
+    const sent =
+      (await sendMessage(template.channel, outgoing, count)) &&
+      (await run(markSent, readings, { done: t('send.stamped', { count }) }));
     setBusy(false);
     if (sent && navigation.isFocused()) navigation.goBack();
   }

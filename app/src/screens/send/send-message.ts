@@ -1,8 +1,7 @@
-import { update, type Reading, type Template } from '@meters/core';
+import type { Template } from '@meters/core';
 import { setStringAsync } from 'expo-clipboard';
 import { t } from 'i18next';
 import { ask } from '@/components/feedback/ask';
-import { save } from '@/components/feedback/save';
 import { toast } from '@/components/feedback/toast';
 import { composeMail, composeSms } from '@/lib/composers';
 import { logFailure } from '@/lib/error-log';
@@ -29,11 +28,11 @@ async function confirmSent(message: OutgoingMessage, count: number): Promise<boo
   return confirmSent(message, count);
 }
 
-/** Opens the composer, then stamps the readings if the user says that the message left. Gives whether it stamped. */
+/** Opens the composer, and gives whether the user then says that the message left. */
 export async function sendMessage(
   channel: Template['channel'],
   message: OutgoingMessage,
-  readings: readonly Reading[],
+  readingCount: number,
 ): Promise<boolean> {
   if ((await (channel === 'sms' ? composeSms : composeMail)(message)) === 'unavailable') {
     const wantsCopy = await ask({
@@ -44,9 +43,5 @@ export async function sendMessage(
     if (!wantsCopy) return false;
     await copy(message);
   }
-  if (!(await confirmSent(message, readings.length))) return false;
-
-  const submittedAt = new Date().toISOString();
-  const stamps = readings.map((reading) => update('reading', reading, { submittedAt }));
-  return (await save(stamps, { done: t('send.stamped', { count: readings.length }), undoable: true })) !== null;
+  return confirmSent(message, readingCount);
 }

@@ -17,7 +17,8 @@ export function copyRows(from: RowStore, to: RowStore): Promise<void> {
     for (const { table, id, record } of TABLE_NAMES.flatMap((name) => from.records.all(name))) {
       const state = stateOf(table, record);
       if (!state || (table === 'settings' && keepsSettings)) continue;
-      put(table, id, withAdopted(table, records.held(table, id)?.record ?? {}, state));
+      const adopted = withAdopted(table, records.held(table, id)?.record ?? {}, state);
+      put(table, id, state.deletedAt ? { ...adopted, joinedDeleted: true } : adopted);
     }
   });
 }

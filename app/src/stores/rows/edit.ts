@@ -1,6 +1,7 @@
 import {
   CHANGED_FIELDS,
   changedFields,
+  deletedAtOf,
   fieldGroup,
   fieldsToSave,
   stampAfter,
@@ -35,7 +36,7 @@ export function queueEdit(
   const state = stateOf(table, record);
   const current: FieldValues = { ...TABLES[table].defaults, ...state?.fields };
   const changed = changedFields(edit, current);
-  const deleted = state && edit.deleted === Boolean(state.deletedAt) ? undefined : edit.deleted;
+  const deleted = state && !edit.forGood && edit.deleted === Boolean(state.deletedAt) ? undefined : edit.deleted;
   if (changed.length === 0 && (deleted === undefined || !state)) return null;
 
   const updatedAt = stampAfter(edit.automatic ? 0 : nowMs, state?.updatedAt);
@@ -46,7 +47,7 @@ export function queueEdit(
   const pick = (source: FieldValues): FieldValues => Object.fromEntries(sent.map((field) => [field, source[field]]));
 
   const change: RowChange = { fields: CHANGED_FIELDS[table].parse(pick({ ...current, ...values })), updatedAt };
-  if (deleted !== undefined) change.deletedAt = deleted ? updatedAt : null;
+  if (deleted !== undefined) change.deletedAt = deletedAtOf(edit, new Date(nowMs).toISOString());
   return {
     record: { ...record, refused: undefined, queue: enqueue(record.queue ?? [], change) },
     undo: state

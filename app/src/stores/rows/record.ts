@@ -23,6 +23,8 @@ export interface StoredRecord {
   sharedUpTo?: string;
   /** Why the server last refused the queue. The next edit clears it. */
   refused?: { code: string; message: string };
+  /** The row was already deleted when it came into this account's store. */
+  joinedDeleted?: boolean;
   /** What never leaves the device, such as a reading's cached results or a photo's upload state. */
   local?: FieldValues;
 }
@@ -40,6 +42,10 @@ const REQUIRED_FIELDS = new Map(
 );
 
 export const recordKey = (table: TableName, id: string): string => `${table}/${id}`;
+
+/** What was deleted before sign-in stays on the device, until it is restored or the server turns out to have the row. */
+export const awaitsPush = ({ record: { queue, synced, joinedDeleted }, row }: HeldRecord): boolean =>
+  Boolean(queue?.length) && !(joinedDeleted && !synced && row?.deletedAt);
 
 export function stateOf(table: TableName, { synced, queue = [] }: StoredRecord): RowState | undefined {
   let state = synced;

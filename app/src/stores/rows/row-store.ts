@@ -13,7 +13,7 @@ import type { Disk, DiskWrite } from '@/lib/disk.types';
 import { logFailure } from '@/lib/error-log';
 import { queueEdit } from './edit';
 import { loadRecords, META_PREFIX, type Loaded } from './load';
-import { holdRecord, recordKey, recordText, type HeldRecord, type StoredRecord } from './record';
+import { awaitsPush, holdRecord, recordKey, recordText, type HeldRecord, type StoredRecord } from './record';
 import { RecordIndex, type RecordReader } from './record-index';
 
 export interface RowStoreState extends RowsView, Pick<Loaded, 'meta' | 'setAside'> {
@@ -52,7 +52,7 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
   function remember(held: HeldRecord): void {
     const replaced = index.held(held.table, held.id);
     if (replaced) queued.delete(replaced);
-    if (held.record.queue?.length) queued.add(held);
+    if (awaitsPush(held)) queued.add(held);
     index.put(held);
   }
 
@@ -119,8 +119,9 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
     async edit(edits) {
       const undo: Edit[] = [];
       await saveInTurn(({ records, put }) => {
+        const savedAt = now();
         for (const edit of edits) {
-          const result = queueEdit(records.held(edit.table, edit.id)?.record ?? {}, edit, now());
+          const result = queueEdit(records.held(edit.table, edit.id)?.record ?? {}, edit, savedAt);
           if (!result) continue;
           put(edit.table, edit.id, result.record);
           if (!edit.automatic) undo.push(result.undo);

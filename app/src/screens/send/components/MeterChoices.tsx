@@ -1,4 +1,4 @@
-import { daysBetween, localDay, type Reading } from '@meters/core';
+import { daysBetween, localDay, sentStatusOf, type Reading } from '@meters/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckRow, ListSection } from '@/components/List';
@@ -13,8 +13,12 @@ export function MeterChoices({ choices }: { choices: readonly MeterChoice[] }): 
   const today = useToday();
   const spansHouseholds = new Set(choices.map(({ meter }) => meter.householdId)).size > 1;
 
-  function describeDoubt({ takenOn, submittedAt }: Reading, doubt: MeterChoice['doubt']): string | null {
-    if (submittedAt) return t('send.sentOn', { day: formatDay(localDay(new Date(submittedAt))) });
+  function describeDoubt(reading: Reading, doubt: MeterChoice['doubt']): string | null {
+    const { takenOn, submittedAt } = reading;
+    if (submittedAt && doubt !== 'needs-review') {
+      const day = formatDay(localDay(new Date(submittedAt)));
+      return t(sentStatusOf(reading) === 'changed' ? 'send.changed.since' : 'send.sentOn', { day });
+    }
     if (doubt === 'old') return t('home.daysSince', { count: daysBetween(takenOn, today) });
     return doubt && t('readings.status.needs-review');
   }
