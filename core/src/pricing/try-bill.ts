@@ -17,12 +17,13 @@ const roundingsTo = (...steps: Decimal[]): Rounding[] =>
 
 /** The commonest first. */
 const OTHER_ROUNDINGS: BillRemedy[] = [
-  ...[null, ...roundingsTo('0.01', '1')].map((lineRounding) => ({ lineRounding })),
+  { lineRounding: null },
   ...[null, ...roundingsTo('1', '0.1', '0.01')].map((quantityRounding) => ({ quantityRounding })),
   ...roundingsTo('0.01', '1', '0.05', '0.1', '10').flatMap((totalRounding) => [
     { totalRounding },
     { totalRounding, lineRounding: null },
   ]),
+  ...roundingsTo('0.01', '1').map((lineRounding) => ({ lineRounding })),
 ];
 
 /** What one paper bill comes to under terms that need not be stored. Their start date is ignored. */
@@ -35,7 +36,9 @@ export function tryBill(
   const { bothEndDays, ...changed } = remedy;
   const after = bothEndDays ? addDays(paper.after, -1) : paper.after;
   const tariff = makeRow('tariff', '', { ...terms, ...changed, meterId: '', validFrom: after });
-  return after < paper.through ? chargeFor({ meter, tariffs: [tariff] }, { ...paper, after }) : null;
+  const charge = after < paper.through ? chargeFor({ meter, tariffs: [tariff] }, { ...paper, after }) : null;
+  // A paper bill is whole, wherever the tariff's bill dates fall.
+  return charge && { ...charge, bill: { ...charge.bill, place: null } };
 }
 
 function cycleOf({ after, through }: UseInterval): Cycle {

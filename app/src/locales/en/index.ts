@@ -13,6 +13,7 @@ import { send } from './send';
 import { settings } from './settings';
 import { statistics } from './statistics';
 import { sync } from './sync';
+import { tariffs } from './tariffs';
 import { templates } from './templates';
 
 export const en = {
@@ -31,5 +32,6 @@ export const en = {
   settings,
   statistics,
   sync,
+  tariffs,
   templates,
 };
