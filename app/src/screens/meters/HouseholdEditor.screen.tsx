@@ -8,7 +8,6 @@ import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useCommand } from '@/components/commands/useCommand';
-import { deletionDialog } from '@/components/commands/wording';
 import { CurrencyRow } from '@/components/CurrencyRow';
 import { useLeaveGuard } from '@/components/feedback/useLeaveGuard';
 import { trimmed, trimmedOrNull } from '@/components/fields/text-schemas';
@@ -22,7 +21,7 @@ import { useDefaultCurrency } from '@/stores/currency';
 import { chosenHouseholdId } from '@/stores/household';
 import { showSample, useRows } from '@/stores/shown-rows';
 import { HouseholdCsvSection } from '../csv/components/HouseholdCsvSection';
-import { describeGoing } from './wording';
+import { deletionWording } from './wording';
 
 const { shape } = householdTable.fields;
 const schema = z.object({ name: trimmed(shape.name), addressLabel: trimmedOrNull(shape.addressLabel) });
@@ -65,14 +64,8 @@ export function HouseholdEditorScreen({ navigation, route }: ScreenProps<'Househ
       showSample(false);
       return leave();
     }
-    const deleted = await run(deleteHousehold, id, {
-      done: t('meters.household.deleted'),
-      questions: {
-        deletion: ({ going }) =>
-          deletionDialog(t('meters.deleteTitle', { name }), t('meters.household.deleteText', describeGoing(going))),
-      },
-    });
-    if (deleted) leave();
+    const questions = deletionWording('household', name);
+    if (await run(deleteHousehold, id, { done: t('meters.household.deleted'), questions })) leave();
   }
 
   return (

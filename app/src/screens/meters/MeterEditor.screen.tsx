@@ -1,42 +1,43 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { insert, update, type Edit } from '@meters/core';
+import { changeMeter, createMeter, type MeterRefusal } from '@meters/core';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { save } from '@/components/feedback/save';
+import { useCommand } from '@/components/commands/useCommand';
+import { toast } from '@/components/feedback/toast';
 import { useLeaveGuard } from '@/components/feedback/useLeaveGuard';
-import { confirmChange } from '@/components/ledger/confirm-change';
 import { MissingLayout } from '@/layouts/Missing.layout';
 import { PageLayout } from '@/layouts/Page.layout';
 import { newId } from '@/lib/ids';
 import { today } from '@/lib/today';
 import type { ScreenProps } from '@/navigation/routes';
-import { useMoney } from '@/stores/currency';
 import { useHousehold, useLedger } from '@/stores/household';
+import { TariffFields } from '../tariffs/components/TariffFields';
+import { TariffList } from '../tariffs/components/TariffList';
+import { reportTariffRefusal, TARIFF_QUESTIONS } from '../tariffs/wording';
 import { CounterCard } from './components/CounterCard';
 import { FeeCard } from './components/FeeCard';
 import { IdentityCard } from './components/IdentityCard';
 import { MeterActions } from './components/MeterActions';
-import { TariffFields } from './components/TariffFields';
-import { TariffList } from './components/TariffList';
-import { meterFormOf, meterSchema, type MeterForm, type MeterFormResult } from './meter-form';
+import { meterFormOf, meterSchema, typedFee, type MeterForm, type MeterFormResult } from './meter-form';
+import { METER_QUESTIONS } from './wording';
 
 export function MeterEditorScreen({ navigation, route }: ScreenProps<'MeterEditor'>): ReactElement {
   const { t } = useTranslation();
-  const money = useMoney();
+  const run = useCommand();
   const household = useHousehold();
   const meterId = route.params?.meterId;
   const ledger = useLedger(meterId);
   const [opened] = useState(ledger?.meter);
+  const [idIfNew] = useState(newId);
   const form = useForm<MeterForm, unknown, MeterFormResult>({
-    resolver: (typed, context, options) => zodResolver(meterSchema(typed, ledger, opened))(typed, context, options),
+    resolver: (typed, context, options) => zodResolver(meterSchema(typed, opened))(typed, context, options),
     defaultValues: meterFormOf(opened, today()),
   });
-  const [utility, unit, zoneCount, zoneNames] = useWatch({
+  const [utility, unit, zoneCount, zoneNames, fixedFee, isItemised] = useWatch({
     control: form.control,
-    name: ['utility', 'unit', 'zoneCount', 'zoneNames'],
+    name: ['utility', 'unit', 'zoneCount', 'zoneNames', 'fixedFee', 'tariff.isItemised'],
   });
   const release = useLeaveGuard(form.formState.isDirty);
   if (!household || (meterId && !ledger)) return <MissingLayout />;
@@ -47,22 +48,29 @@ export function MeterEditorScreen({ navigation, route }: ScreenProps<'MeterEdito
     navigation.popTo('Tabs', { screen: 'Home' });
   }
 
-  async function editsFor({ meter, tariff }: MeterFormResult): Promise<Edit[] | null> {
-    if (ledger && opened) {
-      const edit = update('meter', opened, meter);
-      const confirmed = await confirmChange(ledger, { meter: edit.fields }, money);
-      return confirmed && [edit, ...confirmed.feeEdits];
-    }
-    const id = newId();
-    return [
-      insert('meter', id, { ...meter, householdId }),
-      ...(tariff ? [insert('tariff', newId(), { ...tariff, meterId: id })] : []),
-    ];
+  function showRefusal(refusal: MeterRefusal): void {
+    if (refusal.kind === 'meter-gone') return reportTariffRefusal(refusal);
+    const message = t(`meters.refused.${refusal.kind}`);
+    if (refusal.kind === 'fee-order') form.setError(`pastFees.${refusal.index}.before`, { message });
+    else if (refusal.kind === 'too-few-digits') form.setError('digitCapacity', { message });
+    else form.resetField('zoneCount');
+    toast(t('common.unsaved.text', { reason: message }), { isError: true });
   }
 
-  const submit = form.handleSubmit(async (result) => {
-    const edits = await editsFor(result);
-    if (edits && (await save(edits, { done: t('common.saved') }))) leave();
+  const submit = form.handleSubmit(async ({ fields, feeFrom, tariff }) => {
+    const done = t('common.saved');
+    const saved = await (opened
+      ? run(
+          changeMeter,
+          { seen: opened, fields, feeFrom },
+          { done, questions: METER_QUESTIONS, onRefusal: showRefusal },
+        )
+      : run(
+          createMeter,
+          { id: idIfNew, fields: { ...fields, householdId }, tariff },
+          { done, undoable: false, questions: TARIFF_QUESTIONS, onRefusal: reportTariffRefusal },
+        ));
+    if (saved) leave();
   });
 
   return (
@@ -77,12 +85,14 @@ export function MeterEditorScreen({ navigation, route }: ScreenProps<'MeterEdito
         {ledger ? (
           <TariffList ledger={ledger} />
         ) : (
-          <Card title={t('meters.tariff.first')} subtitle={t('meters.tariff.firstNote')}>
-            <TariffFields meter={{ utility, unit, zoneCount, zoneNames }} />
-          </Card>
+          <TariffFields
+            meter={{ utility, unit, zoneCount, zoneNames, fixedFee: typedFee(fixedFee), pastFees: [], feeBasis: null }}
+            title={t('tariffs.first')}
+            subtitle={t('tariffs.firstNote')}
+          />
         )}
-        <FeeCard ledger={ledger} />
-        {ledger && <MeterActions ledger={ledger} onDeleted={leave} />}
+        {!isItemised && <FeeCard ledger={ledger} opened={opened} />}
+        {ledger && <MeterActions meter={ledger.meter} onDeleted={leave} />}
       </PageLayout>
     </FormProvider>
   );

@@ -1,32 +1,36 @@
 import {
   addMonths,
-  changeFee,
-  daySchema,
+  compareText,
   firstDayOf,
-  fitsCounter,
-  lastSoundEntry,
+  isSameFee,
   MAX_ZONES,
   meterTable,
   monthOf,
   UTILITY_PRESETS,
   zoneNameSchema,
   type Day,
-  type Fields,
-  type Ledger,
+  type Decimal,
   type Meter,
+  type NewFields,
+  type TariffTerms,
   type Utility,
 } from '@meters/core';
 import { t } from 'i18next';
 import { z } from 'zod';
 import { trimmed, trimmedOrNull } from '@/components/fields/text-schemas';
+import { typedDay } from '@/components/fields/typed-day-schema';
 import { optionalTypedNumber } from '@/components/fields/typed-number-schema';
 import { formatTyped } from '@/lib/format';
-import { tariffFormOf, tariffSchema, type TariffFields, type TariffForm } from './tariff-form';
+import { isTyped } from '../tariffs/line-form';
+import { tariffFormOf, tariffSchema, type TariffForm } from '../tariffs/tariff-form';
 
 export interface MeterForm
   extends
     TariffForm,
-    Pick<Meter, 'utility' | 'name' | 'unit' | 'zoneCount' | 'zoneNames' | 'digitCapacity' | 'feeBasis' | 'heats'> {
+    Pick<
+      Meter,
+      'utility' | 'name' | 'unit' | 'zoneCount' | 'zoneNames' | 'digitCapacity' | 'pastFees' | 'feeBasis' | 'heats'
+    > {
   serial: string;
   fixedFee: string;
   /** Whether a changed fee corrects every reading, or starts on `feeFrom`. */
@@ -35,8 +39,9 @@ export interface MeterForm
 }
 
 export interface MeterFormResult {
-  meter: Omit<Fields<'meter'>, 'householdId' | 'archived' | 'createdAt'>;
-  tariff: TariffFields | null;
+  fields: Omit<NewFields<'meter'>, 'householdId'>;
+  feeFrom: Day | null;
+  tariff: TariffTerms | null;
 }
 
 export const presetOf = (utility: Utility): Pick<MeterForm, 'name' | 'unit' | 'digitCapacity'> => ({
@@ -57,6 +62,7 @@ export function meterFormOf(meter: Meter | undefined, today: Day): MeterForm {
     zoneCount: meter?.zoneCount ?? 1,
     zoneNames: Array.from({ length: MAX_ZONES }, (_, zone) => usualZoneNames[zone] ?? ''),
     fixedFee: formatTyped(meter?.fixedFee ?? ''),
+    pastFees: [...(meter?.pastFees ?? [])].sort((a, b) => compareText(a.before, b.before)),
     feeBasis: meter?.feeBasis ?? null,
     heats: meter?.heats ?? null,
     feeForAll: false,
@@ -66,16 +72,14 @@ export function meterFormOf(meter: Meter | undefined, today: Day): MeterForm {
   };
 }
 
+/** The fee as it is typed so far. None while it is blank or not a number. */
+export const typedFee = (text: string): Decimal | null => optionalTypedNumber().safeParse(text).data ?? null;
+
 /** The rules depend on what is typed: how many zones there are, and whether a first tariff is given. */
-export function meterSchema(
-  typed: MeterForm,
-  ledger: Ledger | undefined,
-  opened: Meter | undefined,
-): z.ZodType<MeterFormResult, MeterForm> {
+export function meterSchema(typed: MeterForm, opened: Meter | undefined): z.ZodType<MeterFormResult, MeterForm> {
   const { shape } = meterTable.fields;
-  const shownValues = (ledger && lastSoundEntry(ledger)?.reading.values) ?? [];
-  const hasTariff = typed.tariff.zoneRates.slice(0, typed.zoneCount).some((rate) => rate.trim() !== '');
-  const keepsHistory = !typed.feeForAll && Boolean(ledger?.entries.length);
+  const hasTariff = typed.tariff.isItemised || typed.tariff.zoneRates.slice(0, typed.zoneCount).some(isTyped);
+  const asksFeeFrom = opened && !typed.feeForAll && !isSameFee(typedFee(typed.fixedFee), opened.fixedFee);
   return z
     .object({
       utility: shape.utility,
@@ -84,26 +88,19 @@ export function meterSchema(
       serial: trimmedOrNull(shape.serial),
       zoneCount: shape.zoneCount,
       zoneNames: z.array(trimmed(zoneNameSchema)),
-      digitCapacity: shape.digitCapacity.refine(
-        (digits) => shownValues.every((value) => fitsCounter(value, digits)),
-        t('meters.tooFewDigits'),
-      ),
-      fixedFee: optionalTypedNumber(),
+      digitCapacity: shape.digitCapacity,
+      // An itemised first tariff lists its own charges, and the fee's field is hidden.
+      fixedFee: typed.tariff.isItemised ? z.string().transform(() => null) : optionalTypedNumber(),
+      pastFees: z.array(shape.pastFees.element.extend({ before: typedDay })),
       feeBasis: shape.feeBasis,
       heats: shape.heats,
       feeForAll: z.boolean(),
-      feeFrom: keepsHistory ? daySchema : z.string(),
+      feeFrom: asksFeeFrom ? typedDay : z.string(),
       tariff: hasTariff ? tariffSchema(typed.zoneCount) : z.custom<TariffForm['tariff']>().transform(() => null),
     })
-    .transform(({ tariff, feeFrom, feeForAll, fixedFee, zoneNames, ...fields }): MeterFormResult => {
-      const history = { fixedFee: opened?.fixedFee ?? null, pastFees: opened?.pastFees ?? [] };
-      const fees =
-        fixedFee === history.fixedFee && !feeForAll
-          ? history
-          : changeFee(history, fixedFee, keepsHistory ? feeFrom : null);
-      return {
-        tariff,
-        meter: { ...fields, ...fees, zoneNames: fields.zoneCount > 1 ? zoneNames.slice(0, fields.zoneCount) : [] },
-      };
-    });
+    .transform(({ tariff, feeFrom, feeForAll, zoneNames, ...fields }): MeterFormResult => ({
+      tariff,
+      feeFrom: feeForAll ? null : feeFrom,
+      fields: { ...fields, zoneNames: fields.zoneCount > 1 ? zoneNames.slice(0, fields.zoneCount) : [] },
+    }));
 }

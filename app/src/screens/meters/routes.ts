@@ -1,7 +1,7 @@
 import type { Routes } from '@/navigation/routes';
+import { TariffEditorScreen } from '../tariffs/TariffEditor.screen';
 import { HouseholdEditorScreen } from './HouseholdEditor.screen';
 import { MeterEditorScreen } from './MeterEditor.screen';
-import { TariffEditorScreen } from './TariffEditor.screen';
 
 declare module '@/navigation/routes' {
   interface ScreenParams {

@@ -1,38 +1,39 @@
-import { FEE_BASES, toFixed, type Ledger } from '@meters/core';
+import { FEE_BASES, isSameFee, tariffOn, toFixed, type Decimal, type Ledger, type Meter } from '@meters/core';
 import type { ReactElement } from 'react';
-import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { Field } from '@/components/fields/Field';
 import { MomentField } from '@/components/fields/MomentField';
 import { NumberField } from '@/components/fields/NumberField';
 import { Segmented } from '@/components/fields/Segmented';
-import { Muted } from '@/components/Text';
-import { formatDay, formatRate } from '@/lib/format';
+import { formatRate } from '@/lib/format';
+import { today } from '@/lib/today';
 import { useCurrency } from '@/stores/currency';
-import type { MeterForm } from '../meter-form';
+import { typedFee, type MeterForm } from '../meter-form';
 
-export function FeeCard({ ledger }: { ledger: Ledger | undefined }): ReactElement {
+export function FeeCard({ ledger, opened }: { ledger: Ledger | undefined; opened: Meter | undefined }): ReactElement {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<MeterForm>();
-  const [fixedFee, feeBasis, feeForAll] = useWatch({ control, name: ['fixedFee', 'feeBasis', 'feeForAll'] });
-  const feeChanged = useFormState({ control, name: 'fixedFee' }).dirtyFields.fixedFee;
-  const pastFees = ledger?.meter.pastFees ?? [];
+  const [fixedFee, feeBasis, feeForAll, pastFees] = useWatch({
+    control,
+    name: ['fixedFee', 'feeBasis', 'feeForAll', 'pastFees'],
+  });
+  const currency = useCurrency();
+  const storedFee = opened?.fixedFee ?? null;
+  const feeChanged = !isSameFee(typedFee(fixedFee), storedFee);
+  const isUnused = ledger && tariffOn(ledger, today())?.lines;
+  const format = (fee: Decimal | null): string => formatRate(toFixed(fee ?? '0'), currency);
   return (
     <Card>
       <NumberField
         control={control}
         name="fixedFee"
         label={t('meters.fee.label')}
-        suffix={useCurrency()}
-        hint={t('meters.fee.hint')}
+        suffix={currency}
+        hint={t(isUnused ? 'meters.fee.unused' : 'meters.fee.hint')}
       />
-      {pastFees.map(({ before, fee }) => (
-        <Muted key={before} className="px-1">
-          {t('meters.fee.past', { day: formatDay(before), fee: formatRate(toFixed(fee ?? '0')) })}
-        </Muted>
-      ))}
-      {(feeChanged || feeForAll) && Boolean(ledger?.entries.length) && (
+      {feeChanged && Boolean(ledger?.entries.length) && (
         <>
           <Field label={t('meters.fee.when')}>
             <Segmented
@@ -55,6 +56,18 @@ export function FeeCard({ ledger }: { ledger: Ledger | undefined }): ReactElemen
           )}
         </>
       )}
+      {pastFees.map(({ fee }, index) => {
+        const next = pastFees[index + 1];
+        return (
+          <MomentField
+            key={index}
+            control={control}
+            name={`pastFees.${index}.before`}
+            label={t('meters.fee.since', { fee: format(next ? next.fee : storedFee) })}
+            hint={t('meters.fee.past', { fee: format(fee) })}
+          />
+        );
+      })}
       {(fixedFee !== '' || pastFees.length > 0) && (
         <Field label={t('meters.fee.basis')} hint={t(`meters.fee.basisHint.${feeBasis ?? 'open'}`)}>
           <Segmented

@@ -1,29 +1,19 @@
-import { deletionOf, update, type Ledger } from '@meters/core';
+import { archiveMeter, deleteMeter, type Meter } from '@meters/core';
 import Archive from 'lucide-react-native/icons/archive';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirmDeletion } from '@/components/feedback/ask';
-import { save } from '@/components/feedback/save';
+import { useCommand } from '@/components/commands/useCommand';
 import { ListRow, ListSection, SwitchRow } from '@/components/List';
-import { currentStore } from '@/stores/scope';
+import { deletionWording } from '../wording';
 
-export function MeterActions({
-  ledger: { meter, entries },
-  onDeleted,
-}: {
-  ledger: Ledger;
-  onDeleted: () => void;
-}): ReactElement {
+export function MeterActions({ meter, onDeleted }: { meter: Meter; onDeleted: () => void }): ReactElement {
   const { t } = useTranslation();
+  const run = useCommand();
 
   async function remove(): Promise<void> {
-    const text = t('meters.deleteText', { readings: t('meters.readingCount', { count: entries.length }) });
-    if (!(await confirmDeletion(t('meters.deleteTitle', { name: meter.name }), text))) return;
-    if (
-      await save(deletionOf(currentStore().records, 'meter', meter.id), { done: t('meters.deleted'), undoable: true })
-    )
-      onDeleted();
+    const questions = deletionWording('meter', meter.name);
+    if (await run(deleteMeter, meter.id, { done: t('meters.deleted'), questions })) onDeleted();
   }
 
   return (
@@ -33,7 +23,7 @@ export function MeterActions({
         title={t('meters.archived')}
         description={t('meters.archivedHint')}
         checked={meter.archived}
-        onChange={(archived) => save([update('meter', meter, { archived })], { done: t('common.saved') })}
+        onChange={(archived) => run(archiveMeter, { meter, archived }, { done: t('common.saved') })}
       />
       <ListRow danger icon={Trash} title={t('meters.delete')} onPress={remove} />
     </ListSection>

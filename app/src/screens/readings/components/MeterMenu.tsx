@@ -36,7 +36,7 @@ export function MeterMenu({ ledger }: { ledger: Ledger }): ReactElement {
       <Sheet open={open} onClose={close} title={name}>
         <ListSection className="bg-fill">
           <ListRow icon={Pencil} title={t('meters.edit')} onPress={() => edit('MeterEditor')} />
-          <ListRow icon={Tag} title={t('meters.tariff.add')} onPress={() => edit('TariffEditor')} />
+          <ListRow icon={Tag} title={t('tariffs.add')} onPress={() => edit('TariffEditor')} />
         </ListSection>
         <MeterCsvSection ledger={ledger} onLeave={close} />
       </Sheet>

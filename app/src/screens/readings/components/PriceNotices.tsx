@@ -34,7 +34,7 @@ export function PriceNotices({
     return (
       <Notice
         text={t('readings.noPrice', { day: formatDay(day) })}
-        actions={[{ label: t('meters.tariff.add'), onPress: () => open('TariffEditor', { validFrom: day }) }]}
+        actions={[{ label: t('tariffs.add'), onPress: () => open('TariffEditor', { validFrom: day }) }]}
       />
     );
   }

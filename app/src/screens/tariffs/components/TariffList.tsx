@@ -1,4 +1,4 @@
-import { tariffOn, toFixed, type Ledger } from '@meters/core';
+import { tariffOn, tariffProblem, toFixed, type Ledger } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -21,26 +21,25 @@ export function TariffList({ ledger }: { ledger: Ledger }): ReactElement {
   const current = tariffOn(ledger, useToday());
   const newestFirst = [...ledger.tariffs].reverse();
   return (
-    <ListSection title={t('meters.tariff.list')}>
-      <ListRow
-        icon={Plus}
-        title={t('meters.tariff.add')}
-        onPress={() => navigation.navigate('TariffEditor', { meterId })}
-      />
-      {newestFirst.map(({ id, validFrom, zoneRates }, index) => {
+    <ListSection title={t('tariffs.list')}>
+      <ListRow icon={Plus} title={t('tariffs.add')} onPress={() => navigation.navigate('TariffEditor', { meterId })} />
+      {newestFirst.map((tariff, index) => {
+        const { id, validFrom, zoneRates, lines } = tariff;
         const isReplaced = newestFirst[index - 1]?.validFrom === validFrom;
         const isCurrent = id === current?.id;
-        const state = zoneRates.length !== zoneCount ? 'wrongZones' : isReplaced ? 'replaced' : 'from';
+        const problem = tariffProblem(tariff, zoneCount);
+        const rates = zoneRates.map((rate) => formatRate(toFixed(rate), currency)).join(' / ');
         return (
           <ListRow
             key={id}
-            title={`${zoneRates.map((rate) => formatRate(toFixed(rate))).join(' / ')} ${currency}/${unit}`}
-            description={t(`meters.tariff.${state}`, { day: formatDay(validFrom) })}
-            value={isCurrent && isCramped ? t('meters.tariff.current') : undefined}
+            title={lines ? t('tariffs.lineCount', { count: lines.length }) : `${rates} ${currency}/${unit}`}
+            description={t(isReplaced ? 'tariffs.replaced' : 'tariffs.from', { day: formatDay(validFrom) })}
+            warning={problem && t(`tariffs.problem.${problem.cause}`)}
+            value={isCurrent && isCramped ? t('tariffs.current') : undefined}
             trailing={
               <View className="flex-row items-center gap-2">
                 <UnsyncedMark table="tariff" id={id} />
-                {isCurrent && !isCramped && <Badge tone="link" label={t('meters.tariff.current')} />}
+                {isCurrent && !isCramped && <Badge tone="link" label={t('tariffs.current')} />}
               </View>
             }
             onPress={() => navigation.navigate('TariffEditor', { meterId, tariffId: id })}

@@ -1,0 +1,77 @@
+import { ONE, toDecimal, type Day, type Rounding } from '@meters/core';
+import { t } from 'i18next';
+import { currencyDigits, formatTyped } from '@/lib/format';
+import { blankLine, isTyped, stepsWith, type LineForm } from './line-form';
+import type { TariffMeter, TypedTariff } from './tariff-form';
+
+export type BillShape = 'daily' | 'monthly' | 'yearly' | 'steps' | 'gas' | 'water';
+
+export const countsGasByVolume = ({ utility, unit }: TariffMeter): boolean => utility === 'gas' && !/wh/i.test(unit);
+
+/** The common bills of a meter's utility, its own first. */
+export function shapesFor(meter: TariffMeter): BillShape[] {
+  const own: BillShape[] = countsGasByVolume(meter) ? ['gas'] : meter.utility.endsWith('water') ? ['water'] : [];
+  return [...own, 'daily', 'monthly', 'yearly', 'steps'];
+}
+
+const toSmallestUnit = (currency: string): Rounding => ({
+  mode: 'half-up',
+  step: toDecimal(ONE / 10n ** BigInt(currencyDigits(currency))),
+});
+
+/** The plain form as the lines of a common bill. It has no prices but those that the user already gave. */
+export function withShape(
+  typed: TypedTariff,
+  shape: BillShape,
+  meter: TariffMeter,
+  currency: string,
+  billedOn: Day,
+): TypedTariff {
+  const rates = typed.zoneRates.slice(0, meter.zoneCount);
+  // British bills quote pence, and a standing charge by the day.
+  const isBritish = currency === 'GBP';
+  const isDaily = shape === 'daily' || (shape === 'gas' && isBritish);
+  const per = isDaily ? 'day' : shape === 'yearly' ? 'year' : 'month';
+  const keepsRates = shape !== 'gas' && shape !== 'steps' && rates.some(isTyped);
+
+  const byZone = rates.map((price, zone) => ({
+    zones: rates.length > 1 ? [zone] : null,
+    steps: stepsWith(keepsRates ? { price } : {}),
+  }));
+  const fee = per === 'month' ? formatTyped(meter.fixedFee ?? '') : '';
+  const lines: Partial<LineForm>[] = [
+    ...(shape === 'steps' ? [{ pricing: 'tiers' as const }] : byZone),
+    ...(shape === 'water' ? [{ name: t('tariffs.sewage') }] : []),
+    { kind: 'fixed', per, steps: stepsWith({ price: fee }) },
+    { kind: 'percent' },
+  ];
+  return {
+    ...typed,
+    isItemised: true,
+    lines: lines.map((line, index) => blankLine(index, line)),
+    inCents: isBritish && !keepsRates,
+    cycle: { months: shape === 'yearly' ? 12 : 1, billedOn },
+    converts: shape === 'gas',
+    billedUnit: countsGasByVolume(meter) ? 'kWh' : '',
+    lineRounding: toSmallestUnit(currency),
+    totalRounding: toSmallestUnit(currency),
+  };
+}
+
+/** What "Add a line" offers. */
+export const NEW_LINES = {
+  unit: {},
+  steps: { pricing: 'tiers' },
+  fixed: { kind: 'fixed' },
+  tax: { kind: 'percent' },
+  discount: { kind: 'percent', isCredit: true },
+  minimum: { kind: 'minimum' },
+} satisfies Record<string, Partial<LineForm>>;
+
+export type NewLine = keyof typeof NEW_LINES;
+
+/** Tax is nearly always on all of a bill, so anything but another tax goes above the taxes at its end. */
+export function placeFor(added: NewLine, lines: readonly LineForm[]): number {
+  if (added === 'tax') return lines.length;
+  return Math.max(0, ...lines.map(({ kind, isCredit }, index) => (kind === 'percent' && !isCredit ? 0 : index + 1)));
+}
