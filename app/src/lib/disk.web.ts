@@ -22,8 +22,6 @@ const rewrite = (log: Log, pages: string[]): Promise<unknown> => Promise.all([lo
 
 export async function openDisk(name: string): Promise<Disk> {
   const database = await openDB(`meters-${name}`, 1, { upgrade: (created) => created.createObjectStore(RECORDS) });
-  // Absent on plain http, where the browser offers no such promise.
-  void navigator.storage?.persist();
   const openLog = (): Log => database.transaction(RECORDS, 'readwrite', { durability: 'strict' }).store;
 
   return {

@@ -4,6 +4,7 @@ import { createURL } from 'expo-linking';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { accountRoutes } from '@/screens/account/routes';
+import { backupRoutes } from '@/screens/backup/routes';
 import { csvRoutes } from '@/screens/csv/routes';
 import { meterRoutes } from '@/screens/meters/routes';
 import { notebookRoutes } from '@/screens/notebook/routes';
@@ -37,6 +38,7 @@ const ROUTES = Object.entries({
   ...reminderRoutes,
   ...notebookRoutes,
   ...csvRoutes,
+  ...backupRoutes,
   ...settingsRoutes,
   ...accountRoutes,
 } satisfies Routes) as [keyof StackParams, NonNullable<Routes[keyof StackParams]>][];

@@ -1,4 +1,5 @@
 import { account } from './account';
+import { backup } from './backup';
 import { bill } from './bill';
 import { common } from './common';
 import { csv } from './csv';
@@ -18,6 +19,7 @@ import { templates } from './templates';
 
 export const en = {
   account,
+  backup,
   bill,
   common,
   csv,

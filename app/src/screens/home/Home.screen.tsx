@@ -9,6 +9,7 @@ import { TabLayout } from '@/layouts/Tab.layout';
 import { useHousehold, useHouseholdLedgers } from '@/stores/household';
 import { AccountNotice } from '../account/components/AccountNotice';
 import { SignedOutNotice } from '../account/components/SignedOutNotice';
+import { OneCopyNotice } from '../backup/components/OneCopyNotice';
 import { SetAsideNotice } from '../settings/components/SetAsideNotice';
 import { ActionTiles } from './components/ActionTiles';
 import { ArchivedMeters } from './components/ArchivedMeters';
@@ -34,6 +35,7 @@ export function HomeScreen(): ReactElement {
       <AccountNotice />
       <SetAsideNotice dismissible />
       <SampleNotice />
+      <OneCopyNotice urgent />
       {!household && <SignedOutNotice />}
       {!household && <Welcome />}
       {household && active.length === 0 && (
@@ -51,6 +53,7 @@ export function HomeScreen(): ReactElement {
         <MeterCard key={ledger.meter.id} ledger={ledger} />
       ))}
       <ArchivedMeters ledgers={ledgers.filter(({ meter }) => meter.archived)} />
+      <OneCopyNotice />
     </TabLayout>
   );
 }

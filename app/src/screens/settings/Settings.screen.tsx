@@ -10,6 +10,7 @@ import { APP_VERSION } from '@/lib/app-version';
 import { useDefaultCurrency } from '@/stores/currency';
 import { AccountSection } from '../account/components/AccountSection';
 import { SupportSection } from '../account/components/SupportSection';
+import { BackupRow } from '../backup/components/BackupRow';
 import { RemindersSection } from '../reminders/components/RemindersSection';
 import { SetAsideNotice } from './components/SetAsideNotice';
 
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactElement {
           value={currency}
           onChange={(chosen) => run(setDefaultCurrency, chosen, { done: t('common.saved') })}
         />
+        <BackupRow />
       </ListSection>
       <RemindersSection />
       <SupportSection />

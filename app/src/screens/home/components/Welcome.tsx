@@ -15,6 +15,7 @@ export function Welcome(): ReactElement {
       <Button label={t('home.welcome.create')} onPress={() => navigation.navigate('HouseholdEditor')} />
       <Button label={t('home.welcome.sample')} variant="secondary" onPress={() => showSample(true)} />
       <SignInOffer />
+      <Button label={t('backup.restore.title')} variant="ghost" onPress={() => navigation.navigate('Backup')} />
     </EmptyState>
   );
 }

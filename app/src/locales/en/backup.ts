@@ -1,0 +1,76 @@
+export const backup = {
+  title: 'Backup',
+  last: 'Last backup: {{day}}',
+  none: 'No backup yet',
+  save: {
+    title: 'Keep a copy',
+    text: 'One file holds all your readings, payments, notes, photos and PDFs. It has no password, so keep it somewhere private, away from this device.',
+    button: 'Save a backup',
+  },
+  saving: 'Making the backup',
+  restoring: 'Restoring the backup',
+  stay: 'Keep this screen open until it is done.',
+  done: 'Backup saved',
+  incomplete: {
+    title_one: '{{count, number}} photo or PDF is not on this device',
+    title_other: '{{count, number}} photos or PDFs are not on this device',
+    text: 'For a whole backup, go online, let your other devices sync, and try again.',
+    yes: 'Save the rest',
+  },
+  saved: {
+    title: 'Did you save the backup?',
+    text: 'The app cannot see what you did with the file.',
+    yes: 'I saved it',
+  },
+  restore: {
+    title: 'Restore a backup',
+    text: 'You see what the file holds before anything changes.',
+    choose: 'Choose a backup file',
+    button: 'Restore',
+  },
+  restored: 'Backup restored',
+  made: 'Made {{when}}',
+  holds: 'In this backup',
+  kinds: {
+    household: 'Households',
+    meter: 'Meters',
+    reading: 'Readings',
+    payment: 'Payments',
+    note: 'Notes',
+    attachment: 'Photos and PDFs',
+    other: 'Tariffs, reminders and the like',
+  },
+  counted: '{{label}}: {{number}}',
+  merges: 'It is added to what this device has. Where the two differ, the later change stays.',
+  nothingNew: 'This device already has every entry of this backup. Restoring adds only photos that are missing here.',
+  bringBack: 'Bring back what was deleted since',
+  going: 'Deleted before this backup, so deleted here too',
+  currencies:
+    'The backup is in {{inBackup}} and this device in {{onDevice}}. Nothing is converted: all amounts will show in {{kept}}, which you can change in Settings.',
+  failed: { save: 'No backup was made', open: 'Nothing was restored', restore: 'The backup was not restored' },
+  problem: {
+    'not-a-backup': 'This file is not a backup of this app. Look for a zip file named “Meters backup”.',
+    damaged: 'This file is damaged or incomplete. Copy or download it again, or choose an earlier backup.',
+    newer: 'This backup was made by a newer version of the app. Update the app first.',
+    'too-large':
+      'A backup holds at most {{gigabytes}} GB unpacked, of which {{megabytes}} MB can be readings and notes. This one is larger.',
+    offline: 'This needs a part of the app that has not been downloaded yet. Go online and try again.',
+    unexpected: 'The file could not be read or written. Try again, or contact support.',
+  },
+  oneCopy: {
+    none: {
+      title: 'Your data is only on this device',
+      text: 'Save a backup or sign in, in case it is lost or replaced.',
+    },
+    eviction: {
+      title: 'This browser may erase your data',
+      text: 'It holds the only copy. Save a backup, or sign in.',
+    },
+    expiry: {
+      title: 'This browser may erase your data after a week unused',
+      text: 'It holds the only copy. On the Home Screen the app keeps its data, but starts empty: save a backup here first, and restore it there.',
+    },
+    backUp: 'Back up now',
+    later: 'Remind me later',
+  },
+} as const;
