@@ -28,6 +28,8 @@ services:
       PGPASSWORD: ${POSTGRES_PASSWORD}
       PUBLIC_URL: https://${DOMAIN:?Set DOMAIN in .env}
       TRUSTED_PROXIES: 1
+      # Left empty, the server takes one account and no more.
+      REGISTRATION: ${REGISTRATION:-}
       SMTP_URL: ${SMTP_URL:-}
       MAIL_FROM: ${MAIL_FROM:-}
       SUPPORT_EMAIL: ${SUPPORT_EMAIL:-}

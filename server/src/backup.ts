@@ -78,7 +78,7 @@ async function prepare(source: string, draft: string): Promise<void> {
     db = openSqlite(join(draft, DATA.database));
     const { rows } = await sql<{ integrity_check: string }>`pragma integrity_check(1)`.execute(db);
     if (rows[0]?.integrity_check !== 'ok') throw new Error(rows[0]?.integrity_check);
-    // Before migrating, so that an empty file fails here and does not pass for a server with no accounts.
+    // This comes before migrating, so that an empty file fails here and does not pass for a server with no accounts.
     await beginEpoch(db);
     await migrate(db);
     await checkpoint(db);
@@ -108,7 +108,7 @@ export async function restore(settings: Settings, source: string): Promise<strin
   const unlock = await lockDataFolder(DATA_DIR);
   try {
     await prepare(source, draft);
-    // No server starts while this exists, so none can take half a folder for a new one.
+    // No server starts while this marker exists, or it would mistake a half-restored folder for a new one.
     await makePrivateFolder(marker);
     move([...DATABASE_FILES, DATA.files], DATA_DIR, replaced);
     move([DATA.database, DATA.files], draft, DATA_DIR);

@@ -26,7 +26,7 @@ export interface Tables {
     json: string;
     json_bytes: number;
     deleted: 0 | 1;
-    /** Attachments only. */
+    /** An attachment's note, reading or payment, by which its photos are counted. Null in other tables. */
     owner_id: string | null;
     /** Set while the server holds an attachment's photo. */
     file_bytes: number | null;
@@ -37,7 +37,7 @@ export interface Tables {
     /** JSON, because PostgreSQL takes no NUL in text. */
     content: string;
     received_at: number;
-    /** Null once it has been mailed. */
+    /** When to try mailing it next. Null once it has been mailed. */
     mail_at: number | null;
   };
   /** Deleted accounts whose files may still be on the disk. */

@@ -12,7 +12,7 @@ export const allowAnyOrigin: MiddlewareHandler = cors({
 });
 
 export const protectPages: MiddlewareHandler = secureHeaders({
-  // The proxy that holds the certificate sends this.
+  // The server itself speaks plain HTTP, so this header is left to the proxy that holds the certificate.
   strictTransportSecurity: false,
   contentSecurityPolicy: {
     defaultSrc: ["'self'"],
@@ -26,7 +26,7 @@ export const protectPages: MiddlewareHandler = secureHeaders({
     fontSrc: ["'self'", 'data:'],
     // The app can be pointed at any server.
     connectSrc: ["'self'", 'https:', 'http:', 'blob:', 'data:'],
-    // Printing.
+    // A proof of payment is printed from a frame that holds it as a blob.
     frameSrc: ["'self'", 'blob:'],
     frameAncestors: ["'self'"],
     objectSrc: ["'none'"],

@@ -1,5 +1,12 @@
 import { existsSync } from 'node:fs';
-import { applyChange, MAX_PHOTOS_PER_OWNER, stampAfter, type StampedRow, type UploadFields } from '@meters/core';
+import {
+  applyChange,
+  DELETED_FOR_GOOD,
+  MAX_PHOTOS_PER_OWNER,
+  stampAfter,
+  type StampedRow,
+  type UploadFields,
+} from '@meters/core';
 import type { Database } from '../config/tables';
 import type { AccountFiles, FileKind } from './account-files';
 import { ApiError } from './api-error';
@@ -71,7 +78,8 @@ export class PhotoService {
   }
 
   /**
-   * Removes the files of attachments that the server has known as deleted for 30 days. A deleted owner is no reason:
+   * Removes the files of attachments that the server has known as deleted for 30 days, or that were
+   * deleted for good. A deleted owner is no reason:
    * other readings of the same payment still show the photo.
    */
   async purge(): Promise<void> {
@@ -80,7 +88,9 @@ export class PhotoService {
       .select(['user_id', 'json'])
       .where('file_bytes', 'is not', null)
       .where('deleted', '=', 1)
-      .where('stamp', '<', Date.now() - KEEP_DELETED_MS)
+      .where((where) =>
+        where('stamp', '<', Date.now() - KEEP_DELETED_MS).or('json', 'like', `%"deletedAt":"${DELETED_FOR_GOOD}"%`),
+      )
       .execute();
     for (const { user_id, json } of expired) {
       const row = JSON.parse(json) as StampedRow;
