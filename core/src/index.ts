@@ -1,5 +1,6 @@
 export * from './commands';
 export * from './csv';
+export * from './deleted';
 export * from './ledger';
 export * from './notes';
 export * from './payments';

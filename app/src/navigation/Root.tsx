@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { accountRoutes } from '@/screens/account/routes';
 import { backupRoutes } from '@/screens/backup/routes';
 import { csvRoutes } from '@/screens/csv/routes';
+import { deletedRoutes } from '@/screens/deleted/routes';
 import { meterRoutes } from '@/screens/meters/routes';
 import { notebookRoutes } from '@/screens/notebook/routes';
 import { paymentRoutes } from '@/screens/payments/routes';
@@ -40,6 +41,7 @@ const ROUTES = Object.entries({
   ...csvRoutes,
   ...backupRoutes,
   ...settingsRoutes,
+  ...deletedRoutes,
   ...accountRoutes,
 } satisfies Routes) as [keyof StackParams, NonNullable<Routes[keyof StackParams]>][];
 

@@ -3,6 +3,7 @@ import { backup } from './backup';
 import { bill } from './bill';
 import { common } from './common';
 import { csv } from './csv';
+import { deleted } from './deleted';
 import { home } from './home';
 import { meters } from './meters';
 import { notebook } from './notebook';
@@ -23,6 +24,7 @@ export const en = {
   bill,
   common,
   csv,
+  deleted,
   home,
   meters,
   notebook,

@@ -6,10 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { TabLayout } from '@/layouts/Tab.layout';
+import { useAccount } from '@/stores/account';
 import { useHousehold, useHouseholdLedgers } from '@/stores/household';
 import { AccountNotice } from '../account/components/AccountNotice';
 import { SignedOutNotice } from '../account/components/SignedOutNotice';
 import { OneCopyNotice } from '../backup/components/OneCopyNotice';
+import { HiddenWorkNotice } from '../deleted/components/HiddenWorkNotice';
 import { SetAsideNotice } from '../settings/components/SetAsideNotice';
 import { ActionTiles } from './components/ActionTiles';
 import { ArchivedMeters } from './components/ArchivedMeters';
@@ -24,6 +26,7 @@ const CARDS_IN_VIEW = 1;
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isSignedIn = useAccount() !== undefined;
   const household = useHousehold();
   const ledgers = useHouseholdLedgers();
   const active = ledgers.filter(({ meter }) => !meter.archived);
@@ -34,6 +37,7 @@ export function HomeScreen(): ReactElement {
     <TabLayout title={household ? <HouseholdSwitcher household={household} /> : t('home.title')}>
       <AccountNotice />
       <SetAsideNotice dismissible />
+      {isSignedIn && <HiddenWorkNotice />}
       <SampleNotice />
       <OneCopyNotice urgent />
       {!household && <SignedOutNotice />}

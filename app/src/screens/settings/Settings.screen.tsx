@@ -11,6 +11,7 @@ import { useDefaultCurrency } from '@/stores/currency';
 import { AccountSection } from '../account/components/AccountSection';
 import { SupportSection } from '../account/components/SupportSection';
 import { BackupRow } from '../backup/components/BackupRow';
+import { RecentlyDeletedRow } from '../deleted/components/RecentlyDeletedRow';
 import { RemindersSection } from '../reminders/components/RemindersSection';
 import { SetAsideNotice } from './components/SetAsideNotice';
 
@@ -28,6 +29,7 @@ export function SettingsScreen(): ReactElement {
           onChange={(chosen) => run(setDefaultCurrency, chosen, { done: t('common.saved') })}
         />
         <BackupRow />
+        <RecentlyDeletedRow />
       </ListSection>
       <RemindersSection />
       <SupportSection />

@@ -1,0 +1,79 @@
+import {
+  parentLinks,
+  toFixed,
+  type Deletion,
+  type FieldValues,
+  type Row,
+  type TableName,
+  type TableRow,
+} from '@meters/core';
+import { t } from 'i18next';
+import type { LucideIcon } from 'lucide-react-native';
+import Bell from 'lucide-react-native/icons/bell';
+import FileText from 'lucide-react-native/icons/file-text';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Hash from 'lucide-react-native/icons/hash';
+import House from 'lucide-react-native/icons/house';
+import Image from 'lucide-react-native/icons/image';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Tag from 'lucide-react-native/icons/tag';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { describeReading } from '@/components/meter-text';
+import { formatDay } from '@/lib/format';
+import type { MoneyFormat } from '@/stores/currency';
+import { currentStore } from '@/stores/scope';
+
+type ListedTable = Exclude<TableName, 'settings' | 'reminderTick'>;
+type ListedRow = Extract<TableRow, { table: ListedTable }>;
+
+interface Look<T extends TableName> {
+  icon: LucideIcon;
+  /** Empty where the row has nothing to be known by. */
+  name(row: Row<T>, money: MoneyFormat): string | null | undefined;
+}
+
+const LOOKS: { [T in ListedTable]: Look<T> } = {
+  household: { icon: House, name: ({ name }) => name },
+  meter: { icon: Gauge, name: ({ name }) => name },
+  tariff: { icon: Tag, name: ({ validFrom }) => t('deleted.tariffFrom', { day: formatDay(validFrom) }) },
+  reading: { icon: Hash, name: (reading) => describeReading(reading) },
+  payment: {
+    icon: Wallet,
+    name: ({ paidAmount }, money) => paidAmount && t('deleted.paymentOf', { amount: money(toFixed(paidAmount)) }),
+  },
+  note: { icon: NotebookPen, name: ({ title, body }) => title || body.trim().split('\n')[0]?.slice(0, 80) },
+  attachment: { icon: Image, name: ({ fileName }) => fileName },
+  reminder: { icon: Bell, name: ({ kind }) => t(`reminders.kinds.${kind}`) },
+  template: { icon: FileText, name: ({ name }) => name },
+};
+
+/** Some rows are only bookkeeping, which the user never saw. */
+export const isListed = (item: TableRow): item is ListedRow =>
+  item.table in LOOKS && (item.table !== 'payment' || item.row.paid);
+
+/** "1 meter · 12 readings · 3 photos" */
+export function countRows(items: readonly TableRow[]): string {
+  const counts = new Map<ListedTable, number>();
+  for (const { table } of items.filter(isListed)) counts.set(table, (counts.get(table) ?? 0) + 1);
+  return Array.from(counts, ([table, count]) => t(`deleted.count.${table}`, { count })).join(' · ');
+}
+
+export const nameOfRow = (item: TableRow, money: MoneyFormat): string =>
+  (isListed(item) && (LOOKS[item.table] as Look<ListedTable>).name(item.row, money)) || countRows([item]);
+
+export function nameOfDeletion({ chosen }: Deletion, money: MoneyFormat): string {
+  const alike = chosen.filter(({ table }) => table === chosen[0].table);
+  return alike.length === 1 ? nameOfRow(chosen[0], money) : countRows(alike);
+}
+
+export const iconOfDeletion = ({ chosen: [first] }: Deletion): LucideIcon | undefined =>
+  isListed(first) ? LOOKS[first.table].icon : undefined;
+
+/** The name of what the deleted rows belonged to, such as a reading's meter. */
+export function placeOfDeletion({ chosen: [first] }: Deletion, money: MoneyFormat): string | undefined {
+  const [parent] = parentLinks(first.table).flatMap(({ table, field }) => {
+    const row = currentStore().records.stored(table, String((first.row as FieldValues)[field]));
+    return row ? [{ table, row } as TableRow] : [];
+  });
+  return parent && nameOfRow(parent, money);
+}

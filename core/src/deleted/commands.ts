@@ -1,0 +1,107 @@
+import {
+  askUser,
+  defineCommand,
+  refuse,
+  reviewEdits,
+  type CommandContext,
+  type EffectsQuestion,
+  type FeeBasisQuestion,
+  type Plan,
+  type Question,
+  type ReadingQuestion,
+  type ReadingRefusal,
+  type Steps,
+} from '../commands';
+import { readingOn } from '../ledger';
+import type { Edit } from '../rows';
+import { MAX_PHOTOS_PER_OWNER, TABLES, type Fields, type TableName } from '../schemas';
+import type { Day } from '../values';
+import { allDeletions, keyOfDeletion, rowsOfDeletion, type Deletion, type TableRow } from './deletions';
+import { restoreReadings } from './restore-readings';
+
+export interface RestoreParentQuestion extends Question<'restore'> {
+  kind: 'restore-parent';
+  parent: TableRow;
+}
+
+export type RestoreRefusal = { kind: 'date-taken'; day: Day } | { kind: 'too-many-photos' };
+
+/** The text that "Delete for good" takes out of a row, since a deleted row itself stays on every device. */
+const BLANKED: { [T in TableName]?: Partial<Fields<T>> } = {
+  household: { addressLabel: null },
+  payment: { note: '' },
+  note: { title: '', body: '' },
+  attachment: { fileName: null },
+  template: { recipient: '', subject: null, body: '' },
+};
+
+const withAllNeeded = (deletion: Deletion): Deletion[] => [...[...deletion.needs].flatMap(withAllNeeded), deletion];
+
+function restoringEdit({ table, row: { id } }: TableRow): Edit {
+  const flag = TABLES[table].cascadeFlag;
+  return { table, id, deleted: false, ...(flag && { fields: { [flag]: false } }) };
+}
+
+/** Something else may have taken a deleted row's place since. */
+function* refuseTakenPlaces({ rows, view }: CommandContext, chosen: TableRow[]): Steps<never, RestoreRefusal, void> {
+  const photoCounts = new Map<string, number>();
+  for (const { table, row } of chosen) {
+    if (table === 'reading') {
+      const ledger = view.ledgers.get(row.meterId);
+      if (ledger && readingOn(ledger, row.takenOn)) yield* refuse({ kind: 'date-taken', day: row.takenOn });
+    } else if (table === 'attachment') {
+      const count = photoCounts.get(row.ownerId) ?? rows.liveWhere(table, 'ownerId', row.ownerId).length;
+      if (count >= MAX_PHOTOS_PER_OWNER) yield* refuse({ kind: 'too-many-photos' });
+      photoCounts.set(row.ownerId, count + 1);
+    }
+  }
+}
+
+type RestoringSteps = Steps<
+  RestoreParentQuestion | ReadingQuestion | FeeBasisQuestion | EffectsQuestion,
+  RestoreRefusal | ReadingRefusal,
+  Plan
+>;
+
+/** Brings back all that went in one deletion, and any parent without which it would stay out of sight. */
+export const restoreDeleted = defineCommand(function* (context, { key }: { key: string }): RestoringSteps {
+  const deletion = allDeletions(context.rows).find((one) => keyOfDeletion(one) === key);
+  if (!deletion) return { edits: [] };
+  const deletions = [...new Set(withAllNeeded(deletion))];
+  yield* refuseTakenPlaces(
+    context,
+    deletions.flatMap(({ chosen }) => chosen),
+  );
+  for (const { chosen } of deletions.slice(0, -1)) {
+    yield* askUser<RestoreParentQuestion>({ kind: 'restore-parent', choices: ['restore'], parent: chosen[0] });
+  }
+  const items = deletions.flatMap(({ chosen, children }) => chosen.concat(children));
+  const readingEdits = yield* restoreReadings(
+    context,
+    items.flatMap(({ table, row }) => (table === 'reading' ? row : [])),
+  );
+  return yield* reviewEdits(
+    context,
+    items
+      .filter(({ table }) => table !== 'reading')
+      .map(restoringEdit)
+      .concat(readingEdits),
+  );
+});
+
+/** Takes a deletion out of "Recently deleted" on every device, with those that could come back only through it. */
+export const deleteForGood = defineCommand(function* ({ rows }, { key }: { key: string }) {
+  const going = allDeletions(rows).filter((one) => withAllNeeded(one).some((needed) => keyOfDeletion(needed) === key));
+  const items = going.flatMap(rowsOfDeletion);
+  const photos = items.filter(({ table }) => table === 'attachment').length;
+  yield* askUser({ kind: 'delete-for-good', choices: ['delete'], photos });
+  return {
+    edits: items.map(({ table, row }): Edit => ({
+      table,
+      id: row.id,
+      fields: BLANKED[table],
+      deleted: true,
+      forGood: true,
+    })),
+  };
+});

@@ -1,0 +1,108 @@
+import { DELETED_FOR_GOOD, isShown, parentLinks, type RowReader } from '../rows';
+import { TABLE_NAMES, TABLES, type FieldValues, type Row, type TableName, type Timestamp } from '../schemas';
+import { compareText } from '../values';
+
+export const RESTORABLE_DAYS = 30;
+export const RESTORABLE_MS = RESTORABLE_DAYS * 24 * 3_600_000;
+
+/** Format 1 read the clock anew for each row of one deletion, so a child's time can be this far after its parent's. */
+const CASCADE_MS = 60_000;
+
+export type TableRow = { [T in TableName]: { table: T; row: Row<T> } }[TableName];
+
+/** All that went in one save. */
+export interface Deletion {
+  deletedAt: Timestamp;
+  /** The rows that the user deleted, parents' tables first. The first one names the deletion. */
+  chosen: [TableRow, ...TableRow[]];
+  /** The rows that were deleted because their parent was. */
+  children: TableRow[];
+  /** Rows under these that the deleting device did not know of. They are live, but out of sight. */
+  hidden: TableRow[];
+  /** Other deletions that took a parent of the chosen rows, which cannot show again without it. */
+  needs: Set<Deletion>;
+}
+
+export const isRestorable = (deletedAt: Timestamp, nowMs: number): boolean =>
+  nowMs - Date.parse(deletedAt) < RESTORABLE_MS;
+
+export const keyOfDeletion = ({ chosen: [{ table, row }] }: Deletion): string => `${table}/${row.id}`;
+
+export const rowsOfDeletion = ({ chosen, children, hidden }: Deletion): TableRow[] => chosen.concat(children, hidden);
+
+interface GoneRow {
+  row: Row<TableName>;
+  deletion: Deletion;
+}
+
+const valueOf = (row: FieldValues, field: string): unknown => row[field];
+
+/** Gives the parents, among the rows that are gone, of any row of one table. */
+function goneParentsFinder(table: TableName, gone: Map<TableName, GoneRow[]>): (row: FieldValues) => GoneRow[] {
+  const lookups = parentLinks(table).flatMap(({ field, table: parentTable, key = 'id' }) => {
+    const byValue = new Map<unknown, GoneRow>();
+    for (const parent of gone.get(parentTable) ?? []) {
+      const value = valueOf(parent.row, key);
+      const other = byValue.get(value);
+      if (value !== null && (!other || byLatest(parent.deletion, other.deletion) < 0)) byValue.set(value, parent);
+    }
+    return byValue.size > 0 ? [{ field, byValue }] : [];
+  });
+  return (row) => lookups.flatMap(({ field, byValue }) => byValue.get(row[field]) ?? []);
+}
+
+const byLatest = (a: Deletion, b: Deletion): number => compareText(b.deletedAt, a.deletedAt);
+
+function wentWith({ table, row }: TableRow, parent: GoneRow): boolean {
+  const flag = TABLES[table].cascadeFlag;
+  const delay = Date.parse(row.deletedAt ?? '') - Date.parse(parent.deletion.deletedAt);
+  return (delay >= 0 && delay <= CASCADE_MS) || (flag !== undefined && valueOf(row, flag) === true);
+}
+
+/** Every deletion, however old, the latest first. It reads each row once, and knows tables only by their parents. */
+export function allDeletions(rows: RowReader): Deletion[] {
+  const deletions = new Map<string, Deletion>();
+  const gone = new Map<TableName, GoneRow[]>();
+
+  function addChosen(item: TableRow, deletedAt: Timestamp): Deletion {
+    // All that is deleted for good has one time, which says nothing about what went together.
+    const key = deletedAt === DELETED_FOR_GOOD ? `${item.table}/${item.row.id}` : deletedAt;
+    const known = deletions.get(key);
+    known?.chosen.push(item);
+    const deletion = known ?? { deletedAt, chosen: [item], children: [], hidden: [], needs: new Set() };
+    deletions.set(key, deletion);
+    return deletion;
+  }
+
+  /** `parent` is the last of the row's parents to have gone, if any has. */
+  function assign(item: TableRow, parent: GoneRow | undefined): Deletion | undefined {
+    const { table, row } = item;
+    const hasNoOther = parent && !isShown(rows, table, { ...row, deletedAt: null });
+    if (row.deletedAt === null) {
+      if (hasNoOther) parent.deletion.hidden.push(item);
+      return hasNoOther ? parent.deletion : undefined;
+    }
+    if (parent && wentWith(item, parent)) {
+      parent.deletion.children.push(item);
+      return parent.deletion;
+    }
+    const deletion = addChosen(item, row.deletedAt);
+    if (hasNoOther) deletion.needs.add(parent.deletion);
+    return deletion;
+  }
+
+  for (const table of TABLE_NAMES) {
+    const goneParentsOf = goneParentsFinder(table, gone);
+    const goneHere: GoneRow[] = [];
+    for (const row of rows.allStored(table)) {
+      const [parent] = goneParentsOf(row).sort((a, b) => byLatest(a.deletion, b.deletion));
+      const deletion = (parent || row.deletedAt !== null) && assign({ table, row } as TableRow, parent);
+      if (deletion) goneHere.push({ row, deletion });
+    }
+    gone.set(table, goneHere);
+  }
+  return [...deletions.values()].sort(byLatest);
+}
+
+export const recentDeletions = (rows: RowReader, nowMs: number): Deletion[] =>
+  allDeletions(rows).filter(({ deletedAt }) => isRestorable(deletedAt, nowMs));
