@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { insert, SETTINGS_ID } from '@meters/core';
+import { splitPayment } from '../../core/test/split-payment';
 
 const toValues = (values) => [values].flat().map(String);
 
 /**
  * The edits that store a household, for `startApp` in Jest and in the browser.
  * A meter takes its own fields, plus `tariffs: { validFrom: rates }` and `readings: { takenOn: values | fields }`.
+ * A reading with `paid` gets a payment under its own id.
  */
 export function home(meters = [], { name = 'Flat', id: householdId = randomUUID(), currency = 'USD' } = {}) {
   return [
@@ -25,13 +27,17 @@ export function home(meters = [], { name = 'Flat', id: householdId = randomUUID(
       ...Object.entries(tariffs).map(([validFrom, rates]) =>
         insert('tariff', randomUUID(), { meterId, validFrom, zoneRates: toValues(rates) }),
       ),
-      ...Object.entries(readings).map(([takenOn, reading]) => {
+      ...Object.entries(readings).flatMap(([takenOn, reading]) => {
         const {
           id = randomUUID(),
           values,
           ...rest
         } = typeof reading === 'object' && !Array.isArray(reading) ? reading : { values: reading };
-        return insert('reading', id, { meterId, takenOn, values: toValues(values), ...rest });
+        const { reading: own, payment } = splitPayment(rest);
+        return [
+          insert('reading', id, { meterId, takenOn, values: toValues(values), ...own }),
+          ...(payment ? [insert('payment', id, { meterId, readingId: id, ...payment })] : []),
+        ];
       }),
     ]),
   ];

@@ -8,6 +8,7 @@ import {
   toDecimal,
   toMoney,
 } from '../src';
+import { splitPayment } from './split-payment';
 
 /** Builds a ledger from only the fields that a test cares about. */
 export function ledgerOf({ meter = {}, tariffs = [], readings = [] }) {
@@ -19,13 +20,16 @@ export function ledgerOf({ meter = {}, tariffs = [], readings = [] }) {
     zoneCount: 1,
     digitCapacity: 6,
   };
-  return buildLedger(
+  const rows = readings.map((reading, index) => splitPayment({ id: `reading-${index}`, meterId: 'meter', ...reading }));
+  const ledger = buildLedger(
     makeRow('meter', meter.id ?? 'meter', { ...meterDefaults, ...meter }),
     tariffs.map((tariff, index) => makeRow('tariff', tariff.id ?? `tariff-${index}`, { meterId: 'meter', ...tariff })),
-    readings.map((reading, index) =>
-      makeRow('reading', reading.id ?? `reading-${index}`, { meterId: 'meter', ...reading }),
-    ),
+    rows.map(({ reading }) => makeRow('reading', reading.id, reading)),
   );
+  const payments = rows.flatMap(({ reading: { id, meterId }, payment }) =>
+    payment ? makeRow('payment', id, { meterId, readingId: id, ...payment }) : [],
+  );
+  return payments.length > 0 ? { ...ledger, payments } : ledger;
 }
 
 const byMonth = (subject, counting, print) =>

@@ -24,15 +24,15 @@ export const importedReadings = ({ entries }: Ledger, last: LastImport | undefin
 
 /** The edits that take an import back. A row that has been edited since keeps its edit. */
 export function importUndoEdits(records: RecordReader, ledger: Ledger, last: LastImport): Edit[] {
-  const photoHolders = new Set(records.allLive('attachment').flatMap(({ ownerId, paymentId }) => [ownerId, paymentId]));
-  const hasPhotos = ({ id, paymentId }: Reading): boolean =>
-    photoHolders.has(id) || (paymentId !== null && photoHolders.has(paymentId));
+  const readingIds = importedReadings(ledger, last).map(({ id }) => id);
+  // An import in format 1 left its payments under the readings' own ids.
+  const paymentIds = readingIds
+    .flatMap((id) => records.liveWhere('payment', 'readingId', id))
+    .filter(({ id, readingId, createdAt }) => id === readingId || createdAt === last.enteredAt)
+    .map(({ id }) => id);
   return [
-    ...importedReadings(ledger, last).flatMap((reading): Edit[] =>
-      hasPhotos(reading)
-        ? deletionOf(records, 'reading', reading.id)
-        : [{ table: 'reading', id: reading.id, deleted: true }],
-    ),
+    ...deletionOf(records, 'reading', readingIds),
+    ...deletionOf(records, 'payment', paymentIds),
     ...last.reverts
       .filter(({ edit, updatedAt }) => records.live(edit.table, edit.id)?.updatedAt === updatedAt)
       .map(({ edit }) => edit),

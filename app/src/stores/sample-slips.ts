@@ -1,4 +1,12 @@
-import { listPayments, makeRow, toMoney, type Attachment, type Ledger, type Payment } from '@meters/core';
+import {
+  listPayments,
+  makeRow,
+  receiptHolder,
+  toMoney,
+  type Attachment,
+  type Ledger,
+  type Payment,
+} from '@meters/core';
 import { SLIP, slipSize } from '@/lib/photos/slip-layout';
 
 /** Counted back from the latest payment. The gap shows what a payment without a receipt looks like. */
@@ -35,9 +43,8 @@ export const sampleSlips = (ledgers: readonly Ledger[]): SampleSlip[] =>
     .filter((_, index) => PAYMENTS_WITH_RECEIPTS.includes(index))
     .map((payment) => {
       const lines = linesOf(payment);
-      const { id: ownerId, paymentId } = payment.parts[0].entry.reading;
       // The id names the file, so it changes with what is printed.
       const id = `sample-${payment.day}-${payment.total}`;
-      const fields = { ownerType: 'reading', ownerId, paymentId, ...slipSize(lines.length) } as const;
+      const fields = { ...receiptHolder(payment.parts[0].row), ...slipSize(lines.length) };
       return { lines, attachment: makeRow('attachment', id, fields) };
     });

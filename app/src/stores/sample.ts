@@ -31,12 +31,13 @@ function indexOf(rows: readonly KeyedRow[], base?: RowReader): RowReader {
 
 export function sampleView(day: Day): RowsView {
   if (built?.day === day) return built.view;
-  const { household, meters, tariffs, readings } = sampleHome(day);
+  const { household, meters, tariffs, readings, payments } = sampleHome(day);
   const home = [
     ...keyed('household', [household]),
     ...keyed('meter', meters),
     ...keyed('tariff', tariffs),
     ...keyed('reading', readings),
+    ...keyed('payment', payments),
   ];
   const view = refreshView(EMPTY_VIEW, indexOf(home), home);
   const slips = sampleSlips([...view.ledgers.values()]);

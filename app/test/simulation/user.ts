@@ -11,10 +11,16 @@ const NEW_ROWS = {
     digitCapacity: 6,
   }),
   tariff: ({ idOf, day, figure }) => ({ meterId: idOf('meter'), validFrom: day(), zoneRates: [figure()] }),
-  reading: ({ idOf, day, figure, payment }) => ({
+  reading: ({ idOf, day, figure }) => ({
     meterId: idOf('meter'),
     takenOn: day(),
     values: [figure()],
+  }),
+  payment: ({ idOf, day, figure, payment }) => ({
+    meterId: idOf('meter'),
+    paid: true,
+    paidOn: day(),
+    paidAmount: figure(),
     paymentId: payment(),
   }),
   note: ({ word }) => ({ title: word() }),
@@ -34,7 +40,7 @@ const CHANGES = [
   ['tariff', ({ figure }) => ({ zoneRates: [figure()] })],
   ['reading', ({ figure }) => ({ values: [figure()] })],
   ['reading', ({ day }) => ({ takenOn: day() })],
-  ['reading', ({ day, payment }) => ({ paid: true, paidOn: day(), paymentId: payment() })],
+  ['payment', ({ day, payment }) => ({ paid: true, paidOn: day(), paymentId: payment() })],
   ['reading', ({ day }) => ({ submittedAt: `${day()}T12:00:00.000Z` })],
   ['note', ({ word }) => ({ title: word() })],
   ['note', ({ word }) => ({ body: word() })],

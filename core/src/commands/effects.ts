@@ -1,6 +1,6 @@
 import { feeQuestionOf, type FeeQuestion, type Ledger } from '../ledger';
-import { pinPayments } from '../payments';
-import { update, withEdits, type Edit, type RowsView, type Snapshot } from '../rows';
+import { balanceOf, isPaidAtAll, keepPayments, listPayments, type Share } from '../payments';
+import { deletionOf, update, withEdits, type Edit, type RowsView, type Snapshot } from '../rows';
 import { FEE_BASES, type FeeBasis, type TableName } from '../schemas';
 import type { Fixed } from '../values';
 import { askUser, type CommandContext, type Plan, type Question, type Steps } from './command';
@@ -29,8 +29,10 @@ export interface EffectsQuestion extends Question<'save'> {
 export interface DeletionQuestion extends Question<'delete'> {
   kind: 'deletion';
   effects: Effects;
-  /** How many rows of each table would go. */
+  /** How many rows of each table would go. A payment counts once, however many shares it has. */
   going: Partial<Record<TableName, number>>;
+  /** How many payments would stay without a reading that they were made for. */
+  keptPayments: number;
 }
 
 export interface ReviewedPlan extends Plan {
@@ -49,21 +51,27 @@ const rebuiltLedgers = (before: RowsView, after: RowsView): { old: Ledger | unde
     .map(([meterId, ledger]) => ({ old: before.ledgers.get(meterId), ledger }))
     .filter(({ old, ledger }) => old !== ledger);
 
+/** As they were before. */
+const changedLedgers = (before: RowsView, after: RowsView): Ledger[] =>
+  [...before.ledgers.values()].filter((ledger) => after.ledgers.get(ledger.meter.id) !== ledger);
+
 export function effectsBetween(before: RowsView, after: RowsView, { shownIds = [] }: ReviewOptions = {}): Effects {
   const effects: Effects = { moved: 0, movedPaid: 0, before: 0n, after: 0n, underReview: 0 };
-  for (const { old: { entries: oldEntries = [] } = {}, ledger } of rebuiltLedgers(before, after)) {
-    const first = ledger.entries.findIndex((entry, index) => entry !== oldEntries[index]);
+  for (const { old: oldLedger, ledger } of rebuiltLedgers(before, after)) {
+    const standings = oldLedger ? balanceOf(oldLedger).standings : [];
+    const first = ledger.entries.findIndex((entry, index) => entry !== standings[index]?.entry);
     if (first < 0) continue;
-    const olds = new Map(oldEntries.slice(first).map((entry) => [entry.reading.id, entry]));
+    const olds = new Map(standings.slice(first).map((standing) => [standing.entry.reading.id, standing]));
     for (const { reading, status, amount } of ledger.entries.slice(first)) {
-      const old = olds.get(reading.id);
-      if (!old) continue;
+      const standing = olds.get(reading.id);
+      if (!standing) continue;
+      const old = standing.entry;
       if (status === 'needs-review' && old.status !== 'needs-review') effects.underReview++;
       // Pricing a reading for the first time changes nothing that the user has seen or paid.
       if (old.amount === null || old.amount === amount) continue;
-      if (shownIds.includes(reading.id) && !old.reading.paid) continue;
+      if (shownIds.includes(reading.id) && !isPaidAtAll(standing)) continue;
       effects.moved++;
-      effects.movedPaid += Number(old.reading.paid);
+      effects.movedPaid += Number(isPaidAtAll(standing));
       effects.before += old.amount;
       effects.after += amount ?? 0n;
     }
@@ -80,6 +88,30 @@ export function* askFeeBasis(ledger: Ledger): Steps<FeeBasisQuestion, never, Edi
   return [update('meter', meter, { feeBasis })];
 }
 
+/** What keeps payments as they are while readings change, and clears away what only a deleted reading needed. */
+function paymentUpkeep(before: RowsView, { rows, view }: Snapshot, given: readonly Edit[]): Edit[] {
+  const readingEdits = given.filter(({ table }) => table === 'reading');
+  if (readingEdits.length === 0) return [];
+  const kept = rebuiltLedgers(before, view).flatMap(({ old, ledger }) => (old ? keepPayments(old, ledger) : []));
+  // A payment from format 1 has its reading's id, and so would hold on to the photos of the dial.
+  const dialPhotos = readingEdits
+    .flatMap(({ id, deleted }) => (deleted ? rows.liveWhere('attachment', 'ownerId', id) : []))
+    .filter(({ isDial, ownerId }) => isDial && !kept.some(({ id, deleted }) => deleted && id === ownerId));
+  return [
+    ...kept.filter(({ deleted }) => !deleted),
+    ...deletionOf(
+      rows,
+      'payment',
+      kept.flatMap(({ id, deleted }) => (deleted ? id : [])),
+    ),
+    ...deletionOf(
+      rows,
+      'attachment',
+      dialPhotos.map(({ id }) => id),
+    ),
+  ];
+}
+
 /** Adds what edits to a meter, its tariffs or its readings make necessary: a fee basis, and sums for payments. */
 export function* completeEdits(
   context: CommandContext,
@@ -91,11 +123,10 @@ export function* completeEdits(
   for (const { ledger } of rebuiltLedgers(context.view, after.view)) feeEdits.push(...(yield* askFeeBasis(ledger)));
   after = withEdits(after, feeEdits, context.now);
 
-  const pins = given.some(({ table }) => table === 'reading')
-    ? rebuiltLedgers(context.view, after.view).flatMap(({ old, ledger }) => (old ? pinPayments(old, ledger) : []))
-    : [];
+  const upkeep = paymentUpkeep(context.view, after, given);
+  after = withEdits(after, upkeep, context.now);
   return {
-    edits: [...pins.map((pin): Edit => ({ table: 'reading', ...pin })), ...given, ...feeEdits],
+    edits: [...given, ...feeEdits, ...upkeep],
     effects: effectsBetween(context.view, after.view, options),
     after,
   };
@@ -120,7 +151,17 @@ export function* reviewDeletion(
 ): Steps<FeeBasisQuestion | DeletionQuestion, never, ReviewedPlan> {
   const plan = yield* completeEdits(context, edits);
   const going: DeletionQuestion['going'] = {};
-  for (const { table, deleted } of edits) if (deleted) going[table] = (going[table] ?? 0) + 1;
-  yield* askUser({ kind: 'deletion', choices: ['delete'], effects: plan.effects, going });
+  for (const { table, deleted } of plan.edits) if (deleted) going[table] = (going[table] ?? 0) + 1;
+
+  const { rows } = plan.after;
+  const payments = going.reading || going.payment ? listPayments(changedLedgers(context.view, plan.after.view)) : [];
+  const countWith = (matches: (share: Share) => boolean): number =>
+    payments.filter(({ parts }) => parts.some(matches)).length;
+  const goes = ({ row }: Share): boolean => !rows.live('payment', row.id);
+  if (going.payment) going.payment = countWith(goes);
+  const keptPayments = countWith(
+    (share) => Boolean(share.entry && rows.stored('reading', share.entry.reading.id)?.deletedAt) && !goes(share),
+  );
+  yield* askUser({ kind: 'deletion', choices: ['delete'], effects: plan.effects, going, keptPayments });
   return plan;
 }

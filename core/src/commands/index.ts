@@ -1,3 +1,4 @@
+export * from './change-payment';
 export * from './command';
 export * from './effects';
 export * from './households';
@@ -5,5 +6,7 @@ export * from './meters';
 export * from './reading-edits';
 export * from './reading-questions';
 export * from './readings';
+export * from './record-payment';
 export * from './run-command';
 export * from './tariffs';
+export type { PaymentQuestion } from './payment-sum';

@@ -17,8 +17,8 @@ import {
   type ReadingPlace,
   type TypedReading,
 } from '../ledger';
-import { handOverPayment, indexPhotos } from '../payments';
-import { deletionOf, sameValue, update, type Edit } from '../rows';
+import { standingOf } from '../payments';
+import { deletionOf, sameValue, update, withEdits, type Edit } from '../rows';
 import type { Meter, Reading } from '../schemas';
 import { stampAfter } from '../sync';
 import { askUser, defineCommand, refuse, type CommandContext, type Plan, type Steps } from './command';
@@ -31,11 +31,17 @@ import {
   type FeeBasisQuestion,
 } from './effects';
 import { fitReading } from './fit-reading';
+import type { PaymentQuestion } from './payment-sum';
 import { confirmStoredEvents, dialEdit, measurementEdit } from './reading-edits';
 import { aboutMeter, type ChangedUseQuestion, type ReadingQuestion, type ReadingRefusal } from './reading-questions';
 import { checkReadingDate, checkReadingUse } from './reading-slips';
+import { planPayment, type PaymentInput } from './record-payment';
 
-type SavingSteps = Steps<ReadingQuestion | FeeBasisQuestion | EffectsQuestion, ReadingRefusal, Plan>;
+type SavingSteps<Other = never> = Steps<
+  Other | ReadingQuestion | FeeBasisQuestion | EffectsQuestion,
+  ReadingRefusal,
+  Plan
+>;
 type DeletingSteps = Steps<ChangedUseQuestion | FeeBasisQuestion | DeletionQuestion, { kind: 'meter-gone' }, Plan>;
 
 export interface ReadingInput extends TypedReading {
@@ -130,16 +136,24 @@ export const saveReadings = defineCommand(function* (context, readings: readonly
 });
 
 export interface SaveReadingInput extends ReadingInput {
-  /** What the form saves with the reading, such as its photos and its payment. */
-  alongside?: (amount: bigint | null) => readonly Edit[];
+  /** The edits that add and remove the reading's photos. */
+  photos?: readonly Edit[];
+  /** Set where the user marked it as paid. */
+  payment?: PaymentInput;
 }
 
-export const saveReading = defineCommand(function* (context, { alongside, ...input }: SaveReadingInput): SavingSteps {
+export const saveReading = defineCommand(function* (
+  context,
+  { photos = [], payment, ...input }: SaveReadingInput,
+): SavingSteps<PaymentQuestion> {
   const { meterId, readingId } = input;
   const plan = yield* reviewEdits(context, yield* planReading(context, input), { shownIds: [readingId] });
+  const edits = [...plan.edits, ...photos];
   const ledger = plan.after.view.ledgers.get(meterId);
-  const amount = (ledger && findEntry(ledger, readingId)?.amount) ?? null;
-  return { edits: [...plan.edits, ...(alongside?.(amount) ?? [])] };
+  const entry = payment && ledger && findEntry(ledger, readingId);
+  if (!entry) return { edits };
+  const after = { ...context, ...withEdits(plan.after, photos, context.now) };
+  return { edits: [...edits, ...(yield* planPayment(after, [standingOf(ledger, entry)], payment))] };
 });
 
 type ReadingKey = Pick<TypedReading, 'meterId' | 'readingId'>;
@@ -159,18 +173,7 @@ export const deleteReading = defineCommand(function* (context, { meterId, readin
       update('meter', ledger.meter, dialBefore(placeOfReading(ledger, readingId, reading.takenOn), reading.takenOn)),
     );
   }
-  const payment = handOverPayment(ledger, entry, {
-    photos: indexPhotos(context.view.attachments),
-    liveReading: (id) => context.rows.live('reading', id),
-  });
-  return yield* reviewDeletion(context, [
-    ...edits,
-    ...payment.readings.map((edit): Edit => ({ table: 'reading', ...edit })),
-    ...payment.photos.map((edit): Edit => ({ table: 'attachment', ...edit })),
-    ...deletionOf(context.rows, 'reading', readingId).filter(
-      ({ id }) => !payment.photos.some((photo) => photo.id === id),
-    ),
-  ]);
+  return yield* reviewDeletion(context, [...edits, ...deletionOf(context.rows, 'reading', readingId)]);
 });
 
 /** Of two readings with one date, lets this one count. */

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { ledgerOf } from '../../test/run-case';
 import { buildLedger } from '../ledger';
+import { balanceOf } from '../payments';
 import { makeRow } from '../schemas';
 import { addDays, toDecimal } from '../values';
 import { guessColumns, importRows, parseCsvTable, planImport, readReadingsCsv, writeReadingsCsv } from '.';
@@ -12,9 +13,12 @@ const write = (ledgers, decimalMark = '.') => writeReadingsCsv(ledgers, { decima
 function importAgain(text, { meter, tariffs }) {
   const file = readReadingsCsv(text, { ...guessColumns(parseCsvTable(text), meter), unit: meter.unit });
   const empty = buildLedger(meter, tariffs, []);
-  const { readings } = importRows(empty, planImport(empty, file), { settle: true, enteredAt: null });
+  const { readings, payments } = importRows(empty, planImport(empty, file), { settle: true, enteredAt: null });
   const rows = readings.map((fields, index) => makeRow('reading', `reading-${index}`, fields));
-  return buildLedger(meter, tariffs, rows);
+  const shares = payments.flatMap((payment, index) =>
+    payment ? makeRow('payment', `payment-${index}`, { ...payment, readingId: `reading-${index}`, paid: true }) : [],
+  );
+  return { ...buildLedger(meter, tariffs, rows), payments: shares };
 }
 
 const gas = ledgerOf({
@@ -31,9 +35,9 @@ it('writes for a spreadsheet in the locale of the device', () => {
   expect(header).toMatch(
     /^\ufeffDate,Meter,Reading,Consumption,Unit,Rate,Fee,Amount,Currency,Status,Paid,Paid on,Paid a/,
   );
-  expect(row).toBe('2024-02-29,Gas,1012.5,12.5,m³,0.5,5.00,11.25,EUR,priced,yes,2024-03-02,11,,,,,');
+  expect(row).toBe('2024-02-29,Gas,1012.5,12.5,m³,0.5,5.00,11.25,EUR,priced,yes,2024-03-02,11.00,,,,,');
   expect(write([gas], ',').split('\r\n')[2]).toBe(
-    '2024-02-29;Gas;1012,5;12,5;m³;0,5;5,00;11,25;EUR;priced;yes;2024-03-02;11;;;;;',
+    '2024-02-29;Gas;1012,5;12,5;m³;0,5;5,00;11,25;EUR;priced;yes;2024-03-02;11,00;;;;;',
   );
 });
 
@@ -110,7 +114,10 @@ const anyLedger = fc.integer({ min: 1, max: 4 }).chain((zoneCount) => {
 it('imports its own export to the same entries, with rollovers, replacements and payments', () => {
   fc.assert(
     fc.property(anyLedger, fc.constantFrom('.', ','), (ledger, mark) => {
-      expect(importAgain(write([ledger], mark), ledger).entries).toEqual(ledger.entries);
+      const again = importAgain(write([ledger], mark), ledger);
+      expect(again.entries).toEqual(ledger.entries);
+      const reckoning = (one) => balanceOf(one).standings.map(({ paid, covered, due }) => [paid, covered, due]);
+      expect(reckoning(again)).toEqual(reckoning(ledger));
     }),
     { numRuns: 500 },
   );

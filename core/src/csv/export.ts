@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import type { Entry, Ledger } from '../ledger';
-import type { Meter } from '../schemas';
-import { toDecimal, toMoney, type Decimal, type Fixed } from '../values';
+import { hasFigure, sharesOn, standingOf, type Share } from '../payments';
+import { sum, toDecimal, toMoney, type Decimal, type Fixed } from '../values';
 import { defuseFormulas, labelKey } from './cell-text';
 import { HEADINGS, SETTLED } from './headings';
 import { writeNumber, type DecimalMark } from './numbers';
@@ -22,13 +22,18 @@ const DELIMITERS: Record<DecimalMark, string> = { '.': ',', ',': ';' };
 
 const money = (value: Fixed | null): Decimal | null => (value === null ? null : toMoney(value));
 
-const paidWord = ({ reading }: Entry): string => (!reading.paid ? 'no' : reading.paidAmount === null ? SETTLED : 'yes');
+function paidWord(shares: readonly Share[]): string {
+  if (shares.length === 0) return 'no';
+  return shares.length === 1 && shares[0]?.row.paidAmount === null ? SETTLED : 'yes';
+}
 
-const paidAmount = ({ reading, amount }: Entry): Decimal | null =>
-  reading.paid ? (reading.paidAmount ?? money(amount)) : null;
+const paidAmount = (shares: readonly Share[]): Decimal | null =>
+  shares.some(hasFigure) ? toMoney(sum(shares.map(({ paid }) => paid))) : null;
 
-function columnsOf(meter: Meter, meterName: string, zoneCount: number, settings: ExportSettings): Column[] {
+function columnsOf(ledger: Ledger, meterName: string, zoneCount: number, settings: ExportSettings): Column[] {
+  const { meter } = ledger;
   const { decimalMark, currency } = settings;
+  const paidFor = (entry: Entry): Share[] => sharesOn(standingOf(ledger, entry));
   const format = { delimiter: DELIMITERS[decimalMark] };
   // Only text can need quotes. Quoting whole rows would take most of an export's time.
   const textCell = (value: Text): string => (value ? Papa.unparse([[defuseFormulas(String(value))]], format) : '');
@@ -64,9 +69,9 @@ function columnsOf(meter: Meter, meterName: string, zoneCount: number, settings:
     number(HEADINGS.amount, ({ amount }) => money(amount)),
     constant('Currency', currency),
     plain('Status', ({ status }) => status.replace('-', ' ')),
-    plain(HEADINGS.paid, paidWord),
-    plain(HEADINGS.paidOn, ({ reading }) => reading.paid && reading.paidOn),
-    number(HEADINGS.paidAmount, paidAmount),
+    plain(HEADINGS.paid, (entry) => paidWord(paidFor(entry))),
+    plain(HEADINGS.paidOn, (entry) => paidFor(entry).pop()?.day),
+    number(HEADINGS.paidAmount, (entry) => paidAmount(paidFor(entry))),
     plain(
       HEADINGS.rolloverDigits,
       ({ reading }) => reading.rollover && (reading.rolloverDigits ?? meter.digitCapacity),
@@ -92,7 +97,7 @@ export function writeReadingsCsv(ledgers: readonly Ledger[], settings: ExportSet
   const zoneCount = ledgers.reduce((most, ledger) => Math.max(most, zonesIn(ledger)), 1);
   const lineOf = (cells: string[]): string => `${cells.join(DELIMITERS[settings.decimalMark])}\r\n`;
   const lines = ledgers.flatMap((ledger, index) => {
-    const columns = columnsOf(ledger.meter, distinctName(ledgers, ledger), zoneCount, settings);
+    const columns = columnsOf(ledger, distinctName(ledgers, ledger), zoneCount, settings);
     const rows = ledger.entries.map((entry) => lineOf(columns.map(([, cell]) => cell(entry))));
     return index === 0 ? [lineOf(columns.map(([heading]) => heading)), ...rows] : rows;
   });

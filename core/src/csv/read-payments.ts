@@ -1,10 +1,10 @@
-import type { Reading } from '../schemas';
+import type { PaymentShare } from '../schemas';
 import { foldForSearch } from '../values';
 import type { ColumnReader } from './column-reader';
 import { parseDateCell } from './date-cell';
 import { columnHeaded, HEADINGS, SETTLED } from './headings';
 
-export type CsvPayment = Pick<Reading, 'paid' | 'paidOn' | 'paidAmount'>;
+export type CsvPayment = Pick<PaymentShare, 'paid' | 'paidOn' | 'paidAmount'>;
 
 /** What a row says beside its values: nothing, something, or something that can't be understood. */
 export type RowDetail<T> = (index: number) => T | undefined | 'unreadable';

@@ -14,7 +14,7 @@ import {
 } from '../commands';
 import { readingOn } from '../ledger';
 import type { Edit } from '../rows';
-import { MAX_PHOTOS_PER_OWNER, TABLES, type Fields, type TableName } from '../schemas';
+import { MAX_PHOTOS_PER_OWNER, type Fields, type TableName } from '../schemas';
 import type { Day } from '../values';
 import { allDeletions, keyOfDeletion, rowsOfDeletion, type Deletion, type TableRow } from './deletions';
 import { restoreReadings } from './restore-readings';
@@ -37,10 +37,7 @@ const BLANKED: { [T in TableName]?: Partial<Fields<T>> } = {
 
 const withAllNeeded = (deletion: Deletion): Deletion[] => [...[...deletion.needs].flatMap(withAllNeeded), deletion];
 
-function restoringEdit({ table, row: { id } }: TableRow): Edit {
-  const flag = TABLES[table].cascadeFlag;
-  return { table, id, deleted: false, ...(flag && { fields: { [flag]: false } }) };
-}
+const restoringEdit = ({ table, row: { id } }: TableRow): Edit => ({ table, id, deleted: false });
 
 /** Something else may have taken a deleted row's place since. */
 function* refuseTakenPlaces({ rows, view }: CommandContext, chosen: TableRow[]): Steps<never, RestoreRefusal, void> {

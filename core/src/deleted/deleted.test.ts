@@ -52,7 +52,7 @@ test('a household comes back with all that went with it, and not with what was d
 
   await restore(0);
   expect(world.amounts(METER)).toEqual(['0.00', '100.00']);
-  expect(world.view.attachments).toMatchObject([{ id: PHOTO, orphaned: false }]);
+  expect(world.view.attachments).toMatchObject([{ id: PHOTO }]);
   expect(listed()).toHaveLength(1);
 });
 

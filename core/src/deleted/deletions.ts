@@ -1,5 +1,5 @@
 import { DELETED_FOR_GOOD, isShown, parentLinks, type RowReader } from '../rows';
-import { TABLE_NAMES, TABLES, type FieldValues, type Row, type TableName, type Timestamp } from '../schemas';
+import { TABLE_NAMES, type FieldValues, type Row, type TableName, type Timestamp } from '../schemas';
 import { compareText } from '../values';
 
 export const RESTORABLE_DAYS = 30;
@@ -53,10 +53,9 @@ function goneParentsFinder(table: TableName, gone: Map<TableName, GoneRow[]>): (
 
 const byLatest = (a: Deletion, b: Deletion): number => compareText(b.deletedAt, a.deletedAt);
 
-function wentWith({ table, row }: TableRow, parent: GoneRow): boolean {
-  const flag = TABLES[table].cascadeFlag;
+function wentWith({ row }: TableRow, parent: GoneRow): boolean {
   const delay = Date.parse(row.deletedAt ?? '') - Date.parse(parent.deletion.deletedAt);
-  return (delay >= 0 && delay <= CASCADE_MS) || (flag !== undefined && valueOf(row, flag) === true);
+  return delay >= 0 && delay <= CASCADE_MS;
 }
 
 /** Every deletion, however old, the latest first. It reads each row once, and knows tables only by their parents. */

@@ -43,12 +43,13 @@ export function changeLedger(
   ledger: Ledger,
   { meter, tariffs = [], readings = [], removedIds = [] }: LedgerChange,
 ): Ledger {
-  return buildLedger(
+  const changed = buildLedger(
     meter ? { ...ledger.meter, ...meter } : ledger.meter,
     replaceRows(ledger.tariffs, tariffs, removedIds),
     replaceRows(readingsOf(ledger), readings, removedIds),
     ledger,
   );
+  return { ...changed, payments: ledger.payments };
 }
 
 const dependsOnFeeBasis = ({ fee, previous, reading }: Entry): boolean =>

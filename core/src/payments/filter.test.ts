@@ -15,7 +15,7 @@ const read = (id, takenOn, value, paidOn, paymentId = null) => ({
 });
 const ledgers = [
   ledgerOf({
-    meter: { id: 'water', name: 'Water' },
+    meter: { id: 'water', name: 'Water', serial: '1 ESY-2025 4471' },
     tariffs,
     readings: [
       read('w0', '2024-12-01', '0'),
@@ -35,6 +35,7 @@ const ledgers = [
     ],
   }),
 ];
+ledgers[0].payments[1].note = 'Überweisung, ref 1453';
 const language = {
   monthNames: Array.from({ length: 12 }, (_, month) =>
     ['en', 'de'].map((locale) => new Date(2025, month, 15).toLocaleString(locale, { month: 'long' })),
@@ -83,6 +84,26 @@ describe('searching', () => {
     ['1,234', ['w-dec']],
     ['55.20', ['w-mar', 'g-apr-may']],
     ['.* (', []],
+    ['mar 4', ['w-jan-feb']],
+    ['4th March 2025', ['w-jan-feb']],
+    ['4. März', ['w-jan-feb']],
+    ['mar 5', []],
+    ['jan 4', []],
+    ['apr 1', ['w-mar']],
+    ['may 10', ['g-apr-may']],
+    ['2025-02', ['w-jan-feb']],
+    ['2024-', ['w-dec']],
+    ['2025-01-05', ['w-dec']],
+    ['12/2024', ['w-dec']],
+    ['5.1.2025', ['w-dec']],
+    ['1/5/25', ['w-dec']],
+    ['4471', ['w-mar', 'w-jan-feb', 'w-dec']],
+    ['1 esy 2025 4471', ['w-mar', 'w-jan-feb', 'w-dec']],
+    ['1ESY20254471 feb', ['w-jan-feb']],
+    ['44', []],
+    ['uberweisung', ['w-jan-feb']],
+    ['1453', ['w-jan-feb']],
+    ['453', []],
   ])('%s', (query, ids) => {
     expect(found({ query })).toEqual(ids);
   });
@@ -98,9 +119,10 @@ describe('filtering', () => {
     expect(filtered({ meterId: 'gas' }).map(({ total }) => toMoney(total))).toEqual(['10.00']);
   });
 
-  it('takes the year in which a payment was made', () => {
-    expect(found({ year: 2024 })).toEqual([]);
-    expect(found({ year: 2025 })).toHaveLength(4);
+  it('takes the months in which a payment was made', () => {
+    expect(found({ months: { first: '2024-01', last: '2024-12' } })).toEqual([]);
+    expect(found({ months: { first: '2024-11', last: '2025-03' } })).toEqual(['w-jan-feb', 'w-dec']);
+    expect(found({ months: { first: '2025-03', last: '2025-05' } })).toHaveLength(3);
   });
 
   it('finds what was paid without a receipt', () => {

@@ -1,40 +1,47 @@
-import { sum, yearOf } from '../values';
+import { monthOf, sum, type Day, type Month } from '../values';
 import type { Standing } from './balance';
-import type { Payment } from './listing';
-import { hasPhotos, type PhotosByHolder } from './photos';
-import { compileSearch, type SearchLanguage } from './search';
+import type { Payment, Share } from './listing';
+import { receiptsOf, type PhotosByHolder } from './photos';
+import { compileSearch } from './search';
+import type { SearchLanguage } from './search-words';
 
 export type { SearchLanguage };
 
+/** Both ends are included. */
+export interface MonthRange {
+  first: Month;
+  last: Month;
+}
+
 export interface PaymentFilter {
   meterId: string | null;
-  /** The year paid or, for a due, that of its reading. */
-  year: number | null;
+  /** When it was paid or, for a due, when it was read. */
+  months: MonthRange | null;
   withoutReceipt: boolean;
   query: string;
 }
 
-export const NO_PAYMENT_FILTER: PaymentFilter = { meterId: null, year: null, withoutReceipt: false, query: '' };
+export const NO_PAYMENT_FILTER: PaymentFilter = { meterId: null, months: null, withoutReceipt: false, query: '' };
 
-export const isPaymentFilterOn = ({ meterId, year, withoutReceipt, query }: PaymentFilter): boolean =>
-  meterId !== null || year !== null || withoutReceipt || query.trim() !== '';
+export const isPaymentFilterOn = ({ meterId, months, withoutReceipt, query }: PaymentFilter): boolean =>
+  meterId !== null || months !== null || withoutReceipt || query.trim() !== '';
 
-const isOnMeter = ({ ledger }: Standing, { meterId }: PaymentFilter): boolean =>
+const isOnMeter = ({ ledger }: Standing | Share, { meterId }: PaymentFilter): boolean =>
   meterId === null || ledger.meter.id === meterId;
+
+const isInMonths = (day: Day, { months }: PaymentFilter): boolean =>
+  months === null || (monthOf(day) >= months.first && monthOf(day) <= months.last);
 
 export function filterDues(dues: Standing[], filter: PaymentFilter, language: SearchLanguage): Standing[] {
   if (!isPaymentFilterOn(filter)) return dues;
   if (filter.withoutReceipt) return [];
   const search = compileSearch(filter.query, language);
   return dues.filter(
-    (due) =>
-      isOnMeter(due, filter) &&
-      (filter.year === null || yearOf(due.entry.reading.takenOn) === filter.year) &&
-      (!search || search(due)),
+    (due) => isOnMeter(due, filter) && isInMonths(due.entry.reading.takenOn, filter) && (!search || search(due)),
   );
 }
 
-/** A shared payment is cut down to the readings that match, so that totals count only those. */
+/** A shared payment is cut down to the shares that match, so that totals count only those. */
 export function filterPayments(
   payments: Payment[],
   filter: PaymentFilter,
@@ -44,12 +51,12 @@ export function filterPayments(
   if (!isPaymentFilterOn(filter)) return payments;
   const search = compileSearch(filter.query, language);
   return payments.flatMap((payment): Payment[] => {
-    if (filter.year !== null && yearOf(payment.day) !== filter.year) return [];
-    if (filter.withoutReceipt && payment.parts.some(({ entry }) => hasPhotos(photos, entry.reading))) return [];
+    if (!isInMonths(payment.day, filter)) return [];
+    if (filter.withoutReceipt && receiptsOf(photos, payment).length > 0) return [];
     const matching = payment.parts.filter((part) => isOnMeter(part, filter) && (!search || search(part, payment)));
     if (matching.length === payment.parts.length) return [payment];
     const [first, ...rest] = matching;
     const total = sum(matching.map(({ paid }) => paid));
-    return first ? [{ day: payment.day, parts: [first, ...rest], total, wholeTotal: payment.total }] : [];
+    return first ? [{ ...payment, parts: [first, ...rest], total, whole: payment }] : [];
   });
 }

@@ -1,16 +1,29 @@
-import type { Ledger } from '../ledger';
-import type { Attachment, Reading } from '../schemas';
-import { compareText, monthOf, sum, yearOf, type Day, type Fixed } from '../values';
-import { balanceOf, type Standing } from './balance';
+import type { Entry, Ledger } from '../ledger';
+import type { PaymentShare } from '../schemas';
+import { compareText, monthOf, sum, toFixed, yearOf, type Day, type Fixed } from '../values';
+import { balanceOf, standingOf, type Standing } from './balance';
 
-/** One reading that was paid, or several that were paid together. */
-export interface Payment {
+/** A payment row with all that follows from it. */
+export interface Share {
+  ledger: Ledger;
+  row: PaymentShare;
+  /** None where it was made for no reading, or for one that has been deleted. */
+  entry: Entry | null;
   /** The date paid or, where none was recorded, that of the reading. */
   day: Day;
-  parts: [Standing, ...Standing[]];
+  paid: Fixed;
+}
+
+/** One transfer of money, with a share for each reading that it was made for. */
+export interface Payment {
+  /** That of its first share. The id of any share finds it. */
+  id: string;
+  day: Day;
+  parts: [Share, ...Share[]];
+  /** Below zero for a refund. */
   total: Fixed;
-  /** Set where a filter has left out some of its readings. */
-  wholeTotal?: Fixed;
+  /** Set where a filter has left out some of its shares. */
+  whole?: Payment;
 }
 
 export interface PaymentGroup {
@@ -20,52 +33,82 @@ export interface PaymentGroup {
   payments: Payment[];
 }
 
-export const readingsOfParts = (parts: readonly Standing[]): Reading[] => parts.map(({ entry }) => entry.reading);
+/** A baseline that is marked as settled, as an import may leave it, cost nothing and has no payment. */
+export const isPayment = ({ paid, paidAmount }: PaymentShare, entry: Entry | null): boolean =>
+  paid && (paidAmount !== null || entry?.status !== 'baseline');
 
-/** A baseline that is marked paid, as an import may leave it, cost nothing and is no payment. */
-export const isPayment = ({ entry, paid }: Standing): boolean =>
-  entry.reading.paid && (paid > 0n || entry.status !== 'baseline');
+const sharesFor = (ledger: Ledger, entry: Entry | null, rows: readonly PaymentShare[]): Share[] =>
+  rows
+    .filter((row) => isPayment(row, entry))
+    .map((row) => ({
+      ledger,
+      row,
+      entry,
+      day: row.paidOn ?? entry?.reading.takenOn ?? row.updatedAt.slice(0, 10),
+      paid: row.paidAmount === null ? (entry?.amount ?? 0n) : toFixed(row.paidAmount),
+    }));
+
+const byTimePaid = (a: Share, b: Share): number =>
+  compareText(a.day, b.day) || compareText(a.row.createdAt ?? '', b.row.createdAt ?? '');
+
+/** What was paid for one reading, oldest first. */
+export const sharesOn = ({ ledger, entry, rows }: Standing): Share[] => sharesFor(ledger, entry, rows).sort(byTimePaid);
+
+const knownShares = new WeakMap<Ledger, Share[]>();
+
+/** A meter's shares in the order of their readings. Those with no reading come first. */
+export function sharesOf(ledger: Ledger): readonly Share[] {
+  let shares = knownShares.get(ledger);
+  if (!shares) {
+    const readingIds = new Set<string | null>(ledger.entries.map(({ reading }) => reading.id));
+    const loose = (ledger.payments ?? []).filter(({ readingId }) => !readingIds.has(readingId));
+    shares = sharesFor(ledger, null, loose);
+    for (const standing of balanceOf(ledger).standings) shares.push(...sharesOn(standing));
+    knownShares.set(ledger, shares);
+  }
+  return shares;
+}
+
+/** Where the readings stand that these shares were made for. */
+export const standingsOfParts = (parts: readonly Share[]): Standing[] =>
+  parts.flatMap(({ ledger, entry }) => (entry ? standingOf(ledger, entry) : []));
+
+export const byReadingDate = (a: Pick<Share, 'entry'>, b: Pick<Share, 'entry'>): number =>
+  compareText(a.entry?.reading.takenOn ?? '', b.entry?.reading.takenOn ?? '');
 
 /** What is due on all the meters, oldest first. */
 export const listDues = (ledgers: readonly Ledger[]): Standing[] =>
-  ledgers
-    .flatMap((ledger) => balanceOf(ledger).dues)
-    .sort((a, b) => compareText(a.entry.reading.takenOn, b.entry.reading.takenOn));
+  ledgers.flatMap((ledger) => balanceOf(ledger).dues).sort(byReadingDate);
 
 /** Every payment, newest first. */
 export function listPayments(ledgers: readonly Ledger[]): Payment[] {
   const payments: Payment[] = [];
   const shared = new Map<string, Payment>();
-  for (const ledger of ledgers) {
-    for (const part of balanceOf(ledger).standings) {
-      if (!isPayment(part)) continue;
-      const { reading } = part.entry;
-      const day = reading.paidOn ?? reading.takenOn;
-      const key = reading.paymentId && reading.paymentId + day;
-      const joined = key ? shared.get(key) : undefined;
-      if (joined) {
-        joined.parts.push(part);
-        joined.total += part.paid;
-      } else {
-        const payment: Payment = { day, parts: [part], total: part.paid };
-        payments.push(payment);
-        if (key) shared.set(key, payment);
-      }
+  for (const part of ledgers.flatMap(sharesOf)) {
+    const { row, day, paid } = part;
+    // Format 1 gave a share a new day when its rest was paid, and listed it by itself from then on.
+    const key = row.paymentId && row.paymentId + day;
+    const joined = key ? shared.get(key) : undefined;
+    if (joined) {
+      joined.parts.push(part);
+      joined.total += paid;
+    } else {
+      const payment: Payment = { id: row.id, day, parts: [part], total: paid };
+      payments.push(payment);
+      if (key) shared.set(key, payment);
     }
   }
-  return payments.sort((a, b) => compareText(a.day, b.day)).reverse();
+  return payments.sort((a, b) => byTimePaid(a.parts[0], b.parts[0])).reverse();
 }
 
-export const paymentOfReading = (payments: readonly Payment[], readingId: string): Payment | undefined =>
-  payments.find(({ parts }) => parts.some(({ entry }) => entry.reading.id === readingId));
+/** The whole payment that a share is a part of. */
+export const findPayment = (ledgers: Iterable<Ledger>, shareId: string): Payment | undefined =>
+  listPayments([...ledgers]).find(({ parts }) => parts.some(({ row }) => row.id === shareId));
 
-/** The readings that show a photo: its owner, and those of its payment. */
-export const partsShowing = (ledgers: readonly Ledger[], { ownerId, paymentId }: Attachment): Standing[] =>
-  ledgers.flatMap((ledger) =>
-    balanceOf(ledger).standings.filter(
-      ({ entry: { reading } }) => reading.id === ownerId || (paymentId !== null && reading.paymentId === paymentId),
-    ),
-  );
+export const noteOf = ({ parts }: Payment): string => parts.find(({ row }) => row.note)?.row.note ?? '';
+
+/** A payment that follows its reading's amount has no figure while that reading has no price. */
+export const hasFigure = ({ row, entry }: Share): boolean => row.paidAmount !== null || entry?.amount != null;
 
 export const totalPaid = (payments: readonly Payment[]): Fixed => sum(payments.map(({ total }) => total));
 

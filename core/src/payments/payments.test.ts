@@ -1,185 +1,230 @@
-import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { agree, dayOf, GAS, gas, payingWorld, photo, WATER, water, WATER_TARIFF } from '../../test/paying-world';
 import { ledgerOf } from '../../test/run-case';
-import { changeLedger, findEntry, totalAmount } from '../ledger';
-import { makeRow } from '../schemas';
-import { addDays, ONE, sum, toMoney } from '../values';
-import { balanceOf, differenceOf, standingOf, totalDue } from './balance';
-import { handOverPayment, payOne, payTogether, pinPayments, unpaidFields } from './edits';
-import { indexPhotos, photosOfReadings } from './photos';
+import {
+  balanceOf,
+  deleteMeter,
+  deletePayment,
+  deleteReading,
+  editPayment,
+  insert,
+  keepBothPayments,
+  noteOf,
+  ONE,
+  payMeter,
+  possibleDoubleOf,
+  saveReading,
+  toFixed,
+} from '..';
 
-const tariffs = [{ validFrom: '2020-01-01', zoneRates: ['1'] }];
-const dayOf = (value) => addDays('2024-01-01', value);
-/** One unit a day at a price of 1, so a reading's value is also its date and its id. */
-const at = (value, fields = {}) => ({ id: `r${value}`, takenOn: dayOf(value), values: [`${value}`], ...fields });
-const paid = (paidAmount, fields = {}) => ({ paid: true, paidOn: '2025-01-01', paidAmount, ...fields });
-const meterWith = (...readings) => ledgerOf({ tariffs, readings });
-const duesOf = (ledger) => balanceOf(ledger).standings.map(({ due }) => toMoney(due));
-const photo = (id, ownerId, paymentId = null) =>
-  makeRow('attachment', id, { ownerType: 'reading', ownerId, paymentId, width: 1, height: 1 });
-
-const edited = (rows, edits) => rows.map((row) => ({ ...row, ...edits.find(({ id }) => id === row.id)?.fields }));
-const readingsOf = (ledger) => ledger.entries.map(({ reading }) => reading);
-const withEdits = (ledger, edits) => changeLedger(ledger, { readings: edited(readingsOf(ledger), edits) });
-const contextOf = (ledgers, photos = []) => ({
-  photos: indexPhotos(photos),
-  liveReading: (id) => ledgers.flatMap(readingsOf).find((reading) => reading.id === id),
-});
-const shownOn = (ledger, id, photos) =>
-  photosOfReadings(indexPhotos(photos), [findEntry(ledger, id).reading]).map((shown) => shown.id);
-
-function remove(ledger, id, photos = [], others = []) {
-  const handover = handOverPayment(ledger, findEntry(ledger, id), contextOf([ledger, ...others], photos));
-  const after = withEdits(changeLedger(ledger, { removedIds: [id] }), handover.readings);
-  return { after, heir: handover.heir, photos: edited(photos, handover.photos) };
-}
-
-function backDate(ledger, value) {
-  const after = changeLedger(ledger, {
-    readings: [makeRow('reading', `r${value}`, { meterId: 'meter', ...at(value) })],
-  });
-  return withEdits(after, pinPayments(ledger, after));
-}
+const kinds = (world) => world.asked.map(({ kind }) => kind);
+const remove = (world, value) => world.run(deleteReading, { meterId: WATER, readingId: water(value) }, agree);
+const read = (world, value, rest = {}) =>
+  world.run(
+    saveReading,
+    { meterId: WATER, readingId: water(value), takenOn: dayOf(value), values: [`${value}`], ...rest },
+    agree,
+  );
+const payAhead = (world, sum, isRefund = false) =>
+  world.run(payMeter, { meterId: WATER, paidOn: '2026-02-01', sum: toFixed(sum), isRefund }, agree);
+const fromFormatOne = (value, fields = {}) =>
+  insert('payment', water(value), { meterId: WATER, readingId: water(value), paid: true, ...fields });
+const onReading = (value) => ({ ownerType: 'reading', ownerId: water(value) });
 
 describe('a balance', () => {
-  it('leaves the rest of a part payment due on its reading', () => {
-    const ledger = meterWith(at(0), at(100, paid('60')), at(150));
-    expect(duesOf(ledger)).toEqual(['0.00', '40.00', '50.00']);
-    expect(differenceOf(standingOf(ledger, ledger.entries[1]))).toBe(40n * ONE);
-  });
+  const tariffs = [{ validFrom: '2020-01-01', zoneRates: ['1'] }];
+  const at = (value, fields = {}) => ({ takenOn: dayOf(value), values: [`${value}`], ...fields });
+  const paidTen = { paid: true, paidAmount: '10' };
 
-  it('covers the oldest dues with a surplus, and shows the rest as credit', () => {
-    expect(duesOf(meterWith(at(0), at(10), at(30), at(40, paid('25'))))).toEqual(['0.00', '0.00', '15.00', '0.00']);
-    expect(balanceOf(meterWith(at(0), at(10), at(20, paid('25'))))).toMatchObject({ due: 0n, credit: 5n * ONE });
-  });
-
-  it("keeps one meter's credit off another's dues", () => {
-    expect(totalDue([meterWith(at(0), at(10, paid('50'))), meterWith(at(0), at(30))])).toBe(30n * ONE);
+  it('covers the oldest dues with a surplus, and shows the rest as credit', async () => {
+    const world = payingWorld([0, 10, 30, 40], [0, 30]);
+    await world.pay(water(40), 25);
+    expect(world.dues()).toEqual([0, 0, 15, 0]);
+    await world.pay(water(30), 20);
+    expect([world.owed(), world.owed(GAS)]).toEqual([-5, 30]);
   });
 
   it('holds a payment with no tariff until it has a price', () => {
-    const ledger = ledgerOf({
-      tariffs: [{ validFrom: dayOf(15), zoneRates: ['1'] }],
-      readings: [at(0), at(10, paid('10')), at(20)],
-    });
+    const later = [{ validFrom: dayOf(15), zoneRates: ['1'] }];
+    const ledger = ledgerOf({ tariffs: later, readings: [at(0), at(10, paidTen), at(20)] });
     expect(balanceOf(ledger)).toMatchObject({ due: 10n * ONE, credit: 0n });
   });
 
   it('counts a payment on a duplicate towards the reading that replaced it', () => {
-    expect(balanceOf(meterWith(at(0), at(10, { id: 'a', ...paid('10') }), at(10, { id: 'b' }))).due).toBe(0n);
+    const readings = [at(0), at(10, { id: 'a', ...paidTen }), at(10, { id: 'b' })];
+    expect(balanceOf(ledgerOf({ tariffs, readings })).due).toBe(0n);
   });
 
-  it.each(['200', null])('makes nothing due when a reading is back-dated under a payment of %s', (amount) => {
-    expect(duesOf(backDate(meterWith(at(100), at(300, paid(amount))), 200))).toEqual(['0.00', '0.00', '0.00']);
+  it('counts an amount below zero as credit', () => {
+    const ledger = ledgerOf({ tariffs, readings: [at(0), at(10), at(30)] });
+    const entries = ledger.entries.map((entry, index) => (index === 2 ? { ...entry, amount: -25n * ONE } : entry));
+    expect(balanceOf({ ...ledger, entries })).toMatchObject({ due: 0n, credit: 15n * ONE });
   });
 });
 
 describe('paying', () => {
-  it('adds the rest to a part payment', () => {
-    const ledger = meterWith(at(0), at(100, paid('60')));
-    const { readings } = payOne(balanceOf(ledger).dues[0], '2025-02-01', 40n * ONE);
-    expect(readings[0].fields).toMatchObject({ paidAmount: '100.00', paidOn: '2025-02-01' });
-  });
-
-  it('never dates a sum before one of its parts was paid', () => {
-    const ledger = meterWith(at(0), at(100, paid('60')));
-    const { dues } = balanceOf(ledger);
-    const edits = [payOne(dues[0], '2024-12-01', 40n * ONE), payTogether(dues, '2024-12-01', 'P', contextOf([ledger]))];
-    expect(edits.map(({ readings }) => readings[0].fields.paidOn)).toEqual(['2025-01-01', '2025-01-01']);
-  });
-
-  it('gives readings paid together one id, their own amounts and all their photos', () => {
-    const ledger = meterWith(at(0), at(10), at(30));
-    const photos = [photo('bill', 'r10')];
-    const edits = payTogether(balanceOf(ledger).dues, '2025-02-01', 'P', contextOf([ledger], photos));
-    expect(edits.readings.map(({ fields }) => [fields.paidAmount, fields.paymentId])).toEqual([
-      ['10.00', 'P'],
-      ['20.00', 'P'],
+  it('keeps each part with its day and its receipt, and deletes one by itself', async () => {
+    const world = payingWorld([0, 100]);
+    await world.pay(water(100), 60, '2026-01-05', 1);
+    await world.pay(water(100), null, '2026-01-20', 2);
+    expect(world.shown()).toEqual([
+      ['2026-01-05', '60.00', 1],
+      ['2026-01-20', '40.00', 2],
     ]);
-    expect(shownOn(withEdits(ledger, edits.readings), 'r30', edited(photos, edits.photos))).toEqual(['bill']);
+    expect(world.owed()).toBe(0);
+
+    await world.run(deletePayment, { paymentId: world.payments()[1].id }, agree);
+    expect(world.asked).toMatchObject([{ total: 40n * ONE, receipts: 1 }]);
+    expect(world.shown()).toEqual([['2026-01-05', '60.00', 1]]);
+    expect(world.owed()).toBe(40);
   });
 
-  it("keeps an earlier payment's receipt on a reading that is switched off and paid anew", () => {
-    const ledger = meterWith(at(0), at(10, unpaidFields({ paymentId: 'old' })), at(30));
-    const photos = [photo('receipt', 'deleted-reading', 'old')];
-    expect(shownOn(ledger, 'r10', photos)).toEqual(['receipt']);
-    const edits = payTogether(balanceOf(ledger).dues, '2025-02-01', 'new', contextOf([ledger], photos));
-    expect(shownOn(withEdits(ledger, edits.readings), 'r10', edited(photos, edits.photos))).toEqual(['receipt']);
+  it('fills the oldest of several readings first, also when the sum is edited', async () => {
+    const world = payingWorld([0, 10, 50], [0, 30]);
+    await world.pay([water(50), gas(30), water(10)], 25, '2026-01-05', 1);
+    expect([world.dues(), world.dues(GAS)]).toEqual([
+      [0, 0, 40],
+      [0, 15],
+    ]);
+    const paymentId = world.payments()[0].id;
+    await world.run(editPayment, { paymentId, sum: toFixed('8'), paidOn: '2026-01-06', note: 'Cash' });
+    expect([world.dues(), world.dues(GAS)]).toEqual([
+      [0, 2, 40],
+      [0, 30],
+    ]);
+    await world.run(editPayment, { paymentId, sum: toFixed('45') });
+    expect([world.owed(), world.owed(GAS)]).toEqual([40, -5]);
+    expect(world.shown()).toEqual([['2026-01-06', '45.00', 1]]);
+    expect(noteOf(world.payments()[0])).toBe('Cash');
+  });
+
+  it('takes money ahead of any reading, pays only the rest of one, and gives a refund', async () => {
+    const world = payingWorld([0]);
+    await payAhead(world, '30');
+    expect(world.owed()).toBe(-30);
+    await read(world, 100, { payment: { paidOn: '2026-01-05', sum: null } });
+    expect(world.shown()[0]).toEqual(['2026-01-05', '70.00']);
+    await payAhead(world, '20', true);
+    expect(world.asked).toMatchObject([{ kind: 'refund-beyond-credit', credit: 0n }]);
+    expect(world.owed()).toBe(20);
+    await world.run(editPayment, { paymentId: world.payments()[2].id, sum: toFixed('5') }, agree);
+    expect(world.owed()).toBe(5);
+  });
+
+  it.each([
+    [0, ['zero-payment']],
+    [4, ['unusual-payment']],
+    [4.01, []],
+    [399, []],
+    [4000, ['unusual-payment']],
+  ])('%s on 40 asks %j', async (sum, asked) => {
+    const world = payingWorld([0, 40]);
+    await world.pay(water(40), sum);
+    expect(kinds(world)).toEqual(asked);
+    expect(world.payments()).toHaveLength(1);
+  });
+
+  it("takes the reading's photos as receipts, but neither the dial nor an earlier part's", async () => {
+    const world = payingWorld([0, 100]);
+    world.save([photo(1, onReading(100)), photo(2, { ...onReading(100), isDial: true })]);
+    await world.pay(water(100), 60, '2026-01-05');
+    await world.pay(water(100), 40, '2026-01-20');
+    expect(world.shown()).toEqual([
+      ['2026-01-05', '60.00', 1],
+      ['2026-01-20', '40.00'],
+    ]);
+    await world.run(deletePayment, { paymentId: world.payments()[0].id }, agree);
+    expect(world.view.attachments).toHaveLength(2);
+  });
+
+  it('gives a reading that is paid before it has a price that price', async () => {
+    const world = payingWorld([0]);
+    world.save([{ table: 'tariff', id: WATER_TARIFF, deleted: true }]);
+    await read(world, 10, { payment: { paidOn: '2026-01-05', sum: null } });
+    world.save([{ table: 'tariff', id: WATER_TARIFF, deleted: false }]);
+    expect([world.shown(), world.owed()]).toEqual([[['2026-01-05', '10.00']], 0]);
   });
 });
 
-describe('deleting a paid reading', () => {
-  it('passes its payment and photos to the next one', () => {
-    const { after, photos } = remove(meterWith(at(0), at(10, paid('10')), at(30)), 'r10', [photo('receipt', 'r10')]);
-    expect(duesOf(after)).toEqual(['0.00', '20.00']);
-    expect(shownOn(after, 'r30', photos)).toEqual(['receipt']);
+describe('two phones', () => {
+  async function payOnBoth(first, second) {
+    const [a, b] = [payingWorld([0, 100]), payingWorld([0, 100])];
+    await a.pay(water(100), ...first);
+    // Moves the other phone's random ids on.
+    for (let count = 0; count < 50; count++) b.context();
+    a.save((await b.pay(water(100), ...second)).plan.edits);
+    return a;
+  }
+
+  it('that mark one bill make one payment, with both receipts', async () => {
+    const world = await payOnBoth([null, '2026-01-05', 1], [100, '2026-01-05', 2]);
+    expect(world.shown()).toEqual([['2026-01-05', '100.00', 1, 2]]);
   });
 
-  it.each(['r10', 'r7'])('leaves a shared receipt owned by %s on the heir and on the other meter', (ownerId) => {
-    const water = meterWith(at(0), at(10, paid('10', { paymentId: 'A' })), at(30, paid('20', { paymentId: 'B' })));
-    const gas = meterWith(at(1), at(7, paid('6', { paymentId: 'A' })));
-    const { after, photos } = remove(water, 'r10', [photo('receipt', ownerId, 'A')], [gas]);
-    expect(shownOn(after, 'r30', photos)).toEqual(['receipt']);
-    expect(shownOn(gas, 'r7', photos)).toEqual(['receipt']);
+  it('that each pay half on one day make two', async () => {
+    const world = await payOnBoth([50], [50]);
+    expect([world.owed(), world.payments().map(possibleDoubleOf)]).toEqual([0, [undefined, undefined]]);
   });
 
-  it('has no heir when it is the last', () => {
-    expect(remove(meterWith(at(0), at(10, paid('10'))), 'r10').heir).toBeNull();
+  it('that settle one bill on different days are told so, until they say that both were paid', async () => {
+    const world = await payOnBoth([null, '2026-01-05'], [null, '2026-01-06']);
+    expect(world.payments().map((payment) => possibleDoubleOf(payment).day)).toEqual(['2026-01-06', '2026-01-05']);
+    await world.run(keepBothPayments, { paymentId: world.payments()[0].id });
+    expect(world.payments().map(possibleDoubleOf)).toEqual([undefined, undefined]);
   });
 
-  it('does not mark the next one paid for a baseline that cost nothing', () => {
-    expect(readingsOf(remove(meterWith(at(0, paid(null)), at(10)), 'r0').after)[0].paid).toBe(false);
+  it('never reuse the id of a deleted payment', async () => {
+    const world = payingWorld([0, 100]);
+    await world.pay(water(100), null);
+    const [{ id }] = world.payments();
+    await world.run(deletePayment, { paymentId: id }, agree);
+    await world.pay(water(100), null);
+    expect(world.payments().map((payment) => payment.id === id)).toEqual([false]);
   });
 });
 
-describe('for any history', () => {
-  const payment = fc.oneof(
-    fc.constant({}),
-    fc.constant(paid(null)),
-    fc.nat(300).map((amount) => paid(`${amount}`)),
-  );
-  /** Even values only, which leaves the odd ones free for back-dating. */
-  const history = fc
-    .uniqueArray(fc.tuple(fc.integer({ min: 1, max: 200 }), payment), { selector: ([half]) => half, minLength: 2 })
-    .map((rows) => meterWith(at(0), ...rows.map(([half, fields]) => at(half * 2, fields))));
-  const net = (ledger) => balanceOf(ledger).due - balanceOf(ledger).credit;
-
-  it('due less credit is amounts less payments, and never both', () => {
-    fc.assert(
-      fc.property(history, (ledger) => {
-        const { standings, due, credit } = balanceOf(ledger);
-        expect(due - credit).toBe(totalAmount(ledger.entries) - sum(standings.map((standing) => standing.paid)));
-        expect(due === 0n || credit === 0n).toBe(true);
-        expect(standings.every((standing) => standing.due >= 0n)).toBe(true);
-      }),
-    );
+describe('changing readings', () => {
+  it.each([0, 10, 30])('leaves a shared payment whole when the reading of %i is deleted', async (value) => {
+    const world = payingWorld([0, 10, 30], [0, 7]);
+    await world.pay([water(10), water(30), gas(7)], null, '2026-01-05', 1);
+    await remove(world, value);
+    expect(world.asked.at(-1)).toMatchObject({ keptPayments: value ? 1 : 0 });
+    expect(world.asked.at(-1).going).toEqual({ reading: 1 });
+    expect(world.shown()).toEqual([['2026-01-05', '37.00', 1]]);
   });
 
-  it('back-dating changes nothing that is owed', () => {
-    fc.assert(
-      fc.property(history, fc.nat(), (ledger, pick) => {
-        const last = Number(ledger.entries.at(-1).reading.values[0]);
-        expect(net(backDate(ledger, (pick % (last / 2)) * 2 + 1))).toBe(net(ledger));
-      }),
-    );
+  it.each(['200', null])('makes nothing due when one is back-dated under a payment of %s', async (paidAmount) => {
+    const world = payingWorld([100, 300]);
+    world.save([fromFormatOne(300, { paidAmount })]);
+    await read(world, 200);
+    expect([world.dues(), world.owed()]).toEqual([[0, 0, 0], 0]);
   });
 
-  it('deleting a reading between two others changes nothing that is owed', () => {
-    fc.assert(
-      fc.property(history, fc.nat(), (ledger, pick) => {
-        const { id } = ledger.entries[1 + (pick % (ledger.entries.length - 2))].reading;
-        expect(net(remove(ledger, id).after)).toBe(net(ledger));
-      }),
-    );
+  it('invents no payment when a settled baseline gets an amount', async () => {
+    const world = payingWorld([100]);
+    world.save([fromFormatOne(100)]);
+    await read(world, 40);
+    expect([world.shown(), world.owed()]).toEqual([[], 60]);
   });
 
-  it('paying all dues together leaves nothing due and adds no credit', () => {
-    fc.assert(
-      fc.property(history, (ledger) => {
-        const { dues, credit } = balanceOf(ledger);
-        const { readings } = payTogether(dues, '2025-02-01', 'P', contextOf([ledger]));
-        expect(balanceOf(withEdits(ledger, readings))).toMatchObject({ due: 0n, credit });
-      }),
-    );
+  it.each([
+    [true, 1],
+    [false, 2],
+  ])('says which photos go with a reading that format 1 left with paid: %s', async (paid, going) => {
+    const world = payingWorld([0, 10]);
+    world.save([fromFormatOne(10, { paid }), photo(1, onReading(10)), photo(2, { ...onReading(10), isDial: true })]);
+    await remove(world, 10);
+    expect(world.asked.at(-1).going.attachment).toBe(going);
+    expect(world.view.attachments).toHaveLength(2 - going);
+    expect(world.shown()).toEqual(paid ? [[dayOf(10), '10.00', 1]] : []);
   });
+});
+
+it("deleting a meter takes its shares, says so, and leaves the other meter's with the receipt", async () => {
+  const world = payingWorld([0, 10, 30], [0, 7]);
+  await world.pay([water(10), water(30), gas(7)], null, '2026-01-05', 1);
+  await world.run(deleteMeter, GAS, agree);
+  expect(world.shown()).toEqual([['2026-01-05', '30.00', 1]]);
+  await world.run(deleteMeter, WATER, agree);
+  expect(world.asked[0].going).toMatchObject({ payment: 1, attachment: 1 });
 });

@@ -1,10 +1,12 @@
-import type { Attachment, Reading } from '../schemas';
+import type { Attachment, PaymentShare } from '../schemas';
 import { compareText } from '../values';
+import type { Standing } from './balance';
+import type { Payment } from './listing';
 
 /** Photos by the id of their owner and of their payment. */
 export type PhotosByHolder = (holderId: string) => readonly Attachment[];
 
-type Holder = Pick<Reading, 'id' | 'paymentId'>;
+export type ReceiptHolder = Pick<Attachment, 'ownerType' | 'ownerId' | 'paymentId'>;
 
 const byTimeAdded = (a: Attachment, b: Attachment): number =>
   compareText(a.createdAt ?? '', b.createdAt ?? '') || compareText(a.id, b.id);
@@ -21,11 +23,25 @@ export function indexPhotos(photos: Iterable<Attachment>): PhotosByHolder {
   return (holderId) => byHolder.get(holderId) ?? [];
 }
 
-/** The readings' own photos and those of their payments, once each, in the order they were added. */
-export function photosOfReadings(photos: PhotosByHolder, readings: readonly Holder[]): Attachment[] {
-  const found = readings.flatMap(({ id, paymentId }) => [...photos(id), ...(paymentId ? photos(paymentId) : [])]);
-  return [...new Set(found)].sort(byTimeAdded);
-}
+const holderIdsOf = ({ id, paymentId }: PaymentShare): string[] => (paymentId ? [id, paymentId] : [id]);
 
-export const hasPhotos = (photos: PhotosByHolder, { id, paymentId }: Holder): boolean =>
-  photos(id).length > 0 || (paymentId !== null && photos(paymentId).length > 0);
+const receiptsHeldBy = (photos: PhotosByHolder, holderIds: string[]): Attachment[] =>
+  [...new Set(holderIds.flatMap((id) => photos(id)))].filter(({ isDial }) => !isDial).sort(byTimeAdded);
+
+/** In the order they were added. */
+export const receiptsOf = (photos: PhotosByHolder, payment: Payment): Attachment[] =>
+  receiptsHeldBy(
+    photos,
+    (payment.whole ?? payment).parts.flatMap(({ row }) => holderIdsOf(row)),
+  );
+
+/** A reading's own photos and the receipts of its payments. Photos of the dial are not among them. */
+export const photosOfReading = (photos: PhotosByHolder, { entry, rows }: Standing): Attachment[] =>
+  receiptsHeldBy(photos, [entry.reading.id, ...rows.flatMap(holderIdsOf)]);
+
+/** A receipt that is held so stays while any share of its payment does. */
+export const receiptHolder = ({ id, paymentId }: Pick<PaymentShare, 'id' | 'paymentId'>): ReceiptHolder => ({
+  ownerType: 'payment',
+  ownerId: id,
+  paymentId,
+});

@@ -1,78 +1,110 @@
-import type { Entry } from '../ledger';
-import type { Meter } from '../schemas';
-import { foldForSearch, monthNumber, readTypedNumber, toFixed, toMoney, type Day, type Fixed } from '../values';
+import type { Entry, Ledger } from '../ledger';
+import { abs, foldForSearch, monthFromNumber, monthNumber, toMoney, type Day, type Fixed, type Month } from '../values';
 import type { Standing } from './balance';
+import { noteOf, type Payment, type Share } from './listing';
+import { compactSerial, readWords, type SearchLanguage, type Word } from './search-words';
 
-export interface SearchLanguage {
-  /** For January to December, every name by which the month may be typed. */
-  monthNames: readonly (readonly string[])[];
-  /** The words that find a meter: its name, its utility, its serial. */
-  describeMeter: (meter: Meter) => string;
-  groupingMark: string;
+/** Tests a due, or a share of `payment`. */
+export type Search = (item: Standing | Share, payment?: Payment) => boolean;
+
+/** What a search compares, apart from the meter. */
+interface Facts {
+  figures: string[];
+  note: string;
+  /** The day paid, or for a due the day read, and the months in which the use fell. */
+  dates: (Day | Month)[];
 }
 
-/** `payment` is what the reading was paid as a part of. */
-export type Search = (standing: Standing, payment?: { day: Day; total: Fixed }) => boolean;
-
-interface Word {
-  text: string;
-  /** The months, from 0, whose name starts with the word. */
-  months: number[];
-  year: number | null;
-  /** What an amount, printed with two places, must start with. */
-  amounts: string[];
-}
-
-function amountsMeantBy(text: string, groupingMark: string): string[] {
-  const figure = text.replace(/^[^\d.,]+|[^\d.,]+$/g, '');
-  const typed = readTypedNumber(figure, { groupingMark });
-  if (typed.kind === 'refused') return [];
-  if (typed.kind === 'ambiguous') return typed.senses;
-  return [/[.,]\d\d$/.test(figure) ? toMoney(toFixed(typed.value)) : typed.value];
-}
-
-function readWords(query: string, { monthNames, groupingMark }: SearchLanguage): Word[] {
-  const names = monthNames.map((forms) => forms.map(foldForSearch));
-  return foldForSearch(query)
-    .replace(/\b(\d{1,3})\s(?=\d{3}\b)/g, '$1')
-    .split(/\s+/)
-    .map((text) => text.replace(/['’]s$|[.,;]$|^[$€£¥₽₴₹]$/, ''))
-    .filter((text) => text !== '')
-    .map((text) => ({
-      text,
-      months: names.flatMap((forms, month) => (forms.some((form) => form.startsWith(text)) ? [month] : [])),
-      year: /^\d{4}$/.test(text) ? Number(text) : null,
-      amounts: amountsMeantBy(text, groupingMark),
-    }));
-}
-
-/** The months in which the use fell: up to, not including, the day of the reading. */
-function monthsCovered({ previous, reading }: Entry): number[] {
+/** Up to, not including, the day of the reading. */
+function monthsCovered({ previous, reading }: Entry): Month[] {
   const read = monthNumber(reading.takenOn);
-  if (!previous) return [read];
-  const first = monthNumber(previous.takenOn);
-  const last = reading.takenOn.endsWith('-01') ? read - 1 : read;
-  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
+  const first = previous ? monthNumber(previous.takenOn) : read;
+  const last = previous && reading.takenOn.endsWith('-01') ? read - 1 : read;
+  return Array.from({ length: last - first + 1 }, (_, index) => monthFromNumber(first + index));
 }
 
-/** Every word must match a meter, an amount, a month or a year. "March 2025" means that one month. */
+// Kept from key to key. A share's facts include its payment's, so they last as long as that payment does.
+const knownFacts = new WeakMap<Standing | Share, Facts & { payment?: Payment }>();
+
+function factsOf(item: Standing | Share, payment: Payment | undefined): Facts {
+  const known = knownFacts.get(item);
+  if (known && known.payment === payment) return known;
+  const { entry, paid } = item;
+  const figures: (Fixed | null | undefined)[] = [entry?.amount, paid, 'due' in item ? item.due : payment?.total];
+  const facts = {
+    payment,
+    figures: [...new Set(figures)].flatMap((figure) => (figure ? toMoney(abs(figure)) : [])),
+    note: payment ? foldForSearch(noteOf(payment)) : '',
+    dates: ['day' in item ? item.day : item.entry.reading.takenOn, ...(entry ? monthsCovered(entry) : [])],
+  };
+  knownFacts.set(item, facts);
+  return facts;
+}
+
+const knownSerials = new WeakMap<Ledger, string[]>();
+
+/** The meter's serial, and those of the devices that it replaced. */
+function serialsOf(ledger: Ledger): string[] {
+  let serials = knownSerials.get(ledger);
+  if (!serials) {
+    const all = [ledger.meter.serial, ...ledger.entries.map(({ reading }) => reading.replacement?.oldSerial)];
+    knownSerials.set(ledger, (serials = all.flatMap((serial) => (serial ? compactSerial(serial) : []))));
+  }
+  return serials;
+}
+
+/** A short number or a year is somewhere in many a serial, so it counts only as the whole of one. */
+const isPartOfSerial = (typed: string, serial: string): boolean =>
+  typed === serial || (!/^(\d{0,3}|(19|20)\d\d)$/.test(typed) && serial.includes(typed));
+
+/** Figures count from their start, so that "45" does not find the reference 1453. */
+const isInNote = (note: string, { text }: Word): boolean =>
+  note.includes(text) &&
+  (!/^\d/.test(text) ||
+    note
+      .split(text)
+      .slice(0, -1)
+      .some((before) => !/\d$/.test(before)));
+
+const isMeantBy = ({ months, year, dates, dayOfMonth }: Word, date: Day | Month): boolean =>
+  months.includes(date.slice(5, 7)) ||
+  year === date.slice(0, 4) ||
+  dayOfMonth === date.slice(8) ||
+  dates.some((pattern) => pattern.test(date));
+
+/** A year or a day narrows the dates down for the other words: "March 2025" is that one month. */
+function matchesDates(words: readonly Word[], dates: readonly (Day | Month)[]): boolean {
+  const left = dates.filter((date) => words.every((word) => !(word.year ?? word.dayOfMonth) || isMeantBy(word, date)));
+  return words.every((word) => left.some((date) => isMeantBy(word, date)));
+}
+
+/** Every word must match a meter, a serial, an amount, the note or a date. */
 export function compileSearch(query: string, language: SearchLanguage): Search | null {
   const words = readWords(query, language);
   if (words.length === 0) return null;
-  const meterTexts = new Map<Meter, string>();
+  const namesDay = words.some(
+    ({ dayOfMonth, dates }) => dayOfMonth ?? dates.some(({ source }) => /-\d\d-/.test(source)),
+  );
+  const wordsLeft = new Map<Ledger, Word[]>();
 
-  return ({ ledger: { meter }, entry, paid, due }, payment) => {
-    let meterText = meterTexts.get(meter);
-    if (meterText === undefined) meterTexts.set(meter, (meterText = foldForSearch(language.describeMeter(meter))));
-    const figures = [entry.amount, paid, due, payment?.total];
-    const isAmount = ({ amounts }: Word): boolean =>
-      amounts.some((start) => figures.some((figure) => figure && toMoney(figure).startsWith(start)));
-    const dateWords = words.filter((word) => !meterText.includes(word.text) && !isAmount(word));
-    if (dateWords.length === 0) return true;
-
-    const months = [...monthsCovered(entry), monthNumber(payment?.day ?? entry.reading.takenOn)].filter((month) =>
-      dateWords.every(({ year }) => year === null || year === Math.floor(month / 12)),
+  function wordsBeyondMeter(ledger: Ledger): Word[] {
+    const described = foldForSearch(language.describeMeter(ledger.meter));
+    const isSerial = (typed: string): boolean => serialsOf(ledger).some((serial) => isPartOfSerial(typed, serial));
+    if (isSerial(compactSerial(query))) return [];
+    return words.filter(
+      ({ text, serial, dayOfMonth }) => dayOfMonth ?? !(described.includes(text) || isSerial(serial)),
     );
-    return dateWords.every((word) => months.some((month) => word.year !== null || word.months.includes(month % 12)));
+  }
+
+  return (item, payment) => {
+    let left = wordsLeft.get(item.ledger);
+    if (!left) wordsLeft.set(item.ledger, (left = wordsBeyondMeter(item.ledger)));
+    if (left.length === 0) return true;
+    const { figures, note, dates } = factsOf(item, payment);
+    const isAmount = ({ amounts }: Word): boolean =>
+      amounts.some((start) => figures.some((figure) => figure.startsWith(start)));
+    const dateWords = left.filter((word) => !isAmount(word) && !isInNote(note, word));
+    // A reading of 1 April is March's, so its own date counts only where a day is asked for.
+    return matchesDates(dateWords, namesDay && item.entry ? [...dates, item.entry.reading.takenOn] : dates);
   };
 }

@@ -1,4 +1,5 @@
 import type { Entry } from '../ledger';
+import { balanceOf, isPaidInFull, type Standing } from '../payments';
 import type { FieldValues, TableName } from '../schemas';
 import { toDecimal, toMoney } from '../values';
 import type { RowsView } from './view';
@@ -10,18 +11,22 @@ export interface CachedResults {
   local: FieldValues;
 }
 
-const resultsOf = ({ reading, consumption, amount, tariff }: Entry): CachedResults => ({
-  table: 'reading',
-  id: reading.id,
-  local: {
-    consumption: consumption && consumption.map((quantity) => toDecimal(quantity)),
-    amount: amount === null ? null : toMoney(amount),
-    tariffId: tariff?.id ?? null,
-  },
-});
+function resultsOf(standing: Standing): CachedResults {
+  const { reading, consumption, amount, tariff } = standing.entry;
+  return {
+    table: 'reading',
+    id: reading.id,
+    local: {
+      consumption: consumption && consumption.map((quantity) => toDecimal(quantity)),
+      amount: amount === null ? null : toMoney(amount),
+      tariffId: tariff?.id ?? null,
+      paid: isPaidInFull(standing),
+    },
+  };
+}
 
-const sameResults = (a: Entry, b: Entry | undefined): boolean =>
-  a.reading === b?.reading &&
+const sameResults = (a: Entry, b: Entry): boolean =>
+  a.reading === b.reading &&
   a.amount === b.amount &&
   a.tariff === b.tariff &&
   a.previous === b.previous &&
@@ -32,8 +37,11 @@ export function changedResults(before: RowsView, after: RowsView): CachedResults
   return [...after.ledgers].flatMap(([meterId, ledger]) => {
     const old = before.ledgers.get(meterId);
     if (ledger === old) return [];
-    const isKnown = (entry: Entry, index: number): boolean =>
-      old?.meter === ledger.meter && sameResults(entry, old.entries[index]);
-    return ledger.entries.filter((entry, index) => !isKnown(entry, index)).map(resultsOf);
+    const known = old?.meter === ledger.meter ? balanceOf(old).standings : [];
+    function differs(standing: Standing, index: number): boolean {
+      const other = known[index];
+      return !other || !sameResults(standing.entry, other.entry) || isPaidInFull(standing) !== isPaidInFull(other);
+    }
+    return balanceOf(ledger).standings.filter(differs).map(resultsOf);
   });
 }

@@ -72,16 +72,15 @@ export function typedBodyUpkeep(
 
 /** The changed fields of an edit, with those that its table sets by itself when such an edit is saved. */
 export function fieldsToSave(
-  { table, fields = {}, deleted }: Edit,
+  { table, fields = {} }: Edit,
   changed: readonly string[],
   isNew: boolean,
   at: Timestamp,
 ): FieldValues {
-  const { defaults, entered = [], cascadeFlag } = TABLES[table];
+  const { defaults, entered = [] } = TABLES[table];
   const values: FieldValues = {
     ...(isNew && 'createdAt' in defaults && !fields.createdAt && { createdAt: at }),
     ...(entered.some((field) => changed.includes(field)) && !('enteredAt' in fields) && { enteredAt: at }),
-    ...(cascadeFlag && deleted && { [cascadeFlag]: fields[cascadeFlag] ?? false }),
   };
   for (const field of changed) values[field] = fields[field];
   return values;

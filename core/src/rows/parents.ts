@@ -37,8 +37,7 @@ export function deletionOf(rows: RowReader, table: TableName, ids: string | read
     );
     const lost = new Set(atRisk.filter((row) => !links.some((link) => keepsIt(link, row))).map(({ id }) => id));
     going.set(child, lost);
-    const flag = TABLES[child].cascadeFlag;
-    for (const id of lost) edits.push({ table: child, id, deleted: true, ...(flag && { fields: { [flag]: true } }) });
+    for (const id of lost) edits.push({ table: child, id, deleted: true });
   }
   return edits;
 }

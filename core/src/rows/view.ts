@@ -5,6 +5,7 @@ import {
   type Household,
   type Note,
   type Reminder,
+  type Row,
   type TableName,
   type Template,
 } from '../schemas';
@@ -44,15 +45,19 @@ const meterIdOf = ({ row }: KeyedRow): unknown => row && 'meterId' in row && row
 function refreshLedgers(
   before: RowsView['ledgers'],
   rows: RowReader,
-  staleMeters: ReadonlySet<unknown>,
+  changed: readonly KeyedRow[],
 ): RowsView['ledgers'] {
+  const withNewEntries = new Set(changed.filter(({ table }) => table !== 'payment').map(meterIdOf));
+  const withNewPayments = new Set(changed.filter(({ table }) => table === 'payment').map(meterIdOf));
   const meters = rows.allLive('meter').filter((meter) => isShown(rows, 'meter', meter));
   return new Map(
     oldestFirst(meters).map((meter) => {
       const kept = before.get(meter.id);
-      if (kept?.meter === meter && !staleMeters.has(meter.id)) return [meter.id, kept];
-      const tariffs = rows.liveWhere('tariff', 'meterId', meter.id);
-      return [meter.id, buildLedger(meter, tariffs, rows.liveWhere('reading', 'meterId', meter.id), kept)];
+      const own = <T extends TableName>(table: T): Row<T>[] => rows.liveWhere(table, 'meterId', meter.id);
+      const isBuilt = kept?.meter === meter && !withNewEntries.has(meter.id);
+      const built = isBuilt ? kept : buildLedger(meter, own('tariff'), own('reading'), kept);
+      const payments = kept && !withNewPayments.has(meter.id) ? kept.payments : own('payment');
+      return [meter.id, built.payments === payments ? built : { ...built, payments }];
     }),
   );
 }
@@ -64,8 +69,8 @@ export function refreshView(before: RowsView, rows: RowReader, changed: readonly
   return {
     currency: rows.live('settings', SETTINGS_ID)?.currency,
     households: touches('household') ? oldestFirst(rows.allLive('household')) : before.households,
-    ledgers: touches('household', 'meter', 'tariff', 'reading')
-      ? refreshLedgers(before.ledgers, rows, new Set(changed.map(meterIdOf)))
+    ledgers: touches('household', 'meter', 'tariff', 'reading', 'payment')
+      ? refreshLedgers(before.ledgers, rows, changed)
       : before.ledgers,
     attachments: touches('attachment') ? oldestFirst(rows.allLive('attachment')) : before.attachments,
     notes: touches('note') ? rows.allLive('note') : before.notes,

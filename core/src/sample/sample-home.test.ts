@@ -4,9 +4,12 @@ import { addMonths, balanceOf, buildLedger, monthOf, sampleHome, TABLES, unusual
 const days = Array.from({ length: 12 }, (_, index) => `${addMonths('2027-06', index)}-${index % 2 ? '01' : '28'}`);
 
 test.each(days)('on %s the sample is priced, paid up to its latest readings, and has one leak', (today) => {
-  const { meters, tariffs, readings } = sampleHome(today);
+  const { meters, tariffs, readings, payments } = sampleHome(today);
   const of = (rows, meter) => rows.filter(({ meterId }) => meterId === meter.id);
-  const ledgers = meters.map((meter) => buildLedger(meter, of(tariffs, meter), of(readings, meter)));
+  const ledgers = meters.map((meter) => ({
+    ...buildLedger(meter, of(tariffs, meter), of(readings, meter)),
+    payments: of(payments, meter),
+  }));
 
   for (const ledger of ledgers) {
     expect(ledger.entries.map(({ status }) => status)).toEqual(['baseline', ...Array(36).fill('priced')]);
@@ -17,8 +20,8 @@ test.each(days)('on %s the sample is priced, paid up to its latest readings, and
 });
 
 test('its rows are valid and have distinct ids', () => {
-  const { household, meters, tariffs, readings } = sampleHome('2027-01-06');
-  const tables = { household: [household], meter: meters, tariff: tariffs, reading: readings };
+  const { household, meters, tariffs, readings, payments } = sampleHome('2027-01-06');
+  const tables = { household: [household], meter: meters, tariff: tariffs, reading: readings, payment: payments };
   for (const [table, rows] of Object.entries(tables)) {
     expect(rows.filter((row) => !TABLES[table].fields.safeParse(row).success)).toEqual([]);
   }

@@ -1,5 +1,5 @@
 import { buildLedger } from '../ledger';
-import { makeRow, type Household, type Meter, type Reading, type Tariff } from '../schemas';
+import { makeRow, type Household, type Meter, type PaymentShare, type Reading, type Tariff } from '../schemas';
 import {
   addDays,
   addMonths,
@@ -19,11 +19,12 @@ export interface SampleHome {
   tariffs: Tariff[];
   /** For each meter, oldest first. */
   readings: Reading[];
+  payments: PaymentShare[];
 }
 
 const MONTHS = 36;
 const PAID_AFTER_DAYS = 4;
-const ID_KINDS = ['household', 'meter', 'tariff', 'reading', 'payment'] as const;
+const ID_KINDS = ['household', 'meter', 'tariff', 'reading', 'payment', 'share'] as const;
 
 const sampleId = (kind: (typeof ID_KINDS)[number], meter: number, index: number): string =>
   `5a3b1e00-000${ID_KINDS.indexOf(kind)}-4000-800${meter}-${String(index).padStart(12, '0')}`;
@@ -68,21 +69,22 @@ function sampleMeter(plan: MeterPlan, number: number, thisMonth: Month): Omit<Sa
       zoneRates,
     }),
   );
-  const unpaid = valuesOf(plan, number, monthOf(ago(MONTHS))).map((values, index) =>
+  const readings = valuesOf(plan, number, monthOf(ago(MONTHS))).map((values, index) =>
     makeRow('reading', sampleId('reading', number, index), { meterId, takenOn: ago(MONTHS - index), values }),
   );
-  const readings = buildLedger(meter, tariffs, unpaid).entries.map(({ reading, amount }, index) =>
+  const payments = buildLedger(meter, tariffs, readings).entries.flatMap(({ reading, amount }, index) =>
     amount && index < MONTHS
-      ? {
-          ...reading,
+      ? makeRow('payment', sampleId('share', number, index), {
+          meterId,
+          readingId: reading.id,
           paid: true,
           paidOn: addDays(reading.takenOn, PAID_AFTER_DAYS),
           paidAmount: toMoney(amount),
           paymentId: sampleId('payment', 0, index),
-        }
-      : reading,
+        })
+      : [],
   );
-  return { meters: [meter], tariffs, readings };
+  return { meters: [meter], tariffs, readings, payments };
 }
 
 /** Three years of monthly readings up to the first of this month. Each month's are paid together; the latest are due. */
@@ -93,5 +95,6 @@ export function sampleHome(today: Day): SampleHome {
     meters: parts.flatMap(({ meters }) => meters),
     tariffs: parts.flatMap(({ tariffs }) => tariffs),
     readings: parts.flatMap(({ readings }) => readings),
+    payments: parts.flatMap(({ payments }) => payments),
   };
 }

@@ -5,7 +5,7 @@ import { defineTable } from './define-table';
 export const MAX_PHOTOS_PER_OWNER = 10;
 export const MAX_PDF_PAGES = 100;
 export const MAX_FILE_NAME_LENGTH = 120;
-export const OWNER_TYPES = ['note', 'reading'] as const;
+export const OWNER_TYPES = ['note', 'reading', 'payment'] as const;
 
 const pixelsSchema = z.int().min(1).max(20_000);
 
@@ -13,7 +13,7 @@ export const attachmentTable = defineTable({
   fields: z.object({
     ownerType: z.enum(OWNER_TYPES),
     ownerId: idSchema,
-    /** Shows and keeps the photo while any live reading has this payment. */
+    /** Makes it a receipt of the share with this id, or of all shares with this `paymentId`, whoever owns it. */
     paymentId: idSchema.nullable(),
     /** Set once the server holds the file. */
     storagePath: z.string().max(200).nullable(),
@@ -27,8 +27,6 @@ export const attachmentTable = defineTable({
     isDial: z.boolean(),
     /** Degrees clockwise, applied when shown. */
     rotation: z.literal([0, 90, 180, 270]),
-    /** Deleted only because no reading was left to show it. Sync brings it back if one turns up. */
-    orphaned: z.boolean(),
     createdAt: timestampSchema.nullable(),
   }),
   defaults: {
@@ -38,14 +36,14 @@ export const attachmentTable = defineTable({
     fileName: null,
     isDial: false,
     rotation: 0,
-    orphaned: false,
     createdAt: null,
   },
   groups: [['ownerType', 'ownerId', 'paymentId']],
   parents: [
     { field: 'ownerId', table: 'note' },
     { field: 'ownerId', table: 'reading' },
-    { field: 'paymentId', table: 'reading', key: 'paymentId' },
+    { field: 'ownerId', table: 'payment' },
+    { field: 'paymentId', table: 'payment' },
+    { field: 'paymentId', table: 'payment', key: 'paymentId' },
   ],
-  cascadeFlag: 'orphaned',
 });

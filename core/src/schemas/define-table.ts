@@ -19,8 +19,6 @@ export interface TableDefinition<Schema extends z.ZodObject, Optional extends ke
   parents?: readonly ParentLink<FieldOf<Schema>>[];
   /** Saving a change to one of these sets the row's `enteredAt`. */
   entered?: readonly FieldOf<Schema>[];
-  /** A flag that each deletion sets: true where the row went with its parent, false where the user chose it. */
-  cascadeFlag?: FieldOf<Schema>;
 }
 
 export const defineTable = <Schema extends z.ZodObject, Optional extends keyof z.output<Schema> = never>(

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { daySchema, decimalSchema, digitsSchema, idSchema, timestampSchema, zoneDecimalsSchema } from './common';
+import { daySchema, digitsSchema, idSchema, timestampSchema, zoneDecimalsSchema } from './common';
 import { defineTable } from './define-table';
 import { serialSchema } from './meter';
 
@@ -28,11 +28,6 @@ export const readingTable = defineTable({
     confirmedUse: zoneDecimalsSchema.nullable(),
     /** When the date or values were last saved. */
     enteredAt: timestampSchema.nullable(),
-    paid: z.boolean(),
-    paidOn: daySchema.nullable(),
-    /** On a paid reading, none means that the payment follows the amount. */
-    paidAmount: decimalSchema.nullable(),
-    paymentId: idSchema.nullable(),
     submittedAt: timestampSchema.nullable(),
     /** The figures that were sent, by which a later change shows. */
     submittedFigures: z.string().max(400).nullable(),
@@ -45,18 +40,11 @@ export const readingTable = defineTable({
     replacement: null,
     confirmedUse: null,
     enteredAt: null,
-    paid: false,
-    paidOn: null,
-    paidAmount: null,
-    paymentId: null,
     submittedAt: null,
     submittedFigures: null,
     useExpected: false,
   },
-  groups: [
-    ['takenOn', 'values', 'rollover', 'rolloverDigits', 'replacement', 'enteredAt'],
-    ['paid', 'paidOn', 'paidAmount', 'paymentId'],
-  ],
+  groups: [['takenOn', 'values', 'rollover', 'rolloverDigits', 'replacement', 'enteredAt']],
   parents: [{ field: 'meterId', table: 'meter' }],
   entered: ['takenOn', 'values'],
 });

@@ -5,6 +5,7 @@ import * as signIn from './001-sign-in';
 import * as sync from './002-sync';
 import * as accountState from './003-account-state';
 import * as history from './004-history';
+import * as payments from './005-payments';
 
 /** A released migration never changes: add another. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -12,6 +13,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '002-sync': sync,
   '003-account-state': accountState,
   '004-history': history,
+  '005-payments': payments,
 };
 
 /** Brings the schema up to date in one transaction. One from a newer release is refused before any write. */

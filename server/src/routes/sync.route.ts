@@ -1,5 +1,12 @@
 import type { HttpBindings } from '@hono/node-server';
-import { pullQuerySchema, pullResponseSchema, pushRequestSchema, pushResponseSchema, WIRE_LIMITS } from '@meters/core';
+import {
+  FORMAT_HEADER,
+  pullQuerySchema,
+  pullResponseSchema,
+  pushRequestSchema,
+  pushResponseSchema,
+  WIRE_LIMITS,
+} from '@meters/core';
 import { compress } from 'hono/compress';
 import { limitBody } from '../middleware/limit-body';
 import { requireAccount } from '../middleware/require-account';
@@ -24,7 +31,8 @@ export function addSyncRoutes(app: App, { auth, sync }: Services): void {
     },
     async (c) => {
       const { changes, seen } = c.req.valid('json');
-      return c.json(await sync.push(c.var.userId, changes, seen), 200);
+      const isFormatOne = c.req.header(FORMAT_HEADER) === undefined;
+      return c.json(await sync.push(c.var.userId, changes, { seen, isFormatOne }), 200);
     },
   );
 

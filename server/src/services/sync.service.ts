@@ -1,7 +1,9 @@
 import {
   applyChange,
+  checkFormatOneChange,
   checkPushedChange,
   FIRST_MARK,
+  liftChange,
   otherVersionOf,
   stateOfChange,
   WIRE_LIMITS,
@@ -58,8 +60,12 @@ export class SyncService {
   ) {}
 
   /** Stores every change that it does not refuse, in one commit. */
-  async push(userId: string, inputs: unknown[], seen?: string): Promise<PushResponse> {
-    const checked = inputs.map(checkPushedChange);
+  async push(
+    userId: string,
+    inputs: unknown[],
+    { seen, isFormatOne }: { seen?: string; isFormatOne?: boolean } = {},
+  ): Promise<PushResponse> {
+    const checked = inputs.map(isFormatOne ? checkFormatOneChange : checkPushedChange);
     const refused: Refusal[] = [];
     const committed = await LockedAccount.open(this.db, userId, async (account) => {
       if (seen && seen !== account.mark) {
@@ -71,10 +77,12 @@ export class SyncService {
           .executeTakeFirst();
         refuseUnknownMark(seen, known?.mark);
       }
-      await account.load(checked.flatMap(({ change }) => change ?? []));
+      const changes = checked.flatMap(({ change }) => change ?? []);
+      const liftedReadings = isFormatOne ? changes.filter(({ table }) => table === 'reading') : [];
+      await account.load([...changes, ...liftedReadings.map(({ id }) => ({ table: 'payment' as const, id }))]);
       for (const [index, { change, error }] of checked.entries()) {
         if (error) refused.push({ index, ...error });
-        else if (!(await this.merge(account, change))) {
+        else if (!(await (isFormatOne ? this.mergeLifted(account, change) : this.merge(account, change)))) {
           refused.push({ index, code: 'storage-full', message: "This account's storage on the server is full." });
         }
       }
@@ -83,8 +91,25 @@ export class SyncService {
     return { refused, ...(seen && { mark: committed.mark }) };
   }
 
+  private async mergeLifted(account: LockedAccount, change: Change): Promise<boolean> {
+    const limit = this.limitFor(account, change);
+    for (const part of liftChange(change, (table) => account.get(table, change.id)?.row)) {
+      if (!(await this.merge(account, part, limit))) return false;
+    }
+    return true;
+  }
+
+  /** A full account must still be able to delete, and to undo that. */
+  private limitFor(account: LockedAccount, { table, id, fields }: Change): number {
+    return account.get(table, id) && Object.keys(fields).length === 0 ? Infinity : this.maxBytes;
+  }
+
   /** Says whether the account had room for the change, and for any text that it would displace unseen. */
-  private async merge(account: LockedAccount, change: Change): Promise<boolean> {
+  private async merge(
+    account: LockedAccount,
+    change: Change,
+    limit = this.limitFor(account, change),
+  ): Promise<boolean> {
     const { table, id } = change;
     const stored = account.get(table, id);
     const otherVersion = stored && otherVersionOf(table, id, stored.row, stateOfChange(change));
@@ -93,9 +118,7 @@ export class SyncService {
       if (!(await this.merge(account, otherVersion))) return false;
     }
     const row = { table, id, ...applyChange(table, stored?.row, change) };
-    // A full account must still be able to delete, and to undo that.
-    const onlyDeletes = stored && Object.keys(change.fields).length === 0;
-    return account.put(row, stored?.fileBytes ?? null, onlyDeletes ? Infinity : this.maxBytes);
+    return account.put(row, stored?.fileBytes ?? null, limit);
   }
 
   /** One page, as the reply's JSON text. With `wait`, an empty one is held back until the account changes. */

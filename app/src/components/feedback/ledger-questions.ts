@@ -1,4 +1,6 @@
 import {
+  isPaidAtAll,
+  standingOf,
   FEE_BASES,
   update,
   type ChangePreview,
@@ -34,8 +36,8 @@ export async function settleFeeBasis(
 }
 
 /** "Changes 3 amounts, 2 of them paid." Empty where nothing else changes. */
-export function describeEffects({ changed, newlyUnderReview }: ChangePreview): string {
-  const paid = changed.filter(({ reading }) => reading.paid).length;
+export function describeEffects({ after, changed, newlyUnderReview }: ChangePreview): string {
+  const paid = changed.filter((entry) => isPaidAtAll(standingOf(after, entry))).length;
   const amounts =
     paid > 0
       ? t('common.effects.amountsPaid', { count: changed.length, paid })

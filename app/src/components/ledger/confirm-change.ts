@@ -29,7 +29,7 @@ export async function confirmChange(
   if (!feeEdits) return null;
   if (feeEdits[0]) preview = previewChange(ledger, { ...change, meter: { ...change.meter, ...feeEdits[0].fields } });
 
-  const changed = preview.changed.filter(({ reading }) => reading.id !== shownId || reading.paid);
+  const changed = preview.changed.filter(({ reading }) => reading.id !== shownId);
   const text = [describeEffects({ ...preview, changed }), deletion?.warning].filter(Boolean).join(' ');
   const agreed =
     (!text && !deletion) ||

@@ -1,4 +1,4 @@
-import { CENT, daySchema, toFixed, toMoney, type Fixed, type Reading } from '@meters/core';
+import { CENT, MAX_PAYMENT_NOTE_LENGTH, toFixed, toMoney, type Fixed } from '@meters/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { t } from 'i18next';
 import { useEffect, type ReactElement } from 'react';
@@ -10,28 +10,32 @@ import { today, useToday } from '@/lib/today';
 import { useCurrency } from '@/stores/currency';
 import { MomentField } from '../fields/MomentField';
 import { NumberField } from '../fields/NumberField';
+import { TextField } from '../fields/TextField';
+import { typedDay } from '../fields/typed-day-schema';
 import { optionalTypedNumber } from '../fields/typed-number-schema';
 
-const typedSchema = z.object({ paidOn: z.string(), amount: z.string() });
+const typedSchema = z.object({ paidOn: z.string(), sum: z.string(), note: z.string().default('') });
 
 const paidSchema = z.object({
-  paidOn: daySchema.refine((day) => day <= today(), { error: () => t('payments.form.future') }),
-  /** None where it was left blank, which means all of it. */
-  amount: optionalTypedNumber()
+  paidOn: typedDay.refine((day) => day <= today(), { error: () => t('payments.form.future') }),
+  /** None where it was left blank. */
+  sum: optionalTypedNumber()
     .transform((decimal) => (decimal === null ? null : toFixed(decimal)))
-    .refine((amount) => amount === null || amount % CENT === 0n, { error: () => t('payments.form.cents') }),
+    .refine((sum) => sum === null || sum % CENT === 0n, { error: () => t('payments.form.cents') }),
+  note: z.string().trim(),
 });
 
+type TypedPaid = z.input<typeof paidSchema>;
 export type PaidValues = z.output<typeof paidSchema>;
-export type PaidForm = UseFormReturn<z.input<typeof paidSchema>, unknown, PaidValues>;
+export type PaidForm = UseFormReturn<TypedPaid, unknown, PaidValues>;
 
-/** Starts from a reading's payment, or from today. `restored` is what an interrupted form held. */
-export function usePaidForm(saved?: Reading, restored?: unknown): PaidForm {
+export const typedSum = (sum: Fixed): string => formatTyped(toMoney(sum));
+
+/** Starts from a stored payment, or from today. `restored` is what an interrupted form held. */
+export function usePaidForm({ stored, restored }: { stored?: TypedPaid; restored?: unknown }): PaidForm {
   const form = useForm({
     resolver: zodResolver(paidSchema),
-    defaultValues: saved?.paid
-      ? { paidOn: saved.paidOn ?? saved.takenOn, amount: formatTyped(saved.paidAmount ?? '') }
-      : { paidOn: today(), amount: '' },
+    defaultValues: stored ?? { paidOn: today(), sum: '', note: '' },
   });
   const { reset } = form;
   useEffect(() => {
@@ -41,27 +45,45 @@ export function usePaidForm(saved?: Reading, restored?: unknown): PaidForm {
   return form;
 }
 
+/** For a form in which a blank sum stands for nothing. */
+export const askForSum = ({ setError }: PaidForm): void =>
+  setError('sum', { message: t('payments.form.sumNeeded') }, { shouldFocus: true });
+
 interface PaidFieldsProps {
   form: PaidForm;
-  /** What a blank amount stands for. */
-  fullAmount: Fixed | null;
-  /** Off where each of several readings has its own amount. */
-  asksAmount?: boolean;
+  kind?: 'payment' | 'refund';
+  /** What a blank sum stands for. */
+  blankSum?: Fixed | null;
+  sumHint?: string;
+  asksNote?: boolean;
 }
 
-export function PaidFields({ form: { control }, fullAmount, asksAmount = true }: PaidFieldsProps): ReactElement {
+export function PaidFields({
+  form: { control },
+  kind = 'payment',
+  blankSum,
+  sumHint,
+  asksNote = true,
+}: PaidFieldsProps): ReactElement {
   const currency = useCurrency();
   return (
     <View className="gap-4">
-      <MomentField control={control} name="paidOn" label={t('payments.form.paidOn')} latestDay={useToday()} />
-      {asksAmount && (
-        <NumberField
+      <MomentField control={control} name="paidOn" label={t(`payments.${kind}.day`)} latestDay={useToday()} />
+      <NumberField
+        control={control}
+        name="sum"
+        label={t(`payments.${kind}.sum`)}
+        hint={sumHint}
+        placeholder={blankSum == null ? undefined : typedSum(blankSum)}
+        suffix={currency}
+      />
+      {asksNote && (
+        <TextField
           control={control}
-          name="amount"
-          label={t('payments.form.amount')}
-          hint={t('payments.form.amountHint')}
-          placeholder={fullAmount === null ? undefined : formatTyped(toMoney(fullAmount))}
-          suffix={currency}
+          name="note"
+          label={t('payments.form.note')}
+          placeholder={t('payments.form.noteHint')}
+          maxLength={MAX_PAYMENT_NOTE_LENGTH}
         />
       )}
     </View>

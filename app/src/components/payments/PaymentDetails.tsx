@@ -1,13 +1,14 @@
-import { isPayment, standingOf, type Entry, type Ledger } from '@meters/core';
+import { photosOfReading, receiptHolder, sharesOn, standingOf, type Entry, type Ledger } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '@/stores/currency';
+import { usePhotos } from '@/stores/photos';
 import { usePalette } from '@/theme/usePalette';
 import { ListRow, ListSection } from '../List';
-import { describeDifference, paidWhen } from './payment-text';
+import { describeDifference, paidWhen, sumPaid } from './payment-text';
 import { ReceiptField } from './ReceiptField';
 
 interface PaymentDetailsProps {
@@ -16,36 +17,38 @@ interface PaymentDetailsProps {
   onLeave: () => void;
 }
 
-/** A reading's payment and photos, inside its sheet. */
+/** A reading's payments and photos, inside its sheet. */
 export function PaymentDetails({ ledger, entry, onLeave }: PaymentDetailsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const money = useMoney();
+  const photos = usePhotos();
   const { successText, warningText } = usePalette();
-  const { reading } = entry;
+  const { id: readingId, meterId } = entry.reading;
   const standing = standingOf(ledger, entry);
-  const { paid, covered, due } = standing;
-  const showsPayment = isPayment(standing);
+  const { covered, due } = standing;
+  const shares = sharesOn(standing);
+  const latest = shares[shares.length - 1];
 
-  function open(screen: 'Pay' | 'Payment'): void {
+  const leaveFor = (go: () => void) => (): void => {
     onLeave();
-    if (screen === 'Pay') navigation.navigate('Pay', { readingIds: [reading.id] });
-    else navigation.navigate('Payment', { readingId: reading.id });
-  }
+    go();
+  };
 
   return (
     <>
-      {(showsPayment || covered > 0n || due > 0n) && (
+      {(latest || covered > 0n || due > 0n) && (
         <ListSection className="bg-fill">
-          {showsPayment && (
+          {shares.map((share) => (
             <ListRow
+              key={share.row.id}
               leading={<CircleCheck size={22} color={successText} />}
-              title={paidWhen([standing])}
-              description={describeDifference([standing], money)}
-              value={money(paid)}
-              onPress={() => open('Payment')}
+              title={paidWhen({ day: share.day, total: share.paid })}
+              description={share === latest && due === 0n ? describeDifference([standing], money) : null}
+              value={sumPaid([share], money)}
+              onPress={leaveFor(() => navigation.navigate('Payment', { paymentId: share.row.id }))}
             />
-          )}
+          ))}
           {covered > 0n && (
             <ListRow
               leading={<CircleCheck size={22} color={successText} />}
@@ -56,18 +59,19 @@ export function PaymentDetails({ ledger, entry, onLeave }: PaymentDetailsProps):
           {due > 0n && (
             <ListRow
               leading={<Clock size={22} color={warningText} />}
-              title={t(reading.paid ? 'payments.payRest' : 'payments.markPaid')}
+              title={t(due === entry.amount ? 'payments.markPaid' : 'payments.payRest')}
               description={t('payments.amountDue', { amount: money(due) })}
-              onPress={() => open('Pay')}
+              onPress={leaveFor(() => navigation.navigate('Pay', { readingIds: [readingId] }))}
             />
           )}
         </ListSection>
       )}
       <ReceiptField
-        key={reading.id}
-        reading={reading}
+        key={readingId}
+        holder={latest ? receiptHolder(latest.row) : { ownerType: 'reading', ownerId: readingId }}
+        saved={photosOfReading(photos, standing)}
         screen="MeterHistory"
-        params={{ meterId: reading.meterId, readingId: reading.id }}
+        params={{ meterId, readingId }}
         onLeave={onLeave}
       />
     </>

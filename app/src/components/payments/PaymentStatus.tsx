@@ -1,4 +1,4 @@
-import { differenceOf, isPayment, standingOf, type Entry, type Ledger } from '@meters/core';
+import { overpaidOn, sharesOn, standingOf, type Entry, type Ledger } from '@meters/core';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
@@ -18,8 +18,8 @@ export function PaymentStatus({ ledger, entry }: { ledger: Ledger; entry: Entry 
       due === entry.amount ? t('payments.status.due') : t('payments.status.stillDue', { amount: money(due) });
     return <Badge tone="warning" icon={Clock} label={label} />;
   }
-  if (isPayment(standing)) {
-    const differs = differenceOf(standing) !== null;
+  if (sharesOn(standing).length > 0) {
+    const differs = overpaidOn([standing]) > 0n;
     const label = differs ? t('payments.status.paidAmount', { amount: money(paid) }) : t('payments.status.paid');
     return <Badge tone="success" icon={Check} label={label} />;
   }

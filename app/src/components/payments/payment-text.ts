@@ -1,27 +1,49 @@
-import { abs, compareText, differenceOf, sum, yearOf, type Day, type Meter, type Standing } from '@meters/core';
+import {
+  compareText,
+  dueOn,
+  hasFigure,
+  overpaidOn,
+  sum,
+  yearOf,
+  type Day,
+  type Meter,
+  type Payment,
+  type Share,
+  type Standing,
+} from '@meters/core';
 import { t } from 'i18next';
 import { formatDay } from '@/lib/format';
 import type { MoneyFormat } from '@/stores/currency';
 
+type Parts = readonly (Standing | Share)[];
+
 export const formatShortDay = (day: Day): string => formatDay(day, { day: 'numeric', month: 'short' });
 
-export const metersOf = (parts: readonly Standing[]): Meter[] => [...new Set(parts.map(({ ledger }) => ledger.meter))];
+export const metersOf = (parts: Parts): Meter[] => [...new Set(parts.map(({ ledger }) => ledger.meter))];
 
 /** "Water, Gas, Electricity" */
-export const meterNamesOf = (parts: readonly Standing[]): string =>
+export const meterNamesOf = (parts: Parts): string =>
   metersOf(parts)
     .map(({ name }) => name)
     .join(', ');
 
 /** "Water, Gas", or past two, "Water +2". */
-export function shortMeterNamesOf(parts: readonly Standing[]): string {
+export function shortMeterNamesOf(parts: Parts): string {
   const [first, ...others] = metersOf(parts);
   return others.length > 1 ? `${first?.name} +${others.length}` : meterNamesOf(parts);
 }
 
-/** "Mar 1 – Apr 1, 2025": the days that the readings cover between them. */
-export function periodOf(parts: readonly Standing[]): string {
-  const days = parts.flatMap(({ entry }) => [(entry.previous ?? entry.reading).takenOn, entry.reading.takenOn]);
+function whyNoReading({ row, paid }: Share): string {
+  if (row.readingId !== null) return t('payments.purpose.deletedReading');
+  return t(paid < 0n ? 'payments.purpose.refund' : 'payments.purpose.ahead');
+}
+
+/** "Mar 1 – Apr 1, 2025": the days that the readings cover between them, or why there is no reading. */
+export function periodOf(parts: Parts): string {
+  const days = parts.flatMap(({ entry }) =>
+    entry ? [(entry.previous ?? entry.reading).takenOn, entry.reading.takenOn] : [],
+  );
+  if (days.length === 0) return whyNoReading(parts[0] as Share);
   days.sort(compareText);
   const from = days[0] as Day;
   const to = days[days.length - 1] as Day;
@@ -29,24 +51,22 @@ export function periodOf(parts: readonly Standing[]): string {
   return `${yearOf(from) === yearOf(to) ? formatShortDay(from) : formatDay(from)} – ${formatDay(to)}`;
 }
 
-/** "Paid Apr 5, 2025". An imported payment may have no date. */
-export function paidWhen(parts: readonly Standing[], format: (day: Day) => string = formatDay): string {
-  const paid = parts.map(({ entry }) => entry.reading).filter((reading) => reading.paid);
-  if (paid.length === 0) return t('payments.status.notPaid');
-  const day = paid
-    .flatMap(({ paidOn }) => paidOn ?? [])
-    .sort(compareText)
-    .pop();
-  return day ? t('payments.paidOn', { day: format(day) }) : t('payments.status.paid');
-}
+/** "Paid Apr 5, 2025" */
+export const paidWhen = (
+  { day, total }: Pick<Payment, 'day' | 'total'>,
+  format: (day: Day) => string = formatDay,
+): string => t(total < 0n ? 'payments.refundedOn' : 'payments.paidOn', { day: format(day) });
 
-/** How far the amounts are from what was paid. None where they agree. */
-export function describeDifference(parts: readonly Standing[], money: MoneyFormat): string | null {
-  const difference = sum(parts.map((part) => differenceOf(part) ?? 0n));
-  if (difference === 0n) return null;
-  return t(difference > 0n ? 'payments.difference.short' : 'payments.difference.over', {
-    amount: money(abs(difference)),
-  });
+/** What the shares come to, or "In full" while their reading has no price. */
+export const sumPaid = (shares: readonly Share[], money: MoneyFormat): string =>
+  shares.some(hasFigure) ? money(sum(shares.map(({ paid }) => paid))) : t('payments.inFull');
+
+/** How the readings stand after all their payments and the meter's credit. None where they are exactly settled. */
+export function describeDifference(standings: readonly Standing[], money: MoneyFormat): string | null {
+  const due = dueOn(standings);
+  if (due > 0n) return t('payments.status.stillDue', { amount: money(due) });
+  const overpaid = overpaidOn(standings);
+  return overpaid > 0n ? t('payments.status.overpaid', { amount: money(overpaid) }) : null;
 }
 
 /** The period, and why less than the amount is due. */

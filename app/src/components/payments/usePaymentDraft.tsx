@@ -1,28 +1,31 @@
 import {
-  paidFields,
-  photosOfReadings,
-  unpaidFields,
-  type Edit,
+  balanceOf,
+  findEntry,
+  isPaidInFull,
+  photosOfReading,
+  sharesOn,
+  standingOf,
   type Fixed,
-  type PaymentFields,
-  type Reading,
+  type Ledger,
+  type SaveReadingInput,
+  type Standing,
 } from '@meters/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { useMoney } from '@/stores/currency';
 import { usePhotos } from '@/stores/photos';
 import { Card } from '../Card';
 import { toast } from '../feedback/toast';
-import { SwitchRow } from '../List';
+import { ListRow, SwitchRow } from '../List';
 import { PhotoField } from '../photos/PhotoField';
 import { usePhotoDraft } from '../photos/usePhotoDraft';
-import { PaidFields, usePaidForm, type PaidValues } from './PaidFields';
-import { holderOf, toEdits } from './payment-edits';
+import { PaidFields, usePaidForm, type PaidForm, type PaidValues } from './PaidFields';
+import { paidWhen, sumPaid } from './payment-text';
 
 export interface PaymentDraftOptions {
-  /** The reading as the form opened it, if it exists. */
-  saved: Reading | undefined;
+  ledger: Ledger;
   readingId: string;
   /** The live amount, while the typed values give one. */
   amount: Fixed | null;
@@ -34,58 +37,92 @@ export interface PaymentDraft {
   /** The "mark as paid" switch and the photo field. */
   fields: ReactElement | null;
   hasChanges: boolean;
-  /** Waits for photos in progress. Gives the edits to save after the reading's own, or none if a field is wrong. */
-  edits(): Promise<((amount: Fixed | null) => Edit[]) | null>;
+  /** Waits for photos in progress. Gives what to save with the reading, or nothing if a field is wrong. */
+  finish(): Promise<Pick<SaveReadingInput, 'payment' | 'photos'> | null>;
 }
 
-const switchSchema = z.object({ paid: z.boolean() });
+const switchSchema = z.object({ pays: z.boolean() });
 
-export function usePaymentDraft({ saved, readingId, amount, resumeRoute }: PaymentDraftOptions): PaymentDraft {
+type LiveFieldsProps = Pick<PaymentDraftOptions, 'ledger' | 'amount'> & { form: PaidForm; standing?: Standing };
+
+/** A blank sum stands for what earlier payments and the meter's credit leave of the live amount. */
+function LiveFields({ form, ledger, standing, amount }: LiveFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const money = useMoney();
+  const paid = standing?.paid ?? 0n;
+  const open = amount !== null && amount > paid ? amount - paid : 0n;
+  const credit = balanceOf(ledger).credit + (standing?.covered ?? 0n);
+  const covered = credit < open ? credit : open;
+  const creditHint =
+    covered === open ? t('payments.form.coveredInFull') : t('payments.form.blankIsRest', { covered: money(covered) });
+  return (
+    <PaidFields
+      form={form}
+      blankSum={amount === null ? null : open - covered}
+      sumHint={covered > 0n ? creditHint : t('payments.form.blankIsAll')}
+      asksNote={false}
+    />
+  );
+}
+
+/** The form only ever adds a payment. One that is stored is changed on its own screen. */
+export function usePaymentDraft({ ledger, readingId, amount, resumeRoute }: PaymentDraftOptions): PaymentDraft {
+  const { t } = useTranslation();
+  const money = useMoney();
   const photos = usePhotos();
   const draft = usePhotoDraft('ReadingEditor');
-  const form = usePaidForm(saved, draft.restoredValues);
-  const wasPaid = saved?.paid ?? false;
-  const paymentId = saved?.paymentId ?? null;
-  const [paid, setPaid] = useState(() => switchSchema.safeParse(draft.restoredValues).data?.paid ?? wasPaid);
-  const paymentChanged = (form.formState.isDirty && paid) || paid !== wasPaid;
+  const form = usePaidForm({ restored: draft.restoredValues });
+  const [pays, setPays] = useState(() => switchSchema.safeParse(draft.restoredValues).data?.pays ?? false);
+  const standing = useMemo(() => {
+    const entry = findEntry(ledger, readingId);
+    return entry && standingOf(ledger, entry);
+  }, [ledger, readingId]);
+  const shares = standing ? sharesOn(standing) : [];
+  const isSettled =
+    standing && shares.length > 0 && isPaidInFull(standing) && (amount ?? 0n) <= (standing.entry.amount ?? 0n);
 
-  async function edits(): ReturnType<PaymentDraft['edits']> {
-    const values =
-      paymentChanged && paid
-        ? await new Promise<PaidValues | null>((resolve) => form.handleSubmit(resolve, () => resolve(null))())
-        : undefined;
-    if (values === null) {
+  async function finish(): ReturnType<PaymentDraft['finish']> {
+    const payment = pays
+      ? await new Promise<PaidValues | null>((resolve) => form.handleSubmit(resolve, () => resolve(null))())
+      : undefined;
+    if (payment === null) {
       // The fields may be far below the Save button.
       toast(t('payments.form.invalid'), { isError: true });
       return null;
     }
-    const photoEdits = await draft.edits(holderOf({ id: readingId, paid, paymentId }));
-    const fieldsFor = (finalAmount: Fixed | null): PaymentFields =>
-      values ? paidFields(values.paidOn, values.amount ?? finalAmount, paymentId) : unpaidFields({ paymentId });
-    return (finalAmount) => [
-      ...toEdits({ readings: paymentChanged ? [{ id: readingId, fields: fieldsFor(finalAmount) }] : [] }),
-      ...photoEdits,
-    ];
+    // A new payment takes the reading's photos by itself.
+    const paymentId = pays ? null : shares[shares.length - 1]?.row.id;
+    return { payment, photos: await draft.edits({ ownerType: 'reading', ownerId: readingId, paymentId }) };
   }
 
   const fields = (
     <Card>
-      <SwitchRow
-        icon={CircleCheck}
-        title={t('payments.markPaid')}
-        checked={paid}
-        onChange={setPaid}
-        className="min-h-11 px-0 py-0 active:bg-transparent active:opacity-60"
-      />
-      {paid && <PaidFields form={form} fullAmount={amount} />}
+      {shares.map((share) => (
+        <ListRow
+          key={share.row.id}
+          icon={CircleCheck}
+          title={paidWhen({ day: share.day, total: share.paid })}
+          value={sumPaid([share], money)}
+          className="min-h-11 px-0 py-0"
+        />
+      ))}
+      {(pays || !isSettled) && (
+        <SwitchRow
+          icon={CircleCheck}
+          title={t(shares.length > 0 ? 'payments.payRest' : 'payments.markPaid')}
+          checked={pays}
+          onChange={setPays}
+          className="min-h-11 px-0 py-0 active:bg-transparent active:opacity-60"
+        />
+      )}
+      {pays && <LiveFields form={form} ledger={ledger} standing={standing} amount={amount} />}
       <PhotoField
         draft={draft}
         label={t('payments.receipts')}
-        saved={saved && photosOfReadings(photos, [saved])}
-        formState={() => ({ params: resumeRoute().params, values: { ...form.getValues(), paid } })}
+        saved={standing && photosOfReading(photos, standing)}
+        formState={() => ({ params: resumeRoute().params, values: { ...form.getValues(), pays } })}
       />
     </Card>
   );
-  return { fields, hasChanges: paymentChanged || draft.hasChanges, edits };
+  return { fields, hasChanges: pays || draft.hasChanges, finish };
 }

@@ -50,7 +50,7 @@ test('a German file is previewed, imported as settled, and undone as a whole', a
     ['2024-02-01', '1012.5'],
     ['2024-04-15', '1104.25'],
   ]);
-  expect(ledger().entries[1].reading).toMatchObject({ paid: true, paidOn: '2024-04-15', paidAmount: null });
+  expect(ledger().payments[1]).toMatchObject({ paid: true, paidOn: '2024-04-15', paidAmount: null });
   expect(ledger().meter.feeBasis).toBe('month');
 
   await tap('Undo');
@@ -76,7 +76,7 @@ test('nothing can be imported until each question is answered', async () => {
     ['2024-01-02', '298'],
     ['2024-01-03', '350.237'],
   ]);
-  expect(ledger().entries[1].reading.paid).toBe(false);
+  expect(ledger().payments).toEqual([]);
 });
 
 test('a long import shows progress, and a double tap adds each reading once', async () => {

@@ -1,4 +1,4 @@
-import { insert, type Edit, type ImportRows, type Timestamp } from '@meters/core';
+import { insert, shareEdit, type Edit, type ImportRows, type Timestamp } from '@meters/core';
 import { t } from 'i18next';
 import { save } from '@/components/feedback/save';
 import { logFailure } from '@/lib/error-log';
@@ -19,10 +19,10 @@ interface ImportJob extends ImportRows {
 
 /** Saves in parts, so that the screen can show progress. If one fails, those before it are taken back. */
 export async function saveImport(job: ImportJob, onProgress: (saved: number) => void): Promise<boolean> {
-  const { meterId, enteredAt, readings, pinned, meterEdits } = job;
+  const { meterId, enteredAt, readings, payments, pinned, meterEdits } = job;
   const store = currentStore();
   const size = Math.max(MIN_READINGS_A_SAVE, Math.ceil(readings.length / MAX_SAVES));
-  const changes = [...meterEdits, ...pinned.map(({ id, fields }): Edit => ({ table: 'reading', id, fields }))];
+  const changes = [...meterEdits, ...pinned];
   const earlier = lastImports.get();
   let undo: Edit[] = [];
 
@@ -30,7 +30,12 @@ export async function saveImport(job: ImportJob, onProgress: (saved: number) => 
     onProgress(start);
     await nextPaint();
     if (store !== currentStore()) return false;
-    const inserts = readings.slice(start, start + size).map((fields) => insert('reading', newId(), fields));
+    const inserts = readings.slice(start, start + size).flatMap((fields, index) => {
+      const readingId = newId();
+      const payment = payments[start + index];
+      const paid = payment && shareEdit({ rows: store.records, newId }, { ...payment, readingId }, { settles: true });
+      return [insert('reading', readingId, fields), ...(paid ? [paid] : [])];
+    });
     const undoPart = await save(start === 0 ? [...changes, ...inserts] : inserts);
     if (!undoPart) {
       // Should this fail too, "Undo the last import" still finds what was saved.

@@ -1,112 +1,113 @@
-import { amountOfParts, dueOn, readingsOfParts, unpaidFields, type Payment } from '@meters/core';
+import { deletePayment, noteOf, receiptHolder, receiptsOf, standingsOfParts, type Payment } from '@meters/core';
 import Check from 'lucide-react-native/icons/check';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Undo2 from 'lucide-react-native/icons/undo-2';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Button, IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { save } from '@/components/feedback/save';
+import { useCommand } from '@/components/commands/useCommand';
 import { ListRow, ListSection } from '@/components/List';
-import { Notice } from '@/components/Notice';
-import { toEdits } from '@/components/payments/payment-edits';
-import { describeDifference, meterNamesOf, paidWhen, periodOf } from '@/components/payments/payment-text';
+import { describeDifference, meterNamesOf, paidWhen, periodOf, sumPaid } from '@/components/payments/payment-text';
+import { PAYMENT_WORDING, reportGone } from '@/components/payments/payment-wording';
 import { ReceiptField } from '@/components/payments/ReceiptField';
+import { Body } from '@/components/Text';
 import { UtilityIcon } from '@/components/TintedIcon';
+import { TotalFigure } from '@/components/TotalFigure';
 import { MissingLayout } from '@/layouts/Missing.layout';
 import { PageLayout } from '@/layouts/Page.layout';
 import type { ScreenProps } from '@/navigation/routes';
 import { useMoney } from '@/stores/currency';
+import { usePhotos } from '@/stores/photos';
 import { PagedSection } from './components/PagedSection';
-import { TotalCard } from './components/TotalCard';
+import { PaymentNotices } from './components/PaymentNotices';
+import { useAmountInRow } from './hooks/useAmountInRow';
 import { usePayment } from './hooks/usePayment';
 import { useProof } from './proof/useProof';
-import { useAmountInRow } from './hooks/useAmountInRow';
 
-type PaymentPageProps = ScreenProps<'Payment'> & { payment: Payment; onLeaving: (payment: Payment) => void };
+type PaymentPageProps = ScreenProps<'Payment'> & { payment: Payment; onLeaving: (payment?: Payment) => void };
 
 function PaymentPage({ payment, onLeaving, route, navigation }: PaymentPageProps): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
+  const run = useCommand();
+  const photos = usePhotos();
   const amountInRow = useAmountInRow();
   const proof = useProof([payment]);
-  const { parts, total } = payment;
-  const readings = readingsOfParts(parts);
-  const difference = describeDifference(parts, money);
-  const stillDue = parts.filter(({ due }) => due > 0n);
+  const { parts } = payment;
+  const kind = payment.total < 0n ? 'refund' : 'payment';
+  const note = noteOf(payment);
 
-  async function markUnpaid(): Promise<void> {
-    const edits = toEdits({ readings: readings.map((reading) => ({ id: reading.id, fields: unpaidFields(reading) })) });
+  async function remove(): Promise<void> {
     onLeaving(payment);
-    if (await save(edits, { done: t('payments.payment.unpaid'), undoable: true })) navigation.goBack();
+    const options = { done: t(`payments.${kind}.deleted`), questions: PAYMENT_WORDING, onRefusal: reportGone };
+    if (await run(deletePayment, route.params, options)) navigation.goBack();
+    else onLeaving(undefined);
   }
-
-  const payRest = {
-    label: t('payments.payment.payRest', { amount: money(dueOn(stillDue)) }),
-    onPress: () => navigation.navigate('Pay', { readingIds: readingsOfParts(stillDue).map(({ id }) => id) }),
-  };
 
   return (
     <PageLayout
-      title={t('payments.payment.title')}
+      title={t(`payments.${kind}.title`)}
       subtitle={meterNamesOf(parts)}
       actions={
         <IconButton
           icon={Pencil}
-          label={t('payments.payment.edit')}
+          label={t(`payments.${kind}.edit`)}
           onPress={() => navigation.navigate('PaymentEditor', route.params)}
         />
       }
       footer={<Button icon={FileCheck} label={t('payments.proof.title')} busy={proof.busy} onPress={proof.make} />}
     >
-      <TotalCard total={total}>
+      <Card className="items-center gap-2 py-6">
+        <TotalFigure>{sumPaid(parts, money)}</TotalFigure>
         <View>
-          <Badge tone="success" icon={Check} label={paidWhen(parts)} />
+          <Badge tone="success" icon={Check} label={paidWhen(payment)} />
         </View>
-      </TotalCard>
-      {difference && (
-        <Notice
-          kind={stillDue.length > 0 ? 'warning' : 'info'}
-          title={difference}
-          text={t('payments.payment.figures', { amount: money(amountOfParts(parts)), paid: money(total) })}
-          actions={stillDue.length > 0 ? [payRest] : []}
-        />
-      )}
+        {note !== '' && (
+          <Body selectable tone="muted" className="max-w-full pt-1 text-center">
+            {note}
+          </Body>
+        )}
+      </Card>
+      <PaymentNotices payment={payment} />
       <Card>
-        <ReceiptField reading={parts[0].entry.reading} readings={readings} screen="Payment" params={route.params} />
+        <ReceiptField
+          holder={receiptHolder(parts[0].row)}
+          saved={receiptsOf(photos, payment)}
+          screen="Payment"
+          params={route.params}
+        />
       </Card>
       <PagedSection
-        title={t('payments.payment.covers')}
+        title={t('payments.purpose.title')}
         items={parts}
         renderRow={(part) => {
-          const { id: readingId, meterId } = part.entry.reading;
+          const { meter } = part.ledger;
+          const difference = parts.length > 1 && describeDifference(standingsOfParts([part]), money);
           return (
             <ListRow
-              key={readingId}
-              leading={<UtilityIcon utility={part.ledger.meter.utility} />}
-              title={part.ledger.meter.name}
-              {...amountInRow(
-                part.paid,
-                [periodOf([part]), parts.length > 1 && describeDifference([part], money)].filter(Boolean).join('\n'),
-              )}
-              onPress={() => navigation.push('MeterHistory', { meterId, readingId })}
+              key={part.row.id}
+              leading={<UtilityIcon utility={meter.utility} />}
+              title={meter.name}
+              {...amountInRow(sumPaid([part], money), [periodOf([part]), difference].filter(Boolean).join('\n'))}
+              onPress={() => navigation.push('MeterHistory', { meterId: meter.id, readingId: part.entry?.reading.id })}
             />
           );
         }}
       />
-      <ListSection footnote={t('payments.payment.keepsPhotos')}>
-        <ListRow icon={Undo2} danger title={t('payments.payment.markUnpaid')} onPress={markUnpaid} />
+      <ListSection>
+        <ListRow icon={Trash2} danger title={t(`payments.${kind}.delete`)} onPress={remove} />
       </ListSection>
     </PageLayout>
   );
 }
 
 export function PaymentScreen(props: ScreenProps<'Payment'>): ReactElement {
-  const stored = usePayment(props.route.params.readingId);
-  // Marked as not paid, it is gone before the screen has slid away.
+  const stored = usePayment(props.route.params.paymentId);
+  // Once deleted, it is gone before the screen has slid away.
   const [leaving, setLeaving] = useState<Payment>();
   const payment = stored ?? leaving;
   return payment ? <PaymentPage {...props} payment={payment} onLeaving={setLeaving} /> : <MissingLayout />;

@@ -1,7 +1,6 @@
 import {
   groupPayments,
-  photosOfReadings,
-  readingsOfParts,
+  receiptsOf,
   type Attachment,
   type Payment,
   type PaymentGroup,
@@ -22,12 +21,10 @@ export type PaidItem =
   | { kind: 'payment'; payment: Payment; isFirst: boolean; isLast: boolean }
   | { kind: 'receipts'; receipts: Receipt[] };
 
-export const firstReadingId = ({ parts }: Payment): string => parts[0].entry.reading.id;
-
 export function keyOfItem(item: PaidItem): string {
   if ('group' in item) return item.group.period;
-  if (item.kind === 'payment') return firstReadingId(item.payment);
-  return item.receipts.map(({ payment, photo }) => firstReadingId(payment) + photo.id).join();
+  if (item.kind === 'payment') return item.payment.id;
+  return item.receipts.map(({ payment, photo }) => payment.id + photo.id).join();
 }
 
 export function listItems(payments: readonly Payment[]): PaidItem[] {
@@ -45,7 +42,7 @@ export function listItems(payments: readonly Payment[]): PaidItem[] {
 export const gridItems = (payments: readonly Payment[], photos: PhotosByHolder): PaidItem[] =>
   groupPayments(payments, 'year').flatMap((group): PaidItem[] => {
     const receipts = group.payments.flatMap((payment) =>
-      photosOfReadings(photos, readingsOfParts(payment.parts)).map((photo, _, among) => ({ payment, photo, among })),
+      receiptsOf(photos, payment).map((photo, _, among) => ({ payment, photo, among })),
     );
     const rows = Array.from({ length: Math.ceil(receipts.length / GRID_COLUMNS) }, (_, row): PaidItem => ({
       kind: 'receipts',

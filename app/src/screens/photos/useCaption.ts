@@ -1,7 +1,7 @@
-import { partsShowing, sum } from '@meters/core';
+import { findEntry, indexPhotos, listPayments, receiptsOf, standingOf } from '@meters/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { meterNamesOf, paidWhen, periodOf } from '@/components/payments/payment-text';
+import { meterNamesOf, paidWhen, periodOf, sumPaid } from '@/components/payments/payment-text';
 import { useMoney } from '@/stores/currency';
 import { useRows } from '@/stores/shown-rows';
 import { hasRow, type ViewedPhoto } from './useViewedPhotos';
@@ -21,15 +21,31 @@ export function useCaption(photo: ViewedPhoto): Caption {
 
   return useMemo(() => {
     if (!hasRow(photo)) return { title: t('photos.new'), status: t('photos.notSavedYet') };
-    const parts = photo.ownerType === 'reading' ? partsShowing([...ledgers.values()], photo) : [];
-    if (parts.length === 0) return { title: notes.find(({ id }) => id === photo.ownerId)?.title || t('photos.photo') };
-    const paid = parts.filter(({ entry }) => entry.reading.paid);
-    const amount = sum(paid.length > 0 ? paid.map((part) => part.paid) : parts.map(({ entry }) => entry.amount ?? 0n));
-    return {
-      title: meterNamesOf(parts),
-      period: periodOf(parts),
-      amount: amount > 0n ? money(amount) : undefined,
-      status: paidWhen(parts),
-    };
+    if (photo.ownerType === 'note')
+      return { title: notes.find(({ id }) => id === photo.ownerId)?.title || t('photos.photo') };
+
+    const onlyThis = indexPhotos([photo]);
+    const payment = listPayments([...ledgers.values()]).find((one) => receiptsOf(onlyThis, one).length > 0);
+    if (payment) {
+      const { parts } = payment;
+      return {
+        title: meterNamesOf(parts),
+        period: periodOf(parts),
+        amount: sumPaid(parts, money),
+        status: paidWhen(payment),
+      };
+    }
+    for (const ledger of ledgers.values()) {
+      const entry = findEntry(ledger, photo.ownerId);
+      if (!entry) continue;
+      const standing = standingOf(ledger, entry);
+      return {
+        title: ledger.meter.name,
+        period: periodOf([standing]),
+        amount: entry.amount ? money(entry.amount) : undefined,
+        status: standing.due > 0n ? t('payments.status.notPaid') : undefined,
+      };
+    }
+    return { title: t('photos.photo') };
   }, [photo, ledgers, notes, money, t]);
 }

@@ -14,7 +14,7 @@ import { describeCounterEvents, describeHandover } from '@/components/ledger/eve
 import { ReviewNotice } from '@/components/ledger/LedgerNotices';
 import { describeReading } from '@/components/meter-text';
 import { PaymentDetails } from '@/components/payments/PaymentDetails';
-import { planReadingDeletion } from '@/components/payments/reading-deletion';
+import { describeReadingDeletion } from '@/components/payments/payment-wording';
 import { Sheet } from '@/components/Sheet';
 import { Muted } from '@/components/Text';
 import { formatDay, formatMoment, formatValues } from '@/lib/format';
@@ -73,7 +73,6 @@ function Actions({ ledger, entry, onClose }: DetailsProps): ReactElement {
   }
   async function remove(): Promise<void> {
     onClose();
-    const { warning } = planReadingDeletion(ledger, entry);
     await run(
       deleteReading,
       { meterId, readingId },
@@ -82,12 +81,12 @@ function Actions({ ledger, entry, onClose }: DetailsProps): ReactElement {
         onRefusal: ({ kind }) => toast(t(`readings.refused.${kind}`), { isError: true }),
         questions: {
           ...readingWording(),
-          deletion: ({ effects }, money) =>
+          deletion: (question, money) =>
             deletionDialog(
               t('readings.deleteTitle'),
-              describeEffects(effects, money),
+              describeEffects(question.effects, money),
               describeHandover(ledger, entry),
-              warning,
+              ...describeReadingDeletion(question),
             ),
         },
       },

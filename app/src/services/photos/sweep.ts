@@ -1,4 +1,5 @@
 import { photoFiles } from '@/lib/photos/photo-files';
+import { orphanedPhotoIds } from '@/stores/rows/upgrade';
 import { isSampleId } from '@/stores/sample';
 import { LOCAL_SCOPE, type OpenScope } from '@/stores/scope';
 import { useDraftPhotos } from './drafts';
@@ -10,8 +11,8 @@ const KEPT_AFTER_DELETION_MS = 24 * 60 * 60 * 1000;
 function isNeeded({ scope, store }: OpenScope, id: string): boolean {
   const held = store.records.held('attachment', id);
   const deletedAt = held?.row?.deletedAt;
-  // The next sync may bring a reading that shows it, and this may be the only copy.
-  if (scope !== LOCAL_SCOPE && held?.row?.orphaned && held.record.queue?.length) return true;
+  // The next sync may bring a payment that shows it, and this may be the only copy.
+  if (scope !== LOCAL_SCOPE && orphanedPhotoIds.read(store)?.includes(id)) return true;
   if (held) return !deletedAt || Date.now() - Date.parse(deletedAt) < KEPT_AFTER_DELETION_MS;
   return (
     useDraftPhotos.getState().photos.some((draft) => draft.id === id) ||

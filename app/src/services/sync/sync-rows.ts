@@ -2,7 +2,7 @@ import type { RowStore } from '@/stores/rows/row-store';
 import type { AccountApi } from '../api/api';
 import { isCaughtUp, pullRows } from './pull';
 import { pushQueue } from './push';
-import { rescuePhotos } from './rescue-photos';
+import { restoreOrphans } from './restore-orphans';
 
 /** One sync of the rows. It may be cut off at any point and run again. Run only one at a time on a store. */
 export async function syncRows(store: RowStore, api: AccountApi): Promise<void> {
@@ -10,6 +10,6 @@ export async function syncRows(store: RowStore, api: AccountApi): Promise<void> 
   if (!isCaughtUp(store)) await pullRows(store, api);
   for (let again = true; again;) {
     const wasRestored = await pushQueue(store, api, () => pullRows(store, api));
-    again = (await rescuePhotos(store)) || wasRestored;
+    again = (await restoreOrphans(store)) || wasRestored;
   }
 }

@@ -5,6 +5,7 @@ import { openRowStore } from '@/stores/rows/row-store';
 import { createFakeServer } from '../../../test/fake-server';
 import { home } from '../../../test/homes';
 import { memoryDisk } from '../../../test/memory-disk';
+import { shownPayments } from '../../../test/shown-payments';
 import { copyRows } from '../account/join';
 import { ApiError } from '../api/api';
 import { startEngine } from './engine';
@@ -93,40 +94,16 @@ test('a long queue goes in batches that the server takes', async () => {
   expect([titles(b).length, a.queued().length]).toEqual([2500, 0]);
 });
 
-test('a receipt that went with its last reading comes back for a new one, until the user deletes it', async () => {
-  const { a, b, sync } = await setUp([
-    ...home([{ id: meterId, readings: { '2024-01-15': { id: readingId, values: 1, paymentId } } }]),
-    photo({ ownerType: 'reading', ownerId: readingId, paymentId }),
+test('a payment and its receipt stay when another device deletes their reading', async () => {
+  const { a, b, sync } = await setUp(home([{ id: meterId, readings: { '2024-01-15': { id: readingId, values: 1 } } }]));
+  await a.edit([
+    insert('payment', paymentId, { meterId, readingId, paid: true, paidOn: '2024-01-20', paidAmount: '60' }),
+    photo({ ownerType: 'payment', ownerId: paymentId }),
   ]);
-  await a.edit(deletionOf(a.records, 'reading', readingId));
-  await b.edit([insert('reading', randomUUID(), { meterId, takenOn: '2024-02-15', values: ['2'], paymentId })]);
-  const photoCounts = () => [a, b].map(({ state }) => state.getState().attachments.length);
+  await b.edit(deletionOf(b.records, 'reading', readingId));
   await sync(a, b, a);
-  expect(photoCounts()).toEqual([1, 1]);
-
-  // A tie between a rescue and another cascade leaves the mark on a live photo.
-  await a.edit([{ table: 'attachment', id: photoId, fields: { orphaned: true } }]);
-  await a.edit([{ table: 'attachment', id: photoId, deleted: true }]);
-  await sync(a, b, a);
-  expect(photoCounts()).toEqual([0, 0]);
-});
-
-test('a receipt that is handed to a reading which another device deletes passes to the next one', async () => {
-  const [secondId, thirdId] = [randomUUID(), randomUUID()];
-  const readings = {
-    '2024-01-15': { id: readingId, values: 1, paymentId },
-    '2024-02-15': { id: secondId, values: 2, paymentId },
-    '2024-03-15': { id: thirdId, values: 3 },
-  };
-  const { a, b, sync } = await setUp([
-    ...home([{ id: meterId, readings }]),
-    photo({ ownerType: 'reading', ownerId: readingId, paymentId }),
-  ]);
-  await a.edit([{ table: 'attachment', id: photoId, fields: { ownerId: secondId } }]);
-  await a.edit(deletionOf(a.records, 'reading', readingId));
-  await b.edit(deletionOf(b.records, 'reading', secondId));
-  await sync(a, b, a);
-  for (const { state } of [a, b]) expect(state.getState().attachments).toMatchObject([{ ownerId: thirdId }]);
+  for (const { state } of [a, b])
+    expect(shownPayments(state.getState()).payments).toEqual([`2024-01-20 60.00 ${photoId}`]);
 });
 
 test.each([

@@ -7,7 +7,7 @@ export interface Meta<T> {
   /** Nothing where it was never written, or is damaged. */
   parse(meta: Record<string, string>): T | undefined;
   read(store: RowStore): T | undefined;
-  write(transaction: Transaction, value: T): void;
+  write(transaction: Pick<Transaction, 'setMeta'>, value: T): void;
 }
 
 export function defineMeta<T>(name: string, schema: z.ZodType<T>): Meta<T> {

@@ -45,6 +45,7 @@ test("an edit recomputes one meter, and refreshes the next reading's stored resu
     consumption: ['5'],
     amount: '10.00',
     tariffId: ledgersOf(store).get(gas).tariffs[0].id,
+    paid: false,
   });
   expect(stored.queue).toEqual(next.record.queue);
 });
@@ -52,14 +53,21 @@ test("an edit recomputes one meter, and refreshes the next reading's stored resu
 test('a change carries its group whole and nothing else, and only a new date or value moves enteredAt', async () => {
   const { store, reading } = await stocked();
   const { enteredAt, updatedAt } = reading(february);
-  await store.edit([update('reading', reading(february), { paid: true, values: ['10'] })]);
+  await store.edit([update('reading', reading(february), { submittedAt: updatedAt, values: ['10'] })]);
   const change = store.records.held('reading', february).record.queue.at(-1);
-  expect(change.fields).toEqual({ paid: true, paidOn: null, paidAmount: null, paymentId: null });
+  expect(change.fields).toEqual({ submittedAt: updatedAt });
   expect(change.updatedAt > updatedAt).toBe(true);
   expect(reading(february).enteredAt).toBe(enteredAt);
 
   await store.edit([update('reading', reading(february), { values: ['11'] })]);
   expect(reading(february).enteredAt > enteredAt).toBe(true);
+
+  await store.edit([update('meter', store.records.live('meter', gas), { fixedFee: '5' })]);
+  expect(store.records.held('meter', gas).record.queue.at(-1).fields).toEqual({
+    fixedFee: '5',
+    pastFees: [],
+    feeBasis: null,
+  });
 });
 
 test('a form left open does not undo what changed meanwhile', async () => {
@@ -90,13 +98,13 @@ test('undoing a deletion restores what went with it, and not what was deleted be
   expect(amountsOf(store)).toEqual(['0.00', '60.00']);
 });
 
-test('a shared receipt goes only with the last reading of its payment', async () => {
-  const { store, reading } = await stocked();
-  const [paymentId, photo] = [randomUUID(), randomUUID()];
+test('a shared receipt goes only with the last share of its payment', async () => {
+  const { store } = await stocked();
+  const [paymentId, share, photo] = [randomUUID(), randomUUID(), randomUUID()];
   await store.edit([
-    update('reading', reading(march), { paid: true, paymentId }),
-    insert('reading', randomUUID(), { meterId: water, takenOn: '2024-03-01', values: ['1'], paid: true, paymentId }),
-    insert('attachment', photo, { ownerType: 'reading', ownerId: march, paymentId, width: 1, height: 1 }),
+    insert('payment', share, { meterId: gas, paid: true, paymentId }),
+    insert('payment', randomUUID(), { meterId: water, paid: true, paymentId }),
+    insert('attachment', photo, { ownerType: 'payment', ownerId: share, paymentId, width: 1, height: 1 }),
   ]);
   await store.edit(deletionOf(store.records, 'meter', gas));
   expect(store.records.live('attachment', photo)).toBeDefined();
@@ -120,7 +128,7 @@ test.each([
 
 test('a store of a newer format is refused, untouched', async () => {
   const entries = [
-    ['format', '2'],
+    ['format', '3'],
     ['reading/x', 'a shape yet to come'],
   ];
   const disk = memoryDisk(entries);

@@ -45,7 +45,7 @@ export interface RowStore {
 }
 
 export async function openRowStore(disk: Disk, now: () => number = Date.now): Promise<RowStore> {
-  const { records: stored, meta, setAside } = await loadRecords(disk, now());
+  const { records: stored, meta, setAside, unwritten, wasUpgraded } = await loadRecords(disk, now());
   const index = new RecordIndex();
   const queued = new Set<HeldRecord>();
 
@@ -65,7 +65,11 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
     editCount: 0,
   }));
 
-  async function save(work: (transaction: Transaction) => void, isEdit: boolean): Promise<void> {
+  async function save(
+    work: (transaction: Transaction) => void,
+    isEdit: boolean,
+    cached: RowsView = state.getState(),
+  ): Promise<void> {
     const draft = new RecordIndex(index);
     const newMeta: Record<string, string> = {};
     const changed: HeldRecord[] = [];
@@ -82,7 +86,7 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
 
     const before = state.getState();
     const view = refreshView(before, draft, changed);
-    for (const { table, id, local } of changedResults(before, view)) {
+    for (const { table, id, local } of changedResults(cached, view)) {
       const held = draft.held(table, id);
       if (held && !sameValue(held.record.local, local)) draft.put({ ...held, record: { ...held.record, local } });
     }
@@ -93,7 +97,8 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
     ];
     if (writes.length === 0) return;
 
-    await disk.write(writes);
+    await disk.write([...unwritten, ...writes]);
+    unwritten.length = 0;
     saved.forEach(remember);
     state.setState({
       ...view,
@@ -102,6 +107,9 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
       editCount: before.editCount + Number(isEdit),
     });
   }
+
+  // An older format cached other results.
+  if (wasUpgraded) await save(() => undefined, false, EMPTY_VIEW).catch(logFailure('cache results'));
 
   const oneAtATime = pLimit(1);
   function saveInTurn(work: (transaction: Transaction) => void, isEdit: boolean): Promise<void> {

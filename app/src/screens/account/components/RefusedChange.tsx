@@ -32,7 +32,7 @@ const HANDLING: { [T in TableName]: Handling<T> } = {
   }),
   payment: ({ id, meterId, paidOn }) => ({
     names: [meterName(meterId), paidOn ? formatDay(paidOn) : undefined],
-    edit: () => navigation.navigate('PaymentEditor', { readingId: id }),
+    edit: () => navigation.navigate('PaymentEditor', { paymentId: id }),
   }),
   note: ({ id, title }) => ({ names: [title], edit: () => navigation.navigate('NoteEditor', { noteId: id }) }),
   attachment: ({ id }) => ({

@@ -1,4 +1,4 @@
-import { balanceOf, dueOn, readingsOfParts, type Ledger, type Standing } from '@meters/core';
+import { balanceOf, dueOn, totalDue, type Ledger, type Standing } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
@@ -18,6 +18,19 @@ import { useAmountInRow } from '../hooks/useAmountInRow';
 /** The rest are a tap away, so that what was paid stays within reach. */
 const DUES_SHOWN = 4;
 
+export function OtherPaymentButton({ className }: { className?: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      variant="ghost"
+      label={t('payments.other.open')}
+      onPress={() => navigation.navigate('OtherPayment')}
+      className={className}
+    />
+  );
+}
+
 interface DueCardProps {
   dues: readonly Standing[];
   ledgers: readonly Ledger[];
@@ -31,25 +44,30 @@ export function DueCard({ dues, ledgers, isFiltered }: DueCardProps): ReactEleme
   const amountInRow = useAmountInRow();
   const { successText } = usePalette();
   const pay = (chosen: readonly Standing[]): void =>
-    navigation.navigate('Pay', { readingIds: readingsOfParts(chosen).map(({ id }) => id) });
+    navigation.navigate('Pay', { readingIds: chosen.map(({ entry }) => entry.reading.id) });
   const payAll = (): void => (isFiltered ? pay(dues) : navigation.navigate('Pay'));
 
-  const credits = (isFiltered ? [] : ledgers)
-    .filter((ledger) => balanceOf(ledger).credit > 0n)
-    .map((ledger) => (
-      <Muted key={ledger.meter.id} tone="success">
-        {t('payments.due.credit', { meter: ledger.meter.name, amount: money(balanceOf(ledger).credit) })}
+  const total = isFiltered ? dueOn(dues) : totalDue(ledgers);
+  const balances = isFiltered ? [] : ledgers.map((ledger) => ({ meter: ledger.meter, ...balanceOf(ledger) }));
+  const credits = balances
+    .filter(({ credit }) => credit > 0n)
+    .map(({ meter, credit }) => (
+      <Muted key={meter.id} tone="success">
+        {t('payments.due.credit', { meter: meter.name, amount: money(credit) })}
       </Muted>
     ));
 
-  if (dues.length === 0) {
+  if (total === 0n) {
     return isFiltered ? null : (
-      <Card className="flex-row items-center gap-3">
-        <TintedIcon icon={CircleCheck} color={successText} size={48} />
-        <View className="flex-1">
-          <Heading>{t('payments.due.none')}</Heading>
-          {credits.length > 0 ? credits : <Muted>{t('payments.due.noneText')}</Muted>}
+      <Card className="gap-1 pb-1">
+        <View className="flex-row items-center gap-3">
+          <TintedIcon icon={CircleCheck} color={successText} size={48} />
+          <View className="flex-1">
+            <Heading>{t('payments.due.none')}</Heading>
+            {credits.length > 0 ? credits : <Muted>{t('payments.due.noneText')}</Muted>}
+          </View>
         </View>
+        <OtherPaymentButton />
       </Card>
     );
   }
@@ -57,7 +75,7 @@ export function DueCard({ dues, ledgers, isFiltered }: DueCardProps): ReactEleme
     <Card className="gap-2 px-0">
       <View className="gap-0.5 px-4">
         <Caption role="heading">{t(isFiltered ? 'payments.due.matching' : 'payments.due.total')}</Caption>
-        <TotalFigure>{money(dueOn(dues))}</TotalFigure>
+        <TotalFigure>{money(total)}</TotalFigure>
         {credits}
       </View>
       <View>
@@ -66,7 +84,7 @@ export function DueCard({ dues, ledgers, isFiltered }: DueCardProps): ReactEleme
             key={due.entry.reading.id}
             leading={<UtilityIcon utility={due.ledger.meter.utility} />}
             title={due.ledger.meter.name}
-            {...amountInRow(due.due, describeDue(due, money))}
+            {...amountInRow(money(due.due), describeDue(due, money))}
             onPress={() => pay([due])}
             className="py-2"
           />
@@ -74,13 +92,28 @@ export function DueCard({ dues, ledgers, isFiltered }: DueCardProps): ReactEleme
         {dues.length > DUES_SHOWN && (
           <ListRow
             title={t('payments.due.more', { count: dues.length - DUES_SHOWN })}
-            {...amountInRow(dueOn(dues.slice(DUES_SHOWN)))}
+            {...amountInRow(money(dueOn(dues.slice(DUES_SHOWN))))}
             onPress={payAll}
             className="py-2"
           />
         )}
+        {balances
+          .filter(({ overRefunded }) => overRefunded > 0n)
+          .map(({ meter, overRefunded }) => (
+            <ListRow
+              key={meter.id}
+              leading={<UtilityIcon utility={meter.utility} />}
+              title={meter.name}
+              {...amountInRow(money(overRefunded), t('payments.due.overRefunded'))}
+              onPress={() => navigation.navigate('OtherPayment', { meterId: meter.id })}
+              className="py-2"
+            />
+          ))}
       </View>
-      <Button label={t('payments.due.pay', { count: dues.length })} onPress={payAll} className="mx-4" />
+      {dues.length > 0 && (
+        <Button label={t('payments.due.pay', { count: dues.length })} onPress={payAll} className="mx-4" />
+      )}
+      {!isFiltered && <OtherPaymentButton className="mx-4 -mb-3 -mt-1" />}
     </Card>
   );
 }

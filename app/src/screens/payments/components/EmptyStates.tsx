@@ -7,6 +7,7 @@ import { ScrollView } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { COLUMN } from '@/layouts/column';
+import { OtherPaymentButton } from './DueCard';
 
 export function NothingToPay({ hasMeters }: { hasMeters: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -19,6 +20,7 @@ export function NothingToPay({ hasMeters }: { hasMeters: boolean }): ReactElemen
         text={t(hasMeters ? 'payments.empty.needsReadings' : 'payments.empty.needsMeters')}
       >
         <Button label={t('payments.empty.goHome')} onPress={() => navigation.navigate('Tabs', { screen: 'Home' })} />
+        {hasMeters && <OtherPaymentButton />}
       </EmptyState>
     </ScrollView>
   );

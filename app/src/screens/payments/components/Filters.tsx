@@ -1,6 +1,5 @@
 import type { Ledger, PaymentFilter } from '@meters/core';
 import type { LucideIcon } from 'lucide-react-native';
-import Calendar from 'lucide-react-native/icons/calendar';
 import Gauge from 'lucide-react-native/icons/gauge';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactElement } from 'react';
@@ -11,6 +10,7 @@ import { SearchBox } from '@/components/fields/SearchBox';
 import { CheckRow, ListSection } from '@/components/List';
 import { Sheet } from '@/components/Sheet';
 import { UTILITY_ICONS } from '@/components/TintedIcon';
+import { MonthRangeChip } from './MonthRangeChip';
 
 /** A chip that names the choice, and opens a sheet to change it. */
 function ChoiceChip<T>({
@@ -91,13 +91,7 @@ export function Filters({ filter, onChange, ledgers, years }: FiltersProps): Rea
           value={filter.meterId}
           onChange={(meterId) => onChange({ ...filter, meterId })}
         />
-        <ChoiceChip
-          label={t('payments.filter.year')}
-          icon={Calendar}
-          options={years.map((year) => ({ value: year, label: String(year) }))}
-          value={filter.year}
-          onChange={(year) => onChange({ ...filter, year })}
-        />
+        <MonthRangeChip range={filter.months} onChange={(months) => onChange({ ...filter, months })} years={years} />
         <Chip
           role="checkbox"
           label={t('payments.filter.withoutReceipt')}

@@ -1,4 +1,4 @@
-import { photosOfReadings, readingsOfParts, type Fixed, type Standing } from '@meters/core';
+import { dueOn, noteOf, possibleDoubleOf, receiptsOf, standingsOfParts, type Fixed, type Share } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import { cn } from 'heroui-native/utils';
 import Layers from 'lucide-react-native/icons/layers';
@@ -7,13 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import {
-  describeDifference,
   formatShortDay,
   meterNamesOf,
   paidWhen,
   metersOf,
   periodOf,
   shortMeterNamesOf,
+  sumPaid,
 } from '@/components/payments/payment-text';
 import { Thumbnail } from '@/components/photos/Thumbnail';
 import { UnsyncedMark } from '@/components/sync/UnsyncedMark';
@@ -23,7 +23,7 @@ import { formatMonth } from '@/lib/format';
 import { useMoney } from '@/stores/currency';
 import { usePhotos } from '@/stores/photos';
 import { usePalette } from '@/theme/usePalette';
-import { firstReadingId, type PaidItem } from '../paid-items';
+import type { PaidItem } from '../paid-items';
 import { ReceiptRow } from './ReceiptRow';
 
 const PICTURE_SIZE = 56;
@@ -41,7 +41,7 @@ function GroupRow({ title, total }: { title: string; total: Fixed }): ReactEleme
 }
 
 /** The utilities in a shared payment, at a glance. */
-function UtilityMarks({ parts }: { parts: readonly Standing[] }): ReactElement {
+function UtilityMarks({ parts }: { parts: readonly Share[] }): ReactElement {
   const colors = usePalette().utility;
   return (
     <View aria-hidden className="flex-row gap-1">
@@ -57,12 +57,16 @@ function PaymentRow({ payment, isFirst, isLast }: Extract<PaidItem, { kind: 'pay
   const { t } = useTranslation();
   const navigation = useNavigation();
   const money = useMoney();
-  const { parts, total } = payment;
-  const readingId = firstReadingId(payment);
-  const photos = photosOfReadings(usePhotos(), readingsOfParts(parts));
+  const { id: paymentId, parts } = payment;
+  const photos = receiptsOf(usePhotos(), payment);
   const meters = meterNamesOf(parts);
   const period = periodOf(parts);
-  const difference = describeDifference(parts, money);
+  const note = noteOf(payment);
+  const due = dueOn(standingsOfParts(parts));
+  const warning =
+    due > 0n
+      ? t('payments.status.stillDue', { amount: money(due) })
+      : possibleDoubleOf(payment) && t('payments.double.title');
   const icon =
     metersOf(parts).length === 1 ? (
       <UtilityIcon utility={parts[0].ledger.meter.utility} size={PICTURE_SIZE} />
@@ -76,7 +80,7 @@ function PaymentRow({ payment, isFirst, isLast }: Extract<PaidItem, { kind: 'pay
       <View className="justify-center">
         <Pressable
           role="button"
-          onPress={() => navigation.navigate('Payment', { readingId })}
+          onPress={() => navigation.navigate('Payment', { paymentId })}
           className="flex-row items-center gap-3 px-4 py-3 active:bg-fill"
         >
           <View className="size-14">{photos.length === 0 && icon}</View>
@@ -85,17 +89,18 @@ function PaymentRow({ payment, isFirst, isLast }: Extract<PaidItem, { kind: 'pay
               <Body numberOfLines={2} className="max-w-full grow font-medium">
                 {shortMeterNamesOf(parts)}
               </Body>
-              <Strong>{money(total)}</Strong>
+              <Strong tone={payment.total < 0n ? 'success' : 'normal'}>{sumPaid(parts, money)}</Strong>
             </View>
             <Muted>{period}</Muted>
             <View className="flex-row flex-wrap items-center gap-x-2">
-              <Muted>{paidWhen(parts, formatShortDay)}</Muted>
+              <Muted>{paidWhen(payment, formatShortDay)}</Muted>
               {metersOf(parts).length > 1 && <UtilityMarks parts={parts} />}
-              <UnsyncedMark table="reading" id={readingId} />
+              <UnsyncedMark table="payment" id={paymentId} />
             </View>
-            {difference && (
+            {note !== '' && <Muted numberOfLines={1}>{note}</Muted>}
+            {warning && (
               <View className="pt-1">
-                <Badge tone="warning" label={difference} />
+                <Badge tone="warning" label={warning} />
               </View>
             )}
           </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatShortDay, meterNamesOf, periodOf, shortMeterNamesOf } from '@/components/payments/payment-text';
+import { formatShortDay, meterNamesOf, periodOf, shortMeterNamesOf, sumPaid } from '@/components/payments/payment-text';
 import { Thumbnail } from '@/components/photos/Thumbnail';
 import { Muted } from '@/components/Text';
 import { useMoney } from '@/stores/currency';
@@ -10,7 +10,7 @@ import { GRID_COLUMNS, type Receipt } from '../paid-items';
 // A tile is a third of the screen whatever the text size. The viewer has the same facts in large.
 const IN_TILE = { maxFontSizeMultiplier: 1.2 };
 
-function ReceiptTile({ payment: { day, parts, total }, photo, among }: Receipt): ReactElement {
+function ReceiptTile({ payment: { day, parts }, photo, among }: Receipt): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
   return (
@@ -23,7 +23,7 @@ function ReceiptTile({ payment: { day, parts, total }, photo, among }: Receipt):
       />
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-1 px-1 pt-1">
         <Muted {...IN_TILE} tone="normal" className="font-semibold">
-          {money(total)}
+          {sumPaid(parts, money)}
         </Muted>
         <Muted {...IN_TILE} className="text-xs">
           {formatShortDay(day)}

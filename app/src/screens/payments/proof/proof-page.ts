@@ -1,6 +1,6 @@
-import { totalPaid, type Attachment, type Day, type Household, type Payment } from '@meters/core';
+import { noteOf, totalPaid, type Attachment, type Day, type Household, type Payment } from '@meters/core';
 import { t } from 'i18next';
-import { meterNamesOf, paidWhen, periodOf } from '@/components/payments/payment-text';
+import { meterNamesOf, paidWhen, periodOf, sumPaid } from '@/components/payments/payment-text';
 import { formatDay } from '@/lib/format';
 import type { MoneyFormat } from '@/stores/currency';
 import { markup, type Markup } from './markup';
@@ -24,13 +24,15 @@ export interface Proof {
 const overview = ({ payments, money }: Proof): Markup => markup`
   <h2>${t('payments.proof.overview', { count: payments.length })}</h2>
   <table>${payments.map(
-    ({ parts, total }) => markup`<tr>
-      <td>${paidWhen(parts)}</td><td class="text"><bdi>${meterNamesOf(parts)}</bdi></td>
-      <td class="text">${periodOf(parts)}</td><td>${money(total)}</td>
+    ({ parts, day, total }) => markup`<tr>
+      <td>${paidWhen({ day, total })}</td><td class="text"><bdi>${meterNamesOf(parts)}</bdi></td>
+      <td class="text">${periodOf(parts)}</td><td>${sumPaid(parts, money)}</td>
     </tr>`,
   )}</table>`;
 
-function paymentSection({ parts, total, wholeTotal, receipts }: ProvenPayment, money: MoneyFormat): Markup {
+function paymentSection(payment: ProvenPayment, money: MoneyFormat): Markup {
+  const { parts, whole, receipts } = payment;
+  const note = noteOf(payment);
   const figures = receipts.map(({ photo, dataUri }, index) =>
     receiptFigure(
       photo,
@@ -44,8 +46,9 @@ function paymentSection({ parts, total, wholeTotal, receipts }: ProvenPayment, m
     ),
   );
   return markup`<section>
-    <h2 class="spread"><span>${paidWhen(parts)}</span><span>${money(total)}</span></h2>
-    ${wholeTotal !== undefined && markup`<p class="quiet">${t('payments.proof.partOf', { total: money(wholeTotal) })}</p>`}
+    <h2 class="spread"><span>${paidWhen(payment)}</span><span>${sumPaid(parts, money)}</span></h2>
+    ${note && markup`<p><bdi>${t('payments.proof.note', { note })}</bdi></p>`}
+    ${whole && markup`<p class="quiet">${t('payments.proof.partOf', { total: money(whole.total) })}</p>`}
     ${parts.map((part) => readingSection(part, money))}
     ${receipts.length > 0 ? figures : markup`<p class="quiet">${t('payments.proof.noReceipt')}</p>`}
   </section>`;
@@ -68,7 +71,6 @@ export function proofPage(proof: Proof): string {
       <p class="quiet">${t('payments.proof.madeOn', { day: formatDay(madeOn) })}</p>
     </div>
     ${household.addressLabel && markup`<p><bdi>${household.addressLabel}</bdi></p>`}
-    <p class="quiet">${t('payments.proof.inParts')}</p>
   </header>
   ${payments.length > 1 && overview(proof)}
   ${payments.map((payment) => paymentSection(payment, money))}

@@ -1,9 +1,10 @@
-import { calculationOf, dialOn, type Standing } from '@meters/core';
+import { calculationOf, dialOn, standingOf, type Share, type Standing } from '@meters/core';
 import { t } from 'i18next';
 import { calculationRows } from '@/components/ledger/calculation-rows';
+import { describeCounterEvents } from '@/components/ledger/event-text';
 import { zoneName } from '@/components/meter-text';
-import { describeDifference, periodOf } from '@/components/payments/payment-text';
-import { formatQuantity, formatRate, formatTyped, formatValues, moneyPlaces } from '@/lib/format';
+import { describeDifference, periodOf, sumPaid } from '@/components/payments/payment-text';
+import { formatQuantity, formatRate, formatTyped, moneyPlaces } from '@/lib/format';
 import { homeCurrency, type MoneyFormat } from '@/stores/currency';
 import { markup, type Markup } from './markup';
 
@@ -12,23 +13,35 @@ const COLUMNS = ['previous', 'current', 'used', 'price', 'cost'] as const;
 const wideRow = (label: string, figure: string, className = ''): Markup =>
   markup`<tr class="${className}"><td colspan="5">${label}</td><td>${figure}</td></tr>`;
 
-/** Why the use is not simply the difference of the two readings. */
-function counterNote({ entry: { reading } }: Standing): string | null {
-  const { replacement, rollover } = reading;
-  if (!replacement) return rollover ? t('payments.proof.rollover') : null;
-  return t('payments.proof.replaced', {
-    oldFinal: formatValues(replacement.oldFinal),
-    newStart: formatValues(replacement.newStart),
-  });
+/** The share beside all else that settles its reading, as every screen reckons it. */
+function settlementRows(part: Share, { entry: { amount }, paid, covered, due }: Standing, money: MoneyFormat): Markup {
+  const others = paid - part.paid;
+  const isAllOfIt = amount === null || (part.paid === amount && others === 0n);
+  return markup`
+    ${!isAllOfIt && wideRow(t('payments.proof.amount'), money(amount))}
+    ${others !== 0n && wideRow(t('payments.proof.otherPayments'), money(others))}
+    ${covered > 0n && wideRow(t('payments.status.covered'), money(covered))}
+    ${wideRow(t(isAllOfIt ? 'payments.status.paid' : 'payments.proof.thisPayment'), sumPaid([part], money), 'sum')}
+    ${due > 0n && wideRow(t('payments.proof.stillDue'), money(due))}`;
 }
 
-/** One reading of a payment: its meter, its values and the calculation. */
-export function readingSection(part: Standing, money: MoneyFormat): Markup {
-  const { ledger, entry, paid } = part;
+function heading(part: Share): Markup {
+  const { serial } = dialOn(part.ledger, part.entry?.reading.takenOn ?? part.day);
+  return markup`<div class="spread">
+    <h3><bdi>${part.ledger.meter.name}</bdi> ${serial && markup`<span class="quiet">${t('payments.proof.serial')} <bdi>${serial}</bdi></span>`}</h3>
+    <p>${periodOf([part])}</p>
+  </div>`;
+}
+
+/** One share of a payment: its meter, and its reading's values and calculation. */
+export function readingSection(part: Share, money: MoneyFormat): Markup {
+  const { ledger, entry } = part;
+  if (!entry) {
+    const row = wideRow(t('payments.proof.amount'), sumPaid([part], money), 'sum');
+    return markup`<div class="reading">${heading(part)}<table>${row}</table></div>`;
+  }
   const { meter } = ledger;
-  const { reading, previous, consumption, amount } = entry;
-  const { serial } = dialOn(ledger, reading.takenOn);
-  const { bill } = entry;
+  const { reading, previous, consumption, bill } = entry;
   const currency = homeCurrency(meter.householdId);
   // One price a zone fits beside the zone's values. Any other calculation follows them, row by row.
   const zoneLines =
@@ -41,7 +54,8 @@ export function readingSection(part: Standing, money: MoneyFormat): Markup {
     .map(({ label, working, result }) =>
       wideRow(working ? `${label}: ${working}` : label, result === undefined ? '' : formatRate(result, currency)),
     );
-  const difference = describeDifference([part], money);
+  const standing = standingOf(ledger, entry);
+  const overpaid = standing.due === 0n && describeDifference([standing], money);
 
   const zones = reading.values.map((value, zone) => {
     const before = previous?.values[zone];
@@ -59,17 +73,13 @@ export function readingSection(part: Standing, money: MoneyFormat): Markup {
   });
 
   return markup`<div class="reading">
-    <div class="spread">
-      <h3><bdi>${meter.name}</bdi> ${serial && markup`<span class="quiet">${t('payments.proof.serial')} <bdi>${serial}</bdi></span>`}</h3>
-      <p>${periodOf([part])}</p>
-    </div>
+    ${heading(part)}
     <table>
       <tr><th></th>${COLUMNS.map((column) => markup`<th>${t(`payments.proof.columns.${column}`)}</th>`)}</tr>
       ${zones}
       ${otherRows}
-      ${difference && amount !== null && wideRow(t('payments.proof.amount'), money(amount))}
-      ${wideRow(t('payments.status.paid'), money(paid), 'sum')}
+      ${settlementRows(part, standing, money)}
     </table>
-    ${[difference, counterNote(part)].map((note) => note && markup`<p class="quiet">${note}</p>`)}
+    ${[overpaid, ...describeCounterEvents(entry)].map((note) => note && markup`<p class="quiet">${note}</p>`)}
   </div>`;
 }

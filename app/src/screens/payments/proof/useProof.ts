@@ -1,4 +1,4 @@
-import { photosOfReadings, readingsOfParts, type Payment } from '@meters/core';
+import { receiptsOf, type Payment } from '@meters/core';
 import { t } from 'i18next';
 import { useState } from 'react';
 import { ask } from '@/components/feedback/ask';
@@ -27,7 +27,7 @@ async function makeProof(payments: readonly Payment[], money: MoneyFormat): Prom
   if (!household) return;
 
   const proven = [...payments].reverse().map((payment): ProvenPayment => {
-    const photos = photosOfReadings(currentPhotos(), readingsOfParts(payment.parts));
+    const photos = receiptsOf(currentPhotos(), payment);
     return { ...payment, receipts: photos.map((photo) => ({ photo, dataUri: null })) };
   });
   const receipts = proven.flatMap((payment) => payment.receipts);

@@ -14,6 +14,7 @@ import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '@/components/commands/useCommand';
 import { useLeaveGuard } from '@/components/feedback/useLeaveGuard';
+import { PAYMENT_WORDING } from '@/components/payments/payment-wording';
 import { usePaymentDraft, type PaymentDraft } from '@/components/payments/usePaymentDraft';
 import { newId } from '@/lib/ids';
 import { parseJson } from '@/lib/json';
@@ -69,7 +70,7 @@ export function useReadingEditor({ ledger, saved, takenOn, draft }: EditorStart)
   const entry = result ? liveEntry(place, { meterId, readingId, ...result }) : null;
 
   const payment = usePaymentDraft({
-    saved,
+    ledger,
     readingId,
     amount: entry?.amount ?? null,
     resumeRoute: () => ({
@@ -83,12 +84,17 @@ export function useReadingEditor({ ledger, saved, takenOn, draft }: EditorStart)
 
   const submit: ReadingEditor['submit'] = (then) =>
     form.handleSubmit(async (valid) => {
-      const alongside = await payment.edits();
+      const alongside = await payment.finish();
       if (!alongside) return;
       const isSaved = await run(
         saveReading,
-        { meterId, readingId, ...valid, opened: saved, alongside },
-        { done: t('common.saved'), questions: readingWording(), onRefusal, onDismissed: doubt.remember },
+        { meterId, readingId, ...valid, opened: saved, ...alongside },
+        {
+          done: t('common.saved'),
+          questions: { ...readingWording(), ...PAYMENT_WORDING },
+          onRefusal,
+          onDismissed: doubt.remember,
+        },
       );
       if (!isSaved) return;
       release();

@@ -1,0 +1,98 @@
+import { lastSoundEntry } from '../ledger';
+import {
+  balanceOf,
+  byReadingDate,
+  dueOn,
+  listPayments,
+  photosOfReading,
+  receiptHolder,
+  shareEdit,
+  type PhotosByHolder,
+  type ReceiptHolder,
+  type Standing,
+} from '../payments';
+import { update, type Edit, type RowReader } from '../rows';
+import type { Attachment } from '../schemas';
+import { derivedId, toMoney, type Day, type Fixed } from '../values';
+import { defineCommand, refuse, type CommandContext, type Steps } from './command';
+import { checkPaymentSum, checkRefundSum, shareOut, type PaymentQuestion } from './payment-sum';
+
+export interface PaymentInput {
+  paidOn: Day;
+  /** None means all that is due. */
+  sum: Fixed | null;
+  note?: string;
+  /** The edits that attach the form's receipts. */
+  receipts?: (holder: ReceiptHolder) => readonly Edit[];
+}
+
+/** The photos of a reading that belong to no payment yet. They become receipts of its next one. */
+export function loosePhotosOf(rows: RowReader, standing: Standing): Attachment[] {
+  const photos: PhotosByHolder = (id) =>
+    ['ownerId', 'paymentId'].flatMap((key) => rows.liveWhere('attachment', key, id));
+  const isPaymentId = (id: string | null): boolean =>
+    id !== null && [rows.live('payment', id), ...rows.liveWhere('payment', 'paymentId', id)].some((row) => row?.paid);
+  return photosOfReading(photos, standing).filter(({ ownerId, paymentId }) => ![ownerId, paymentId].some(isPaymentId));
+}
+
+/** The edits of one payment for these readings. A sum short of their dues fills the oldest first. */
+export function* planPayment(
+  context: CommandContext,
+  standings: readonly Standing[],
+  { paidOn, sum, note = '', receipts }: PaymentInput,
+): Steps<PaymentQuestion, never, Edit[]> {
+  const total = sum ?? dueOn(standings);
+  // Paid in full before the reading has a price: the payment takes that price once there is one.
+  const followsAmount = sum === null && standings.every(({ entry }) => entry.amount === null);
+  if (!followsAmount) yield* checkPaymentSum(total, [dueOn(standings) || (standings[0]?.entry.amount ?? 0n)]);
+
+  const shares = shareOut(total, [...standings].sort(byReadingDate), ({ due }) => due)
+    .filter(([, paid], index) => (total === 0n ? index === 0 : paid > 0n))
+    .map(([standing, paid]) => {
+      const { id: readingId, meterId } = standing.entry.reading;
+      const share = { meterId, readingId, paidOn, paidAmount: followsAmount ? null : toMoney(paid), note };
+      const settles = followsAmount || (standing.due > 0n && paid >= standing.due);
+      return { standing, edit: shareEdit(context, share, { settles }) };
+    });
+  const ids = shares.map(({ edit }) => edit.id);
+  const paymentId = shares.length > 1 ? derivedId('shares', ...[...ids].sort()) : null;
+  return [
+    ...shares.flatMap(({ standing, edit }) => [
+      { ...edit, fields: { ...edit.fields, paymentId } },
+      ...loosePhotosOf(context.rows, standing).map((photo) => update('attachment', photo, { paymentId: edit.id })),
+    ]),
+    ...(ids[0] && receipts ? receipts(receiptHolder({ id: ids[0], paymentId })) : []),
+  ];
+}
+
+export interface PayReadingsInput extends PaymentInput {
+  readingIds: readonly string[];
+}
+
+export const payReadings = defineCommand(function* (context, { readingIds, ...input }: PayReadingsInput) {
+  const chosen = new Set(readingIds);
+  const standings = [...context.view.ledgers.values()].flatMap((ledger) =>
+    balanceOf(ledger).standings.filter(({ entry }) => chosen.has(entry.reading.id)),
+  );
+  if (standings.length === 0) yield* refuse({ kind: 'readings-gone' });
+  return { edits: yield* planPayment(context, standings, input) };
+});
+
+export interface PayMeterInput extends PaymentInput {
+  meterId: string;
+  sum: Fixed;
+  isRefund?: boolean;
+}
+
+/** A payment that is made for no reading, or a refund. */
+export const payMeter = defineCommand(function* (context, input: PayMeterInput) {
+  const { meterId, paidOn, sum, isRefund, note = '', receipts } = input;
+  const ledger = context.view.ledgers.get(meterId) ?? (yield* refuse({ kind: 'meter-gone' }));
+  const { due, credit } = balanceOf(ledger);
+  if (isRefund) yield* checkRefundSum(sum, credit);
+  else yield* checkPaymentSum(sum, [due, listPayments([ledger])[0]?.total ?? 0n, lastSoundEntry(ledger)?.amount ?? 0n]);
+
+  const paidAmount = toMoney(isRefund ? -sum : sum);
+  const edit = shareEdit(context, { meterId, paidOn, paidAmount, note }, { settles: false });
+  return { edits: [edit, ...(receipts?.(receiptHolder({ id: edit.id, paymentId: null })) ?? [])] };
+});
