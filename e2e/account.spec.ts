@@ -2,6 +2,7 @@ import * as images from '../app/test/images';
 import { readLink, readMail } from '../server/test/mail';
 import { register, signIn, submitSignIn, syncNow, test } from './support/accounts';
 import { checkLook, expect, fill, home, see, shown, startApp, tap } from './support/app';
+import { serveApp } from './support/browser';
 import { addPhotos, file, photosDone } from './support/photos';
 
 test('acceptance 1: a new account starts empty', async ({ page, other, email }) => {
@@ -145,4 +146,48 @@ test('Undo does not outlive its account, and signing in again brings the data ba
   await tap(page, 'Sign in again');
   await submitSignIn(page, ` ${email.toUpperCase()} `);
   await see(page, 'Electricity');
+});
+
+test('confirming an address takes the password, unless the device is signed in', async ({
+  page,
+  other,
+  email,
+  server,
+}) => {
+  await register(page, email);
+  const { url } = await readLink(server.dataDir, email, 'verify');
+  await other.goto(url);
+  await tap(other, 'Confirm');
+  await fill(other, 'Password', 'a slip');
+  await tap(other, 'Confirm');
+  await see(other, 'The e-mail address or the password is wrong.');
+  await checkLook(other, 'link-confirm');
+  await tap(other, 'I don’t have the password');
+  await see(other, /Someone else may have registered your address/);
+  await tap(other, 'Cancel');
+
+  await other.request.post('/auth/magic-link', { data: { email } });
+  await other.goto((await readLink(server.dataDir, email, 'sign-in')).url);
+  await tap(other, 'Sign in');
+  await see(other, /removes its password and signs out its other devices/);
+  await tap(other, 'Cancel');
+
+  await page.goto(url);
+  await tap(page, 'Confirm');
+  await see(page, 'Address confirmed');
+  await syncNow(page);
+  await signIn(other, email);
+});
+
+test('Sign-in says what to do when the server takes no new account', async ({ page, email }) => {
+  const closed = await serveApp({ REGISTRATION: 'owner@example.com' });
+  try {
+    await page.goto(`${closed.url}/sign-in`);
+    await tap(page, 'Create an account');
+    await submitSignIn(page, email, 'Create account');
+    await see(page, /ask the person who runs the server to add your address/);
+    await checkLook(page, 'registration-closed');
+  } finally {
+    await closed.stop();
+  }
 });
