@@ -79,6 +79,9 @@ test('acceptance 4: a lower reading is refused until a rollover is confirmed', a
   await tap(page, 'No, let me correct it');
   await expect(page.getByRole('alert')).toHaveText('Lower than the previous reading');
   await expect(field(page, 'Reading')).toHaveValue('20');
+  await fill(page, 'Reading', '99995');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await fill(page, 'Reading', '20');
 
   await tap(page, 'Save');
   await tap(page, /The counter rolled over/);
@@ -141,7 +144,7 @@ test('a back-dated reading is checked against the next, asks about the fee, and 
   await see(page, 'That reading comes to $115.00');
   await checkLook(page, 'fee-question');
   await tap(page, /Once a month.*\$100\.00/);
-  await see(page, 'Changes 1 amount, which is paid.');
+  await see(page, 'Changes 1 amount, which is paid: $215.00 becomes $115.00.');
   await tap(page, 'Save');
   await expect(historyRow(page, 'Jul 10, 2024')).toContainText('$115.00');
 
@@ -180,7 +183,7 @@ test('"Save and next meter" walks through the household', async ({ page }) => {
     readings: name === 'Gas' ? { [today]: 1 } : {},
   }));
   await startApp(page, home(meters), { today });
-  await tap(page, 'Add reading');
+  await addReading(page);
   await fill(page, 'Reading', '5');
   await tap(page, 'Save and next meter');
   await expect(page.getByRole('heading', { name: 'Water' })).toBeVisible();
@@ -201,7 +204,7 @@ test('an unexplained drop is pointed out, with the reading before it', async ({ 
   await tap(page, 'Check Jul 1, 2024');
   await fill(page, 'Reading', '45310');
   await tap(page, 'Save');
-  await see(page, 'Changes 1 amount.');
+  await see(page, 'Changes 1 amount: $63.00 becomes $33.00.');
   await tap(page, 'Save');
   await expect(historyRow(page, 'Aug 1, 2024')).toContainText('$33.00');
   await expect(shown(page, 'Needs review')).toHaveCount(0);

@@ -25,7 +25,8 @@ function* arrangeReplacements(place: ReadingPlace, draft: Reading): Steps<Replac
   if (!draft.replacement) {
     // With no reading before it, there is no agreed use to go by.
     const fits = (arrangement: Arrangement): boolean => (total ? agreedFit : measureBoth)(place, arrangement) !== null;
-    if (!fits(other) || (!total && lowValues(null, other.own).length > 0)) return likelier;
+    const isBelowNewMeter = !total && lowValues(null, other.own).length > 0;
+    if (!fits(other) || (isBelowNewMeter && fits(likelier))) return likelier;
     if (total && !fits(likelier)) return other;
     if (former?.takenOn === draft.takenOn && !former.replacement && agreedFit(place, likelier)) return likelier;
   }
@@ -45,6 +46,7 @@ function* arrangeReplacements(place: ReadingPlace, draft: Reading): Steps<Replac
     ...aboutMeter(meter),
   });
   const chosen = time === other.time ? other : likelier;
+  if (agreedFit(place, chosen)) return chosen;
   // The answer showed the next reading's use, and so confirms it.
   const shown = measureBoth(place, chosen)?.next?.reading;
   return shown && !shown.rollover ? { ...chosen, next: shown } : chosen;

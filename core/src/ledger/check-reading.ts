@@ -16,11 +16,13 @@ function entryBefore(others: Ledger, day: Day): Entry | null {
 /** What a reading on this day counts up from: the last sound one or, after a replacement under review, the latest. */
 export const readingBefore = (others: Ledger, day: Day): Reading | null => entryBefore(others, day)?.reading ?? null;
 
-/** The reading that counts on a day, if the meter has one. */
-export function readingOn(ledger: Ledger, day: Day): Reading | null {
-  const found = seekEntry(ledger, indexFrom(ledger, day), 1, ({ status }) => status !== 'duplicate')?.reading;
-  return found?.takenOn === day ? found : null;
+/** The entry that counts on a day, if the meter has one. */
+export function entryOn(ledger: Ledger, day: Day): Entry | null {
+  const found = seekEntry(ledger, indexFrom(ledger, day), 1, ({ status }) => status !== 'duplicate');
+  return found?.reading.takenOn === day ? found : null;
 }
+
+export const readingOn = (ledger: Ledger, day: Day): Reading | null => entryOn(ledger, day)?.reading ?? null;
 
 export const fitsCounter = (value: Decimal, digits: number): boolean => toFixed(value) < counterLimit(digits);
 

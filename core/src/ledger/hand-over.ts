@@ -3,7 +3,7 @@ import { toDecimal, toFixed, type Day, type Fixed } from '../values';
 import { hasEvent, isWithinUse, wrapDigits } from './consumption';
 import { addUse, counterUseOf, measureFrom, repeatsReplacement, type Measured } from './counter-events';
 import { isSound, type Entry, type Ledger } from './entry';
-import { indexFrom } from './lookup';
+import { changesDevice, dialReplacedBy, indexFrom, type Dial } from './lookup';
 
 /** The use between two readings, where one reading cannot hold all that happened between them. */
 export interface ChangedUse {
@@ -18,6 +18,8 @@ export interface EventHandover {
   /** The later reading that takes over the event, or whose own event now spans more. */
   receiver?: Reading;
   changedUse?: ChangedUse;
+  /** The device that is the meter's again, where a replacement goes with the last reading. */
+  dial?: Dial;
 }
 
 /** The entries that would count after one that goes, up to and including the first sound one. */
@@ -35,7 +37,11 @@ export function handOverEvents(ledger: Ledger, going: Entry): EventHandover {
   const followers = entriesAfter(ledger, going);
   const first = followers[0]?.reading;
   const next = followers.find(isSound);
-  if (!first || !(hasEvent(reading) || (next && hasEvent(next.reading)))) return {};
+  if (!first)
+    return changesDevice(reading) && !repeatsReplacement(ledger, reading)
+      ? { dial: dialReplacedBy(reading, meter) }
+      : {};
+  if (!hasEvent(reading) && !(next && hasEvent(next.reading))) return {};
 
   if (!isSound(going)) {
     const { replacement, confirmedUse } = reading;

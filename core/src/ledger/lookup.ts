@@ -54,10 +54,13 @@ export const replacementAfter = (ledger: Ledger, day: Day): Entry | null =>
     ({ reading, status }) => changesDevice(reading) && reading.takenOn > day && status !== 'duplicate',
   );
 
-/** The serial and capacity of the device that was read on a day. */
-export function dialOn(ledger: Ledger, day: Day): Dial {
-  const { serial, digitCapacity } = ledger.meter;
-  const replacement = replacementAfter(ledger, day)?.reading.replacement;
+/** The device that a reading's replacement took out. With no replacement, it is the one given. */
+export function dialReplacedBy(reading: Reading | null | undefined, { serial, digitCapacity }: Dial): Dial {
+  const replacement = changesDevice(reading) && reading?.replacement;
   if (!replacement) return { serial, digitCapacity };
   return { serial: replacement.oldSerial ?? null, digitCapacity: replacement.oldCapacity ?? digitCapacity };
 }
+
+/** The serial and capacity of the device that was read on a day. */
+export const dialOn = (ledger: Ledger, day: Day): Dial =>
+  dialReplacedBy(replacementAfter(ledger, day)?.reading, ledger.meter);

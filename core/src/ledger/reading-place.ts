@@ -5,7 +5,7 @@ import { confirmedUseOf, hasEvent, wrapDigits } from './consumption';
 import { addUse, asConfirmed, counterUseOf, isSameReplacement } from './counter-events';
 import { isSound, type Entry, type Ledger } from './entry';
 import { handOverEvents, type EventHandover } from './hand-over';
-import { dialOn, findEntry, indexFrom, seekEntry, type Dial } from './lookup';
+import { dialOn, dialReplacedBy, findEntry, indexFrom, seekEntry, type Dial } from './lookup';
 import { changeLedger } from './preview-change';
 
 /** A reading as a form gives it. */
@@ -61,7 +61,7 @@ export function placeOfReading(ledger: Ledger, readingId: string, day: Day): Rea
 
   const handover = leaves ? handOverEvents(ledger, former) : {};
   const readings = handover.receiver ? [handover.receiver] : [];
-  const others = saved ? changeLedger(ledger, { readings, removedIds: [readingId] }) : ledger;
+  const others = saved ? changeLedger(ledger, { meter: handover.dial, readings, removedIds: [readingId] }) : ledger;
   const around = leaves ? others : ledger;
   const next = seekEntry(around, indexFrom(around, day), 1, (entry) => isSound(entry) && entry !== former);
   const previous = readingBefore(others, day);
@@ -79,12 +79,8 @@ export function placeOfReading(ledger: Ledger, readingId: string, day: Day): Rea
 }
 
 /** The device that was on the wall before a draft's own replacement, if it has one. */
-export function dialBefore({ others, former, saved, handover }: ReadingPlace, day: Day): Dial {
-  const inUse = dialOn(others, day);
-  const own = former?.replacement ?? (handover.receiver ? null : saved?.replacement);
-  if (!own || own.reset) return inUse;
-  return { serial: own.oldSerial ?? null, digitCapacity: own.oldCapacity ?? inUse.digitCapacity };
-}
+export const dialBefore = ({ others, former }: ReadingPlace, day: Day): Dial =>
+  dialReplacedBy(former, dialOn(others, day));
 
 function replacementOf(place: ReadingPlace, { readingId, takenOn, replacement }: TypedReading): Replacement | null {
   const { former, saved, handover } = place;

@@ -18,7 +18,7 @@ export interface RowsView {
   currency: string | undefined;
   /** Oldest first. */
   households: readonly Household[];
-  /** By meter id, oldest meter first. Archived meters are here; those under a deleted household are not. */
+  /** By meter id, in each home's order. Archived meters are here; those under a deleted household are not. */
   ledgers: ReadonlyMap<string, Ledger>;
   /** Not deleted themselves. Reach them from a visible owner or payment. */
   attachments: readonly Attachment[];
@@ -40,6 +40,14 @@ export const EMPTY_VIEW: RowsView = {
 const oldestFirst = <T extends Pick<Household, 'createdAt' | 'id'>>(rows: T[]): T[] =>
   rows.sort((a, b) => compareText(a.createdAt ?? '', b.createdAt ?? '') || compareText(a.id, b.id));
 
+function inWalkingOrder(rows: RowReader, meters: Row<'meter'>[]): Row<'meter'>[] {
+  function position({ id, householdId }: Row<'meter'>): number {
+    const index = rows.live('household', householdId)?.meterOrder.indexOf(id) ?? -1;
+    return index < 0 ? Number.MAX_SAFE_INTEGER : index;
+  }
+  return oldestFirst(meters).sort((a, b) => position(a) - position(b));
+}
+
 const meterIdOf = ({ row }: KeyedRow): unknown => row && 'meterId' in row && row.meterId;
 
 function refreshLedgers(
@@ -51,7 +59,7 @@ function refreshLedgers(
   const withNewPayments = new Set(changed.filter(({ table }) => table === 'payment').map(meterIdOf));
   const meters = rows.allLive('meter').filter((meter) => isShown(rows, 'meter', meter));
   return new Map(
-    oldestFirst(meters).map((meter) => {
+    inWalkingOrder(rows, meters).map((meter) => {
       const kept = before.get(meter.id);
       const own = <T extends TableName>(table: T): Row<T>[] => rows.liveWhere(table, 'meterId', meter.id);
       const isBuilt = kept?.meter === meter && !withNewEntries.has(meter.id);

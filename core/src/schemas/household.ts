@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { nameSchema, timestampSchema } from './common';
+import { idSchema, nameSchema, timestampSchema } from './common';
 import { defineTable } from './define-table';
 import { settingsTable } from './settings';
 
@@ -9,7 +9,9 @@ export const householdTable = defineTable({
     addressLabel: z.string().max(200).nullable(),
     /** None follows the default in Settings. */
     currency: settingsTable.fields.shape.currency.nullable(),
+    /** Its meters as the user walks past them. Those that are not listed follow, oldest first. */
+    meterOrder: z.array(idSchema).max(1000),
     createdAt: timestampSchema.nullable(),
   }),
-  defaults: { addressLabel: null, currency: null, createdAt: null },
+  defaults: { addressLabel: null, currency: null, meterOrder: [], createdAt: null },
 });

@@ -6,6 +6,8 @@ import { Muted } from '../Text';
 
 export interface FieldProps {
   label: string;
+  /** Where a heading above already says the same. Screen readers still get the label. */
+  hidesLabel?: boolean;
   hint?: string | null;
   error?: string;
   className?: string;
@@ -27,8 +29,8 @@ interface FrameProps extends FieldProps {
 }
 
 /** A control with its label above, and its error or hint below. The control itself carries the label for screen readers. */
-export function Field({ label, hint, error, className, inline, children }: FrameProps): ReactElement {
-  const caption = (
+export function Field({ label, hidesLabel, hint, error, className, inline, children }: FrameProps): ReactElement {
+  const caption = !hidesLabel && (
     <Muted aria-hidden tone="normal" className="px-1 font-medium">
       {label}
     </Muted>

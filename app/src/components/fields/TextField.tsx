@@ -20,6 +20,7 @@ const MOST_SUFFIX_SCALE = 1.2;
 
 export function TextBox({
   label,
+  hidesLabel,
   hint,
   error,
   className,
@@ -31,7 +32,7 @@ export function TextBox({
   const { muted } = usePalette();
   const suffixScale = Math.min(useWindowDimensions().fontScale, MOST_SUFFIX_SCALE);
   return (
-    <Field label={label} hint={hint} error={error} className={className}>
+    <Field label={label} hidesLabel={hidesLabel} hint={hint} error={error} className={className}>
       <View className="justify-center">
         <Input
           variant="secondary"

@@ -17,6 +17,7 @@ import { ActionTiles } from './components/ActionTiles';
 import { ArchivedMeters } from './components/ArchivedMeters';
 import { HouseholdSwitcher } from './components/HouseholdSwitcher';
 import { MeterCard } from './components/MeterCard';
+import { MeterOrderButton } from './components/MeterOrderButton';
 import { MonthSummary } from './components/MonthSummary';
 import { SampleNotice } from './components/SampleNotice';
 import { Welcome } from './components/Welcome';
@@ -42,20 +43,17 @@ export function HomeScreen(): ReactElement {
       <OneCopyNotice urgent />
       {!household && <SignedOutNotice />}
       {!household && <Welcome />}
+      {ledgers.length > 0 && <MonthSummary ledgers={ledgers} />}
       {household && active.length === 0 && (
         <EmptyState icon={Gauge} title={t('home.noMeters.title')} text={t('home.noMeters.text')}>
           <Button icon={Plus} label={t('meters.add')} onPress={() => navigation.navigate('MeterEditor')} />
         </EmptyState>
       )}
-      {active.length > 0 && (
-        <>
-          <MonthSummary ledgers={ledgers} />
-          <ActionTiles />
-        </>
-      )}
+      {active.length > 0 && <ActionTiles />}
       {active.slice(0, cardsDrawn).map((ledger) => (
         <MeterCard key={ledger.meter.id} ledger={ledger} />
       ))}
+      {household && Math.min(active.length, cardsDrawn) > 1 && <MeterOrderButton householdId={household.id} />}
       <ArchivedMeters ledgers={ledgers.filter(({ meter }) => meter.archived)} />
       <OneCopyNotice />
     </TabLayout>

@@ -9,7 +9,6 @@ import { Button } from '@/components/Button';
 import { UtilityIcon } from '@/components/TintedIcon';
 import { MissingLayout } from '@/layouts/Missing.layout';
 import { PageLayout } from '@/layouts/Page.layout';
-import { today } from '@/lib/today';
 import type { ScreenProps } from '@/navigation/routes';
 import { useHousehold, useLedger } from '@/stores/household';
 import { useRows } from '@/stores/shown-rows';
@@ -19,38 +18,33 @@ import { ReplacementCard } from './components/ReplacementCard';
 import { ValuesCard } from './components/ValuesCard';
 import { useHomeName } from './hooks/useHomeName';
 import { useReadingEditor, type EditorStart } from './hooks/useReadingEditor';
+import { RoundScreen } from './Round.screen';
 
 type Props = ScreenProps<'ReadingEditor'>;
 
 /** The first meter of the round, after the current one and then from the start, that has no reading on the day. */
-function nextUnread(round: readonly Ledger[], day: Day, current?: Ledger): Ledger | undefined {
-  const position = current ? round.indexOf(current) : -1;
+function nextUnread(round: readonly Ledger[], day: Day, current: Ledger): Ledger | undefined {
+  const position = round.indexOf(current);
   return [...round.slice(position + 1), ...round.slice(0, Math.max(position, 0))].find(
     (ledger) => !readingOn(ledger, day),
   );
 }
 
-function Editor({
-  start,
-  round,
-  navigation,
-  route,
-}: Props & { start: EditorStart; round: readonly Ledger[] }): ReactElement {
+function Editor({ start, round, navigation }: Props & { start: EditorStart; round: readonly Ledger[] }): ReactElement {
   const { t } = useTranslation();
   const editor = useReadingEditor(start);
   const { form, typed, submit } = editor;
   const { meter } = start.ledger;
-  const meterIds = route.params?.meterIds;
   const home = useHomeName(meter.householdId);
   const action = start.saved ? 'edit' : 'add';
   const busy = form.formState.isSubmitting;
-  const next = start.saved ? undefined : nextUnread(round, typed.takenOn, start.ledger);
+  const [isOverAnotherForm] = useState(() => navigation.getState().routes.at(-2)?.name === 'ReadingEditor');
+  const leadsOn = !start.saved && !isOverAnotherForm && round.length > 1;
+  const next = leadsOn && nextUnread(round, typed.takenOn, start.ledger);
 
-  const openMeter = (meterId: string): void =>
-    navigation.replace('ReadingEditor', { meterId, takenOn: typed.takenOn, ...(meterIds && { meterIds }) });
-  const isOverAnotherForm = (): boolean => navigation.getState().routes.at(-2)?.name === 'ReadingEditor';
+  const openMeter = (meterId: string): void => navigation.replace('ReadingEditor', { meterId, takenOn: typed.takenOn });
   const saveAndClose = (): Promise<void> =>
-    submit(() => (isOverAnotherForm() ? navigation.goBack() : navigation.popTo('MeterHistory', { meterId: meter.id })));
+    submit(() => (isOverAnotherForm ? navigation.goBack() : navigation.popTo('MeterHistory', { meterId: meter.id })));
 
   return (
     <FormProvider {...form}>
@@ -58,7 +52,7 @@ function Editor({
         title={meter.name}
         subtitle={home ? t(`readings.inHome.${action}`, { home }) : t(`readings.${action}`)}
         actions={
-          !start.saved && round.length > 1 ? (
+          leadsOn ? (
             <MeterPicker round={round} meterId={meter.id} onChoose={openMeter} />
           ) : (
             <UtilityIcon utility={meter.utility} />
@@ -114,8 +108,10 @@ export function ReadingEditorScreen(props: Props): ReactElement {
       ),
     ),
   );
-  const [firstUnreadId] = useState(() => (nextUnread(round, today()) ?? round[0])?.meter.id);
-  const ledger = useLedger(meterId ?? firstUnreadId);
+  // Decided once, so that a meter which sync brings meanwhile does not swap the form under the user's hands.
+  const [onlyMeterId] = useState(() => (round.length === 1 ? round[0]?.meter.id : undefined));
+  const ledger = useLedger(meterId ?? onlyMeterId);
+  if (!meterId && !onlyMeterId && round.length > 0) return <RoundScreen ledgers={round} />;
   if (!ledger) return <MissingLayout />;
   return (
     <OpenedEditor

@@ -133,3 +133,18 @@ test('Home’s figures grow with the text size', async () => {
   expect(figureSize()).toBe(44);
   await resize(usual);
 });
+
+test('all meters are read in one list, whose last field saves', async () => {
+  const gas = { name: 'Gas', tariffs: { '2024-01-01': 1 }, readings: { '2024-01-15': 3000 } };
+  await startApp(home([twoZoneMeter({ '2024-01-15': [1000, 500] }), gas]));
+  await tap('Add reading');
+  expect((await screen.findByLabelText('Electricity (Day)')).props).toMatchObject({
+    autoFocus: true,
+    enterKeyHint: 'next',
+  });
+  await enter('2024-02-15', { 'Electricity (Day)': '1100', 'Electricity (Night)': '550', Gas: '3080' });
+  await see('$680.00');
+  expect(screen.getByLabelText('Gas').props).toMatchObject({ inputMode: 'decimal', enterKeyHint: 'done' });
+  await act(async () => fireEvent(screen.getByLabelText('Gas'), 'submitEditing'));
+  await see('2 readings saved');
+});

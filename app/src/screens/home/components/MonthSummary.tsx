@@ -37,13 +37,15 @@ export function MonthSummary({ ledgers }: { ledgers: readonly Ledger[] }): React
       caption: t('home.due'),
       onPress: () => navigation.navigate('Tabs', { screen: 'Payments' }),
     },
-    {
+  ];
+  if (active.length > 0) {
+    figures.push({
       icon: Gauge,
       value: t('home.readOf', { read: read.length, all: active.length }),
       caption: t('home.read'),
       onPress: () => navigation.navigate('ReadingEditor'),
-    },
-  ];
+    });
+  }
   return (
     <Card>
       <Heading maxFontSizeMultiplier={1.4} className="text-2xl font-bold">

@@ -31,19 +31,22 @@ export function LiveCalculation({ editor: { entry, place } }: { editor: ReadingE
   );
 }
 
-/** The result in one line, for when the keyboard covers the calculation. */
-export function LiveAmount({ entry, unit }: { entry: Entry | null; unit: string }): ReactElement | null {
-  const money = useMoney();
-  const used = entry?.consumption ? formatConsumption(entry.consumption, unit) : '';
-  const amount = entry && entry.amount !== null ? money(entry.amount) : '';
-  useLiveRegion(`${used} ${amount}`.trim());
-  if (!used) return null;
+/** A result in one line above the buttons, for when the keyboard covers the rest. */
+export function LiveLine({ text, amount }: { text: string; amount: string }): ReactElement | null {
+  useLiveRegion(`${text} ${amount}`.trim());
+  if (!text) return null;
   return (
     <View aria-live="polite" className="flex-row items-center justify-between gap-3 px-2">
       <Muted {...PINNED_TEXT} className="shrink">
-        {used}
+        {text}
       </Muted>
       <Strong {...PINNED_TEXT}>{amount}</Strong>
     </View>
   );
+}
+
+export function LiveAmount({ entry, unit }: { entry: Entry | null; unit: string }): ReactElement {
+  const money = useMoney();
+  const used = entry?.consumption ? formatConsumption(entry.consumption, unit) : '';
+  return <LiveLine text={used} amount={entry && entry.amount !== null ? money(entry.amount) : ''} />;
 }
