@@ -1,3 +1,4 @@
+import { lastSoundEntry } from '../ledger';
 import {
   balanceOf,
   byReadingDate,
@@ -51,7 +52,7 @@ function* newShares({ parts, total }: Payment, sum: Fixed): Steps<PaymentQuestio
     return new Map([[first, -sum]]);
   }
   const amounts = sumOf(parts.map(({ entry }) => entry?.amount ?? 0n));
-  yield* checkPaymentSum(sum, [amounts, total]);
+  yield* checkPaymentSum(sum, [amounts || (lastSoundEntry(first.ledger)?.amount ?? 0n), total]);
   return new Map(shareOut(sum, [...parts].sort(byReadingDate), needOf));
 }
 

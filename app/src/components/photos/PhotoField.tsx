@@ -39,7 +39,8 @@ export function PhotoField({
   const working = unsaved.filter(({ state }) => state === 'working');
   const count = kept.length + unsaved.length;
   const { notices, pick } = usePicking({ ...options, limit, room: limit - count });
-  const counted = t('photos.count', { count, limit });
+  // The limit is for one owner. Several payments, or two devices, can bring more together.
+  const counted = t(count > limit ? 'photos.countPastLimit' : 'photos.count', { count, limit });
   useLiveRegion(counted);
 
   return (

@@ -5,6 +5,8 @@ export const photos = {
   numberedPdf: 'PDF {{number}} of {{count}}',
   pdfPage: 'PDF, page {{number}} of {{count}}',
   count: '{{count}} of {{limit}}',
+  countPastLimit_one: '1 file',
+  countPastLimit_other: '{{count, number}} files',
   take: 'Take photo',
   takeAnother: 'Take another',
   choose: 'Gallery',
