@@ -103,8 +103,7 @@ export const standingOf = (ledger: Ledger, entry: Entry): Standing =>
 /** One meter's credit never covers another's dues: they are different bills. */
 export const totalDue = (ledgers: readonly Ledger[]): Fixed => sum(ledgers.map((ledger) => balanceOf(ledger).due));
 
-export const totalCredit = (ledgers: readonly Ledger[]): Fixed =>
-  sum(ledgers.map((ledger) => balanceOf(ledger).credit));
+export const isInCredit = (ledger: Ledger): boolean => balanceOf(ledger).credit > 0n;
 
 export const dueOn = (standings: readonly Standing[]): Fixed => sum(standings.map(({ due }) => due));
 

@@ -6,6 +6,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
+import { CreditLines } from '@/components/payments/CreditLines';
 import { Heading, Muted } from '@/components/Text';
 import { formatMonth } from '@/lib/format';
 import { useToday } from '@/lib/today';
@@ -52,6 +53,7 @@ export function MonthSummary({ ledgers }: { ledgers: readonly Ledger[] }): React
         {formatMonth(month)}
       </Heading>
       <SummaryFigures figures={figures} />
+      <CreditLines ledgers={ledgers} className="text-center" />
       {leftOut > 0 && <Muted className="text-center">{t('home.leftOut', { count: leftOut })}</Muted>}
     </Card>
   );

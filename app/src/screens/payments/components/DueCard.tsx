@@ -1,4 +1,4 @@
-import { balanceOf, dueOn, totalDue, type Ledger, type Standing } from '@meters/core';
+import { balanceOf, dueOn, isInCredit, totalDue, type Ledger, type Standing } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/List';
+import { CreditLines } from '@/components/payments/CreditLines';
 import { describeDue } from '@/components/payments/payment-text';
 import { Caption, Heading, Muted } from '@/components/Text';
 import { TintedIcon, UtilityIcon } from '@/components/TintedIcon';
@@ -49,13 +50,6 @@ export function DueCard({ dues, ledgers, isFiltered }: DueCardProps): ReactEleme
 
   const total = isFiltered ? dueOn(dues) : totalDue(ledgers);
   const balances = isFiltered ? [] : ledgers.map((ledger) => ({ meter: ledger.meter, ...balanceOf(ledger) }));
-  const credits = balances
-    .filter(({ credit }) => credit > 0n)
-    .map(({ meter, credit }) => (
-      <Muted key={meter.id} tone="success">
-        {t('payments.due.credit', { meter: meter.name, amount: money(credit) })}
-      </Muted>
-    ));
 
   if (total === 0n) {
     return isFiltered ? null : (
@@ -64,7 +58,7 @@ export function DueCard({ dues, ledgers, isFiltered }: DueCardProps): ReactEleme
           <TintedIcon icon={CircleCheck} color={successText} size={48} />
           <View className="flex-1">
             <Heading>{t('payments.due.none')}</Heading>
-            {credits.length > 0 ? credits : <Muted>{t('payments.due.noneText')}</Muted>}
+            {ledgers.some(isInCredit) ? <CreditLines ledgers={ledgers} /> : <Muted>{t('payments.due.noneText')}</Muted>}
           </View>
         </View>
         <OtherPaymentButton />
@@ -76,7 +70,7 @@ export function DueCard({ dues, ledgers, isFiltered }: DueCardProps): ReactEleme
       <View className="gap-0.5 px-4">
         <Caption role="heading">{t(isFiltered ? 'payments.due.matching' : 'payments.due.total')}</Caption>
         <TotalFigure>{money(total)}</TotalFigure>
-        {credits}
+        {!isFiltered && <CreditLines ledgers={ledgers} />}
       </View>
       <View>
         {dues.slice(0, DUES_SHOWN).map((due) => (
