@@ -39,6 +39,9 @@ export const receiptsOf = (photos: PhotosByHolder, payment: Payment): Attachment
 export const photosOfReading = (photos: PhotosByHolder, { entry, rows }: Standing): Attachment[] =>
   receiptsHeldBy(photos, [entry.reading.id, ...rows.flatMap(holderIdsOf)]);
 
+export const dialPhotosOf = (photos: PhotosByHolder, readingId: string): Attachment[] =>
+  photos(readingId).filter(({ isDial }) => isDial);
+
 /** A receipt that is held so stays while any share of its payment does. */
 export const receiptHolder = ({ id, paymentId }: Pick<PaymentShare, 'id' | 'paymentId'>): ReceiptHolder => ({
   ownerType: 'payment',

@@ -1,8 +1,11 @@
-import { photosOfReading, standingOf, type Entry, type Ledger } from '@meters/core';
+import { dialPhotosOf, photosOfReading, standingOf, type Entry, type Ledger } from '@meters/core';
 import type { ReactElement } from 'react';
 import { usePhotos } from '@/stores/photos';
 import { PhotoStrip } from '../photos/PhotoStrip';
 
+/** A reading's dial photos, and then its receipts. */
 export function ReceiptThumbnails({ ledger, entry }: { ledger: Ledger; entry: Entry }): ReactElement | null {
-  return <PhotoStrip photos={photosOfReading(usePhotos(), standingOf(ledger, entry))} most={4} className="px-4 pb-3" />;
+  const photos = usePhotos();
+  const shown = [...dialPhotosOf(photos, entry.reading.id), ...photosOfReading(photos, standingOf(ledger, entry))];
+  return <PhotoStrip photos={shown} most={4} className="px-4 pb-3" />;
 }

@@ -14,11 +14,13 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import type { FormState } from '@/services/photos/interrupted-form';
 import { useMoney } from '@/stores/currency';
 import { usePhotos } from '@/stores/photos';
 import { Card } from '../Card';
 import { toast } from '../feedback/toast';
 import { ListRow, SwitchRow } from '../List';
+import { DialPhotoField } from '../photos/DialPhotoField';
 import { PhotoField } from '../photos/PhotoField';
 import { usePhotoDraft } from '../photos/usePhotoDraft';
 import { PaidFields, usePaidForm, type PaidForm, type PaidValues } from './PaidFields';
@@ -36,6 +38,8 @@ export interface PaymentDraftOptions {
 export interface PaymentDraft {
   /** The "mark as paid" switch and the photo field. */
   fields: ReactElement | null;
+  /** Its photos are saved together with the receipts. */
+  dialField: ReactElement;
   hasChanges: boolean;
   /** Waits for photos in progress. Gives what to save with the reading, or nothing if a field is wrong. */
   finish(): Promise<Pick<SaveReadingInput, 'payment' | 'photos'> | null>;
@@ -95,6 +99,8 @@ export function usePaymentDraft({ ledger, readingId, amount, resumeRoute }: Paym
     return { payment, photos: await draft.edits({ ownerType: 'reading', ownerId: readingId, paymentId }) };
   }
 
+  const formState = (): FormState => ({ params: resumeRoute().params, values: { ...form.getValues(), pays } });
+  const dialField = <DialPhotoField draft={draft} formState={formState} readingId={readingId} />;
   const fields = (
     <Card>
       {shares.map((share) => (
@@ -120,9 +126,10 @@ export function usePaymentDraft({ ledger, readingId, amount, resumeRoute }: Paym
         draft={draft}
         label={t('payments.receipts')}
         saved={standing && photosOfReading(photos, standing)}
-        formState={() => ({ params: resumeRoute().params, values: { ...form.getValues(), pays } })}
+        ownerId={readingId}
+        formState={formState}
       />
     </Card>
   );
-  return { fields, hasChanges: pays || draft.hasChanges, finish };
+  return { fields, dialField, hasChanges: pays || draft.hasChanges, finish };
 }

@@ -1,17 +1,17 @@
-import { MAX_PHOTOS_PER_OWNER } from '@meters/core';
+import { dialPhotosOf, MAX_PHOTOS_PER_OWNER } from '@meters/core';
 import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import type { Photo } from '@/services/photos/drafts';
-import { usePalette } from '@/theme/usePalette';
+import { usePhotos } from '@/stores/photos';
 import { useLiveRegion } from '../feedback/announce';
-import { Notice } from '../Notice';
 import { Muted, Strong } from '../Text';
 import { ActionTile } from './ActionTile';
-import { PhotoStrip } from './PhotoStrip';
+import { DraftStrip, photosInForm } from './DraftStrip';
+import { PhotoNotices } from './PhotoNotices';
 import { usePicking, type PickingOptions } from './usePicking';
 
 interface PhotoFieldProps extends Pick<PickingOptions, 'draft' | 'photosOnly' | 'formState' | 'onLeave'> {
@@ -20,6 +20,8 @@ interface PhotoFieldProps extends Pick<PickingOptions, 'draft' | 'photosOnly' | 
   hint?: string;
   /** The owner's photos that have rows. */
   saved?: readonly Photo[];
+  /** The reading, if the draft has no holder. Its dial photos are not shown here, but share the limit. */
+  ownerId?: string;
   limit?: number;
 }
 
@@ -28,17 +30,17 @@ export function PhotoField({
   label,
   hint,
   saved = [],
+  ownerId,
   limit = MAX_PHOTOS_PER_OWNER,
   ...options
 }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { muted } = usePalette();
   const { draft, photosOnly, onLeave } = options;
-  const kept = saved.filter(({ id }) => !draft.removedIds.includes(id));
-  const unsaved = draft.photos.filter((photo) => !saved.some(({ id }) => id === photo.id));
-  const working = unsaved.filter(({ state }) => state === 'working');
-  const count = kept.length + unsaved.length;
-  const { notices, pick } = usePicking({ ...options, limit, room: limit - count });
+  const dialPhotos = dialPhotosOf(usePhotos(), ownerId ?? draft.holder?.ownerId ?? '');
+  const all = photosInForm(draft, [...saved, ...dialPhotos]);
+  const photos = all.filter(({ isDial }) => !isDial);
+  const count = photos.length;
+  const { pick, ...problems } = usePicking({ ...options, limit, room: limit - all.length });
   // The limit is for one owner. Several payments, or two devices, can bring more together.
   const counted = t(count > limit ? 'photos.countPastLimit' : 'photos.count', { count, limit });
   useLiveRegion(counted);
@@ -52,30 +54,8 @@ export function PhotoField({
         </View>
         {count === 0 && hint ? <Muted>{hint}</Muted> : null}
       </View>
-      {count > 0 && (
-        <PhotoStrip
-          photos={[...kept, ...unsaved.filter(({ state }) => state === 'stored')]}
-          thumbnailClassName="size-19 rounded-2xl"
-          draftKey={draft.holder ? undefined : draft.key}
-          onLeave={onLeave}
-        >
-          {working.map(({ id }) => (
-            <View key={id} className="size-19 items-center justify-center rounded-2xl bg-fill">
-              <ActivityIndicator color={muted} aria-label={t('photos.working')} />
-            </View>
-          ))}
-        </PhotoStrip>
-      )}
-      {draft.failures.length > 0 && (
-        <Notice
-          kind="danger"
-          title={t('photos.failed', { count: draft.failures.length })}
-          text={draft.failures.join('\n')}
-        />
-      )}
-      {notices.map((notice) => (
-        <Notice key={notice.text} kind="warning" isAlert {...notice} />
-      ))}
+      <DraftStrip draft={draft} photos={photos} onLeave={onLeave} />
+      <PhotoNotices {...problems} />
       <View className="flex-row gap-2">
         <ActionTile
           icon={Camera}

@@ -40,7 +40,8 @@ export function Thumbnail({
   const navigation = useNavigation();
   const { muted } = usePalette();
   const uri = usePhotoUri(photo, 'thumb');
-  const badge = more > 0 ? `+${more}` : photo.pageCount && t('photos.pdf');
+  const kind = photo.isDial ? t('photos.dial.short') : photo.pageCount && t('photos.pdf');
+  const badge = more > 0 ? `+${more}` : kind;
 
   function open(): void {
     onLeave?.();

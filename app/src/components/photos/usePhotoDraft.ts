@@ -18,9 +18,14 @@ import {
   type PhotoFailure,
   type PhotoHolder,
 } from '@/services/photos/drafts';
-import { finishRestoring, forgetForm, restoredForm } from '@/services/photos/interrupted-form';
+import { finishRestoring, forgetForm, restoredForm, type OpenPick } from '@/services/photos/interrupted-form';
 import { currentStore } from '@/stores/scope';
 import { ask } from '../feedback/ask';
+
+interface DraftFailure {
+  text: string;
+  isDial: boolean;
+}
 
 export interface PhotoDraft {
   key: string;
@@ -34,8 +39,11 @@ export interface PhotoDraft {
   removedIds: readonly string[];
   hasChanges: boolean;
   /** Why the last photos were not added. */
-  failures: readonly string[];
-  add(sources: readonly SourceImage[]): void;
+  failures: readonly DraftFailure[];
+  /** Kept here because a form's receipts and its dial photos share one draft. */
+  openPick: OpenPick | null;
+  setOpenPick(pick: OpenPick | null): void;
+  add(sources: readonly SourceImage[], isDial: boolean): void;
   /** Waits for the photos in progress, and gives those whose files are stored. */
   finish(): Promise<DraftPhoto[]>;
   /** The rows for `finish`'s photos and the deletions of the removed ones, to be saved after their owner's edit. */
@@ -53,7 +61,8 @@ const describeFailure = ({ name, fault }: PhotoFailure): string =>
 export function usePhotoDraft(screen: keyof StackParams, holder?: PhotoHolder): PhotoDraft {
   const [restored] = useState(() => restoredForm(screen));
   const [key] = useState(() => restored?.draftKey ?? newId());
-  const [failures, setFailures] = useState<string[]>([]);
+  const [failures, setFailures] = useState<DraftFailure[]>([]);
+  const [openPick, setOpenPick] = useState<OpenPick | null>(null);
   const changes = useDraftPhotos(useShallow((all) => all.photos.filter(({ draftKey }) => draftKey === key)));
   const photos = useMemo(() => changes.filter(({ state }) => state !== 'removed'), [changes]);
   const removedIds = changes
@@ -61,13 +70,13 @@ export function usePhotoDraft(screen: keyof StackParams, holder?: PhotoHolder): 
     .map(({ id }) => id);
   const work = useRef({ running: Promise.resolve() as Promise<unknown>, isLeaving: false });
 
-  function add(sources: readonly SourceImage[]): void {
+  function add(sources: readonly SourceImage[], isDial: boolean): void {
     if (sources.length === 0) return;
     setFailures([]);
-    const adding = addDraftPhotos(key, sources, holder).then((failed) => {
+    const adding = addDraftPhotos(key, sources, holder, isDial).then((failed) => {
       if (failed.length === 0) return;
       const texts = failed.map(describeFailure);
-      setFailures((earlier) => [...earlier, ...texts]);
+      setFailures((earlier) => [...earlier, ...texts.map((text) => ({ text, isDial }))]);
       // The field is gone, or about to go, so it cannot be the one to tell.
       const question = { title: t('photos.failed', { count: texts.length }), text: texts.join('\n'), choices: [] };
       if (work.current.isLeaving) void ask({ ...question, cancelLabel: t('common.close') });
@@ -90,9 +99,13 @@ export function usePhotoDraft(screen: keyof StackParams, holder?: PhotoHolder): 
   useEffect(() => {
     const state = work.current;
     openDrafts.add(key);
-    if (restored) {
-      finishRestoring();
-      interruptedPick(restored.isInCamera).then(add, () => setFailures([t('photos.pickFailed')]));
+    if (restored) finishRestoring();
+    if (restored?.pick) {
+      const { from, isDial } = restored.pick;
+      interruptedPick(from === 'camera').then(
+        (sources) => add(sources, isDial),
+        () => setFailures([{ text: t('photos.pickFailed'), isDial }]),
+      );
     }
     return () => {
       state.isLeaving = true;
@@ -112,6 +125,8 @@ export function usePhotoDraft(screen: keyof StackParams, holder?: PhotoHolder): 
     removedIds,
     hasChanges: photos.length + removedIds.length > 0,
     failures,
+    openPick,
+    setOpenPick,
     add,
     finish,
     edits: async (owner) => [

@@ -5,19 +5,20 @@ import { logError } from '@/lib/error-log';
 import { choosePdfs, choosePhotos, takePhoto } from '@/lib/photos/picker';
 import type { SourceImage } from '@/lib/photos/types';
 import { openAppSettings } from '@/lib/system-settings';
-import { forgetForm, rememberForm, type FormState } from '@/services/photos/interrupted-form';
+import { forgetForm, rememberForm, type FormState, type OpenPick } from '@/services/photos/interrupted-form';
 import { isSampleId } from '@/stores/sample';
 import { offerOwnHousehold } from '../feedback/save';
 import type { NoticeAction } from '../Notice';
 import type { PhotoDraft } from './usePhotoDraft';
 
-type PickFrom = 'camera' | 'gallery' | 'files';
+type PickFrom = OpenPick['from'];
 
 export interface PickingOptions {
   draft: PhotoDraft;
   limit: number;
   /** How many more photos fit. */
   room: number;
+  isDial?: boolean;
   /** Takes no PDFs. */
   photosOnly?: boolean;
   formState: () => FormState;
@@ -30,6 +31,8 @@ interface PickingNotice {
 }
 
 export interface Picking {
+  /** Why this field's last photos were not added. */
+  failures: string[];
   notices: PickingNotice[];
   pick(from: PickFrom): Promise<void>;
 }
@@ -40,35 +43,37 @@ const cameraNotice = (cause: 'denied' | 'unavailable'): PickingNotice => ({
 });
 
 /** Opens the camera or the gallery, having first stored what brings the form back should the app be ended. */
-export function usePicking({ draft, limit, room, photosOnly, formState, onLeave }: PickingOptions): Picking {
+export function usePicking({
+  draft,
+  limit,
+  room,
+  isDial = false,
+  photosOnly,
+  formState,
+  onLeave,
+}: PickingOptions): Picking {
   const [notices, setNotices] = useState<PickingNotice[]>([]);
-  const [picking, setPicking] = useState<PickFrom | null>(null);
+  const { openPick, setOpenPick } = draft;
   const tell = (notice: PickingNotice): void => setNotices((earlier) => [...earlier, notice]);
-  const remember = (from: PickFrom | null): Promise<void> =>
-    rememberForm({
-      ...formState(),
-      draftKey: draft.key,
-      screen: draft.screen,
-      isPicking: from !== null,
-      isInCamera: from === 'camera',
-    });
+  const remember = (pick: OpenPick | null): Promise<void> =>
+    rememberForm({ ...formState(), draftKey: draft.key, screen: draft.screen, pick });
 
   const keepInStep = useEffectEvent(() => {
-    if (picking || draft.hasChanges) void remember(picking);
+    if (openPick || draft.hasChanges) void remember(openPick);
     else forgetForm(draft.key);
   });
   useEffect(() => {
     keepInStep();
     const leaving = AppState.addEventListener('change', () => keepInStep());
     return () => leaving.remove();
-  }, [picking, draft.photos]);
+  }, [openPick, draft.photos]);
 
   async function askDevice(from: PickFrom): Promise<SourceImage[]> {
     if (from === 'files') return choosePdfs(room);
     const taken = from === 'camera' ? await takePhoto() : null;
     if (Array.isArray(taken)) return taken;
     if (taken) tell(cameraNotice(taken));
-    setPicking('gallery');
+    setOpenPick({ from: 'gallery', isDial });
     return choosePhotos(room);
   }
 
@@ -80,18 +85,22 @@ export function usePicking({ draft, limit, room, photosOnly, formState, onLeave 
     setNotices(room > 0 ? [] : [{ text: t('photos.full', { count: limit }) }]);
     if (room <= 0) return;
     Keyboard.dismiss();
-    setPicking(from);
+    setOpenPick({ from, isDial });
     try {
-      await remember(from);
+      await remember({ from, isDial });
       const sources = await askDevice(from);
       if (sources.length > room) tell({ text: t('photos.leftOut', { count: sources.length - room, limit }) });
-      draft.add(sources.slice(0, room).map((source) => ({ ...source, mustBePhoto: photosOnly })));
+      draft.add(
+        sources.slice(0, room).map((source) => ({ ...source, mustBePhoto: photosOnly })),
+        isDial,
+      );
     } catch (error) {
       logError('pick a photo', error);
       tell({ text: t('photos.pickFailed') });
     }
-    setPicking(null);
+    setOpenPick(null);
   }
 
-  return { notices, pick };
+  const failures = draft.failures.filter((failure) => failure.isDial === isDial).map(({ text }) => text);
+  return { failures, notices, pick };
 }

@@ -165,11 +165,11 @@ export const payments = {
     failed: 'The proof could not be made. Check that the device has free storage, and try again.',
     tooMuch: {
       title: 'Too much for one document',
-      text: 'A proof holds up to {{receipts}} receipts and {{readings}} readings. Narrow the list by meter, year or month.',
+      text: 'A proof holds up to {{pictures}} photos or PDF pages, and {{readings}} readings. Narrow the list by meter, year or month.',
     },
     incomplete: {
-      title_one: '1 receipt is not on this device',
-      title_other: '{{count, number}} receipts are not on this device',
+      title_one: '1 photo or PDF is not on this device',
+      title_other: '{{count, number}} photos or PDFs are not on this device',
       text: 'Go online and sync, then try again. Or make the proof now: it will say what is missing.',
       goOn: 'Make it anyway',
     },
@@ -186,6 +186,8 @@ export const payments = {
     columns: { previous: 'Previous', current: 'Current', used: 'Used', price: 'Price', cost: 'Cost' },
     amount: 'Amount',
     receipt: 'Receipt {{number}} of {{count, number}} · {{meters}} · {{period}}',
+    page: '{{caption}} · page {{number}} of {{count, number}}',
+    dial: 'The dial · {{meter}} · {{day}}',
     part: '{{caption}} · part {{number}} of {{count, number}}',
     missing: '{{caption}} is missing: its photo is not on the device that made this document.',
     noReceipt: 'No receipt is attached to this payment.',

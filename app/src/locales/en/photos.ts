@@ -11,6 +11,12 @@ export const photos = {
   takeAnother: 'Take another',
   choose: 'Gallery',
   choosePdf: 'Add PDF',
+  dial: {
+    short: 'Dial',
+    numbered: 'Dial photo {{number}} of {{count}}',
+    take: 'Photograph the dial',
+    choose: 'Choose a photo of the dial',
+  },
   working: 'Preparing the photo',
   loading: 'Loading the photo',
   full_one: 'Only one photo fits here. Open it and delete it to add another.',

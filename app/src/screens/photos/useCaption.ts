@@ -2,6 +2,7 @@ import { findEntry, indexPhotos, listPayments, receiptsOf, standingOf } from '@m
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { meterNamesOf, paidWhen, periodOf, sumPaid } from '@/components/payments/payment-text';
+import { formatDay, formatValues } from '@/lib/format';
 import { useMoney } from '@/stores/currency';
 import { useRows } from '@/stores/shown-rows';
 import { hasRow, type ViewedPhoto } from './useViewedPhotos';
@@ -38,6 +39,11 @@ export function useCaption(photo: ViewedPhoto): Caption {
     for (const ledger of ledgers.values()) {
       const entry = findEntry(ledger, photo.ownerId);
       if (!entry) continue;
+      if (photo.isDial) {
+        const { takenOn, values } = entry.reading;
+        const amount = `${formatValues(values)} ${ledger.meter.unit}`;
+        return { title: ledger.meter.name, period: formatDay(takenOn), amount };
+      }
       const standing = standingOf(ledger, entry);
       return {
         title: ledger.meter.name,

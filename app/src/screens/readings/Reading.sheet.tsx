@@ -1,4 +1,4 @@
-import { daysBetween, deleteReading, type Entry, type Ledger } from '@meters/core';
+import { daysBetween, deleteReading, dialPhotosOf, type Entry, type Ledger } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -15,9 +15,11 @@ import { ReviewNotice } from '@/components/ledger/LedgerNotices';
 import { describeReading } from '@/components/meter-text';
 import { PaymentDetails } from '@/components/payments/PaymentDetails';
 import { describeReadingDeletion } from '@/components/payments/payment-wording';
+import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { Sheet } from '@/components/Sheet';
 import { Muted } from '@/components/Text';
 import { formatDay, formatMoment, formatValues } from '@/lib/format';
+import { usePhotos } from '@/stores/photos';
 import { DuplicateNotice } from './components/DuplicateNotice';
 import { PriceNotices } from './components/PriceNotices';
 import { readingWording } from './reading-questions';
@@ -32,6 +34,7 @@ function Details({ ledger, entry, onClose }: DetailsProps): ReactElement {
   const { t } = useTranslation();
   const { reading, previous, status, consumption } = entry;
   const { submittedAt } = reading;
+  const dialPhotos = dialPhotosOf(usePhotos(), reading.id);
   const facts = [
     previous &&
       consumption &&
@@ -48,6 +51,7 @@ function Details({ ledger, entry, onClose }: DetailsProps): ReactElement {
   return (
     <>
       {facts.length > 0 && <Muted>{facts.join(' ')}</Muted>}
+      <PhotoStrip photos={dialPhotos} thumbnailClassName="size-19 rounded-2xl" onLeave={onClose} />
       {status === 'needs-review' && <ReviewNotice ledger={ledger} entry={entry} onLeave={onClose} />}
       {status === 'duplicate' && <DuplicateNotice ledger={ledger} reading={reading} onLeave={onClose} />}
       {consumption && (

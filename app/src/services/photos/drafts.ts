@@ -7,9 +7,9 @@ import { StorageError, type StorageProblem } from '@/lib/storage-error';
 import { currentScope } from '@/stores/scope';
 
 /** What it takes to show a photo or a PDF, whether or not it has a row yet. */
-export type Photo = FileFacts & Pick<Attachment, 'id' | 'rotation' | 'createdAt'>;
+export type Photo = FileFacts & Pick<Attachment, 'id' | 'isDial' | 'rotation' | 'createdAt'>;
 
-export type PhotoHolder = Pick<Attachment, 'ownerType' | 'ownerId'> & Partial<Pick<Attachment, 'paymentId' | 'isDial'>>;
+export type PhotoHolder = Pick<Attachment, 'ownerType' | 'ownerId'> & Partial<Pick<Attachment, 'paymentId'>>;
 
 /**
  * A change to a form's photos that waits for its Save: a new photo, whose files are in lasting storage once it is
@@ -53,7 +53,7 @@ export const storedDraftPhotos = (draftKey: string): DraftPhoto[] =>
 export function attachmentOf(photo: Photo, holder: PhotoHolder): Edit {
   const { id, width, height, rotation, createdAt, pageCount, fileName } = photo;
   return insert('attachment', id, {
-    ...holder,
+    ...(photo.isDial ? { ownerType: holder.ownerType, ownerId: holder.ownerId, isDial: true } : holder),
     width,
     height,
     rotation,
@@ -75,13 +75,14 @@ export async function addDraftPhotos(
   draftKey: string,
   sources: readonly SourceImage[],
   holder?: PhotoHolder,
+  isDial = false,
 ): Promise<PhotoFailure[]> {
   const { scope, store } = currentScope();
   const now = Date.now();
   const failures = sources.map(async (source, index): Promise<PhotoFailure[]> => {
     const id = newId();
     const createdAt = new Date(now + index).toISOString();
-    const photo: Photo = { id, width: 1, height: 1, pageCount: null, fileName: null, rotation: 0, createdAt };
+    const photo: Photo = { id, isDial, width: 1, height: 1, pageCount: null, fileName: null, rotation: 0, createdAt };
     const drop = (): void => dropDraftPhotos((draft) => draft.id === id);
     holdDraftPhotos([{ ...photo, draftKey, state: 'working' }]);
     try {

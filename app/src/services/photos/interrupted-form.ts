@@ -6,7 +6,12 @@ import { definePreference } from '@/stores/preferences';
 import { currentScope } from '@/stores/scope';
 import { holdDraftPhotos, storedDraftPhotos } from './drafts';
 
-const { pageCount, fileName } = attachmentTable.fields.shape;
+const { pageCount, fileName, isDial } = attachmentTable.fields.shape;
+
+const openPickSchema = z.object({ from: z.enum(['camera', 'gallery', 'files']), isDial: z.boolean() });
+
+/** The camera or the picker that is open over a form. */
+export type OpenPick = z.output<typeof openPickSchema>;
 
 const openFormSchema = z.object({
   scope: z.string(),
@@ -14,12 +19,16 @@ const openFormSchema = z.object({
   screen: z.string(),
   params: z.custom<object>().optional(),
   values: z.unknown().optional(),
-  isPicking: z.boolean(),
-  isInCamera: z.boolean().default(false),
+  pick: openPickSchema.nullable().default(null),
   photos: z.array(
     attachmentTable.fields
       .pick({ width: true, height: true, rotation: true, createdAt: true })
-      .extend({ id: z.string(), pageCount: pageCount.default(null), fileName: fileName.default(null) }),
+      .extend({
+        id: z.string(),
+        pageCount: pageCount.default(null),
+        fileName: fileName.default(null),
+        isDial: isDial.default(false),
+      }),
   ),
 });
 type OpenForm = z.output<typeof openFormSchema>;
@@ -27,7 +36,7 @@ type OpenForm = z.output<typeof openFormSchema>;
 /** What reopens a form: its screen's params, and whatever it holds that they do not. */
 export type FormState = Pick<OpenForm, 'params' | 'values'>;
 
-export type RestoredForm = Pick<OpenForm, 'draftKey' | 'screen' | 'values' | 'isInCamera'>;
+export type RestoredForm = Pick<OpenForm, 'draftKey' | 'screen' | 'values' | 'pick'>;
 
 /** Set while the camera is open or a form holds unsaved photos, since the system may end the app at any time. */
 const openForm = definePreference('form-with-photos', openFormSchema.nullable(), null);
@@ -57,10 +66,10 @@ export function restoreForm(): Pick<OpenForm, 'screen' | 'params'> | null {
   openForm.remember(null);
   const { scope, store } = currentScope();
   const unsaved = form.photos.filter(({ id }) => !store.records.held('attachment', id));
-  if (form.scope !== scope || (unsaved.length === 0 && !form.isPicking)) return null;
+  if (form.scope !== scope || (unsaved.length === 0 && !form.pick)) return null;
 
   const draftKey = newId();
   holdDraftPhotos(unsaved.map((photo) => ({ ...photo, draftKey, state: 'stored' })));
-  restored = { draftKey, screen: form.screen, values: form.values, isInCamera: form.isInCamera };
+  restored = { draftKey, screen: form.screen, values: form.values, pick: form.pick };
   return form;
 }

@@ -2,13 +2,15 @@ import { photoFiles } from '@/lib/photos/photo-files';
 import { orphanedPhotoIds } from '@/stores/rows/upgrade';
 import { isSampleId } from '@/stores/sample';
 import { LOCAL_SCOPE, type OpenScope } from '@/stores/scope';
+import { awaitingRows } from './awaiting-rows';
 import { useDraftPhotos } from './drafts';
 import { SAMPLE_SCOPE } from './sample-receipts';
 
-/** Far longer than an undo is offered, here or on a device that has yet to sync it. */
-const KEPT_AFTER_DELETION_MS = 24 * 60 * 60 * 1000;
+/** As long as what was deleted can be restored. */
+const KEPT_AFTER_DELETION_MS = 30 * 24 * 60 * 60 * 1000;
 
 function isNeeded({ scope, store }: OpenScope, id: string): boolean {
+  if (awaitingRows.has(id)) return true;
   const held = store.records.held('attachment', id);
   const deletedAt = held?.row?.deletedAt;
   // The next sync may bring a payment that shows it, and this may be the only copy.

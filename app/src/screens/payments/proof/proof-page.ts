@@ -1,16 +1,16 @@
-import { noteOf, totalPaid, type Attachment, type Day, type Household, type Payment } from '@meters/core';
+import { noteOf, totalPaid, type Day, type Household, type Payment } from '@meters/core';
 import { t } from 'i18next';
 import { meterNamesOf, paidWhen, periodOf, sumPaid } from '@/components/payments/payment-text';
 import { formatDay } from '@/lib/format';
 import type { MoneyFormat } from '@/stores/currency';
 import { markup, type Markup } from './markup';
+import type { ProofPicture } from './proof-pictures';
 import { readingSection } from './proof-reading';
 import { receiptFigure } from './proof-receipt';
 import { PROOF_STYLE } from './proof-style';
 
 export interface ProvenPayment extends Payment {
-  /** A receipt has no `dataUri` where its file is not to be had. */
-  receipts: { photo: Attachment; dataUri: string | null }[];
+  pictures: ProofPicture[];
 }
 
 export interface Proof {
@@ -31,26 +31,15 @@ const overview = ({ payments, money }: Proof): Markup => markup`
   )}</table>`;
 
 function paymentSection(payment: ProvenPayment, money: MoneyFormat): Markup {
-  const { parts, whole, receipts } = payment;
+  const { parts, whole, pictures } = payment;
   const note = noteOf(payment);
-  const figures = receipts.map(({ photo, dataUri }, index) =>
-    receiptFigure(
-      photo,
-      dataUri,
-      t('payments.proof.receipt', {
-        number: index + 1,
-        count: receipts.length,
-        meters: meterNamesOf(parts),
-        period: periodOf(parts),
-      }),
-    ),
-  );
   return markup`<section>
     <h2 class="spread"><span>${paidWhen(payment)}</span><span>${sumPaid(parts, money)}</span></h2>
     ${note && markup`<p><bdi>${t('payments.proof.note', { note })}</bdi></p>`}
     ${whole && markup`<p class="quiet">${t('payments.proof.partOf', { total: money(whole.total) })}</p>`}
     ${parts.map((part) => readingSection(part, money))}
-    ${receipts.length > 0 ? figures : markup`<p class="quiet">${t('payments.proof.noReceipt')}</p>`}
+    ${pictures.every(({ photo }) => photo.isDial) && markup`<p class="quiet">${t('payments.proof.noReceipt')}</p>`}
+    ${pictures.map(receiptFigure)}
   </section>`;
 }
 

@@ -1,4 +1,4 @@
-import { receiptsOf, type Payment } from '@meters/core';
+import type { Payment } from '@meters/core';
 import { t } from 'i18next';
 import { useState } from 'react';
 import { ask } from '@/components/feedback/ask';
@@ -6,19 +6,19 @@ import { toastFailure } from '@/components/feedback/toast';
 import { photoFiles } from '@/lib/photos/photo-files';
 import { printDocument } from '@/lib/print-document';
 import { today } from '@/lib/today';
-import type { Photo } from '@/services/photos/drafts';
 import { findPhotoFile } from '@/services/photos/find-photo';
 import { useMoney, type MoneyFormat } from '@/stores/currency';
 import { currentPhotos } from '@/stores/photos';
 import { shownRows } from '@/stores/shown-rows';
 import { proofPage, type ProvenPayment } from './proof-page';
+import { picturesOf, type ProofPicture } from './proof-pictures';
 
 /** The whole document is held in a phone's memory. */
-const LIMITS = { receipts: 100, readings: 1000 };
+const LIMITS = { pictures: 120, readings: 1000 };
 
-async function embed(photo: Photo): Promise<string | null> {
-  const file = await findPhotoFile(photo, photo.pageCount ? 'page-1' : 'full');
-  return file && photoFiles.dataUri(file);
+async function embed(picture: ProofPicture): Promise<void> {
+  const file = await findPhotoFile(picture.photo, picture.size);
+  picture.dataUri = file && (await photoFiles.dataUri(file));
 }
 
 async function makeProof(payments: readonly Payment[], money: MoneyFormat): Promise<void> {
@@ -26,18 +26,17 @@ async function makeProof(payments: readonly Payment[], money: MoneyFormat): Prom
   const household = shownRows.getState().households.find(({ id }) => id === householdId);
   if (!household) return;
 
-  const proven = [...payments].reverse().map((payment): ProvenPayment => {
-    const photos = receiptsOf(currentPhotos(), payment);
-    return { ...payment, receipts: photos.map((photo) => ({ photo, dataUri: null })) };
-  });
-  const receipts = proven.flatMap((payment) => payment.receipts);
-  if (receipts.length > LIMITS.receipts || payments.flatMap(({ parts }) => parts).length > LIMITS.readings) {
+  const proven = [...payments]
+    .reverse()
+    .map((payment): ProvenPayment => ({ ...payment, pictures: picturesOf(currentPhotos(), payment) }));
+  const pictures = proven.flatMap((payment) => payment.pictures);
+  if (pictures.length > LIMITS.pictures || payments.flatMap(({ parts }) => parts).length > LIMITS.readings) {
     const text = t('payments.proof.tooMuch.text', LIMITS);
     return void ask({ title: t('payments.proof.tooMuch.title'), text, choices: [], cancelLabel: t('common.close') });
   }
 
-  await Promise.all(receipts.map(async (receipt) => (receipt.dataUri = await embed(receipt.photo))));
-  const missing = receipts.filter(({ dataUri }) => dataUri === null).length;
+  await Promise.all(pictures.map(embed));
+  const missing = new Set(pictures.filter(({ dataUri }) => !dataUri).map(({ photo }) => photo)).size;
   const goOn =
     missing === 0 ||
     (await ask({

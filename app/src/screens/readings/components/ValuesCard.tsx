@@ -14,7 +14,7 @@ import { CounterField, previousHint } from './CounterField';
 
 /** The date comes first, so that it stays in view however many zones follow. */
 export function ValuesCard({
-  editor: { form, typed, place, doubt },
+  editor: { form, typed, place, doubt, payment },
   onDone,
 }: {
   editor: ReadingEditor;
@@ -59,6 +59,7 @@ export function ValuesCard({
           />
         );
       })}
+      {payment.dialField}
     </Card>
   );
 }
