@@ -105,7 +105,7 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
       note(id, { title: 7 }, 4),
       note(id, { title: 'Old', done: true }, 1),
     ];
-    expect(await account.push(changes)).toMatchObject([{ index: 1, code: 'invalid-change' }]);
+    expect((await account.push(changes)).refused).toMatchObject([{ index: 1, code: 'invalid-change' }]);
     const first = await account.pull();
     expect(first.rows).toEqual([
       note(id, { title: 'New', done: true }, 3, { deletedAt: null, stamps: { done: at(1) } }),
@@ -151,6 +151,16 @@ describe.each(Object.keys(SERVERS))('%s', (name) => {
     const other = server.api.account(await server.api.login({ email, password }));
     await account.deleteAccount();
     expect(await failure(other.pull())).toBe('account-gone');
+  });
+
+  test('a pull waits for the next change, and a mark that was never given is refused', async () => {
+    const { account } = await register();
+    const { lastSyncAt, mark } = await account.pull();
+    const waiting = account.pull(lastSyncAt, mark, new AbortController().signal);
+    const pushed = await account.push([note(randomUUID(), { title: 'New' }, 1)], mark);
+    expect(await waiting).toMatchObject({ rows: [{ fields: { title: 'New' } }], mark: pushed.mark });
+    expect(await failure(account.pull(lastSyncAt, '1.other'))).toBe('rolled-back');
+    expect(await failure(account.push([], '2.other'))).toBe('rolled-back');
   });
 
   test('a restore brings a new epoch and the old rows', async () => {

@@ -1,7 +1,11 @@
 import {
   applyChange,
   checkPushedChange,
+  FIRST_MARK,
   FORMAT,
+  markAfter,
+  otherVersionOf,
+  stateOfChange,
   MAX_PHOTOS_PER_OWNER,
   stampAfter,
   WIRE_LIMITS,
@@ -23,6 +27,12 @@ export function createFakeServer({ now = Date.now } = {}) {
   // Plain JSON, so that a backup is a copy. An account's rows are by `table/id`.
   let data = { accounts: {}, sessions: {}, links: [] };
   let epoch = 'epoch-0';
+  let serverId = 'server-0';
+  const waitingPulls = new Set<() => void>();
+  function wakePulls() {
+    waitingPulls.forEach((wake) => wake());
+    waitingPulls.clear();
+  }
 
   const switches = {
     delayMs: 0,
@@ -82,28 +92,41 @@ export function createFakeServer({ now = Date.now } = {}) {
 
   function store(account, { table, id, ...change }) {
     const before = account.rows[`${table}/${id}`]?.row;
+    const otherVersion = otherVersionOf(table, id, before, stateOfChange(change));
+    if (otherVersion) store(account, otherVersion);
     const row = { table, id, ...applyChange(table, before, change) };
     if (JSON.stringify(row) === JSON.stringify(before)) return;
     account.stamp = stampAfter(now(), account.stamp);
     account.rows[`${table}/${id}`] = { row, stamp: account.stamp };
+    account.marks.push(markAfter(account.marks.at(-1), String(++serial)));
+    wakePulls();
   }
 
   function accountCalls(token: string) {
     const [accountId] = token.split('.');
     const own = () =>
       data.accounts[data.sessions[token]] ?? refuse(data.accounts[accountId] ? 'unauthorized' : 'account-gone');
+    const ownSince = (mark) => (own().marks.includes(mark) ? own() : refuse('rolled-back'));
     return {
-      push(changes) {
-        const account = own();
+      push(changes, seen = FIRST_MARK) {
+        const account = ownSince(seen);
         if (changes.length > WIRE_LIMITS.changesPerPush) refuse('invalid-request');
-        return copy(changes).flatMap((input, index) => {
+        const refused = copy(changes).flatMap((input, index) => {
           const { change, error = switches.refusal(change) } = checkPushedChange(input);
           if (!error) store(account, change);
           return error ? { index, ...error } : [];
         });
+        return { refused, mark: account.marks.at(-1) };
       },
-      pull(since = '') {
-        const account = own();
+      async pull(since = '', seen = FIRST_MARK, endWait?: AbortSignal) {
+        if (endWait && ownSince(seen).stamp === since) {
+          await new Promise((wake) => {
+            waitingPulls.add(wake);
+            endWait.addEventListener('abort', wake);
+          });
+          if (switches.offline) refuse('unreachable');
+        }
+        const account = ownSince(seen);
         const unseen = Object.values(account.rows)
           .filter(({ stamp }) => stamp > since)
           .sort((a, b) => (a.stamp < b.stamp ? -1 : 1));
@@ -114,6 +137,8 @@ export function createFakeServer({ now = Date.now } = {}) {
           lastSyncAt,
           more: page.length < unseen.length,
           epoch,
+          mark: account.marks.at(-1),
+          serverTime: new Date(now()).toISOString(),
           unreadCount: 0,
         };
       },
@@ -134,6 +159,7 @@ export function createFakeServer({ now = Date.now } = {}) {
         const fields = { storagePath: `attachments/${id}` };
         store(account, { table: 'attachment', id, fields, updatedAt: stampAfter(now(), rowOf(id).updatedAt) });
       },
+      lostFiles: () => [],
       downloadPhoto: (id) => Uint8Array.from(own().files[id] ?? refuse('not-found')),
       sendSupportMessage(fields, screenshot) {
         const account = own();
@@ -158,6 +184,7 @@ export function createFakeServer({ now = Date.now } = {}) {
       health: () => ({
         status: 'ok',
         format: FORMAT,
+        serverId,
         mails: { links: switches.sendsMail, support: switches.sendsMail },
         supportEmail: 'support@example.com',
       }),
@@ -166,7 +193,17 @@ export function createFakeServer({ now = Date.now } = {}) {
         if (accountOf(email)) refuse('email-taken');
         const id = `user${++serial}`;
         const stamp = new Date(0).toISOString();
-        data.accounts[id] = { id, email, password, verified: false, stamp, rows: {}, files: {}, support: {} };
+        data.accounts[id] = {
+          id,
+          email,
+          password,
+          verified: false,
+          stamp,
+          marks: [FIRST_MARK],
+          rows: {},
+          files: {},
+          support: {},
+        };
         mailLink(email, 'verify');
         return signIn({ id, email });
       },
@@ -204,6 +241,18 @@ export function createFakeServer({ now = Date.now } = {}) {
     async restore(backup) {
       data = copy(backup);
       epoch = `epoch-${++serial}`;
+      wakePulls();
+    },
+    /** As when a copy of the data folder is put back by hand. */
+    async rollBack(backup) {
+      data = copy(backup);
+      wakePulls();
+    },
+    /** As when the server starts on an empty folder. */
+    async reinstall() {
+      data = { accounts: {}, sessions: {}, links: [] };
+      serverId = epoch = `server-${++serial}`;
+      wakePulls();
     },
   };
 }

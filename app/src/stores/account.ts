@@ -6,7 +6,7 @@ import { definePreference } from './preferences';
 import { defineMeta } from './rows/meta';
 import { useRows } from './shown-rows';
 
-const accountSchema = accountUserSchema.extend({ server: z.string() });
+export const accountSchema = accountUserSchema.extend({ server: z.string(), serverId: z.string().optional() });
 export type Account = z.output<typeof accountSchema>;
 
 /** Whose rows a store holds. It is kept in that store, so that the two can never be mismatched. */

@@ -1,6 +1,7 @@
 import type { HttpBindings } from '@hono/node-server';
 import {
   FORMAT_HEADER,
+  lostFilesSchema,
   pullQuerySchema,
   pullResponseSchema,
   pushRequestSchema,
@@ -14,7 +15,7 @@ import { requireFormat } from '../middleware/require-format';
 import type { Services } from '../services';
 import { BEARER, jsonBody, jsonReply, REFUSALS, type App } from './describe';
 
-export function addSyncRoutes(app: App, { auth, sync }: Services): void {
+export function addSyncRoutes(app: App, { auth, photos, sync }: Services): void {
   const signedIn = requireAccount(auth);
 
   app.openapi(
@@ -57,5 +58,18 @@ export function addSyncRoutes(app: App, { auth, sync }: Services): void {
       // The page is JSON text already, which the route's types can't know.
       return c.body(page, 200, headers) as never;
     },
+  );
+
+  app.openapi(
+    {
+      method: 'get',
+      path: '/sync/lost-files',
+      tags: ['Sync'],
+      summary: 'List the attachments that were uploaded and whose files are no longer on the disk',
+      security: BEARER,
+      middleware: [signedIn],
+      responses: { 200: jsonReply(lostFilesSchema, 'Upload these again'), ...REFUSALS },
+    },
+    async (c) => c.json({ ids: await photos.lostIds(c.var.userId) }, 200),
   );
 }

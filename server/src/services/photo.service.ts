@@ -77,6 +77,17 @@ export class PhotoService {
     return { content, isPdf: kind === 'pdf' };
   }
 
+  /** Attachments whose rows say that their file is here when it is not, as in a folder that was copied in part. */
+  async lostIds(userId: string): Promise<string[]> {
+    const stored = await this.db
+      .selectFrom('synced_row')
+      .select('key')
+      .where('user_id', '=', userId)
+      .where('file_bytes', 'is not', null)
+      .execute();
+    return stored.map(({ key }) => key.slice(key.lastIndexOf('/') + 1)).filter((id) => !this.kindOnDisk(userId, id));
+  }
+
   /**
    * Removes the files of attachments that the server has known as deleted for 30 days, or that were
    * deleted for good. A deleted owner is no reason:

@@ -28,12 +28,25 @@ export const account = {
   },
   join: {
     title: 'Add this device’s data to {{email}}?',
-    text: 'The account already has data, and so does this device.',
+    reason: {
+      'both-have-data': 'The account already has data, and so does this device.',
+      'kept-apart': 'This data has been kept outside any account. Add it only if it is yours.',
+      'account-gone':
+        'This device holds the data of an account that no longer exists, {{email}}. It may be the last copy.',
+      'server-away':
+        'This device holds the data of {{email}} at {{oldServer}}, which does not sync. Adding it moves it to {{server}}.',
+    },
     add: 'Add it',
-    addDetail: 'Both are kept, side by side.',
+    addDetail: 'It syncs to this account, and replaces nothing there.',
     addDetailCurrency: 'Both are kept. Amounts keep their numbers and show in the account’s currency, {{currency}}.',
     apart: 'Keep it apart',
     apartDetail: 'It stays on this device, and shows when you sign out.',
+    apartHidden: 'It stays on this device with its old account, out of sight.',
+  },
+  newAddress: {
+    title: 'Has your server moved?',
+    text: 'This device holds the data of {{email}} from {{oldServer}}. Go on only if {{server}} is the same server.',
+    confirm: 'Sync with the new address',
   },
   link: {
     'sign-in': { title: 'Sign in by link', submit: 'Sign in' },
@@ -67,7 +80,9 @@ export const account = {
   ended: { title: 'Your sign-in has ended', text: 'Your data is safe on this device. Sign in again to sync it.' },
   gone: {
     title: 'This account no longer exists',
-    text: 'Its data is still on this device, and no longer syncs.',
+    text: 'It was deleted, or its server has lost its data. What you see is safe on this device, and does not sync.',
+    move: 'Move the data to another account',
+    signInHint: 'Create an account, or sign in to one that you have made since. Your data can then move into it.',
     erase: 'Erase from this device',
     eraseTitle: 'Erase this account’s data?',
     eraseText: 'This may be the last copy. To keep your readings, export them as CSV first.',
@@ -75,10 +90,15 @@ export const account = {
   signOut: {
     label: 'Sign out',
     title: 'Sign out?',
-    synced: 'Everything is synced.',
+    kept: 'Your data stays on this device, out of sight, until you sign in again.',
     unsynced_one: '1 item is not synced yet. It stays on this device, and syncs when you sign in again.',
     unsynced_other: '{{count}} items are not synced yet. They stay on this device, and sync when you sign in again.',
     erase: 'Sign out and erase this device’s copy',
+    eraseDetail: 'The app first checks that the server has all of it.',
+    checking: 'Checking that the server has everything…',
+    notErased: 'Nothing was erased',
+    missing_one: 'The server lacks 1 item that is on this device. See Sync status.',
+    missing_other: 'The server lacks {{count}} items that are on this device. See Sync status.',
   },
   signedOut: {
     title: 'You are signed out',

@@ -1,3 +1,5 @@
+import { common } from './common';
+
 export const sync = {
   title: 'Sync status',
   now: 'Sync now',
@@ -14,7 +16,11 @@ export const sync = {
   problem: {
     unreachable: 'The server cannot be reached. Check your connection.',
     'bad-reply': 'The answer was not understood. Check the server’s address and your network, or update the app.',
-    'device-storage': 'The device’s storage refused to save. Free some space.',
+    'device-full': common.storage.full,
+    'device-closed': common.storage.closed,
+    'device-other-tab': common.storage['other-tab'],
+    'device-refused': common.storage.refused,
+    'app-fault': common.unsaved.fault,
     'invalid-request': 'The server did not accept this.',
     'invalid-change': 'The server did not accept this change.',
     'bad-link': 'This link has expired or was already used. Ask for a new one.',
@@ -34,6 +40,20 @@ export const sync = {
     'server-outdated': 'The server is older than this app. Sync goes on once the server is updated.',
     'rate-limited': 'Too many tries. Wait a few minutes.',
     'server-error': 'The server has a problem. Try again later.',
+  },
+  stuck: 'Sync has been stuck since {{day}}',
+  changeAddress: 'Change the server’s address',
+  otherVersion: 'Other version',
+  clock: {
+    title: 'Check this device’s date',
+    text: 'It is {{device}} on this device and {{server}} on the server. Your changes wait here until the two agree.',
+    check: 'Check again',
+    goOn: 'Sync anyway',
+  },
+  futureDay: {
+    text: '{{day}} is still to come, so this has not synced. The device’s date may have been wrong when it was saved.',
+    change: 'Change the date',
+    keep: 'Keep the date',
   },
   unread: { title: 'Some items need a newer app', text: 'Update the app to see them. Everything else syncs as usual.' },
   refused: {

@@ -22,9 +22,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const { t } = useTranslation();
   const account = useAccount();
   const hasEnded = useSyncStatus(({ problem }) => problem === 'unauthorized');
+  const isGone = useSyncStatus(({ problem }) => problem === 'account-gone');
   const knownServer = account?.server ?? chosenServer.get() ?? '';
   const [mode, setMode] = useState<Mode>('password');
-  const [showsServer, setShowsServer] = useState(!knownServer);
+  const [showsServer, setShowsServer] = useState(!knownServer || (account !== undefined && !hasEnded));
   const [outcome, setOutcome] = useState<{
     link?: { email: string; status: 'mailed' | 'notMailed' };
     failure?: string;
@@ -64,6 +65,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   return (
     <PageLayout title={t(`account.mode.${mode}.title`)}>
       {hasEnded && <Notice kind="warning" title={t('account.ended.title')} text={t('account.ended.text')} />}
+      {isGone && <Notice text={t('account.gone.signInHint')} />}
       <Card>
         <TextField
           control={control}

@@ -8,12 +8,14 @@ import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { Muted } from '@/components/Text';
 import { PageLayout } from '@/layouts/Page.layout';
 import { formatMoment } from '@/lib/format';
+import type { ScreenProps } from '@/navigation/routes';
 import { syncNow, useSyncStatus } from '@/services/sync/connection';
 import { uploadRefusal } from '@/services/sync/uploads';
 import { useAccount } from '@/stores/account';
 import { currentStore } from '@/stores/scope';
 import { useRows } from '@/stores/shown-rows';
 import { AccountNotice } from './components/AccountNotice';
+import { FutureDayNotice, WrongClockNotice } from './components/ClockNotices';
 import { RefusedChange } from './components/RefusedChange';
 import { SignInOffer } from './components/SignInOffer';
 import { useRefusedRecords, useSyncSummary } from './hooks/useSyncSummary';
@@ -21,10 +23,11 @@ import { useRefusedRecords, useSyncSummary } from './hooks/useSyncSummary';
 const MOST_SHOWN = 20;
 const MOMENT = { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' } as const;
 
-export function SyncStatusScreen(): ReactElement {
+export function SyncStatusScreen({ navigation }: ScreenProps<'SyncStatus'>): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
-  const { isSyncing, problem, syncedAt } = useSyncStatus();
+  const { isSyncing, syncedAt, ...status } = useSyncStatus();
+  const problem = status.problem ?? status.uploadProblem;
   const summary = useSyncSummary();
   const refused = useRefusedRecords();
   const failedPhotos = useRows(
@@ -45,9 +48,11 @@ export function SyncStatusScreen(): ReactElement {
   return (
     <PageLayout title={t('sync.title')}>
       <Card title={summary} subtitle={lastSynced}>
-        {problem && <Notice kind="warning" text={`${t(`sync.problem.${problem}`)} ${t('sync.keepsTrying')}`} />}
+        {problem && <Notice kind="warning" title={t(`sync.problem.${problem}`)} text={t('sync.keepsTrying')} />}
         <Button label={t('sync.now')} busy={isSyncing} onPress={syncNow} />
       </Card>
+      <WrongClockNotice />
+      <FutureDayNotice />
       {refused.length > 0 && (
         <Card title={t('sync.refused.title', { count: refused.length })}>
           {refused.slice(0, MOST_SHOWN).map((held) => (
@@ -63,6 +68,7 @@ export function SyncStatusScreen(): ReactElement {
           <PhotoStrip photos={failedPhotos} most={MOST_SHOWN} />
         </Card>
       )}
+      <Button variant="ghost" label={t('sync.changeAddress')} onPress={() => navigation.navigate('SignIn')} />
     </PageLayout>
   );
 }

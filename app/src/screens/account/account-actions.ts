@@ -1,9 +1,12 @@
 import type { SignIn } from '@meters/core';
 import { t } from 'i18next';
 import { ask, confirmDeletion } from '@/components/feedback/ask';
-import { toast } from '@/components/feedback/toast';
-import { countUnsynced, deleteAccount, enterAccount, leaveAccount } from '@/services/account/session';
-import { problemOf } from '@/services/sync/engine';
+import { hideToast, toast } from '@/components/feedback/toast';
+import { deleteAccount, enterAccount, eraseCheckedCopy, leaveAccount } from '@/services/account/session';
+import { currentScopeData } from '@/services/sync/connection';
+import { problemOf } from '@/services/sync/problem';
+import { countUnsynced } from '@/services/sync/server-copy';
+import { signInQuestions } from './sign-in-questions';
 import { signedOut } from './signed-out';
 
 export const describeFailure = (error: unknown): string => t(`sync.problem.${problemOf(error)}`);
@@ -13,35 +16,46 @@ export const reportFailure = (error: unknown): void => toast(describeFailure(err
 /** Says whether the user is now signed in. */
 export async function completeSignIn(server: string, signIn: SignIn): Promise<boolean> {
   const { email } = signIn.user;
-  const entered = await enterAccount(server, signIn, (local, account) => {
-    const { currency } = account.state.getState();
-    const sameCurrency = !currency || currency === (local.state.getState().currency ?? currency);
-    const detail = sameCurrency ? t('account.join.addDetail') : t('account.join.addDetailCurrency', { currency });
-    return ask<boolean>({
-      title: t('account.join.title', { email }),
-      text: t('account.join.text'),
-      choices: [
-        { value: true, label: t('account.join.add'), detail },
-        { value: false, label: t('account.join.apart'), detail: t('account.join.apartDetail'), variant: 'secondary' },
-      ],
-    });
-  });
-  if (!entered) return false;
+  if (!(await enterAccount(server, signIn, signInQuestions(server, email)))) return false;
   signedOut.remember(false);
   toast(t('account.signedIn', { email }));
   return true;
 }
 
+/** Says whether the copy was erased, and tells the user why if not. */
+async function eraseIfOnServer(): Promise<boolean> {
+  toast(t('account.signOut.checking'));
+  const obstacle = await eraseCheckedCopy().then(
+    (count) => count > 0 && t('account.signOut.missing', { count }),
+    describeFailure,
+  );
+  hideToast();
+  if (obstacle)
+    await ask({
+      title: t('account.signOut.notErased'),
+      text: obstacle,
+      choices: [],
+      cancelLabel: t('account.link.understood'),
+    });
+  return !obstacle;
+}
+
 export async function askToSignOut(): Promise<void> {
-  const count = await countUnsynced();
-  const erase = { value: 'erase', label: t('account.signOut.erase'), variant: 'danger-soft' } as const;
+  const count = await countUnsynced(currentScopeData());
+  const erase = {
+    value: 'erase',
+    label: t('account.signOut.erase'),
+    detail: t('account.signOut.eraseDetail'),
+    variant: 'danger-soft',
+  } as const;
   const data = await ask<'keep' | 'erase'>({
     title: t('account.signOut.title'),
-    text: count > 0 ? t('account.signOut.unsynced', { count }) : t('account.signOut.synced'),
+    text: count > 0 ? t('account.signOut.unsynced', { count }) : t('account.signOut.kept'),
     choices: [{ value: 'keep', label: t('account.signOut.label') }, ...(count > 0 ? [] : [erase])],
   });
   if (!data) return;
-  await leaveAccount(data);
+  if (data === 'keep') await leaveAccount(data);
+  else if (!(await eraseIfOnServer())) return;
   signedOut.remember(true);
 }
 

@@ -1,7 +1,7 @@
 import { TABLE_NAMES } from '@meters/core';
 import { stateOf } from '@/stores/rows/record';
 import type { RowStore } from '@/stores/rows/row-store';
-import { withAdopted } from '../sync/records';
+import { keepOtherVersion, sharedUpTo, withAdopted, withNothingConfirmed } from '../sync/records';
 
 /** Whether the user would see anything of their own in this store. */
 export function hasContent(store: RowStore): boolean {
@@ -11,14 +11,17 @@ export function hasContent(store: RowStore): boolean {
 
 /** Queues every row of `from` in `to`, which has pulled its account. Safe to repeat, and to cut off. */
 export function copyRows(from: RowStore, to: RowStore): Promise<void> {
-  return to.transact(({ records, put }) => {
+  return to.transact((transaction) => {
+    const { records, put } = transaction;
     // An account in use keeps its currency, or all its amounts would change their meaning.
     const keepsSettings = hasContent(to) || to.state.getState().currency !== undefined;
     for (const { table, id, record } of TABLE_NAMES.flatMap((name) => from.records.all(name))) {
-      const state = stateOf(table, record);
+      const state = stateOf(table, withNothingConfirmed(table, record));
       if (!state || (table === 'settings' && keepsSettings)) continue;
-      const adopted = withAdopted(table, records.held(table, id)?.record ?? {}, state);
-      put(table, id, state.deletedAt ? { ...adopted, joinedDeleted: true } : adopted);
+      keepOtherVersion(transaction, table, id, state);
+      const adopted = withAdopted(table, { sharedUpTo: sharedUpTo(record), ...records.held(table, id)?.record }, state);
+      // Other devices may hold a row that a server once had, and must learn of its deletion.
+      put(table, id, state.deletedAt && !adopted.sharedUpTo ? { ...adopted, joinedDeleted: true } : adopted);
     }
   });
 }

@@ -7,7 +7,7 @@ import type {
   LinkOwnerRequest,
   LinkSignIn,
   PullResponse,
-  Refusal,
+  PushResponse,
   SignIn,
   SupportFields,
   Timestamp,
@@ -39,15 +39,19 @@ export const isRefusal = (error: unknown): error is ApiError =>
 
 export type Tokens = Pick<SignIn, 'accessToken' | 'refreshToken'>;
 
-export interface Page extends PullResponse {
+export interface Page extends Required<PullResponse> {
   /** How many rows were left out, because this release of the app cannot read them. */
   unreadCount: number;
 }
 
 /** The calls of one signed-in account. `unauthorized` from them means that a refresh was tried and refused. */
 export interface AccountApi {
-  push(changes: readonly Change[]): Promise<Refusal[]>;
-  pull(since?: Timestamp): Promise<Page>;
+  /** `seen` is the last mark that the server gave. A server that has lost it answers `rolled-back`. */
+  push(changes: readonly Change[], seen?: string): Promise<Required<PushResponse>>;
+  /** With a signal to end it, the pull waits a while for a change if there is none yet. */
+  pull(since?: Timestamp, seen?: string, endWait?: AbortSignal): Promise<Page>;
+  /** The attachments whose rows say that the server holds a file which is not on its disk. */
+  lostFiles(): Promise<string[]>;
   uploadPhoto(fields: UploadFields, file: Blob): Promise<void>;
   downloadPhoto(id: string, size: PhotoSize): Promise<Bytes>;
   sendSupportMessage(fields: SupportFields, screenshot: Blob | null): Promise<void>;

@@ -5,7 +5,15 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { httpApi } from './http-api';
 
 const TOKENS = { accessToken: 'old', refreshToken: 'refresh' };
-const PAGE = { rows: [], lastSyncAt: '2025-01-01T00:00:00.000Z', more: false, epoch: 'a', unreadCount: 0 };
+const PAGE = {
+  rows: [],
+  lastSyncAt: '2025-01-01T00:00:00.000Z',
+  more: false,
+  epoch: 'a',
+  mark: '0',
+  serverTime: '2025-01-01T00:00:00.000Z',
+  unreadCount: 0,
+};
 
 async function serve(handler, timeoutMs?) {
   const server = createServer(handler).listen(0, '127.0.0.1');
@@ -75,11 +83,11 @@ test('a refusal with an unknown code stays a refusal of that one item', async ()
   const api = await serve(
     withHealth(({ url }, response) =>
       url === '/sync/push'
-        ? answer(response, 200, { refused: [{ index: 0, ...refusal }] })
+        ? answer(response, 200, { refused: [{ index: 0, ...refusal }], mark: '0' })
         : answer(response, 415, refusal),
     ),
   );
-  expect(await api.account(TOKENS).push([])).toEqual([{ index: 0, ...refusal }]);
+  expect((await api.account(TOKENS).push([])).refused).toEqual([{ index: 0, ...refusal }]);
   await expect(api.account(TOKENS).uploadPhoto({}, null)).rejects.toMatchObject({ code: 'invalid-request' });
 });
 

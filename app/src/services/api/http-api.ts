@@ -1,39 +1,16 @@
 import {
-  CHANGED_FIELDS,
-  FORMAT,
-  FORMAT_HEADER,
-  formatProblem,
   healthSchema,
   linkOwnerSchema,
   linkSignInSchema,
-  pullResponseSchema,
-  pushResponseSchema,
+  lostFilesSchema,
   signInSchema,
-  stampedRowSchema,
   uploadResponseSchema,
   type Health,
-  type StampedRow,
 } from '@meters/core';
-import axios, { type AxiosAdapter, type AxiosInstance, type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import { z } from 'zod';
-import { ApiError, failedWith, type AccountApi, type Api, type Page } from './api';
-import { createTransport, TIMEOUT_MS } from './transport';
-
-function isReadable(row: unknown): row is StampedRow {
-  const { data } = stampedRowSchema.safeParse(row);
-  return data !== undefined && z.validate(CHANGED_FIELDS[data.table], data.fields);
-}
-
-const pageSchema = pullResponseSchema.extend({ rows: z.array(z.unknown()) }).transform((page): Page => {
-  const rows = page.rows.filter(isReadable);
-  return { ...page, rows, unreadCount: page.rows.length - rows.length };
-});
-
-async function parsed<T>(schema: z.ZodType<T>, call: Promise<AxiosResponse>): Promise<T> {
-  const { success, data } = schema.safeParse((await call).data);
-  if (!success) throw new ApiError('bad-reply');
-  return data;
-}
+import type { AxiosInstance, AxiosResponse } from 'axios';
+import { ApiError, type AccountApi, type Api } from './api';
+import { syncCalls } from './sync-calls';
+import { createTransport, parsed, TIMEOUT_MS, type Access } from './transport';
 
 /** A server that cannot write still has rows to give and a support address to tell. */
 const readHealth = (http: AxiosInstance): Promise<Health> =>
@@ -51,56 +28,9 @@ function formOf(fields: Record<string, string>, fileName: string, file: Blob | n
   return form;
 }
 
-/** Adds the access token to each call. A refused call is repeated once, after a refresh that all such calls share. */
-function authorize(http: AxiosInstance, accessToken: string, refresh: () => Promise<string>): AxiosInstance {
-  const send = axios.getAdapter(http.defaults.adapter);
-  let token = accessToken;
-  let refreshing: Promise<unknown> | undefined;
-
-  const adapter: AxiosAdapter = async (config) => {
-    const attempt = (): Promise<AxiosResponse> =>
-      send({ ...config, headers: config.headers.concat({ Authorization: `Bearer ${token}` }) });
-    const used = token;
-    try {
-      return await attempt();
-    } catch (error) {
-      if (!failedWith(error, 'unauthorized')) throw error;
-    }
-    if (used === token) {
-      await (refreshing ??= refresh()
-        .then((fresh) => (token = fresh))
-        .finally(() => (refreshing = undefined)));
-    }
-    return attempt();
-  };
-  return http.create({ adapter });
-}
-
-function syncApi(http: AxiosInstance): Pick<AccountApi, 'push' | 'pull'> {
-  let isFormatChecked = false;
-
-  /** Release 1.0 ignores the header, so its format is read first, and again after a failure: it may have been replaced. */
-  async function call<T>(schema: z.ZodType<T>, request: AxiosRequestConfig): Promise<T> {
-    if (!isFormatChecked) {
-      const problem = formatProblem(FORMAT, (await readHealth(http)).format);
-      if (problem) throw new ApiError(problem);
-      isFormatChecked = true;
-    }
-    return parsed(schema, http({ ...request, headers: { [FORMAT_HEADER]: FORMAT } })).catch((error: unknown) => {
-      isFormatChecked = false;
-      throw error;
-    });
-  }
-
-  return {
-    push: async (changes) =>
-      (await call(pushResponseSchema, { method: 'post', url: '/sync/push', data: { changes } })).refused,
-    pull: (since) => call(pageSchema, { url: '/sync/pull', params: { since } }),
-  };
-}
-
 const accountApi = (http: AxiosInstance): AccountApi => ({
-  ...syncApi(http),
+  ...syncCalls(http, () => readHealth(http)),
+  lostFiles: async () => (await parsed(lostFilesSchema, http.get('/sync/lost-files'))).ids,
   async uploadPhoto(fields, file) {
     await parsed(uploadResponseSchema, http.post('/attachments', formOf(fields, 'file', file)));
   },
@@ -132,12 +62,15 @@ export function httpApi(server: string, timeoutMs = TIMEOUT_MS): Api {
     mailResetLink: (email) => accepted(http.post('/auth/reset', { email })),
     resetPassword: (token, password) => accepted(http.post('/auth/reset/confirm', { token, password })),
     account({ accessToken, refreshToken }, onRefresh) {
-      async function refresh(): Promise<string> {
-        const tokens = await parsed(signInSchema, http.post('/auth/refresh', { refreshToken }));
-        onRefresh?.(tokens);
-        return tokens.accessToken;
-      }
-      return accountApi(authorize(http, accessToken, refresh));
+      const access: Access = {
+        token: accessToken,
+        async refresh() {
+          const tokens = await parsed(signInSchema, http.post('/auth/refresh', { refreshToken }));
+          access.token = tokens.accessToken;
+          onRefresh?.(tokens);
+        },
+      };
+      return accountApi(createTransport(server, timeoutMs, access));
     },
   };
 }

@@ -1,5 +1,7 @@
 import { isKnownErrorCode, receivedErrorSchema } from '@meters/core';
 import axios, { type AxiosAdapter, type AxiosInstance, type AxiosResponse } from 'axios';
+import { createAuthRefresh } from 'axios-auth-refresh';
+import type { z } from 'zod';
 import { parseJson } from '@/lib/json';
 import { ApiError } from './api';
 
@@ -7,14 +9,19 @@ export const TIMEOUT_MS = 15_000;
 
 const REFUSING_STATUSES = [400, 409, 413, 415, 422];
 
-const textOf = (body: string | ArrayBuffer): string =>
-  typeof body === 'string' ? body : new TextDecoder().decode(body);
+const textOf = (body: unknown): string =>
+  body instanceof ArrayBuffer || ArrayBuffer.isView(body)
+    ? new TextDecoder().decode(body as ArrayBuffer)
+    : JSON.stringify(body);
 
-function errorOf(response: AxiosResponse | undefined): ApiError {
-  if (!response) return new ApiError('unreachable');
+function errorOf(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  const response = axios.isAxiosError(error) ? error.response : undefined;
+  // A success that still threw was cut off half-way.
+  if (!response || response.status < 300) return new ApiError('unreachable');
   const retryAfterMs = Number(response.headers['retry-after']) * 1000 || 0;
   const { status } = response;
-  const body = parseJson(receivedErrorSchema, textOf(response.data ?? ''));
+  const body = parseJson(receivedErrorSchema, textOf(response.data));
   if (body && isKnownErrorCode(body.code)) return new ApiError(body.code, body.message, retryAfterMs);
   if (body && REFUSING_STATUSES.includes(status)) return new ApiError('invalid-request', body.message);
   // A proxy answers in words of its own. Its 401 must not end a sign-in.
@@ -22,31 +29,61 @@ function errorOf(response: AxiosResponse | undefined): ApiError {
   return new ApiError(code, `HTTP ${status}`, retryAfterMs);
 }
 
-/** An axios client whose time limit counts time without progress, or a photo on a slow link would be retried for ever. */
-export function createTransport(baseURL: string, timeoutMs: number): AxiosInstance {
+/** The time limit counts time without progress, or a photo on a slow link would be retried for ever. */
+function stallLimitedAdapter(timeoutMs: number): AxiosAdapter {
   const send = axios.getAdapter(['xhr', 'http']);
-  const adapter: AxiosAdapter = async (config) => {
-    const stalled = new AbortController();
+  return async (config) => {
+    const call = new AbortController();
+    const abort = (): void => call.abort();
+    const askedWaitMs = Number(config.params?.wait ?? 0) * 1000;
     let timer: ReturnType<typeof setTimeout> | undefined;
     function restartTimer(): void {
       clearTimeout(timer);
-      timer = setTimeout(() => stalled.abort(), timeoutMs);
+      timer = setTimeout(abort, timeoutMs + askedWaitMs);
     }
+    if (config.signal?.aborted) abort();
+    config.signal?.addEventListener?.('abort', abort);
     restartTimer();
     try {
       return await send({
         ...config,
-        signal: stalled.signal,
+        signal: call.signal,
         onUploadProgress: restartTimer,
         onDownloadProgress: restartTimer,
       });
-    } catch (error) {
-      const response = axios.isAxiosError(error) ? error.response : undefined;
-      // A success that still threw was cut off half-way.
-      throw errorOf(response && response.status >= 300 ? response : undefined);
     } finally {
       clearTimeout(timer);
     }
   };
-  return axios.create({ baseURL, adapter });
+}
+
+export interface Access {
+  token: string;
+  /** Replaces `token`. */
+  refresh(): Promise<void>;
+}
+
+/** An axios client that rejects with `ApiError`. With `access`, a refused call is repeated once, after a refresh. */
+export function createTransport(baseURL: string, timeoutMs: number, access?: Access): AxiosInstance {
+  const http = axios.create({ baseURL, adapter: stallLimitedAdapter(timeoutMs) });
+  if (access) {
+    http.interceptors.request.use((config) => {
+      config.headers.setAuthorization(`Bearer ${access.token}`);
+      return config;
+    });
+    createAuthRefresh(http, access.refresh, {
+      shouldRefresh: (error) => errorOf(error).code === 'unauthorized',
+      // Calls that are refused together share one refresh either way. With this on, all but the first would fail.
+      deduplicateRefresh: false,
+      retryInstance: http,
+    });
+  }
+  http.interceptors.response.use(undefined, (error) => Promise.reject(errorOf(error)));
+  return http;
+}
+
+export async function parsed<T>(schema: z.ZodType<T>, call: Promise<AxiosResponse>): Promise<T> {
+  const { success, data } = schema.safeParse((await call).data);
+  if (!success) throw new ApiError('bad-reply');
+  return data;
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineMeta } from '@/stores/rows/meta';
 import type { RowStore } from '@/stores/rows/row-store';
 import { isRefusal, type AccountApi } from '../api/api';
-import type { Holdings } from '../sync/uploads';
+import type { ScopeData } from '../sync/uploads';
 
 const messageSchema = supportFieldsSchema.extend({
   sentAt: timestampSchema,
@@ -15,6 +15,9 @@ const messageSchema = supportFieldsSchema.extend({
 export type SupportMessage = z.output<typeof messageSchema>;
 
 export const supportMessages = defineMeta('support', z.array(messageSchema));
+
+export const unsentSupportCount = (store: RowStore): number =>
+  (supportMessages.read(store) ?? []).filter(({ status }) => status !== 'sent').length;
 
 /** Screenshots have no row, so they are kept away from the sweep of an account's photo folder. */
 export const screenshotScope = (scope: string): string => `${scope}-support`;
@@ -42,13 +45,16 @@ export const setSupportStatus = (
 ): Promise<void> =>
   changeMessages(store, (messages) => messages.map((held) => (held.id === id ? { ...held, status, reason } : held)));
 
-export async function discardSupportMessage({ scope, store, files }: Holdings, message: SupportMessage): Promise<void> {
+export async function discardSupportMessage(
+  { scope, store, files }: ScopeData,
+  message: SupportMessage,
+): Promise<void> {
   await changeMessages(store, (messages) => messages.filter(({ id }) => id !== message.id));
   if (message.screenshotId) await files.remove(screenshotScope(scope), message.screenshotId);
 }
 
 /** Oldest first. The server stores a repeated id once, so a lost reply does no harm. */
-export async function sendSupportMessages({ scope, store, files }: Holdings, api: AccountApi): Promise<void> {
+export async function sendSupportMessages({ scope, store, files }: ScopeData, api: AccountApi): Promise<void> {
   const queued = (supportMessages.read(store) ?? []).filter(({ status }) => status === 'queued').reverse();
   for (const { id, text, appVersion, screenshotId } of queued) {
     const folder = screenshotScope(scope);

@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { logFailure } from '@/lib/error-log';
 import { photoFiles } from '@/lib/photos/photo-files';
@@ -9,7 +10,7 @@ import { httpApi } from '../api/http-api';
 import { retryMissingPhotos, setPhotoFetcher } from '../photos/missing-photos';
 import { IDLE, startEngine, type SyncEngine, type SyncStatus } from './engine';
 import { retryRefused } from './refused';
-import type { Holdings } from './uploads';
+import type { ScopeData } from './uploads';
 
 export const useSyncStatus = create<SyncStatus>(() => IDLE);
 
@@ -22,11 +23,18 @@ let connection: { api: AccountApi; engine: SyncEngine } | undefined;
 /** Rises with each disconnection, so that what was begun before it can tell. */
 let generation = 0;
 
-export const currentHoldings = (): Holdings => ({ ...currentScope(), files: photoFiles });
+export const currentScopeData = (): ScopeData => ({ ...currentScope(), files: photoFiles });
 
 export const connectedApi = (): AccountApi | undefined => connection?.api;
 
 export const requestSync = async (): Promise<void> => connection?.engine.sync();
+
+/** For when the app or its network comes or goes. A wait on the old connection may be dead, so it is begun anew. */
+export function refreshConnection(): void {
+  const isInView = AppState.currentState !== 'background';
+  connection?.engine.setLive(isInView);
+  void requestSync();
+}
 
 /** The sync that a user asks for, which also gives refused changes another try. */
 export async function syncNow(): Promise<void> {
@@ -58,8 +66,8 @@ export async function connect(): Promise<void> {
   disconnect();
   const started = generation;
   const isCurrent = (): boolean => started === generation;
-  const holdings = currentHoldings();
-  const { scope, store } = holdings;
+  const data = currentScopeData();
+  const { scope, store } = data;
   const account = storeOwner.read(store);
   const tokens = account && (await readTokens(scope));
   if (!account || !isCurrent()) return;
@@ -69,11 +77,11 @@ export async function connect(): Promise<void> {
   const api = httpApi(account.server).account(tokens, (fresh) => {
     if (isCurrent()) storeTokens(scope, fresh).catch(logFailure('store tokens'));
   });
-  connection = { api, engine: startEngine(holdings, api, showStatus) };
+  connection = { api, engine: startEngine(data, api, showStatus) };
   setPhotoFetcher(async ({ scope: wanted, id, size }) => {
     if (wanted !== scope || !store.records.held('attachment', id)?.row?.storagePath) return null;
     const bytes = await api.downloadPhoto(id, size);
     return isCurrent() ? bytes : null;
   });
-  void requestSync();
+  refreshConnection();
 }

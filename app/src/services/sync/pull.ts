@@ -1,48 +1,26 @@
-import { changesBeyond, FORMAT, TABLE_NAMES, timestampSchema, type PullResponse } from '@meters/core';
-import { z } from 'zod';
+import { changesBeyond, sameValue, TABLE_NAMES } from '@meters/core';
 import { APP_VERSION } from '@/lib/app-version';
-import { defineMeta } from '@/stores/rows/meta';
 import type { RowStore, Transaction } from '@/stores/rows/row-store';
-import type { AccountApi } from '../api/api';
-import { withConfirmed, withNothingConfirmed } from './records';
+import { ApiError, type AccountApi, type Page } from '../api/api';
+import { noteServerTime } from './clock';
+import { cursorOf, storedCursor, type Cursor } from './cursor';
+import { keepOtherVersion, withConfirmed, withNothingConfirmed } from './records';
 
-const cursorSchema = z.object({
-  epoch: z.string(),
-  lastSyncAt: timestampSchema.optional(),
-  /** Pages remain. */
-  more: z.boolean(),
-  /** How many unreadable records there were at the last pull from the start. */
-  setAsideCount: z.int(),
-  format: z.int().default(1),
-  /** The release of the app that passed over rows which it could not read. */
-  unreadBy: z.string().optional(),
-});
-type Cursor = z.output<typeof cursorSchema>;
-
-const storedCursor = defineMeta('cursor', cursorSchema);
-
-/** Rows that were damaged, lifted to a new format or passed over come back only by a pull from the start. */
-function cursorOf(store: RowStore): Cursor {
-  const cursor = storedCursor.read(store);
-  const setAsideCount = Object.keys(store.state.getState().setAside).length;
-  const isUsable =
-    cursor?.setAsideCount === setAsideCount &&
-    cursor.format === FORMAT &&
-    (cursor.unreadBy ?? APP_VERSION) === APP_VERSION;
-  return isUsable ? cursor : { epoch: cursor?.epoch ?? '', more: true, setAsideCount, format: FORMAT };
+/** A page, with the cursor from which it was asked for. */
+export interface PulledPage {
+  from: Cursor;
+  page: Page;
 }
 
-export const hasUnreadRows = (meta: Record<string, string>): boolean =>
-  storedCursor.parse(meta)?.unreadBy === APP_VERSION;
-
-export const isCaughtUp = (store: RowStore): boolean => !cursorOf(store).more;
-
-function takeRows({ records, put }: Transaction, rows: PullResponse['rows']): void {
+function takeRows(transaction: Transaction, rows: Page['rows']): void {
+  const { records, put } = transaction;
   for (const { table, id, ...state } of rows) {
     const record = records.held(table, id)?.record ?? {};
     // Most of what follows a push is its own echo.
-    const isKnown = record.synced && changesBeyond(table, state, record.synced).length === 0;
-    if (!isKnown) put(table, id, withConfirmed(table, record, state));
+    if (record.synced && changesBeyond(table, state, record.synced).length === 0) continue;
+    // A queued text that loses is never pushed, so the server cannot keep it.
+    if (record.queue) keepOtherVersion(transaction, table, id, state);
+    put(table, id, withConfirmed(table, record, state));
   }
 }
 
@@ -52,27 +30,37 @@ function forgetServer({ records, put }: Transaction): void {
   }
 }
 
-/** Pulls until no page remains. Says whether the server had been restored, which leaves changes to push. */
-export async function pullRows(store: RowStore, api: AccountApi): Promise<boolean> {
-  let wasRestored = false;
-  let cursor = cursorOf(store);
+/** Gives the cursor after the page. */
+async function storePage(store: RowStore, { from, page }: PulledPage): Promise<Cursor> {
+  const { rows, unreadCount, serverTime, ...reached } = page;
+  const isFirst = from.lastSyncAt === undefined;
+  if (!isFirst && reached.epoch !== from.epoch) throw new ApiError('rolled-back');
+  noteServerTime(store, serverTime);
+  const cursor = { ...from, ...reached, ...(unreadCount > 0 && { unreadBy: APP_VERSION }) };
+  if (sameValue(cursor, from)) return cursor;
+  await store.transact((transaction) => {
+    if (isFirst) forgetServer(transaction);
+    takeRows(transaction, rows);
+    storedCursor.write(transaction, cursor);
+  });
+  return cursor;
+}
+
+/** Pulls until no page remains. `mark` is that of a push whose outcome may not be on the disk yet. */
+export async function pullRows(store: RowStore, api: AccountApi, mark = cursorOf(store).mark): Promise<void> {
+  let from = { ...cursorOf(store), mark };
   do {
-    const before = cursor;
-    const { rows, epoch, lastSyncAt, more, unreadCount } = await api.pull(before.lastSyncAt);
-    const isNewEpoch = epoch !== before.epoch;
-    const unreadBy = unreadCount > 0 ? APP_VERSION : before.unreadBy;
-    // A stamp from before a restore means nothing to the server, and neither does the page that it gave.
-    cursor =
-      isNewEpoch && before.lastSyncAt
-        ? { ...before, epoch, lastSyncAt: undefined, more: true }
-        : { ...before, epoch, lastSyncAt, more, unreadBy };
-    wasRestored ||= isNewEpoch;
-    if (!isNewEpoch && rows.length + unreadCount === 0 && more === before.more) break;
-    await store.transact((transaction) => {
-      if (isNewEpoch) forgetServer(transaction);
-      takeRows(transaction, rows);
-      storedCursor.write(transaction, cursor);
-    });
-  } while (cursor.more);
-  return wasRestored;
+    from = await storePage(store, { from, page: await api.pull(from.lastSyncAt, from.mark) });
+  } while (from.more);
+}
+
+/** Waits for the account's next change, and stores nothing: a sync may run meanwhile. */
+export async function waitForPage(store: RowStore, api: AccountApi, signal: AbortSignal): Promise<PulledPage> {
+  const from = cursorOf(store);
+  return { from, page: await api.pull(from.lastSyncAt, from.mark, signal) };
+}
+
+/** A page that another sync has overtaken is dropped, since the next wait brings whatever is left of it. */
+export async function storeAwaitedPage(store: RowStore, awaited: PulledPage): Promise<void> {
+  if (sameValue(awaited.from, cursorOf(store))) await storePage(store, awaited);
 }

@@ -1,8 +1,11 @@
-import { sameValue, stateOfChange, TABLE_NAMES, WIRE_LIMITS, type Change, type Refusal } from '@meters/core';
+import { sameValue, stateOfChange, TABLE_NAMES, WIRE_LIMITS, type Change, type PushResponse } from '@meters/core';
 import { type HeldRecord } from '@/stores/rows/record';
 import type { RowStore } from '@/stores/rows/row-store';
 import { isRefusal, type AccountApi } from '../api/api';
+import { cursorOf, storedCursor } from './cursor';
 import { withConfirmed } from './records';
+
+type Outcome = Required<PushResponse>;
 
 /** Far under the server's limit, even where each character takes three bytes. */
 const BATCH_CHARACTERS = 1_000_000;
@@ -29,22 +32,25 @@ function* batchesOf(records: HeldRecord[]): Generator<HeldRecord[]> {
 }
 
 /** Where the server or a proxy turns down a whole batch, its halves go by themselves until the cause stands alone. */
-async function send(api: AccountApi, changes: Change[]): Promise<Refusal[]> {
+async function send(api: AccountApi, changes: Change[], mark: string): Promise<Outcome> {
   try {
-    return await api.push(changes);
+    return await api.push(changes, mark);
   } catch (error) {
     if (!isRefusal(error)) throw error;
-    if (changes.length === 1) return [{ index: 0, code: error.code, message: error.message }];
+    if (changes.length === 1) return { refused: [{ index: 0, code: error.code, message: error.message }], mark };
     const half = changes.length >> 1;
-    const first = await send(api, changes.slice(0, half));
-    const second = await send(api, changes.slice(half));
-    return [...first, ...second.map((refusal) => ({ ...refusal, index: refusal.index + half }))];
+    const first = await send(api, changes.slice(0, half), mark);
+    const second = await send(api, changes.slice(half), first.mark);
+    const later = second.refused.map((refusal) => ({ ...refusal, index: refusal.index + half }));
+    return { refused: [...first.refused, ...later], mark: second.mark };
   }
 }
 
-function storeOutcome(store: RowStore, batch: HeldRecord[], refusals: Refusal[]): Promise<void> {
-  const refusalAt = new Map(refusals.map(({ index, ...refusal }) => [index, refusal]));
-  return store.transact(({ records, put }) => {
+function storeOutcome(store: RowStore, batch: HeldRecord[], outcome: Outcome): Promise<void> {
+  const refusalAt = new Map(outcome.refused.map(({ index, ...refusal }) => [index, refusal]));
+  return store.transact((transaction) => {
+    const { records, put } = transaction;
+    storedCursor.write(transaction, { ...cursorOf(store), mark: outcome.mark });
     let index = 0;
     for (const { table, id, record: sent } of batch) {
       let record = records.held(table, id)?.record ?? {};
@@ -67,15 +73,19 @@ async function alongside<T>(storing: Promise<void> | undefined, call: Promise<T>
   return call;
 }
 
-/**
- * Sends what is queued now, apart from what the server has refused before, and then makes `nextCall`.
- * Each call is under way while the disk takes the outcome of the one before it.
- */
-export async function pushQueue<T>(store: RowStore, api: AccountApi, nextCall: () => Promise<T>): Promise<T> {
+/** Sends these records' queues and then makes `nextCall`. Each call is under way while the disk takes the last outcome. */
+export async function pushRecords(
+  store: RowStore,
+  api: AccountApi,
+  records: HeldRecord[],
+  nextCall: (mark: string) => Promise<void>,
+): Promise<void> {
   let storing: Promise<void> | undefined;
-  for (const batch of batchesOf(store.queued().filter(({ record }) => !record.refused))) {
-    const refusals = await alongside(storing, send(api, batch.flatMap(changesOf)));
-    storing = storeOutcome(store, batch, refusals);
+  let { mark } = cursorOf(store);
+  for (const batch of batchesOf(records)) {
+    const outcome = await alongside(storing, send(api, batch.flatMap(changesOf), mark));
+    mark = outcome.mark;
+    storing = storeOutcome(store, batch, outcome);
   }
-  return alongside(storing, nextCall());
+  await alongside(storing, nextCall(mark));
 }

@@ -1,5 +1,22 @@
-import { changesBeyond, mergeStates, type RowState, type TableName } from '@meters/core';
+import {
+  changesBeyond,
+  hasTypedBody,
+  mergeStates,
+  otherVersionOf,
+  stateOfChange,
+  type RowState,
+  type TableName,
+  type Timestamp,
+} from '@meters/core';
 import { stateOf, type StoredRecord } from '@/stores/rows/record';
+import type { Transaction } from '@/stores/rows/row-store';
+
+export const laterOf = (a: Timestamp | undefined, b: Timestamp | undefined): Timestamp | undefined =>
+  (a ?? '') > (b ?? '') ? a : b;
+
+/** The latest stamp of the row that other devices may hold. None for a row that no server ever had. */
+export const sharedUpTo = (record: StoredRecord): Timestamp | undefined =>
+  laterOf(record.synced?.updatedAt, record.sharedUpTo);
 
 /** A record that amounts to `state` over `synced`: it queues exactly what the server lacks. */
 function requeue(table: TableName, record: StoredRecord, state: RowState, synced: RowState | undefined): StoredRecord {
@@ -24,5 +41,18 @@ export function withNothingConfirmed(table: TableName, record: StoredRecord): St
   if (!state) return record;
   // Only the server can say that it holds a photo's file.
   const { storagePath: _, ...fields } = state.fields;
-  return requeue(table, { local: record.local }, { ...state, fields }, undefined);
+  return requeue(table, { local: record.local, sharedUpTo: sharedUpTo(record) }, { ...state, fields }, undefined);
+}
+
+/** Call it before merging `incoming` into a row. Queues a row for any typed text that the merge would drop unseen. */
+export function keepOtherVersion(
+  { records, put }: Transaction,
+  table: TableName,
+  id: string,
+  incoming: RowState,
+): void {
+  if (!hasTypedBody(table)) return;
+  const recordOf = (rowId: string): StoredRecord => records.held(table, rowId)?.record ?? {};
+  const kept = otherVersionOf(table, id, stateOf(table, recordOf(id)), incoming);
+  if (kept) put(table, kept.id, withAdopted(table, recordOf(kept.id), stateOfChange(kept)));
 }

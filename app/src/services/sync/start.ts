@@ -2,9 +2,9 @@ import { AppState } from 'react-native';
 import { logFailure } from '@/lib/error-log';
 import { onNetworkReturn } from '@/lib/network';
 import { currentScope, LOCAL_SCOPE } from '@/stores/scope';
-import { finishInterruptedMove, joiningScope } from '../account/local-data';
+import { finishInterruptedMove, joiningScope } from '../account/move-data';
 import { forgetTokens } from '../account/tokens';
-import { connect, disconnect, requestSync } from './connection';
+import { connect, disconnect, refreshConnection } from './connection';
 
 /** Runs once data is open. Returns how to stop. */
 export function startSync(): () => void {
@@ -19,8 +19,8 @@ export function startSync(): () => void {
   }
   void resume();
 
-  const stopWatchingNetwork = onNetworkReturn(() => void requestSync());
-  const foreground = AppState.addEventListener('change', (state) => void (state === 'active' && requestSync()));
+  const stopWatchingNetwork = onNetworkReturn(refreshConnection);
+  const foreground = AppState.addEventListener('change', (state) => void (state !== 'inactive' && refreshConnection()));
 
   return () => {
     stopped = true;

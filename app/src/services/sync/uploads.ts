@@ -4,7 +4,7 @@ import type { RowStore } from '@/stores/rows/row-store';
 import { failedWith, isRefusal, type AccountApi, type FailureCode } from '../api/api';
 
 /** One scope's rows and photo files. */
-export interface Holdings {
+export interface ScopeData {
   scope: string;
   store: RowStore;
   files: Pick<PhotoFiles, 'list' | 'formPart' | 'remove'>;
@@ -22,8 +22,13 @@ async function setUploadRefusal(store: RowStore, id: string, code: FailureCode |
 }
 
 /** The photos that this device holds and the server lacks, whether it never had them or lost them in a restore. */
-export async function photosToUpload({ scope, store, files }: Holdings): Promise<Attachment[]> {
-  const lacking = store.state.getState().attachments.filter(({ storagePath }) => storagePath === null);
+export async function photosToUpload(
+  { scope, store, files }: ScopeData,
+  lostIds: readonly string[] = [],
+): Promise<Attachment[]> {
+  const lacking = store.state
+    .getState()
+    .attachments.filter(({ id, storagePath }) => storagePath === null || lostIds.includes(id));
   if (lacking.length === 0) return [];
   const held = new Set(await files.list(scope));
   return lacking.filter(({ id }) => held.has(id));
@@ -32,10 +37,15 @@ export async function photosToUpload({ scope, store, files }: Holdings): Promise
 export type UploadProgress = (id: string, stage: 'uploading' | 'uploaded' | undefined) => void;
 
 /** Uploads them one at a time. The server then writes `storagePath` into their rows, and the next pull brings it. */
-export async function uploadPhotos(holdings: Holdings, api: AccountApi, report: UploadProgress): Promise<void> {
-  const { scope, store, files } = holdings;
+export async function uploadPhotos(
+  data: ScopeData,
+  api: AccountApi,
+  report: UploadProgress,
+  lostIds: readonly string[] = [],
+): Promise<void> {
+  const { scope, store, files } = data;
   let isFull = false;
-  for (const { id, ownerType, ownerId } of await photosToUpload(holdings)) {
+  for (const { id, ownerType, ownerId } of await photosToUpload(data, lostIds)) {
     if (!store.records.live('attachment', id) || !store.records.held('attachment', id)?.record.synced) continue;
     const file = await files.formPart({ scope, id, size: 'full' });
     if (!file) continue;

@@ -44,6 +44,8 @@ export const pullResponseSchema = z.object({
 });
 export type PullResponse = z.output<typeof pullResponseSchema>;
 
+export const lostFilesSchema = z.object({ ids: z.array(z.string()) });
+
 export type CheckedChange = { change: Change; error?: undefined } | { change?: undefined; error: ApiErrorBody };
 
 /** Later edits need room for later stamps. */

@@ -12,7 +12,7 @@ import {
   supportMessages,
   type SupportMessage,
 } from '@/services/support/outbox';
-import { currentHoldings, requestSync } from '@/services/sync/connection';
+import { currentScopeData, requestSync } from '@/services/sync/connection';
 import { currentStore } from '@/stores/scope';
 import { useRows } from '@/stores/shown-rows';
 import { reportFailure } from '../account-actions';
@@ -30,7 +30,7 @@ function Status({ message, isMailed }: { message: SupportMessage; isMailed: bool
     },
     {
       label: t('sync.refused.discard'),
-      onPress: () => discardSupportMessage(currentHoldings(), message).catch(reportFailure),
+      onPress: () => discardSupportMessage(currentScopeData(), message).catch(reportFailure),
     },
   ];
   const text = t(`sync.problem.${isKnownErrorCode(reason) ? reason : 'invalid-request'}`);

@@ -1,7 +1,9 @@
 import type { Attachment } from '@meters/core';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
+import { unsentSupportCount } from '@/services/support/outbox';
 import { useSyncStatus } from '@/services/sync/connection';
+import { hasUnreadRows } from '@/services/sync/cursor';
 import { refusedRecords } from '@/services/sync/refused';
 import { storeOwner } from '@/stores/account';
 import type { HeldRecord } from '@/stores/rows/record';
@@ -14,14 +16,16 @@ export const useRefusedRecords = (): HeldRecord[] =>
 /** The state of sync in a few words. A photo waits until the server has its file, whichever device holds it. */
 export function useSyncSummary(): string {
   const { t } = useTranslation();
-  const { isSyncing, problem } = useSyncStatus();
+  const { isSyncing, problem, skewMs, syncedAt } = useSyncStatus();
+  const needsNewerApp = useRows(({ meta }) => hasUnreadRows(meta));
   const count = useRows(({ queuedCount }) => {
     const { state, records } = currentStore();
     const waitsForFile = ({ id, storagePath }: Attachment): boolean =>
       !storagePath && !records.held('attachment', id)?.record.queue;
-    return queuedCount + state.getState().attachments.filter(waitsForFile).length;
+    return queuedCount + state.getState().attachments.filter(waitsForFile).length + unsentSupportCount(currentStore());
   });
-  if (isSyncing) return t('sync.state.syncing');
+  if (isSyncing || !(syncedAt ?? problem)) return t('sync.state.syncing');
   if (count > 0) return t('sync.state.waiting', { count });
-  return t(problem ? 'sync.state.stopped' : 'sync.state.synced');
+  if (problem || skewMs !== null) return t('sync.state.stopped');
+  return t(needsNewerApp ? 'sync.unread.title' : 'sync.state.synced');
 }

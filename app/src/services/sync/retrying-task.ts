@@ -1,17 +1,18 @@
+import pLimit from 'p-limit';
 import { ApiError } from '../api/api';
 
 const FIRST_RETRY_MS = 2_000;
 const LONGEST_RETRY_MS = 5 * 60_000;
 
-export interface Lane {
+export interface RetryingTask {
   /** Resolves after a run that began no earlier than this call, whether it worked or not. */
   run(): Promise<void>;
   stop(): void;
 }
 
 /** Runs `work` one at a time, and again after a failure, waiting twice as long each time. */
-export function createLane(work: () => Promise<void>, onFailure: (error: unknown) => void): Lane {
-  let running = Promise.resolve();
+export function createRetryingTask(work: () => Promise<void>, onFailure: (error: unknown) => void): RetryingTask {
+  const oneAtATime = pLimit(1);
   let waiting: Promise<void> | undefined;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
@@ -33,7 +34,7 @@ export function createLane(work: () => Promise<void>, onFailure: (error: unknown
     }
   }
 
-  const run = (): Promise<void> => (waiting ??= running = running.then(attempt));
+  const run = (): Promise<void> => (waiting ??= oneAtATime(attempt));
 
   return {
     run,
