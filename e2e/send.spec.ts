@@ -32,6 +32,28 @@ test('acceptance 6: the preview reaches the composer, and "Sent" marks the readi
   await expect(historyRow(page, 'Jan 20, 2024')).not.toContainText('Sent');
 });
 
+test('a reading that is corrected after it was sent says so, and is offered again', async ({ page }) => {
+  await startApp(page, [...home([{ readings: { '2024-01-20': 1000, '2024-02-20': 1100 } }]), template()], { today });
+  await tap(page, 'Send');
+  await linkOf(page, 'Send by SMS');
+  await tap(page, 'Sent');
+  await see(page, 'Reading marked as sent');
+  await tap(page, /^Electricity/);
+  await historyRow(page, 'Feb 20, 2024').click();
+  await tap(page, 'Edit reading');
+  await fill(page, 'Reading', '1110');
+  await tap(page, 'Save');
+  await expect(historyRow(page, 'Feb 20, 2024')).toContainText('Changed since sent');
+  await historyRow(page, 'Feb 20, 2024').click();
+  await checkLook(page, 'send-changed-sheet');
+  await tap(page, 'Send again');
+  await see(page, 'Electricity: 1110');
+
+  await page.goto('/send');
+  await expect(page.getByRole('checkbox', { name: /Changed since it was sent on Feb 22, 2024/ })).toBeChecked();
+  await checkLook(page, 'send-changed');
+});
+
 test('awkward text reaches the mail app and the clipboard unchanged', async ({ page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await startApp(page, [...twoMeters('{total}'), mailTemplate({ body: `${AWKWARD} {meter}` })], {

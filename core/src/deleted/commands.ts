@@ -37,7 +37,20 @@ const BLANKED: { [T in TableName]?: Partial<Fields<T>> } = {
 
 const withAllNeeded = (deletion: Deletion): Deletion[] => [...[...deletion.needs].flatMap(withAllNeeded), deletion];
 
-const restoringEdit = ({ table, row: { id } }: TableRow): Edit => ({ table, id, deleted: false });
+const restoringEdit = (context: CommandContext, item: TableRow): Edit => ({
+  table: item.table,
+  id: item.row.id,
+  ...(isPassedOnPayment(context, item) ? { deleted: true, forGood: true } : { deleted: false }),
+});
+
+/** Format 1 kept a payment in its reading, and deleting that added the sum to a later one, where it still counts. */
+function isPassedOnPayment({ rows }: CommandContext, { table, row }: TableRow): boolean {
+  const reading = table === 'payment' && row.id === row.readingId && rows.stored('reading', row.id);
+  if (!reading || reading.deletedAt !== row.deletedAt) return false;
+  return rows
+    .liveWhere('payment', 'meterId', reading.meterId)
+    .some(({ id, paid }) => paid && (rows.stored('reading', id)?.takenOn ?? '') >= reading.takenOn);
+}
 
 /** Something else may have taken a deleted row's place since. */
 function* refuseTakenPlaces({ rows, view }: CommandContext, chosen: TableRow[]): Steps<never, RestoreRefusal, void> {
@@ -81,7 +94,7 @@ export const restoreDeleted = defineCommand(function* (context, { key }: { key: 
     context,
     items
       .filter(({ table }) => table !== 'reading')
-      .map(restoringEdit)
+      .map((item) => restoringEdit(context, item))
       .concat(readingEdits),
   );
 });

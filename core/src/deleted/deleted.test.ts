@@ -77,6 +77,16 @@ test.each([{ rollover: true, rolloverDigits: 5 }, { replacement: { oldFinal: ['9
   },
 );
 
+test('a sum that format 1 passed on to the next reading counts once when its own reading is restored', async () => {
+  const { world, listed, restore } = household();
+  const paid = (month, paidAmount) =>
+    insert('payment', readingId(month), { meterId: METER, readingId: readingId(month), paid: true, paidAmount });
+  world.save([paid(2, '100'), paid(3, '400')]);
+  world.save(['reading', 'payment'].flatMap((table) => deletionOf(world.rows, table, readingId(2))));
+  await restore(0);
+  expect([world.rows.allLive('payment').map(({ paidAmount }) => paidAmount), listed()]).toEqual([['400'], []]);
+});
+
 test('rows that one save deleted are one item', async () => {
   const { world, listed, remove, restore } = household();
   remove('reading', [readingId(2), readingId(3)]);

@@ -51,6 +51,11 @@ function goneParentsFinder(table: TableName, gone: Map<TableName, GoneRow[]>): (
   return (row) => lookups.flatMap(({ field, byValue }) => byValue.get(row[field]) ?? []);
 }
 
+const liveUnderGone = (rows: RowReader, table: TableName, gone: Map<TableName, GoneRow[]>): Row<TableName>[] =>
+  parentLinks(table).flatMap(({ field, table: parentTable, key = 'id' }) =>
+    (gone.get(parentTable) ?? []).flatMap(({ row }) => rows.liveWhere(table, field, valueOf(row, key))),
+  );
+
 const byLatest = (a: Deletion, b: Deletion): number => compareText(b.deletedAt, a.deletedAt);
 
 function wentWith({ row }: TableRow, parent: GoneRow): boolean {
@@ -58,7 +63,7 @@ function wentWith({ row }: TableRow, parent: GoneRow): boolean {
   return delay >= 0 && delay <= CASCADE_MS;
 }
 
-/** Every deletion, however old, the latest first. It reads each row once, and knows tables only by their parents. */
+/** Every deletion, however old, the latest first. It reads only what is gone, and knows tables by their parents. */
 export function allDeletions(rows: RowReader): Deletion[] {
   const deletions = new Map<string, Deletion>();
   const gone = new Map<TableName, GoneRow[]>();
@@ -93,9 +98,9 @@ export function allDeletions(rows: RowReader): Deletion[] {
   for (const table of TABLE_NAMES) {
     const goneParentsOf = goneParentsFinder(table, gone);
     const goneHere: GoneRow[] = [];
-    for (const row of rows.allStored(table)) {
+    for (const row of new Set(rows.allDeleted(table).concat(liveUnderGone(rows, table, gone)))) {
       const [parent] = goneParentsOf(row).sort((a, b) => byLatest(a.deletion, b.deletion));
-      const deletion = (parent || row.deletedAt !== null) && assign({ table, row } as TableRow, parent);
+      const deletion = assign({ table, row } as TableRow, parent);
       if (deletion) goneHere.push({ row, deletion });
     }
     gone.set(table, goneHere);

@@ -14,6 +14,8 @@ export interface RowReader {
   live<T extends TableName>(table: T, id: string): Row<T> | undefined;
   allStored<T extends TableName>(table: T): Row<T>[];
   allLive<T extends TableName>(table: T): Row<T>[];
+  /** After the first call for a table, it reads only the rows that have been deleted. */
+  allDeleted<T extends TableName>(table: T): Row<T>[];
   /** The live rows that have a value in a field. After the first call for a field, it reads only those rows. */
   liveWhere<T extends TableName>(table: T, field: string, value: unknown): Row<T>[];
 }
@@ -69,6 +71,12 @@ export class RowIndex<Item extends KeyedRow = KeyedRow> implements RowReader {
 
   allLive<T extends TableName>(table: T): Row<T>[] {
     return this.allStored(table).filter(isLive);
+  }
+
+  allDeleted<T extends TableName>(table: T): Row<T>[] {
+    const ids = new Set(this.base?.allDeleted(table).map(({ id }) => id));
+    for (const together of this.indexOf(table, 'deletedAt').values()) for (const id of together) ids.add(id);
+    return [...ids].flatMap((id) => this.stored(table, id) ?? []).filter((row) => row.deletedAt !== null);
   }
 
   liveWhere<T extends TableName>(table: T, field: string, value: unknown): Row<T>[] {

@@ -53,9 +53,12 @@ export const isListed = (item: TableRow): item is ListedRow =>
 
 /** "1 meter · 12 readings · 3 photos" */
 export function countRows(items: readonly TableRow[]): string {
-  const counts = new Map<ListedTable, number>();
-  for (const { table } of items.filter(isListed)) counts.set(table, (counts.get(table) ?? 0) + 1);
-  return Array.from(counts, ([table, count]) => t(`deleted.count.${table}`, { count })).join(' · ');
+  const ids = new Map<ListedTable, Set<string>>();
+  for (const { table, row } of items.filter(isListed)) {
+    // The shares of one transfer are one payment to the user.
+    ids.set(table, (ids.get(table) ?? new Set<string>()).add((table === 'payment' && row.paymentId) || row.id));
+  }
+  return Array.from(ids, ([table, { size }]) => t(`deleted.count.${table}`, { count: size })).join(' · ');
 }
 
 export const nameOfRow = (item: TableRow, money: MoneyFormat): string =>

@@ -194,7 +194,10 @@ test('the sweep takes abandoned files and old deletions, and nothing that a row 
 
   await tap('Back');
   await tap('Discard');
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 2 * 86_400_000);
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 29 * 86_400_000);
+  await sweepPhotos(currentScope());
+  expect(new Set(await photoFiles.list('local'))).toEqual(new Set([kept, deleted]));
+  clock.mockReturnValue(Date.now() + 2 * 86_400_000);
   await photoFiles.copyScope('local', 'account');
   await sweepPhotos({ ...currentScope(), scope: 'account' });
   await sweepPhotos(currentScope());

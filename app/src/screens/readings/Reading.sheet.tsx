@@ -1,4 +1,4 @@
-import { daysBetween, deleteReading, dialPhotosOf, type Entry, type Ledger } from '@meters/core';
+import { daysBetween, deleteReading, dialPhotosOf, sentStatusOf, type Entry, type Ledger } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -20,6 +20,7 @@ import { Sheet } from '@/components/Sheet';
 import { Muted } from '@/components/Text';
 import { formatDay, formatMoment, formatValues } from '@/lib/format';
 import { usePhotos } from '@/stores/photos';
+import { SendAgainNotice } from '../send/components/SentStatus';
 import { DuplicateNotice } from './components/DuplicateNotice';
 import { PriceNotices } from './components/PriceNotices';
 import { readingWording } from './reading-questions';
@@ -44,6 +45,7 @@ function Details({ ledger, entry, onClose }: DetailsProps): ReactElement {
       }),
     ...describeCounterEvents(entry),
     submittedAt &&
+      sentStatusOf(reading) === 'sent' &&
       t('readings.sentAt', {
         moment: formatMoment(new Date(submittedAt), { day: 'numeric', month: 'short', year: 'numeric' }),
       }),
@@ -52,6 +54,7 @@ function Details({ ledger, entry, onClose }: DetailsProps): ReactElement {
     <>
       {facts.length > 0 && <Muted>{facts.join(' ')}</Muted>}
       <PhotoStrip photos={dialPhotos} thumbnailClassName="size-19 rounded-2xl" onLeave={onClose} />
+      <SendAgainNotice reading={reading} onLeave={onClose} />
       {status === 'needs-review' && <ReviewNotice ledger={ledger} entry={entry} onLeave={onClose} />}
       {status === 'duplicate' && <DuplicateNotice ledger={ledger} reading={reading} onLeave={onClose} />}
       {consumption && (

@@ -1,3 +1,4 @@
+import { isRestorable } from '@meters/core';
 import { photoFiles } from '@/lib/photos/photo-files';
 import { orphanedPhotoIds } from '@/stores/rows/upgrade';
 import { isSampleId } from '@/stores/sample';
@@ -6,16 +7,13 @@ import { awaitingRows } from './awaiting-rows';
 import { useDraftPhotos } from './drafts';
 import { SAMPLE_SCOPE } from './sample-receipts';
 
-/** As long as what was deleted can be restored. */
-const KEPT_AFTER_DELETION_MS = 30 * 24 * 60 * 60 * 1000;
-
 function isNeeded({ scope, store }: OpenScope, id: string): boolean {
   if (awaitingRows.has(id)) return true;
   const held = store.records.held('attachment', id);
   const deletedAt = held?.row?.deletedAt;
   // The next sync may bring a payment that shows it, and this may be the only copy.
   if (scope !== LOCAL_SCOPE && orphanedPhotoIds.read(store)?.includes(id)) return true;
-  if (held) return !deletedAt || Date.now() - Date.parse(deletedAt) < KEPT_AFTER_DELETION_MS;
+  if (held) return !deletedAt || isRestorable(deletedAt, Date.now());
   return (
     useDraftPhotos.getState().photos.some((draft) => draft.id === id) ||
     // A record that could not be read may yet be repaired.
@@ -29,7 +27,7 @@ async function sweep(scope: string, keeps: (id: string) => boolean): Promise<voi
   }
 }
 
-/** Removes the files of abandoned forms and of deletions that are past undoing. */
+/** Removes the files of abandoned forms and of deletions that can no longer be restored. */
 export async function sweepPhotos(opened: OpenScope): Promise<void> {
   await sweep(opened.scope, (id) => isNeeded(opened, id));
   await sweep(SAMPLE_SCOPE, isSampleId);

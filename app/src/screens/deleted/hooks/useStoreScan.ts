@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import type { RowStore } from '@/stores/rows/row-store';
 import { useOpenScope } from '@/stores/scope';
 
-/** For work that reads every row. It runs once the store has been still for `delayMs`, so that no save waits for it. */
+/** For work that reads every deleted row. It runs once the store has been still for `delayMs`, so that no save waits for it. */
 export function useStoreScan<T>(scan: (store: RowStore) => T, delayMs: number): T | undefined {
   const store = useOpenScope((opened) => opened?.store);
   const [result, setResult] = useState<T>();

@@ -1,6 +1,5 @@
 import { hasRolledOver, type Entry, type Ledger } from '@meters/core';
 import { cn } from 'heroui-native/utils';
-import Send from 'lucide-react-native/icons/send';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -12,6 +11,7 @@ import { UnsyncedMark } from '@/components/sync/UnsyncedMark';
 import { Muted, Strong } from '@/components/Text';
 import { formatDay, formatValues } from '@/lib/format';
 import { useMoney } from '@/stores/currency';
+import { SentBadge } from '../../send/components/SentStatus';
 import { UnusualUseMark } from '../../statistics/components/UnusualUseMark';
 
 interface HistoryRowProps {
@@ -52,7 +52,7 @@ export const HistoryRow = memo(function HistoryRow({
             <Badge tone="warning" label={t(`readings.status.${status}`)} />
           )}
           <PaymentStatus ledger={ledger} entry={entry} />
-          {reading.submittedAt && <Badge tone="link" icon={Send} label={t('readings.sent')} />}
+          <SentBadge reading={reading} />
           {hasRolledOver(entry) && <Badge label={t('readings.status.rollover')} />}
           {reading.replacement && (
             <Badge label={t(`readings.status.${reading.replacement.reset ? 'reset' : 'replaced'}`)} />
