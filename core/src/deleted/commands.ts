@@ -37,11 +37,7 @@ const BLANKED: { [T in TableName]?: Partial<Fields<T>> } = {
 
 const withAllNeeded = (deletion: Deletion): Deletion[] => [...[...deletion.needs].flatMap(withAllNeeded), deletion];
 
-const restoringEdit = (context: CommandContext, item: TableRow): Edit => ({
-  table: item.table,
-  id: item.row.id,
-  ...(isPassedOnPayment(context, item) ? { deleted: true, forGood: true } : { deleted: false }),
-});
+const restoringEdit = ({ table, row: { id } }: TableRow): Edit => ({ table, id, deleted: false });
 
 /** Format 1 kept a payment in its reading, and deleting that added the sum to a later one, where it still counts. */
 function isPassedOnPayment({ rows }: CommandContext, { table, row }: TableRow): boolean {
@@ -93,8 +89,8 @@ export const restoreDeleted = defineCommand(function* (context, { key }: { key: 
   return yield* reviewEdits(
     context,
     items
-      .filter(({ table }) => table !== 'reading')
-      .map((item) => restoringEdit(context, item))
+      .filter((item) => item.table !== 'reading' && !isPassedOnPayment(context, item))
+      .map(restoringEdit)
       .concat(readingEdits),
   );
 });

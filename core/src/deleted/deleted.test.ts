@@ -84,7 +84,8 @@ test('a sum that format 1 passed on to the next reading counts once when its own
   world.save([paid(2, '100'), paid(3, '400')]);
   world.save(['reading', 'payment'].flatMap((table) => deletionOf(world.rows, table, readingId(2))));
   await restore(0);
-  expect([world.rows.allLive('payment').map(({ paidAmount }) => paidAmount), listed()]).toEqual([['400'], []]);
+  expect(world.rows.allLive('payment')).toMatchObject([{ paidAmount: '400' }]);
+  expect(listed()).toMatchObject([{ chosen: [{ table: 'payment' }] }]);
 });
 
 test('rows that one save deleted are one item', async () => {
