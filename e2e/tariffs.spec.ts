@@ -37,8 +37,8 @@ test('a British bill in pence matches once both of its end days count', async ({
 
   await tap(page, 'Try it with my bill');
   await fill(page, 'From', '2021-09-30');
-  await fill(page, 'Day', '236.212');
-  await fill(page, 'Night', '46.05');
+  await fill(page, 'Use, Day', '236.212');
+  await fill(page, 'Use, Night', '46.05');
   await fill(page, 'Total on the bill', '65.18');
   await see(page, /Count both end days/);
   await checkLook(page, 'tariff-trial-differs');

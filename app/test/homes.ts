@@ -6,7 +6,7 @@ const toValues = (values) => [values].flat().map(String);
 
 /**
  * The edits that store a household, for `startApp` in Jest and in the browser.
- * A meter takes its own fields, plus `tariffs: { validFrom: rates }` and `readings: { takenOn: values | fields }`.
+ * A meter takes its own fields, plus `tariffs: { validFrom: rates | itemised terms }` and `readings: { takenOn: values | fields }`.
  * A reading with `paid` gets a payment under its own id.
  */
 export function home(meters = [], { name = 'Flat', id: householdId = randomUUID(), currency = 'USD' } = {}) {
@@ -25,7 +25,11 @@ export function home(meters = [], { name = 'Flat', id: householdId = randomUUID(
         ...fields,
       }),
       ...Object.entries(tariffs).map(([validFrom, rates]) =>
-        insert('tariff', randomUUID(), { meterId, validFrom, zoneRates: toValues(rates) }),
+        insert('tariff', randomUUID(), {
+          meterId,
+          validFrom,
+          ...(rates.lines ? rates : { zoneRates: toValues(rates) }),
+        }),
       ),
       ...Object.entries(readings).flatMap(([takenOn, reading]) => {
         const {

@@ -20,6 +20,7 @@ import { useOpenScope } from '@/stores/scope';
 import { usePalette } from '@/theme/usePalette';
 import { navigation } from './navigation';
 import type { Routes, StackParams } from './routes';
+import { ScreenHome } from './ScreenHome';
 import { startServices } from './start-services';
 import { Tabs } from './Tabs';
 
@@ -68,7 +69,10 @@ export function Root(): ReactElement {
       documentTitle={{ formatter: () => t('common.appName') }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => <ScreenHome params={route.params}>{children}</ScreenHome>}
+      >
         {/* A change of account drops every screen, so that no open form can save into the other one. */}
         <Stack.Group navigationKey={scope}>
           {ROUTES.map(([name, { screen, options }]) => (

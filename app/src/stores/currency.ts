@@ -1,4 +1,4 @@
-import { currencyOf, type Fixed } from '@meters/core';
+import { currencyOf, type Fixed, type RowsView } from '@meters/core';
 import { createContext, use, useCallback } from 'react';
 import { formatMoney } from '@/lib/format';
 import { REGION_CURRENCY } from '@/lib/region';
@@ -11,8 +11,10 @@ export const ScreenHomeContext = createContext<string | undefined>(undefined);
 /** The currency of every home that has none of its own. */
 export const useDefaultCurrency = (): string => useRows(({ currency }) => currency ?? REGION_CURRENCY);
 
-export const homeCurrency = (householdId: string | undefined, rows = shownRows.getState()): string =>
-  currencyOf(rows, householdId) ?? REGION_CURRENCY;
+export const homeCurrency = (
+  householdId: string | undefined,
+  rows: Pick<RowsView, 'households' | 'currency'> = shownRows.getState(),
+): string => currencyOf(rows, householdId) ?? REGION_CURRENCY;
 
 /** The currency of a home: by default the screen's, or else the one that the tabs show. */
 export function useCurrency(householdId?: string): string {

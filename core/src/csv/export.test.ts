@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import bills from '../../test/bill-cases.json';
 import { ledgerOf } from '../../test/run-case';
 import { buildLedger } from '../ledger';
 import { balanceOf } from '../payments';
@@ -39,6 +40,14 @@ it('writes for a spreadsheet in the locale of the device', () => {
   expect(write([gas], ',').split('\r\n')[2]).toBe(
     '2024-02-29;Gas;1012,5;12,5;m³;0,5;5,00;11,25;EUR;priced;yes;2024-03-02;11,00;;;;;',
   );
+});
+
+it('adds the lines of an itemised bill by their kind, and still imports', () => {
+  const power = ledgerOf(bills.find(({ name }) => name === 'gb-electricity-2021'));
+  const [header, , row] = write([power]).split('\r\n');
+  expect(header).toMatch(/,Unit charges,Fixed charges,Tax and discounts,Minimum charge,Rounding$/);
+  expect(row).toMatch(/,kWh,,,,65\.18,.*,54\.61,7\.47,3\.10,0\.00,0\.00$/);
+  expect(importAgain(write([power]), power).entries[1].amount).toBe(power.entries[1].amount);
 });
 
 it("gives each meter of a household's export its own readings back", () => {

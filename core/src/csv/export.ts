@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import type { Entry, Ledger } from '../ledger';
 import { hasFigure, sharesOn, standingOf, type Share } from '../payments';
+import { linesOf, type BillLine } from '../pricing';
 import { sum, toDecimal, toMoney, type Decimal, type Fixed } from '../values';
 import { defuseFormulas, labelKey } from './cell-text';
 import { HEADINGS, SETTLED } from './headings';
@@ -20,6 +21,13 @@ const BYTE_ORDER_MARK = '\ufeff';
 
 const DELIMITERS: Record<DecimalMark, string> = { '.': ',', ',': ';' };
 
+const LINE_HEADINGS: Record<BillLine['kind'], string> = {
+  unit: 'Unit charges',
+  fixed: 'Fixed charges',
+  percent: 'Tax and discounts',
+  minimum: 'Minimum charge',
+};
+
 const money = (value: Fixed | null): Decimal | null => (value === null ? null : toMoney(value));
 
 function paidWord(shares: readonly Share[]): string {
@@ -30,9 +38,18 @@ function paidWord(shares: readonly Share[]): string {
 const paidAmount = (shares: readonly Share[]): Decimal | null =>
   shares.some(hasFigure) ? toMoney(sum(shares.map(({ paid }) => paid))) : null;
 
-function columnsOf(ledger: Ledger, meterName: string, zoneCount: number, settings: ExportSettings): Column[] {
+const chargesOf = (entry: Entry, wanted: string): Fixed | null =>
+  entry.bill && sum(linesOf(entry).lines.map(({ kind, amount }) => (kind === wanted ? amount : 0n)));
+
+/** The columns are the same for every meter of a file. */
+interface Layout extends ExportSettings {
+  zoneCount: number;
+  isItemised: boolean;
+}
+
+function columnsOf(ledger: Ledger, meterName: string, layout: Layout): Column[] {
   const { meter } = ledger;
-  const { decimalMark, currency } = settings;
+  const { decimalMark, currency, zoneCount, isItemised } = layout;
   const paidFor = (entry: Entry): Share[] => sharesOn(standingOf(ledger, entry));
   const format = { delimiter: DELIMITERS[decimalMark] };
   // Only text can need quotes. Quoting whole rows would take most of an export's time.
@@ -56,6 +73,12 @@ function columnsOf(ledger: Ledger, meterName: string, zoneCount: number, setting
         return typeof value === 'bigint' ? toDecimal(value) : value;
       }),
     );
+  const byKindOfLine = [
+    ...Object.entries(LINE_HEADINGS).map(([kind, heading]) =>
+      number(heading, (entry) => money(chargesOf(entry, kind))),
+    ),
+    number('Rounding', (entry) => money(entry.bill && linesOf(entry).rounding)),
+  ];
 
   return [
     plain(HEADINGS.date, ({ reading }) => reading.takenOn),
@@ -64,8 +87,8 @@ function columnsOf(ledger: Ledger, meterName: string, zoneCount: number, setting
     ...byZone(HEADINGS.reading, ({ reading }) => reading.values),
     ...byZone('Consumption', ({ consumption }) => consumption),
     constant('Unit', meter.unit),
-    ...byZone('Rate', ({ tariff }) => tariff?.zoneRates),
-    number('Fee', ({ status, fee }) => money(status === 'priced' ? fee : null)),
+    ...byZone('Rate', ({ bill }) => (bill?.shares.length === 1 && !bill.tariff.lines ? bill.tariff.zoneRates : null)),
+    number('Fee', ({ tariff, fee }) => money(tariff && !tariff.lines ? fee : null)),
     number(HEADINGS.amount, ({ amount }) => money(amount)),
     constant('Currency', currency),
     plain('Status', ({ status }) => status.replace('-', ' ')),
@@ -80,6 +103,7 @@ function columnsOf(ledger: Ledger, meterName: string, zoneCount: number, setting
     ...byZone(HEADINGS.newStart, ({ reading }) => reading.replacement?.newStart),
     [HEADINGS.oldSerial, ({ reading }) => textCell(reading.replacement?.oldSerial)],
     plain(HEADINGS.oldCapacity, ({ reading }) => reading.replacement?.oldCapacity),
+    ...(isItemised ? byKindOfLine : []),
   ];
 }
 
@@ -95,9 +119,10 @@ const zonesIn = ({ meter, entries }: Ledger): number =>
 /** One row a reading, meter by meter and oldest first. */
 export function writeReadingsCsv(ledgers: readonly Ledger[], settings: ExportSettings): string {
   const zoneCount = ledgers.reduce((most, ledger) => Math.max(most, zonesIn(ledger)), 1);
+  const isItemised = ledgers.some(({ tariffs }) => tariffs.some((tariff) => tariff.lines || tariff.split));
   const lineOf = (cells: string[]): string => `${cells.join(DELIMITERS[settings.decimalMark])}\r\n`;
   const lines = ledgers.flatMap((ledger, index) => {
-    const columns = columnsOf(ledger, distinctName(ledgers, ledger), zoneCount, settings);
+    const columns = columnsOf(ledger, distinctName(ledgers, ledger), { ...settings, zoneCount, isItemised });
     const rows = ledger.entries.map((entry) => lineOf(columns.map(([, cell]) => cell(entry))));
     return index === 0 ? [lineOf(columns.map(([heading]) => heading)), ...rows] : rows;
   });

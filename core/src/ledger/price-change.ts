@@ -1,4 +1,4 @@
-import { chargeFor, versionBefore } from '../pricing';
+import { chargeFor, tariffOn, versionBefore } from '../pricing';
 import type { Tariff } from '../schemas';
 import { addDays, type Day, type Fixed } from '../values';
 import type { Entry, Ledger } from './entry';
@@ -24,4 +24,17 @@ export function priceChangeInside({ meter, tariffs }: Ledger, { bill, consumptio
   const ifSplit = tariffs.map((version) => (version === tariff ? { ...version, split: true } : version));
   const charge = chargeFor({ meter, tariffs: ifSplit }, { after: bill.after, through: bill.through, use: consumption });
   return { tariff, splitOn, amountIfSplit: charge?.amount ?? null };
+}
+
+/**
+ * The start date that a new version needs in order to price the reading on `day`, or else the first unpriced one.
+ * A version that cannot be priced has to be replaced, since one that splits would leave it the earlier days.
+ */
+export function missingPricesFrom(
+  ledger: Ledger,
+  day: Day | undefined = ledger.entries.find(({ status }) => status === 'no-tariff')?.reading.takenOn,
+): Day | undefined {
+  if (day === undefined) return undefined;
+  const broken = ledger.tariffs.filter(({ validFrom }) => validFrom <= day && !tariffOn(ledger, validFrom));
+  return broken.at(-1)?.validFrom ?? day;
 }

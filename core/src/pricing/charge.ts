@@ -30,7 +30,8 @@ function joinShares(earlier: readonly VersionShare[], added: readonly VersionSha
   const use = last.use.map((quantity, zone) => plus(quantity, first.use[zone] ?? ZERO));
   const turnover = plus(last.turnover, first.turnover);
   const joined = { tariff: last.tariff, after: last.after, through: first.through, use, turnover };
-  return earlier.slice(0, -1).concat(joined, added.slice(1));
+  const shares = earlier.map((share) => (share === last ? joined : share));
+  return added.length === 1 ? shares : [...shares, ...added.slice(1)];
 }
 
 function charged(bill: Bill, billBefore: Bill | null): Charge {

@@ -2,7 +2,7 @@ export * from './calculation';
 export * from './charge';
 export * from './fees';
 export * from './lines';
-export { convertsUnit, plainLines } from './price-stretch';
+export { convertsUnit } from './price-stretch';
 export { defaultZones, type PricedMeter } from './stretch';
 export * from './tariff-problem';
 export * from './try-bill';

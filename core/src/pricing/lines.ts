@@ -79,11 +79,23 @@ function addedLines(now: readonly BillLine[], before: readonly BillLine[]): Bill
   return [...grown, ...givenBack];
 }
 
+interface OwnLines {
+  lines: readonly BillLine[];
+  rounding: Fixed;
+}
+
+const knownOwnLines = new WeakMap<Bill, OwnLines>();
+
 /** What a reading adds to each line of its bill. With `rounding`, the lines add up to its amount exactly. */
-export function linesOf({ bill, billBefore }: Billed): { lines: readonly BillLine[]; rounding: Fixed } {
+export function linesOf({ bill, billBefore }: Billed): OwnLines {
   if (!bill) return { lines: [], rounding: 0n };
-  const lines = billBefore ? addedLines(billLines(bill), billLines(billBefore)) : billLines(bill);
-  return { lines, rounding: bill.total - (billBefore?.total ?? 0n) - sum(lines.map(({ amount }) => amount)) };
+  let own = knownOwnLines.get(bill);
+  if (!own) {
+    const lines = billBefore ? addedLines(billLines(bill), billLines(billBefore)) : billLines(bill);
+    own = { lines, rounding: bill.total - (billBefore?.total ?? 0n) - sum(lines.map(({ amount }) => amount)) };
+    knownOwnLines.set(bill, own);
+  }
+  return own;
 }
 
 function billedSoFar(bill: Bill): Fixed[] {

@@ -4,7 +4,7 @@ import { billedHistory, itemisedVersion, START } from '../../test/arbitrary-bill
 import { arbitraryLedger } from '../../test/arbitrary-ledger';
 import cases from '../../test/bill-cases.json';
 import { ledgerOf } from '../../test/run-case';
-import { draftEntry, totalAmount } from '../ledger';
+import { draftEntry, missingPricesFrom, totalAmount } from '../ledger';
 import { CHANGED_FIELDS, DEFAULT_TERMS, MAX_PRICE_STEPS, MAX_TARIFF_LINES } from '../schemas';
 import { CENT, monthsBetween, ONE, sum, toFixed } from '../values';
 import { calculationOf, linesOf, remedyFor, tariffProblem } from '.';
@@ -98,6 +98,14 @@ test.each([
 ])('a version with the problem %s prices nothing', (cause, fields) => {
   expect(tariffProblem(version(fields), 1).cause).toBe(cause);
   expect(oneMonth(fields)).toMatchObject({ status: 'no-tariff', amount: null });
+});
+
+test('a new version starts at the first unpriced reading, or replaces the version that cannot price it', () => {
+  const readings = ['2025-01-31', '2025-02-28'].map((takenOn) => ({ takenOn, values: ['0'] }));
+  const starts = [[], [version({ lines: [] })], [version({})]].map((tariffs) =>
+    missingPricesFrom(ledgerOf({ tariffs, readings })),
+  );
+  expect(starts).toEqual(['2025-02-28', '2025-01-01', undefined]);
 });
 
 test('lines and steps past their limits are not stored', () => {

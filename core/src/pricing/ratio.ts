@@ -10,8 +10,13 @@ export interface Ratio {
 export const ZERO: Ratio = { top: 0n, bottom: 1n };
 export const WHOLE: Ratio = { top: 1n, bottom: 1n };
 
+/** Counts of days and months, made once since every reading needs some. */
+const COUNTS = Array.from({ length: 367 }, (_, count): Ratio =>
+  count === 1 ? WHOLE : { top: BigInt(count), bottom: 1n },
+);
+
 export const ratio = (top: number, bottom = 1): Ratio =>
-  top === bottom ? WHOLE : { top: BigInt(top), bottom: BigInt(bottom) };
+  (bottom === 1 && COUNTS[top]) || { top: BigInt(top), bottom: BigInt(bottom) };
 
 export const fromFixed = (value: Fixed): Ratio => ({ top: value, bottom: ONE });
 
@@ -41,6 +46,8 @@ export function plus(a: Ratio, b: Ratio): Ratio {
 }
 
 export const minus = (a: Ratio, b: Ratio): Ratio => plus(a, { top: -b.top, bottom: b.bottom });
+
+export const unsigned = (value: Ratio): Ratio => (value.top < 0n ? minus(ZERO, value) : value);
 
 export const total = (values: readonly Ratio[]): Ratio => values.reduce(plus, ZERO);
 

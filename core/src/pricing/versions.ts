@@ -1,6 +1,6 @@
 import type { Tariff } from '../schemas';
-import { abs, addDays, daysBetween, firstIndexWhere, sum, type Day, type Fixed } from '../values';
-import { fromFixed, ratio, times, WHOLE } from './ratio';
+import { addDays, daysBetween, firstIndexWhere, type Day, type Fixed } from '../values';
+import { fromFixed, ratio, times, total, unsigned } from './ratio';
 import type { PricedMeter, VersionShare } from './stretch';
 import { canPrice } from './tariff-problem';
 
@@ -45,23 +45,24 @@ export interface UseInterval {
 
 /** Shares an interval's use by days among `last` and the versions before it. */
 export function shareByDays(tariffs: readonly Tariff[], last: Tariff, interval: UseInterval): VersionShare[] {
-  const shares: VersionShare[] = [];
-  const turnover = fromFixed(sum(interval.use.map(abs)));
-  let { through } = interval;
-  let tariff: Tariff | undefined = last;
-  while (tariff && through > interval.after) {
-    let earlier: Tariff | undefined;
+  const { after, through } = interval;
+  const use = interval.use.map(fromFixed);
+  const turnover = total(use.map(unsigned));
+  let first: VersionShare = { tariff: last, after, through, use, turnover };
+  const shares = [first];
+  while (first.tariff.validFrom > after) {
+    const { tariff } = first;
     // On an itemised bill every version takes its own days, even a plain one that does not split.
-    if (tariff.validFrom > interval.after) {
-      earlier = last.lines ? versionBefore(tariffs, tariff.validFrom) : splitsWith(tariffs, tariff);
-    }
-    const after = earlier ? addDays(tariff.validFrom, -1) : interval.after;
-    const isAll = after === interval.after && through === interval.through;
-    const part = isAll ? WHOLE : ratio(daysBetween(after, through), daysBetween(interval.after, interval.through));
-    const use = interval.use.map((quantity) => times(fromFixed(quantity), part));
-    shares.push({ tariff, after, through, use, turnover: times(turnover, part) });
-    through = after;
-    tariff = earlier;
+    const earlier = last.lines ? versionBefore(tariffs, tariff.validFrom) : splitsWith(tariffs, tariff);
+    const eve = addDays(tariff.validFrom, -1);
+    if (!earlier || eve === after) break;
+    first.after = eve;
+    first = { tariff: earlier, after, through: eve, use, turnover };
+    shares.unshift(first);
   }
-  return shares.reverse();
+  if (shares.length === 1) return shares;
+  return shares.map((share) => {
+    const part = ratio(daysBetween(share.after, share.through), daysBetween(after, through));
+    return { ...share, use: use.map((quantity) => times(quantity, part)), turnover: times(turnover, part) };
+  });
 }

@@ -1,4 +1,4 @@
-import { dialOn, totalAmount, type Entry, type Ledger } from '../ledger';
+import { dialOn, type Entry, type Ledger } from '../ledger';
 import type { Meter } from '../schemas';
 import { toDecimal, type Day, type Decimal, type Fixed } from '../values';
 
@@ -31,7 +31,8 @@ export interface MessageReading {
 /** The parts of a message that depend on the device's language and region. */
 export interface MessageFormat {
   day: (day: Day) => string;
-  money: (amount: Fixed) => string;
+  currencyOf: (meter: Meter) => string;
+  money: (amount: Fixed, currency: string) => string;
   /** One value a zone, with no grouping. */
   values: (values: readonly Decimal[]) => string;
   zoneName: (meter: Meter, zone: number) => string;
@@ -39,6 +40,17 @@ export interface MessageFormat {
 
 /** Intl writes no-break spaces and direction marks, and one of them would more than halve an SMS. */
 const plainSpaces = (text: string): string => text.replace(/[\u200e\u200f]/g, '').replace(/\s/g, ' ');
+
+/** Homes with different currencies get a sum each: "€30.00 + CZK 400.00". */
+function sumText(readings: readonly MessageReading[], { currencyOf, money }: MessageFormat): string {
+  const sums = new Map<string, Fixed>();
+  for (const { ledger, entry } of readings) {
+    if (entry.amount === null) return MISSING;
+    const currency = currencyOf(ledger.meter);
+    sums.set(currency, (sums.get(currency) ?? 0n) + entry.amount);
+  }
+  return plainSpaces([...sums].map(([currency, sum]) => money(sum, currency)).join(' + '));
+}
 
 /** What a keyword prints. `scope` is one reading inside a block, and all of `chosen` outside. */
 export function keywordText(
@@ -50,8 +62,6 @@ export function keywordText(
   if (scope.length === 0) return MISSING;
   const each = (text: (reading: MessageReading) => string): string => scope.map(text).join(', ');
   const perZone = (values: readonly Decimal[] | undefined): string => (values ? format.values(values) : MISSING);
-  const money = (entries: readonly Entry[]): string =>
-    entries.some(({ amount }) => amount === null) ? MISSING : plainSpaces(format.money(totalAmount(entries)));
 
   switch (keyword) {
     case 'household':
@@ -73,8 +83,8 @@ export function keywordText(
     case 'consumption':
       return each(({ entry }) => perZone(entry.consumption?.map((quantity) => toDecimal(quantity))));
     case 'amount':
-      return each(({ entry }) => money([entry]));
+      return each((reading) => sumText([reading], format));
     case 'total':
-      return money(chosen.map(({ entry }) => entry));
+      return sumText(chosen, format);
   }
 }

@@ -8,7 +8,8 @@ import { insertTag, parseRecipient, renderMessage, smsLength } from '.';
 const format = {
   day: (day) => day,
   values: (values) => values.join(' / '),
-  money: (amount) => `${toMoney(amount)}\u00a0EUR`,
+  currencyOf: ({ householdId }) => (householdId === 'abroad' ? 'CZK' : 'EUR'),
+  money: (amount, currency) => `${toMoney(amount)}\u00a0${currency}`,
   zoneName: (meter, zone) => meter.zoneNames[zone] ?? 'Main',
 };
 
@@ -41,6 +42,14 @@ const render = (body, chosen = [power, water], subject = null) =>
   renderMessage({ channel: 'email', subject, body }, chosen, format);
 
 describe('keywords', () => {
+  test('never add different currencies', () => {
+    const abroad = latest({ name: 'Well', householdId: 'abroad' }, ['40'], {
+      '2025-01-01': ['1'],
+      '2025-02-01': ['3'],
+    });
+    expect(render('{total}', [power, abroad, water]).body.text).toBe('605.00 EUR + 80.00 CZK');
+  });
+
   test.each([
     ['household', 'Flat', 'Flat\nFlat'],
     ['date', '2025-02-03', '2025-02-01\n2025-02-03'],

@@ -11,8 +11,14 @@ const twoDigits = (value: number): string => String(value).padStart(2, '0');
 export const makeDay = (year: number, month: number, dayOfMonth: number): Day =>
   `${String(year).padStart(4, '0')}-${twoDigits(month)}-${twoDigits(dayOfMonth)}`;
 
-/** Days since 1970-01-01. */
-export const dayNumber = (day: Day): number => Date.parse(day) / DAY_MS;
+const dayNumbers = new Map<Day, number>();
+
+/** Days since 1970-01-01. Parsing is slow, and a launch asks for each reading's day several times. */
+export function dayNumber(day: Day): number {
+  let number = dayNumbers.get(day);
+  if (number === undefined) dayNumbers.set(day, (number = Date.parse(day) / DAY_MS));
+  return number;
+}
 
 export const dayFromNumber = (number: number): Day => new Date(number * DAY_MS).toISOString().slice(0, 10);
 

@@ -1,5 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { daySchema, deleteTariff, saveTariff, tariffOn, type Ledger, type Tariff } from '@meters/core';
+import {
+  daySchema,
+  deleteTariff,
+  missingPricesFrom,
+  saveTariff,
+  tariffOn,
+  type Ledger,
+  type Tariff,
+} from '@meters/core';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -27,15 +35,12 @@ interface TariffEditorProps {
   onDone: () => void;
 }
 
-/** A new version is a copy of the last. It starts where prices are missing, or else today. */
+/** A new version is a copy of the last. */
 function startingForm({ ledger, opened, validFrom }: TariffEditorProps): TariffForm {
   if (opened) return tariffFormOf(opened.validFrom, opened);
-  const firstUnpriced = ledger.entries.find(({ status }) => status === 'no-tariff')?.reading.takenOn;
   const last = ledger.tariffs.at(-1);
-  return tariffFormOf(
-    daySchema.safeParse(validFrom).data ?? firstUnpriced ?? today(),
-    last && { ...last, split: false },
-  );
+  const start = missingPricesFrom(ledger, daySchema.safeParse(validFrom).data) ?? today();
+  return tariffFormOf(start, last && { ...last, split: false });
 }
 
 function TariffEditor(props: TariffEditorProps): ReactElement {

@@ -12,8 +12,8 @@ import { typedDay } from '@/components/fields/typed-day-schema';
 import { optionalTypedNumber, typedNumber } from '@/components/fields/typed-number-schema';
 import { CalculationTable } from '@/components/ledger/Calculation';
 import { calculationRows } from '@/components/ledger/calculation-rows';
-import { usualLineName } from '@/components/ledger/line-text';
 import { ListRow } from '@/components/List';
+import { zoneName } from '@/components/meter-text';
 import { Sheet } from '@/components/Sheet';
 import { today } from '@/lib/today';
 import { useCurrency, useMoney } from '@/stores/currency';
@@ -23,6 +23,8 @@ import type { TariffForm, TariffMeter } from './tariff-form';
 import { useTariffDraft } from './useTariffDraft';
 
 const DAYS_IN_MONTH = 365 / 12;
+
+const cell = (fillsRow: boolean): string => (fillsRow ? 'w-full px-1' : 'w-1/2 grow px-1');
 
 const figure = typedNumber().transform(toFixed);
 const paperSchema = z.object({ after: typedDay, through: typedDay, use: z.array(figure) });
@@ -36,7 +38,7 @@ export function TryBillRow({ meter, terms }: { meter: TariffMeter; terms: Tariff
   const { t } = useTranslation();
   const currency = useCurrency();
   const money = useMoney();
-  const { isNarrow } = useRoom();
+  const { isNarrow, isCramped } = useRoom();
   const { change } = useTariffDraft();
   const { handleSubmit } = useFormContext<TariffForm, unknown, { tariff: TariffTerms | null }>();
   const [open, setOpen] = useState(false);
@@ -73,7 +75,6 @@ export function TryBillRow({ meter, terms }: { meter: TariffMeter; terms: Tariff
     change({ ...roundings, ...(cycle && { cycle }) });
   }
 
-  const cell = isNarrow ? 'w-full px-1' : 'w-1/2 grow px-1';
   return (
     <>
       <ListRow icon={ReceiptText} title={t('tariffs.trial.title')} description={verdictText} onPress={show} />
@@ -89,24 +90,24 @@ export function TryBillRow({ meter, terms }: { meter: TariffMeter; terms: Tariff
             name="after"
             label={t('tariffs.trial.from')}
             error={errorOf(typedDay, after)}
-            className={cell}
+            className={cell(isNarrow)}
           />
           <MomentField
             control={control}
             name="through"
             label={t('tariffs.trial.to')}
             error={errorOf(typedDay, through) ?? (through <= after ? t('tariffs.trial.dateOrder') : undefined)}
-            className={cell}
+            className={cell(isNarrow)}
           />
           {use.map((text, zone) => (
             <NumberField
               key={zone}
               control={control}
               name={`use.${zone}`}
-              label={usualLineName(meter, { kind: 'unit', zones: [zone], isCredit: false })}
+              label={t(use.length > 1 ? 'tariffs.trial.zoneUse' : 'tariffs.trial.use', { zone: zoneName(meter, zone) })}
               suffix={meter.unit}
               error={errorOf(optionalTypedNumber(), text)}
-              className={cell}
+              className={cell(isCramped)}
             />
           ))}
           <NumberField
@@ -115,7 +116,7 @@ export function TryBillRow({ meter, terms }: { meter: TariffMeter; terms: Tariff
             label={t('tariffs.trial.total')}
             suffix={currency}
             error={errorOf(optionalTypedNumber(), total)}
-            className={cell}
+            className={cell(isCramped)}
           />
         </View>
         {verdict && (

@@ -70,8 +70,11 @@ export const NEW_LINES = {
 
 export type NewLine = keyof typeof NEW_LINES;
 
-/** Tax is nearly always on all of a bill, so anything but another tax goes above the taxes at its end. */
+/** Bills list use first and tax last, so a new line goes where it most likely stands on the paper. */
 export function placeFor(added: NewLine, lines: readonly LineForm[]): number {
   if (added === 'tax') return lines.length;
-  return Math.max(0, ...lines.map(({ kind, isCredit }, index) => (kind === 'percent' && !isCredit ? 0 : index + 1)));
+  const isUse = added === 'unit' || added === 'steps';
+  const staysAbove = ({ kind, isCredit }: LineForm): boolean =>
+    isUse ? kind === 'unit' : kind !== 'percent' || isCredit;
+  return lines.map(staysAbove).lastIndexOf(true) + 1;
 }

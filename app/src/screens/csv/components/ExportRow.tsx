@@ -19,7 +19,7 @@ interface ExportRowProps {
 
 export function ExportRow({ name, ledgers, onDone }: ExportRowProps): ReactElement {
   const { t } = useTranslation();
-  const currency = useCurrency();
+  const currency = useCurrency(ledgers[0]?.meter.householdId);
   const count = ledgers.reduce((total, { entries }) => total + entries.length, 0);
 
   async function exportFile(): Promise<void> {

@@ -1,21 +1,24 @@
 import { CYCLE_MONTHS } from '@meters/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Field } from '@/components/fields/Field';
 import { MomentField } from '@/components/fields/MomentField';
+import { Segmented } from '@/components/fields/Segmented';
 import { useTariffDraft } from '../useTariffDraft';
-import { ChipsField } from './ChipsField';
 
 export function CycleFields(): ReactElement {
   const { t } = useTranslation();
   const { control, typed, change } = useTariffDraft();
   return (
     <>
-      <ChipsField
-        label={t('tariffs.cycle.label')}
-        options={CYCLE_MONTHS.map((count) => ({ value: count, label: t('tariffs.cycle.months', { count }) }))}
-        value={typed.cycle.months}
-        onChange={(months) => change({ cycle: { ...typed.cycle, months } })}
-      />
+      <Field label={t('tariffs.cycle.label')}>
+        <Segmented
+          label={t('tariffs.cycle.label')}
+          options={CYCLE_MONTHS.map((months) => ({ value: months, label: String(months) }))}
+          value={typed.cycle.months}
+          onChange={(months) => change({ cycle: { ...typed.cycle, months } })}
+        />
+      </Field>
       <MomentField
         control={control}
         name="tariff.cycle.billedOn"

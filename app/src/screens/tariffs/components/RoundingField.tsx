@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips } from '@/components/fields/Chips';
 import { Field } from '@/components/fields/Field';
-import { formatTyped, moneyPlaces } from '@/lib/format';
+import { Segmented } from '@/components/fields/Segmented';
+import { currencyDigits, formatTyped } from '@/lib/format';
 import { useCurrency } from '@/stores/currency';
 
-const QUANTITY_STEPS = ['0.001', '0.01', '0.1', '1', '10'];
-const MONEY_STEPS = ['0.01', '0.05', '0.1', '1', '10', '100'];
+const FINE_STEPS = ['0.001', '0.01', '0.1', '1', '10'];
+const CENT_STEPS = ['0.01', '0.05', '0.1', '1', '10'];
+const WHOLE_STEPS = ['0.01', '1', '10', '100', '1000'];
 
 interface RoundingFieldProps {
   label: string;
@@ -19,13 +21,14 @@ interface RoundingFieldProps {
 
 export function RoundingField({ label, of, value, onChange }: RoundingFieldProps): ReactElement {
   const { t } = useTranslation();
-  const moneySteps = moneyPlaces(useCurrency()) > 2 ? ['0.001', ...MONEY_STEPS] : MONEY_STEPS;
-  const step = value?.step ?? (of === 'quantity' ? '1' : '0.01');
-  const steps = new Set([...(of === 'quantity' ? QUANTITY_STEPS : moneySteps), step]);
+  const digits = currencyDigits(useCurrency());
+  const moneySteps = digits === 0 ? WHOLE_STEPS : digits > 2 ? FINE_STEPS : CENT_STEPS;
+  const step = value?.step ?? (of === 'quantity' || digits === 0 ? '1' : '0.01');
+  const steps = new Set([...(of === 'quantity' ? FINE_STEPS : moneySteps), step]);
   const modes = [...roundingSchema.shape.mode.options, ...(of === 'total' ? [] : [null])];
   return (
     <Field label={label}>
-      <Chips
+      <Segmented
         label={label}
         options={modes.map((mode) => ({ value: mode, label: t(`tariffs.rounding.mode.${mode ?? 'none'}`) }))}
         value={value?.mode ?? null}

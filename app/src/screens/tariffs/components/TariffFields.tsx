@@ -1,4 +1,4 @@
-import { lastSoundEntry, type Ledger, type Tariff } from '@meters/core';
+import { lastSoundEntry, versionBefore, type Ledger, type Tariff } from '@meters/core';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -57,13 +57,14 @@ export function TariffFields(props: TariffFieldsProps): ReactElement {
     else setChoosesShape(true);
   }
 
+  const splits = (typed.isItemised || typed.split) && versionBefore(ledger?.tariffs ?? [], typed.validFrom);
   const typicalMonth = terms && <TypicalMonth meter={meter} ledger={ledger} terms={terms} />;
   const validFrom = asksStart && (
     <MomentField
       control={control}
       name="tariff.validFrom"
       label={t('tariffs.validFrom')}
-      hint={t(typed.isItemised || typed.split ? 'tariffs.validFromDays' : 'tariffs.validFromReadings')}
+      hint={t(splits ? 'tariffs.validFromDays' : 'tariffs.validFromReadings')}
     />
   );
 

@@ -27,7 +27,7 @@ function describeRemedy(remedy: BillRemedy): string {
     ...roundings,
   ]
     .filter(Boolean)
-    .join(' ');
+    .join('\n');
 }
 
 interface TrialVerdictProps {

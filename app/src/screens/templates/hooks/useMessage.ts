@@ -8,8 +8,9 @@ import {
   type Template,
 } from '@meters/core';
 import { zoneName } from '@/components/meter-text';
-import { formatDay, formatValues } from '@/lib/format';
-import { useMoney } from '@/stores/currency';
+import { formatDay, formatMoney, formatValues } from '@/lib/format';
+import { homeCurrency } from '@/stores/currency';
+import { useRows } from '@/stores/shown-rows';
 
 /** A meter's part in a message: the given entry, or else its latest. None before its first reading. */
 export function messageReading(
@@ -21,10 +22,18 @@ export function messageReading(
   return entry && household && { householdName: household.name, ledger, entry };
 }
 
-/** A template filled in, in the device's formats and the user's currency. */
+/** A template filled in, in the device's formats and each home's currency. */
 export function useMessage(
   template: Pick<Template, 'channel' | 'subject' | 'body'>,
   readings: readonly MessageReading[],
 ): RenderedMessage {
-  return renderMessage(template, readings, { day: formatDay, money: useMoney(), values: formatValues, zoneName });
+  const households = useRows((rows) => rows.households);
+  const currency = useRows((rows) => rows.currency);
+  return renderMessage(template, readings, {
+    day: formatDay,
+    currencyOf: ({ householdId }) => homeCurrency(householdId, { households, currency }),
+    money: formatMoney,
+    values: formatValues,
+    zoneName,
+  });
 }

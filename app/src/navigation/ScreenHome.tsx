@@ -1,0 +1,20 @@
+import type { RowReader } from '@meters/core';
+import type { ReactElement, ReactNode } from 'react';
+import { ScreenHomeContext } from '@/stores/currency';
+import { useOpenScope } from '@/stores/scope';
+
+function homeOfRow(rows: RowReader, id: string): string | undefined {
+  const ownId = rows.live('attachment', id)?.ownerId ?? id;
+  const meterId = (rows.live('reading', ownId) ?? rows.live('payment', ownId))?.meterId ?? ownId;
+  return rows.live('meter', meterId)?.householdId ?? rows.live('household', id)?.id;
+}
+
+/** Tells a screen which home it is about, by the first row of a home that its parameters name. */
+export function ScreenHome({ params = {}, children }: { params?: object; children: ReactNode }): ReactElement {
+  const rows = useOpenScope((opened) => opened?.store.records);
+  const homeId = Object.values(params)
+    .flat()
+    .map((id: unknown) => (rows && typeof id === 'string' ? homeOfRow(rows, id) : undefined))
+    .find(Boolean);
+  return <ScreenHomeContext value={homeId}>{children}</ScreenHomeContext>;
+}
