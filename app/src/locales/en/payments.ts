@@ -21,7 +21,7 @@ export const payments = {
   purpose: {
     title: 'What it is for',
     ahead: 'Advance payment',
-    refund: 'Refund',
+    refund: 'Credit paid back',
     deletedReading: 'For a deleted reading',
   },
   form: {
@@ -34,7 +34,7 @@ export const payments = {
     coveredInFull: 'Credit covers all of this amount.',
     oldestFirst: 'A changed sum goes to the oldest readings first.',
     sumNeeded: 'Enter the amount.',
-    future: 'The date cannot be in the future.',
+    future: 'The date paid cannot be in the future.',
     invalid: 'Not saved: check the date and the amount paid.',
     cents: 'Use at most 2 decimal places.',
   },

@@ -16,6 +16,9 @@ import { PaidRow } from './components/PaidRow';
 import { usePaymentLists } from './hooks/usePaymentLists';
 import { gridItems, keyOfItem, listItems } from './paid-items';
 
+/** A row of its own, because FlashList never draws again once its data has been empty behind another screen. */
+const NOTHING = { kind: 'nothing' } as const;
+
 function PaymentList({ ledgers }: { ledgers: Ledger[] }): ReactElement {
   const refreshControl = useSyncRefreshControl();
   const photos = usePhotos();
@@ -24,10 +27,10 @@ function PaymentList({ ledgers }: { ledgers: Ledger[] }): ReactElement {
   const filter = useDeferredValue(typedFilter);
   const isFiltered = isPaymentFilterOn(filter);
   const { dues, payments, years } = usePaymentLists(ledgers, filter);
-  const items = useMemo(
-    () => (view === 'list' ? listItems(payments) : gridItems(payments, photos)),
-    [view, payments, photos],
-  );
+  const items = useMemo((): (PaidItem | typeof NOTHING)[] => {
+    const found = view === 'list' ? listItems(payments) : gridItems(payments, photos);
+    return found.length > 0 ? found : [NOTHING];
+  }, [view, payments, photos]);
 
   if (years.length === 0) return <NothingToPay hasMeters={ledgers.length > 0} />;
   const header = (
@@ -37,19 +40,19 @@ function PaymentList({ ledgers }: { ledgers: Ledger[] }): ReactElement {
       {payments.length > 0 && <PaidHeader payments={payments} view={view} onViewChange={setView} />}
     </View>
   );
+  const nothing = (
+    <NothingListed
+      cause={payments.length > 0 ? 'noReceipts' : isFiltered ? 'noMatch' : 'nonePaid'}
+      onClearFilter={() => setFilter(NO_PAYMENT_FILTER)}
+    />
+  );
   return (
     <FlashList
       data={items}
-      renderItem={({ item }) => <PaidRow item={item} />}
-      keyExtractor={keyOfItem}
+      renderItem={({ item }) => (item.kind === 'nothing' ? nothing : <PaidRow item={item} />)}
+      keyExtractor={(item) => (item.kind === 'nothing' ? item.kind : keyOfItem(item))}
       getItemType={({ kind }) => kind}
       ListHeaderComponent={header}
-      ListEmptyComponent={
-        <NothingListed
-          cause={payments.length > 0 ? 'noReceipts' : isFiltered ? 'noMatch' : 'nonePaid'}
-          onClearFilter={() => setFilter(NO_PAYMENT_FILTER)}
-        />
-      }
       contentContainerStyle={COLUMN}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
