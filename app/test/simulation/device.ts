@@ -3,16 +3,18 @@ import { syncRows } from '../../src/services/sync/sync-rows';
 import { uploadPhotos } from '../../src/services/sync/uploads';
 import { openRowStore } from '../../src/stores/rows/row-store';
 import { memoryDisk } from '../memory-disk';
+import { createOldPhone } from './format-one';
 
 class Crash extends Error {}
 
 const JPEG = { arrayBuffer: async () => Uint8Array.of(0xff, 0xd8).buffer };
 
 /**
- * A phone that runs the app's own store and sync. `world.meanwhile()` lets anything else happen, and is called on
- * each side of each request. While `world.stormy`, requests and replies get lost and the app dies between two writes.
+ * A phone that runs `oldPhone` until it is upgraded, and then the app's own store and sync. `world.meanwhile()` lets
+ * anything else happen, and is called on each side of each request. While `world.stormy`, requests and replies get
+ * lost, and the app dies just before or after a write.
  */
-export async function createDevice(world, server: AccountApi, skewMs: number) {
+export function createDevice(world, server: AccountApi, skewMs: number) {
   const disk = memoryDisk();
   const now = () => world.nowMs + skewMs;
   const fails = (share) => world.stormy && world.random() < share;
@@ -25,7 +27,7 @@ export async function createDevice(world, server: AccountApi, skewMs: number) {
         if (dead) throw new Crash();
         if (!device.store || !fails(0.06)) return disk.write(entries);
         dead = true;
-        await disk.write(entries.slice(0, world.below(entries.length + 1)));
+        if (fails(0.5)) await disk.write(entries);
         throw new Crash();
       },
     };
@@ -50,9 +52,25 @@ export async function createDevice(world, server: AccountApi, skewMs: number) {
   };
 
   const device = {
+    now,
+    oldPhone: createOldPhone(world, now),
     store: undefined,
+    undo: [[], []],
     photoIds: [],
     isSyncing: false,
+
+    /** The first launch may be cut off after any record of the upgrade. */
+    async upgrade(epoch) {
+      await disk.write(device.oldPhone.diskEntries(epoch));
+      device.oldPhone = undefined;
+      let isCut = false;
+      async function write(entries) {
+        if (!isCut) await disk.write(entries.slice(0, world.below(entries.length)));
+        isCut = true;
+      }
+      if (fails(0.3)) await openRowStore({ ...disk, write }, now);
+      await launch();
+    },
 
     /** Says whether the work finished. After a crash, the app starts again from its disk. */
     async attempt(work) {
@@ -78,6 +96,5 @@ export async function createDevice(world, server: AccountApi, skewMs: number) {
       device.isSyncing = false;
     },
   };
-  await launch();
   return device;
 }

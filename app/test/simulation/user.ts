@@ -1,94 +1,159 @@
-import { deletionOf, insert, SETTINGS_ID } from '@meters/core';
+import {
+  addDays,
+  changeHousehold,
+  changeMeter,
+  createHousehold,
+  createMeter,
+  deleteHousehold,
+  deleteMeter,
+  deletePayment,
+  deleteReading,
+  deleteTariff,
+  deletionOf,
+  editPayment,
+  insert,
+  listDues,
+  listPayments,
+  ONE,
+  payMeter,
+  payReadings,
+  plainCommand,
+  saveReading,
+  saveTariff,
+  TABLES,
+  update,
+} from '@meters/core';
 
-const NEW_ROWS = {
-  household: ({ word }) => ({ name: word() }),
-  meter: ({ word, idOf }) => ({
-    householdId: idOf('household'),
-    name: word(),
-    utility: 'gas',
-    unit: 'm³',
-    zoneCount: 1,
-    digitCapacity: 6,
-  }),
-  tariff: ({ idOf, day, figure }) => ({ meterId: idOf('meter'), validFrom: day(), zoneRates: [figure()] }),
-  reading: ({ idOf, day, figure }) => ({
-    meterId: idOf('meter'),
-    takenOn: day(),
-    values: [figure()],
-  }),
-  payment: ({ idOf, day, figure, payment }) => ({
-    meterId: idOf('meter'),
-    paid: true,
-    paidOn: day(),
-    paidAmount: figure(),
-    paymentId: payment(),
-  }),
-  note: ({ word }) => ({ title: word() }),
-  attachment: ({ idOf, payment }) => ({
-    ownerType: 'reading',
-    ownerId: idOf('reading'),
-    paymentId: payment(),
-    width: 4,
-    height: 3,
-  }),
-};
+const METER = { name: 'Gas', utility: 'gas', unit: 'm³', zoneCount: 1, digitCapacity: 6 };
 
-const CHANGES = [
-  ['household', ({ word }) => ({ name: word() })],
-  ['household', ({ word }) => ({ addressLabel: word() })],
-  ['meter', ({ figure }) => ({ fixedFee: figure() })],
-  ['tariff', ({ figure }) => ({ zoneRates: [figure()] })],
-  ['reading', ({ figure }) => ({ values: [figure()] })],
-  ['reading', ({ day }) => ({ takenOn: day() })],
-  ['payment', ({ day, payment }) => ({ paid: true, paidOn: day(), paymentId: payment() })],
-  ['reading', ({ day }) => ({ submittedAt: `${day()}T12:00:00.000Z` })],
-  ['note', ({ word }) => ({ title: word() })],
-  ['note', ({ word }) => ({ body: word() })],
-  ['attachment', ({ idOf }) => ({ ownerId: idOf('reading') })],
-];
+/** For what the screens save as plain edits: notes, and photos by themselves. */
+const saveEdits = plainCommand((_, edits) => edits);
 
-const uuidOf = (serial) => `00000000-0000-4000-8000-${String(serial).padStart(12, '0')}`;
+/** There are few, so that two devices often pay one bill on one day. */
+export const someDay = (world) => `2025-05-0${1 + world.below(3)}`;
 
-/** What a user might save next on a device that holds `records`. None if the device lacks the rows for it. */
-export function randomEdits(world, records) {
-  let isPossible = true;
-  const some = {
-    word: () => `Word ${++world.serial}`,
-    figure: () => String(world.below(1000)),
-    day: () => `2025-01-${10 + world.below(20)}`,
-    payment: () => world.pick([null, uuidOf('a'), uuidOf('b')]),
-    idOf(table) {
-      const row = world.pick(records.allLive(table));
-      isPossible &&= row !== undefined;
-      return row?.id;
-    },
+/** Mostly in step with its date, and now and then a slip. */
+export function newReading(world) {
+  const days = world.below(40);
+  return {
+    takenOn: addDays('2025-01-01', days),
+    values: [String(world.random() < 0.1 ? world.below(400) : days * 10)],
   };
-
-  function choose() {
-    const kind = world.random();
-    const table = world.pick(Object.keys(NEW_ROWS));
-    if (kind < 0.03) return [insert('settings', SETTINGS_ID, { currency: world.pick(['EUR', 'USD', 'CZK']) })];
-    if (kind < 0.15) return deletionOf(records, table, some.idOf(table));
-    if (kind < 0.45) return [insert(table, uuidOf(++world.serial), NEW_ROWS[table](some))];
-    const [changed, fieldsOf] = world.pick(CHANGES);
-    return [{ table: changed, id: some.idOf(changed), fields: fieldsOf(some) }];
-  }
-
-  const edits = choose();
-  return isPossible ? edits : [];
 }
 
-/** A home with a receipt, so that every kind of edit is possible from the first step. */
-export function firstEdits(world) {
-  const ids = {};
-  const some = {
-    word: () => 'First',
-    figure: () => '1',
-    day: () => '2025-01-01',
-    payment: () => uuidOf('a'),
-    idOf: (table) => ids[table],
+const word = (world) => `Word ${world.below(1e6)}`;
+const someSum = (world) => BigInt(1 + world.below(120)) * ONE;
+const someTerms = (world) => ({
+  ...TABLES.tariff.defaults,
+  validFrom: newReading(world).takenOn,
+  zoneRates: [String(1 + world.below(3))],
+});
+const photo = (id, holder) => insert('attachment', id, { ...holder, width: 4, height: 3 });
+
+function paymentInput(world) {
+  const receiptId = world.random() < 0.5 && world.newId();
+  const receipts = (holder) => (receiptId ? [photo(receiptId, holder)] : []);
+  return { paidOn: someDay(world), sum: world.pick([null, someSum(world)]), receipts };
+}
+
+function readingInput(world, meterId, readingId) {
+  const photos = world.random() < 0.3 ? [photo(world.newId(), { ownerType: 'reading', ownerId: readingId })] : [];
+  return {
+    meterId,
+    readingId,
+    ...newReading(world),
+    photos,
+    payment: world.random() < 0.3 ? paymentInput(world) : undefined,
   };
-  return Object.entries(NEW_ROWS).map(([table, fieldsOf]) =>
-    insert(table, (ids[table] = uuidOf(++world.serial)), fieldsOf(some)),
-  );
+}
+
+/** How often, what it needs one of, the command, and its input. */
+const ACTS = [
+  [
+    1,
+    null,
+    createHousehold,
+    (world) => ({ id: world.newId(), name: word(world), currency: world.pick(['EUR', 'USD']) }),
+  ],
+  [
+    2,
+    'household',
+    changeHousehold,
+    (world, seen) => ({ seen, name: world.pick([seen.name, word(world)]), addressLabel: word(world) }),
+  ],
+  [0.3, 'household', deleteHousehold, (_, { id }) => id],
+  [
+    2,
+    'household',
+    createMeter,
+    (world, { id }) => ({ id: world.newId(), fields: { ...METER, householdId: id }, tariff: someTerms(world) }),
+  ],
+  [2, 'meter', changeMeter, (world, seen) => ({ seen, fields: { fixedFee: String(world.below(9)) } })],
+  [0.7, 'meter', deleteMeter, (_, { id }) => id],
+  [2, 'meter', saveTariff, (world, { id }) => ({ meterId: id, id: world.newId(), terms: someTerms(world) })],
+  [1, 'tariff', saveTariff, (world, { id, meterId }) => ({ meterId, id, terms: someTerms(world) })],
+  [1, 'tariff', deleteTariff, (_, { id }) => id],
+  [12, 'meter', saveReading, (world, { id }) => readingInput(world, id, world.newId())],
+  [6, 'reading', saveReading, (world, { id, meterId }) => readingInput(world, meterId, id)],
+  [7, 'reading', deleteReading, (_, { id, meterId }) => ({ meterId, readingId: id })],
+  [
+    12,
+    'dues',
+    payReadings,
+    (world, dues) => ({ readingIds: dues.map(({ entry }) => entry.reading.id), ...paymentInput(world) }),
+  ],
+  [
+    3,
+    'meter',
+    payMeter,
+    (world, { id }) => ({ meterId: id, ...paymentInput(world), sum: someSum(world), isRefund: world.random() < 0.5 }),
+  ],
+  [
+    5,
+    'payment',
+    editPayment,
+    (world, { id }) => ({
+      paymentId: id,
+      ...world.pick([{ sum: someSum(world) }, { paidOn: someDay(world) }, { note: word(world) }]),
+    }),
+  ],
+  [5, 'payment', deletePayment, (_, { id }) => ({ paymentId: id })],
+  [1, 'attachment', saveEdits, (_, { id }, { rows }) => deletionOf(rows, 'attachment', id)],
+  [1, null, saveEdits, (world) => [insert('note', world.newId(), { title: word(world) })]],
+  [4, 'note', saveEdits, (world, note) => [update('note', note, { [world.pick(['title', 'body'])]: word(world) })]],
+  [1, 'note', saveEdits, (_, { id }, { rows }) => deletionOf(rows, 'note', id)],
+];
+const TOTAL_WEIGHT = ACTS.reduce((total, [weight]) => total + weight, 0);
+
+function subjectOf(world, { rows, view }, needs) {
+  const ledgers = [...view.ledgers.values()];
+  if (needs === 'payment') return world.pick(listPayments(ledgers));
+  if (needs !== 'dues') return world.pick(rows.allLive(needs));
+  const dues = listDues(ledgers).slice(0, 1 + world.below(3));
+  return dues.length > 0 ? dues : undefined;
+}
+
+/** What a user might do next. None if the device lacks the rows for it. */
+export function randomAct(world, context) {
+  let left = world.random() * TOTAL_WEIGHT;
+  const [, needs, command, inputOf] = ACTS.find(([weight]) => (left -= weight) <= 0);
+  const subject = needs && subjectOf(world, context, needs);
+  return subject === undefined ? undefined : { command, subject, input: inputOf(world, subject, context) };
+}
+
+/** A home with two meters and some readings, so that there is something to pay from the first step. */
+export function firstEdits(world) {
+  const householdId = world.newId();
+  const meterEdits = (meterId) => [
+    insert('meter', meterId, { ...METER, householdId }),
+    insert('tariff', world.newId(), { meterId, validFrom: '2025-01-01', zoneRates: ['1'] }),
+    ...[2, 10, 20, 30].map((days) =>
+      insert('reading', world.newId(), { meterId, takenOn: addDays('2025-01-01', days), values: [String(days * 10)] }),
+    ),
+  ];
+  return [
+    insert('household', householdId, { name: 'Flat' }),
+    ...[world.newId(), world.newId()].flatMap(meterEdits),
+    insert('note', world.newId(), { title: 'First' }),
+  ];
 }

@@ -1,5 +1,5 @@
 import { feeQuestionOf, type FeeQuestion, type Ledger } from '../ledger';
-import { balanceOf, isPaidAtAll, keepPayments, listPayments, type Share } from '../payments';
+import { balanceOf, isPaidAtAll, isReceipt, keepPayments, listPayments, type Share } from '../payments';
 import { deletionOf, update, withEdits, type Edit, type RowsView, type Snapshot } from '../rows';
 import { FEE_BASES, type FeeBasis, type TableName } from '../schemas';
 import type { Fixed } from '../values';
@@ -88,28 +88,17 @@ export function* askFeeBasis(ledger: Ledger): Steps<FeeBasisQuestion, never, Edi
   return [update('meter', meter, { feeBasis })];
 }
 
-/** What keeps payments as they are while readings change, and clears away what only a deleted reading needed. */
-function paymentUpkeep(before: RowsView, { rows, view }: Snapshot, given: readonly Edit[]): Edit[] {
+/** What keeps payments as they are while readings change, and takes the photos that only a deleted reading showed. */
+function paymentUpkeep({ view, now }: CommandContext, after: Snapshot, given: readonly Edit[]): Edit[] {
   const readingEdits = given.filter(({ table }) => table === 'reading');
   if (readingEdits.length === 0) return [];
-  const kept = rebuiltLedgers(before, view).flatMap(({ old, ledger }) => (old ? keepPayments(old, ledger) : []));
-  // A payment from format 1 has its reading's id, and so would hold on to the photos of the dial.
-  const dialPhotos = readingEdits
+  const kept = rebuiltLedgers(view, after.view).flatMap(({ old, ledger }) => (old ? keepPayments(old, ledger) : []));
+  const { rows } = withEdits(after, kept, now);
+  // A row from format 1 has its reading's id, and so holds on to all of its photos, even where it is no payment.
+  const photoIds = readingEdits
     .flatMap(({ id, deleted }) => (deleted ? rows.liveWhere('attachment', 'ownerId', id) : []))
-    .filter(({ isDial, ownerId }) => isDial && !kept.some(({ id, deleted }) => deleted && id === ownerId));
-  return [
-    ...kept.filter(({ deleted }) => !deleted),
-    ...deletionOf(
-      rows,
-      'payment',
-      kept.flatMap(({ id, deleted }) => (deleted ? id : [])),
-    ),
-    ...deletionOf(
-      rows,
-      'attachment',
-      dialPhotos.map(({ id }) => id),
-    ),
-  ];
+    .flatMap((photo) => (isReceipt(rows, photo) ? [] : photo.id));
+  return [...kept, ...deletionOf(rows, 'attachment', photoIds)];
 }
 
 /** Adds what edits to a meter, its tariffs or its readings make necessary: a fee basis, and sums for payments. */
@@ -123,7 +112,7 @@ export function* completeEdits(
   for (const { ledger } of rebuiltLedgers(context.view, after.view)) feeEdits.push(...(yield* askFeeBasis(ledger)));
   after = withEdits(after, feeEdits, context.now);
 
-  const upkeep = paymentUpkeep(context.view, after, given);
+  const upkeep = paymentUpkeep(context, after, given);
   after = withEdits(after, upkeep, context.now);
   return {
     edits: [...given, ...feeEdits, ...upkeep],

@@ -3,6 +3,7 @@ import {
   balanceOf,
   byReadingDate,
   dueOn,
+  isReceipt,
   listPayments,
   photosOfReading,
   receiptHolder,
@@ -30,9 +31,7 @@ export interface PaymentInput {
 export function loosePhotosOf(rows: RowReader, standing: Standing): Attachment[] {
   const photos: PhotosByHolder = (id) =>
     ['ownerId', 'paymentId'].flatMap((key) => rows.liveWhere('attachment', key, id));
-  const isPaymentId = (id: string | null): boolean =>
-    id !== null && [rows.live('payment', id), ...rows.liveWhere('payment', 'paymentId', id)].some((row) => row?.paid);
-  return photosOfReading(photos, standing).filter(({ ownerId, paymentId }) => ![ownerId, paymentId].some(isPaymentId));
+  return photosOfReading(photos, standing).filter((photo) => !isReceipt(rows, photo));
 }
 
 /** The edits of one payment for these readings. A sum short of their dues fills the oldest first. */

@@ -14,10 +14,7 @@ function keepRow(row: PaymentShare, old: Entry, now: Entry | undefined): Edit | 
     fields,
     automatic: true,
   });
-  if (!isPayment(row, old)) {
-    if (!now) return { table: 'payment', id: row.id, deleted: true };
-    return isPayment(row, now) ? edit({ paid: false }) : [];
-  }
+  if (!isPayment(row, old)) return isPayment(row, now ?? null) ? edit({ paid: false }) : [];
 
   const paidOn = row.paidOn ?? old.reading.takenOn;
   if (row.paidAmount === null && (now?.amount !== old.amount || now.status !== old.status)) {
@@ -33,7 +30,7 @@ function keepRow(row: PaymentShare, old: Entry, now: Entry | undefined): Edit | 
  * readings moves them. They also keep a row that was no payment from turning into one.
  */
 export function keepPayments(before: Ledger, after: Ledger): Edit[] {
-  const open = (after.payments ?? []).filter(({ paid, paidOn, paidAmount }) => !paid || !paidOn || !paidAmount);
+  const open = (after.payments ?? []).filter(({ paid, paidOn, paidAmount }) => paid && !(paidOn && paidAmount));
   if (open.length === 0) return [];
   const first = before.entries.findIndex((entry, index) => entry !== after.entries[index]);
   if (first < 0) return [];

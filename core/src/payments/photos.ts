@@ -1,3 +1,4 @@
+import type { RowReader } from '../rows';
 import type { Attachment, PaymentShare } from '../schemas';
 import { compareText } from '../values';
 import type { Standing } from './balance';
@@ -41,6 +42,13 @@ export const photosOfReading = (photos: PhotosByHolder, { entry, rows }: Standin
 
 export const dialPhotosOf = (photos: PhotosByHolder, readingId: string): Attachment[] =>
   photos(readingId).filter(({ isDial }) => isDial);
+
+/** Whether any payment shows the photo. */
+export function isReceipt(rows: RowReader, { isDial, ownerId, paymentId }: Attachment): boolean {
+  const sharesWith = (id: string | null): (PaymentShare | undefined)[] =>
+    id ? [rows.live('payment', id), ...rows.liveWhere('payment', 'paymentId', id)] : [];
+  return !isDial && [ownerId, paymentId].flatMap(sharesWith).some((share) => share?.paid);
+}
 
 /** A receipt that is held so stays while any share of its payment does. */
 export const receiptHolder = ({ id, paymentId }: Pick<PaymentShare, 'id' | 'paymentId'>): ReceiptHolder => ({

@@ -14,7 +14,7 @@ import { NothingListed, NothingToPay } from './components/EmptyStates';
 import { PaidHeader, type PaidView } from './components/PaidHeader';
 import { PaidRow } from './components/PaidRow';
 import { usePaymentLists } from './hooks/usePaymentLists';
-import { gridItems, keyOfItem, listItems } from './paid-items';
+import { gridItems, keyOfItem, listItems, type PaidItem } from './paid-items';
 
 /** A row of its own, because FlashList never draws again once its data has been empty behind another screen. */
 const NOTHING = { kind: 'nothing' } as const;

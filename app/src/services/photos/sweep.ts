@@ -1,6 +1,6 @@
 import { isRestorable } from '@meters/core';
 import { photoFiles } from '@/lib/photos/photo-files';
-import { orphanedPhotoIds } from '@/stores/rows/upgrade';
+import { orphanedPhotos } from '@/stores/rows/upgrade';
 import { isSampleId } from '@/stores/sample';
 import { LOCAL_SCOPE, type OpenScope } from '@/stores/scope';
 import { awaitingRows } from './awaiting-rows';
@@ -12,7 +12,7 @@ function isNeeded({ scope, store }: OpenScope, id: string): boolean {
   const held = store.records.held('attachment', id);
   const deletedAt = held?.row?.deletedAt;
   // The next sync may bring a payment that shows it, and this may be the only copy.
-  if (scope !== LOCAL_SCOPE && orphanedPhotoIds.read(store)?.includes(id)) return true;
+  if (scope !== LOCAL_SCOPE && orphanedPhotos.read(store)?.[id]) return true;
   if (held) return !deletedAt || isRestorable(deletedAt, Date.now());
   return (
     useDraftPhotos.getState().photos.some((draft) => draft.id === id) ||

@@ -5,6 +5,7 @@ import {
   fieldGroup,
   fieldsToSave,
   stampAfter,
+  stampOf,
   TABLES,
   typedBodyUpkeep,
   type Edit,
@@ -39,7 +40,20 @@ export function queueEdit(
   const deleted = state && !edit.forGood && edit.deleted === Boolean(state.deletedAt) ? undefined : edit.deleted;
   if (changed.length === 0 && (deleted === undefined || !state)) return null;
 
-  const updatedAt = stampAfter(edit.automatic ? 0 : nowMs, state?.updatedAt);
+  const replaced = [
+    ...changed.flatMap((field) => fieldGroup(table, field)),
+    ...(deleted === undefined ? [] : ['deletedAt']),
+  ];
+  const updatedAt = edit.automatic
+    ? stampAfter(
+        0,
+        state &&
+          replaced
+            .map((field) => stampOf(state, field))
+            .sort()
+            .pop(),
+      )
+    : stampAfter(nowMs, state?.updatedAt);
   const values = fieldsToSave(edit, changed, !state, updatedAt);
   if (state) Object.assign(values, typedBodyUpkeep(edit, changed, current, deleted ?? state.deletedAt !== null));
   // A new row leaves its defaults unsaid. An edit carries each group whole.

@@ -2,7 +2,7 @@ import { FORMAT, TABLE_NAMES } from '@meters/core';
 import type { Disk, DiskWrite } from '@/lib/disk.types';
 import { logError } from '@/lib/error-log';
 import { parseRecord, recordKey, type HeldRecord } from './record';
-import { orphanedPhotoIds, orphansAmong, upgradeRecords } from './upgrade';
+import { orphanedPhotos, orphansAmong, upgradeRecords } from './upgrade';
 
 const FORMAT_KEY = 'format';
 const ASIDE_PREFIX = 'aside/';
@@ -63,9 +63,10 @@ export async function loadRecords(disk: Disk, nowMs: number): Promise<Loaded> {
   if (format > FORMAT) throw new NewerFormatError(`The stored data has format ${format}.`);
 
   if (format < FORMAT) {
-    const orphans = [...(orphanedPhotoIds.parse(loaded.meta) ?? []), ...orphansAmong(loaded.records)];
-    if (orphans.length > 0)
-      orphanedPhotoIds.write({ setMeta: (name, text) => put(META_PREFIX + name, text) }, [...new Set(orphans)]);
+    const orphans = { ...orphanedPhotos.parse(loaded.meta), ...Object.fromEntries(orphansAmong(loaded.records)) };
+    if (Object.keys(orphans).length > 0) {
+      orphanedPhotos.write({ setMeta: (name, text) => put(META_PREFIX + name, text) }, orphans);
+    }
     const upgraded = upgradeRecords(loaded.records);
     loaded.records = loaded.records.filter(({ table, id }) => !upgraded.has(recordKey(table, id)));
     upgraded.forEach((record, key) => put(key, JSON.stringify(record)));

@@ -11,13 +11,14 @@ import { z } from 'zod';
 import { defineMeta } from './meta';
 import { recordKey, stateOf, type HeldRecord, type StoredRecord } from './record';
 
-/** The photos that format 1 deleted along with a reading. `restoreOrphans` looks at them once. */
-export const orphanedPhotoIds = defineMeta('orphaned-photos', z.array(z.string()));
+/** The photos that format 1 deleted along with a reading: when, by their id. `restoreOrphans` looks at them once. */
+export const orphanedPhotos = defineMeta('orphaned-photos', z.record(z.string(), z.string()));
 
-export const orphansAmong = (records: readonly HeldRecord[]): string[] =>
-  records
-    .filter(({ table, record }) => table === 'attachment' && stateOf(table, record)?.fields.orphaned)
-    .map(({ id }) => id);
+export const orphansAmong = (records: readonly HeldRecord[]): [id: string, deletedAt: string][] =>
+  records.flatMap(({ table, id, record }) => {
+    const state = table === 'attachment' ? stateOf(table, record) : undefined;
+    return state?.fields.orphaned && state.deletedAt ? [[id, state.deletedAt]] : [];
+  });
 
 const withoutKey = ({ table: _, id: __, ...state }: StampedRow): RowState => state;
 
