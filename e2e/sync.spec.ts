@@ -120,14 +120,14 @@ test('a refused change shows with its reason, and can be edited', async ({ page,
   await register(page, email, flat());
   await syncNow(page);
   const refused = [{ index: 0, code: 'storage-full', message: "This account's storage on the server is full." }];
-  await page.route('**/sync/push', (route) => route.fulfill({ json: { refused } }), { times: 1 });
+  await page.route('**/sync/push', (route) => route.fulfill({ json: { refused, mark: '0' } }), { times: 1 });
   await addNote(page, 'Boiler');
   await tap(page, 'Settings');
   await see(page, 'The server refused 1 change');
   await checkLook(page, 'settings-account');
   await tap(page, 'Sync status');
   await see(page, 'Note · Boiler');
-  await see(page, refused[0].message);
+  await see(page, 'Your account’s storage on the server is full.');
   await checkLook(page, 'sync-refused');
   await tap(page, 'Edit');
   await fill(page, 'Title', 'Boiler check');

@@ -8,8 +8,8 @@ export const PASSWORD = 'correct horse';
 export const test = base.extend({
   // Playwright reads a fixture's needs from this pattern.
   email: ({}, use) => use(`ann-${randomUUID().slice(0, 8)}@example.com`),
-  other: async ({ browser, server }, use) => {
-    const context = await browser.newContext({ ...DEVICE, baseURL: server.url });
+  other: async ({ browser, baseURL }, use) => {
+    const context = await browser.newContext({ ...DEVICE, baseURL });
     const errors = [];
     context.on('weberror', (error) => errors.push(error.error().stack));
     await use(await context.newPage());

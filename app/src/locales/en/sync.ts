@@ -43,7 +43,7 @@ export const sync = {
   },
   stuck: 'Sync has been stuck since {{day}}',
   changeAddress: 'Change the server’s address',
-  otherVersion: 'Other version',
+  otherVersion: 'Other version, typed on two devices at once',
   clock: {
     title: 'Check this device’s date',
     text: 'It is {{device}} on this device and {{server}} on the server. Your changes wait here until the two agree.',

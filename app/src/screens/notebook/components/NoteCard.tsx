@@ -45,8 +45,9 @@ export const NoteCard = memo(function NoteCard({ note, today }: { note: Note; to
           <UnsyncedMark table="note" id={id} />
         </View>
         {excerpt !== '' && <Muted numberOfLines={2}>{excerpt}</Muted>}
-        {(done || dueAt !== null) && (
+        {(done || dueAt !== null || note.isOtherVersion) && (
           <View className="mt-1 flex-row flex-wrap gap-2">
+            {note.isOtherVersion && <Badge tone="warning" label={t('sync.otherVersion')} />}
             {done && <Badge tone="success" icon={Check} label={t('notebook.done')} />}
             {!done && dueAt !== null && <DueBadge dueAt={dueAt} reminderOn={reminderOn} today={today} />}
           </View>

@@ -24,8 +24,10 @@ export const describeTemplate = ({
   name,
   channel,
   recipient,
-}: Template): { icon: LucideIcon; title: string; description: string } => ({
+  isOtherVersion,
+}: Template): { icon: LucideIcon; title: string; description: string; warning: string | null } => ({
   icon: channel === 'sms' ? MessageSquare : Mail,
   title: name,
   description: t('templates.addressed', { channel: t(`templates.channels.${channel}`), recipient }),
+  warning: isOtherVersion ? t('sync.otherVersion') : null,
 });
