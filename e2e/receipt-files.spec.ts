@@ -125,3 +125,29 @@ test('a photo of the dial shows in the history and the proof, and is no receipt'
   const pictures = proof.match(/(?<=base64,)[^"]+/g).map((text) => images.cornersOf(Buffer.from(text, 'base64')));
   expect(await Promise.all(pictures)).toEqual([images.ON_WHITE, ['010', '111', '111', '111'], images.UPRIGHT]);
 });
+
+test('fine print outlasts shrinking, also where the browser ignores the smoothing quality', async ({ page }) => {
+  // As Firefox and Safari do.
+  await page.addInitScript(() =>
+    Object.defineProperty(OffscreenCanvasRenderingContext2D.prototype, 'imageSmoothingQuality', { set() {} }),
+  );
+  await startApp(page, paidHome(), { path: PAYMENT });
+  await addPhotos(page, 'Gallery', await file('lines.jpg', images.thinLines(100)));
+  await expect(page.getByRole('button', { name: 'Photo 1 of 1' })).toBeVisible(SLOW);
+  expect(await images.countLines((await storedPhotos(page))[0])).toBe(100);
+});
+
+test("the sample's receipts are drawn without a decoder", async ({ page }) => {
+  const seen = watchLoading(page);
+  await startApp(page);
+  await tap(page, 'Look at a sample home');
+  await tap(page, 'Payments', 'tab');
+  await page
+    .getByRole('button')
+    .filter({ has: page.locator('img') })
+    .first()
+    .click();
+  await expectLoaded(page.getByRole('img', { name: 'Photo', exact: true }));
+  await checkLook(page, 'sample-receipt');
+  expect([...seen.decoders]).toEqual([]);
+});

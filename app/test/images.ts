@@ -63,3 +63,18 @@ export async function measure(bytes) {
   const { format, width, height, exif, xmp, iptc, comments } = await sharp(Buffer.from(bytes)).metadata();
   return { format, width, height, hasMetadata: Boolean(exif ?? xmp ?? iptc ?? comments) };
 }
+
+/** Upright lines, one pixel thin, across a photo as wide as one of 48 megapixels. */
+export function thinLines(count) {
+  const row = Buffer.alloc(8000, 255);
+  for (let line = 1; line <= count; line++) row[line * 79] = 0;
+  return sharp(row, { raw: { width: 8000, height: 1, channels: 1 } })
+    .resize(8000, 600, { fit: 'fill' })
+    .jpeg({ quality: 95 })
+    .toBuffer();
+}
+
+export async function countLines(bytes) {
+  const row = await sharp(bytes).extract({ left: 0, top: 50, width: 1600, height: 1 }).greyscale().raw().toBuffer();
+  return row.filter((shade, at) => shade < 240 && row[at - 1] >= 240).length;
+}

@@ -15,7 +15,9 @@ async function load(uri) {
 export const PdfPageImage = {
   open: async (uri) => ({ uri, pageCount: (await load(uri)).getPageCount() }),
   async generate(uri, index, scale, { maxDimension }) {
-    const page = (await load(uri)).getPage(index).getSize();
+    const wanted = (await load(uri)).getPage(index);
+    if (wanted.getRotation().angle !== 0) throw new Error('iOS would draw a turned page outside the picture.');
+    const page = wanted.getSize();
     const fitted = Math.min(scale, maxDimension / Math.max(page.width, page.height));
     const [width, height] = [page.width, page.height].map((points) => Math.round(points * fitted));
     const blank = jest.requireActual('sharp')({ create: { width, height, channels: 3, background: 'white' } });

@@ -3,8 +3,9 @@ import fc from 'fast-check';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { idOf } from '../../test/world';
+import { DELETED_FOR_GOOD } from '../rows';
 import { FORMAT, SETTINGS_ID } from '../schemas';
-import { applyChange } from '../sync';
+import { applyChange, bodiesReplaced } from '../sync';
 import { openBackup, planRestore, writeBackup } from '.';
 
 const at = (day) => `2026-01-${String(day).padStart(2, '0')}T00:00:00.000Z`;
@@ -144,8 +145,15 @@ describe('a restore', () => {
     expect(onto(whole.rows, whole.rows)).toMatchObject({ newer: [], revivals: [] });
   });
 
+  it('takes an older text only if the later one was written without seeing it', () => {
+    const rewritten = (seen) =>
+      changed(note, 3, { fields: { body: 'In the hall', replacedBodies: bodiesReplaced({ body: seen }) } });
+    expect(onto([rewritten('Under the sink')], [note]).newer).toEqual([]);
+    expect(onto([rewritten('')], [note]).newer).toEqual([note]);
+  });
+
   it('offers what was deleted since, with the text that deleting for good blanked', () => {
-    const gone = changed(note, 7, { fields: { title: 'Later', body: '' }, deletedAt: at(7) });
+    const gone = changed(note, 7, { fields: { title: 'Later', body: '' }, deletedAt: DELETED_FOR_GOOD });
     expect(onto([gone], [note])).toMatchObject({ newer: [], deletedSince: { note: 1 } });
     expect(onto([gone], [note]).revivals).toEqual([
       { table: 'note', id: note.id, deleted: false, fields: { body: 'Under the sink' } },

@@ -1,6 +1,6 @@
-import type { Edit } from '../rows';
+import { DELETED_FOR_GOOD, type Edit } from '../rows';
 import { SETTINGS_ID, type StampedRow, type TableName } from '../schemas';
-import { changesBeyond, mergeStates, type RowState } from '../sync';
+import { changesBeyond, mergeStates, otherVersionOf, type RowState } from '../sync';
 
 export type StateOnDevice = (table: TableName, id: string) => RowState | undefined;
 
@@ -32,7 +32,8 @@ function countOf(rows: readonly StampedRow[]): RowCounts {
 
 /** Deleting for good blanks a row's texts, so those come from the backup. Any other later edit stays. */
 function revivalOf({ table, id, fields }: StampedRow, merged: RowState): Edit {
-  const blanked = Object.entries(fields).filter(([name]) => merged.fields[name] === '');
+  const isBlank = ([name]: [string, unknown]): boolean => (merged.fields[name] ?? '') === '';
+  const blanked = merged.deletedAt === DELETED_FOR_GOOD ? Object.entries(fields).filter(isBlank) : [];
   return { table, id, deleted: false, fields: Object.fromEntries(blanked) };
 }
 
@@ -53,7 +54,9 @@ export function planRestore(rows: readonly StampedRow[], stateOnDevice: StateOnD
   const revivals: Edit[] = [];
   for (const row of rows) {
     const own = stateOnDevice(row.table, row.id);
-    if (!own || changesBeyond(row.table, row, own).length > 0) newer.push(row);
+    const otherText = own?.deletedAt ? undefined : otherVersionOf(row.table, row.id, own, row);
+    const hasUnseenText = otherText && !stateOnDevice(row.table, otherText.id);
+    if (!own || hasUnseenText || changesBeyond(row.table, row, own).length > 0) newer.push(row);
     if (!own || Boolean(own.deletedAt) === Boolean(row.deletedAt)) continue;
     const merged = mergeStates(row.table, own, row);
     if (!merged.deletedAt) continue;

@@ -95,6 +95,16 @@ export const restoreDeleted = defineCommand(function* (context, { key }: { key: 
   );
 });
 
+/** Brings back rows that a backup holds and that were deleted since, however long ago. */
+export const bringBackFromBackup = defineCommand(function* (
+  context,
+  { revivals }: { revivals: readonly Edit[] },
+): Steps<ReadingQuestion | FeeBasisQuestion | EffectsQuestion, ReadingRefusal, Plan> {
+  const readings = revivals.flatMap(({ table, id }) => (table === 'reading' && context.rows.stored(table, id)) || []);
+  const others = revivals.filter(({ table }) => table !== 'reading');
+  return yield* reviewEdits(context, [...others, ...(yield* restoreReadings(context, readings))]);
+});
+
 /** Takes a deletion out of "Recently deleted" on every device, with those that could come back only through it. */
 export const deleteForGood = defineCommand(function* ({ rows }, { key }: { key: string }) {
   const going = allDeletions(rows).filter((one) => withAllNeeded(one).some((needed) => keyOfDeletion(needed) === key));

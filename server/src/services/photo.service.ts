@@ -3,6 +3,7 @@ import {
   applyChange,
   DELETED_FOR_GOOD,
   MAX_PHOTOS_PER_OWNER,
+  RESTORABLE_MS,
   stampAfter,
   type StampedRow,
   type UploadFields,
@@ -12,8 +13,6 @@ import type { AccountFiles, FileKind } from './account-files';
 import { ApiError } from './api-error';
 import { readImage, readPdf } from './images';
 import { rowKey, LockedAccount } from './locked-account';
-
-const KEEP_DELETED_MS = 30 * 24 * 3_600_000;
 
 const withStoragePath = (row: StampedRow, storagePath: string | null): StampedRow => ({
   ...row,
@@ -100,7 +99,7 @@ export class PhotoService {
       .where('file_bytes', 'is not', null)
       .where('deleted', '=', 1)
       .where((where) =>
-        where('stamp', '<', Date.now() - KEEP_DELETED_MS).or('json', 'like', `%"deletedAt":"${DELETED_FOR_GOOD}"%`),
+        where('stamp', '<', Date.now() - RESTORABLE_MS).or('json', 'like', `%"deletedAt":"${DELETED_FOR_GOOD}"%`),
       )
       .execute();
     for (const { user_id, json } of expired) {

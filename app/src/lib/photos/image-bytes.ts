@@ -32,8 +32,6 @@ function lastPlaceOf(bytes: Bytes, pattern: number[]): number {
 export const isPdf = (bytes: Bytes): boolean =>
   !isJpeg(bytes) && !isPng(bytes) && lastPlaceOf(bytes.subarray(0, PDF_LEAD), ascii('%PDF-')) >= 0;
 
-export const isEncryptedPdf = (pdf: Bytes): boolean => lastPlaceOf(pdf, ascii('/Encrypt')) >= 0;
-
 /** The segments that come before a JPEG's pixels, and where those begin. */
 function jpegHeader(bytes: Bytes): { segments: Bytes[]; scanStart: number } {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);

@@ -1,31 +1,54 @@
-import { PDFDocument } from '@cantoo/pdf-lib';
+import { degrees, PDFDocument, reduceRotation } from '@cantoo/pdf-lib';
 import { PdfPageImage } from '@dariyd/react-native-pdf-page-image';
+import type { Attachment } from '@meters/core';
 import { File, Paths } from 'expo-file-system';
-import { isEncryptedPdf } from './image-bytes';
+import { logError } from '../error-log';
+import { encodeJpeg } from './encode-jpeg';
+import { withoutMetadata, withRotation } from './image-bytes';
 import { failAs, PhotoError, type Bytes, type JpegTarget, type PdfPage } from './types';
 import { readWrittenImage, writeWhole } from './write-whole';
 
 /** The most that the module allows. It lowers the scale until the page fits `maxDimension`. */
 const LARGEST_SCALE = 10;
 
-/** iOS opens a locked PDF and draws blank pages. Many that are encrypted need no password, only forbid editing. */
-const needsPassword = async (pdf: Bytes): Promise<boolean> =>
-  isEncryptedPdf(pdf) &&
-  PDFDocument.load(pdf, { password: '', updateMetadata: false }).then(
-    () => false,
-    (error: Error) => /password/i.test(error.message),
-  );
+/**
+ * On iOS the module reports no error but draws a blank for a locked PDF, and for a page that is marked as turned, as
+ * scanners do. So pdf-lib tries the lock, and takes the mark off.
+ */
+async function makeDrawable(
+  pdf: Bytes,
+  pageNumber: number,
+): Promise<{ drawable: Bytes; rotation: Attachment['rotation'] }> {
+  try {
+    // Many PDFs are encrypted only to forbid editing, and open with an empty password.
+    const opened = await PDFDocument.load(pdf, { password: '', updateMetadata: false });
+    const page = opened.getPage(pageNumber - 1);
+    const rotation = reduceRotation((page.getRotation().angle % 360) + 360);
+    page.setRotation(degrees(0));
+    return { drawable: rotation === 0 ? pdf : ((await opened.save()) as Bytes), rotation };
+  } catch (error) {
+    if (/password/i.test((error as Error).message)) throw new PhotoError('locked', error);
+    // The system's reader forgives more than pdf-lib does, and has the last word.
+    logError('inspect a PDF', error);
+    return { drawable: pdf, rotation: 0 };
+  }
+}
 
 /** Draws one page, counted from 1, with PDFKit or Android's PdfRenderer. One call at a time. */
-export async function drawPdfPage(pdf: Bytes, pageNumber: number, { longEdge, quality }: JpegTarget): Promise<PdfPage> {
-  if (pageNumber === 1 && (await needsPassword(pdf))) throw new PhotoError('locked');
+export async function drawPdfPage(pdf: Bytes, pageNumber: number, target: JpegTarget): Promise<PdfPage> {
+  const { drawable, rotation } = await makeDrawable(pdf, pageNumber);
   const file = new File(Paths.cache, 'being-drawn.pdf');
-  writeWhole(file, pdf);
+  writeWhole(file, drawable);
   try {
     const { pageCount } = await PdfPageImage.open(file.uri).catch(failAs('broken'));
-    const options = { quality: quality * 100, maxDimension: longEdge };
+    const options = { quality: target.quality * 100, maxDimension: target.longEdge };
     const { uri, width, height } = await PdfPageImage.generate(file.uri, pageNumber - 1, LARGEST_SCALE, options);
-    return { bytes: await readWrittenImage(uri), width, height, pageCount };
+    const bytes = await readWrittenImage(uri);
+    const upright =
+      rotation === 0
+        ? { bytes, width, height }
+        : await encodeJpeg(withRotation(withoutMetadata(bytes), rotation), target);
+    return { ...upright, pageCount };
   } finally {
     await PdfPageImage.close(file.uri);
     file.delete();

@@ -6,9 +6,17 @@ import { failAs, PhotoError, type Bytes, type JpegTarget, type PdfPage } from '.
 /** pdf.js finds its worker and fonts by address, so the build copies it here instead of bundling it. */
 const FOLDER = `/pdfjs/${version}/`;
 
-let reader: { pdfjs: typeof PdfJs; worker: PdfJs.PDFWorker } | undefined;
+/** Every other photo, and a form's Save, waits for the page that is being drawn. */
+const MAX_DRAWING_MS = 30_000;
 
-async function loadReader(): Promise<NonNullable<typeof reader>> {
+interface Reader {
+  pdfjs: typeof PdfJs;
+  worker: PdfJs.PDFWorker;
+}
+
+let reader: Reader | undefined;
+
+async function loadReader(): Promise<Reader> {
   const [script, workerScript] = [`${FOLDER}pdf.min.mjs`, `${FOLDER}pdf.worker.min.mjs`];
   // A browser remembers a failed import until the page is reloaded, so the connection is tried first.
   await Promise.all([script, workerScript].map(async (address) => (await fetch(address)).blob()));
@@ -19,9 +27,12 @@ async function loadReader(): Promise<NonNullable<typeof reader>> {
   return { pdfjs, worker };
 }
 
-/** Draws one page, counted from 1. One call at a time. */
-export async function drawPdfPage(pdf: Bytes, pageNumber: number, { longEdge, quality }: JpegTarget): Promise<PdfPage> {
-  const { pdfjs, worker } = (reader ??= await loadReader().catch(failAs('no-decoder')));
+async function draw(
+  { pdfjs, worker }: Reader,
+  pdf: Bytes,
+  pageNumber: number,
+  { longEdge, quality }: JpegTarget,
+): Promise<PdfPage> {
   const opening = pdfjs.getDocument({
     // The worker takes the bytes away from whoever passes them.
     data: pdf.slice(),
@@ -46,4 +57,19 @@ export async function drawPdfPage(pdf: Bytes, pageNumber: number, { longEdge, qu
   } finally {
     await opening.destroy();
   }
+}
+
+/** Draws one page, counted from 1. One call at a time. */
+export async function drawPdfPage(pdf: Bytes, pageNumber: number, target: JpegTarget): Promise<PdfPage> {
+  const started = (reader ??= await loadReader().catch(failAs('no-decoder')));
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      reject(new PhotoError('too-complex'));
+      started.worker.destroy();
+      reader = undefined;
+    }, MAX_DRAWING_MS);
+    draw(started, pdf, pageNumber, target)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
 }

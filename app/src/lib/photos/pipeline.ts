@@ -1,4 +1,5 @@
 import { MAX_FILE_NAME_LENGTH, MAX_PDF_PAGES, WIRE_LIMITS, type Attachment } from '@meters/core';
+import pLimit from 'p-limit';
 import { logFailure } from '../error-log';
 import { asStorageError, StorageError } from '../storage-error';
 import { encodeJpeg } from './encode-jpeg';
@@ -85,14 +86,8 @@ async function prepareAndWrite(scope: string, id: string, source: SourceImage): 
   return facts;
 }
 
-let queue: Promise<unknown> = Promise.resolve();
-
 /** Photos take turns, since a decoded one can fill 200 MB. */
-function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  const done = queue.then(work);
-  queue = done.catch(logFailure('prepare a photo'));
-  return done;
-}
+const inTurn = pLimit(1);
 
 /**
  * The one way in for a photo or a PDF. Once it resolves, the files are in lasting storage and a row may be written;
@@ -106,7 +101,7 @@ export const drawFromOriginal = (wanted: PhotoFile): Promise<Bytes | null> =>
   inTurn(async () => {
     const original = await photoFiles.read({ ...wanted, size: 'full' });
     if (!original) return null;
+    if (!isPdf(original)) return (await encode(original, THUMB)).bytes;
     const page = pageNumberOf(wanted.size);
-    const picture = isPdf(original) ? (await drawPdfPage(original, page ?? 1, PAGE)).bytes : original;
-    return page ? picture : (await encode(picture, THUMB)).bytes;
+    return (await drawPdfPage(original, page ?? 1, page ? PAGE : THUMB)).bytes;
   });

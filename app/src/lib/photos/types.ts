@@ -79,6 +79,7 @@ export type PhotoFault =
   | 'too-large'
   | 'pdf-too-large'
   | 'too-many-pages'
+  | 'too-complex'
   | 'no-decoder';
 
 export class PhotoError extends Error {

@@ -44,6 +44,7 @@ export const backup = {
   merges: 'It is added to what this device has. Where the two differ, the later change stays.',
   nothingNew: 'This device already has every entry of this backup. Restoring adds only photos that are missing here.',
   bringBack: 'Bring back what was deleted since',
+  notBroughtBack: 'The backup was restored, but not what was deleted since: one of those readings no longer fits.',
   going: 'Deleted before this backup, so deleted here too',
   currencies:
     'The backup is in {{inBackup}} and this device in {{onDevice}}. Nothing is converted: all amounts will show in {{kept}}, which you can change in Settings.',

@@ -41,6 +41,7 @@ export const photos = {
     'too-large': '{{name}} is larger than {{megabytes}} MB.',
     'pdf-too-large': '{{name}} is larger than {{pdfMegabytes}} MB, the limit for a PDF.',
     'too-many-pages': '{{name}} has more than {{pages}} pages. Print the ones that you need to a new PDF.',
+    'too-complex': '{{name}} takes too long to draw. Add a screenshot of it instead.',
     'no-decoder': '{{name}} needs a part of the app that has not been downloaded yet. Go online and add it again.',
     full: '{{name}} could not be stored: the device’s storage is full. Free some space and add it again.',
     closed: '{{name}} could not be stored: the browser closed the app’s storage. Add it again.',

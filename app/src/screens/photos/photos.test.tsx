@@ -59,6 +59,10 @@ test('a PDF is refused only if opening it needs a password', async () => {
   await expect(store(bill(1, { userPassword: '', ownerPassword: 'bank' }))).resolves.toMatchObject({ pageCount: 1 });
 });
 
+test.each([90, -90])('a page that a scanner marked as turned by %d° is drawn on its side', async (turn) => {
+  await expect(store(bill(1, undefined, turn))).resolves.toMatchObject({ width: 2000, height: 1413 });
+});
+
 test.each([
   ['full', 1e6],
   ['refused', 5e9],

@@ -1,6 +1,6 @@
-import { TABLE_NAMES } from '@meters/core';
+import { TABLE_NAMES, type StampedRow, type Timestamp } from '@meters/core';
 import { stateOf } from '@/stores/rows/record';
-import type { RowStore } from '@/stores/rows/row-store';
+import type { RowStore, Transaction } from '@/stores/rows/row-store';
 import { keepOtherVersion, sharedUpTo, withAdopted, withNothingConfirmed } from '../sync/records';
 
 /** Whether the user would see anything of their own in this store. */
@@ -9,19 +9,23 @@ export function hasContent(store: RowStore): boolean {
   return [households, notes, reminders, templates].some((rows) => rows.length > 0);
 }
 
+/** Merges a row of another store or of a backup into this one, and queues what the server lacks of it. */
+export function adoptRow(transaction: Transaction, { table, id, ...state }: StampedRow, sharedUpTo?: Timestamp): void {
+  keepOtherVersion(transaction, table, id, state);
+  const adopted = withAdopted(table, { sharedUpTo, ...transaction.records.held(table, id)?.record }, state);
+  // Other devices may hold a row that a server once had, and must learn of its deletion.
+  transaction.put(table, id, state.deletedAt && !adopted.sharedUpTo ? { ...adopted, joinedDeleted: true } : adopted);
+}
+
 /** Queues every row of `from` in `to`, which has pulled its account. Safe to repeat, and to cut off. */
 export function copyRows(from: RowStore, to: RowStore): Promise<void> {
   return to.transact((transaction) => {
-    const { records, put } = transaction;
     // An account in use keeps its currency, or all its amounts would change their meaning.
     const keepsSettings = hasContent(to) || to.state.getState().currency !== undefined;
     for (const { table, id, record } of TABLE_NAMES.flatMap((name) => from.records.all(name))) {
       const state = stateOf(table, withNothingConfirmed(table, record));
       if (!state || (table === 'settings' && keepsSettings)) continue;
-      keepOtherVersion(transaction, table, id, state);
-      const adopted = withAdopted(table, { sharedUpTo: sharedUpTo(record), ...records.held(table, id)?.record }, state);
-      // Other devices may hold a row that a server once had, and must learn of its deletion.
-      put(table, id, state.deletedAt && !adopted.sharedUpTo ? { ...adopted, joinedDeleted: true } : adopted);
+      adoptRow(transaction, { ...state, table, id }, sharedUpTo(record));
     }
   });
 }

@@ -10,10 +10,10 @@ import { rememberBackup } from '@/stores/last-backup';
 import { stateOf } from '@/stores/rows/record';
 import type { RowStore } from '@/stores/rows/row-store';
 import type { OpenScope } from '@/stores/scope';
+import { adoptRow } from '../account/join';
 import { awaitingRows } from '../photos/awaiting-rows';
 import { ensurePhotoFile, retryMissingPhotos } from '../photos/missing-photos';
 import { requestSync } from '../sync/connection';
-import { withAdopted } from '../sync/records';
 
 export { openBackup };
 
@@ -67,7 +67,6 @@ export const previewRestore = ({ records }: Pick<RowStore, 'records'>, { rows }:
 export async function restoreBackup(
   { scope, store }: OpenScope,
   backup: OpenedBackup,
-  bringsBackDeleted: boolean,
   report: ReportProgress,
 ): Promise<void> {
   const added: string[] = [];
@@ -83,15 +82,13 @@ export async function restoreBackup(
         throw asStorageError(error);
       });
     }
-    await store.transact(({ records, put }) => {
-      for (const { table, id, ...state } of previewRestore({ records }, backup).newer) {
-        put(table, id, withAdopted(table, records.held(table, id)?.record ?? {}, state));
-      }
+    await store.transact((transaction) => {
+      for (const row of previewRestore(transaction, backup).newer) adoptRow(transaction, row);
     });
-    added.length = 0;
-    if (bringsBackDeleted) await store.edit(previewRestore(store, backup).revivals);
-  } finally {
+  } catch (error) {
     await photoFiles.remove(scope, ...added).catch(logFailure('remove restored photos'));
+    throw error;
+  } finally {
     awaitingRows.clear();
   }
   await rememberBackup(store, backup.madeAt).catch(logFailure('remember a backup'));

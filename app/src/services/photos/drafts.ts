@@ -1,5 +1,6 @@
 import { insert, type Attachment, type Edit } from '@meters/core';
 import { create } from 'zustand';
+import { logError } from '@/lib/error-log';
 import { newId } from '@/lib/ids';
 import { storePhoto, type FileFacts } from '@/lib/photos/pipeline';
 import { PhotoError, type PhotoFault, type SourceImage } from '@/lib/photos/types';
@@ -91,6 +92,7 @@ export async function addDraftPhotos(
       else changeDraftPhoto(id, { ...facts, state: 'stored' });
       return [];
     } catch (error) {
+      logError('store a photo', error);
       drop();
       return [{ name: source.name, fault: faultOf(error) }];
     }

@@ -1,9 +1,11 @@
+import { bringBackFromBackup } from '@meters/core';
 import type { OpenedBackup, RestorePlan } from '@meters/core/src/backup';
 import { BACKUP_LIMITS, BackupError } from '@meters/core/src/backup/backup-error';
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { useCommand } from '@/components/commands/useCommand';
 import { ask } from '@/components/feedback/ask';
 import { toast } from '@/components/feedback/toast';
 import { logError, logFailure } from '@/lib/error-log';
@@ -14,6 +16,7 @@ import type * as BackupService from '@/services/backup/backup';
 import { rememberBackup } from '@/stores/last-backup';
 import { currentScope } from '@/stores/scope';
 import { showSample } from '@/stores/shown-rows';
+import { readingWording } from '../../readings/reading-questions';
 
 const REDRAW_MS = 100;
 
@@ -56,6 +59,7 @@ const confirm = (question: 'incomplete' | 'saved', count = 0): Promise<true | un
   });
 
 export function useBackup(onRestored: () => void): Backup {
+  const runCommand = useCommand();
   const [work, setWork] = useState<Work | null>(null);
   const [failure, setFailure] = useState<Backup['failure']>(null);
   const [chosen, setChosen] = useState<ChosenBackup | null>(null);
@@ -109,12 +113,18 @@ export function useBackup(onRestored: () => void): Backup {
   }
 
   const restore = (bringsBackDeleted: boolean): Promise<void> =>
-    run('restore', async ({ restoreBackup }, report) => {
+    run('restore', async ({ previewRestore, restoreBackup }, report) => {
       if (!chosen) return;
-      await restoreBackup(currentScope(), chosen.backup, bringsBackDeleted, report);
-      setChosen(null);
+      await restoreBackup(currentScope(), chosen.backup, report);
       showSample(false);
       toast(t('backup.restored'));
+      if (bringsBackDeleted) {
+        await runCommand(bringBackFromBackup, previewRestore(currentScope().store, chosen.backup), {
+          questions: readingWording(),
+          onRefusal: () => toast(t('backup.notBroughtBack'), { isError: true }),
+        });
+      }
+      setChosen(null);
       onRestored();
     });
 
