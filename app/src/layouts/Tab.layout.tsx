@@ -18,17 +18,26 @@ interface TabLayoutProps {
   actions?: ReactNode;
   /** Off where the content is a list that scrolls itself. */
   scrolls?: boolean;
+  /** The content is as wide as `WIDE_COLUMN`. */
+  isWide?: boolean;
   children: ReactNode;
 }
 
 /** The frame of a tab: the large title, the way to Settings, and pull to sync. */
-export function TabLayout({ title, subtitle, actions, scrolls = true, children }: TabLayoutProps): ReactElement {
+export function TabLayout({
+  title,
+  subtitle,
+  actions,
+  scrolls = true,
+  isWide,
+  children,
+}: TabLayoutProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const refreshControl = useSyncRefreshControl();
   return (
     <View className="flex-1 bg-background">
-      <HeaderBar>
+      <HeaderBar isWide={isWide}>
         <View className="flex-1">
           {typeof title === 'string' ? (
             <Title numberOfLines={1} maxFontSizeMultiplier={1.1}>

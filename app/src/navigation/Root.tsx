@@ -15,6 +15,7 @@ import { readingRoutes } from '@/screens/readings/routes';
 import { reminderRoutes } from '@/screens/reminders/routes';
 import { sendRoutes } from '@/screens/send/routes';
 import { settingsRoutes } from '@/screens/settings/routes';
+import { statisticsRoutes } from '@/screens/statistics/routes';
 import { templateRoutes } from '@/screens/templates/routes';
 import { useOpenScope } from '@/stores/scope';
 import { usePalette } from '@/theme/usePalette';
@@ -33,6 +34,7 @@ const ROUTES = Object.entries({
   },
   ...meterRoutes,
   ...readingRoutes,
+  ...statisticsRoutes,
   ...paymentRoutes,
   ...photoRoutes,
   ...sendRoutes,

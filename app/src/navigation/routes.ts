@@ -4,7 +4,7 @@ import type { ComponentType } from 'react';
 
 export type TabParams = {
   Home: undefined;
-  Statistics: { meterId?: string } | undefined;
+  Statistics: { meterId?: string; thisMonth?: boolean } | undefined;
   Payments: undefined;
   Notebook: undefined;
 };

@@ -10,5 +10,6 @@ export * from './reading-questions';
 export * from './readings';
 export * from './record-payment';
 export * from './run-command';
+export * from './statistics';
 export * from './tariffs';
 export type { PaymentQuestion } from './payment-sum';

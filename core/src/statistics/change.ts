@@ -1,18 +1,30 @@
-import { sum, type Fixed } from '../values';
-import { enclose, overlap, shiftSpan, spanContains, type Period, type Span } from './period';
+import { abs, divideRounded, sum, type Fixed } from '../values';
+import { daysInSpans, enclose, joinSpans, overlaps, shiftSpan, spanDays, type Period, type Span } from './period';
 import { perDay, sliceOf, totalOf, type Slice } from './slice';
 import type { Source, Subject } from './subject';
-import type { Counting } from './track';
+import { tracksOf, type Counting } from './track';
 
-/** One meter over the days that it covers in both periods. */
+/** One period's share of the days that both cover. */
+export interface Side {
+  parts: { source: Source; slice: Slice }[];
+  days: number;
+}
+
+/** A meter, or several that follow each other, over the days that it covers in both periods. */
 export interface Pair {
-  source: Source;
-  span: Span;
-  now: Slice;
-  before: Slice;
+  sources: readonly Source[];
+  /** Those days, in the later period. */
+  spans: Span[];
+  now: Side;
+  before: Side;
+  /** It covers no other day in either period. */
+  isWhole: boolean;
 }
 
 export interface Comparison {
+  subject: Subject;
+  counting: Counting;
+  period: Period;
   /** The period that is compared with. */
   against: Period;
   /** The days of the later period that were compared. None when all of both periods is in the comparison. */
@@ -32,19 +44,48 @@ export interface Trend extends Comparison {
   perDay: Movement;
 }
 
-function pairOf(source: Source, period: Period, monthsBack: number, counting: Counting): Pair | null {
-  const { track } = source;
-  const cover = track.cover?.[counting];
-  const coveredNow = cover && overlap(period, cover);
-  const coveredBefore = cover && overlap(shiftSpan(period, -monthsBack), cover);
-  const span = coveredNow && coveredBefore && overlap(coveredNow, shiftSpan(coveredBefore, monthsBack));
-  if (!span) return null;
-  const now = sliceOf(track, span, counting);
-  const before = sliceOf(track, shiftSpan(span, -monthsBack), counting);
-  return now && before && { source, span, now, before };
+/** The days of use behind each meter's figure for a period. */
+const coverageOf = (
+  sources: readonly Source[],
+  period: Span,
+  counting: Counting,
+): { source: Source; spans: Span[] }[] =>
+  sources.flatMap((source) => {
+    const slice = sliceOf(source.track, period, counting);
+    const dated = tracksOf(source.ledger).dated.cover?.days;
+    return slice ? { source, spans: overlaps(slice.spans, dated ? [dated] : []) } : [];
+  });
+
+function sideOf(coverage: ReturnType<typeof coverageOf>, wanted: readonly Span[]): Side & { spans: Span[] } {
+  const parts = coverage.flatMap(({ source, spans }) =>
+    overlaps(spans, wanted).map((span) => ({ source, slice: sliceOf(source.track, span, 'days') as Slice })),
+  );
+  const spans = joinSpans(parts.flatMap(({ slice }) => slice.spans));
+  return { parts, spans, days: daysInSpans(spans) };
 }
 
-/** Each meter is compared over the days that it covers in both periods, so a new meter is not a rise. */
+function pairOf(sources: readonly Source[], period: Span, monthsBack: number, counting: Counting): Pair | null {
+  const against = shiftSpan(period, -monthsBack);
+  const earlier = coverageOf(sources, against, counting);
+  const shifted = joinSpans(earlier.flatMap(({ spans }) => spans)).map((span) => shiftSpan(span, monthsBack));
+  const now = sideOf(coverageOf(sources, period, counting), shifted);
+  const before = sideOf(
+    earlier,
+    now.spans.map((span) => shiftSpan(span, -monthsBack)),
+  );
+  if (now.days === 0 || before.days === 0) return null;
+  const allDays = (span: Span): number =>
+    daysInSpans(joinSpans(sources.flatMap(({ track }) => sliceOf(track, span, counting)?.spans ?? [])));
+  return {
+    sources,
+    spans: now.spans,
+    now,
+    before,
+    isWhole: now.days === allDays(period) && before.days === allDays(against),
+  };
+}
+
+/** Each meter is compared over the days of use that it covers in both periods, so a new meter is not a rise. */
 export function comparisonOf(
   subject: Subject,
   period: Period,
@@ -53,38 +94,42 @@ export function comparisonOf(
 ): Comparison | null {
   const against = { ...period, ...shiftSpan(period, -monthsBack) };
   const pairs: Pair[] = [];
-  let whole = true;
-  for (const source of subject.sources) {
-    const pair = pairOf(source, period, monthsBack, counting);
+  let isWhole = true;
+  for (const sources of subject.successions) {
+    const pair = pairOf(sources, period, monthsBack, counting);
     if (pair) pairs.push(pair);
-    whole &&= pair
-      ? spanContains(pair.span, period)
-      : [period, against].every((span) => !sliceOf(source.track, span, counting));
+    isWhole &&= pair?.isWhole ?? [period, against].every((span) => coverageOf(sources, span, counting).length === 0);
   }
   if (pairs.length === 0) return null;
-  return { against, limitedTo: whole ? null : enclose(pairs.map(({ span }) => span)), pairs };
+  const limitedTo = isWhole ? null : enclose(pairs.flatMap(({ spans }) => spans));
+  return { subject, counting, period, against, limitedTo, pairs };
 }
+
+/** The fewest whole years, in months, that take a period back to days that are not its own. */
+export const monthsToEarlierSeason = (period: Span): number => 12 * Math.ceil((spanDays(period) - 1) / 365.25 || 1);
 
 /** Against the same span a year before, or against the month before while there is no such year. */
 export const usualComparison = (subject: Subject, period: Period, counting: Counting): Comparison | null =>
-  comparisonOf(subject, period, 12, counting) ??
+  comparisonOf(subject, period, monthsToEarlierSeason(period), counting) ??
   (period.kind === 'month' ? comparisonOf(subject, period, 1, counting) : null);
+
+/** An earlier figure for as many days as the later one has, so that a leap day or a longer month is no rise. */
+export const forLaterDays = ({ now, before }: Pair, value: Fixed): Fixed =>
+  divideRounded(value * BigInt(now.days), BigInt(before.days));
 
 export const movement = (now: Fixed, before: Fixed): Movement => ({
   now,
   before,
-  ratio: now === before ? 0 : before === 0n ? null : Number(now - before) / Number(before),
+  ratio: now === before ? 0 : before === 0n ? null : Number(now - before) / Number(abs(before)),
 });
 
+const totalOn = ({ parts }: Side): Fixed =>
+  sum(parts.flatMap(({ source, slice }) => source.columns.map(({ column }) => totalOf(slice, column))));
+
 export function trendOf(comparison: Comparison): Trend {
-  const side = (name: 'now' | 'before'): { total: Fixed; perDay: Fixed } => {
-    const meters = comparison.pairs.map((pair) => {
-      const total = sum(pair.source.columns.map(({ column }) => totalOf(pair[name], column)));
-      return { total, perDay: perDay(total, pair[name].days) };
-    });
-    return { total: sum(meters.map(({ total }) => total)), perDay: sum(meters.map((meter) => meter.perDay)) };
-  };
-  const now = side('now');
-  const before = side('before');
-  return { ...comparison, total: movement(now.total, before.total), perDay: movement(now.perDay, before.perDay) };
+  const { pairs } = comparison;
+  const now = sum(pairs.map((pair) => totalOn(pair.now)));
+  const before = sum(pairs.map((pair) => forLaterDays(pair, totalOn(pair.before))));
+  const days = Math.max(...pairs.map((pair) => pair.now.days));
+  return { ...comparison, total: movement(now, before), perDay: movement(perDay(now, days), perDay(before, days)) };
 }

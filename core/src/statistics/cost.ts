@@ -1,32 +1,28 @@
 import type { Ledger } from '../ledger';
 import { balanceOf } from '../payments';
-import type { Meter } from '../schemas';
-import { CENT, divide, divideRounded, roundToPlaces, sum, type Fixed } from '../values';
-import type { Comparison, Pair } from './change';
+import type { BillLine } from '../pricing';
+import { CENT, divide, roundToPlaces, sum, type Fixed } from '../values';
+import { billedUseIn, lineTotals, type LineTotal } from './line-totals';
 import type { Span } from './period';
-import { COST, FEES, sliceOf, totalOf, ZONE_COST, ZONE_USE, zoneTotals, type Column, type Slice } from './slice';
+import { COST, sliceOf, totalOf, ZONE_USE, zoneTotals, type Column, type Slice } from './slice';
+import type { Subject } from './subject';
 import { tracksOf, type Counting } from './track';
 
 export interface MeterCost {
   ledger: Ledger;
+  /** `use`, `fees` and `tax` add up to it. */
   total: Fixed;
   use: Fixed;
+  /** Standing charges, and what lifts a bill to its minimum. */
   fees: Fixed;
+  /** Taxes less discounts. */
+  tax: Fixed;
+  lines: LineTotal[];
   /** How much of `total` is still to pay. */
   due: Fixed;
-  /** The average price of a unit, fees aside. None without consumption. */
+  /** The average price of a unit: of use alone, and with every line. None without consumption. */
   unitPrice: Fixed | null;
-}
-
-// A cost and its parts are each spread over days to the cent, which can put a part a cent above the whole.
-function partOf(slice: Slice, column: Column, total: Fixed): Fixed {
-  const part = totalOf(slice, column);
-  return part < total ? part : total;
-}
-
-function costOf(slice: Slice): { total: Fixed; fees: Fixed } {
-  const total = totalOf(slice, COST);
-  return { total, fees: partOf(slice, FEES, total) };
+  allInPrice: Fixed | null;
 }
 
 const dueColumns = new WeakMap<Ledger, Column>();
@@ -40,56 +36,57 @@ function dueColumn(ledger: Ledger): Column {
   return column;
 }
 
+function pricePerUnit({ meter }: Ledger, slice: Slice, cost: Fixed): Fixed | null {
+  const quantity = sum(zoneTotals(slice, ZONE_USE, meter.zoneCount));
+  return quantity > 0n ? divide(cost, quantity) : null;
+}
+
+function costOf(ledger: Ledger, slice: Slice): MeterCost {
+  const total = totalOf(slice, COST);
+  const lines = lineTotals([slice]);
+  const amountOf = (...kinds: BillLine['kind'][]): Fixed =>
+    sum(lines.filter(({ line }) => kinds.includes(line.kind)).map(({ amount }) => amount));
+  const tax = roundToPlaces(amountOf('percent'), 2);
+  const [exactUse, exactFees] = [amountOf('unit'), amountOf('fixed', 'minimum')];
+  // The larger of the two takes the cents of rounding.
+  const use = exactUse > exactFees ? total - tax - roundToPlaces(exactFees, 2) : roundToPlaces(exactUse, 2);
+  const due = totalOf(slice, dueColumn(ledger));
+  return {
+    ledger,
+    total,
+    use,
+    fees: total - tax - use,
+    tax,
+    lines,
+    // A cost and its due are each spread over days to the cent, which can put the due a cent above.
+    due: due > total && total >= 0n ? total : due,
+    unitPrice: pricePerUnit(ledger, slice, exactUse),
+    allInPrice: pricePerUnit(ledger, slice, total),
+  };
+}
+
 /** The meters that have a cost in the span, dearest first. */
-export function costByMeter(ledgers: readonly Ledger[], span: Span, counting: Counting): MeterCost[] {
-  return ledgers
-    .flatMap((ledger): MeterCost[] => {
+export const costByMeter = (ledgers: readonly Ledger[], span: Span, counting: Counting): MeterCost[] =>
+  ledgers
+    .flatMap((ledger) => {
       const slice = sliceOf(tracksOf(ledger).priced, span, counting);
-      if (!slice) return [];
-      const { total, fees } = costOf(slice);
-      const quantity = sum(zoneTotals(slice, ZONE_USE, ledger.meter.zoneCount));
-      const exactCost = sum(zoneTotals(slice, ZONE_COST, ledger.meter.zoneCount));
-      const due = partOf(slice, dueColumn(ledger), total);
-      const unitPrice = quantity > 0n ? divide(exactCost, quantity) : null;
-      return [{ ledger, total, use: total - fees, fees, due, unitPrice }];
+      return slice ? costOf(ledger, slice) : [];
     })
     .sort((a, b) => Number(b.total - a.total));
+
+/** What a unit cost in a span, with standing charges and tax. */
+export function allInPrice(ledger: Ledger, span: Span, counting: Counting): Fixed | null {
+  const slice = sliceOf(tracksOf(ledger).priced, span, counting);
+  return slice && pricePerUnit(ledger, slice, totalOf(slice, COST));
 }
 
-/** `use`, `price` and `fees` add up to `difference` exactly. */
-export interface CostCauses {
-  difference: Fixed;
-  use: Fixed;
-  price: Fixed;
-  fees: Fixed;
-}
-
-export interface CostExplanation extends CostCauses {
-  meters: (CostCauses & { meter: Meter })[];
-}
-
-function causesOf({ source, now, before }: Pair): CostCauses & { meter: Meter } {
-  const { meter } = source.ledger;
-  const useNow = zoneTotals(now, ZONE_USE, meter.zoneCount);
-  const costNow = zoneTotals(now, ZONE_COST, meter.zoneCount);
-  const costBefore = zoneTotals(before, ZONE_COST, meter.zoneCount);
-  const byZone = zoneTotals(before, ZONE_USE, meter.zoneCount).map((useBefore, zone) =>
-    // A zone that was idle has no old average price: all that it costs now comes from using it.
-    useBefore === 0n
-      ? (costNow[zone] as Fixed)
-      : divideRounded(((useNow[zone] as Fixed) - useBefore) * (costBefore[zone] as Fixed), useBefore),
-  );
-  const later = costOf(now);
-  const earlier = costOf(before);
-  const difference = later.total - earlier.total;
-  const use = roundToPlaces(sum(byZone), 2);
-  const fees = later.fees - earlier.fees;
-  return { meter, difference, use, fees, price: difference - use - fees };
-}
-
-/** Splits the change in a comparison of costs into its three causes. */
-export function explainCost({ pairs }: Comparison): CostExplanation {
-  const meters = pairs.map(causesOf);
-  const all = (cause: keyof CostCauses): Fixed => sum(meters.map((meter) => meter[cause]));
-  return { meters, difference: all('difference'), use: all('use'), price: all('price'), fees: all('fees') };
+/** A consumption in the unit that it is billed in, such as gas in kWh. None unless all of it is converted alike. */
+export function billedConsumption(
+  { sources }: Subject,
+  span: Span,
+  counting: Counting,
+): { quantity: Fixed; unit: string } | null {
+  const tracks = sources.map(({ ledger }) => tracksOf(ledger));
+  if (tracks.some(({ unpriced }) => sliceOf(unpriced, span, counting))) return null;
+  return billedUseIn(tracks.flatMap(({ priced }) => sliceOf(priced, span, counting) ?? []));
 }

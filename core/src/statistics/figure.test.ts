@@ -4,14 +4,19 @@ import {
   consumptionSubject,
   consumptionSubjects,
   costSubject,
+  dataExtent,
   figureOf,
+  forecastOf,
   monthPeriod,
   partsOfPeriod,
   readingsBehind,
   readingsLeftOut,
   recentMonthlyUse,
   toFixed,
+  unusualUseIn,
+  usualComparison,
   yearPeriod,
+  yearsOf,
 } from '..';
 import { monthlyLedger, repeat } from '../../test/monthly-ledger';
 import { ledgerOf } from '../../test/run-case';
@@ -103,4 +108,19 @@ test("an edit to one meter keeps the other meters' running totals", () => {
   const [before, after] = [tracksWith(monthlyLedger('2024-01', [3])), tracksWith(monthlyLedger('2024-01', [4]))];
   expect(after[0]).toBe(before[0]);
   expect(after[1]).not.toBe(before[1]);
+});
+
+test('a reading in the year 0225 or 9999 counts in sums, lists no years, and leads to no conclusion', () => {
+  const sound = { '2025-01-01': '100', '2025-02-01': '131', '2025-03-01': '159' };
+  const ledger = ledgerOf({ readings: read({ '0225-12-01': '0', ...sound, '9999-12-31': '200' }) });
+  const [subject, year] = [consumptionSubject([ledger]), yearPeriod(2025)];
+  expect(yearsOf(dataExtent([ledger]))).toEqual([2025]);
+  expect(allYears(subject, 'days').years).toHaveLength(1);
+  expect(figureOf(subject, year, 'reading').total).toBe(toFixed('159'));
+  expect(usualComparison(subject, year, 'days')).toBeNull();
+  expect(unusualUseIn([ledger], year)).toEqual([]);
+  const { actual, expected } = forecastOf(subject, year, '2025-03-01');
+  expect(expected - actual).toBe(toFixed('306'));
+
+  expect(yearsOf(dataExtent([ledgerOf({ readings: read({ '0225-02-01': '0', '2025-03-01': '5' }) })]))).toEqual([2025]);
 });

@@ -1,15 +1,15 @@
 import type { Ledger } from '../ledger';
 import { addDays, addMonths, monthOf, monthsBetween, sum, yearOf, type Day, type Fixed, type Month } from '../values';
-import { enclose, monthPeriod, type Span } from './period';
+import { daysInSpans, enclose, joinSpans, monthPeriod, spanContains, spanDays, type Span } from './period';
 import { perDay, sliceOf, totalOf } from './slice';
 import { consumptionSubject, type Source, type Subject } from './subject';
-import { tracksOf, type Counting } from './track';
+import { BELIEVABLE_DAYS, tracksOf, type Counting } from './track';
 
 export interface Figure {
   total: Fixed;
   /** One for each series of the subject. */
   parts: Fixed[];
-  /** Each meter's total over the days behind it, added up. */
+  /** The total over the days that any of its meters covers. */
   perDay: Fixed;
   partial: boolean;
   estimated: boolean;
@@ -21,31 +21,43 @@ export interface Bucket {
   figure: Figure | null;
 }
 
-const awaitsReading = ({ ledger, track }: Source, span: Span, counting: Counting): boolean =>
-  !ledger.meter.archived && track.cover !== null && track.cover[counting].to <= span.from;
+/** Whether meters that count as one, with `days` of use in the span, leave some of it open. */
+function leavesOpen(sources: readonly Source[], days: number, span: Span, counting: Counting): boolean {
+  const latest = sources.at(-1) as Source;
+  const from = sources[0]?.track.cover?.[counting].from;
+  const to = latest.track.cover?.[counting].to;
+  if (!from || !to) return false;
+  if (days === 0) return !latest.ledger.meter.archived && to <= span.from;
+  return counting === 'days' ? days < spanDays(span) : !spanContains({ from, to }, span);
+}
 
-export function figureOf({ series, sources }: Subject, span: Span, counting: Counting): Figure | null {
+export function figureOf({ series, successions }: Subject, span: Span, counting: Counting): Figure | null {
   const figure: Figure = { total: 0n, parts: series.map(() => 0n), perDay: 0n, partial: false, estimated: false };
-  let hasData = false;
-  for (const source of sources) {
-    const slice = sliceOf(source.track, span, counting);
-    if (!slice) {
-      figure.partial ||= awaitsReading(source, span, counting);
-      continue;
+  const covered: Span[] = [];
+  let longest = 0;
+  for (const sources of successions) {
+    let days = 0;
+    for (const { track, columns } of sources) {
+      const slice = sliceOf(track, span, counting);
+      if (!slice) continue;
+      for (const { column, series: index } of columns) {
+        const part = totalOf(slice, column);
+        figure.parts[index] = (figure.parts[index] as Fixed) + part;
+        figure.total += part;
+      }
+      figure.estimated ||= slice.estimated;
+      covered.push(...slice.spans);
+      days += slice.days;
     }
-    let total = 0n;
-    for (const { column, series: index } of source.columns) {
-      const part = totalOf(slice, column);
-      figure.parts[index] = (figure.parts[index] as Fixed) + part;
-      total += part;
-    }
-    hasData = true;
-    figure.total += total;
-    figure.perDay += perDay(total, slice.days);
-    figure.partial ||= slice.partial;
-    figure.estimated ||= slice.estimated;
+    figure.partial ||= leavesOpen(sources, days, span, counting);
+    longest = Math.max(longest, days);
   }
-  return hasData ? figure : null;
+  if (longest === 0) return null;
+  // Two meters that are read on the 1st and the 25th still make one month's bills, not seven weeks'.
+  const days =
+    covered.length === 1 ? longest : Math.min(daysInSpans(joinSpans(covered)), Math.max(longest, spanDays(span)));
+  figure.perDay = perDay(figure.total, days);
+  return figure;
 }
 
 export const bucketsOf = (subject: Subject, spans: readonly Span[], counting: Counting): Bucket[] =>
@@ -74,8 +86,18 @@ export interface DataExtent {
 export const yearsOf = ({ first, lastRead }: DataExtent): number[] =>
   Array.from({ length: yearOf(lastRead) - yearOf(first) + 1 }, (_, index) => yearOf(lastRead) - index);
 
+/** An interval with a mistyped year at one end stands for the one day at its other end. */
+function believableCover(ledger: Ledger): Span[] {
+  const { measured, dated } = tracksOf(ledger);
+  if (dated === measured) return measured.cover ? [measured.cover.days] : [];
+  const oneDay = measured.intervals
+    .flatMap(({ previous, reading }) => [previous.takenOn, reading.takenOn])
+    .find((day) => day >= BELIEVABLE_DAYS.from && day < BELIEVABLE_DAYS.to);
+  return oneDay ? [dated.cover?.days ?? { from: addDays(oneDay, -1), to: oneDay }] : [];
+}
+
 export function dataExtent(ledgers: readonly Ledger[]): DataExtent | null {
-  const span = enclose(ledgers.flatMap((ledger) => tracksOf(ledger).measured.cover?.days ?? []));
+  const span = enclose(ledgers.flatMap(believableCover));
   return span && { first: span.from, lastUsed: addDays(span.to, -1), lastRead: span.to };
 }
 

@@ -1,19 +1,24 @@
-import { price, type Ledger } from '../ledger';
-import { feeOn, tariffOn } from '../pricing';
-import type { Meter, Utility } from '../schemas';
-import { daysBetween, daysInMonth, divideRounded, monthOf, sum, yearOf, type Day, type Fixed } from '../values';
+import type { Ledger } from '../ledger';
+import { tariffOn } from '../pricing';
+import type { Meter } from '../schemas';
+import { daysBetween, sum, type Day, type Fixed } from '../values';
+import { lastReadingBefore, monthsAhead, priceMonths, rhythmOf, type Rhythm } from './coming-readings';
 import { figureOf } from './figure';
-import { monthsOfYear, overlap, spanDays, type Period, type PeriodKind, type Span } from './period';
+import { overlap, spanDays, type Span } from './period';
 import { projectionOf, type ForecastBasis } from './projection';
-import { ratesOf } from './slice';
-import type { Subject } from './subject';
-import { tracksOf } from './track';
+import { costSubject, type Source, type Subject } from './subject';
+import type { Counting } from './track';
+import type { Hemisphere } from './typical-year';
+import { fromFloat } from './use-history';
 
 export interface Forecast {
-  /** What readings already show, by days used. */
+  /** What readings already show. */
   actual: Fixed;
   /** The whole period: `actual` and the rest. */
   expected: Fixed;
+  /** The period ends between these about four times in five. */
+  low: Fixed;
+  high: Fixed;
   bases: { meter: Meter; basis: ForecastBasis }[];
   /** Meters that the forecast leaves out, for too few or too old readings, or for want of a tariff. */
   leftOut: Meter[];
@@ -23,68 +28,75 @@ export interface Forecast {
   usesNewTariff: boolean;
 }
 
-/** Fewer days of readings than this say too little about the period. */
-const NEEDED_DAYS: Record<PeriodKind, number> = { month: 14, year: 84 };
-/** Their use differs tenfold between summer and winter, so only the seasons can forecast their year. */
-const HEATING: readonly Utility[] = ['gas', 'heating'];
+export interface ForecastOptions {
+  counting?: Counting;
+  hemisphere?: Hemisphere;
+}
+
+/** A forecast of up to this many days can go by recent use, and needs fewer days of readings. */
+const NEAR_DAYS = 62;
+const NEEDED_DAYS = { near: 14, far: 56 };
 const STALE_AFTER_DAYS = 365;
-const RHYTHM_INTERVALS = 6;
 
-/** The rest of a period in pieces that each have one month and one tariff. */
-function piecesOf({ tariffs }: Ledger, rest: Span): Span[] {
-  const starts = [
-    ...monthsOfYear(yearOf(rest.from)).map(({ from }) => from),
-    ...tariffs.map(({ validFrom }) => validFrom),
-  ].filter((day) => day > rest.from && day < rest.to);
-  const edges = [rest.from, ...[...new Set(starts)].sort(), rest.to];
-  return edges.slice(1).map((to, index) => ({ from: edges[index] as Day, to }));
+interface Task {
+  today: Day;
+  hemisphere: Hemisphere;
+  isNear: boolean;
+  /** The days after a meter's last reading that count. */
+  restOf: (rhythm: Rhythm) => Span;
+  /** Whether the meter is read at the end of those days. */
+  endsWithReading: boolean;
+  actualOf: (source: Source) => Fixed;
 }
 
-/** A fee on every reading recurs as often as the meter has lately been read. */
-function feesIn(ledger: Ledger, piece: Span): Fixed {
-  const feeDays = feeOn(ledger.meter, piece.from) * BigInt(spanDays(piece));
-  const latest = tracksOf(ledger).measured.intervals.slice(-RHYTHM_INTERVALS);
-  const [first, last] = [latest[0], latest[latest.length - 1]];
-  if (ledger.meter.feeBasis === 'reading' && first && last) {
-    const days = daysBetween(first.previous.takenOn, last.reading.takenOn);
-    return divideRounded(feeDays * BigInt(latest.length), BigInt(days));
+/** The meter, after the archived ones that it replaced and whose seasons it inherits. */
+function lineageOf(source: Source, { successions }: Subject): Ledger[] {
+  const succession = successions.find((sources) => sources.includes(source)) ?? [source];
+  const ledgers = [source.ledger];
+  for (const { ledger } of succession.slice(0, succession.indexOf(source)).reverse()) {
+    if (!ledger.meter.archived || ledger.meter.zoneCount !== source.ledger.meter.zoneCount) break;
+    ledgers.unshift(ledger);
   }
-  return divideRounded(feeDays, BigInt(daysInMonth(monthOf(piece.from))));
+  return ledgers;
 }
 
-interface Rest {
-  value: Fixed;
-  basis: ForecastBasis;
-  usesNewTariff: boolean;
+/** Adds a meter's days to come. False where it cannot be forecast. */
+function addRest(forecast: Forecast, source: Source, subject: Subject, task: Task): boolean {
+  const { ledger } = source;
+  const rhythm = rhythmOf(ledger);
+  if (!rhythm || daysBetween(rhythm.last.reading.takenOn, task.today) > STALE_AFTER_DAYS) return false;
+  const projection = projectionOf(lineageOf(source, subject), task.hemisphere, task.isNear);
+  if (!projection || projection.days < NEEDED_DAYS[task.isNear ? 'near' : 'far']) return false;
+  const rest = task.restOf(rhythm);
+  const isCost = subject.quantity === null;
+  if (isCost && !tariffOn(ledger, rest.to)) return false;
+
+  // A bill depends on all of its use, so cost is worked out for whole months and then cut to the days that count.
+  const months = monthsAhead(rhythm, rest.to, task.endsWithReading)
+    .flatMap((month) => (isCost ? month : (overlap(month, rest) ?? [])))
+    .map((month) => ({ month, zones: projection.useIn(month) }));
+  const [atLeast = 0n, expected = 0n, atMost = 0n] = [projection.range.low, 1, projection.range.high].map((times) => {
+    const used = months.map(({ month, zones }) => ({ month, use: zones.map((use) => fromFloat(use * times)) }));
+    return isCost ? priceMonths(ledger, rhythm, used, rest) : sum(used.flatMap(({ use }) => use));
+  });
+
+  forecast.expected += expected;
+  // For a home that feeds in, more means lower.
+  forecast.low += atLeast < atMost ? atLeast : atMost;
+  forecast.high += atLeast < atMost ? atMost : atLeast;
+  forecast.bases.push({ meter: ledger.meter, basis: projection.basis });
+  forecast.usesNewTariff ||=
+    isCost && ledger.tariffs.some(({ validFrom }) => validFrom > rhythm.last.reading.takenOn && validFrom <= rest.to);
+  return true;
 }
 
-function restOf(ledger: Ledger, period: Period, today: Day, asCost: boolean): Rest | null {
-  const cover = tracksOf(ledger).measured.cover?.days;
-  if (!cover || spanDays(cover) < NEEDED_DAYS[period.kind] || daysBetween(cover.to, today) > STALE_AFTER_DAYS)
-    return null;
-  const { basis, useIn } = projectionOf(ledger, cover, period.kind);
-  if (period.kind === 'year' && basis.kind === 'recent' && HEATING.includes(ledger.meter.utility)) return null;
-  const rest = overlap(period, { from: cover.to, to: period.to });
-  let value = 0n;
-  let priced = false;
-  let usesNewTariff = false;
-  for (const piece of rest ? piecesOf(ledger, rest) : []) {
-    const tariff = tariffOn(ledger, piece.from);
-    if (!asCost) value += sum(useIn(piece));
-    else if (tariff) {
-      value += price(useIn(piece), ratesOf(tariff), feesIn(ledger, piece));
-      priced = true;
-      usesNewTariff ||= tariff.validFrom > cover.to;
-    }
-  }
-  return asCost && rest && !priced ? null : { value, basis, usesNewTariff };
-}
-
-/** Where a period will end, by days used. None while no meter has enough readings. */
-export function forecastOf(subject: Subject, period: Period, today: Day): Forecast | null {
+function foresee(subject: Subject, task: Task): Forecast | null {
+  const actual = sum(subject.sources.map(task.actualOf));
   const forecast: Forecast = {
-    actual: 0n,
-    expected: 0n,
+    actual,
+    expected: actual,
+    low: actual,
+    high: actual,
     bases: [],
     leftOut: [],
     startsLate: false,
@@ -92,17 +104,46 @@ export function forecastOf(subject: Subject, period: Period, today: Day): Foreca
   };
   for (const source of subject.sources) {
     const { meter } = source.ledger;
-    const rest = meter.archived ? null : restOf(source.ledger, period, today, subject.quantity === null);
-    if (!rest && !meter.archived) {
-      forecast.leftOut.push(meter);
-      continue;
-    }
-    const actual = figureOf({ ...subject, sources: [source] }, period, 'days')?.total ?? 0n;
-    forecast.actual += actual;
-    forecast.expected += actual + (rest?.value ?? 0n);
-    if (rest) forecast.bases.push({ meter, basis: rest.basis });
-    forecast.startsLate ||= rest !== null && (source.track.cover?.days.from ?? period.to) > period.from;
-    forecast.usesNewTariff ||= rest?.usesNewTariff ?? false;
+    if (!meter.archived && !addRest(forecast, source, subject, task)) forecast.leftOut.push(meter);
   }
   return forecast.bases.length > 0 ? forecast : null;
 }
+
+/** Where a period's total will end. None while no meter has enough readings. */
+export function forecastOf(
+  subject: Subject,
+  period: Span,
+  today: Day,
+  { counting = 'days', hemisphere = 'north' }: ForecastOptions = {},
+): Forecast | null {
+  const readInPeriod = (rhythm: Rhythm): Span => ({
+    from: period.from > today ? lastReadingBefore(rhythm, period.from) : rhythm.last.reading.takenOn,
+    to: lastReadingBefore(rhythm, period.to),
+  });
+  const forecast = foresee(subject, {
+    today,
+    hemisphere,
+    isNear: spanDays(period) <= NEAR_DAYS,
+    restOf: counting === 'days' ? () => period : readInPeriod,
+    endsWithReading: counting === 'reading',
+    actualOf: (source) => figureOf({ ...subject, successions: [[source]] }, period, counting)?.total ?? 0n,
+  });
+  const startsLate = subject.successions.some(([first]) => (first?.track.cover?.[counting].from ?? '') > period.from);
+  return forecast && { ...forecast, startsLate };
+}
+
+/** What these meters' amounts will grow by, from each one's last reading up to a reading on `until`. */
+export const costToCome = (
+  ledgers: readonly Ledger[],
+  until: Day,
+  today: Day,
+  hemisphere: Hemisphere = 'north',
+): Forecast | null =>
+  foresee(costSubject(ledgers), {
+    today,
+    hemisphere,
+    isNear: daysBetween(today, until) <= NEAR_DAYS,
+    restOf: ({ last }) => ({ from: last.reading.takenOn, to: until }),
+    endsWithReading: true,
+    actualOf: () => 0n,
+  });

@@ -1,8 +1,11 @@
 export * from './all-years';
+export * from './causes';
 export * from './change';
 export * from './cost';
 export * from './figure';
 export * from './forecast';
+export type { LineTotal } from './line-totals';
+export * from './offer';
 export * from './period';
 export type { ForecastBasis } from './projection';
 export * from './subject';

@@ -1,11 +1,13 @@
 import {
   addDays,
   addMonths,
+  compareText,
   daysBetween,
   daysInMonth,
   firstDayOf,
   makeDay,
   monthOf,
+  monthsBetween,
   yearOf,
   type Day,
   type Month,
@@ -20,10 +22,9 @@ export interface Span {
 export type PeriodKind = 'month' | 'year';
 
 export interface Period extends Span {
-  kind: PeriodKind;
+  /** A range is any other run of days. */
+  kind: PeriodKind | 'range';
 }
-
-const MONTHS_IN: Record<PeriodKind, number> = { month: 1, year: 12 };
 
 export const monthPeriod = (month: Month): Period => ({
   kind: 'month',
@@ -40,19 +41,43 @@ export const yearPeriod = (year: number): Period => ({
 export const periodAround = (kind: PeriodKind, day: Day): Period =>
   kind === 'month' ? monthPeriod(monthOf(day)) : yearPeriod(yearOf(day));
 
-export const stepPeriod = ({ kind, from }: Period, steps: number): Period =>
-  periodAround(kind, shiftDay(from, steps * MONTHS_IN[kind]));
+export const rangePeriod = (first: Day, last: Day): Period => ({ kind: 'range', from: first, to: addDays(last, 1) });
+
+/** The twelve months that hold `day` and start on the same date as `start`, in any year. */
+export function twelveMonthsAround(start: Day, day: Day): Period {
+  const months = 12 * (yearOf(day) - yearOf(start) - Number(day.slice(5) < start.slice(5)));
+  return { kind: 'range', from: shiftDay(start, months), to: shiftDay(start, months + 12) };
+}
+
+/** The period of the same length that lies some steps before or after. */
+export function stepPeriod(period: Period, steps: number): Period {
+  const { from, to } = period;
+  const months = monthsBetween(from, to);
+  if (shiftDay(from, months) === to) return { ...period, ...shiftSpan(period, steps * months) };
+  const days = steps * spanDays(period);
+  return { ...period, from: addDays(from, days), to: addDays(to, days) };
+}
 
 export const monthsOfYear = (year: number): Period[] =>
   Array.from({ length: 12 }, (_, index) => monthPeriod(monthOf(makeDay(year, index + 1, 1))));
 
-/** The months of a year, or the days of a month. */
-export function partsOfPeriod(period: Period): Span[] {
-  if (period.kind === 'year') return monthsOfYear(yearOf(period.from));
-  return Array.from({ length: spanDays(period) }, (_, index) => ({
-    from: addDays(period.from, index),
-    to: addDays(period.from, index + 1),
-  }));
+const MOST_DAY_PARTS = 45;
+const MOST_MONTH_PARTS = 24;
+
+/** What a chart of the period has one bar for. */
+export const stepOfPeriod = (period: Span): 'day' | PeriodKind =>
+  spanDays(period) <= MOST_DAY_PARTS ? 'day' : shiftDay(period.from, MOST_MONTH_PARTS) >= period.to ? 'month' : 'year';
+
+/** A period's days, months or years, counted from its first day. The last may be short. */
+export function partsOfPeriod(period: Span): Span[] {
+  const step = stepOfPeriod(period);
+  const parts: Span[] = [];
+  for (let { from } = period; from < period.to;) {
+    const count = parts.length + 1;
+    const next = step === 'day' ? addDays(from, 1) : shiftDay(period.from, step === 'month' ? count : count * 12);
+    parts.push({ from, to: (from = next < period.to ? next : period.to) });
+  }
+  return parts;
 }
 
 export const spanDays = ({ from, to }: Span): number => daysBetween(from, to);
@@ -66,6 +91,31 @@ export function overlap(a: Span, b: Span): Span | null {
   const to = a.to < b.to ? a.to : b.to;
   return from < to ? { from, to } : null;
 }
+
+/** The days that are in both lists. */
+export function overlaps(some: readonly Span[], others: readonly Span[]): Span[] {
+  const shared: Span[] = [];
+  for (const one of some) {
+    for (const other of others) {
+      const span = overlap(one, other);
+      if (span) shared.push(span);
+    }
+  }
+  return shared;
+}
+
+/** The same days, each once, in as few spans as can hold them. */
+export function joinSpans(spans: readonly Span[]): Span[] {
+  const joined: Span[] = [];
+  for (const { from, to } of [...spans].sort((a, b) => compareText(a.from, b.from))) {
+    const last = joined.at(-1);
+    if (!last || last.to < from) joined.push({ from, to });
+    else if (last.to < to) last.to = to;
+  }
+  return joined;
+}
+
+export const daysInSpans = (spans: readonly Span[]): number => spans.reduce((days, span) => days + spanDays(span), 0);
 
 /** The shortest span that holds them all. */
 export const enclose = (spans: readonly Span[]): Span | null =>

@@ -1,80 +1,98 @@
 import type { Ledger } from '../ledger';
-import { addDays, divide, divideRounded, multiply, ONE, sum, type Day, type Fixed } from '../values';
-import { shiftSpan, spanDays, type PeriodKind, type Span } from './period';
-import { sliceOf, ZONE_USE, zoneTotals } from './slice';
-import { tracksOf } from './track';
+import { dayNumber, toFloat } from '../values';
+import type { Span } from './period';
+import { judgedUseOf, type Stretch } from './rises';
+import { DAYS_IN_YEAR, flatYear, typicalYearOf, type Hemisphere, type TypicalYear } from './typical-year';
+import { SEASON_YEARS, UseHistory } from './use-history';
 
-/** What a projection rests on. */
-export type ForecastBasis = { kind: 'seasons'; years: number } | { kind: 'recent'; days: number };
+/** What a projection rests on: the home's own seasons, a typical heating year scaled to its use, or an average. */
+export type ForecastBasis = { kind: 'seasons'; years: number } | { kind: 'typical' | 'recent'; days: number };
 
 export interface Projection {
   basis: ForecastBasis;
-  /** Consumption per zone in a span of at most a month after the last reading. */
-  useIn: (span: Span) => Fixed[];
-}
-
-interface MeasuredUse {
-  zones: Fixed[];
+  /** How many days of readings are behind it. */
   days: number;
+  /** Consumption per zone in a span of at most a month after the last reading. */
+  useIn: (span: Span) => number[];
+  /** What use may turn out to be, as a multiple of `useIn`. */
+  range: { low: number; high: number };
 }
 
 const RECENT_DAYS = 90;
-const SEASON_YEARS = 3;
-const LEVEL_DAYS = 180;
+const MONTH_DAYS = 30;
+const FADING_A_MONTH = 0.7;
+/** Until a home shows its own swings, it is given three months that each miss the usual by this share. */
+const ASSUMED_SWING = { heating: 0.5, other: 0.2 };
+const ASSUMED_MONTHS = 3;
 
-/** Consumption per zone over the days of a span that readings cover. */
-export function measuredUse(ledger: Ledger, span: Span): MeasuredUse | null {
-  const slice = sliceOf(tracksOf(ledger).measured, span, 'days');
-  return slice && { zones: zoneTotals(slice, ZONE_USE, ledger.meter.zoneCount), days: slice.days };
-}
-
-export const daysBefore = (to: Day, days: number): Span => ({ from: addDays(to, -days), to });
-
-/** What a span would use at the average daily rate of the samples. */
-function atRateOf(samples: MeasuredUse[], span: Span): Fixed[] {
-  const days = BigInt(samples.reduce((all, sample) => all + sample.days, 0));
-  return (samples[0]?.zones ?? []).map((_, zone) =>
-    divideRounded(sum(samples.map(({ zones }) => zones[zone] as Fixed)) * BigInt(spanDays(span)), days),
-  );
-}
-
-/** The average of the same days in the latest years that readings cover, weighted 3, 2, 1. */
-function usualFor(ledger: Ledger, cover: Span, span: Span): Fixed[] {
-  const samples: MeasuredUse[] = [];
-  for (let yearsBack = 1, weight = SEASON_YEARS; weight > 0; yearsBack++) {
-    const earlier = shiftSpan(span, -12 * yearsBack);
-    if (earlier.to <= cover.from) break;
-    // 29 February has no day of its own in other years, and borrows the one before.
-    const sample = measuredUse(ledger, earlier.from < earlier.to ? earlier : daysBefore(earlier.to, 1));
-    if (sample) samples.push(...Array<MeasuredUse>(weight--).fill(sample));
+function historyOf(stretches: readonly Stretch[], typical: TypicalYear, useOf: (one: Stretch) => number): UseHistory {
+  const history = new UseHistory(stretches[0]?.from ?? 0, typical);
+  for (const stretch of stretches) {
+    const { from, to } = stretch;
+    // The days between an old meter and its successor take the successor's first rate.
+    history.add(to, useOf(stretch) * (from > history.end ? typical(history.end, to) / typical(from, to) : 1));
   }
-  return atRateOf(samples, span);
+  return history;
 }
 
-/** How recent use stands to the same days of earlier years, about halfway back to 1. */
-function levelOf(ledger: Ledger, cover: Span): Fixed {
-  const comparable = shiftSpan(cover, 12).from;
-  const wanted = daysBefore(cover.to, LEVEL_DAYS);
-  const recent = { from: wanted.from > comparable ? wanted.from : comparable, to: cover.to };
-  const used = sum(measuredUse(ledger, recent)?.zones ?? []);
-  const usual = recent.from < recent.to ? sum(usualFor(ledger, cover, recent)) : 0n;
-  // Half a year's use on both sides keeps a few weeks, or a summer with hardly any gas, from scaling a whole winter.
-  const pull = sum(measuredUse(ledger, daysBefore(cover.to, 365))?.zones ?? []) / 2n;
-  return usual + pull === 0n ? ONE : divide(used + pull, usual + pull);
-}
-
-export function projectionOf(ledger: Ledger, cover: Span, kind: PeriodKind): Projection {
-  if (shiftSpan(cover, -12).to < cover.from) {
-    // The rest of a year spans seasons, so no one season should stand for it.
-    const recent = measuredUse(ledger, kind === 'year' ? cover : daysBefore(cover.to, RECENT_DAYS));
-    return {
-      basis: { kind: 'recent', days: recent?.days ?? 0 },
-      useIn: (span) => atRateOf(recent ? [recent] : [], span),
-    };
+/** A whole year's use from part of one. The coldest months say the most about it, and later ones more than earlier. */
+function heatingYearOf(history: UseHistory): number {
+  let used = 0;
+  let share = 0;
+  for (let to = history.end, fading = 1; to > history.start; to -= MONTH_DAYS, fading *= FADING_A_MONTH) {
+    const from = Math.max(history.start, to - MONTH_DAYS);
+    const weight = fading * (history.typical(from, to) / flatYear(from, to)) ** 3;
+    used += weight * history.between(from, to);
+    share += weight * history.typical(from, to);
   }
-  const level = levelOf(ledger, cover);
-  return {
-    basis: { kind: 'seasons', years: Math.min(SEASON_YEARS, Math.floor(spanDays(cover) / 365)) },
-    useIn: (span) => usualFor(ledger, cover, span).map((use) => multiply(use, level)),
-  };
+  return used / share;
+}
+
+/** How far the last twelve months each were from what was usual at the time, as a share of it. */
+function swingOf(history: UseHistory): number {
+  const { start, end } = history;
+  let usual = (Math.abs(history.yearlyRate(end, DAYS_IN_YEAR)) * ASSUMED_MONTHS) / 12;
+  let missed = usual * ASSUMED_SWING[history.heats ? 'heating' : 'other'];
+  for (let from = end - MONTH_DAYS; from >= Math.max(start + MONTH_DAYS, end - DAYS_IN_YEAR); from -= MONTH_DAYS) {
+    const expected = history.usual(from, from + MONTH_DAYS, from);
+    usual += Math.abs(expected);
+    missed += Math.abs(history.between(from, from + MONTH_DAYS) - expected);
+  }
+  return usual > 0 ? missed / usual : 0;
+}
+
+/** `ledgers` are a meter and those that it replaced, oldest first. None without a reading to go by. */
+export function projectionOf(ledgers: readonly Ledger[], hemisphere: Hemisphere, isNear: boolean): Projection | null {
+  const all = ledgers.flatMap((ledger) => judgedUseOf(ledger, hemisphere).stretches);
+  const meter = ledgers.at(-1)?.meter;
+  const end = all.at(-1)?.to;
+  if (!meter || end === undefined) return null;
+
+  const stretches = all.filter(({ to }) => to > end - (SEASON_YEARS + 2) * DAYS_IN_YEAR);
+  const typical = typicalYearOf(meter, hemisphere);
+  const whole = historyOf(stretches, typical, ({ counted }) => counted);
+  const days = end - whole.start;
+  const hasSeasons = days >= DAYS_IN_YEAR;
+  // The rest of a year spans seasons, so no one season should stand for it.
+  const averaged = isNear && !whole.heats ? Math.min(days, RECENT_DAYS) : days;
+
+  const zones = Array.from({ length: meter.zoneCount }, (_, zone): ((from: number, to: number) => number) => {
+    const useOf = ({ interval, use, counted }: Stretch): number =>
+      toFloat(interval.consumption[zone] ?? 0n) * (use > counted && use > 0 ? counted / use : 1);
+    const history = meter.zoneCount === 1 ? whole : historyOf(stretches, typical, useOf);
+    if (hasSeasons) {
+      const level = history.level(end);
+      return (from, to) => history.usual(from, to, end) * level;
+    }
+    const yearly = history.heats ? heatingYearOf(history) : history.yearlyRate(end, averaged);
+    return (from, to) => yearly * typical(from, to);
+  });
+  const useIn = ({ from, to }: Span): number[] => zones.map((usedIn) => usedIn(dayNumber(from), dayNumber(to)));
+
+  // The less of a year's use the readings have seen, the wider the range.
+  const spread = swingOf(whole) / Math.sqrt(Math.min(1, typical(whole.start, end)));
+  const basis: ForecastBasis = hasSeasons
+    ? { kind: 'seasons', years: Math.min(SEASON_YEARS, Math.floor(days / DAYS_IN_YEAR)) }
+    : { kind: whole.heats ? 'typical' : 'recent', days: averaged };
+  return { basis, days, useIn, range: { low: 1 / (1 + spread), high: 1 + spread } };
 }

@@ -1,6 +1,6 @@
-import { MAX_ZONES, type Tariff } from '../schemas';
-import { CENT, daysBetween, divideRounded, multiply, toFixed, type Day, type Fixed } from '../values';
-import { overlap, spanDays, type Span } from './period';
+import { MAX_ZONES } from '../schemas';
+import { CENT, daysBetween, divideRounded, type Day, type Fixed } from '../values';
+import { daysInSpans, joinSpans, overlaps, spanDays, type Span } from './period';
 import { indexRange, spanOf, type Counting, type Interval, type Track } from './track';
 
 /** Something that adds up over intervals, in whole multiples of `step`. */
@@ -9,25 +9,11 @@ export interface Column {
   of: (interval: Interval, index: number) => Fixed;
 }
 
-const perZone = (of: (zone: number) => Column['of']): Column[] =>
-  Array.from({ length: MAX_ZONES }, (_, zone) => ({ step: 1n, of: of(zone) }));
-
-const parsedRates = new WeakMap<Tariff, Fixed[]>();
-
-export function ratesOf(tariff: Tariff): Fixed[] {
-  let rates = parsedRates.get(tariff);
-  if (!rates) parsedRates.set(tariff, (rates = tariff.zoneRates.map(toFixed)));
-  return rates;
-}
-
 export const COST: Column = { step: CENT, of: ({ amount }) => amount ?? 0n };
-export const FEES: Column = { step: CENT, of: ({ fee }) => fee && divideRounded(fee, CENT) * CENT };
-export const ZONE_USE = perZone((zone) => (interval) => interval.consumption[zone] ?? 0n);
-export const ZONE_COST = perZone(
-  (zone) =>
-    ({ consumption, tariff }) =>
-      tariff ? multiply(consumption[zone] ?? 0n, ratesOf(tariff)[zone] ?? 0n) : 0n,
-);
+export const ZONE_USE: readonly Column[] = Array.from({ length: MAX_ZONES }, (_, zone) => ({
+  step: 1n,
+  of: ({ consumption }) => consumption[zone] ?? 0n,
+}));
 
 /** A point on a track: after `index` whole intervals and `elapsed` of the next one's `days`. */
 interface Position {
@@ -41,10 +27,9 @@ export interface Slice {
   track: Track;
   start: Position;
   end: Position;
-  /** How many days of use are behind it. */
+  /** The days of use that are behind it, and how many they are. */
+  spans: Span[];
   days: number;
-  /** Readings cover only some of the span. */
-  partial: boolean;
   /** It takes a share of an interval much longer than itself. */
   estimated: boolean;
 }
@@ -59,12 +44,6 @@ const inside = (index: number, { from, to }: Span, day: Day): Position => ({
   days: daysBetween(from, to),
 });
 
-/** The days of an interval that count in a span. */
-function daysCounted(used: Span, span: Span, counting: Counting): number {
-  const counted = counting === 'days' ? overlap(used, span) : used;
-  return counted ? spanDays(counted) : 0;
-}
-
 /** None where the track has no data, which is not the same as no use. */
 export function sliceOf(track: Track, span: Span, counting: Counting): Slice | null {
   const { cover, intervals, unbroken } = track;
@@ -77,19 +56,11 @@ export function sliceOf(track: Track, span: Span, counting: Counting): Slice | n
   const spread = counting === 'days';
   const start = spread && head.from < span.from ? inside(first, head, span.from) : between(first);
   const end = spread && tail.to > span.to ? inside(after - 1, tail, span.to) : between(after);
-  const days = unbroken
-    ? daysCounted({ from: head.from, to: tail.to }, span, counting)
-    : intervals.slice(first, after).reduce((all, interval) => all + daysCounted(spanOf(interval), span, counting), 0);
-
-  const length = spread ? spanDays(span) : 0;
-  return {
-    track,
-    start,
-    end,
-    days,
-    partial: spread ? days < length : cover.reading.from > span.from || cover.reading.to < span.to,
-    estimated: Math.max(start.days, end.days) > length * ESTIMATED_ABOVE,
-  };
+  const used = unbroken ? [{ from: head.from, to: tail.to }] : joinSpans(intervals.slice(first, after).map(spanOf));
+  const spans = spread ? overlaps(used, [span]) : used;
+  const longest = Math.max(start.days, end.days);
+  const estimated = longest > 0 && longest > spanDays(span) * ESTIMATED_ABOVE;
+  return { track, start, end, spans, days: daysInSpans(spans), estimated };
 }
 
 function runningTotals({ intervals, running }: Track, column: Column): Fixed[] {

@@ -1,5 +1,6 @@
 import type { Ledger } from '../ledger';
 import { UTILITIES, type Meter, type Utility } from '../schemas';
+import { compareText, daysBetween, type Day } from '../values';
 import { COST, ZONE_USE, type Column } from './slice';
 import { tracksOf, type Track } from './track';
 
@@ -22,20 +23,40 @@ export interface Subject {
   quantity: { utility: Utility; unit: string } | null;
   series: Series[];
   sources: Source[];
+  /** The sources that have data. Meters that follow each other in time stand together, oldest first, and count as one. */
+  successions: (readonly Source[])[];
 }
 
-export const costSubject = (ledgers: readonly Ledger[]): Subject => ({
-  key: 'cost',
-  quantity: null,
-  series: ledgers.map(({ meter }) => ({ meter, zone: null })),
-  sources: ledgers.map((ledger, series) => ({
+const quantityKey = ({ utility, unit }: Meter): string => `${utility} ${unit}`;
+
+/** An archived meter's last reading may come this long after its successor's first. */
+const HANDOVER_DAYS = 31;
+
+function successionsOf(sources: readonly Source[]): Source[][] {
+  const covered = sources.flatMap((source) => (source.track.cover ? { source, ...source.track.cover.days } : []));
+  const successions: { sources: Source[]; meter: Meter; to: Day }[] = [];
+  for (const { source, from, to } of covered.sort((a, b) => compareText(a.from, b.from))) {
+    const { meter } = source.ledger;
+    const gapAfter = (earlier: { to: Day }): number => daysBetween(earlier.to, from);
+    const [followed] = successions
+      .filter((earlier) => quantityKey(earlier.meter) === quantityKey(meter) && earlier.to < to)
+      .filter((earlier) => gapAfter(earlier) >= (earlier.meter.archived ? -HANDOVER_DAYS : 0))
+      .sort((a, b) => Math.abs(gapAfter(a)) - Math.abs(gapAfter(b)));
+    if (followed) Object.assign(followed, { sources: [...followed.sources, source], meter, to });
+    else successions.push({ sources: [source], meter, to });
+  }
+  return successions.map((succession) => succession.sources);
+}
+
+export function costSubject(ledgers: readonly Ledger[]): Subject {
+  const sources = ledgers.map((ledger, series) => ({
     ledger,
     track: tracksOf(ledger).priced,
     columns: [{ column: COST, series }],
-  })),
-});
-
-const quantityKey = ({ utility, unit }: Meter): string => `${utility} ${unit}`;
+  }));
+  const series = ledgers.map(({ meter }) => ({ meter, zone: null }));
+  return { key: 'cost', quantity: null, series, sources, successions: successionsOf(sources) };
+}
 
 /** Zones of one name are one series, so two meters with a day and a night zone make two series, not four. */
 export function consumptionSubject(ledgers: readonly [Ledger, ...Ledger[]]): Subject {
@@ -56,7 +77,13 @@ export function consumptionSubject(ledgers: readonly [Ledger, ...Ledger[]]): Sub
     return { ledger, track: tracksOf(ledger).measured, columns };
   });
   const { meter } = ledgers[0];
-  return { key: quantityKey(meter), quantity: { utility: meter.utility, unit: meter.unit }, series, sources };
+  return {
+    key: quantityKey(meter),
+    quantity: { utility: meter.utility, unit: meter.unit },
+    series,
+    sources,
+    successions: successionsOf(sources),
+  };
 }
 
 /** One subject for each utility and unit that has use. */

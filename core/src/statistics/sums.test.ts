@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
+  abs,
   CENT,
+  COST_CAUSES,
   comparisonOf,
   consumptionSubject,
   costByMeter,
@@ -12,7 +14,6 @@ import {
   readingsBehind,
   sum,
   totalAmount,
-  trendOf,
   yearPeriod,
 } from '..';
 import { arbitraryLedger } from '../../test/arbitrary-ledger';
@@ -65,13 +66,25 @@ describe.each(['days', 'reading'])('counting by %s', (counting) => {
     });
   });
 
-  test('the three causes add up to the change in cost', () => {
+  test("a meter's lines add up to its cost, but for each reading's rounding", () => {
+    holds(arbitraryLedger, periods, (ledger, period) => {
+      for (const { total, lines } of costByMeter([ledger], period, counting)) {
+        const { count } = readingsBehind(costSubject([ledger]), period, counting, 0);
+        expect(abs(total - sum(lines.map(({ amount }) => amount)))).toBeLessThanOrEqual(BigInt(count + 1) * CENT);
+      }
+    });
+  });
+
+  test('the causes add up to the difference between the two totals, and rounding is only cents', () => {
     holds(ledgers, periods, fc.constantFrom(1, 12), (all, period, monthsBack) => {
       const comparison = comparisonOf(costSubject(all), period, monthsBack, counting);
       fc.pre(comparison !== null);
-      const { now, before } = trendOf(comparison).total;
-      const { use, price, fees } = explainCost(comparison);
-      expect(use + price + fees).toBe(now - before);
+      const [now, before] = [period, comparison.against].map(
+        (span) => figureOf(costSubject(all), span, counting).total,
+      );
+      const causes = explainCost(comparison);
+      expect(sum(COST_CAUSES.map((cause) => causes[cause]))).toBe(now - before);
+      expect(abs(causes.rounding)).toBeLessThan(50n * CENT);
     });
   });
 });

@@ -1,6 +1,6 @@
 import type { Entry, Ledger } from '../ledger';
 import type { Reading } from '../schemas';
-import { addDays, firstIndexWhere, monthOf, type Fixed } from '../values';
+import { addDays, EARLIEST_DAY, firstIndexWhere, monthOf, type Fixed } from '../values';
 import { monthPeriod, spanDays, type Span } from './period';
 
 /** Spread over the days used, or all on the date of the reading. */
@@ -27,12 +27,17 @@ export interface Tracks {
   measured: Track;
   priced: Track;
   unpriced: Track;
+  /** The measured intervals, less any that starts or ends on a mistyped year. */
+  dated: Track;
   /** Under review or duplicate, so in no figure. */
   unsound: readonly Entry[];
 }
 
 /** An interval of this many days stands for a month's bill, on whichever day it was read. */
-const MONTHLY_DAYS = 25;
+export const MONTHLY_DAYS = 25;
+
+/** A reading dated outside these counts in sums, but no year is listed for it and nothing is concluded from it. */
+export const BELIEVABLE_DAYS: Span = { from: EARLIEST_DAY, to: '2100-01-01' };
 
 export const spanOf = ({ previous, reading }: Interval): Span => ({ from: previous.takenOn, to: reading.takenOn });
 
@@ -72,8 +77,13 @@ function buildTracks({ entries }: Ledger): Tracks {
     }
   }
   const measured = trackOf(intervals, true);
-  if (allPriced) return { measured, priced: measured, unpriced: trackOf([], true), unsound };
-  return { measured, priced: pick(measured, 'priced'), unpriced: pick(measured, 'no-tariff'), unsound };
+  const believable = intervals.slice(
+    firstIndexWhere(intervals, ({ previous }) => previous.takenOn >= BELIEVABLE_DAYS.from),
+    firstIndexWhere(intervals, ({ reading }) => reading.takenOn >= BELIEVABLE_DAYS.to),
+  );
+  const dated = believable.length === intervals.length ? measured : trackOf(believable, true);
+  if (allPriced) return { measured, priced: measured, unpriced: trackOf([], true), dated, unsound };
+  return { measured, priced: pick(measured, 'priced'), unpriced: pick(measured, 'no-tariff'), dated, unsound };
 }
 
 const cache = new WeakMap<Ledger, Tracks>();

@@ -16,7 +16,7 @@ export const meterHeats = ({ heats, utility }: Pick<Meter, 'heats' | 'utility'>)
 const DEGREE_DAYS = [170, 150, 130, 80, 40, 13.3, 13.3, 13.4, 30, 80, 120, 160];
 const MONTH_DAYS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 /** Hot water and cooking go on all year. */
-export const FLAT_SHARE = 0.2;
+const FLAT_SHARE = 0.2;
 const DAYS_IN_FOUR_YEARS = 1461;
 /** 1 March 1972 as a day number. */
 const AFTER_FIRST_LEAP_DAY = 790;

@@ -1,74 +1,74 @@
 import type { Entry, Ledger } from '../ledger';
-import type { Utility } from '../schemas';
-import { addDays, sum, type Fixed } from '../values';
-import { shiftSpan, spanDays, type Span } from './period';
-import { daysBefore, measuredUse } from './projection';
-import { perDay } from './slice';
+import { estimateCharge } from '../pricing';
+import { toFloat, type Fixed } from '../values';
+import { WINDOW_DAYS } from './far-above';
+import { overlap, spanDays, type Span } from './period';
+import { isWater, judgedUseOf } from './rises';
+import { sliceOf, ZONE_USE, zoneTotals } from './slice';
 import { newestEntryFirst, type MeterEntry } from './trace';
-import { intervalsIn, spanOf, tracksOf, type Interval } from './track';
+import { tracksOf } from './track';
+import type { Hemisphere } from './typical-year';
+import { fromFloat } from './use-history';
 
-/** An interval's daily use, and the two daily rates that it is far above. */
+/** Days of use far above the usual. `entry` is the latest reading that shows it. */
 export interface UnusualUse extends MeterEntry {
   span: Span;
   perDay: Fixed;
-  before: Fixed;
+  /** A day's usual use in that season. */
   usual: Fixed;
-  /** In a water meter's first year, its average so far stands in for last year. */
-  usualIs: 'last-year' | 'average';
+  /** All that was used beyond the usual. */
+  excess: Fixed;
+  /** No reading has yet shown use back to normal. */
+  ongoing: boolean;
   mayBeLeak: boolean;
 }
 
-const FAR_ABOVE_PERCENT = 170n;
-/** The excess must be worth this many average days, so that one wash day or a cold week in summer is not news. */
-const MIN_EXCESS_DAYS = 7n;
-/** Shorter intervals are compared with this many days, since single days swing widely. */
-const MIN_WINDOW_DAYS = 14;
-const WATER: readonly Utility[] = ['cold-water', 'hot-water'];
+const allUnusualUse = (ledger: Ledger, hemisphere: Hemisphere = 'north'): UnusualUse[] =>
+  judgedUseOf(ledger, hemisphere).rises.map(({ first, last, use, usual, ongoing }) => ({
+    ledger,
+    entry: last.interval,
+    span: { from: first.interval.previous.takenOn, to: last.interval.reading.takenOn },
+    perDay: fromFloat(use / (last.to - first.from)),
+    usual: fromFloat(usual / (last.to - first.from)),
+    excess: fromFloat(use - usual),
+    ongoing,
+    mayBeLeak: isWater(ledger.meter),
+  }));
 
-function rateIn(ledger: Ledger, span: Span): Fixed | null {
-  const use = measuredUse(ledger, span);
-  return use && use.days >= MIN_WINDOW_DAYS / 2 ? perDay(sum(use.zones), use.days) : null;
+/** The unusual use that a reading is part of. */
+export function unusualUseOf(ledger: Ledger, entry: Entry, hemisphere?: Hemisphere): UnusualUse | null {
+  if (!entry.consumption) return null;
+  const { takenOn } = entry.reading;
+  return allUnusualUse(ledger, hemisphere).find(({ span }) => span.from < takenOn && takenOn <= span.to) ?? null;
 }
 
-function minExcessOf(ledger: Ledger): Fixed {
-  const cover = tracksOf(ledger).measured.cover?.days;
-  return ((cover && rateIn(ledger, cover)) ?? 0n) * MIN_EXCESS_DAYS;
+// Readings blur a rise's edges, so a few days at either end do not make the month next to it unusual.
+function reachesInto(risen: Span, span: Span): boolean {
+  const shared = overlap(risen, span);
+  return shared !== null && spanDays(shared) * 3 >= Math.min(WINDOW_DAYS, spanDays(risen), spanDays(span));
 }
 
-function judge(ledger: Ledger, entry: Interval, minExcess: Fixed): UnusualUse | null {
-  const used = sum(entry.consumption);
-  if (used <= minExcess) return null;
-
-  const { measured } = tracksOf(ledger);
-  const span = spanOf(entry);
-  const days = spanDays(span);
-  const [earlier] = intervalsIn(measured, daysBefore(span.from, 1), 'days');
-  if (!earlier || !measured.cover) return null;
-  const before = rateIn(ledger, daysBefore(span.from, Math.max(spanDays(spanOf(earlier)), MIN_WINDOW_DAYS)));
-
-  const margin = Math.max(0, Math.ceil((MIN_WINDOW_DAYS - days) / 2));
-  const lastYear = rateIn(ledger, shiftSpan({ from: addDays(span.from, -margin), to: addDays(span.to, margin) }, -12));
-  const mayBeLeak = WATER.includes(ledger.meter.utility);
-  const usual = lastYear ?? (mayBeLeak ? rateIn(ledger, { from: measured.cover.days.from, to: span.from }) : null);
-  if (before === null || usual === null) return null;
-
-  const expected = (before > usual ? before : usual) * BigInt(days);
-  if (used * 100n <= expected * FAR_ABOVE_PERCENT || used - expected <= minExcess) return null;
-  const usualIs = lastYear === null ? 'average' : 'last-year';
-  return { ledger, entry, span, perDay: perDay(used, days), before, usual, usualIs, mayBeLeak };
-}
-
-/** Set when an entry's daily use is far above both the same season last year and the interval before. */
-export const unusualUseOf = (ledger: Ledger, entry: Entry): UnusualUse | null =>
-  entry.previous && entry.consumption ? judge(ledger, entry as Interval, minExcessOf(ledger)) : null;
-
-/** The unusual intervals that have days in a span, newest first. */
-export const unusualUseIn = (ledgers: readonly Ledger[], span: Span): UnusualUse[] =>
+/** The unusual use in a span, newest first. */
+export const unusualUseIn = (ledgers: readonly Ledger[], span: Span, hemisphere?: Hemisphere): UnusualUse[] =>
   ledgers
-    .flatMap((ledger) => {
-      const minExcess = minExcessOf(ledger);
-      return intervalsIn(tracksOf(ledger).measured, span, 'days').flatMap(
-        (entry) => judge(ledger, entry, minExcess) ?? [],
-      );
-    })
+    .flatMap((ledger) => allUnusualUse(ledger, hemisphere))
+    .filter((unusual) => reachesInto(unusual.span, span))
     .sort(newestEntryFirst);
+
+/** What a meter should be warning of now. */
+export function ongoingUnusualUse(ledger: Ledger, hemisphere?: Hemisphere): UnusualUse | null {
+  const latest = ledger.meter.archived ? null : allUnusualUse(ledger, hemisphere).at(-1);
+  return latest?.ongoing ? latest : null;
+}
+
+/** What the excess costs, price steps and tax included. None without a tariff. */
+export function costOfExcess({ ledger, entry: { tariff }, span, perDay, usual }: UnusualUse): Fixed | null {
+  const slice = sliceOf(tracksOf(ledger).measured, span, 'days');
+  if (!tariff || !slice || perDay === 0n) return null;
+  const used = zoneTotals(slice, ZONE_USE, ledger.meter.zoneCount);
+  const asUsual = used.map((use) => fromFloat((toFloat(use) * Number(usual)) / Number(perDay)));
+  const [actual, otherwise] = [used, asUsual].map((use) =>
+    estimateCharge(ledger.meter, tariff, { after: span.from, through: span.to, use }),
+  );
+  return actual && otherwise ? actual.amount - otherwise.amount : null;
+}

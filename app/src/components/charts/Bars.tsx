@@ -1,52 +1,27 @@
 import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BarChart, type stackDataItem } from 'react-native-gifted-charts';
+import { BarChart } from 'react-native-gifted-charts';
 import Svg, { Circle, Defs, Line, Path, Pattern, Rect } from 'react-native-svg';
 import { usePalette } from '@/theme/usePalette';
-import { barTotal, type PlacedBar } from './bar-layout';
+import type { BarLayout } from './bar-layout';
 
-interface BarsProps {
-  bars: readonly PlacedBar[];
-  barWidth: number;
-  width: number;
-  height: number;
-  /** How far above the base the dashed line runs. */
-  lineAt?: number;
-}
+const NO_STACK = [{ value: 0, color: 'transparent' }];
 
-// Heights go in as points on a scale of one to one, so the library's own rounding never flattens 0.003.
-function stacksOf(bar: PlacedBar): stackDataItem['stacks'] {
-  const total = barTotal(bar);
-  if (!bar.parts || total === 0) return [{ value: bar.height, color: bar.parts?.[0]?.color ?? 'transparent' }];
-  return bar.parts
-    .filter(({ value }) => value > 0)
-    .map(({ value, color }, index) => ({
-      value: (value / total) * bar.height,
-      color,
-      marginBottom: index > 0 ? 1 : 0,
-    }));
-}
+const radiusOf = (barWidth: number): number => Math.min(5, barWidth / 3);
 
-/** The one place that calls gifted-charts. Over its bars go stripes for estimated, an outline for partial, a dot for no data. */
-export function Bars({ bars, barWidth, width, height, lineAt }: BarsProps): ReactElement {
-  const { surface, muted, foreground } = usePalette();
-  const stripes = `stripes${useId().replace(/\W/g, '')}`;
-  const radius = Math.min(5, barWidth / 3);
+/** The one place that calls gifted-charts. The side below zero is the same chart upside down. */
+function Stacks({ layout, side }: { layout: BarLayout; side: 'above' | 'below' }): ReactElement {
+  const { bars, barWidth, width, yOf } = layout;
+  const height = side === 'above' ? yOf(0) : layout.height - yOf(0);
   const stackData = bars.map((bar, index) => ({
-    stacks: stacksOf(bar),
+    stacks: bar[side].length > 0 ? bar[side].map((part, at) => ({ ...part, marginBottom: at > 0 ? 1 : 0 })) : NO_STACK,
     spacing: (bars[index + 1]?.x ?? width) - bar.x - barWidth,
   }));
-  const box = ({ x, height: barHeight }: PlacedBar, inset = 0): Record<'x' | 'y' | 'width' | 'height', number> => ({
-    x: x + inset,
-    y: height - barHeight + inset,
-    width: barWidth - inset * 2,
-    height: barHeight - inset * 2,
-  });
-
   return (
-    <View aria-hidden pointerEvents="none" style={{ width, height, overflow: 'hidden' }}>
+    <View style={{ height, overflow: 'hidden', transform: [{ scaleY: side === 'above' ? 1 : -1 }] }}>
       {/* The library's own first gap comes out doubled. */}
       <View style={{ marginLeft: bars[0]?.x }}>
+        {/* Heights go in as points on a scale of one to one, so the library's own rounding never flattens 0.003. */}
         <BarChart
           stackData={stackData}
           width={width}
@@ -55,8 +30,8 @@ export function Bars({ bars, barWidth, width, height, lineAt }: BarsProps): Reac
           barWidth={barWidth}
           initialSpacing={0}
           endSpacing={0}
-          stackBorderTopLeftRadius={radius}
-          stackBorderTopRightRadius={radius}
+          stackBorderTopLeftRadius={radiusOf(barWidth)}
+          stackBorderTopRightRadius={radiusOf(barWidth)}
           yAxisLabelWidth={0}
           yAxisThickness={0}
           xAxisThickness={0}
@@ -67,46 +42,63 @@ export function Bars({ bars, barWidth, width, height, lineAt }: BarsProps): Reac
           animationDuration={0}
         />
       </View>
+    </View>
+  );
+}
+
+export function AverageLine({ layout: { width, yOf }, value }: { layout: BarLayout; value: number }): ReactElement {
+  const y = yOf(value);
+  return (
+    <Line x1={0} x2={width} y1={y} y2={y} stroke={usePalette().foreground} strokeOpacity={0.6} strokeDasharray="4 4" />
+  );
+}
+
+/** Over the bars go stripes for estimated, an outline for partial, and a dot for no data. */
+export function Bars({ layout, average }: { layout: BarLayout; average?: number }): ReactElement {
+  const { surface, muted } = usePalette();
+  const stripes = `stripes${useId().replace(/\W/g, '')}`;
+  const { bars, barWidth, width, height, yOf } = layout;
+  const radius = radiusOf(barWidth);
+  const zero = yOf(0);
+  const goesBelow = bars.some(({ below }) => below.length > 0);
+
+  return (
+    <View aria-hidden pointerEvents="none" style={{ width, height, overflow: 'hidden' }}>
+      <Stacks layout={layout} side="above" />
+      {goesBelow && <Stacks layout={layout} side="below" />}
       <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
         <Defs>
           <Pattern id={stripes} patternUnits="userSpaceOnUse" width={6} height={6}>
             <Path d="M-1 1 1-1M0 6 6 0M5 7 7 5" stroke={surface} strokeWidth={1.3} strokeOpacity={0.75} />
           </Pattern>
         </Defs>
-        {bars.map((bar) =>
-          !bar.parts ? (
-            <Circle key={bar.x} cx={bar.x + barWidth / 2} cy={height - 2} r={1.25} fill={muted} fillOpacity={0.6} />
+        {bars.map(({ x, y, height: length, parts, estimated }) =>
+          !parts ? (
+            <Circle key={x} cx={x + barWidth / 2} cy={zero - 2} r={1.25} fill={muted} fillOpacity={0.6} />
           ) : (
-            bar.estimated && <Rect key={bar.x} {...box(bar)} fill={`url(#${stripes})`} />
+            estimated && <Rect key={x} x={x} y={y} width={barWidth} height={length} fill={`url(#${stripes})`} />
           ),
         )}
         {bars.map(
-          (bar) =>
-            bar.partial && (
+          ({ x, y, height: length, parts, partial }) =>
+            partial && (
               <Rect
-                key={bar.x}
-                {...box(bar, 0.5)}
-                height={bar.height + radius}
+                key={x}
+                x={x + 0.5}
+                y={y + 0.5}
+                width={barWidth - 1}
+                height={goesBelow ? length - 1 : length + radius}
                 rx={radius}
                 fill={surface}
                 fillOpacity={0.6}
-                stroke={bar.parts?.[0]?.color}
+                stroke={parts?.[0]?.color}
                 strokeWidth={1}
                 strokeDasharray="3 2"
               />
             ),
         )}
-        {lineAt !== undefined && (
-          <Line
-            x1={0}
-            x2={width}
-            y1={height - lineAt}
-            y2={height - lineAt}
-            stroke={foreground}
-            strokeOpacity={0.6}
-            strokeDasharray="4 4"
-          />
-        )}
+        {goesBelow && <Line x1={0} x2={width} y1={zero} y2={zero} stroke={muted} />}
+        {average ? <AverageLine layout={layout} value={average} /> : null}
       </Svg>
     </View>
   );

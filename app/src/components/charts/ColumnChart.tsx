@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Muted } from '../Text';
-import { axisTop, placeBars, tallestBar, type BarGroup } from './bar-layout';
+import { placeBars, roundScale, tightScale, type BarGroup } from './bar-layout';
 import { Bars } from './Bars';
 import { formatCompact } from './format-compact';
 
@@ -24,11 +24,11 @@ const Tick = (props: Parameters<typeof Muted>[0]): ReactElement => (
 export function ColumnChart({ label, groups, average }: ColumnChartProps): ReactElement {
   const window = useWindowDimensions();
   const [measured, setMeasured] = useState<number>();
-  const top = axisTop(tallestBar(groups));
-  const scale = [top, top / 2, 0].map(formatCompact);
-  const scaleWidth = Math.max(...scale.map(({ length }) => length)) * TICK.characterWidth + 8;
+  const scale = roundScale(tightScale(groups));
+  const marks = [scale.top, scale.bottom || scale.top / 2, 0].map((value) => ({ value, text: formatCompact(value) }));
+  const scaleWidth = Math.max(...marks.map(({ text }) => text.length)) * TICK.characterWidth + 8;
   const width = (measured ?? window.width - SIDE_ROOM) - scaleWidth;
-  const { bars, barWidth } = placeBars(groups, { width, height: HEIGHT }, top);
+  const placed = placeBars(groups, { width, height: HEIGHT }, scale);
 
   return (
     <View
@@ -40,15 +40,9 @@ export function ColumnChart({ label, groups, average }: ColumnChartProps): React
         layout.width > 0 && layout.width !== width + scaleWidth && setMeasured(layout.width)
       }
     >
-      <Bars
-        bars={bars}
-        barWidth={barWidth}
-        width={width}
-        height={HEIGHT}
-        lineAt={average ? (average / top) * HEIGHT : undefined}
-      />
-      {scale.map((text, index) => (
-        <Tick key={index} style={{ right: 0, top: (HEIGHT * index - TICK.height) / 2 }}>
+      <Bars layout={placed} average={average} />
+      {marks.map(({ value, text }) => (
+        <Tick key={value} style={{ right: 0, top: placed.yOf(value) - TICK.height / 2 }}>
           {text}
         </Tick>
       ))}
@@ -68,7 +62,7 @@ export function ColumnChart({ label, groups, average }: ColumnChartProps): React
             </Tick>
           ),
       )}
-      {bars.map(({ slot, label: figures, onPress }) => (
+      {placed.bars.map(({ slot, label: figures, onPress }) => (
         <Pressable
           key={slot.left}
           role="button"

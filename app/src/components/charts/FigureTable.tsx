@@ -44,8 +44,8 @@ export function FigureTable({ label, columns, rows }: TableData & { label: strin
             </View>
           ))}
         </View>
-        {rows.map((row) => (
-          <View key={row.name} role="row" className="flex-row items-center border-t border-separator">
+        {rows.map((row, position) => (
+          <View key={position} role="row" className="flex-row items-center border-t border-separator">
             <View role="rowheader" style={sizes[0]}>
               <Pressable
                 role="button"

@@ -17,3 +17,6 @@ export function shadesOf(color: string, count: number, { surface, foreground }: 
     return share < 0 ? blend(color, foreground, -share) : blend(color, surface, share);
   });
 }
+
+/** The grey of what a figure is compared with. */
+export const earlierColor = ({ muted, surface }: Palette): string => blend(muted, surface, 0.5);

@@ -1,60 +1,92 @@
-import { monthsOfYear, yearPeriod, yearsOf, type DataExtent, type Period } from '@meters/core';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Chip } from '@/components/fields/Chips';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { lastDayOfSpan, type Period } from '@meters/core';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Button } from '@/components/Button';
+import { MomentField } from '@/components/fields/MomentField';
+import { typedDay } from '@/components/fields/typed-day-schema';
+import { ListRow, ListSection } from '@/components/List';
 import { Sheet } from '@/components/Sheet';
-import { Strong } from '@/components/Text';
-import { monthName, spanName } from './text';
+import { MonthGrid, YearGrid } from './components/PeriodGrids';
+import { billingStart, showLatest, twoDates, type PeriodChoice } from './hooks/usePeriod';
 
-interface PeriodSheetProps {
-  open: boolean;
-  onClose: () => void;
-  title: string;
-  extent: DataExtent;
-  value: Period;
-  /** A period that cannot be chosen. */
-  taken?: Period;
-  onChange: (period: Period) => void;
-}
+type DatedView = 'billing' | 'dates';
 
-function Choices({ extent, value, taken, onChange, onClose }: PeriodSheetProps): ReactElement {
-  const grid = (label: string, periods: Period[]): ReactElement => (
-    <View role="radiogroup" aria-label={label} className="-m-1 flex-row flex-wrap">
-      {periods.map((period) => (
-        <View key={period.from} className="w-1/4 p-1">
-          <Chip
-            role="radio"
-            label={period.kind === 'year' ? spanName(period) : monthName(period, 'short')}
-            selected={period.from === value.from}
-            disabled={period.to <= extent.first || period.from > extent.lastRead || period.from === taken?.from}
-            onPress={() => {
-              onChange(period);
-              onClose();
-            }}
-          />
-        </View>
-      ))}
-    </View>
-  );
-  const years = yearsOf(extent);
-  if (value.kind === 'year') return grid(spanName(value), years.map(yearPeriod));
+/** Asks for a billing year's first day, or for a first and a last day. */
+function DaysForm({ view, period, onDone }: { view: DatedView; period: Period; onDone: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const isBilling = view === 'billing';
+  const shown = { first: period.from, last: lastDayOfSpan(period) };
+  const schema = z
+    .object({ first: typedDay, last: typedDay })
+    .refine(({ first, last }) => isBilling || first <= last, {
+      path: ['last'],
+      error: t('statistics.period.backwards'),
+    });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: isBilling ? { ...shown, first: billingStart.get() ?? shown.first } : (twoDates.get() ?? shown),
+  });
+  const submit = handleSubmit((days) => {
+    if (isBilling) billingStart.remember(days.first);
+    else twoDates.remember(days);
+    showLatest(view);
+    onDone();
+  });
   return (
     <>
-      {years.map((year) => (
-        <View key={year} className="gap-2">
-          <Strong>{year}</Strong>
-          {grid(String(year), monthsOfYear(year))}
-        </View>
-      ))}
+      <MomentField
+        control={control}
+        name="first"
+        label={t('statistics.period.firstDay')}
+        hint={isBilling ? t('statistics.period.billingHint') : undefined}
+      />
+      {!isBilling && <MomentField control={control} name="last" label={t('statistics.period.lastDay')} />}
+      <Button label={t('statistics.period.show')} onPress={submit} />
     </>
   );
 }
 
-/** Every year, or every month, that has data. */
-export function PeriodSheet(props: PeriodSheetProps): ReactElement {
+interface PeriodSheetProps extends PeriodChoice {
+  open: boolean;
+  onClose: () => void;
+}
+
+/** Every month or year that has data, and the other kinds of period. */
+export function PeriodSheet({ open, onClose, period, extent, show }: PeriodSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState<DatedView | null>(null);
+  const Grid = period.kind === 'month' ? MonthGrid : YearGrid;
+
+  function close(): void {
+    setAsking(null);
+    onClose();
+  }
+  function choose(chosen: Period | 'recent'): void {
+    if (chosen === 'recent') showLatest(chosen);
+    else show(chosen);
+    close();
+  }
+
   return (
-    <Sheet open={props.open} onClose={props.onClose} title={props.title}>
-      <Choices {...props} />
+    <Sheet open={open} onClose={close} title={t(`statistics.period.${asking ?? (`choose.${period.kind}` as const)}`)}>
+      {asking ? (
+        <DaysForm view={asking} period={period} onDone={close} />
+      ) : (
+        <>
+          <Grid extent={extent} value={period} onChange={choose} />
+          <ListSection className="bg-fill">
+            <ListRow icon={CalendarClock} title={t('statistics.period.recent')} onPress={() => choose('recent')} />
+            <ListRow icon={ReceiptText} title={t('statistics.period.billing')} onPress={() => setAsking('billing')} />
+            <ListRow icon={CalendarRange} title={t('statistics.period.dates')} onPress={() => setAsking('dates')} />
+          </ListSection>
+        </>
+      )}
     </Sheet>
   );
 }

@@ -1,73 +1,42 @@
-import { consumptionSubjects, costSubject, dataExtent, yearOf, type DataExtent, type Ledger } from '@meters/core';
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { dataExtent, type DataExtent, type Ledger } from '@meters/core';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useLayoutEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
-import { STACKED_COLUMN } from '@/layouts/column';
+import { WIDE_COLUMN } from '@/layouts/column';
 import { TabLayout } from '@/layouts/Tab.layout';
+import type { TabParams } from '@/navigation/routes';
 import { useHousehold, useHouseholdLedgers } from '@/stores/household';
-import { AllYearsCard } from './components/AllYearsCard';
-import { ConsumptionCard } from './components/ConsumptionCard';
-import { ConsumptionTotals } from './components/ConsumptionTotals';
-import { CostByMeterCard } from './components/CostByMeterCard';
-import { CostChangeCard } from './components/CostChangeCard';
-import { CostTotalCard } from './components/CostTotalCard';
-import { ForecastCard } from './components/ForecastCard';
 import { MeterChips } from './components/MeterChips';
 import { NothingYet } from './components/NothingYet';
+import { Overview } from './components/Overview';
 import { PeriodBar } from './components/PeriodBar';
-import { UnusualUseCard } from './components/UnusualUseCard';
-import { YearAgainstYearCard } from './components/YearAgainstYearCard';
-import { useMeterFilter } from './hooks/useMeterFilter';
-import { usePeriod } from './hooks/usePeriod';
+import { CountingButton } from './Counting.sheet';
+import { meterFilter, useMeterFilter } from './hooks/useMeterFilter';
+import { showLatest, usePeriod } from './hooks/usePeriod';
 
-function Report({
-  ledgers,
-  extent,
-  chips,
-}: {
+interface ReportProps {
   ledgers: readonly Ledger[];
   extent: DataExtent;
   chips: ReactElement;
-}): ReactElement {
-  const choice = usePeriod(extent);
-  const { period } = choice;
-  // The totals are painted first, and the charts below them a moment later.
-  const showsCharts = useDeferredValue(true, false);
-  const refreshControl = useSyncRefreshControl();
-  const { cost, utilities, subjects } = useMemo(() => {
-    const money = costSubject(ledgers);
-    const used = consumptionSubjects(ledgers);
-    const isPriced = money.sources.some(({ track }) => track.cover);
-    return { cost: money, utilities: used, subjects: isPriced ? [money, ...used] : used };
-  }, [ledgers]);
+}
 
+function Report({ ledgers, extent, chips }: ReportProps): ReactElement {
+  const choice = usePeriod(extent);
+  const refreshControl = useSyncRefreshControl();
   return (
     <>
-      <PeriodBar {...choice} extent={extent} />
-      <ScrollView contentContainerStyle={[STACKED_COLUMN, { paddingTop: 4 }]} refreshControl={refreshControl}>
+      <PeriodBar {...choice} />
+      <ScrollView contentContainerStyle={[WIDE_COLUMN, { paddingTop: 4, gap: 12 }]} refreshControl={refreshControl}>
         {chips}
-        <CostTotalCard subject={cost} period={period} />
-        <ConsumptionTotals subjects={utilities} period={period} />
-        <UnusualUseCard ledgers={ledgers} period={period} />
-        <CostChangeCard subject={cost} period={period} />
-        {showsCharts && (
-          <>
-            {utilities.map((subject) => (
-              <ConsumptionCard key={subject.key} subject={subject} period={period} />
-            ))}
-            <CostByMeterCard subject={cost} ledgers={ledgers} period={period} />
-            <YearAgainstYearCard subjects={subjects} year={yearOf(period.from)} extent={extent} />
-            <ForecastCard cost={cost} utilities={utilities} />
-            <AllYearsCard subjects={subjects} />
-          </>
-        )}
+        <Overview ledgers={ledgers} period={choice.period} extent={extent} />
       </ScrollView>
     </>
   );
 }
 
-export function StatisticsScreen(): ReactElement {
+export function StatisticsScreen({ navigation, route }: BottomTabScreenProps<TabParams, 'Statistics'>): ReactElement {
   const { t } = useTranslation();
   const household = useHousehold();
   const all = useHouseholdLedgers();
@@ -75,8 +44,22 @@ export function StatisticsScreen(): ReactElement {
   const extent = useMemo(() => dataExtent(ledgers), [ledgers]);
   const chips = <MeterChips all={all} shown={ledgers} filter={filter} />;
 
+  const { meterId, thisMonth } = route.params ?? {};
+  useLayoutEffect(() => {
+    if (!meterId && !thisMonth) return;
+    meterFilter.remember(meterId ? [meterId] : 'all');
+    if (thisMonth) showLatest('month');
+    navigation.setParams({ meterId: undefined, thisMonth: undefined });
+  }, [meterId, thisMonth, navigation]);
+
   return (
-    <TabLayout title={t('common.tabs.Statistics')} subtitle={household?.name} scrolls={!extent}>
+    <TabLayout
+      isWide={extent !== null}
+      title={t('common.tabs.Statistics')}
+      subtitle={household?.name}
+      actions={extent && <CountingButton />}
+      scrolls={!extent}
+    >
       {extent ? (
         <Report key={household?.id} ledgers={ledgers} extent={extent} chips={chips} />
       ) : (

@@ -4,12 +4,13 @@ import {
   monthOf,
   ONE,
   periodAround,
+  roundToPlaces,
   spanContains,
   spanDays,
   yearOf,
-  type Comparison,
   type Figure,
   type Fixed,
+  type Meter,
   type PeriodKind,
   type Series,
   type Span,
@@ -17,7 +18,8 @@ import {
 } from '@meters/core';
 import { t } from 'i18next';
 import { zoneName } from '@/components/meter-text';
-import { formatDay, formatMonth, formatNumber, formatQuantity } from '@/lib/format';
+import { formatDay, formatMonth, formatNumber, formatQuantity, formatRate } from '@/lib/format';
+import type { MoneyFormat } from '@/stores/currency';
 
 export const DOT = ' · ';
 
@@ -38,14 +40,18 @@ export const monthName = ({ from }: Span, month: 'long' | 'short' | 'narrow'): s
 
 export const dayName = (day: string): string => formatDay(day, { day: 'numeric', month: 'short' });
 
-/** Says so when a change is not of one whole period against another. */
-export function comparedDays({ limitedTo, against }: Comparison): string | null {
-  if (!limitedTo) return null;
-  if (isWhole(against.kind, limitedTo)) return t('statistics.change.limitedByMeter');
-  const days = `${dayName(limitedTo.from)} –\u2060 ${dayName(lastDayOfSpan(limitedTo))}`;
-  // The days stay on one line in a half-width card.
-  return t('statistics.change.limited', { days: days.replaceAll(' ', '\u00a0') });
-}
+export const directionOf = (change: Fixed): 'more' | 'less' | 'same' =>
+  change > 0n ? 'more' : change < 0n ? 'less' : 'same';
+
+// Hermes on iOS has no signDisplay.
+export const signed = (change: Fixed, money: MoneyFormat): string =>
+  ({ more: '+', less: '−', same: '' })[directionOf(change)] + money(abs(change));
+
+const PRICE_PLACES = 4;
+
+export const formatPrice = (price: Fixed): string => formatRate(roundToPlaces(price, PRICE_PLACES));
+
+export const meterNames = (meters: readonly Meter[]): string => [...new Set(meters.map(({ name }) => name))].join(', ');
 
 /** Three digits that matter, or all the whole ones: 1,235, 12.3, 0.00312. */
 export function formatRounded(value: Fixed): string {

@@ -1,7 +1,7 @@
 import { allYears, monthsOfYear, yearPeriod, type Bucket, type Subject } from '@meters/core';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -13,7 +13,6 @@ import { Muted, Strong } from '@/components/Text';
 import { usePalette } from '@/theme/usePalette';
 import { useFigureSheet } from '../Figure.sheet';
 import { useSubject } from '../hooks/useSubject';
-import { useSubjectChoice } from '../hooks/useSubjectChoice';
 import { DOT, figureNotes, monthName, shareOf, spanName } from '../text';
 import { ChartOrTable } from './ChartOrTable';
 import { LeftOutNote } from './LeftOutNote';
@@ -25,15 +24,10 @@ const EXTREMES = [
   { name: 'lowest', Icon: ArrowDown },
 ] as const;
 
-export const AllYearsCard = memo(function AllYearsCard({
-  subjects,
-}: {
-  subjects: readonly Subject[];
-}): ReactElement | null {
+export function AllYearsCard({ subject }: { subject: Subject }): ReactElement | null {
   const { t } = useTranslation();
   const { muted } = usePalette();
   const title = t('statistics.allYears.title');
-  const [subject, chips] = useSubjectChoice(title, subjects);
   const { name, color, counting, format, describe } = useSubject(subject);
   const [sheet, open] = useFigureSheet();
   const [limit, setLimit] = useState(PAGE_OF_YEARS);
@@ -74,50 +68,47 @@ export const AllYearsCard = memo(function AllYearsCard({
       onPress: () => open({ subject, span: yearPeriod(year) }),
     })),
   });
-  const chart = (
-    <View className="gap-2">
-      <HeatMap label={label} color={color} ticks={calendar.map((month) => monthName(month, 'narrow'))} rows={rows} />
-      <ChartKey
-        bars={rows.flatMap(({ cells }) =>
-          cells.map(({ heat, partial }) => ({ parts: heat === null ? null : [], partial })),
-        )}
-      />
-    </View>
+  const marks = rows.flatMap(({ cells }) =>
+    cells.map(({ heat, partial }) => ({ parts: heat === null ? null : [], partial })),
   );
+  const ticks = calendar.map((month) => monthName(month, 'narrow'));
 
   return (
     <Card title={title}>
-      {chips}
-      <ChartOrTable label={label} subject={subject} chart={chart} table={table}>
-        {all.years.length > limit && (
-          <Button
-            variant="secondary"
-            label={t('statistics.allYears.earlier')}
-            onPress={() => setLimit(limit + PAGE_OF_YEARS)}
-          />
-        )}
-        {extremes.length > 0 && (
-          <View className="flex-row flex-wrap gap-2">
-            {extremes.map(({ name: extreme, Icon }) => (
-              <Pressable
-                key={extreme}
-                role="button"
-                onPress={() => open({ subject, span: all[extreme].span })}
-                className="min-w-[45%] max-w-full grow gap-0.5 rounded-2xl bg-fill p-3 active:opacity-60"
-              >
-                <View className="flex-row items-center gap-1">
-                  <Icon size={14} strokeWidth={3} color={muted} />
-                  <Muted className="font-medium">{t(`statistics.allYears.${extreme}`)}</Muted>
-                </View>
-                <Strong className="text-lg">{format(all[extreme].figure.total)}</Strong>
-                <Muted className="text-xs">{spanName(all[extreme].span)}</Muted>
-              </Pressable>
-            ))}
-          </View>
-        )}
-        <LeftOutNote subject={subject} span={ALL_TIME} name={t('statistics.allYears.these')} />
-      </ChartOrTable>
+      <ChartOrTable
+        label={label}
+        chart={<HeatMap label={label} color={color} ticks={ticks} rows={rows} />}
+        chartKey={<ChartKey bars={marks} />}
+        table={table}
+      />
+      {all.years.length > limit && (
+        <Button
+          variant="secondary"
+          label={t('statistics.allYears.earlier')}
+          onPress={() => setLimit(limit + PAGE_OF_YEARS)}
+        />
+      )}
+      {extremes.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {extremes.map(({ name: extreme, Icon }) => (
+            <Pressable
+              key={extreme}
+              role="button"
+              onPress={() => open({ subject, span: all[extreme].span })}
+              className="min-w-[45%] max-w-full grow gap-0.5 rounded-2xl bg-fill p-3 active:opacity-60"
+            >
+              <View className="flex-row items-center gap-1">
+                <Icon size={14} strokeWidth={3} color={muted} />
+                <Muted className="font-medium">{t(`statistics.allYears.${extreme}`)}</Muted>
+              </View>
+              <Strong className="text-lg">{format(all[extreme].figure.total)}</Strong>
+              <Muted className="text-xs">{spanName(all[extreme].span)}</Muted>
+            </Pressable>
+          ))}
+        </View>
+      )}
+      <LeftOutNote subject={subject} span={ALL_TIME} name={t('statistics.allYears.these')} />
       {sheet}
     </Card>
   );
-});
+}

@@ -1,95 +1,119 @@
 import {
-  averageOfBuckets,
+  billedConsumption,
   bucketsOf,
   figureOf,
   partsOfPeriod,
-  toFloat,
+  trendOf,
+  usualComparison,
+  type Figure as Total,
   type Period,
-  type Span,
   type Subject,
 } from '@meters/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
-import { ChartKey, Swatch } from '@/components/charts/ChartKey';
-import { shadesOf } from '@/components/charts/colors';
-import { ColumnChart } from '@/components/charts/ColumnChart';
-import type { TableData } from '@/components/charts/FigureTable';
+import { KeyItem, Swatch } from '@/components/charts/ChartKey';
+import { SmallBars } from '@/components/charts/SmallBars';
+import { Figure, Muted } from '@/components/Text';
 import { UtilityIcon } from '@/components/TintedIcon';
-import { usePalette } from '@/theme/usePalette';
-import { useFigureSheet } from '../Figure.sheet';
 import { useSubject } from '../hooks/useSubject';
-import { dayName, DOT, figureNotes, formatRounded, formatShare, monthName, seriesName, shareOf } from '../text';
-import { ChartOrTable } from './ChartOrTable';
+import { DOT, formatRounded, formatShare, seriesName, shareOf } from '../text';
+import { CardLink } from './CardLink';
+import { ChangeBadge } from './ChangeBadge';
 import { FactRow } from './FactRow';
 import { LeftOutNote } from './LeftOutNote';
+import { MonthsChart, monthsUpTo, PeriodChart } from './PeriodCharts';
 
-const DAYS_BETWEEN_TICKS = 7;
+interface ConsumptionCardProps {
+  subject: Subject;
+  period: Period;
+  /** With the whole chart, in place of a small one beside the figures. */
+  isFull: boolean;
+  /** Takes the place of the utility's name. */
+  title?: string;
+  onOpen: () => void;
+}
 
-/** One utility's consumption, stacked by zone: by month in a year, by day in a month. */
-export function ConsumptionCard({ subject, period }: { subject: Subject; period: Period }): ReactElement | null {
+function Figures({ subject, period, isFull, total }: ConsumptionCardProps & { total: Total }): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
-  const { name, color, counting, format, toBar } = useSubject(subject);
-  const [sheet, open] = useFigureSheet();
-  const { quantity, series } = subject;
-  const total = figureOf(subject, period, counting);
-  if (!total || !quantity) return null;
-
-  const byMonth = period.kind === 'year';
-  const step = byMonth ? 'month' : 'day';
-  const buckets = bucketsOf(subject, partsOfPeriod(period), counting);
-  const average = averageOfBuckets(buckets) ?? 0n;
-  const colors = shadesOf(color, series.length, palette);
-  const zones = series.length > 1 ? series.map(seriesName) : [];
-  const subtitle = t(`statistics.consumption.by.${step}`, { unit: quantity.unit });
-  const label = name + DOT + subtitle;
-
-  const tickOf = (span: Span, index: number): string | undefined =>
-    byMonth ? monthName(span, 'narrow') : index % DAYS_BETWEEN_TICKS === 0 ? String(index + 1) : undefined;
-  const groups = buckets.map((bucket, index) => ({
-    tick: tickOf(bucket.span, index),
-    bars: [{ ...toBar(bucket, colors), onPress: () => open({ subject, span: bucket.span }) }],
-  }));
-  const table = (): TableData => ({
-    columns: [t(`statistics.period.${step}`), ...zones, quantity.unit],
-    rows: buckets.map(({ span, figure }) => ({
-      name: byMonth ? monthName(span, 'short') : dayName(span.from),
-      note: figureNotes(figure).join(DOT),
-      cells: figure
-        ? [...figure.parts.slice(0, zones.length), figure.total].map(formatRounded)
-        : [...zones.map(() => '–'), t('statistics.noData')],
-      onPress: () => open({ subject, span }),
-    })),
-  });
-  const chart = (
-    <View className="gap-2">
-      <ColumnChart label={label} groups={groups} average={toFloat(average)} />
-      <ChartKey
-        bars={groups.flatMap(({ bars }) => bars)}
-        line={t('statistics.consumption.average', { value: format(average) })}
-      />
+  const { counting } = useSubject(subject);
+  const comparison = usualComparison(subject, period, counting);
+  const billed = billedConsumption(subject, period, counting);
+  const perDay = t('statistics.perDay', { value: formatRounded(total.perDay) });
+  return (
+    <View className="max-w-full gap-1">
+      <View className="flex-row flex-wrap items-baseline gap-x-1">
+        <Figure className="text-2xl">{formatRounded(total.total)}</Figure>
+        <Muted>{subject.quantity?.unit}</Muted>
+      </View>
+      {billed && (
+        <Muted className="text-xs">
+          {t('statistics.consumption.billed', { value: formatRounded(billed.quantity), unit: billed.unit })}
+        </Muted>
+      )}
+      <Muted className="text-xs">{total.partial ? perDay + DOT + t('statistics.partial') : perDay}</Muted>
+      {comparison && <ChangeBadge trend={trendOf(comparison)} brief={!isFull} />}
     </View>
   );
+}
+
+/** One utility's consumption, stacked by zone. */
+export function ConsumptionCard(props: ConsumptionCardProps): ReactElement {
+  const { subject, period, isFull, title, onOpen } = props;
+  const { t } = useTranslation();
+  const { name, color, colors, counting, format } = useSubject(subject);
+  const { quantity, series } = subject;
+  const total = figureOf(subject, period, counting);
+  const isMonth = period.kind === 'month';
+  const buckets = bucketsOf(subject, isMonth ? monthsUpTo(period) : partsOfPeriod(period), counting);
+  const zones = (total && series.length > 1 ? series : []).map((one, index) => ({
+    name: seriesName(one),
+    swatch: <Swatch color={colors[index] ?? color} />,
+    used: total?.parts[index] ?? 0n,
+  }));
 
   return (
-    <Card title={name} subtitle={subtitle} accessory={<UtilityIcon utility={quantity.utility} />}>
-      <ChartOrTable label={label} subject={subject} chart={chart} table={table}>
+    <Card className="gap-3">
+      <CardLink
+        title={title ?? name}
+        leading={quantity && <UtilityIcon utility={quantity.utility} size={32} />}
+        onPress={onOpen}
+      >
+        <View className="flex-row flex-wrap items-end justify-between gap-x-2 gap-y-3">
+          {total ? <Figures {...props} total={total} /> : <Muted>{t('statistics.consumption.unread')}</Muted>}
+          {!isFull && (
+            <View aria-hidden className="pointer-events-none">
+              <SmallBars buckets={buckets} colors={colors} />
+            </View>
+          )}
+        </View>
+        {!isFull && zones.length > 0 && (
+          <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+            {zones.map((zone, index) => (
+              <KeyItem key={index} label={zone.name + DOT + format(zone.used)}>
+                {zone.swatch}
+              </KeyItem>
+            ))}
+          </View>
+        )}
+      </CardLink>
+      {isFull && total && <PeriodChart subject={subject} period={period} />}
+      {isFull && !total && buckets.some(({ figure }) => figure) && <MonthsChart subject={subject} period={period} />}
+      {isFull && total && zones.length > 0 && (
         <View className="gap-1.5">
-          {total.parts.map((part, index) => (
+          {zones.map((zone, index) => (
             <FactRow
               key={index}
-              leading={<Swatch color={colors[index] ?? color} />}
-              name={zones[index] ?? t('statistics.total')}
-              value={format(part)}
-              aside={zones.length > 0 ? formatShare(shareOf(part, total.total)) : undefined}
+              leading={zone.swatch}
+              name={zone.name}
+              value={format(zone.used)}
+              aside={zones.every(({ used }) => used >= 0n) ? formatShare(shareOf(zone.used, total.total)) : undefined}
             />
           ))}
         </View>
-        <LeftOutNote subject={subject} span={period} />
-      </ChartOrTable>
-      {sheet}
+      )}
+      <LeftOutNote subject={subject} span={period} />
     </Card>
   );
 }

@@ -25,3 +25,16 @@ export function FactRow({ name, value, leading, aside }: FactRowProps): ReactEle
     </View>
   );
 }
+
+/** A quieter row. One that is not `isMain` is a part of the row above it. */
+export function SmallFactRow({ name, value, isMain }: FactRowProps & { isMain?: boolean }): ReactElement {
+  const tone = isMain ? 'normal' : 'muted';
+  return (
+    <View className={`flex-row justify-between gap-3 ${isMain ? '' : 'pl-4'}`}>
+      <Muted tone={tone} className="shrink">
+        {name}
+      </Muted>
+      <Muted tone={tone}>{value}</Muted>
+    </View>
+  );
+}

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
-import { countingOf } from '../hooks/useSubject';
+import { useCounting } from '../hooks/useSubject';
 import { spanName } from '../text';
 import { PAGE_OF_READINGS, ReadingList } from './ReadingList';
 
@@ -21,7 +21,7 @@ export function LeftOutNote({ subject, span, name, onLeave }: LeftOutNoteProps):
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const [limit, setLimit] = useState(PAGE_OF_READINGS);
-  const leftOut = readingsLeftOut(subject, span, countingOf(subject).useValue());
+  const leftOut = readingsLeftOut(subject, span, useCounting(subject));
   const count = leftOut.length;
   if (count === 0) return null;
 

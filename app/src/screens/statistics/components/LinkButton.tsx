@@ -9,12 +9,11 @@ interface LinkButtonProps {
   /** The label, with what it acts on. */
   spoken?: string;
   icon: LucideIcon;
-  tone?: 'link' | 'muted';
   onPress: () => void;
 }
 
 /** A quiet control at the foot of a card. */
-export function LinkButton({ label, spoken, icon: Icon, tone = 'link', onPress }: LinkButtonProps): ReactElement {
+export function LinkButton({ label, spoken, icon: Icon, onPress }: LinkButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
@@ -22,8 +21,8 @@ export function LinkButton({ label, spoken, icon: Icon, tone = 'link', onPress }
       onPress={() => onPress()}
       className="min-h-11 max-w-full flex-row items-center gap-1.5 active:opacity-60"
     >
-      <Icon size={15} color={usePalette()[tone]} />
-      <Muted tone={tone} className="shrink font-medium">
+      <Icon size={15} color={usePalette().link} />
+      <Muted tone="link" className="shrink font-medium">
         {label}
       </Muted>
     </Pressable>

@@ -1,4 +1,4 @@
-import { stepPeriod, type DataExtent } from '@meters/core';
+import { spanDays, stepPeriod } from '@meters/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -9,10 +9,10 @@ import { IconButton } from '@/components/Button';
 import { useLiveRegion } from '@/components/feedback/announce';
 import { Segmented } from '@/components/fields/Segmented';
 import { Strong } from '@/components/Text';
-import { COLUMN } from '@/layouts/column';
+import { WIDE_COLUMN } from '@/layouts/column';
 import { usePalette } from '@/theme/usePalette';
 import { PINNED_TEXT } from '@/theme/useRoom';
-import type { PeriodChoice } from '../hooks/usePeriod';
+import { periodView, type PeriodChoice, type PeriodView } from '../hooks/usePeriod';
 import { PeriodSheet } from '../Period.sheet';
 import { spanName } from '../text';
 
@@ -20,7 +20,8 @@ const KINDS = ['month', 'year'] as const;
 const ROOMY_WIDTH = 360;
 
 /** Stays above the cards, so that the period can be stepped with any chart in view. */
-export function PeriodBar({ period, show, setKind, extent }: PeriodChoice & { extent: DataExtent }): ReactElement {
+export function PeriodBar(choice: PeriodChoice): ReactElement {
+  const { view, period, extent, show } = choice;
   const { t } = useTranslation();
   const { muted } = usePalette();
   const { width, fontScale } = useWindowDimensions();
@@ -29,7 +30,7 @@ export function PeriodBar({ period, show, setKind, extent }: PeriodChoice & { ex
   const { kind } = period;
   const roomy = width >= ROOMY_WIDTH;
   return (
-    <View className="flex-row flex-wrap gap-2" style={[COLUMN, { paddingTop: 12, paddingBottom: 8 }]}>
+    <View className="flex-row flex-wrap gap-2" style={[WIDE_COLUMN, { paddingTop: 12, paddingBottom: 8 }]}>
       <View className="grow flex-row items-center rounded-3xl bg-surface">
         <IconButton
           icon={ChevronLeft}
@@ -45,7 +46,9 @@ export function PeriodBar({ period, show, setKind, extent }: PeriodChoice & { ex
           className="-mx-2 min-h-11 grow flex-row items-center justify-center gap-1 active:opacity-60"
         >
           <Strong {...PINNED_TEXT} aria-live="polite" className={roomy ? '' : 'text-sm'}>
-            {spanName(period, 'short')}
+            {view === 'month' || view === 'year'
+              ? spanName(period, 'short')
+              : t(`statistics.period.short.${view}`, { count: spanDays(period) })}
           </Strong>
           {roomy && <ChevronDown size={14} color={muted} />}
         </Pressable>
@@ -58,21 +61,14 @@ export function PeriodBar({ period, show, setKind, extent }: PeriodChoice & { ex
         />
       </View>
       <View style={{ width: 136 * Math.min(fontScale, PINNED_TEXT.maxFontSizeMultiplier) }}>
-        <Segmented
+        <Segmented<PeriodView>
           label={t('statistics.period.label')}
           options={KINDS.map((value) => ({ value, label: t(`statistics.period.${value}`) }))}
-          value={kind}
-          onChange={setKind}
+          value={view}
+          onChange={periodView.remember}
         />
       </View>
-      <PeriodSheet
-        open={choosing}
-        onClose={() => setChoosing(false)}
-        title={t(`statistics.period.choose.${kind}`)}
-        extent={extent}
-        value={period}
-        onChange={show}
-      />
+      <PeriodSheet {...choice} open={choosing} onClose={() => setChoosing(false)} />
     </View>
   );
 }

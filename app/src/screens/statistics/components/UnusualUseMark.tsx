@@ -3,10 +3,11 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/Badge';
+import { REGION_HEMISPHERE } from '@/lib/hemisphere';
 
 export function UnusualUseMark({ ledger, entry }: MeterEntry): ReactElement | null {
   const { t } = useTranslation();
-  const unusual = unusualUseOf(ledger, entry);
+  const unusual = unusualUseOf(ledger, entry, REGION_HEMISPHERE);
   return (
     unusual && (
       <Badge

@@ -1,8 +1,6 @@
 import { UTILITIES, type Ledger } from '@meters/core';
-import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
-import { useLayoutEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { z } from 'zod';
-import type { TabParams } from '@/navigation/routes';
 import { definePreference } from '@/stores/preferences';
 
 const filterSchema = z.union([z.literal('all'), z.enum(UTILITIES), z.array(z.string())]);
@@ -15,15 +13,6 @@ export const meterFilter = definePreference<MeterFilter>('statistics-meters', fi
 /** A filter that matches nothing, as after a deletion or in another household, shows every meter. */
 export function useMeterFilter(all: readonly Ledger[]): { filter: MeterFilter; ledgers: readonly Ledger[] } {
   const filter = meterFilter.useValue();
-  const navigation = useNavigation<NavigationProp<TabParams, 'Statistics'>>();
-  const meterId = useRoute<RouteProp<TabParams, 'Statistics'>>().params?.meterId;
-
-  useLayoutEffect(() => {
-    if (meterId === undefined) return;
-    meterFilter.remember([meterId]);
-    navigation.setParams({ meterId: undefined });
-  }, [meterId, navigation]);
-
   return useMemo(() => {
     const ledgers = all.filter(({ meter }) =>
       Array.isArray(filter) ? filter.includes(meter.id) : meter.utility === filter,

@@ -31,14 +31,14 @@ interface TariffFieldsProps {
   /** Of the plain form's card. */
   title?: string;
   subtitle?: string;
-  /** Off for an offer that is only compared. */
-  asksStart?: boolean;
+  /** Off where the page itself says what the prices come to. */
+  showsMonth?: boolean;
   autoFocus?: boolean;
 }
 
 /** The cards of a tariff, plain or itemised. They edit `tariff` in the surrounding form, and save nothing. */
 export function TariffFields(props: TariffFieldsProps): ReactElement {
-  const { meter, ledger, inForce, title, subtitle, asksStart = true, autoFocus } = props;
+  const { meter, ledger, inForce, title, subtitle, showsMonth = true, autoFocus } = props;
   const { t } = useTranslation();
   const currency = useCurrency();
   const { control, typed, change } = useTariffDraft();
@@ -58,8 +58,8 @@ export function TariffFields(props: TariffFieldsProps): ReactElement {
   }
 
   const splits = (typed.isItemised || typed.split) && versionBefore(ledger?.tariffs ?? [], typed.validFrom);
-  const typicalMonth = terms && <TypicalMonth meter={meter} ledger={ledger} terms={terms} />;
-  const validFrom = asksStart && (
+  const typicalMonth = showsMonth && terms && <TypicalMonth meter={meter} ledger={ledger} terms={terms} />;
+  const validFrom = (
     <MomentField
       control={control}
       name="tariff.validFrom"

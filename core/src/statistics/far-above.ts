@@ -1,0 +1,38 @@
+import { DAYS_IN_YEAR, flatYear } from './typical-year';
+import type { UseHistory } from './use-history';
+
+/** Use is judged over at least this many days, so that a daily and a monthly reader get the same verdict. */
+export const WINDOW_DAYS = 28;
+const FAR_ABOVE = 1.7;
+/** A long interval thins a leak out, so it needs the excess of one window and only this ratio. */
+export const LEAST_RATIO = 4 / 3;
+/** The excess must be worth this many average days, so that a cold week in summer is not news. */
+const LEAST_EXCESS_DAYS = 21;
+const LEAST_HISTORY_DAYS = 21;
+/** Days that typically use less than this share of the average are summer, and say nothing of the winter. */
+const SUMMER_SHARE = 0.6;
+const WEATHER_DAYS = 60;
+
+/** A rise goes on while use stays over this many times the usual. Weather alone moves heating by a half. */
+export const stillAbove = ({ heats }: UseHistory): number => (heats ? FAR_ABOVE : LEAST_RATIO);
+
+/** What some days should use, to judge by those before `known`. For heating, a cold season so far raises it. */
+export function expectedUse(history: UseHistory, from: number, to: number, known: number): number {
+  const usual = history.usual(from, to, known);
+  if (!history.heats) return usual;
+  const lately = (history.yearlyRate(known, WEATHER_DAYS) + history.yearlyRate(known, DAYS_IN_YEAR)) / 2;
+  return Math.max(usual, lately * history.typical(from, to));
+}
+
+/** Whether the days from `from` to the end of the history used far more than `times` what they should. */
+export function isFarAbove(history: UseHistory, from: number, times: number): boolean {
+  const { start, end, typical } = history;
+  if (from - start < LEAST_HISTORY_DAYS || typical(start, from) < SUMMER_SHARE * flatYear(start, from)) return false;
+  const use = history.between(from, end);
+  const usual = expectedUse(history, from, end, from) * times;
+  if (usual < 0 || use <= usual * LEAST_RATIO) return false;
+  const averageDay = Math.abs(history.yearlyRate(from, DAYS_IN_YEAR)) / DAYS_IN_YEAR;
+  const usualWindow = (usual * WINDOW_DAYS) / (end - from);
+  // A meter that has never turned has no usual use yet.
+  return averageDay > 0 && use - usual > Math.max(usualWindow * (FAR_ABOVE - 1), averageDay * LEAST_EXCESS_DAYS);
+}
