@@ -36,7 +36,7 @@ test('a replacement outlasts the deletion of its reading, and a value that fits 
   await fill(page, 'Reading', '150');
   await tap(page, 'Save');
   await checkLook(page, 'replacement-time');
-  await tap(page, /^Once, before the reading of Jun 10/);
+  await tap(page, /^Before this reading/);
   await see(page, 'Changes 1 amount: $480.00 becomes $180.00.');
   await tap(page, 'Save');
   await expect(historyRow(page, 'Jun 10, 2024')).toContainText(/\$300\.00.*Meter replaced/);

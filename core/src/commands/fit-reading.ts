@@ -1,6 +1,7 @@
 import {
   agreedFit,
   arrangementsOf,
+  dialOn,
   lowValues,
   measureBoth,
   type Arrangement,
@@ -17,19 +18,26 @@ import {
   type ReplacementTimeQuestion,
 } from './reading-questions';
 
+/** The one of two arrangements that the figures leave, if they tell. */
+function evidentArrangement(place: ReadingPlace, likelier: Arrangement, other: Arrangement): Arrangement | null {
+  const { former, next, total } = place;
+  const isAgreed = agreedFit(place, likelier) !== null;
+  if (isAgreed && former?.takenOn === likelier.own.takenOn && !former.replacement) return likelier;
+  if (total && !agreedFit(place, other)) return likelier;
+  if (total) return isAgreed ? null : other;
+
+  // A first reading has no agreed use to go by, so only a value that the new meter never showed tells.
+  const isNewMeterPossible = measureBoth(place, other) && (next?.rollover || lowValues(null, other.own).length === 0);
+  return next?.replacement && !isNewMeterPossible && measureBoth(place, likelier) ? likelier : null;
+}
+
 /** Gives a replacement to the reading that follows it, and asks where the figures do not tell which that is. */
 function* arrangeReplacements(place: ReadingPlace, draft: Reading): Steps<ReplacementTimeQuestion, never, Arrangement> {
-  const { meter, former, next, total } = place;
+  const { meter, next } = place;
   const [likelier, other] = arrangementsOf(place, draft);
   if (!other || !next) return likelier;
-  if (!draft.replacement) {
-    // With no reading before it, there is no agreed use to go by.
-    const fits = (arrangement: Arrangement): boolean => (total ? agreedFit : measureBoth)(place, arrangement) !== null;
-    const isBelowNewMeter = !total && lowValues(null, other.own).length > 0;
-    if (!fits(other) || (isBelowNewMeter && fits(likelier))) return likelier;
-    if (total && !fits(likelier)) return other;
-    if (former?.takenOn === draft.takenOn && !former.replacement && agreedFit(place, likelier)) return likelier;
-  }
+  const evident = !draft.replacement && evidentArrangement(place, likelier, other);
+  if (evident) return evident;
 
   const outcomes: ReplacementTimeQuestion['outcomes'] = {};
   for (const arrangement of [likelier, other]) {
@@ -56,17 +64,19 @@ const replacementFigures = (...readings: (Reading | null)[]): string =>
   readings.flatMap((one) => (one?.replacement ? [one.replacement.oldFinal, one.replacement.newStart] : [])).join();
 
 /**
- * Fits a draft between its neighbours, asking wherever only the user can know. `capacity` is that of the device
- * which the draft was read from.
+ * Fits a draft between its neighbours, asking wherever only the user can know. `typedCapacity` is that of the device
+ * which the form takes the draft to be from.
  */
 export function* fitReading(
   place: ReadingPlace,
   draft: Reading,
-  capacity: number,
+  typedCapacity: number,
 ): Steps<MisfitQuestion | ReplacementTimeQuestion, ReadingRefusal, Fit> {
   const { previous, former, total } = place;
   const arranged = yield* arrangeReplacements(place, draft);
   const agreed = agreedFit(place, arranged);
+  const laterCapacity = dialOn(place.others, (place.next ?? draft).takenOn).digitCapacity;
+  const capacity = arranged.own.replacement === draft.replacement ? typedCapacity : laterCapacity;
   // The meter's number of digits has been corrected since its rollover was confirmed.
   const doubtsDigits =
     draft.rollover &&
@@ -80,6 +90,9 @@ export function* fitReading(
   const own = yield* settleStep({ ...rules, side: 'own', from: previous, to: arranged.own, asksAnyway: doubtsDigits });
   if (own.reading.values !== draft.values)
     return yield* fitReading(place, { ...draft, values: own.reading.values }, capacity);
-  const next = arranged.next && (yield* settleStep({ ...rules, side: 'next', from: own.reading, to: arranged.next }));
+  const nextCapacity = arranged.next?.replacement ? laterCapacity : capacity;
+  const next =
+    arranged.next &&
+    (yield* settleStep({ ...rules, side: 'next', from: own.reading, to: arranged.next, capacity: nextCapacity }));
   return { own, next };
 }

@@ -88,3 +88,18 @@ describe('an import', () => {
     expect(bring(meterWith([]), file)).toEqual(['0.00', '36.00']);
   });
 });
+
+test('a replacement that two devices recorded needs review, even where it would bill less than was confirmed', async () => {
+  const world = meterWith([100, { values: 300, ...replaced(200, 0), confirmedUse: ['400'] }]);
+  world.receive(1.5, 150, { ...replaced(200, 0), confirmedUse: ['250'] });
+  expect(world.shown()).toEqual(['0.00', '300.00', 'needs-review']);
+  await world.edit(2, 300, replaced(200, 0), { misfit: 'not-replaced' });
+  expect(world.shown()).toEqual(['0.00', '300.00', '180.00']);
+});
+
+test('a replacement outlasts its reading where another device has counted on from that reading', async () => {
+  const world = meterWith([4500, { values: 20040, ...replaced(4560, 20000) }]);
+  await world.remove(2);
+  world.receive(3, 20140, { confirmedUse: ['100'] });
+  expect(world.shown()).toEqual(['0.00', '240.00']);
+});

@@ -1,5 +1,5 @@
-import type { Meter, Reading } from '../schemas';
-import { counterLimit, toFixed, type Decimal, type Fixed } from '../values';
+import type { Meter, Reading, Replacement } from '../schemas';
+import { abs, counterLimit, firstIndexWhere, ONE, toFixed, type Decimal, type Fixed } from '../values';
 import { isSound, type Entry, type Ledger, type Measurement } from './entry';
 import { indexFrom, seekEntry } from './lookup';
 
@@ -33,6 +33,21 @@ export function counterUse(meter: Meter, previous: Pick<Measurement, 'values'>, 
 export const isWithinUse = (use: readonly Fixed[], most: readonly Fixed[]): boolean =>
   use.every((quantity, zone) => quantity <= (most[zone] ?? 0n));
 
+const areClose = (a: readonly Decimal[], b: readonly Decimal[]): boolean =>
+  a.every((value, zone) => abs(toFixed(value) - toFixed(b[zone] ?? '0')) <= ONE);
+
+/** One person copies the decimals from the fitter's report, and another rounds them. */
+export const isSameReplacement = (a: Replacement | null | undefined, b: Replacement | null | undefined): boolean =>
+  Boolean(a && b && a.reset === b.reset && areClose(a.oldFinal, b.oldFinal) && areClose(a.newStart, b.newStart));
+
+/** Whether the last replacement before a reading is the very one that the reading records. */
+export function repeatsReplacement(ledger: Ledger, { id, takenOn, replacement }: Reading): boolean {
+  const isEarlierOne = (entry: Entry): boolean =>
+    entry.reading.replacement !== null && entry.reading.id !== id && isSound(entry);
+  const start = firstIndexWhere(ledger.entries, ({ reading }) => reading.takenOn > takenOn) - 1;
+  return isSameReplacement(replacement, replacement && seekEntry(ledger, start, -1, isEarlierOne)?.reading.replacement);
+}
+
 const timeEntered = ({ enteredAt, updatedAt }: Reading): string => enteredAt ?? updatedAt;
 
 /**
@@ -53,7 +68,10 @@ export function confirmedUseOf(ledger: Ledger, reading: Reading): Fixed[] | null
 /** Whether a rollover or a replacement would bill more than the user agreed to. */
 export function exceedsConfirmedUse(ledger: Ledger, previous: Reading, reading: Reading): boolean {
   const use = hasEvent(reading) && counterUse(ledger.meter, previous, reading);
-  return use ? !isWithinUse(use, confirmedUseOf(ledger, reading) ?? []) : false;
+  if (!use) return false;
+  const confirmed = confirmedUseOf(ledger, reading) ?? [];
+  // Where two devices recorded one replacement, the second record may bill less than before and still too much.
+  return !isWithinUse(use, confirmed) || (!isWithinUse(confirmed, use) && repeatsReplacement(ledger, reading));
 }
 
 /**

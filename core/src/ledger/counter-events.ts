@@ -1,7 +1,7 @@
-import type { Meter, Reading, Replacement } from '../schemas';
-import { abs, ONE, toDecimal, toFixed, type Decimal, type Fixed } from '../values';
+import type { Meter, Reading } from '../schemas';
+import { toDecimal, toFixed, type Decimal, type Fixed } from '../values';
 import { counterUse, hasEvent, wrapDigits } from './consumption';
-import { isSound, type Entry, type Ledger, type Measurement } from './entry';
+import { isSound, type Entry, type Measurement } from './entry';
 
 // An "event" is a rollover, a replacement or a reset. It is stored on the first reading after it.
 
@@ -48,22 +48,6 @@ export function asConfirmed(meter: Meter, entry: Entry): Reading {
   if (!hasEvent(reading) || reading.confirmedUse || !isSound(entry)) return reading;
   const measured = measureFrom(meter, previous, reading, wrapDigits(meter, reading));
   return { ...reading, confirmedUse: measured?.reading.confirmedUse ?? null };
-}
-
-const areClose = (a: readonly Decimal[], b: readonly Decimal[]): boolean =>
-  a.every((value, zone) => abs(toFixed(value) - toFixed(b[zone] ?? '0')) <= ONE);
-
-/** One person copies the decimals from the fitter's report, and another rounds them. */
-export const isSameReplacement = (a: Replacement | null | undefined, b: Replacement | null | undefined): boolean =>
-  Boolean(a && b && a.reset === b.reset && areClose(a.oldFinal, b.oldFinal) && areClose(a.newStart, b.newStart));
-
-/** Whether the last replacement before a reading is the very one that the reading records. */
-export function repeatsReplacement({ entries }: Ledger, { id, takenOn, replacement }: Reading): boolean {
-  const earlier = entries.filter(
-    (entry) =>
-      entry.reading.replacement && entry.reading.id !== id && entry.reading.takenOn <= takenOn && isSound(entry),
-  );
-  return isSameReplacement(earlier.at(-1)?.reading.replacement, replacement);
 }
 
 export const addUse = (a: readonly Fixed[], b: readonly Fixed[]): Fixed[] =>

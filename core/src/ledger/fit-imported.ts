@@ -1,8 +1,8 @@
 import type { Reading } from '../schemas';
 import { firstIndexWhere } from '../values';
 import { buildLedger } from './build-ledger';
-import { hasEvent } from './consumption';
-import { asConfirmed, counterUseOf, repeatsReplacement } from './counter-events';
+import { hasEvent, repeatsReplacement } from './consumption';
+import { asConfirmed, counterUseOf } from './counter-events';
 import { isSound, type Ledger } from './entry';
 import { likelyFit } from './reading-fit';
 import type { Neighbours } from './reading-place';

@@ -1,7 +1,7 @@
 import type { Reading } from '../schemas';
 import { toDecimal, toFixed, type Day, type Fixed } from '../values';
-import { hasEvent, isWithinUse, wrapDigits } from './consumption';
-import { addUse, counterUseOf, measureFrom, repeatsReplacement, type Measured } from './counter-events';
+import { hasEvent, isWithinUse, repeatsReplacement, wrapDigits } from './consumption';
+import { addUse, counterUseOf, measureFrom, type Measured } from './counter-events';
 import { isSound, type Entry, type Ledger } from './entry';
 import { changesDevice, dialReplacedBy, indexFrom, type Dial } from './lookup';
 

@@ -6,6 +6,7 @@ export * from './entry';
 export * from './fit-imported';
 export * from './hand-over';
 export * from './lookup';
+export * from './lost-replacements';
 export * from './preview-change';
 export * from './price-change';
 export * from './price-slip';

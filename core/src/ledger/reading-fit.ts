@@ -1,8 +1,8 @@
 import type { Meter, Reading, Replacement } from '../schemas';
 import { toFixed } from '../values';
 import { draftEntry } from './check-reading';
-import { hasEvent, isWithinUse, wrapDigits } from './consumption';
-import { addUse, isSameReplacement, measureFrom, type Measured } from './counter-events';
+import { hasEvent, isSameReplacement, isWithinUse, wrapDigits } from './consumption';
+import { addUse, measureFrom, type Measured } from './counter-events';
 import type { Entry } from './entry';
 import { draftOf, type Neighbours, type ReadingPlace, type TypedReading } from './reading-place';
 

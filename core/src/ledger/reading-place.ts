@@ -1,8 +1,8 @@
 import { makeRow, type Meter, type Reading, type Replacement } from '../schemas';
 import { addDays, toDecimal, type Day, type Decimal, type Fixed } from '../values';
 import { readingBefore } from './check-reading';
-import { confirmedUseOf, hasEvent, wrapDigits } from './consumption';
-import { addUse, asConfirmed, counterUseOf, isSameReplacement } from './counter-events';
+import { confirmedUseOf, hasEvent, isSameReplacement, repeatsReplacement, wrapDigits } from './consumption';
+import { addUse, asConfirmed, counterUseOf } from './counter-events';
 import { isSound, type Entry, type Ledger } from './entry';
 import { handOverEvents, type EventHandover } from './hand-over';
 import { dialOn, dialReplacedBy, findEntry, indexFrom, seekEntry, type Dial } from './lookup';
@@ -41,7 +41,7 @@ export interface ReadingPlace extends Neighbours {
 function asLastConfirmed(ledger: Ledger, entry: Entry): Reading {
   const { reading } = entry;
   if (isSound(entry) || !hasEvent(reading)) return asConfirmed(ledger.meter, entry);
-  const use = confirmedUseOf(ledger, reading) ?? reading.values.map(() => 0n);
+  const use = (!repeatsReplacement(ledger, reading) && confirmedUseOf(ledger, reading)) || reading.values.map(() => 0n);
   return { ...reading, confirmedUse: use.map((quantity) => toDecimal(quantity)) };
 }
 

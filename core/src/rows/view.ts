@@ -1,4 +1,4 @@
-import { buildLedger, type Ledger } from '../ledger';
+import { buildLedger, withLostReplacements, type Ledger } from '../ledger';
 import {
   SETTINGS_ID,
   type Attachment,
@@ -62,8 +62,9 @@ function refreshLedgers(
     inWalkingOrder(rows, meters).map((meter) => {
       const kept = before.get(meter.id);
       const own = <T extends TableName>(table: T): Row<T>[] => rows.liveWhere(table, 'meterId', meter.id);
+      const readings = (): Row<'reading'>[] => withLostReplacements(meter, own('reading'), rows.allDeleted('reading'));
       const isBuilt = kept?.meter === meter && !withNewEntries.has(meter.id);
-      const built = isBuilt ? kept : buildLedger(meter, own('tariff'), own('reading'), kept);
+      const built = isBuilt ? kept : buildLedger(meter, own('tariff'), readings(), kept);
       const payments = kept && !withNewPayments.has(meter.id) ? kept.payments : own('payment');
       return [meter.id, built.payments === payments ? built : { ...built, payments }];
     }),

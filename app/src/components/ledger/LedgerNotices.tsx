@@ -4,6 +4,7 @@ import {
   feeQuestionOf,
   hasEvent,
   isDayInBounds,
+  repeatsReplacement,
   toFixed,
   type Entry,
   type Ledger,
@@ -24,10 +25,12 @@ interface ReviewNoticeProps {
   onLeave?: () => void;
 }
 
-function whyUnderReview({ meter }: Ledger, { reading, previous }: Entry): string {
+function whyUnderReview(ledger: Ledger, { reading, previous }: Entry): string {
+  const { meter } = ledger;
   const words = { reading: describeReading(reading), previous: previous ? describeReading(previous) : '' };
   if (reading.values.length !== meter.zoneCount)
     return t('readings.review.zones', { ...words, count: meter.zoneCount });
+  if (repeatsReplacement(ledger, reading)) return t('readings.review.repeats', words);
   const use = previous && counterUse(meter, previous, reading);
   if (previous && !use) return t('readings.review.drop', words);
   if (!use || !hasEvent(reading)) return t('readings.review.waits', words);

@@ -71,16 +71,16 @@ export const readings = {
   when: {
     replaced: {
       title: 'When was the meter replaced?',
-      before: 'Once, before the reading of {{day}}',
-      after: 'Once, between {{day}} and {{nextDay}}',
-      both: 'Twice: before {{day}}, and again after it',
+      before: 'Before this reading',
+      after: 'After this reading',
+      both: 'Twice: before it and after it',
       never: 'It was not replaced',
     },
     reset: {
       title: 'When was the counter reset?',
-      before: 'Once, before the reading of {{day}}',
-      after: 'Once, between {{day}} and {{nextDay}}',
-      both: 'Twice: before {{day}}, and again after it',
+      before: 'Before this reading',
+      after: 'After this reading',
+      both: 'Twice: before it and after it',
       never: 'It was not reset',
     },
     gives: '{{own}} up to {{day}}, then {{next}} up to {{nextDay}}',
@@ -178,6 +178,7 @@ export const readings = {
       '{{reading}} was confirmed for {{confirmed}}, but after {{previous}} it comes to {{consumption}}. Either may be a slip.',
     unconfirmed:
       '{{reading}} comes to {{consumption}} after {{previous}}, which is more than was confirmed. Either may be a slip.',
+    repeats: '{{reading}} records a replacement or a reset that an earlier reading has already.',
     waits: '{{reading}} waits for an earlier reading, whose replacement needs review.',
     drop: '{{reading}} does not follow from {{previous}}. Either may be a slip.',
     zones_one: '{{reading}} should have one value.',
