@@ -45,7 +45,9 @@ describe.each(RELEASES)('a data folder of release %s', (release) => {
       paidOn: '2025-01-05',
       paidAmount: '12.50',
     });
-    expect(new Set(pulled.rows.map(({ table }) => table))).toEqual(new Set(TABLE_NAMES));
+    expect(new Set(pulled.rows.map(({ table }) => table))).toEqual(
+      new Set(TABLE_NAMES.filter((table) => release !== '1.0.0' || table !== 'reminderTick')),
+    );
 
     const { id } = pulled.rows.find(({ table }) => table === 'attachment')!;
     for (const [size, width] of [

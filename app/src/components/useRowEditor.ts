@@ -31,6 +31,8 @@ interface RowEditor<T extends EditedTable> {
   /** Leaves the editor once stored. Gives whether it did. */
   store: (fields: NewFields<T>, alongside?: readonly Edit[]) => Promise<boolean>;
   remove: () => Promise<void>;
+  /** Leaves without a question, for an editor that saves through a command. */
+  leave: () => void;
 }
 
 /** Saving, deleting and the question before leaving, for the editor of a note, a reminder or a template. */
@@ -42,14 +44,19 @@ export function useRowEditor<T extends EditedTable>(
   const release = useLeaveGuard(hasChanges);
   const wording = WORDING[table as EditedTable];
 
-  async function saveAndLeave(...toSave: Parameters<typeof save>): Promise<boolean> {
-    if (!(await save(...toSave))) return false;
+  function leave(): void {
     release();
     navigation.goBack();
+  }
+
+  async function saveAndLeave(...toSave: Parameters<typeof save>): Promise<boolean> {
+    if (!(await save(...toSave))) return false;
+    leave();
     return true;
   }
 
   return {
+    leave,
     store(fields, alongside = []) {
       // If another device deleted the row meanwhile, saving brings it back.
       const edit: Edit = row ? { ...update(table, row, fields), deleted: false } : { table, id, fields };

@@ -1,2 +1,3 @@
 export * from './clock-time';
 export * from './plan-alerts';
+export * from './save-reminder';

@@ -6,7 +6,7 @@ import { meterTable } from './meter';
 import { noteTable } from './note';
 import { paymentTable } from './payment';
 import { readingTable } from './reading';
-import { reminderTable } from './reminder';
+import { reminderTable, reminderTickTable } from './reminder';
 import { settingsTable } from './settings';
 import { tariffTable } from './tariff';
 import { templateTable } from './template';
@@ -22,6 +22,7 @@ export const TABLES = {
   note: noteTable,
   attachment: attachmentTable,
   reminder: reminderTable,
+  reminderTick: reminderTickTable,
   template: templateTable,
 };
 

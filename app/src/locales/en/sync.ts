@@ -76,6 +76,7 @@ export const sync = {
     note: 'Note',
     attachment: 'Photo',
     reminder: 'Reminder',
+    reminderTick: 'Meter of a reminder',
     template: 'Template',
   },
   upload: {

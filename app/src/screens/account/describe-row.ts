@@ -37,6 +37,7 @@ const HANDLING: { [T in TableName]: Handling<T> } = {
     names: [time],
     edit: () => navigation.navigate('ReminderEditor', { reminderId: id }),
   }),
+  reminderTick: ({ reminderId }) => ({ names: [], edit: () => navigation.navigate('ReminderEditor', { reminderId }) }),
   template: ({ id, name }) => ({
     names: [name],
     edit: () => navigation.navigate('TemplateEditor', { templateId: id }),

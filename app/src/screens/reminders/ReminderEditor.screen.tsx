@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { LAST_DAY_OF_MONTH, remindedMeters, reminderTable, type Fields } from '@meters/core';
+import { LAST_DAY_OF_MONTH, remindedMeters, reminderTable, saveReminder, type ReminderFields } from '@meters/core';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { useCommand } from '@/components/commands/useCommand';
 import { EmptyState } from '@/components/EmptyState';
 import { toast } from '@/components/feedback/toast';
 import { Chips } from '@/components/fields/Chips';
@@ -20,6 +21,7 @@ import { PageLayout } from '@/layouts/Page.layout';
 import type { ScreenProps } from '@/navigation/routes';
 import { askForNotifications } from '@/services/reminders/reschedule';
 import { useHousehold } from '@/stores/household';
+import { shownRows } from '@/stores/shown-rows';
 import { MeterChecklist } from './components/MeterChecklist';
 import { useActiveMeters } from './hooks/useActiveMeters';
 
@@ -28,25 +30,33 @@ const DAYS = Array.from({ length: 28 }, (_, index) => ({ value: index + 1, label
 
 function ReminderEditor({ opened }: { opened: OpenedRow<'reminder'> }): ReactElement {
   const { t } = useTranslation();
+  const run = useCommand();
+  // As it is listed, which is with the meters that other devices have ticked.
+  const [listed] = useState(() => shownRows.getState().reminders.find(({ id }) => id === opened.id));
   const meters = useActiveMeters();
   const household = useHousehold();
   const meterIds = meters.filter(({ householdId }) => householdId === household?.id).map(({ id }) => id);
-  const schema = reminderTable.fields.refine((fields) => remindedMeters(fields, meters).length > 0, {
-    path: ['meterIds'],
-    error: t('reminders.chooseMeter'),
-  });
-  const { control, formState, handleSubmit } = useForm<Fields<'reminder'>>({
+  const schema = reminderTable.fields
+    .omit({ tickedMeterIds: true })
+    .refine((fields) => remindedMeters(fields, meters).length > 0, {
+      path: ['meterIds'],
+      error: t('reminders.chooseMeter'),
+    });
+  const { control, formState, handleSubmit } = useForm<ReminderFields>({
     resolver: zodResolver(schema),
-    defaultValues: opened.row ?? { kind: 'enter', meterIds, dayOfMonth: 25, time: '18:00', enabled: true },
+    defaultValues: listed ?? { kind: 'enter', meterIds, dayOfMonth: 25, time: '18:00', enabled: true },
   });
   const { value: kind, onChange: setKind } = useController({ control, name: 'kind' }).field;
   const { value: day, onChange: setDay } = useController({ control, name: 'dayOfMonth' }).field;
   const { value: enabled, onChange: setEnabled } = useController({ control, name: 'enabled' }).field;
-  const { store, remove } = useRowEditor(opened, formState.isDirty);
+  const { leave, remove } = useRowEditor(opened, formState.isDirty);
 
   const submit = handleSubmit(
     async (fields) => {
-      if ((await store(fields)) && fields.enabled) void askForNotifications();
+      const input = { id: opened.id, opened: listed, fields };
+      if (!(await run(saveReminder, input, { done: t('common.saved'), undoable: false }))) return;
+      leave();
+      if (fields.enabled) void askForNotifications();
     },
     // The field at fault may be out of view.
     () => toast(t('reminders.checkForm')),

@@ -21,6 +21,7 @@ test('the records of format 1 open whole, with their queue', async () => {
     note: 1,
     attachment: 1,
     reminder: 1,
+    reminderTick: 0,
     template: 1,
   });
   expect(store.queued().map(({ row }) => row.values ?? row.title)).toEqual([

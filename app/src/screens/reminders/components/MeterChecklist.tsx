@@ -1,4 +1,4 @@
-import type { Fields, Meter } from '@meters/core';
+import type { Meter, ReminderFields } from '@meters/core';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ export function MeterChecklist({
   control,
   meters,
 }: {
-  control: Control<Fields<'reminder'>>;
+  control: Control<ReminderFields>;
   meters: readonly Meter[];
 }): ReactElement {
   const { t } = useTranslation();
