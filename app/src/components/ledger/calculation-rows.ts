@@ -55,7 +55,7 @@ function workingOf({ source, tariff, quantity, price }: BillLine, printing: Prin
     case 'unit':
       return `${printing.quantity(quantity, billedUnitOf(meter, tariff))} × ${each}`;
     case 'fixed': {
-      if (quantity === 0n) return t('bill.withinMonth');
+      if (quantity === 0n) return t(tariff.lines ? 'bill.notYet' : 'bill.withinMonth');
       const length = formatQuantity(quantity, SHARE_PLACES);
       const periods = tariff.lines ? t(`bill.length.${source.per}`, { count: toFloat(quantity), length }) : length;
       return [periods, source.times && formatDecimal(source.times), each].filter(Boolean).join(' × ');

@@ -29,6 +29,7 @@ export const bill = {
     bill_other: '{{length}} bills',
   },
   withinMonth: 'None within one month',
+  notYet: 'Not charged yet',
   billedUse: 'Use as billed',
   billedZone: '{{zone}} as billed',
   roundedUse: '{{from}}, rounded to {{to}}',
