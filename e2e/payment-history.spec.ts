@@ -86,6 +86,23 @@ test('parts paid on two offline devices add up', async ({ page, other, email }) 
   }
 });
 
+test('one bill settled on two devices on different days is pointed out', async ({ page, other, email }) => {
+  await onTwoDevicesOffline(page, other, email);
+  await pay(page, '', '2025-05-05', { withReceipt: false });
+  await pay(other, '', '2025-05-06', { withReceipt: false });
+  await syncInTurn(other, page);
+  await tap(page, /May 5.*Recorded twice/);
+  await see(page, /\$100\.00 on May 6, 2025 settles the same reading/);
+  await checkLook(page, 'payment-double');
+  await tap(page, 'Both were paid');
+  await see(page, 'Overpaid by $100.00');
+  await tap(page, /^Electricity.*Apr 1/);
+  await checkLook(page, 'reading-payments');
+  await tap(page, 'Edit reading');
+  await see(page, 'Paid May 6, 2025');
+  await checkLook(page, 'reading-editor-paid');
+});
+
 test('a payment stays when another device deletes its reading', async ({ page, other, email }) => {
   await onTwoDevicesOffline(page, other, email);
   await pay(page, '', '2025-05-05');

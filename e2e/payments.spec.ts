@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { insert } from '@meters/core';
 import { jpeg } from '../app/test/images';
 import { IDS, paidHome } from '../app/test/paid-home';
@@ -146,6 +147,18 @@ test('the list is filtered by a range of months', async ({ page }) => {
   await tap(page, 'Feb – Apr 2025');
   await tap(page, 'All of 2025');
   await see(page, '$65.20 in 2 payments');
+});
+
+test('payments have an export of their own', async ({ page }) => {
+  const edits = paidHome();
+  await startApp(page, edits, { path: `/household?householdId=${edits[1].id}`, today });
+  await page.getByText('Export payments as CSV').scrollIntoViewIfNeeded();
+  await checkLook(page, 'payments-export');
+  const download = page.waitForEvent('download');
+  await tap(page, /^Export payments/);
+  expect(await readFile(await (await download).path(), 'utf8')).toContain(
+    '2,2025-05-02,Water,reading,2025-04-01,45.20,USD',
+  );
 });
 
 test('receipts from two devices that pass the limit are counted plainly', async ({ page }) => {

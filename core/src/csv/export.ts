@@ -3,23 +3,16 @@ import type { Entry, Ledger } from '../ledger';
 import { hasFigure, sharesOn, standingOf, type Share } from '../payments';
 import { linesOf, type BillLine } from '../pricing';
 import { sum, toDecimal, toMoney, type Decimal, type Fixed } from '../values';
-import { defuseFormulas, labelKey } from './cell-text';
+import { defuseFormulas } from './cell-text';
+import { BYTE_ORDER_MARK, DELIMITERS, distinctName, type ExportSettings } from './export-format';
 import { HEADINGS, SETTLED } from './headings';
-import { writeNumber, type DecimalMark } from './numbers';
+import { writeNumber } from './numbers';
 
-export interface ExportSettings {
-  /** The device's. Where it is a comma, spreadsheets expect semicolons between cells. */
-  decimalMark: DecimalMark;
-  currency: string;
-}
+export type { ExportSettings };
+export { writePaymentsCsv } from './export-payments';
 
 type Text = string | number | false | null | undefined;
 type Column = [heading: string, cell: (entry: Entry) => string];
-
-/** Without it, Excel reads the file in a legacy encoding and garbles `m³`. */
-const BYTE_ORDER_MARK = '\ufeff';
-
-const DELIMITERS: Record<DecimalMark, string> = { '.': ',', ',': ';' };
 
 const LINE_HEADINGS: Record<BillLine['kind'], string> = {
   unit: 'Unit charges',
@@ -105,12 +98,6 @@ function columnsOf(ledger: Ledger, meterName: string, layout: Layout): Column[] 
     plain(HEADINGS.oldCapacity, ({ reading }) => reading.replacement?.oldCapacity),
     ...(isItemised ? byKindOfLine : []),
   ];
-}
-
-/** Meters that share a name are numbered, so that a filter can still tell their rows apart. */
-function distinctName(ledgers: readonly Ledger[], { meter }: Ledger): string {
-  const namesakes = ledgers.filter((other) => labelKey(other.meter.name) === labelKey(meter.name));
-  return namesakes.length > 1 ? `${meter.name} (${namesakes.findIndex((o) => o.meter === meter) + 1})` : meter.name;
 }
 
 const zonesIn = ({ meter, entries }: Ledger): number =>

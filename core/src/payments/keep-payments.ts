@@ -19,8 +19,8 @@ function keepRow(row: PaymentShare, old: Entry, now: Entry | undefined): Edit | 
   const paidOn = row.paidOn ?? old.reading.takenOn;
   if (row.paidAmount === null && (now?.amount !== old.amount || now.status !== old.status)) {
     if (old.amount !== null) return edit({ paidOn, paidAmount: toMoney(old.amount) });
-    // With no price there is no figure to keep. A 0 keeps the payment in the list, and undo takes the 0 back.
-    if (now?.status === 'baseline') return { ...edit({ paidOn, paidAmount: toMoney(0n) }), automatic: false };
+    // With no price there is no figure to keep, but the payment must stay in the list.
+    if (now?.status === 'baseline') return edit({ paidOn, isSeparate: true });
   }
   return row.paidOn === null && now?.reading.takenOn !== paidOn ? edit({ paidOn }) : [];
 }

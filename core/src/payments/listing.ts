@@ -34,8 +34,8 @@ export interface PaymentGroup {
 }
 
 /** A baseline that is marked as settled, as an import may leave it, cost nothing and has no payment. */
-export const isPayment = ({ paid, paidAmount }: PaymentShare, entry: Entry | null): boolean =>
-  paid && (paidAmount !== null || entry?.status !== 'baseline');
+export const isPayment = ({ paid, paidAmount, isSeparate }: PaymentShare, entry: Entry | null): boolean =>
+  paid && (paidAmount !== null || isSeparate || entry?.status !== 'baseline');
 
 const sharesFor = (ledger: Ledger, entry: Entry | null, rows: readonly PaymentShare[]): Share[] =>
   rows

@@ -200,6 +200,14 @@ describe('changing readings', () => {
     expect([world.dues(), world.owed()]).toEqual([[0, 0, 0], 0]);
   });
 
+  it('keeps a payment that still waits for its price when its reading becomes the baseline', async () => {
+    const world = payingWorld([0, 10]);
+    world.save([{ table: 'tariff', id: WATER_TARIFF, deleted: true }]);
+    await world.pay(water(10), null, '2026-01-05', 1);
+    await remove(world, 0);
+    expect(world.shown()).toEqual([['2026-01-05', '0.00', 1]]);
+  });
+
   it('invents no payment when a settled baseline gets an amount', async () => {
     const world = payingWorld([100]);
     world.save([fromFormatOne(100)]);

@@ -22,7 +22,7 @@ export const paymentTable = defineTable({
     /** The same in all shares of one transfer for several readings. */
     paymentId: idSchema.nullable(),
     note: z.string().max(MAX_PAYMENT_NOTE_LENGTH),
-    /** The user has said that this is not another payment recorded again. */
+    /** Known to be a payment of its own: not another one recorded again, and not a baseline marked as settled. */
     isSeparate: z.boolean(),
     createdAt: timestampSchema.nullable(),
   }),

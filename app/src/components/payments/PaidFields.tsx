@@ -19,9 +19,7 @@ const typedSchema = z.object({ paidOn: z.string(), sum: z.string(), note: z.stri
 const paidSchema = z.object({
   paidOn: typedDay.refine((day) => day <= today(), { error: () => t('payments.form.future') }),
   /** None where it was left blank. */
-  sum: optionalTypedNumber()
-    .transform((decimal) => (decimal === null ? null : toFixed(decimal)))
-    .refine((sum) => sum === null || sum % CENT === 0n, { error: () => t('payments.form.cents') }),
+  sum: optionalTypedNumber().transform((decimal) => (decimal === null ? null : toFixed(decimal))),
   note: z.string().trim(),
 });
 
@@ -34,7 +32,14 @@ export const typedSum = (sum: Fixed): string => formatTyped(toMoney(sum));
 /** Starts from a stored payment, or from today. `restored` is what an interrupted form held. */
 export function usePaidForm({ stored, restored }: { stored?: TypedPaid; restored?: unknown }): PaidForm {
   const form = useForm({
-    resolver: zodResolver(paidSchema),
+    resolver: zodResolver(
+      paidSchema.extend({
+        // An imported sum may have more places, and must not keep its day or note from being changed.
+        sum: paidSchema.shape.sum.refine((sum) => !sum || sum % CENT === 0n || typedSum(sum) === stored?.sum, {
+          error: () => t('payments.form.cents'),
+        }),
+      }),
+    ),
     defaultValues: stored ?? { paidOn: today(), sum: '', note: '' },
   });
   const { reset } = form;

@@ -62,6 +62,11 @@ export const payments = {
     refund: 'Refund',
     refundText: 'Money that you got back. It comes off the meter’s credit.',
   },
+  export: {
+    title: 'Export payments as CSV',
+    text: 'Each part, advance and refund, with its note',
+    file: '{{name}} payments',
+  },
   double: {
     title: 'Recorded twice?',
     text: 'A payment of {{sum}} on {{day}} settles the same reading. If you paid only once, delete one of the two.',

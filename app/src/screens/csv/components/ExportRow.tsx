@@ -1,13 +1,15 @@
-import { writeReadingsCsv, type Ledger } from '@meters/core';
+import { writePaymentsCsv, writeReadingsCsv, type ExportSettings, type Ledger } from '@meters/core';
 import FileDown from 'lucide-react-native/icons/file-down';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toastFailure } from '@/components/feedback/toast';
-import { ListRow } from '@/components/List';
+import { ListRow, ListSection } from '@/components/List';
 import { DECIMAL_MARK } from '@/lib/format';
 import { shareFile } from '@/lib/share-file';
 import { today } from '@/lib/today';
 import { useCurrency } from '@/stores/currency';
+import { currentPhotos } from '@/stores/photos';
 
 interface ExportRowProps {
   /** The meter's or the household's, for the file. */
@@ -17,25 +19,38 @@ interface ExportRowProps {
   onDone?: () => void;
 }
 
+/** Exports the readings, and below that the payments if there are any. */
 export function ExportRow({ name, ledgers, onDone }: ExportRowProps): ReactElement {
   const { t } = useTranslation();
   const currency = useCurrency(ledgers[0]?.meter.householdId);
+  const settings: ExportSettings = { decimalMark: DECIMAL_MARK === ',' ? ',' : '.', currency };
   const count = ledgers.reduce((total, { entries }) => total + entries.length, 0);
 
-  async function exportFile(): Promise<void> {
-    const content = writeReadingsCsv(ledgers, { decimalMark: DECIMAL_MARK === ',' ? ',' : '.', currency });
-    await shareFile({ name: `${name} ${today()}.csv`, mimeType: 'text/csv', content }).catch(
+  async function share(title: string, content: string): Promise<void> {
+    await shareFile({ name: `${title} ${today()}.csv`, mimeType: 'text/csv', content }).catch(
       toastFailure('export', t('csv.export.failed')),
     );
     onDone?.();
   }
 
   return (
-    <ListRow
-      icon={FileDown}
-      title={t('csv.export.title')}
-      description={t('csv.export.text', { count })}
-      onPress={count > 0 ? exportFile : undefined}
-    />
+    <ListSection className="rounded-none bg-transparent">
+      <ListRow
+        icon={FileDown}
+        title={t('csv.export.title')}
+        description={t('csv.export.text', { count })}
+        onPress={count > 0 ? () => share(name, writeReadingsCsv(ledgers, settings)) : undefined}
+      />
+      {ledgers.some(({ payments }) => payments?.some(({ paid }) => paid)) && (
+        <ListRow
+          icon={ReceiptText}
+          title={t('payments.export.title')}
+          description={t('payments.export.text')}
+          onPress={() =>
+            share(t('payments.export.file', { name }), writePaymentsCsv(ledgers, currentPhotos(), settings))
+          }
+        />
+      )}
+    </ListSection>
   );
 }
