@@ -9,20 +9,26 @@ interface ProgressCardProps {
   total: number;
 }
 
-export function ProgressCard({ title, text, done, total }: ProgressCardProps): ReactElement {
+export function ProgressBar({ title, done, total }: Omit<ProgressCardProps, 'text'>): ReactElement {
   return (
-    <Card title={title} subtitle={text}>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={title}
-        aria-valuemin={0}
-        aria-valuemax={total}
-        aria-valuenow={done}
-        className="h-2 overflow-hidden rounded-full bg-fill"
-      >
-        <View className="h-full rounded-full bg-accent" style={{ width: `${(done / total) * 100}%` }} />
-      </View>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={title}
+      aria-valuemin={0}
+      aria-valuemax={total}
+      aria-valuenow={done}
+      className="h-2 overflow-hidden rounded-full bg-default"
+    >
+      <View className="h-full rounded-full bg-accent" style={{ width: `${(done / total) * 100}%` }} />
+    </View>
+  );
+}
+
+export function ProgressCard({ text, ...progress }: ProgressCardProps): ReactElement {
+  return (
+    <Card title={progress.title} subtitle={text}>
+      <ProgressBar {...progress} />
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 
-export const readPickedText = ({ file }: DocumentPickerAsset): Promise<string> => (file as File).text();
+export const readPickedBytes = async ({ file }: DocumentPickerAsset): Promise<Uint8Array> =>
+  new Uint8Array(await (file as File).arrayBuffer());
 
 export const releasePicked = ({ uri }: DocumentPickerAsset): void => URL.revokeObjectURL(uri);

@@ -1,7 +1,7 @@
 import { foldForSearch } from '../values';
 
 /** No name in one of these is another month's in a second. Croatian, whose `listopad` is October, can't join. */
-const LANGUAGES = ['en', 'de', 'fr', 'es', 'it', 'pt', 'nl', 'sv', 'da', 'pl', 'cs', 'ru', 'uk'];
+const LANGUAGES = 'en de fr es it pt nl sv da nb fi pl cs sk hu ro tr ru uk'.split(' ');
 const SHORTEST_MONTH = 3;
 
 type Names = (readonly [name: string, index: number])[];

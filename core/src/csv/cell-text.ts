@@ -19,6 +19,9 @@ export function bareValue(cell: string): string {
     .replace(FULL_WIDTH, (character) => character.normalize('NFKC'));
 }
 
+/** Whether a text has a letter that was not saved as UTF-8, and so is lost. */
+export const isGarbled = (text: string): boolean => text.includes('\ufffd');
+
 /** A cell as a filter compares it. */
 export const labelKey = (cell: string): string => cell.normalize('NFKC').trim().toLowerCase();
 

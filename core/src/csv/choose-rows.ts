@@ -1,5 +1,5 @@
 import { labelKey } from './cell-text';
-import { cellAt, isComment, type CsvRow, type CsvTable } from './parse-table';
+import { cellAt, isComment, type CsvRow, type CsvTable } from './table';
 import type { CsvAnswers, CsvQuestion } from './questions';
 import { skip, type SkippedRow } from './skipped-rows';
 import { findSplitNumbers, overflows, WHOLE_FILE } from './split-numbers';
@@ -23,7 +23,7 @@ interface ChosenRows {
   questions: CsvQuestion[];
 }
 
-export function filterTest({ column, value }: CsvFilter): (row: CsvRow) => boolean {
+function filterTest({ column, value }: CsvFilter): (row: CsvRow) => boolean {
   const key = labelKey(value);
   return (row) => labelKey(cellAt(row, column)) === key;
 }
@@ -33,7 +33,8 @@ export function chooseRows(table: CsvTable, { zoneColumns, filter, answers }: Ro
   const skipped = [...table.titles, ...table.rows.filter(isComment)].map((row) => skip(row, 'comment'));
   const written = table.rows.filter((row) => !isComment(row));
   const split = findSplitNumbers(table, written, Math.max(...zoneColumns));
-  const answer = split?.question.options.find(({ form }) => form === answers?.[WHOLE_FILE])?.form ?? null;
+  const given = answers?.[WHOLE_FILE] ?? answers?.['split-number'];
+  const answer = split?.question.options.find(({ form }) => form === given)?.form ?? null;
   const isWanted = filter && filterTest(filter);
 
   const rows: CsvRow[] = [];

@@ -1,8 +1,8 @@
 import type { Day } from '../values';
-import { parseDateCell } from './date-cell';
-import { dateSenses } from './dates';
+import { parseDateColumn } from './date-column';
+import { dateSenses, monthSenses } from './dates';
 import { numberSenses } from './numbers';
-import { cellAt, type CsvRow } from './parse-table';
+import { cellAt, type CsvRow } from './table';
 import type { ColumnForm, CsvAnswers, CsvOption, CsvQuestion } from './questions';
 import type { Sense } from './settle-form';
 
@@ -27,12 +27,15 @@ export class ColumnReader {
     return this.settle('decimal-mark', column, numberSenses(cells, unit));
   }
 
-  dates(column: number, cells = this.cells(column).map(parseDateCell)): ColumnValues {
-    return this.settle('date-order', column, dateSenses(cells, this.today));
+  dates(column: number, cells = parseDateColumn(this.cells(column))): ColumnValues {
+    return 'months' in cells
+      ? this.settle('day-of-month', column, monthSenses(cells.months))
+      : this.settle('date-order', column, dateSenses(cells.dates, this.today));
   }
 
   private settle(kind: CsvQuestion['kind'], column: number, senses: Sense<ColumnForm>[]): ColumnValues {
-    const chosen = senses.length === 1 ? senses[0] : senses.find(({ form }) => form === this.answers[column]);
+    const answer = this.answers[column] ?? this.answers[kind];
+    const chosen = senses.length === 1 ? senses[0] : senses.find(({ form }) => form === answer);
     if (senses.length > 1 && !this.questions.some((question) => question.column === column)) {
       const options = senses.map((sense) => this.optionOf(column, sense, senses));
       this.questions.push({ kind, column, options, answer: chosen?.form ?? null });

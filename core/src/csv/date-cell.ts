@@ -80,10 +80,12 @@ export function parseTimeCell(cell: string): number | null {
   return time && secondsOf(time);
 }
 
+export const fullYear = (text: string): number =>
+  Number(text) + (text.length === 4 ? 0 : Number(text) > LAST_SHORT_YEAR ? 1900 : 2000);
+
 function calendarDay(yearText: string, monthText: string, dayText: string): Day | null {
   if (yearText.length % 2 !== 0 || dayText.length > 2) return null;
-  const written = Number(yearText);
-  const year = yearText.length === 4 ? written : written + (written > LAST_SHORT_YEAR ? 1900 : 2000);
+  const year = fullYear(yearText);
   const month = Number(monthText);
   const day = Number(dayText);
   const leapDay = month === 2 && year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0) ? 1 : 0;

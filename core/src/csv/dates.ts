@@ -1,5 +1,6 @@
-import { daysBetween, monthOf, yearOf, type Day } from '../values';
+import { daysBetween, daysInMonth, firstDayOf, monthOf, yearOf, type Day, type Month } from '../values';
 import { dayOfCell, type DateCell, type DateOrder } from './date-cell';
+import type { DayOfMonth } from './questions';
 import { countSteps, openSenses, readsAlike, readsMore, type Sense } from './settle-form';
 
 /** Nobody reads a meter less often. */
@@ -68,3 +69,17 @@ export function dateSenses(cells: readonly (DateCell | null)[], today?: Day): Se
   if (!yearLast.some((sense) => mayBeYearFirst(yearFirst, sense, today))) return yearLast;
   return [...yearLast.filter(({ values }) => values.some((day) => day !== null)), yearFirst];
 }
+
+/** Of several senses, the one beside which each other is out of order, or bunched in one month year after year. */
+export function likeliestOrder(senses: readonly Sense<DateOrder>[]): Sense<DateOrder> | undefined {
+  const isUnlikely = (a: Rhythm, b: Rhythm): boolean =>
+    (a.turns > 1 && isLessOrderly(a, b)) || (isBunched(a) && !isBunched(b) && new Set(a.days.map(yearOf)).size > 1);
+  return senses.find((sense) =>
+    senses.every((other) => other === sense || isUnlikely(rhythmOf(other), rhythmOf(sense))),
+  );
+}
+
+export const monthSenses = (months: readonly (Month | null)[]): Sense<DayOfMonth>[] => [
+  { form: 'first', values: months.map((month) => month && firstDayOf(month)) },
+  { form: 'last', values: months.map((month) => month && `${month}-${daysInMonth(month)}`) },
+];

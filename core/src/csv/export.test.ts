@@ -2,25 +2,30 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import bills from '../../test/bill-cases.json';
 import { ledgerOf } from '../../test/run-case';
-import { buildLedger } from '../ledger';
+import { previewFile } from '../../test/run-import';
+import { makeWorld } from '../../test/world';
+import { importFile } from '../import';
 import { balanceOf } from '../payments';
-import { makeRow } from '../schemas';
 import { addDays, toDecimal } from '../values';
-import { guessColumns, importRows, parseCsvTable, planImport, readReadingsCsv, writeReadingsCsv } from '.';
+import { planImport, readReadingsCsv, writeReadingsCsv } from '.';
 
 const write = (ledgers, decimalMark = '.') => writeReadingsCsv(ledgers, { decimalMark, currency: 'EUR' });
 
-/** Imports as the screen does, with the guessed columns, into the same meter without its readings. */
-function importAgain(text, { meter, tariffs }) {
-  const file = readReadingsCsv(text, { ...guessColumns(parseCsvTable(text), meter), unit: meter.unit });
-  const empty = buildLedger(meter, tariffs, []);
-  const { readings, payments } = importRows(empty, planImport(empty, file), { settle: true, enteredAt: null });
-  const rows = readings.map((fields, index) => makeRow('reading', `reading-${index}`, fields));
-  const shares = payments.flatMap((payment, index) =>
-    payment ? makeRow('payment', `payment-${index}`, { ...payment, readingId: `reading-${index}`, paid: true }) : [],
+/** Imports as the screen does, into a new home, with the file's payments. */
+async function importAgain(text) {
+  const world = makeWorld();
+  const { meters } = await previewFile({ bytes: Buffer.from(text) }, world);
+  await world.run(importFile, { home: { name: 'Home', currency: 'EUR' }, meters }, ({ kind, choices }) =>
+    kind === 'import-payments' ? (choices.includes('file') ? 'file' : 'unpaid') : undefined,
   );
-  return { ...buildLedger(meter, tariffs, rows), payments: shares };
+  return { ledgers: [...world.view.ledgers.values()], amounts: meters.map(({ amounts }) => amounts) };
 }
+
+const figuresOf = (ledger) =>
+  balanceOf(ledger).standings.map(({ entry: { reading, status, consumption, amount }, paid, covered, due }) => {
+    const { takenOn, values, rollover, rolloverDigits, replacement } = reading;
+    return { takenOn, values, rollover, rolloverDigits, replacement, status, consumption, amount, paid, covered, due };
+  });
 
 const gas = ledgerOf({
   meter: { name: 'Gas', unit: 'm³', fixedFee: '5' },
@@ -42,22 +47,42 @@ it('writes for a spreadsheet in the locale of the device', () => {
   );
 });
 
-it('adds the lines of an itemised bill by their kind, and still imports', () => {
+it('adds the lines of an itemised bill by their kind, and still imports', async () => {
   const power = ledgerOf(bills.find(({ name }) => name === 'gb-electricity-2021'));
   const [header, , row] = write([power]).split('\r\n');
   expect(header).toMatch(/,Unit charges,Fixed charges,Tax and discounts,Minimum charge,Rounding$/);
   expect(row).toMatch(/,kWh,,,,65\.18,.*,54\.61,7\.47,3\.10,0\.00,0\.00$/);
-  expect(importAgain(write([power]), power).entries[1].amount).toBe(power.entries[1].amount);
+  const file = readReadingsCsv(write([power]), { dateColumn: 0, zoneColumns: [3, 4] });
+  expect(planImport({ ...power, entries: [] }, file).entries[1].amount).toBe(power.entries[1].amount);
+  expect((await importAgain(write([power]))).amounts).toEqual(['too-detailed']);
 });
 
-it("gives each meter of a household's export its own readings back", () => {
+it("gives each meter of a household's export its own readings back", async () => {
   const power = ledgerOf({
     meter: { name: 'Power', zoneCount: 2, zoneNames: ['Day', 'Night'] },
     readings: [{ takenOn: '2024-01-31', values: ['7', '8'] }],
   });
-  const valuesOf = ({ entries }) => entries.map(({ reading }) => reading.values);
-  for (const ledger of [gas, power])
-    expect(valuesOf(importAgain(write([gas, power]), ledger))).toEqual(valuesOf(ledger));
+  const { ledgers } = await importAgain(write([gas, power]));
+  expect(ledgers.map(figuresOf)).toEqual([gas, power].map(figuresOf));
+  expect(ledgers.map(({ meter }) => meter)).toMatchObject([
+    { name: 'Gas', utility: 'gas', unit: 'm³', fixedFee: '5' },
+    { name: 'Power', utility: 'electricity', zoneNames: ['Day', 'Night'] },
+  ]);
+});
+
+it('brings no prices back that would give other amounts', async () => {
+  const split = ledgerOf({
+    tariffs: [
+      { validFrom: '2024-01-01', zoneRates: ['1'] },
+      { validFrom: '2024-02-10', zoneRates: ['2'], split: true },
+    ],
+    readings: [
+      { takenOn: '2024-01-31', values: ['0'] },
+      { takenOn: '2024-02-29', values: ['100'] },
+    ],
+  });
+  expect(await importAgain(write([split]))).toMatchObject({ amounts: ['too-detailed'], ledgers: [{ tariffs: [] }] });
+  expect((await importAgain(write([gas]).replaceAll('EUR', 'CZK'))).amounts).toEqual(['other-currency']);
 });
 
 it('tells apart meters that share a name', () => {
@@ -105,29 +130,37 @@ const anyLedger = fc.integer({ min: 1, max: 4 }).chain((zoneCount) => {
     }),
   );
   const payment = fc.option(fc.record({ paidOn: fc.constant('2025-03-04'), paidAmount: fc.option(decimal) }));
+  const fees = fc.record({
+    fixedFee: fc.constantFrom(null, '2.5'),
+    pastFees: fc.constantFrom([], [{ before: '2024-03-20', fee: '4' }]),
+    feeBasis: fc.constantFrom('month', 'reading'),
+  });
   const rows = fc.array(fc.tuple(zones, event, payment), { minLength: 1, maxLength: 12 });
-  return fc.tuple(awkwardText, digits, zones, rows).map(([name, digitCapacity, zoneRates, readings]) =>
-    ledgerOf({
-      meter: { name, zoneCount, digitCapacity, fixedFee: '2.5' },
-      tariffs: [{ validFrom: '2024-02-01', zoneRates }],
-      readings: readings.map(([values, happened, paid], row) => ({
-        takenOn: addDays('2024-01-01', row * 17),
-        values,
-        ...happened,
-        ...(paid && { paid: true, ...paid }),
-      })),
-    }),
-  );
+  return fc
+    .tuple(awkwardText, digits, zones, zones, fees, rows)
+    .map(([name, digitCapacity, zoneRates, laterRates, fee, readings]) =>
+      ledgerOf({
+        meter: { name, zoneCount, digitCapacity, ...fee },
+        tariffs: [
+          { validFrom: '2024-02-01', zoneRates },
+          { validFrom: '2024-04-10', zoneRates: laterRates },
+        ],
+        readings: readings.map(([values, happened, paid], row) => ({
+          takenOn: addDays('2024-01-01', row * 17),
+          values,
+          ...happened,
+          ...(paid && { paid: true, ...paid }),
+        })),
+      }),
+    );
 });
 
-it('imports its own export to the same entries, with rollovers, replacements and payments', () => {
-  fc.assert(
-    fc.property(anyLedger, fc.constantFrom('.', ','), (ledger, mark) => {
-      const again = importAgain(write([ledger], mark), ledger);
-      expect(again.entries).toEqual(ledger.entries);
-      const reckoning = (one) => balanceOf(one).standings.map(({ paid, covered, due }) => [paid, covered, due]);
-      expect(reckoning(again)).toEqual(reckoning(ledger));
+it('imports its own export to the same amounts and dues, with rollovers, replacements and payments', async () => {
+  await fc.assert(
+    fc.asyncProperty(anyLedger, fc.constantFrom('.', ','), async (ledger, mark) => {
+      const { ledgers } = await importAgain(write([ledger], mark));
+      expect(ledgers.map(figuresOf)).toEqual([figuresOf(ledger)]);
     }),
     { numRuns: 500 },
   );
-});
+}, 60_000);

@@ -1,49 +1,44 @@
-import { indexFrom, isSound, seekEntry, type Ledger } from '../ledger';
-import { keepPayments, standingOf, type NewShare } from '../payments';
-import type { Edit } from '../rows';
+import { counterUseOf, hasEvent, isSound, type Ledger } from '../ledger';
+import { balanceOf, type NewShare } from '../payments';
 import type { NewFields, Timestamp } from '../schemas';
-import type { Day } from '../values';
+import { toDecimal } from '../values';
 import type { ImportPlan } from './plan-import';
+import type { CsvPayment } from './read-payments';
 
-export interface ImportSettings {
-  /** Marks a reading for which the file gives no payment as paid in full on its own date. */
-  settle: boolean;
-  enteredAt: Timestamp;
+/** No reading was paid, those that the file marks were, or all were. */
+export const PAYMENT_CHOICES = ['unpaid', 'file', 'settled'] as const;
+export type PaymentChoice = (typeof PAYMENT_CHOICES)[number];
+
+/** The readings to save for a plan. Each is confirmed for the use that the plan showed. */
+export function importRows(
+  { meter }: Ledger,
+  plan: ImportPlan,
+  { enteredAt }: { enteredAt: Timestamp },
+): { readings: NewFields<'reading'>[] } {
+  const readings = plan.entries.map((entry) => {
+    const { takenOn, values, rollover, rolloverDigits, replacement } = entry.reading;
+    const confirmedUse = isSound(entry)
+      ? counterUseOf(meter, entry).map((use) => toDecimal(use))
+      : entry.reading.confirmedUse;
+    const event = hasEvent(entry.reading) && { rollover, rolloverDigits, replacement };
+    return { meterId: meter.id, takenOn, values, enteredAt, confirmedUse, ...event };
+  });
+  return { readings };
 }
 
-export interface ImportRows {
-  readings: NewFields<'reading'>[];
-  /** For each of the readings, its payment if it has one. */
-  payments: (NewShare | undefined)[];
-  /** Payments of stored readings that must stop following their amounts. */
-  pinned: Edit[];
-}
-
-/** Use between two stored readings is covered by the later one's payment. Settling it too would invent a credit. */
-function isPaidFor(ledger: Ledger, day: Day): boolean {
-  const next = seekEntry(ledger, indexFrom(ledger, day), 1, isSound);
-  return (
-    next !== null &&
-    next.previous !== null &&
-    standingOf(ledger, next).rows.some(({ paid, paidAmount }) => paid && paidAmount !== null)
-  );
-}
-
-/** What to write for a plan. */
-export function importRows(ledger: Ledger, plan: ImportPlan, { settle, enteredAt }: ImportSettings): ImportRows {
-  const meterId = ledger.meter.id;
-  const readings = plan.readings.map(({ takenOn, values, event }) => ({
-    meterId,
-    takenOn,
-    values,
-    enteredAt,
-    ...event,
-  }));
-  const payments = plan.readings.map(({ takenOn, payment }) =>
-    (payment?.paid ?? (settle && !isPaidFor(ledger, takenOn)))
-      ? { meterId, paidOn: payment?.paidOn ?? takenOn, paidAmount: payment?.paidAmount ?? null, createdAt: enteredAt }
-      : undefined,
-  );
-  // Settled readings take over their share of a payment that follows its amount, so then none is pinned.
-  return { readings, payments, pinned: settle ? [] : keepPayments(ledger, plan.change.after) };
+/** The payments that a choice records. `ledger` has the new readings, and `added` what the file says of each, by id. */
+export function importPayments(
+  ledger: Ledger,
+  added: ReadonlyMap<string, CsvPayment | undefined>,
+  choice: PaymentChoice,
+): NewShare[] {
+  return balanceOf(ledger).standings.flatMap(({ entry: { reading, status }, covered, due }) => {
+    const share = { meterId: ledger.meter.id, readingId: reading.id, paidOn: reading.takenOn };
+    const stated = added.get(reading.id);
+    if (choice === 'file' && stated?.paid)
+      return { ...share, paidOn: stated.paidOn ?? share.paidOn, paidAmount: stated.paidAmount };
+    // Use that an earlier payment covers is not paid again, which would invent a credit.
+    const isOpen = added.has(reading.id) && (due > 0n || status === 'no-tariff');
+    return choice === 'settled' && isOpen ? { ...share, paidAmount: covered > 0n ? toDecimal(due) : null } : [];
+  });
 }

@@ -1,10 +1,11 @@
+export type { CsvOptions, CsvReading } from './dated-rows';
 export * from './export';
-export * from './guess-columns';
 export * from './import-rows';
 export type { DecimalMark } from './numbers';
-export { isRefusal, MAX_CSV_BYTES, MAX_CSV_ROWS, parseCsvTable, refuseFile } from './parse-table';
-export type { CsvRefusal, CsvTable } from './parse-table';
 export * from './plan-import';
 export type * from './questions';
-export * from './read-readings';
+export { readReadingsCsv, type CsvReadings } from './read-readings';
 export { SKIP_CAUSES, type SkipCause, type SkippedRow } from './skipped-rows';
+export { isRefusal, MAX_COLUMNS, MAX_CSV_ROWS, MAX_FILE_BYTES, MAX_UNPACKED_BYTES } from './table';
+export type { CsvRefusal, RowPlace } from './table';
+export * from './undo-import';

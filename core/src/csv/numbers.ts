@@ -1,8 +1,13 @@
 import { PLACES, toDecimal, toFixed, type Decimal } from '../values';
 import { bareValue } from './cell-text';
+import { distinct } from './lists';
 import { openSenses, type Sense } from './settle-form';
+import { unitKey } from './units';
 
 export type DecimalMark = '.' | ',';
+
+/** Looks like a dot. A workbook's numbers are written with it, since their decimal mark is in no doubt. */
+export const STORED_POINT = '\u2024';
 
 /** No stored decimal has more digits before its mark. */
 const MAX_WHOLE_DIGITS = 12;
@@ -11,16 +16,24 @@ const USUAL_UNITS = ['kWh', 'm³'];
 
 /** Groups are of three digits, or of two before the last as in India. A grouped number never starts with 0. */
 const numberPattern = (decimal: string, grouping: string): RegExp =>
-  new RegExp(`^\\+?(\\d*|[1-9]\\d{0,2}(?=([${grouping}\\s'’]))(?:\\2\\d{2,3})*\\2\\d{3})(?:[${decimal}](\\d*))?$`);
+  new RegExp(
+    `^\\+?(\\d*|[1-9]\\d{0,2}(?=([${grouping}\\s'’]))(?:\\2\\d{2,3})*\\2\\d{3})(?:[${decimal}${STORED_POINT}](\\d*))?$`,
+  );
 
 const PATTERNS: Record<DecimalMark, RegExp> = { '.': numberPattern('.', ','), ',': numberPattern(',', '.') };
 
-const foldUnit = (unit: string): string => unit.trim().toLowerCase().replace('³', '3');
+/** What follows the digits of a cell. */
+export const suffixOf = (text: string): string => /^[\d\s.,\u2024'’+]+(.*)$/.exec(text)?.[1] ?? '';
 
 /** Only an expected unit is dropped: `1.2 MWh` must not pass for 1.2 kWh. */
-function withoutUnit(text: string, units: readonly string[]): string {
-  const start = text.search(/[^\d\s.,'’+]/);
-  return start > 0 && units.includes(foldUnit(text.slice(start))) ? text.slice(0, start).trimEnd() : text;
+function withoutUnit(texts: readonly string[], units: readonly string[]): string[] {
+  const keys = units.map(unitKey);
+  const suffixes = texts.map(suffixOf);
+  const expected = new Set(distinct(suffixes).filter((suffix) => suffix && keys.includes(unitKey(suffix))));
+  return texts.map((text, row) => {
+    const suffix = suffixes[row] ?? '';
+    return expected.has(suffix) ? text.slice(0, -suffix.length).trimEnd() : text;
+  });
 }
 
 /** Rounding at the last place that is kept turns a spreadsheet's 46.413999999999994 back into 46.414. */
@@ -38,8 +51,7 @@ function readNumber(text: string, mark: DecimalMark): Decimal | null {
 
 /** The ways in which a column of numbers can be read: one, or two if nothing in it tells the decimal mark. */
 export function numberSenses(cells: readonly string[], unit?: string): Sense<DecimalMark>[] {
-  const units = (unit === undefined ? USUAL_UNITS : [unit]).map(foldUnit);
-  const texts = cells.map((cell) => withoutUnit(bareValue(cell), units));
+  const texts = withoutUnit(cells.map(bareValue), unit === undefined ? USUAL_UNITS : [unit]);
   const senseOf = (form: DecimalMark): Sense<DecimalMark> => ({
     form,
     values: texts.map((text) => readNumber(text, form)),
@@ -49,7 +61,7 @@ export function numberSenses(cells: readonly string[], unit?: string): Sense<Dec
 
 /** A loose test, for finding a file's layout. */
 export const looksLikeNumber = (cell: string): boolean =>
-  /^[-+]?[.,]?\d[\d\s.,'’]*(?:[a-zа-я]{1,4}[3³]?)?$/i.test(bareValue(cell));
+  /^[-+]?[.,]?\d[\d\s.,\u2024'’]*(?:[a-zа-я]{1,7}[3³\ufffd]?)?$/i.test(bareValue(cell));
 
 /** Writes a number that reads one way only: 350.237 gains a zero, or it could be a grouped 350237. */
 export function writeNumber(value: Decimal, mark: DecimalMark): string {

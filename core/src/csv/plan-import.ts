@@ -1,12 +1,14 @@
-import { previewChange, type ChangePreview, type Entry, type Ledger } from '../ledger';
-import { makeRow } from '../schemas';
-import { counterLimit, ONE, sum, toFixed, type Fixed } from '../values';
+import { changeLedger, fitImported, type Entry, type Ledger } from '../ledger';
+import { makeRow, type Reading } from '../schemas';
+import { counterLimit, EARLIEST_DAY, ONE, sum, toFixed, type Fixed } from '../values';
+import type { CsvReading } from './dated-rows';
 import type { MeterEvent } from './read-meter-events';
-import type { CsvReading, CsvReadings } from './read-readings';
-import type { SkippedRow } from './skipped-rows';
+import type { CsvReadings } from './read-readings';
+import { skip, type SkippedRow } from './skipped-rows';
+import type { CsvRow, RowPlace } from './table';
 
 export interface PlannedEntry extends Entry {
-  line: number;
+  place: RowPlace;
 }
 
 export interface ImportPlan {
@@ -21,14 +23,18 @@ export interface ImportPlan {
   drops: PlannedEntry[];
   /** So many readings drop that the column may not be a running counter. */
   manyDrops: boolean;
-  /** So many rows share a date that the file may hold several meters. */
+  /** So many rows share a date, and have no time of day, that the file may hold several meters. */
   manyRepeats: boolean;
   /** Readings so far above the one before that a decimal mark may be missing. */
   leaps: PlannedEntry[];
-  /** What becomes of the readings that the meter already has. */
-  change: ChangePreview;
+  /** Stored readings whose rollover or replacement passes to one of them, or now spans less. */
+  changed: Reading[];
+  /** The ledger with them. */
+  after: Ledger;
 }
 
+/** Marks a planned reading as one that no stored rollover or replacement can have been confirmed for. */
+const ENTERED_LAST = { enteredAt: '9999-12-31T00:00:00.000Z', confirmedUse: ['0'] };
 const LEAP_FACTOR = 100n;
 const MANY_DROPS_SHARE = 0.1;
 
@@ -57,25 +63,33 @@ export function planImport(ledger: Ledger, file: CsvReadings): ImportPlan {
   const { meter } = ledger;
   const taken = new Set(ledger.entries.map(({ reading }) => reading.takenOn));
   const limit = counterLimit(mostDigits(ledger, file.readings));
-  const lineOf = (day: string): number => file.lineOf.get(day) ?? 0;
-  const withLine = (entry: Entry): PlannedEntry => ({ line: lineOf(entry.reading.takenOn), ...entry });
+  const rowOf = (day: string): CsvRow => file.rowOf.get(day) as CsvRow;
+  const withPlace = (entry: Entry): PlannedEntry => ({ place: rowOf(entry.reading.takenOn), ...entry });
   const skipped = [...file.skipped];
 
-  const readings = file.readings.filter(({ takenOn, values }) => {
+  const usable = file.readings.filter(({ takenOn, values }) => {
     const tooLong = values.find((value) => toFixed(value) >= limit);
-    if (taken.has(takenOn)) skipped.push({ line: lineOf(takenOn), cause: 'already-there', text: takenOn });
-    else if (tooLong) skipped.push({ line: lineOf(takenOn), cause: 'too-many-digits', text: tooLong });
-    else return true;
-    return false;
+    if (taken.has(takenOn)) skipped.push(skip(rowOf(takenOn), 'already-there', takenOn));
+    else if (takenOn < EARLIEST_DAY) skipped.push(skip(rowOf(takenOn), 'bad-date', takenOn));
+    else if (tooLong) skipped.push(skip(rowOf(takenOn), 'too-many-digits', tooLong));
+    return takenOn >= EARLIEST_DAY && !tooLong;
   });
+  const readings = usable.filter(({ takenOn }) => !taken.has(takenOn));
 
   // A copy of one shape is many times faster than a row merged from its parts.
-  const blank = makeRow('reading', '', { meterId: meter.id, takenOn: '', values: [] });
-  const drafts = readings.map(({ takenOn, values, event }) => ({ ...blank, id: takenOn, takenOn, values, ...event }));
-  const change = previewChange(ledger, { readings: drafts });
-  const entries = change.after.entries.filter(({ reading }) => !taken.has(reading.takenOn));
-  const drops = entries.filter(({ status }) => status === 'needs-review').map(withLine);
-  const repeats = skipped.filter(({ cause }) => cause === 'same-date').length;
+  const blank = makeRow('reading', '', { meterId: meter.id, takenOn: '', values: [], ...ENTERED_LAST });
+  const drafts = usable.map(({ takenOn, values, event }) => ({
+    ...blank,
+    id: takenOn,
+    takenOn,
+    values,
+    ...(event && { confirmedUse: null, ...event }),
+  }));
+  const { added, changed } = fitImported(ledger, drafts);
+  const after = changeLedger(ledger, { readings: [...changed, ...added] });
+  const entries = after.entries.filter(({ reading }) => !taken.has(reading.takenOn));
+  const drops = entries.filter(({ status }) => status === 'needs-review').map(withPlace);
+  const repeats = skipped.filter(({ cause, text }) => cause === 'same-date' && !/\d:\d\d/.test(text)).length;
   return {
     readings,
     entries,
@@ -86,7 +100,8 @@ export function planImport(ledger: Ledger, file: CsvReadings): ImportPlan {
     drops,
     manyDrops: drops.length > 1 && drops.length >= entries.length * MANY_DROPS_SHARE,
     manyRepeats: repeats > 1 && repeats * 2 >= file.readings.length,
-    leaps: entries.filter(isLeap).map(withLine),
-    change,
+    leaps: entries.filter(isLeap).map(withPlace),
+    changed,
+    after,
   };
 }

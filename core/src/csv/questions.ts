@@ -1,11 +1,14 @@
 import type { DateOrder } from './date-cell';
 import type { DecimalMark } from './numbers';
 
-/** `apart` and `joined` say whether `1012,5` in a comma-separated file is two cells or one. */
-export type ColumnForm = DateOrder | DecimalMark | 'apart' | 'joined';
+/** The day on which a month with no day was read. */
+export type DayOfMonth = 'first' | 'last';
 
-/** The form that the user chose for each question, by its `column`. */
-export type CsvAnswers = Readonly<Record<number, ColumnForm>>;
+/** `apart` and `joined` say whether `1012,5` in a comma-separated file is two cells or one. */
+export type ColumnForm = DateOrder | DecimalMark | DayOfMonth | 'apart' | 'joined';
+
+/** The form that the user chose for each question, by its `column`, or for all of one `kind`. */
+export type CsvAnswers = Readonly<Partial<Record<number | CsvQuestion['kind'], ColumnForm>>>;
 
 export interface CsvOption {
   form: ColumnForm;
@@ -16,7 +19,7 @@ export interface CsvOption {
 }
 
 export interface CsvQuestion {
-  kind: 'date-order' | 'decimal-mark' | 'split-number';
+  kind: 'date-order' | 'day-of-month' | 'decimal-mark' | 'split-number';
   column: number;
   options: CsvOption[];
   answer: ColumnForm | null;

@@ -2,11 +2,12 @@ import { readingTable, type Reading } from '../schemas';
 import { restoreDefused } from './cell-text';
 import type { ColumnReader } from './column-reader';
 import { columnHeaded, HEADINGS } from './headings';
-import { cellAt, type CsvRow } from './parse-table';
+import { cellAt, type CsvRow } from './table';
 import type { RowDetail } from './read-payments';
 
 /** What explains a drop: the counter rolled over, or the meter was replaced. */
-export type MeterEvent = Pick<Reading, 'rollover' | 'rolloverDigits' | 'replacement'>;
+export type MeterEvent = Pick<Reading, 'rollover' | 'rolloverDigits' | 'replacement'> &
+  Partial<Pick<Reading, 'confirmedUse'>>;
 
 const eventSchema = readingTable.fields.pick({ rollover: true, rolloverDigits: true, replacement: true });
 
@@ -28,6 +29,8 @@ export function readMeterEvents(
   if (rolloverColumn < 0 && replacementColumns.every((column) => column < 0)) return () => undefined;
   const finals = finalColumns.map((column) => reader.numbers(column));
   const starts = startColumns.map((column) => reader.numbers(column));
+  const underReview = reader.cells(columnHeaded(header, 'Status')).map((status) => status === 'needs review');
+  const lastSound = underReview.lastIndexOf(false);
 
   return (index) => {
     const cell = (column: number): string => cellAt(reader.rows[index] as CsvRow, column);
@@ -42,6 +45,9 @@ export function readMeterEvents(
       oldCapacity: digits(capacityColumn),
     };
     const event = { rollover: rolloverDigits !== null, rolloverDigits, replacement: replaced ? replacement : null };
-    return eventSchema.safeParse(event).data ?? 'unreadable';
+    const read = eventSchema.safeParse(event).data;
+    // An event that was under review stays unconfirmed. For a replacement, that also holds up every later reading.
+    const isUnconfirmed = underReview[index] && (!replaced || index > lastSound);
+    return read && isUnconfirmed ? { ...read, confirmedUse: zoneColumns.map(() => '0') } : (read ?? 'unreadable');
   };
 }

@@ -1,7 +1,8 @@
-import type { CsvRow } from './parse-table';
+import type { CsvRow, RowPlace } from './table';
 
 /** Faults in the file first, then rows that are left out as a matter of course. */
 export const SKIP_CAUSES = [
+  'garbled',
   'extra-cells',
   'bad-date',
   'future',
@@ -10,6 +11,7 @@ export const SKIP_CAUSES = [
   'too-many-digits',
   'bad-payment',
   'bad-event',
+  'unfinished',
   'same-date',
   'already-there',
   'no-value',
@@ -18,15 +20,14 @@ export const SKIP_CAUSES = [
 ] as const;
 export type SkipCause = (typeof SKIP_CAUSES)[number];
 
-export interface SkippedRow {
-  line: number;
+export interface SkippedRow extends RowPlace {
   cause: SkipCause;
   /** The part of the row that is at fault. */
   text: string;
 }
 
-export const skip = ({ line, cells }: CsvRow, cause: SkipCause, text?: string): SkippedRow => ({
-  line,
+export const skip = ({ cells, ...place }: CsvRow, cause: SkipCause, text?: string): SkippedRow => ({
+  ...place,
   cause,
   text: text || cells.filter(Boolean).join(' · '),
 });

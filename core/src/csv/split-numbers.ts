@@ -1,7 +1,7 @@
 import { bareValue } from './cell-text';
-import { foldHeading, NOTE_HEADING } from './headings';
+import { foldHeading, HEADINGS, NOTE_HEADING } from './headings';
 import { looksLikeNumber } from './numbers';
-import { cellAt, type CsvRow, type CsvTable } from './parse-table';
+import { cellAt, type CsvRow, type CsvTable } from './table';
 import type { CsvQuestion } from './questions';
 import { countSteps } from './settle-form';
 
@@ -26,6 +26,8 @@ export function overflows({ cells }: CsvRow, { header, delimiter }: CsvTable): b
 /** Whether a column has figures of its own, and not just the ends of its neighbour's. */
 function holdsFigures(rows: readonly CsvRow[], column: number, heading: string, isRagged: boolean): boolean {
   if (NOTE_HEADING.test(foldHeading(heading))) return false;
+  // Sums stand among words such as "cash" there.
+  if (!isRagged && foldHeading(heading) === foldHeading(HEADINGS.paid)) return true;
   const cells = rows.map((row) => bareValue(cellAt(row, column))).filter(Boolean);
   const figures = cells.filter(looksLikeNumber);
   if (figures.length * 2 <= cells.length) return false;

@@ -3,7 +3,8 @@ import { ImportScreen } from './Import.screen';
 
 declare module '@/navigation/routes' {
   interface ScreenParams {
-    ImportReadings: { meterId: string };
+    /** With neither, it imports into the home that the tabs show, or creates the first. */
+    ImportReadings: { meterId?: string; householdId?: string } | undefined;
   }
 }
 

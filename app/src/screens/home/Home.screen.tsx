@@ -47,6 +47,7 @@ export function HomeScreen(): ReactElement {
       {household && active.length === 0 && (
         <EmptyState icon={Gauge} title={t('home.noMeters.title')} text={t('home.noMeters.text')}>
           <Button icon={Plus} label={t('meters.add')} onPress={() => navigation.navigate('MeterEditor')} />
+          <Button label={t('csv.offer')} variant="secondary" onPress={() => navigation.navigate('ImportReadings')} />
         </EmptyState>
       )}
       {active.length > 0 && <ActionTiles />}

@@ -1,11 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge } from '@/components/Badge';
 import { CheckRow, ListRow, ListSection } from '@/components/List';
 import { Sheet } from '@/components/Sheet';
 
-export interface RowOption<T> {
+interface RowOption<T> {
   value: T;
   title: string;
   description?: string;
@@ -13,26 +11,19 @@ export interface RowOption<T> {
 
 interface ChoiceRowProps<T> {
   title: string;
-  hint?: string;
   options: readonly RowOption<T>[];
-  value: T | null;
+  value: T;
   onChange: (value: T) => void;
 }
 
 /** A row that shows the present choice, and opens the others in a sheet. */
-export function ChoiceRow<T>({ title, hint, options, value, onChange }: ChoiceRowProps<T>): ReactElement {
-  const { t } = useTranslation();
+export function ChoiceRow<T>({ title, options, value, onChange }: ChoiceRowProps<T>): ReactElement {
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
-  const missing = (
-    <View>
-      <Badge tone="link" label={t('csv.columns.choose')} />
-    </View>
-  );
   return (
     <>
-      <ListRow title={title} value={chosen?.title} trailing={!chosen && missing} onPress={() => setOpen(true)} />
-      <Sheet open={open} onClose={() => setOpen(false)} title={title} subtitle={hint}>
+      <ListRow title={title} value={chosen?.title} onPress={() => setOpen(true)} />
+      <Sheet open={open} onClose={() => setOpen(false)} title={title}>
         <View role="radiogroup" aria-label={title}>
           <ListSection className="bg-fill">
             {options.map((option) => (

@@ -1,12 +1,17 @@
-import { MAX_CSV_BYTES, MAX_CSV_ROWS } from '@meters/core';
+import { MAX_COLUMNS, MAX_CSV_ROWS, MAX_FILE_BYTES, MAX_UNPACKED_BYTES } from '@meters/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/Notice';
-import type { FileProblem } from '../hooks/useCsvFile';
+import type { FileProblem } from '../hooks/useOpenFile';
 
 export function FileProblemNotice({ problem }: { problem: FileProblem }): ReactElement {
   const { t } = useTranslation();
-  const facts = { line: 'line' in problem ? problem.line : 0, megabytes: MAX_CSV_BYTES / 2 ** 20, rows: MAX_CSV_ROWS };
+  const facts = {
+    line: 'line' in problem ? problem.line : 0,
+    megabytes: (problem.cause === 'too-large' ? MAX_FILE_BYTES : MAX_UNPACKED_BYTES) / 2 ** 20,
+    rows: MAX_CSV_ROWS,
+    columns: MAX_COLUMNS,
+  };
   return (
     <Notice
       kind="danger"

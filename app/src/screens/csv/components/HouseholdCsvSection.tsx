@@ -1,7 +1,9 @@
 import type { Household } from '@meters/core';
+import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListSection } from '@/components/List';
+import { ListRow, ListSection } from '@/components/List';
+import { navigation } from '@/navigation/navigation';
 import { useLedgersOf } from '@/stores/household';
 import { ExportRow } from './ExportRow';
 
@@ -9,7 +11,13 @@ export function HouseholdCsvSection({ household }: { household: Household }): Re
   const { t } = useTranslation();
   const ledgers = useLedgersOf(household.id);
   return (
-    <ListSection footnote={t('csv.export.importHint')}>
+    <ListSection>
+      <ListRow
+        icon={FileUp}
+        title={t('csv.title')}
+        description={t('csv.fromFile')}
+        onPress={() => navigation.navigate('ImportReadings', { householdId: household.id })}
+      />
       <ExportRow name={household.name} ledgers={ledgers} />
     </ListSection>
   );

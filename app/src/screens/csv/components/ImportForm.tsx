@@ -1,75 +1,117 @@
-import type { ImportPlan, Ledger } from '@meters/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { nameSchema, type Household } from '@meters/core';
+import { withFigures, withMeterChanged, type ImportHome, type ImportInput } from '@meters/core/src/import';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactElement, ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { Button } from '@/components/Button';
-import { ListRow, ListSection, SwitchRow } from '@/components/List';
+import { Card } from '@/components/Card';
+import { CurrencyRow } from '@/components/CurrencyRow';
+import { trimmed } from '@/components/fields/text-schemas';
+import { TextField } from '@/components/fields/TextField';
+import { ListRow, ListSection } from '@/components/List';
+import { Notice } from '@/components/Notice';
 import { PageLayout } from '@/layouts/Page.layout';
-import { useImportPlan, type ImportDraft } from '../hooks/useImportPlan';
-import { ColumnsSection } from './ColumnsSection';
+import type { FileChange, OpenFile } from '../hooks/useOpenFile';
+import { ChoiceRow } from './ChoiceRow';
 import { LeftOutSection } from './LeftOutSection';
-import { PreviewCard } from './PreviewCard';
+import { MeterPreviewCard } from './MeterPreviewCard';
+import { OtherColumns } from './OtherColumns';
 import { QuestionSection } from './QuestionSection';
 
 interface ImportFormProps {
-  ledger: Ledger;
-  draft: ImportDraft;
+  household: Household | undefined;
+  home: ImportHome;
+  file: OpenFile;
   notice: ReactNode;
-  onChange: (draft: ImportDraft) => void;
+  /** Shown instead of the Import button while something runs. */
+  busy: ReactNode;
+  onChange: (change: FileChange) => void;
   onPick: () => void;
-  onImport: (plan: ImportPlan, settle: boolean) => void;
+  onImport: (input: ImportInput, readings: number) => Promise<void>;
 }
 
-export function ImportForm({ ledger, draft, notice, onChange, onPick, onImport }: ImportFormProps): ReactElement {
-  const { t } = useTranslation();
-  const { plan, questions } = useImportPlan(ledger, draft);
-  const { fileName, table, columns, answers, settle } = draft;
-  const count = plan?.readings.length ?? 0;
-  const withPayment = plan?.readings.filter(({ payment }) => payment).length ?? 0;
-  const waitsFor = plan ? 'nothing' : questions.length > 0 ? 'answer' : 'columns';
+const FIGURE_KINDS = ['readings', 'use'] as const;
+const homeSchema = z.object({ name: trimmed(nameSchema) });
 
-  const importButton = (
-    <Button
-      label={count > 0 ? t('csv.import', { count }) : t(`csv.blocked.${waitsFor}`)}
-      disabled={count === 0}
-      onPress={() => plan && onImport(plan, settle)}
-    />
-  );
+export function ImportForm({
+  household,
+  home,
+  file,
+  notice,
+  busy,
+  onChange,
+  onPick,
+  onImport,
+}: ImportFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { draft, currency } = file;
+  const { meters, questions, skipped } = file.preview;
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(homeSchema),
+    defaultValues: { name: t('csv.home.usualName') },
+  });
+  const isOpen = questions.some(({ answer }) => answer === null);
+  const count = isOpen ? 0 : meters.reduce((total, { plan }) => total + plan.readings.length, 0);
+  const submit = handleSubmit(({ name }) => onImport({ home: household?.id ?? { name, currency }, meters }, count));
+
+  const label = count > 0 ? t('csv.import', { count }) : t(isOpen ? 'csv.blocked.answer' : 'csv.blocked.nothing');
   return (
-    <PageLayout title={t('csv.title')} subtitle={ledger.meter.name} footer={importButton}>
+    <PageLayout
+      title={t('csv.title')}
+      subtitle={household?.name}
+      footer={busy || <Button label={label} disabled={count === 0} onPress={submit} />}
+    >
       {notice}
       <ListSection>
-        <ListRow icon={FileSpreadsheet} title={fileName} description={t('csv.anotherFile')} onPress={onPick} />
+        <ListRow icon={FileSpreadsheet} title={file.name} description={t('csv.anotherFile')} onPress={onPick} />
+        <ChoiceRow
+          title={t('csv.figures.title')}
+          options={FIGURE_KINDS.map((value) => ({
+            value,
+            title: t(`csv.figures.${value}.title`),
+            description: t(`csv.figures.${value}.text`),
+          }))}
+          value={draft.figures}
+          onChange={(figures) => onChange({ draft: withFigures(draft, figures, home) })}
+        />
       </ListSection>
-      <ColumnsSection
-        table={table}
-        meter={ledger.meter}
-        choice={columns}
-        onChange={(chosen) => onChange({ ...draft, columns: chosen })}
-      />
+      {skipped.some(({ cause }) => cause === 'garbled') && (
+        <Notice
+          kind="warning"
+          title={t('csv.leftOut.causes.garbled.title')}
+          text={t('csv.leftOut.causes.garbled.text')}
+        />
+      )}
       {questions.map((question) => (
         <QuestionSection
-          key={question.column}
-          table={table}
+          key={question.kind}
           question={question}
-          onAnswer={(form) => onChange({ ...draft, answers: { ...answers, [question.column]: form } })}
+          onAnswer={(form) => onChange({ draft: { ...draft, answers: { ...draft.answers, [question.kind]: form } } })}
         />
       ))}
-      {plan && <PreviewCard meter={ledger.meter} plan={plan} />}
-      {count > 0 && (
-        <ListSection title={t('csv.payments.title')}>
-          {withPayment > 0 && <ListRow title={t('csv.payments.kept', { count: withPayment })} />}
-          {withPayment < count && (
-            <SwitchRow
-              title={t(withPayment > 0 ? 'csv.payments.settleOthers' : 'csv.payments.settle')}
-              description={t('csv.payments.settleText')}
-              checked={settle}
-              onChange={(checked) => onChange({ ...draft, settle: checked })}
-            />
-          )}
-        </ListSection>
+      {meters.length === 0 && <Notice kind="warning" text={t('csv.preview.noMeters')} />}
+      {meters.map((preview, index) => (
+        <MeterPreviewCard
+          key={index}
+          preview={preview}
+          draft={draft}
+          home={home}
+          onChange={(changed) => onChange({ draft: withMeterChanged(draft, preview.choice, changed) })}
+        />
+      ))}
+      <OtherColumns draft={draft} home={home} onChange={(changed) => onChange({ draft: changed })} />
+      {!household && (
+        <Card title={t('csv.home.title')}>
+          <TextField control={control} name="name" label={t('csv.home.name')} />
+          <ListSection className="bg-fill">
+            <CurrencyRow value={currency} onChange={(chosen) => onChange({ currency: chosen })} />
+          </ListSection>
+        </Card>
       )}
-      {plan && plan.skipped.length > 0 && <LeftOutSection skipped={plan.skipped} />}
+      {skipped.length > 0 && <LeftOutSection skipped={skipped} />}
     </PageLayout>
   );
 }

@@ -1,28 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '@/components/Card';
+import { Button } from '@/components/Button';
+import { ProgressBar } from '@/components/ProgressCard';
+import { Muted } from '@/components/Text';
+import type { Progress } from '../hooks/useProgress';
 
-export interface Progress {
-  saved: number;
-  total: number;
-}
-
-export function ImportProgress({ saved, total }: Progress): ReactElement {
+/** Takes the main button's place. Cancel is at its end, where a double tap on that button does not land. */
+export function ImportProgress({ progress, onCancel }: { progress: Progress; onCancel: () => void }): ReactElement {
   const { t } = useTranslation();
+  const label = t(`csv.progress.${progress.stage}`);
   return (
-    <Card title={t('csv.progress.title')} subtitle={t('csv.progress.text', { saved, total })}>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t('csv.progress.title')}
-        aria-valuemin={0}
-        aria-valuemax={total}
-        aria-valuenow={saved}
-        className="h-2 overflow-hidden rounded-full bg-fill"
-      >
-        <View className="h-full rounded-full bg-accent" style={{ width: `${(saved / total) * 100}%` }} />
+    <View className="flex-row items-center gap-4">
+      <View className="flex-1 gap-1.5">
+        <Muted aria-hidden>{label}</Muted>
+        <ProgressBar title={label} done={Math.round(progress.share * 100)} total={100} />
       </View>
-    </Card>
+      <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />
+    </View>
   );
 }

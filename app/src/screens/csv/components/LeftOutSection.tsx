@@ -7,35 +7,30 @@ import { ListRow, ListSection } from '@/components/List';
 import { Sheet } from '@/components/Sheet';
 import { Muted } from '@/components/Text';
 import { formatNumber } from '@/lib/format';
+import { placeName } from '../import-text';
 
 const PAGE = 100;
-const NAMED_LINES = 3;
+const NAMED_PLACES = 2;
 
 function CauseRow({ cause, rows }: { cause: SkipCause; rows: readonly SkippedRow[] }): ReactElement {
   const { t } = useTranslation();
   const [shown, setShown] = useState(0);
   const title = t(`csv.leftOut.causes.${cause}.title`);
-  const named = rows.slice(0, NAMED_LINES).map(({ line }) => line);
-  const lines = named.join(', ') + (rows.length > NAMED_LINES ? '…' : '');
+  const places = rows.slice(0, NAMED_PLACES).map(placeName).join(' · ') + (rows.length > NAMED_PLACES ? ' …' : '');
   return (
     <>
-      <ListRow
-        title={title}
-        description={t('csv.leftOut.lines', { count: rows.length, lines })}
-        value={formatNumber(rows.length)}
-        onPress={() => setShown(PAGE)}
-      />
+      <ListRow title={title} description={places} value={formatNumber(rows.length)} onPress={() => setShown(PAGE)} />
       <Sheet
         open={shown > 0}
         onClose={() => setShown(0)}
         title={title}
         subtitle={t(`csv.leftOut.causes.${cause}.text`)}
       >
-        {rows.slice(0, shown).map(({ line, text }) => (
-          <View key={line} accessible className="flex-row gap-3">
-            <Muted className="min-w-20">{t('csv.leftOut.lines', { count: 1, lines: line })}</Muted>
+        {rows.slice(0, shown).map((row) => (
+          <View key={placeName(row)} accessible className="flex-row gap-3">
+            <Muted className="min-w-20 max-w-1/2">{placeName(row)}</Muted>
             <Muted tone="normal" numberOfLines={3} className="flex-1">
-              {text}
+              {row.text}
             </Muted>
           </View>
         ))}

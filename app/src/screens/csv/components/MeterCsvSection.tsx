@@ -1,40 +1,54 @@
-import type { Ledger } from '@meters/core';
+import { isFromImport, undoImport, type DeletionQuestion, type LastImport, type Ledger } from '@meters/core';
+import { t } from 'i18next';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { confirmDeletion } from '@/components/feedback/ask';
+import { useCommand } from '@/components/commands/useCommand';
+import { describeEffects, type QuestionWording } from '@/components/commands/wording';
 import { ListRow, ListSection } from '@/components/List';
 import { navigation } from '@/navigation/navigation';
-import { importedReadings, lastImports } from '@/stores/last-import';
-import { undoLastImport } from '../save-import';
+import { lastImports, metersOfImport } from '@/stores/last-import';
 import { ExportRow } from './ExportRow';
 
+const UNDO_WORDING: QuestionWording<DeletionQuestion> = {
+  deletion: ({ going, effects }, money) => ({
+    title: t('csv.undo.question'),
+    text: [
+      t('csv.undo.text', { count: going.reading ?? 0 }),
+      going.meter && t('csv.undo.meters', { count: going.meter }),
+      describeEffects(effects, money),
+    ]
+      .filter(Boolean)
+      .join(' '),
+    choices: [{ value: 'delete', label: t('csv.undo.confirm'), variant: 'danger' }],
+  }),
+};
+
 export function MeterCsvSection({ ledger, onLeave }: { ledger: Ledger; onLeave: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const run = useCommand();
   const { id: meterId, name } = ledger.meter;
-  const count = importedReadings(ledger, lastImports.useValue()[meterId]).length;
+  const last = lastImports.useValue()[meterId];
+  const canUndo = last && ledger.entries.some(({ reading }) => isFromImport(reading, last));
 
   function openImport(): void {
     onLeave();
     navigation.navigate('ImportReadings', { meterId });
   }
 
-  async function undoImport(): Promise<void> {
+  function undo(imported: LastImport): void {
     onLeave();
-    const confirmed = await confirmDeletion(
-      t('csv.undo.question'),
-      t('csv.undo.text', { count }),
-      t('csv.undo.confirm'),
+    void run(
+      undoImport,
+      { meterIds: metersOfImport(imported), last: imported },
+      { done: t('csv.undo.done'), questions: UNDO_WORDING },
     );
-    if (confirmed) await undoLastImport(meterId);
   }
 
   return (
     <ListSection className="bg-fill">
       <ListRow icon={FileUp} title={t('csv.title')} description={t('csv.fromFile')} onPress={openImport} />
       <ExportRow name={name} ledgers={[ledger]} onDone={onLeave} />
-      {count > 0 && <ListRow danger icon={Undo2} title={t('csv.undo.title')} onPress={() => void undoImport()} />}
+      {canUndo && <ListRow danger icon={Undo2} title={t('csv.undo.title')} onPress={() => undo(last)} />}
     </ListSection>
   );
 }

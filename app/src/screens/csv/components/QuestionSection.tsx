@@ -5,7 +5,6 @@ import {
   type ColumnForm,
   type CsvOption,
   type CsvQuestion,
-  type CsvTable,
   type Day,
   type Decimal,
 } from '@meters/core';
@@ -15,10 +14,8 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { CheckRow, ListSection } from '@/components/List';
 import { formatDay, formatTyped } from '@/lib/format';
-import { columnName } from '../column-name';
 
 interface QuestionSectionProps {
-  table: CsvTable;
   question: CsvQuestion;
   onAnswer: (form: ColumnForm) => void;
 }
@@ -29,6 +26,8 @@ const FORM_KEYS = {
   ymd: 'ymd',
   '.': 'dot',
   ',': 'comma',
+  first: 'first',
+  last: 'last',
   apart: 'apart',
   joined: 'joined',
 } as const;
@@ -41,14 +40,11 @@ function spellNumber(value: Decimal): string {
   return whole === value ? value : t('csv.question.about', { value: formatTyped(value), whole });
 }
 
-export function QuestionSection({ table, question, onAnswer }: QuestionSectionProps): ReactElement {
-  const { kind, column, options, answer } = question;
-  const title = t(`csv.question.${kind}`);
+export function QuestionSection({ question, onAnswer }: QuestionSectionProps): ReactElement {
+  const { kind, options, answer } = question;
+  const title = t(`csv.question.${kind}.title`);
   const { line, cell } = (options[0] as CsvOption).example;
-  const subtitle =
-    kind === 'split-number'
-      ? t('csv.question.splitText', { line, cell })
-      : t('csv.question.text', { column: columnName(table, column) });
+  const subtitle = t(`csv.question.${kind}.text`, { line, cell });
 
   function describe({ example: { value, cell: written }, unread }: CsvOption): string {
     const example =
@@ -56,7 +52,7 @@ export function QuestionSection({ table, question, onAnswer }: QuestionSectionPr
         ? t('csv.question.splitExample', { value })
         : t('csv.question.example', {
             cell: written,
-            meaning: (kind === 'date-order' ? spellDay : spellNumber)(value),
+            meaning: (kind === 'decimal-mark' ? spellNumber : spellDay)(value),
           });
     return unread > 0 ? `${example} ${t('csv.question.unread', { count: unread })}` : example;
   }

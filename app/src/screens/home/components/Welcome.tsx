@@ -13,6 +13,7 @@ export function Welcome(): ReactElement {
   return (
     <EmptyState icon={House} title={t('home.welcome.title')} text={t('home.welcome.text')}>
       <Button label={t('home.welcome.create')} onPress={() => navigation.navigate('HouseholdEditor')} />
+      <Button label={t('csv.offer')} variant="secondary" onPress={() => navigation.navigate('ImportReadings')} />
       <Button label={t('home.welcome.sample')} variant="secondary" onPress={() => showSample(true)} />
       <SignInOffer />
       <Button label={t('backup.restore.title')} variant="ghost" onPress={() => navigation.navigate('Backup')} />

@@ -1,0 +1,125 @@
+import { describe, expect, it } from 'vitest';
+import { runImport } from '../../test/run-import';
+
+const run = (text, answers?, encoding = 'utf8') =>
+  runImport({ fileName: 'readings.csv', bytes: Buffer.from(text, encoding), answers, today: '2025-06-15' });
+const series = async (text, answers?) => (await run(text, answers)).series.map((list) => list.join(', '));
+
+const FIRST = { dayOfMonth: 'first' };
+const WINTER = '2023-12-01 100, 2024-01-01 130, 2024-02-01 150';
+const GAS = '2024-01-15 700, 2024-02-15 745, 2024-03-15 781';
+const WATER = '2024-01-15 40, 2024-02-15 44, 2024-03-15 49';
+
+describe('months with no day', () => {
+  it.each([
+    ['names', 'Monat;Gas\nDez 23;100\nJan 24;130\nFeb 24;150'],
+    ['numbers', 'Month,Gas\n12/2023,100\n01/2024,130\n02/2024,150'],
+    ['the year first', 'Month,Gas\n2023-12,100\n2024-01,130\n2024-02,150'],
+    ['six digits', 'Month,Gas\n202312,100\n202401,130\n202402,150'],
+    ['a year that is written once', 'Rok;Měsíc;Plyn\n2023;prosinec;100\n2024;leden;130\n;únor;150'],
+    ['years in rows of their own', 'Month,Gas\n2023,\nDec,100\n2024,\nJan,130\nFeb,150'],
+    ['the year in a title', 'Gas 2024\nMonth,Reading\nDec,100\nJan,130\nFeb,150'],
+    ['a column for each year', 'Gas,2023,2024\nJan,,130\nFeb,,150\nDec,100,'],
+    ['a row for each year', 'Year,Jan,Feb,Dec\n2023,,,100\n2024,130,150,'],
+    ['months across, under their years', ',2023,2024,\n,Dec,Jan,Feb\nGas,100,130,150'],
+  ])('reads %s', async (_, text) => {
+    expect(await series(text, FIRST)).toEqual([WINTER]);
+    expect(await run(text)).toEqual({ series: [], questions: ['day-of-month'] });
+  });
+
+  it('names the rows whose letters a legacy encoding has lost', async () => {
+    expect(await run('Monat;Zählerstand\nMär 24;10\nApr 24;14\nMai 24;17', FIRST, 'latin1')).toEqual({
+      series: [['2024-04-01 14', '2024-05-01 17']],
+      garbled: [2],
+    });
+  });
+});
+
+it.each([
+  ['year, month and day apart', 'Jahr;Monat;Tag;Gas;Wasser\n2024;1;15;700;40\n2024;2;15;745;44\n2024;3;15;781;49'],
+  ['serial dates with a time', '45306.5,700,40\n45337.25,745,44\n45366.75,781,49', { splitNumber: 'apart' }],
+  ['a log with spaces', '# date gas water\n2024-01-15  700 40\n2024-02-15  745 44\n2024-03-15  781 49'],
+  [
+    'dates across, with units',
+    'Readings\n,Unit,15.01.2024,15.02.2024,15.03.2024\nGas,m3,700,745,781\nUsed,m3,,45,36\nWater,m3,40,44,49',
+  ],
+  [
+    'a header of two rows',
+    ',Gas,,Water,\nDate,Reading,Used,Reading,Used\n2024-01-15,700,,40,\n2024-02-15,745,45,44,4\n2024-03-15,781,36,49,5',
+  ],
+  [
+    'tables side by side',
+    'Date,Gas,,Date,Water\n2024-01-15,700,,2024-03-15,49\n2024-02-15,745,,2024-02-15,44\n2024-03-15,781,,2024-01-15,40',
+  ],
+  [
+    'tables under one another',
+    'Gas\nDate,Reading\n2024-01-15,700\n2024-02-15,745\n2024-03-15,781\n\nWater\nDate,Reading\n2024-01-15,40\n2024-02-15,44\n2024-03-15,49',
+  ],
+  [
+    'a row a reading, in unknown words',
+    'Ā;Ē;Ī\n15.1.2024;x;700\n15.2.2024;x;745\n15.3.2024;x;781\n15.1.2024;y;40\n15.2.2024;y;44\n15.3.2024;y;49',
+  ],
+  [
+    'rows made ahead',
+    'Date,Gas,Water,Diff\n2024-01-15,700,40,\n2024-02-15,745,44,45\n2024-03-15,781,49,36\n2024-04-15,0,,-781\n2024-05-15,0,-,0\n2030-01-15,781,49,0',
+  ],
+])('reads %s', async (_, text, answers?) => {
+  expect(await series(text, typeof answers === 'object' ? answers : {})).toEqual([GAS, WATER]);
+});
+
+it('tells meters apart that were never read on one day, but not estimates from readings', async () => {
+  const rows = (values) => values.map((value, row) => `2024-0${row + 1}-15,${'ab'[row % 2]},${value}`).join('\n');
+  expect(await series(rows([700, 40, 745, 44, 781, 49]))).toHaveLength(2);
+  expect(await series(rows([700, 760, 755, 830, 826, 900]))).toHaveLength(1);
+});
+
+describe('use instead of readings', () => {
+  it.each([
+    ['months', 'Month,Usage\nJan 2024,30\nFeb 2024,20', '2024-01-01 5, 2024-02-01 35, 2024-03-01 55'],
+    [
+      'the last days of months',
+      'Date,Usage\n2024-01-31,30\n2024-02-29,20',
+      '2024-01-01 5, 2024-02-01 35, 2024-03-01 55',
+    ],
+    [
+      'bills',
+      'Bill date,Usage,Amount\n2024-02-10,30,12.50\n2024-03-10,20,9.10',
+      '2024-01-12 5, 2024-02-10 35, 2024-03-10 55',
+    ],
+    [
+      'periods that end the day before the next',
+      'Start,End,kWh\n2024-01-10,2024-02-09,30\n2024-02-10,2024-03-11,20',
+      '2024-01-10 5, 2024-02-10 35, 2024-03-12 55',
+    ],
+    [
+      'periods that share a day',
+      'Zeitraum;Verbrauch\n20.01.2024 - 20.02.2024;30\n20.02.2024 - 21.03.2024;20',
+      '2024-01-20 5, 2024-02-20 35, 2024-03-21 55',
+    ],
+    [
+      'half hours',
+      'Consumption (kWh), Start, End\n0.25, 2024-01-01T23:00:00Z, 2024-01-01T23:30:00Z\n0.5, 2024-01-01T23:30:00Z, 2024-01-02T00:00:00Z\n0.1, 2024-01-02T00:00:00Z, 2024-01-02T00:30:00Z',
+      '2024-01-01 5, 2024-01-02 5.75, 2024-01-03 5.85',
+    ],
+    [
+      'half hours that are dated by their end',
+      'End time,Usage\n2024-01-01 23:30,0.5\n2024-01-02 00:00,0.25\n2024-01-02 00:30,0.1',
+      '2024-01-01 5, 2024-01-02 5.75, 2024-01-03 5.85',
+    ],
+    [
+      'hours across the columns',
+      `Day;${Array.from({ length: 24 }, (_, hour) => `${hour}:00`).join(';')}\n20.01.2024${';0,5'.repeat(24)}\n21.01.2024${';0,25'.repeat(24)}`,
+      '2024-01-20 5, 2024-01-21 17, 2024-01-22 23',
+    ],
+    ['no month that is still running', 'Month,Usage\n2025-05,30\n2025-06,11', '2025-05-01 5, 2025-06-01 35'],
+  ])('adds up %s', async (_, text, expected) => {
+    expect(await series(text, { start: '5' })).toEqual([expected]);
+  });
+
+  it('takes a zone with no figure as unused', async () => {
+    expect(await series('Date,Day use,Night use\n2024-01-05,9,4\n2024-01-06,,12\n2024-01-07,3,2')).toEqual([
+      '2024-01-05 0, 2024-01-06 9, 2024-01-07 9, 2024-01-08 12',
+      '2024-01-05 0, 2024-01-06 4, 2024-01-07 16, 2024-01-08 18',
+    ]);
+  });
+});
