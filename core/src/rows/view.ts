@@ -1,4 +1,5 @@
 import { buildLedger, withLostReplacements, type Ledger } from '../ledger';
+import { withTicks } from '../reminders/ticks';
 import {
   SETTINGS_ID,
   type Attachment,
@@ -83,7 +84,9 @@ export function refreshView(before: RowsView, rows: RowReader, changed: readonly
       : before.ledgers,
     attachments: touches('attachment') ? oldestFirst(rows.allLive('attachment')) : before.attachments,
     notes: touches('note') ? rows.allLive('note') : before.notes,
-    reminders: touches('reminder') ? rows.allLive('reminder') : before.reminders,
+    reminders: touches('reminder', 'reminderTick')
+      ? rows.allLive('reminder').map((reminder) => withTicks(rows, reminder))
+      : before.reminders,
     templates: touches('template') ? rows.allLive('template') : before.templates,
   };
 }
