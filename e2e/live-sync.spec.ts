@@ -63,6 +63,7 @@ test('a clock ten years ahead holds its reading until both are mended', async ({
   await tap(page, 'Add reading for Electricity');
   await fill(page, 'Reading', '125');
   await tap(page, 'Save');
+  await tap(page, 'Yes, save it');
   await see(page, 'Saved');
   await tap(page, 'Back');
   await see(page, new RegExp(`It is Mar 10, ${year} on this device`));

@@ -53,20 +53,14 @@ export const changedFields = ({ fields = {} }: Edit, current: FieldValues): stri
   Object.keys(fields).filter((field) => fields[field] !== undefined && !sameValue(fields[field], current[field]));
 
 /** What an edit of a stored note or template sets beside its own fields, so that sync can tell a race from a rewrite. */
-export function typedBodyUpkeep(
-  edit: Edit,
-  changed: readonly string[],
-  current: FieldValues,
-  isDeleted: boolean,
-): FieldValues {
-  if (!hasTypedBody(edit.table) || changed.length === 0) return {};
-  // A text that is erased for good leaves no digest from which a short one could be guessed.
-  const isErased = isDeleted && edit.fields?.body === '';
+export function typedBodyUpkeep(edit: Edit, changed: readonly string[], current: FieldValues): FieldValues {
+  if (!hasTypedBody(edit.table)) return {};
+  // A text that is deleted for good leaves no digest from which a short one could be guessed.
+  if (edit.forGood) return { replacedBodies: null };
+  const sendsBody = fieldGroup(edit.table, 'body').some((field) => changed.includes(field));
   return {
-    ...(current.isOtherVersion === true && { isOtherVersion: false }),
-    ...(changed.includes('body') && {
-      replacedBodies: isErased ? null : bodiesReplaced(edit.seenText ?? (current as TypedBody)),
-    }),
+    ...(changed.length > 0 && current.isOtherVersion === true && { isOtherVersion: false }),
+    ...(sendsBody && { replacedBodies: bodiesReplaced(edit.seenText ?? (current as TypedBody)) }),
   };
 }
 

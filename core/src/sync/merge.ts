@@ -70,3 +70,6 @@ export const applyChange = (table: TableName, stored: RowState | null | undefine
 /** A stamp that beats `last` whatever the clock says. */
 export const stampAfter = (nowMs: number, last: Timestamp | null | undefined): Timestamp =>
   new Date(last ? Math.max(nowMs, Date.parse(last) + 1) : nowMs).toISOString();
+
+/** Clocks that are further apart than any wrong time zone explains count as wrong. */
+export const CLOCK_TOLERANCE_MS = 2 * 24 * 3_600_000;

@@ -1,7 +1,7 @@
-import { TABLE_NAMES, type StampedRow, type Timestamp } from '@meters/core';
-import { stateOf } from '@/stores/rows/record';
+import { TABLE_NAMES, type StampedRow } from '@meters/core';
+import { stateOf, type StoredRecord } from '@/stores/rows/record';
 import type { RowStore, Transaction } from '@/stores/rows/row-store';
-import { keepOtherVersion, sharedUpTo, withAdopted, withNothingConfirmed } from '../sync/records';
+import { keepOtherVersion, withAdopted, withNothingConfirmed } from '../sync/records';
 
 /** Whether the user would see anything of their own in this store. */
 export function hasContent(store: RowStore): boolean {
@@ -10,22 +10,29 @@ export function hasContent(store: RowStore): boolean {
 }
 
 /** Merges a row of another store or of a backup into this one, and queues what the server lacks of it. */
-export function adoptRow(transaction: Transaction, { table, id, ...state }: StampedRow, sharedUpTo?: Timestamp): void {
+export function adoptRow(
+  transaction: Transaction,
+  { table, id, ...state }: StampedRow,
+  past: Pick<StoredRecord, 'sharedUpTo' | 'stampBeforeLeap' | 'joinedDeleted'> = {},
+): void {
   keepOtherVersion(transaction, table, id, state);
-  const adopted = withAdopted(table, { sharedUpTo, ...transaction.records.held(table, id)?.record }, state);
+  const adopted = withAdopted(table, { ...past, ...transaction.records.held(table, id)?.record }, state);
   // Other devices may hold a row that a server once had, and must learn of its deletion.
-  transaction.put(table, id, state.deletedAt && !adopted.sharedUpTo ? { ...adopted, joinedDeleted: true } : adopted);
+  transaction.put(table, id, state.deletedAt && !adopted.sharedUpTo ? { joinedDeleted: true, ...adopted } : adopted);
 }
 
 /** Queues every row of `from` in `to`, which has pulled its account. Safe to repeat, and to cut off. */
-export function copyRows(from: RowStore, to: RowStore): Promise<void> {
+export function copyRows(from: RowStore, to: RowStore, fromAnAccount = false): Promise<void> {
   return to.transact((transaction) => {
     // An account in use keeps its currency, or all its amounts would change their meaning.
     const keepsSettings = hasContent(to) || to.state.getState().currency !== undefined;
     for (const { table, id, record } of TABLE_NAMES.flatMap((name) => from.records.all(name))) {
-      const state = stateOf(table, withNothingConfirmed(table, record));
+      const { sharedUpTo, stampBeforeLeap, queue } = withNothingConfirmed(table, record);
+      const state = stateOf(table, { queue });
       if (!state || (table === 'settings' && keepsSettings)) continue;
-      adoptRow(transaction, { ...state, table, id }, sharedUpTo(record));
+      // What was deleted in an account stays restorable on each of its devices.
+      const deletion = fromAnAccount && !record.joinedDeleted && { joinedDeleted: false };
+      adoptRow(transaction, { ...state, table, id }, { sharedUpTo, stampBeforeLeap, ...deletion });
     }
   });
 }

@@ -28,7 +28,7 @@ export async function moveData(from: OpenScope, to: OpenScope): Promise<void> {
   const editCount = (): number => from.store.state.getState().editCount;
   const copied = editCount();
   async function copy(): Promise<void> {
-    await copyRows(from.store, to.store);
+    await copyRows(from.store, to.store, from.scope !== LOCAL_SCOPE);
     await photoFiles.copyScope(from.scope, to.scope).catch((error: unknown) => Promise.reject(asStorageError(error)));
   }
 

@@ -1,10 +1,7 @@
-import type { Timestamp } from '@meters/core';
+import { CLOCK_TOLERANCE_MS, type Timestamp } from '@meters/core';
 import { z } from 'zod';
 import { defineMeta } from '@/stores/rows/meta';
 import type { RowStore } from '@/stores/rows/row-store';
-
-/** More than any wrong time zone explains. */
-export const CLOCK_TOLERANCE_MS = 2 * 24 * 3_600_000;
 
 const timeOfLastPull = new WeakMap<RowStore['state'], number>();
 const acceptedSkew = defineMeta('acceptedSkew', z.number());

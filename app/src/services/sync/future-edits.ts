@@ -1,9 +1,9 @@
-import { stampAfter, type Day, type RowChange, type TableName, type Timestamp } from '@meters/core';
+import { CLOCK_TOLERANCE_MS, stampAfter, type Day, type RowChange, type TableName, type Timestamp } from '@meters/core';
 import { z } from 'zod';
 import { defineMeta } from '@/stores/rows/meta';
 import type { HeldRecord, StoredRecord } from '@/stores/rows/record';
 import type { RowStore } from '@/stores/rows/row-store';
-import { agreedNowMs, CLOCK_TOLERANCE_MS, clocksAgree, clockSkewMs, isSkewAccepted } from './clock';
+import { agreedNowMs, clocksAgree, clockSkewMs, isSkewAccepted } from './clock';
 import { laterOf, sharedUpTo } from './records';
 
 /** Fields that the app fills from the clock without showing them. */
@@ -38,7 +38,8 @@ const isTooLate = (record: StoredRecord, { updatedAt }: RowChange, limit: Timest
 
 function restamped(record: StoredRecord, nowMs: number): StoredRecord {
   const limit = limitAfter(nowMs);
-  let last = sharedUpTo(record);
+  const { stampBeforeLeap = '' } = record;
+  let last = laterOf(sharedUpTo(record), stampBeforeLeap > limit ? undefined : stampBeforeLeap);
   const queue = record.queue?.map((change): RowChange => {
     if (!isTooLate(record, change, limit)) {
       last = laterOf(last, change.updatedAt);

@@ -41,7 +41,12 @@ export function withNothingConfirmed(table: TableName, record: StoredRecord): St
   if (!state) return record;
   // Only the server can say that it holds a photo's file.
   const { storagePath: _, ...fields } = state.fields;
-  return requeue(table, { local: record.local, sharedUpTo: sharedUpTo(record) }, { ...state, fields }, undefined);
+  return requeue(
+    table,
+    { ...record, refused: undefined, joinedDeleted: undefined, sharedUpTo: sharedUpTo(record) },
+    { ...state, fields },
+    undefined,
+  );
 }
 
 /** Call it before merging `incoming` into a row. Queues a row for any typed text that the merge would drop unseen. */

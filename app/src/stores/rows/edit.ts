@@ -1,6 +1,7 @@
 import {
   CHANGED_FIELDS,
   changedFields,
+  CLOCK_TOLERANCE_MS,
   deletedAtOf,
   fieldGroup,
   fieldsToSave,
@@ -55,15 +56,18 @@ export function queueEdit(
       )
     : stampAfter(nowMs, state?.updatedAt);
   const values = fieldsToSave(edit, changed, !state, updatedAt);
-  if (state) Object.assign(values, typedBodyUpkeep(edit, changed, current, deleted ?? state.deletedAt !== null));
+  if (state) Object.assign(values, typedBodyUpkeep(edit, changed, current));
   // A new row leaves its defaults unsaid. An edit carries each group whole.
   const sent = state ? Object.keys(values).flatMap((field) => fieldGroup(table, field)) : Object.keys(values);
   const pick = (source: FieldValues): FieldValues => Object.fromEntries(sent.map((field) => [field, source[field]]));
 
   const change: RowChange = { fields: CHANGED_FIELDS[table].parse(pick({ ...current, ...values })), updatedAt };
   if (deleted !== undefined) change.deletedAt = deletedAtOf(edit, new Date(nowMs).toISOString());
+  const leap = record.queue &&
+    state &&
+    nowMs - Date.parse(state.updatedAt) > CLOCK_TOLERANCE_MS && { stampBeforeLeap: state.updatedAt };
   return {
-    record: { ...record, refused: undefined, queue: enqueue(record.queue ?? [], change) },
+    record: { ...record, ...leap, refused: undefined, queue: enqueue(record.queue ?? [], change) },
     undo: state
       ? { table, id, fields: pick(current), ...(deleted !== undefined && { deleted: !deleted }) }
       : { table, id, deleted: true },

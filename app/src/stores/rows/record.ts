@@ -21,6 +21,8 @@ export interface StoredRecord {
   queue?: RowChange[];
   /** Queued changes up to this stamp may be on other devices already, as when a server has lost them. */
   sharedUpTo?: string;
+  /** The queue's last stamp before the clock leapt ahead. An edit that is stamped afresh must still beat it. */
+  stampBeforeLeap?: string;
   /** Why the server last refused the queue. The next edit clears it. */
   refused?: { code: string; message: string };
   /** The row was already deleted when it came into this account's store. */
