@@ -61,10 +61,12 @@ export const editPayment = defineCommand(function* (context, { paymentId, ...inp
   const { paidOn = payment.day, sum = abs(payment.total), note = noteOf(payment) } = input;
   const changed = sum === abs(payment.total) ? undefined : yield* newShares(payment, sum);
   const edits = payment.parts.map((share): Edit => {
-    if (!changed && paidOn === payment.day) return update('payment', share.row, { note });
+    const edit = update('payment', share.row, { note });
+    if (!changed && paidOn === payment.day) return edit;
     // The day travels with the sum. Left open, the sum could overwrite the figure that another device has given it.
     const paid = changed?.get(share) ?? (hasFigure(share) ? share.paid : null);
-    return update('payment', share.row, { paidOn, paidAmount: paid === null ? null : toMoney(paid), note });
+    const fields = { ...edit.fields, paidOn, paidAmount: paid === null ? null : toMoney(paid) };
+    return { ...edit, fields, restates: true };
   });
   return { edits };
 });

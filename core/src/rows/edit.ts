@@ -20,6 +20,8 @@ export interface Edit {
   forGood?: boolean;
   /** Made by the app itself. It takes the earliest stamp that counts, so any user's edit wins, and is not undone. */
   automatic?: boolean;
+  /** Saves the fields that keep their value too, so that an edit of several rows wins or loses a race as one. */
+  restates?: boolean;
   /** The text that the user had before them, where sync may have brought another since. */
   seenText?: TypedBody;
 }
@@ -49,8 +51,10 @@ export function update<T extends TableName>(table: T, seen: Row<T>, fields: Part
 }
 
 /** The fields to which an edit gives another value than they have in `current`. */
-export const changedFields = ({ fields = {} }: Edit, current: FieldValues): string[] =>
-  Object.keys(fields).filter((field) => fields[field] !== undefined && !sameValue(fields[field], current[field]));
+export const changedFields = ({ fields = {}, restates }: Edit, current: FieldValues): string[] =>
+  Object.keys(fields).filter(
+    (field) => fields[field] !== undefined && (restates || !sameValue(fields[field], current[field])),
+  );
 
 /** What an edit of a stored note or template sets beside its own fields, so that sync can tell a race from a rewrite. */
 export function typedBodyUpkeep(edit: Edit, changed: readonly string[], current: FieldValues): FieldValues {
