@@ -1,12 +1,13 @@
 import { BottomSheet, type BottomSheetRef } from 'heroui-native/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { PINNED_TEXT } from '@/theme/useRoom';
 import { IconButton } from './Button';
 import { SheetToastBar } from './feedback/ToastBar';
 import { useBrowserBack } from './feedback/useBrowserBack';
+import { awaitTurn, holdNextSheet } from './sheet-turns';
 import { Heading, Muted } from './Text';
 
 interface SheetProps {
@@ -34,14 +35,15 @@ export function Sheet(props: SheetProps): ReactElement | null {
   // Each opening gets a new sheet, since one that is still sliding away cannot be presented.
   const [opening, setOpening] = useState({ open, count: 0 });
   if (opening.open !== open) setOpening({ open, count: opening.count + Number(open) });
+  const [presented, setPresented] = useState<number>();
 
-  useEffect(() => {
-    if (!open) void sheet.current?.dismiss();
-  }, [open]);
+  // A layout effect, so that it runs before another sheet that opens in the same moment asks for its turn.
+  useLayoutEffect(() => (!open && sheet.current ? holdNextSheet(sheet.current.dismiss()) : undefined), [open]);
+  useEffect(() => (open ? awaitTurn(() => setPresented(opening.count)) : undefined), [open, opening.count]);
 
   useBrowserBack(open, onClose);
 
-  if (!shown) return null;
+  if (!shown || presented !== opening.count) return null;
   function handleDismissed(): void {
     setShown(null);
     if (open) onClose();

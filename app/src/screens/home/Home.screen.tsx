@@ -13,6 +13,7 @@ import { SignedOutNotice } from '../account/components/SignedOutNotice';
 import { OneCopyNotice } from '../backup/components/OneCopyNotice';
 import { HiddenWorkNotice } from '../deleted/components/HiddenWorkNotice';
 import { SetAsideNotice } from '../settings/components/SetAsideNotice';
+import { OngoingUnusualUse } from '../statistics/components/UnusualUseNotices';
 import { ActionTiles } from './components/ActionTiles';
 import { ArchivedMeters } from './components/ArchivedMeters';
 import { HouseholdSwitcher } from './components/HouseholdSwitcher';
@@ -51,6 +52,7 @@ export function HomeScreen(): ReactElement {
         </EmptyState>
       )}
       {active.length > 0 && <ActionTiles />}
+      <OngoingUnusualUse ledgers={active} />
       {active.slice(0, cardsDrawn).map((ledger) => (
         <MeterCard key={ledger.meter.id} ledger={ledger} />
       ))}

@@ -30,7 +30,7 @@ export function MonthSummary({ ledgers }: { ledgers: readonly Ledger[] }): React
       icon: CalendarDays,
       value: total === null ? null : money(total),
       caption: t('home.thisMonth'),
-      onPress: () => navigation.navigate('Tabs', { screen: 'Statistics' }),
+      onPress: () => navigation.navigate('Tabs', { screen: 'Statistics', params: { thisMonth: true } }),
     },
     {
       icon: Wallet,

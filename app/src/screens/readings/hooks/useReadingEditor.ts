@@ -19,6 +19,7 @@ import { usePaymentDraft, type PaymentDraft } from '@/components/payments/usePay
 import { newId } from '@/lib/ids';
 import { parseJson } from '@/lib/json';
 import { today } from '@/lib/today';
+import { useUnusualUse } from '../../statistics/hooks/useUnusualUse';
 import {
   carriedFormSchema,
   carryForm,
@@ -52,6 +53,7 @@ export interface ReadingEditor {
 export function useReadingEditor({ ledger, saved, takenOn, draft }: EditorStart): ReadingEditor {
   const { t } = useTranslation();
   const run = useCommand();
+  const { warn } = useUnusualUse();
   const meterId = ledger.meter.id;
   const [carried] = useState(() => parseJson(carriedFormSchema, draft));
   const [readingId] = useState(() => saved?.id ?? carried?.readingId ?? newId());
@@ -99,6 +101,7 @@ export function useReadingEditor({ ledger, saved, takenOn, draft }: EditorStart)
       if (!isSaved) return;
       release();
       then(readingId);
+      void warn([{ meterId, readingId }]);
     })();
 
   return { form, typed, place, entry, doubt, payment, submit };

@@ -18,6 +18,7 @@ import { toast } from '@/components/feedback/toast';
 import { useLeaveGuard } from '@/components/feedback/useLeaveGuard';
 import { newId } from '@/lib/ids';
 import { today } from '@/lib/today';
+import { useUnusualUse } from '../../statistics/hooks/useUnusualUse';
 import { carryForm, readingFormOf } from '../reading-form';
 import { readingWording } from '../reading-questions';
 import { meterValuesSchema, roundSchema, type RoundForm, type RoundFormResult } from '../round-form';
@@ -58,6 +59,7 @@ export function useRound(ledgers: readonly Ledger[]): Round {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const run = useCommand();
+  const { warn } = useUnusualUse();
   const form = useForm<RoundForm, unknown, RoundFormResult>({
     resolver: (values, unused, options) =>
       zodResolver(roundSchema(values, placesOn(ledgers, values.takenOn)))(values, unused, options),
@@ -94,6 +96,7 @@ export function useRound(ledgers: readonly Ledger[]): Round {
       if (!isSaved) return;
       release();
       then();
+      void warn(readings);
     })();
 
   return { form, meters, doubt, submit };

@@ -1,10 +1,11 @@
-import { costOfExcess, expectUse, ongoingUnusualUse, type Snapshot, type UnusualUse } from '@meters/core';
+import { costOfExcess, expectUse, ongoingUnusualUse, type UnusualUse } from '@meters/core';
 import { t } from 'i18next';
 import { useCommand } from '@/components/commands/useCommand';
 import { ask } from '@/components/feedback/ask';
 import { formatDay } from '@/lib/format';
 import { REGION_HEMISPHERE } from '@/lib/hemisphere';
 import { useMoney } from '@/stores/currency';
+import { shownRows } from '@/stores/shown-rows';
 import { formatRounded, spanName } from '../text';
 
 interface UnusualUseActions {
@@ -12,7 +13,7 @@ interface UnusualUseActions {
   /** "This is expected". */
   accept: (unusual: UnusualUse) => Promise<unknown>;
   /** After a save, tells of the unusual use that these readings are the latest to show. */
-  warn: (after: Snapshot, readings: readonly { meterId: string; readingId: string }[]) => Promise<void>;
+  warn: (readings: readonly { meterId: string; readingId: string }[]) => Promise<void>;
 }
 
 export function useUnusualUse(): UnusualUseActions {
@@ -38,9 +39,9 @@ export function useUnusualUse(): UnusualUseActions {
   const accept: UnusualUseActions['accept'] = ({ entry }) =>
     run(expectUse, { readingId: entry.reading.id }, { done: t('statistics.unusual.accepted') });
 
-  const warn: UnusualUseActions['warn'] = async ({ view }, readings) => {
+  const warn: UnusualUseActions['warn'] = async (readings) => {
     for (const { meterId, readingId } of readings) {
-      const ledger = view.ledgers.get(meterId);
+      const ledger = shownRows.getState().ledgers.get(meterId);
       const unusual = ledger && ongoingUnusualUse(ledger, REGION_HEMISPHERE);
       if (unusual?.entry.reading.id !== readingId) continue;
       const { title, text, advice } = describe(unusual);
