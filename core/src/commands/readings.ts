@@ -57,7 +57,10 @@ export const deleteReading = defineCommand(function* (context, { meterId, readin
   const ledger = yield* ledgerOfMeter(context, meterId);
   const entry = findEntry(ledger, readingId);
   if (!entry) return { edits: [] };
-  const edits = yield* closeGap(context, ledger, handOverEvents(ledger, entry));
+  const handover = handOverEvents(ledger, entry);
+  const edits = yield* closeGap(context, ledger, handover);
+  const { serial, digitCapacity } = ledger.meter;
+  if (handover.dial) edits.push(update('reading', entry.reading, { removedDial: { serial, digitCapacity } }));
   return yield* reviewDeletion(context, [...edits, ...deletionOf(context.rows, 'reading', readingId)]);
 });
 

@@ -88,6 +88,16 @@ test('a sum that format 1 passed on to the next reading counts once when its own
   expect(listed()).toMatchObject([{ chosen: [{ table: 'payment' }] }]);
 });
 
+test('the latest reading brings back the serial number of the meter that it had put in', async () => {
+  const replacement = { oldFinal: ['120'], newStart: ['0'], oldSerial: 'OLD', oldCapacity: 4 };
+  const { world, restore } = household([reading(1, 100), reading(2, 20, { replacement })]);
+  world.save([{ table: 'meter', id: METER, fields: { serial: 'NEW' } }]);
+  await world.run(deleteReading, { meterId: METER, readingId: readingId(2) }, { deletion: 'delete' });
+  expect(world.ledger(METER).meter.serial).toBe('OLD');
+  await restore(0);
+  expect(world.ledger(METER).meter).toMatchObject({ serial: 'NEW', digitCapacity: 5 });
+});
+
 test('rows that one save deleted are one item', async () => {
   const { world, listed, remove, restore } = household();
   remove('reading', [readingId(2), readingId(3)]);

@@ -1,5 +1,6 @@
 import {
   asTyped,
+  dialEdit,
   planReading,
   type CommandContext,
   type ReadingQuestion,
@@ -7,7 +8,7 @@ import {
   type Steps,
 } from '../commands';
 import { hasEvent, indexFrom, type Ledger } from '../ledger';
-import { withEdits, type Edit } from '../rows';
+import { update, withEdits, type Edit } from '../rows';
 import type { Reading } from '../schemas';
 import { compareText } from '../values';
 
@@ -24,11 +25,20 @@ export function* restoreReadings(
 ): Steps<ReadingQuestion, ReadingRefusal, Edit[]> {
   const edits: Edit[] = [];
   for (const reading of [...readings].sort((a, b) => compareText(a.takenOn, b.takenOn))) {
-    const follower = followerOf(context.view.ledgers.get(reading.meterId), reading);
+    const ledger = context.view.ledgers.get(reading.meterId);
+    const follower = followerOf(ledger, reading);
     // Of many readings that went together, those without an event are known to fit between the others.
     if (follower && hasEvent(follower) && (hasEvent(reading) || readings.length === 1)) {
       edits.push(...(yield* planReading({ ...context, ...withEdits(context, edits, context.now) }, asTyped(reading))));
-    } else edits.push({ table: 'reading', id: reading.id, deleted: false });
+      continue;
+    }
+    edits.push({ table: 'reading', id: reading.id, deleted: false });
+    if (ledger && reading.removedDial) {
+      edits.push(
+        dialEdit(ledger, reading.takenOn, reading.removedDial),
+        update('reading', reading, { removedDial: null }),
+      );
+    }
   }
   return edits;
 }

@@ -33,6 +33,8 @@ export const readingTable = defineTable({
     submittedFigures: z.string().max(400).nullable(),
     /** The user has said that the high use up to this reading is no leak. */
     useExpected: z.boolean(),
+    /** On a deleted reading, the device that its replacement had put in. Restoring gives it to the meter again. */
+    removedDial: z.object({ serial: serialSchema.nullable(), digitCapacity: digitsSchema }).nullable(),
   }),
   defaults: {
     rollover: false,
@@ -43,6 +45,7 @@ export const readingTable = defineTable({
     submittedAt: null,
     submittedFigures: null,
     useExpected: false,
+    removedDial: null,
   },
   groups: [['takenOn', 'values', 'rollover', 'rolloverDigits', 'replacement', 'enteredAt']],
   parents: [{ field: 'meterId', table: 'meter' }],
