@@ -1,10 +1,10 @@
-import { colorString, PDFDocument, StandardFonts } from '@cantoo/pdf-lib';
 import { drawPdfPage } from './pdf-page';
 import { SLIP, slipSize } from './slip-layout';
 import type { Bytes } from './types';
 
 /** A phone has no canvas, so the lines go onto a PDF page, which it can draw. */
 export async function drawSlip(lines: readonly string[]): Promise<Bytes> {
+  const { colorString, PDFDocument, StandardFonts } = await import('@cantoo/pdf-lib');
   const { width, height } = slipSize(lines.length);
   const pdf = await PDFDocument.create();
   const page = pdf.addPage([width, height]);

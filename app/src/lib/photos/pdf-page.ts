@@ -1,4 +1,3 @@
-import { degrees, PDFDocument, reduceRotation } from '@cantoo/pdf-lib';
 import { PdfPageImage } from '@dariyd/react-native-pdf-page-image';
 import type { Attachment } from '@meters/core';
 import { File, Paths } from 'expo-file-system';
@@ -19,6 +18,8 @@ async function makeDrawable(
   pdf: Bytes,
   pageNumber: number,
 ): Promise<{ drawable: Bytes; rotation: Attachment['rotation'] }> {
+  // Loaded only now, since it would slow the launch.
+  const { degrees, PDFDocument, reduceRotation } = await import('@cantoo/pdf-lib');
   try {
     // Many PDFs are encrypted only to forbid editing, and open with an empty password.
     const opened = await PDFDocument.load(pdf, { password: '', updateMetadata: false });
