@@ -125,7 +125,7 @@ describe.each(DATABASES)('photos on %s', (kind) => {
     const phone = await register(server);
     const row = await phone.addPhotoRow();
     vi.mocked(statfs).mockResolvedValue({ ...(await statfs('.')), bavail: 400, bsize: 2 ** 20 });
-    expect((await phone.upload(row, receipt)).code).toBe('storage-full');
+    expect((await phone.upload(row, receipt)).code).toBe('disk-full');
     await phone.push(note());
     expect(await phone.pullAll()).toHaveLength(3);
     vi.mocked(statfs).mockRestore();

@@ -25,7 +25,7 @@ export class AccountFiles {
   async write(userId: string, id: string, kind: FileKind, content: Buffer): Promise<void> {
     const { bavail, bsize } = await statfs(this.dataDir);
     if (bavail * bsize - content.length < KEPT_FREE_BYTES) {
-      throw new ApiError('storage-full', "The server's disk is nearly full, so it takes no more files for now.");
+      throw new ApiError('disk-full', "The server's disk is nearly full, so it takes no more files for now.");
     }
     await writePrivateFile(this.pathOf(userId, id, kind), content);
   }

@@ -35,6 +35,7 @@ export const sync = {
     'rolled-back': 'The server keeps going back to older data. Tell the person who runs it.',
     'too-large': 'This is too large for the server.',
     'storage-full': 'Your account’s storage on the server is full.',
+    'disk-full': 'The server’s disk is nearly full, so it takes no photos for now. Tell whoever runs it.',
     'bad-image': 'The server could not read this file.',
     'app-outdated': 'This app is older than its server. Update the app to sync again.',
     'server-outdated': 'The server is older than this app. Sync goes on once the server is updated.',

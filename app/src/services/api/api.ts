@@ -35,7 +35,16 @@ export const failedWith = (error: unknown, ...codes: FailureCode[]): error is Ap
 
 /** The server turned down this one item, so others may still pass. */
 export const isRefusal = (error: unknown): error is ApiError =>
-  failedWith(error, 'invalid-request', 'invalid-change', 'too-large', 'storage-full', 'too-many-photos', 'bad-image');
+  failedWith(
+    error,
+    'invalid-request',
+    'invalid-change',
+    'too-large',
+    'storage-full',
+    'disk-full',
+    'too-many-photos',
+    'bad-image',
+  );
 
 export type Tokens = Pick<SignIn, 'accessToken' | 'refreshToken'>;
 

@@ -44,13 +44,13 @@ export async function uploadPhotos(
   lostIds: readonly string[] = [],
 ): Promise<void> {
   const { scope, store, files } = data;
-  let isFull = false;
+  let noRoom: FailureCode | undefined;
   for (const { id, ownerType, ownerId } of await photosToUpload(data, lostIds)) {
     if (!store.records.live('attachment', id) || !store.records.held('attachment', id)?.record.synced) continue;
     const file = await files.formPart({ scope, id, size: 'full' });
     if (!file) continue;
-    if (isFull) {
-      await setUploadRefusal(store, id, 'storage-full');
+    if (noRoom) {
+      await setUploadRefusal(store, id, noRoom);
       continue;
     }
     report(id, 'uploading');
@@ -63,7 +63,7 @@ export async function uploadPhotos(
       // Its owner has not reached the server yet.
       if (failedWith(error, 'not-found')) continue;
       if (!isRefusal(error)) throw error;
-      isFull = error.code === 'storage-full';
+      if (error.code === 'storage-full' || error.code === 'disk-full') noRoom = error.code;
       await setUploadRefusal(store, id, error.code);
     }
   }

@@ -17,6 +17,8 @@ export const API_ERROR_STATUS = {
   'rolled-back': 409,
   'too-large': 413,
   'storage-full': 413,
+  /** The server keeps what is left of its disk for rows. */
+  'disk-full': 413,
   'bad-image': 415,
   'invalid-change': 422,
   'app-outdated': 426,
