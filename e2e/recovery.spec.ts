@@ -5,7 +5,7 @@ import { login } from '../server/test/client';
 import { makeTempFolder } from '../server/test/environment';
 import { spawnServer } from '../server/test/spawn-server';
 import { test as base, PASSWORD, register, signIn, submitSignIn, syncNow } from './support/accounts';
-import { checkLook, expect, fill, home, see, shown, tap } from './support/app';
+import { checkLook, expect, fill, home, see, tap } from './support/app';
 import { addPhotos, file, photosDone } from './support/photos';
 
 /** Each test has a server of its own, to stop and to start on other data or another port. */
@@ -85,7 +85,7 @@ test('a server on an empty folder is refilled from the device', async ({ page, o
 
   await other.reload();
   await tap(other, 'Continue without an account');
-  await expect(shown(other, 'This account no longer exists')).toHaveCount(0);
+  await expect.poll(() => other.evaluate(() => Object.values(localStorage).join())).not.toContain('accessToken');
   await other.reload();
   await see(other, 'Electricity');
   await tap(other, 'Settings');

@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { composeAsync } from 'expo-mail-composer';
-import { Linking, RefreshControl } from 'react-native';
+import { AppState, Linking, RefreshControl } from 'react-native';
 import { insert, phoneLinkUrl } from '@meters/core';
 import { photoFiles } from '@/lib/photos/photo-files';
+import { requestSync } from '@/services/sync/connection';
 import { syncRows } from '@/services/sync/sync-rows';
 import { openRowStore } from '@/stores/rows/row-store';
 import { currentScope, openScope } from '@/stores/scope';
@@ -189,6 +190,53 @@ test('an ended sign-in returns to Sign-in with the data kept', async () => {
   await see('Electricity');
   await tap('Settings');
   expect(await see('Everything is synced')).toBeOnTheScreen();
+});
+
+test("another device's edit shows with no tap, but not in the background", async () => {
+  const other = await otherDevice(flat());
+  await startApp();
+  await signIn();
+  const [{ id }] = other.store.records.allLive('meter');
+  const rename = (name) => act(() => other.store.edit([{ table: 'meter', id, fields: { name } }]).then(other.sync));
+  const enter = (state) =>
+    act(async () => {
+      AppState.currentState = state;
+      for (const [type, listener] of jest.mocked(AppState.addEventListener).mock.calls)
+        if (type === 'change') listener(state);
+      await requestSync();
+    });
+  await rename('Cellar');
+  await see('Cellar');
+  await enter('background');
+  await rename('Attic');
+  expect(currentScope().store.records.live('meter', id).name).toBe('Cellar');
+  await enter('active');
+  await rename('Garage');
+  await see('Garage');
+});
+
+test.each(['signed in', 'signed out'])('a device that is %s refills a server that lost everything', async (state) => {
+  await otherDevice(flat());
+  await startApp();
+  await signIn();
+  if (state === 'signed out') {
+    await tap('Settings');
+    await tap('Sign out');
+    await see('Sign out?');
+    await tap('Sign out');
+    await see('You are signed out');
+  }
+  await act(() => server().reinstall().then(requestSync));
+  await tap(state === 'signed in' ? 'Move the data to another account' : 'Sign in again');
+  await tap('Create an account');
+  await fill('E-mail', ANN.email);
+  await fill('Password', ANN.password);
+  await tap('Create account');
+  await tap(/Add it/);
+  const api = server().api.account(await server().api.login(ANN));
+  await eventually(async () => expect((await api.pull()).rows).toHaveLength(flat().length));
+  await restartApp();
+  await see('Electricity');
 });
 
 test('a refused change can be retried or discarded', async () => {

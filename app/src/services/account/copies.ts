@@ -31,11 +31,11 @@ export async function openCopy(account: Account): Promise<OpenScope> {
       id === account.id && (server === account.server || serverId === account.serverId),
   );
   if (known) return reachScope(known);
-  const here = await openScope(scopeOf(account));
+  const here = await reachScope(scopeOf(account));
   const server = chosenServer.get() ?? account.server;
   if (server === account.server || storeOwner.read(here.store)) return here;
   // Release 1.0 kept no list of copies, so one that it signed out of is known only by the last address.
-  const earlier = await openScope(scopeOf({ ...account, server }));
+  const earlier = await reachScope(scopeOf({ ...account, server }));
   return storeOwner.read(earlier.store) ? earlier : here;
 }
 

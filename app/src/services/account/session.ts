@@ -85,9 +85,12 @@ export async function leaveAccount(data: 'keep' | 'erase'): Promise<void> {
 /** Signs out and erases the device's copy, but only if the server holds all of it. Gives how many items it lacks. */
 export async function eraseCheckedCopy(): Promise<number> {
   const api = signedInApi();
+  const checked = currentScope();
   disconnect();
   try {
     const missing = await completeServerCopy(currentScopeData(), api);
+    // The check takes a while, and the user may have signed out meanwhile.
+    if (currentScope() !== checked) throw new ApiError('unauthorized');
     if (missing === 0) await leaveAccount('erase');
     return missing;
   } finally {
@@ -99,8 +102,9 @@ export async function eraseCheckedCopy(): Promise<number> {
 export async function goOnWithoutAccount(): Promise<void> {
   const local = await openScope(LOCAL_SCOPE);
   await keepApart(local.store);
-  await endCurrentSignIn();
+  disconnect();
   await moveData(currentScope(), local).finally(connect);
+  await forgetTokens();
 }
 
 export async function deleteAccount(): Promise<void> {

@@ -18,8 +18,8 @@ function takeRows(transaction: Transaction, rows: Page['rows']): void {
     const record = records.held(table, id)?.record ?? {};
     // Most of what follows a push is its own echo.
     if (record.synced && changesBeyond(table, state, record.synced).length === 0) continue;
-    // A queued text that loses is never pushed, so the server cannot keep it.
-    if (record.queue) keepOtherVersion(transaction, table, id, state);
+    // The server keeps a losing text too, but it never gets one that is still queued, and it may be rolled back.
+    keepOtherVersion(transaction, table, id, state);
     put(table, id, withConfirmed(table, record, state));
   }
 }
