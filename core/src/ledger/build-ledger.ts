@@ -3,7 +3,7 @@ import type { Meter, Reading, Tariff } from '../schemas';
 import { compareText, toFixed, type Fixed } from '../values';
 import { counterUse, exceedsConfirmedUse, isOpenReplacement } from './consumption';
 import { isSound, type Entry, type EntryStatus, type Ledger } from './entry';
-import { lastSoundEntry } from './lookup';
+import { indexFrom, lastSoundEntry } from './lookup';
 
 const byEntryTime = (a: Reading | Tariff, b: Reading | Tariff): number =>
   compareText(a.enteredAt ?? '', b.enteredAt ?? '') || compareText(a.id, b.id);
@@ -50,13 +50,15 @@ export function entryAfter(ledger: Pick<Ledger, 'meter' | 'tariffs'>, last: Entr
   return { reading, status: 'priced', previous, consumption, amount, tariff, bill, billBefore, fee: plainFees(bill) };
 }
 
-/** An entry follows from the readings up to the next one, so those well before the first changed reading still hold. */
+/** An entry follows from the readings up to the next one and the versions up to its date, so the early ones may hold. */
 function entriesThatHold(before: Ledger | undefined, meter: Meter, tariffs: Tariff[], readings: Reading[]): Entry[] {
-  if (before?.meter !== meter || before.tariffs.length !== tariffs.length) return [];
-  if (tariffs.some((tariff, index) => tariff !== before.tariffs[index])) return [];
+  if (before?.meter !== meter) return [];
+  const repriced = [...tariffs, ...before.tariffs]
+    .filter((tariff) => tariffs.includes(tariff) !== before.tariffs.includes(tariff))
+    .map(({ validFrom }) => indexFrom(before, validFrom));
   let unchanged = 0;
   while (unchanged < readings.length && before.entries[unchanged]?.reading === readings[unchanged]) unchanged++;
-  return before.entries.slice(0, Math.max(unchanged - 1, 0));
+  return before.entries.slice(0, Math.min(Math.max(unchanged - 1, 0), ...repriced));
 }
 
 /**

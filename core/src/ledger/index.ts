@@ -10,7 +10,6 @@ export * from './lost-replacements';
 export * from './preview-change';
 export * from './price-change';
 export * from './price-slip';
-export * from './pricing';
 export * from './reading-fit';
 export * from './reading-place';
 export * from './usual-use';

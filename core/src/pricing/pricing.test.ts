@@ -4,7 +4,7 @@ import { billedHistory, itemisedVersion, START } from '../../test/arbitrary-bill
 import { arbitraryLedger } from '../../test/arbitrary-ledger';
 import cases from '../../test/bill-cases.json';
 import { ledgerOf } from '../../test/run-case';
-import { draftEntry, missingPricesFrom, totalAmount } from '../ledger';
+import { buildLedger, draftEntry, missingPricesFrom, totalAmount } from '../ledger';
 import { CHANGED_FIELDS, DEFAULT_TERMS, MAX_PRICE_STEPS, MAX_TARIFF_LINES } from '../schemas';
 import { CENT, monthsBetween, ONE, sum, toFixed } from '../values';
 import { calculationOf, linesOf, remedyFor, tariffProblem } from '.';
@@ -44,6 +44,19 @@ describe('in any history', () => {
         const before = ledgerOf({ ...history, readings: history.readings.slice(0, -1) });
         const { amount } = draftEntry(before, ledgerOf(history).entries.at(-1).reading);
         expect([...before.entries.map((entry) => entry.amount), amount]).toEqual(amountsOf(history));
+      }),
+    );
+  });
+
+  test('adding or deleting a version gives the amounts of a ledger built afresh', () => {
+    fc.assert(
+      fc.property(billedHistory, fc.nat(), (history, pick) => {
+        const all = ledgerOf(history);
+        const readings = all.entries.map(({ reading }) => reading);
+        const fewer = buildLedger(all.meter, all.tariffs.toSpliced(pick % all.tariffs.length, 1), readings);
+        const amounts = ({ entries }) => entries.map(({ amount }) => amount);
+        expect(amounts(buildLedger(all.meter, all.tariffs, readings, fewer))).toEqual(amounts(all));
+        expect(amounts(buildLedger(all.meter, fewer.tariffs, readings, all))).toEqual(amounts(fewer));
       }),
     );
   });

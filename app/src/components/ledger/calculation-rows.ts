@@ -48,7 +48,7 @@ function conversionRows({ tariff, zones }: CalculationPart, { meter, quantity }:
   });
 }
 
-function workingOf({ source, tariff, quantity, price }: BillLine, printing: Printing): string {
+function workingOf({ source, tariff, quantity, price }: BillLine, days: number, printing: Printing): string {
   const { meter, currency } = printing;
   const each = formatLinePrice(price, source, tariff.lines !== null && tariff.inCents, currency);
   switch (source.kind) {
@@ -56,9 +56,11 @@ function workingOf({ source, tariff, quantity, price }: BillLine, printing: Prin
       return `${printing.quantity(quantity, billedUnitOf(meter, tariff))} × ${each}`;
     case 'fixed': {
       if (quantity === 0n) return t(tariff.lines ? 'bill.notYet' : 'bill.withinMonth');
+      const charge = source.times ? `${formatDecimal(source.times)} × ${each}` : each;
+      if (source.per === 'year' || source.per === 'month-by-days')
+        return t(`bill.byDays.${source.per}`, { count: days, price: charge });
       const length = formatQuantity(quantity, SHARE_PLACES);
-      const periods = tariff.lines ? t(`bill.length.${source.per}`, { count: toFloat(quantity), length }) : length;
-      return [periods, source.times && formatDecimal(source.times), each].filter(Boolean).join(' × ');
+      return `${tariff.lines ? t(`bill.length.${source.per}`, { count: toFloat(quantity), length }) : length} × ${charge}`;
     }
     case 'percent':
       return t('bill.percentOf', { percent: formatQuantity(price), sum: formatMoney(quantity, currency) });
@@ -91,7 +93,7 @@ export function calculationRows(
     for (const line of part.lines) {
       const name = lineName(meter, line);
       const label = line.step === null ? name : t('bill.step', { name, number: line.step + 1 });
-      rows.push({ kind: 'line', label, working: workingOf(line, printing), result: line.amount });
+      rows.push({ kind: 'line', label, working: workingOf(line, part.days, printing), result: line.amount });
       if (line.left === null || !endsOn || part !== parts.at(-1)) continue;
       rows.push({
         kind: 'note',

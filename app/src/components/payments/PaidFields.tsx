@@ -1,11 +1,11 @@
-import { CENT, MAX_PAYMENT_NOTE_LENGTH, toFixed, toMoney, type Fixed } from '@meters/core';
+import { MAX_PAYMENT_NOTE_LENGTH, roundToPlaces, toFixed, toMoney, type Fixed } from '@meters/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { t } from 'i18next';
 import { useEffect, type ReactElement } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { formatTyped } from '@/lib/format';
+import { formatTyped, moneyPlaces } from '@/lib/format';
 import { today, useToday } from '@/lib/today';
 import { useCurrency } from '@/stores/currency';
 import { MomentField } from '../fields/MomentField';
@@ -31,13 +31,17 @@ export const typedSum = (sum: Fixed): string => formatTyped(toMoney(sum));
 
 /** Starts from a stored payment, or from today. `restored` is what an interrupted form held. */
 export function usePaidForm({ stored, restored }: { stored?: TypedPaid; restored?: unknown }): PaidForm {
+  const places = moneyPlaces(useCurrency());
   const form = useForm({
     resolver: zodResolver(
       paidSchema.extend({
         // An imported sum may have more places, and must not keep its day or note from being changed.
-        sum: paidSchema.shape.sum.refine((sum) => !sum || sum % CENT === 0n || typedSum(sum) === stored?.sum, {
-          error: () => t('payments.form.cents'),
-        }),
+        sum: paidSchema.shape.sum.refine(
+          (sum) => !sum || sum === roundToPlaces(sum, places) || typedSum(sum) === stored?.sum,
+          {
+            error: () => t('payments.form.cents', { places }),
+          },
+        ),
       }),
     ),
     defaultValues: stored ?? { paidOn: today(), sum: '', note: '' },

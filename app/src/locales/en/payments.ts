@@ -36,7 +36,7 @@ export const payments = {
     sumNeeded: 'Enter the amount.',
     future: 'The date paid cannot be in the future.',
     invalid: 'Not saved: check the date and the amount paid.',
-    cents: 'Use at most 2 decimal places.',
+    cents: 'Use at most {{places}} decimal places.',
   },
   check: {
     title: 'Did you pay {{sum}}?',

@@ -99,7 +99,7 @@ export function LineOptions(props: LineOptionsProps): ReactElement {
           onChange={(per) => changeLine(index, { per })}
         />
       )}
-      {kind === 'unit' && (meter.zoneCount > 1 || line.zones) && (
+      {kind === 'unit' && (meter.zoneCount > 1 || line.zones?.some((zone) => zone > 0)) && (
         <SomeOfField
           label={t('meters.zones')}
           options={defaultZones(meter).map((zone) => ({ value: zone, label: zoneName(meter, zone) }))}
