@@ -35,11 +35,23 @@ export function meantEdits({ command, subject, input }, edits) {
 
 /** The simulation's own record: `all` has every change made on any device, `meant` only those of `meantEdits`. */
 export function createBooks() {
-  const books = { all: new CellRows(), meant: new CellRows(), orphanIds: new Set() };
+  const books = {
+    all: new CellRows(),
+    meant: new CellRows(),
+    orphanIds: new Set(),
+    typedTexts: new Set(),
+    replacedTexts: new Set(),
+  };
   return Object.assign(books, {
     enter({ table, id, ...change }, isMeant) {
       for (const book of isMeant ? [books.all, books.meant] : [books.all])
         book.merge(`${table}/${id}`, cellsOf(change));
+    },
+
+    enterText(seen, typed) {
+      if (typed === seen) return;
+      books.replacedTexts.add(seen);
+      if (typed) books.typedTexts.add(typed);
     },
 
     /** In format 1 a reading was its own payment, and deleting the one deleted the other. */
@@ -70,6 +82,14 @@ export function checkNoEditIsMissing({ all, orphanIds }, onServer) {
     // The upgrade brings back a receipt that format 1 deleted with a reading, if it is still needed.
     if (stored.deletedAt || !orphanIds.has(key.split('/')[1])) assert.equal(stored.deletedAt, deletedAt, key);
   }
+}
+
+/** A text is gone only where someone saw it and wrote over it. Gives how many were kept as other versions. */
+export function checkTexts({ typedTexts, replacedTexts }, onServer) {
+  const rows = Object.values(onServer).map(({ fields }) => fields);
+  for (const text of typedTexts)
+    assert.ok(replacedTexts.has(text) || rows.some(({ body }) => body === text), `"${text}" is lost`);
+  return rows.filter(({ isOtherVersion }) => isOtherVersion).length;
 }
 
 /** The sum paid is what users paid less what they deleted, and each payment still shows its receipts. */

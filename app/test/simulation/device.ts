@@ -1,5 +1,7 @@
-import { ApiError, type AccountApi } from '../../src/services/api/api';
-import { syncRows } from '../../src/services/sync/sync-rows';
+import { copyRows } from '../../src/services/account/join';
+import { ApiError, failedWith } from '../../src/services/api/api';
+import { acceptSkew } from '../../src/services/sync/clock';
+import { catchUp, syncRows } from '../../src/services/sync/sync-rows';
 import { uploadPhotos } from '../../src/services/sync/uploads';
 import { openRowStore } from '../../src/stores/rows/row-store';
 import { memoryDisk } from '../memory-disk';
@@ -14,9 +16,10 @@ const JPEG = { arrayBuffer: async () => Uint8Array.of(0xff, 0xd8).buffer };
  * anything else happen, and is called on each side of each request. While `world.stormy`, requests and replies get
  * lost, and the app dies just before or after a write.
  */
-export function createDevice(world, server: AccountApi, skewMs: number) {
-  const disk = memoryDisk();
-  const now = () => world.nowMs + skewMs;
+export function createDevice(world, skewMs: number, futureChanges) {
+  let disk = memoryDisk();
+  let { account } = world;
+  const now = () => world.nowMs + skewMs + device.clockErrorMs;
   const fails = (share) => world.stormy && world.random() < share;
 
   async function launch() {
@@ -32,7 +35,9 @@ export function createDevice(world, server: AccountApi, skewMs: number) {
       },
     };
     device.store = undefined;
-    device.store = await openRowStore(failingDisk, now);
+    const store = (device.store = await openRowStore(failingDisk, now));
+    futureChanges.settle(store);
+    store.state.subscribe(() => futureChanges.settle(store));
   }
 
   const overBadLink =
@@ -45,14 +50,26 @@ export function createDevice(world, server: AccountApi, skewMs: number) {
       if (fails(0.1)) throw new ApiError('unreachable');
       return reply;
     };
-  const api = {
-    push: overBadLink(server.push),
-    pull: overBadLink(server.pull),
-    uploadPhoto: overBadLink(server.uploadPhoto),
-  };
+  const apiOf = ({ push, pull, uploadPhoto }) => ({
+    push: overBadLink(push),
+    pull: overBadLink(pull),
+    uploadPhoto: overBadLink(uploadPhoto),
+  });
+
+  /** What the user does once the server has lost the account. */
+  async function moveTo(newAccount) {
+    const newDisk = memoryDisk();
+    const newStore = await openRowStore(newDisk, now);
+    await catchUp(newStore, apiOf(newAccount));
+    await copyRows(device.store, newStore, true);
+    [account, disk] = [newAccount, newDisk];
+    await launch();
+  }
 
   const device = {
     now,
+    clockErrorMs: 0,
+    futureChanges,
     oldPhone: createOldPhone(world, now),
     store: undefined,
     undo: [[], []],
@@ -90,7 +107,14 @@ export function createDevice(world, server: AccountApi, skewMs: number) {
       device.isSyncing = true;
       const files = { list: async () => device.photoIds, formPart: async () => JPEG };
       await device.attempt(async (store) => {
-        await syncRows(store, api);
+        const api = apiOf(account);
+        try {
+          const heldBack = await syncRows(store, api);
+          if (heldBack.skewMs !== null && fails(0.3)) await acceptSkew(store, heldBack.skewMs);
+        } catch (error) {
+          if (!failedWith(error, 'account-gone')) throw error;
+          return moveTo(world.account);
+        }
         await uploadPhotos({ scope: 'account', store, files }, api, () => undefined);
       });
       device.isSyncing = false;

@@ -3,7 +3,8 @@ import { TABLE_NAMES } from '@meters/core';
 import { expect, test } from 'vitest';
 import { retryRefused } from '../../src/services/sync/refused';
 import { stateOf } from '../../src/stores/rows/record';
-import { checkFiles, checkNoEditIsMissing, checkPayments } from './checks';
+import { checkFiles, checkNoEditIsMissing, checkPayments, checkTexts } from './checks';
+import { checkNothingIsFromTheFuture } from './future-changes';
 import { createWorld, statesOnServer } from './world';
 
 const RUNS = Number(process.env.SYNC_RUNS ?? 200);
@@ -15,40 +16,47 @@ const statesOf = (device) =>
   Object.fromEntries(heldBy(device).map(({ table, id, record }) => [`${table}/${id}`, stateOf(table, record)]));
 
 async function simulate(seed) {
-  const { world, devices, account, books, step, upgradeAll } = await createWorld(seed);
+  const { world, devices, books, step, upgradeAll } = await createWorld(seed);
   world.stormy = true;
   for (world.stepsLeft = STEPS; world.stepsLeft-- > 0;) await step();
 
   world.stormy = false;
   await upgradeAll();
-  for (const device of devices) await retryRefused(device.store);
-  // Rows, then photos whose rows another device brought, then the server's word of those photos.
-  for (let round = 0; round < 4; round++) for (const device of devices) await device.sync();
+  for (const device of devices) {
+    device.clockErrorMs = 0;
+    await retryRefused(device.store);
+  }
+  // A move to the new account, then rows, then photos whose rows another device brought, then the server's word of those photos.
+  for (let round = 0; round < 5; round++) for (const device of devices) await device.sync();
 
+  const { account } = world;
   const onServer = await statesOnServer(account);
   for (const device of devices) {
     assert.deepEqual(device.store.queued(), []);
     assert.deepEqual(statesOf(device), onServer);
   }
   checkNoEditIsMissing(books, onServer);
+  checkNothingIsFromTheFuture(onServer);
   await checkFiles(devices, account);
-  return checkPayments(books, devices[0].store.state.getState());
+  return { ...checkPayments(books, devices[0].store.state.getState()), keptTexts: checkTexts(books, onServer) };
 }
 
 test(
   `three devices end equal and lose no edit, payment or receipt, in ${RUNS} stormy runs`,
   { timeout: RUNS * 1000 + 5000 },
   async () => {
-    const checked = { payments: 0, receipts: 0 };
+    const checked = { payments: 0, receipts: 0, keptTexts: 0 };
     for (let seed = FIRST_SEED; seed < FIRST_SEED + RUNS; seed++) {
-      const { payments, receipts } = await simulate(seed).catch((error) => {
+      const { payments, receipts, keptTexts } = await simulate(seed).catch((error) => {
         error.message = `SYNC_SEED=${seed}: ${error.message}`;
         throw error;
       });
       checked.payments += payments;
       checked.receipts += receipts;
+      checked.keptTexts += keptTexts;
     }
-    // Runs that ended with nothing paid would prove nothing.
+    // Runs that ended with nothing paid, or with no race for a text, would prove nothing.
     if (RUNS >= 20) expect(Math.min(checked.payments, checked.receipts)).toBeGreaterThan(RUNS * 3);
+    if (RUNS >= 200) expect(checked.keptTexts).toBeGreaterThan(RUNS / 50);
   },
 );

@@ -120,7 +120,12 @@ const ACTS = [
   [5, 'payment', deletePayment, (_, { id }) => ({ paymentId: id })],
   [1, 'attachment', saveEdits, (_, { id }, { rows }) => deletionOf(rows, 'attachment', id)],
   [1, null, saveEdits, (world) => [insert('note', world.newId(), { title: word(world) })]],
-  [4, 'note', saveEdits, (world, note) => [update('note', note, { [world.pick(['title', 'body'])]: word(world) })]],
+  [
+    8,
+    'note',
+    saveEdits,
+    (world, note) => [update('note', note, { [world.pick(['title', 'body', 'body'])]: word(world) })],
+  ],
   [1, 'note', saveEdits, (_, { id }, { rows }) => deletionOf(rows, 'note', id)],
 ];
 const TOTAL_WEIGHT = ACTS.reduce((total, [weight]) => total + weight, 0);

@@ -90,11 +90,10 @@ export const account = {
   signOut: {
     label: 'Sign out',
     title: 'Sign out?',
-    kept: 'Your data stays on this device, out of sight, until you sign in again.',
+    kept: 'Your data stays on this device, out of sight, until you sign in again. Before erasing it, the app checks that the server has all of it.',
     unsynced_one: '1 item is not synced yet. It stays on this device, and syncs when you sign in again.',
     unsynced_other: '{{count}} items are not synced yet. They stay on this device, and sync when you sign in again.',
     erase: 'Sign out and erase this device’s copy',
-    eraseDetail: 'The app first checks that the server has all of it.',
     checking: 'Checking that the server has everything…',
     notErased: 'Nothing was erased',
     missing_one: 'The server lacks 1 item that is on this device. See Sync status.',

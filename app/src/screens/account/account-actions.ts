@@ -45,7 +45,6 @@ export async function askToSignOut(): Promise<void> {
   const erase = {
     value: 'erase',
     label: t('account.signOut.erase'),
-    detail: t('account.signOut.eraseDetail'),
     variant: 'danger-soft',
   } as const;
   const data = await ask<'keep' | 'erase'>({

@@ -33,18 +33,22 @@ export const keepFutureDay = (store: RowStore, id: string): Promise<void> =>
 const limitAfter = (nowMs: number): Timestamp => new Date(nowMs + CLOCK_TOLERANCE_MS).toISOString();
 
 /** An edit of a row that reached other devices with a future stamp needs a later one still, or it would lose. */
-const isTooLate = (record: StoredRecord, { updatedAt }: RowChange, limit: Timestamp): boolean =>
-  updatedAt > limit && updatedAt > limitAfter(Date.parse(sharedUpTo(record) ?? '1970'));
+function isTooLate(record: StoredRecord, { fields, updatedAt }: RowChange, limit: Timestamp): boolean {
+  // An undo can bring back a field's future time under a true stamp.
+  const isAfter = (time: Timestamp): boolean =>
+    updatedAt > time || CLOCK_FIELDS.some((field) => String(fields[field] ?? '') > time);
+  if (!isAfter(limit)) return false;
+  const shared = sharedUpTo(record);
+  return !shared || (updatedAt > shared && isAfter(limitAfter(Date.parse(shared))));
+}
 
 function restamped(record: StoredRecord, nowMs: number): StoredRecord {
   const limit = limitAfter(nowMs);
   const { stampBeforeLeap = '' } = record;
   let last = laterOf(sharedUpTo(record), stampBeforeLeap > limit ? undefined : stampBeforeLeap);
   const queue = record.queue?.map((change): RowChange => {
-    if (!isTooLate(record, change, limit)) {
-      last = laterOf(last, change.updatedAt);
-      return change;
-    }
+    if (change.updatedAt <= limit) last = laterOf(last, change.updatedAt);
+    if (!isTooLate(record, change, limit)) return change;
     const updatedAt = (last = stampAfter(nowMs, last));
     const fields = { ...change.fields };
     for (const field of CLOCK_FIELDS) if (String(fields[field] ?? '') > limit) fields[field] = updatedAt;
