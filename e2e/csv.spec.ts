@@ -72,7 +72,7 @@ test('a whole spreadsheet goes from the empty Home to Statistics, and one Undo t
   await checkLook(page, 'csv-meter');
   await tap(page, 'Done');
   await tap(page, /^Add another meter/);
-  await expect(page.getByRole('dialog')).toContainText(/Outside.*Gas bill/);
+  await expect(page.getByRole('dialog', { name: 'Add another meter' })).toContainText(/Outside.*Gas bill/);
   await tap(page, 'Close');
   await fill(page, 'Household name', 'Mill Lane');
   await checkLook(page, 'csv-home-end');
@@ -163,8 +163,11 @@ test('50,000 rows show progress, and can be cancelled', async ({ page }) => {
   await choose(page, file);
   await tap(page, 'Import 50,000 readings');
   await expect(page.getByRole('progressbar', { name: 'Importing…', includeHidden: true })).toBeVisible();
+  await page.getByRole('button', { name: 'Cancel', includeHidden: true }).first().dispatchEvent('click');
   await tap(page, /^Record no payments/);
-  await expect(shown(page, 'Imported 50,000 readings')).toBeVisible({ timeout: 60_000 });
+  await expect(shown(page, 'Import cancelled')).toBeVisible({ timeout: 60_000 });
+  await tap(page, 'Back');
+  await see(page, 'Create your first household');
 });
 
 test('an unquoted decimal comma is asked about, and a file over the limits is refused', async ({ page }) => {

@@ -68,7 +68,7 @@ export function effectsBetween(before: RowsView, after: RowsView, { shownIds = [
       const old = standing.entry;
       if (status === 'needs-review' && old.status !== 'needs-review') effects.underReview++;
       // Pricing a reading for the first time changes nothing that the user has seen or paid.
-      if (old.amount === null || old.amount === amount) continue;
+      if (old.amount === null || old.amount === (amount ?? 0n)) continue;
       if (shownIds.includes(reading.id) && !isPaidAtAll(standing)) continue;
       effects.moved++;
       effects.movedPaid += Number(isPaidAtAll(standing));

@@ -126,6 +126,7 @@ const anyLedger = fc.integer({ min: 1, max: 4 }).chain((zoneCount) => {
         newStart: zones,
         oldSerial: fc.option(awkwardText),
         oldCapacity: fc.option(digits),
+        reset: fc.constantFrom(undefined, true),
       }),
     }),
   );

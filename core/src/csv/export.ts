@@ -38,11 +38,12 @@ const chargesOf = (entry: Entry, wanted: string): Fixed | null =>
 interface Layout extends ExportSettings {
   zoneCount: number;
   isItemised: boolean;
+  hasReset: boolean;
 }
 
 function columnsOf(ledger: Ledger, meterName: string, layout: Layout): Column[] {
   const { meter } = ledger;
-  const { decimalMark, currency, zoneCount, isItemised } = layout;
+  const { decimalMark, currency, zoneCount, isItemised, hasReset } = layout;
   const paidFor = (entry: Entry): Share[] => sharesOn(standingOf(ledger, entry));
   const format = { delimiter: DELIMITERS[decimalMark] };
   // Only text can need quotes. Quoting whole rows would take most of an export's time.
@@ -96,6 +97,7 @@ function columnsOf(ledger: Ledger, meterName: string, layout: Layout): Column[] 
     ...byZone(HEADINGS.newStart, ({ reading }) => reading.replacement?.newStart),
     [HEADINGS.oldSerial, ({ reading }) => textCell(reading.replacement?.oldSerial)],
     plain(HEADINGS.oldCapacity, ({ reading }) => reading.replacement?.oldCapacity),
+    ...(hasReset ? [plain(HEADINGS.reset, ({ reading }) => reading.replacement?.reset && 'yes')] : []),
     ...(isItemised ? byKindOfLine : []),
   ];
 }
@@ -106,10 +108,11 @@ const zonesIn = ({ meter, entries }: Ledger): number =>
 /** One row a reading, meter by meter and oldest first. */
 export function writeReadingsCsv(ledgers: readonly Ledger[], settings: ExportSettings): string {
   const zoneCount = ledgers.reduce((most, ledger) => Math.max(most, zonesIn(ledger)), 1);
+  const hasReset = ledgers.some(({ entries }) => entries.some(({ reading }) => reading.replacement?.reset));
   const isItemised = ledgers.some(({ tariffs }) => tariffs.some((tariff) => tariff.lines || tariff.split));
   const lineOf = (cells: string[]): string => `${cells.join(DELIMITERS[settings.decimalMark])}\r\n`;
   const lines = ledgers.flatMap((ledger, index) => {
-    const columns = columnsOf(ledger, distinctName(ledgers, ledger), { ...settings, zoneCount, isItemised });
+    const columns = columnsOf(ledger, distinctName(ledgers, ledger), { ...settings, zoneCount, isItemised, hasReset });
     const rows = ledger.entries.map((entry) => lineOf(columns.map(([, cell]) => cell(entry))));
     return index === 0 ? [lineOf(columns.map(([heading]) => heading)), ...rows] : rows;
   });

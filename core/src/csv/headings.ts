@@ -14,6 +14,7 @@ export const HEADINGS = {
   newStart: 'New meter start',
   oldSerial: 'Old meter serial',
   oldCapacity: 'Old meter digits',
+  reset: 'Counter reset',
 } as const;
 
 /** In the Paid column: paid in full, whatever the amount comes to. */

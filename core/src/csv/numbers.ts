@@ -12,6 +12,7 @@ export const STORED_POINT = '\u2024';
 /** No stored decimal has more digits before its mark. */
 const MAX_WHOLE_DIGITS = 12;
 const LOOKS_GROUPED = /^[1-9]\d{0,2}\.\d{3}$/;
+const EXPONENT = /^(\d)(?:[.,](\d+))?e([-+]?\d\d?)$/i;
 const USUAL_UNITS = ['kWh', 'm³'];
 
 /** Groups are of three digits, or of two before the last as in India. A grouped number never starts with 0. */
@@ -21,6 +22,14 @@ const numberPattern = (decimal: string, grouping: string): RegExp =>
   );
 
 const PATTERNS: Record<DecimalMark, RegExp> = { '.': numberPattern('.', ','), ',': numberPattern(',', '.') };
+
+/** A cell's figure, written out where it has an exponent. `1.23E+05` is not, since it has lost its last digits. */
+export function plainFigure(cell: string): string {
+  const text = bareValue(cell);
+  const [, whole, fraction = '', exponent] = EXPONENT.exec(text) ?? [];
+  if (!exponent || Number(exponent) > fraction.length) return text;
+  return Number(`${whole}.${fraction}e${exponent}`).toFixed(PLACES).replace('.', STORED_POINT);
+}
 
 /** What follows the digits of a cell. */
 export const suffixOf = (text: string): string => /^[\d\s.,\u2024'’+]+(.*)$/.exec(text)?.[1] ?? '';
@@ -51,7 +60,7 @@ function readNumber(text: string, mark: DecimalMark): Decimal | null {
 
 /** The ways in which a column of numbers can be read: one, or two if nothing in it tells the decimal mark. */
 export function numberSenses(cells: readonly string[], unit?: string): Sense<DecimalMark>[] {
-  const texts = withoutUnit(cells.map(bareValue), unit === undefined ? USUAL_UNITS : [unit]);
+  const texts = withoutUnit(cells.map(plainFigure), unit === undefined ? USUAL_UNITS : [unit]);
   const senseOf = (form: DecimalMark): Sense<DecimalMark> => ({
     form,
     values: texts.map((text) => readNumber(text, form)),
@@ -61,7 +70,7 @@ export function numberSenses(cells: readonly string[], unit?: string): Sense<Dec
 
 /** A loose test, for finding a file's layout. */
 export const looksLikeNumber = (cell: string): boolean =>
-  /^[-+]?[.,]?\d[\d\s.,\u2024'’]*(?:[a-zа-я]{1,7}[3³\ufffd]?)?$/i.test(bareValue(cell));
+  /^[-+]?[.,]?\d[\d\s.,\u2024'’]*(?:[a-zа-я]{1,7}[3³\ufffd]?)?$/i.test(plainFigure(cell));
 
 /** Writes a number that reads one way only: 350.237 gains a zero, or it could be a grouped 350237. */
 export function writeNumber(value: Decimal, mark: DecimalMark): string {

@@ -23,6 +23,7 @@ export function readMeterEvents(
   const rolloverColumn = columnHeaded(header, HEADINGS.rolloverDigits);
   const serialColumn = columnHeaded(header, HEADINGS.oldSerial);
   const capacityColumn = columnHeaded(header, HEADINGS.oldCapacity);
+  const resetColumn = columnHeaded(header, HEADINGS.reset);
   const finalColumns = byZone(HEADINGS.oldFinal);
   const startColumns = byZone(HEADINGS.newStart);
   const replacementColumns = [...finalColumns, ...startColumns];
@@ -43,6 +44,7 @@ export function readMeterEvents(
       newStart: starts.map((values) => values[index]),
       oldSerial: restoreDefused(cell(serialColumn)) || null,
       oldCapacity: digits(capacityColumn),
+      ...(cell(resetColumn) === 'yes' && { reset: true }),
     };
     const event = { rollover: rolloverDigits !== null, rolloverDigits, replacement: replaced ? replacement : null };
     const read = eventSchema.safeParse(event).data;

@@ -23,6 +23,10 @@ export const isFromImport = (reading: Reading, last: LastImport): boolean => rea
 
 const idsOf = (rows: readonly { id: string }[]): string[] => rows.map(({ id }) => id);
 
+/** Later readings rest on the prices and fees that an import brought, so those then stay. */
+const isReadSince = (rows: RowReader, meterId: string, last: LastImport): boolean =>
+  rows.liveWhere('reading', 'meterId', meterId).some(({ enteredAt }) => (enteredAt ?? '') > last.enteredAt);
+
 function addedRows(rows: RowReader, meterIds: readonly string[], last: LastImport): Edit[] {
   const under = <T extends TableName>(table: T): Row<T>[] =>
     meterIds.flatMap((meterId) => rows.liveWhere(table, 'meterId', meterId));
@@ -31,8 +35,7 @@ function addedRows(rows: RowReader, meterIds: readonly string[], last: LastImpor
   const payments = under('payment').filter(
     ({ id, readingId, createdAt }) => readingIds.has(readingId) && (createdAt === last.enteredAt || id === readingId),
   );
-  // Readings that stay still need their prices.
-  const tariffs = readingIds.size < under('reading').length ? [] : under('tariff');
+  const tariffs = under('tariff').filter(({ meterId }) => !isReadSince(rows, meterId, last));
   return [
     ...deletionOf(rows, 'tariff', idsOf(tariffs.filter(({ enteredAt }) => enteredAt === last.enteredAt))),
     ...deletionOf(rows, 'reading', [...readingIds] as string[]),
@@ -41,9 +44,12 @@ function addedRows(rows: RowReader, meterIds: readonly string[], last: LastImpor
 }
 
 /** A row that has been edited since keeps its edit. Format 1 also kept fields that readings no longer have. */
-const revertsOf = (rows: RowReader, { reverts }: LastImport): Edit[] =>
-  reverts
-    .filter(({ edit, updatedAt }) => rows.live(edit.table, edit.id)?.updatedAt === updatedAt)
+const revertsOf = (rows: RowReader, last: LastImport): Edit[] =>
+  last.reverts
+    .filter(
+      ({ edit, updatedAt }) =>
+        rows.live(edit.table, edit.id)?.updatedAt === updatedAt && !isReadSince(rows, edit.id, last),
+    )
     .filter(({ edit }) => Object.keys(edit.fields ?? {}).every((field) => field in TABLES[edit.table].fields.shape))
     .map(({ edit }) => edit);
 

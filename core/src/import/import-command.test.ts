@@ -137,6 +137,12 @@ describe('stored readings', () => {
     await bringIn(world, 'Date,Gas used\n2024-01-01,5\n2024-01-02,3\n2024-01-03,4');
     expect(values(world)).toEqual(['492', '497', '500', '504']);
   });
+
+  it('does not ask about a first reading that only loses its 0', async () => {
+    const world = gasAtOne([['2019-03-01', 500]]);
+    await bringIn(world, 'Date,Gas\n2019-02-01,480');
+    expect(world.asked).toEqual([]);
+  });
 });
 
 it.each([

@@ -1,5 +1,5 @@
 import { columnHeaded, HEADINGS } from '../csv/headings';
-import { best, distinct } from '../csv/lists';
+import { best } from '../csv/lists';
 import { numberSenses } from '../csv/numbers';
 import type { CsvReadings } from '../csv/read-readings';
 import { cellAt, sampleCells, type CsvRow, type CsvTable } from '../csv/table';
@@ -89,13 +89,14 @@ export function readExportedPrices(
   if (rows.length === 0) return null;
   const bases = (['month', 'reading'] as const).flatMap((basis) => feesBy(basis, rows));
   const fees = best(bases, ({ pastFees }) => -pastFees.length) ?? NO_FEES;
-  const gaps = distinct(rows.flatMap(({ after, through, fee }) => (fee > 0n ? monthsBetween(after, through) : [])));
+  const basesAgree =
+    rows.every(({ fee }) => fee === 0n) || rows.every(({ after, through }) => monthsBetween(after, through) === 1);
   return {
     tariffs: rows
       .filter(({ rates }, row) => rates.length === zoneColumns.length && rates.join() !== rows[row - 1]?.rates.join())
       .map(({ after, rates }) => ({ validFrom: addDays(after, 1), zoneRates: rates })),
     // Where both bases agree, the choice is still the user's.
-    fees: gaps.every((months) => months === 1) ? { ...fees, feeBasis: null } : fees,
+    fees: basesAgree ? { ...fees, feeBasis: null } : fees,
     amounts: new Map(rows.map(({ through, amount }) => [through, amount])),
   };
 }

@@ -10,7 +10,7 @@ import { wordsOf } from '../words';
 import { sampleRows } from './date-columns';
 import type { Series } from './find-series';
 import { FILLER, METER, READING, USE } from './heading-words';
-import { utilitiesIn, utilityOfUnit, ZONE } from './meter-words';
+import { utilitiesIn, utilityNamed, utilityOfUnit, ZONE } from './meter-words';
 
 type Zones = MeterChoice['zones'];
 
@@ -19,6 +19,9 @@ const LONGEST_UNIT = 12;
 const ROOM_FOR_NUMBER = 4;
 
 const titleOf = ({ label, heading }: Series): string => `${label} ${heading}`;
+
+const isNamedByLabel = ({ label, heading }: Series): boolean =>
+  /\D{3}/.test(label) && !utilityNamed(heading) && !/\d/.test(heading);
 
 /** The words of a heading that can be part of a name, as they are written. */
 const namingWords = (text: string): string[] =>
@@ -74,7 +77,7 @@ const capitalised = (words: readonly string[]): string =>
 /** The words that the headings of all zones share name the meter, and the others name each zone. */
 function namesOf(zones: Zones): { shared: string[]; zoneNames: string[] } {
   const { table, label } = zones[0];
-  const titles = zones.map((zone) => namingWords(titleOf(zone)));
+  const titles = zones.map((zone) => namingWords(isNamedByLabel(zone) ? zone.label : titleOf(zone)));
   const shared = isOwnExport(table)
     ? [label]
     : (titles[0] ?? []).filter((word) => titles.every((title) => title.includes(word)));

@@ -1,6 +1,5 @@
-import { bareValue } from '../../csv/cell-text';
 import { best, median, successive } from '../../csv/lists';
-import { numberSenses } from '../../csv/numbers';
+import { numberSenses, plainFigure } from '../../csv/numbers';
 import { countSteps, type Sense } from '../../csv/settle-form';
 
 /** One a row. Floats will do, since they only tell what a column is. */
@@ -31,7 +30,7 @@ const fallsUnder = ({ values }: Sense<string>): number =>
 
 /** The sign and digits of a cell, whatever currency or unit stands beside them. */
 export function figureIn(cell: string): { sign: number; digits: string } {
-  const [, before, after, digits = ''] = FIGURE.exec(bareValue(cell)) ?? [];
+  const [, before, after, digits = ''] = FIGURE.exec(plainFigure(cell)) ?? [];
   return { sign: before || after ? -1 : 1, digits: digits.trim() };
 }
 

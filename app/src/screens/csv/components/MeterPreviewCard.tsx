@@ -35,7 +35,9 @@ function Summary({ preview: { plan, meter } }: { preview: MeterPreview }): React
   const span = { count: plan.readings.length, from: formatDay(first.takenOn), to: formatDay(last.takenOn) };
   return (
     <View>
-      <Strong>{t('csv.preview.used', { quantity: formatConsumption(plan.consumption, meter.unit) })}</Strong>
+      {plan.entries.some(({ previous }) => previous) && (
+        <Strong>{t('csv.preview.used', { quantity: formatConsumption(plan.consumption, meter.unit) })}</Strong>
+      )}
       <Muted>{t('csv.preview.span', span)}</Muted>
     </View>
   );

@@ -17,21 +17,19 @@ const HEIGHT = 64;
 const INSET = 2;
 
 /** Each point across keeps its lowest and highest value, so that one wrong figure among thousands still shows. */
-function lineOf(days: readonly number[], values: readonly number[], floor: number): string {
+function lineOf(days: readonly number[], values: readonly number[], top: number): string {
   const [first = 0, last = 0] = [days[0], days.at(-1)];
-  const lowest = values.reduce((a, b) => Math.min(a, b), floor);
-  const range = values.reduce((a, b) => Math.max(a, b)) - lowest || 1;
   const heights = new Map<number, number[]>();
   values.forEach((value, index) => {
     const x = Math.round(INSET + (((days[index] ?? 0) - first) / (last - first)) * (WIDTH - INSET * 2));
-    const y = HEIGHT - INSET - ((value - lowest) / range) * (HEIGHT - INSET * 2);
+    const y = HEIGHT - INSET - (value / top) * (HEIGHT - INSET * 2);
     const known = [y, ...(heights.get(x) ?? [])];
     heights.set(x, [Math.max(...known), Math.min(...known)]);
   });
   return `M${[...heights].flatMap(([x, ys]) => ys.map((y) => `${x} ${y.toFixed(1)}`)).join('L')}`;
 }
 
-/** A file's figures over time, each zone on its own scale. A counter climbs, and a wrong column does not. */
+/** A file's figures over time, each zone from its own lowest. A counter climbs, and a wrong column does not. */
 export const ValueChart = memo(function ValueChart({
   readings,
   utility,
@@ -41,12 +39,16 @@ export const ValueChart = memo(function ValueChart({
   const drawn = showsUse ? readings.slice(1) : readings;
   if (drawn.length < 2) return null;
   const days = drawn.map(({ takenOn }) => dayNumber(takenOn));
-  const lines = shadesOf(palette.utility[utility], drawn[0]?.values.length ?? 1, palette).map((color, zone) => {
-    const values = drawn.map(
-      (reading, index) => Number(reading.values[zone]) - (showsUse ? Number(readings[index]?.values[zone]) : 0),
-    );
-    return { color, path: lineOf(days, values, showsUse ? 0 : Infinity) };
+  const zones = (drawn[0]?.values ?? []).map((_, zone) => {
+    const values = readings.map((reading) => Number(reading.values[zone]));
+    const lowest = values.reduce((a, b) => Math.min(a, b));
+    return showsUse
+      ? values.slice(1).map((value, index) => value - (values[index] ?? 0))
+      : values.map((value) => value - lowest);
   });
+  const top = zones.flat().reduce((a, b) => Math.max(a, b)) || 1;
+  const colors = shadesOf(palette.utility[utility], zones.length, palette);
+  const lines = zones.map((values, zone) => ({ color: colors[zone], path: lineOf(days, values, top) }));
   return (
     <View aria-hidden style={{ aspectRatio: WIDTH / HEIGHT }}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
