@@ -36,6 +36,15 @@ const explainedCatch = {
   },
 };
 
+const COMMAND_TABLES = '/^(household|meter|tariff|reading|payment)$/';
+
+/** The ways to build a row edit by hand: a helper, an object, or one of the steps that commands are made of. */
+const ROW_EDITS = [
+  `CallExpression[callee.name=/^(insert|update|deletionOf)$/] > Literal[value=${COMMAND_TABLES}]`,
+  `Property[key.name='table'] Literal[value=${COMMAND_TABLES}]`,
+  "ImportDeclaration[source.value='@meters/core'] > ImportSpecifier[imported.name=/^(?!withEdits)[a-z].*Edits?$/]",
+];
+
 const folders = (...names) => `^(@/|(\\.\\./)+)(${names.join('|')})(/|$)`;
 const appFolders = (...names) => `${folders(...names)}|^@meters/server`;
 
@@ -106,6 +115,16 @@ export default defineConfig([
     ignores: TESTS,
     plugins: { own: { rules: { 'explained-catch': explainedCatch } } },
     rules: { 'own/explained-catch': 'error' },
+  },
+  {
+    files: ['app/src/{screens,components}/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...ROW_EDITS.map((selector) => ({ selector, message: 'Run a command of core: see docs/architecture.md.' })),
+      ],
+    },
   },
   layer(['core/src/**'], '^(@meters/|@/|node:|react|expo)'),
   layer(['app/src/**'], '^@meters/server'),

@@ -1,9 +1,11 @@
 import {
+  asConfirmed,
   changeLedger,
   changesDevice,
   dialBefore,
   dialOn,
   draftOf,
+  findEntry,
   fitsCounter,
   hasEvent,
   placeOfReading,
@@ -71,6 +73,14 @@ export function* closeGap(
   return edits;
 }
 
+/** A reading that moves away from its replacement leaves a deleted copy, which `withLostReplacements` may need. */
+function traceOfReplacement({ rows, newId }: CommandContext, ledger: Ledger, readingId: string): Edit[] {
+  const entry = rows.live('reading', readingId)?.replacement && findEntry(ledger, readingId);
+  return entry
+    ? [{ ...measurementEdit(rows, { ...asConfirmed(ledger.meter, entry), id: newId() }), deleted: true }]
+    : [];
+}
+
 /** The device in use from a reading on, where saving it changes that. */
 function dialAfter(place: ReadingPlace, { own, next }: Fit, { takenOn, newDial }: TypedReading): Dial | undefined {
   const { others, former } = place;
@@ -117,6 +127,7 @@ export function* planReading(
   const dial = dialAfter(place, fit, typed);
   const { rows } = withEdits(context, edits, context.now);
   edits.push(...readings.map((reading) => measurementEdit(rows, reading)));
+  if (!place.former) edits.push(...traceOfReplacement(context, ledger, own.id));
   if (dial) edits.push(dialEdit(changeLedger(place.others, { readings }), typed.takenOn, dial));
   return edits;
 }

@@ -287,6 +287,17 @@ describe('with another device', () => {
   });
 });
 
+test('an edit says how far it moves other amounts, and how many readings will need review', async () => {
+  const world = meterWith([100, 200, 300]);
+  await world.edit(2, 190);
+  const effects = { moved: 1, movedPaid: 0, before: toFixed('120'), after: toFixed('132'), underReview: 0 };
+  expect(world.asked).toMatchObject([{ kind: 'effects', effects }]);
+
+  const twice = meterWith([500, { values: 90, ...replaced(550, 0) }, { values: 5, ...replaced(120, 0) }]);
+  await twice.run(deleteReading, { meterId, readingId: idOn(2) }, { 'changed-use': 'go-on' });
+  expect(twice.asked).toMatchObject([{ after: null }, { effects: { underReview: 1 } }]);
+});
+
 test('of several readings, all are saved or none', async () => {
   const world = meterWith([100]);
   const good = { meterId, readingId: idOn(2), takenOn: day(2), values: ['110'] };

@@ -1,13 +1,12 @@
-import type { FeeBasis, Meter, Reading, Tariff } from '../schemas';
+import type { FeeBasis, Meter, Reading } from '../schemas';
 import { monthsBetween, type Fixed } from '../values';
 import { buildLedger } from './build-ledger';
 import type { Entry, Ledger } from './entry';
 import { totalAmount } from './lookup';
 
-/** What an edit would do to one meter. Rows replace those with the same id. */
-export interface LedgerChange {
+interface LedgerChange {
   meter?: Partial<Meter>;
-  tariffs?: readonly Tariff[];
+  /** They replace those with the same id. */
   readings?: readonly Reading[];
   removedIds?: readonly string[];
 }
@@ -19,34 +18,14 @@ export interface FeeQuestion {
   amounts: Record<FeeBasis, Fixed>;
 }
 
-export interface ChangePreview {
-  after: Ledger;
-  /** Readings that the change does not itself add or remove, and whose amount it moves. */
-  changed: Entry[];
-  /** Readings that the change would put under review. */
-  newlyUnderReview: Entry[];
-  feeQuestion: FeeQuestion | null;
-}
-
-const readingsOf = (ledger: Ledger): Reading[] => ledger.entries.map(({ reading }) => reading);
-
-function replaceRows<T extends { id: string }>(
-  rows: readonly T[],
-  put: readonly T[],
-  removedIds: readonly string[],
-): T[] {
-  const gone = new Set([...removedIds, ...put.map(({ id }) => id)]);
-  return [...rows.filter(({ id }) => !gone.has(id)), ...put];
-}
-
-export function changeLedger(
-  ledger: Ledger,
-  { meter, tariffs = [], readings = [], removedIds = [] }: LedgerChange,
-): Ledger {
+/** One meter's ledger as it would be with other readings. `withEdits` previews edits to any table. */
+export function changeLedger(ledger: Ledger, { meter, readings = [], removedIds = [] }: LedgerChange): Ledger {
+  const gone = new Set([...removedIds, ...readings.map(({ id }) => id)]);
+  const kept = ledger.entries.map(({ reading }) => reading).filter(({ id }) => !gone.has(id));
   const changed = buildLedger(
     meter ? { ...ledger.meter, ...meter } : ledger.meter,
-    replaceRows(ledger.tariffs, tariffs, removedIds),
-    replaceRows(readingsOf(ledger), readings, removedIds),
+    ledger.tariffs,
+    [...kept, ...readings],
     ledger,
   );
   return { ...changed, payments: ledger.payments };
@@ -65,19 +44,4 @@ export function feeQuestionOf(ledger: Ledger): FeeQuestion | null {
     ids.has(reading.id),
   );
   return { readings: affected.length, amounts: { reading: totalAmount(affected), month: totalAmount(monthly) } };
-}
-
-export function previewChange(ledger: Ledger, change: LedgerChange): ChangePreview {
-  const after = changeLedger(ledger, change);
-  const before = new Map(ledger.entries.map((entry) => [entry.reading.id, entry]));
-  const changed: Entry[] = [];
-  const newlyUnderReview: Entry[] = [];
-  for (const entry of after.entries) {
-    const old = before.get(entry.reading.id);
-    if (!old) continue;
-    // Pricing a reading for the first time changes nothing that the user has seen or paid.
-    if (old.amount !== null && old.amount !== entry.amount) changed.push(entry);
-    if (entry.status === 'needs-review' && old.status !== 'needs-review') newlyUnderReview.push(entry);
-  }
-  return { after, changed, newlyUnderReview, feeQuestion: feeQuestionOf(after) };
 }

@@ -72,10 +72,6 @@ export const common = {
     amount_other: 'Those readings come to {{amount}}',
   },
   effects: {
-    amounts_one: 'Changes 1 amount.',
-    amounts_other: 'Changes {{count, number}} amounts.',
-    amountsPaid_one: 'Changes 1 amount, which is paid.',
-    amountsPaid_other: 'Changes {{count, number}} amounts, {{paid, number}} of them paid.',
     moved_one: 'Changes 1 amount: {{before}} becomes {{after}}.',
     moved_other: 'Changes {{count, number}} amounts: {{before}} becomes {{after}}.',
     movedPaid_one: 'Changes 1 amount, which is paid: {{before}} becomes {{after}}.',

@@ -30,6 +30,7 @@ import {
 } from '../reading-form';
 import { readingWording } from '../reading-questions';
 import { useDoubt, type Doubt } from './useDoubt';
+import { useFreshErrors } from './useFreshErrors';
 import { useRefusals } from './useRefusals';
 
 export interface EditorStart {
@@ -81,6 +82,7 @@ export function useReadingEditor({ ledger, saved, takenOn, draft }: EditorStart)
     }),
   });
   const release = useLeaveGuard(form.formState.isDirty || payment.hasChanges || carried !== undefined);
+  useFreshErrors(form, typed);
   const doubt = useDoubt(typed);
   const onRefusal = useRefusals(({ change }) => form.setValue('change', change, { shouldDirty: true }));
 

@@ -23,6 +23,7 @@ import { carryForm, readingFormOf } from '../reading-form';
 import { readingWording } from '../reading-questions';
 import { meterValuesSchema, roundSchema, type RoundForm, type RoundFormResult } from '../round-form';
 import { useDoubt, type Doubt } from './useDoubt';
+import { useFreshErrors } from './useFreshErrors';
 import { useRefusals } from './useRefusals';
 
 export interface RoundMeter {
@@ -72,6 +73,7 @@ export function useRound(ledgers: readonly Ledger[]): Round {
   const release = useLeaveGuard(
     meters.some(({ place, isRead }) => !isRead && typed.values[place.meter.id]?.some(Boolean)),
   );
+  useFreshErrors(form, typed);
   const doubt = useDoubt(typed);
   // A replacement takes more fields than a row has room for, so that meter's own form opens over the list.
   const onRefusal = useRefusals(({ meter: { id: meterId }, change }) => {
