@@ -1,12 +1,12 @@
 import { makeRow, type Meter, type Reading, type Replacement } from '../schemas';
 import { addDays, toDecimal, type Day, type Decimal, type Fixed } from '../values';
+import { changeLedger } from './change-ledger';
 import { readingBefore } from './check-reading';
 import { confirmedUseOf, hasEvent, isSameReplacement, repeatsReplacement, wrapDigits } from './consumption';
 import { addUse, asConfirmed, counterUseOf } from './counter-events';
 import { isSound, type Entry, type Ledger } from './entry';
 import { handOverEvents, type EventHandover } from './hand-over';
 import { dialOn, dialReplacedBy, findEntry, indexFrom, seekEntry, type Dial } from './lookup';
-import { changeLedger } from './preview-change';
 
 /** A reading as a form gives it. */
 export interface TypedReading {

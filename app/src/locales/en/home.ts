@@ -10,7 +10,11 @@ export const home = {
     text: 'This is a sample home with made-up readings. Nothing in it is saved or synced.',
     remove: 'Remove sample',
   },
-  noMeters: { title: 'Add your first meter', text: 'Electricity, water, gas or heating: anything with a counter.' },
+  noMeters: {
+    title: 'Add your first meter',
+    allArchived: 'No meter is in use',
+    text: 'Electricity, water, gas or heating: anything with a counter.',
+  },
   switch: '{{name}}, switch household',
   households: 'Households',
   thisMonth: 'This month',

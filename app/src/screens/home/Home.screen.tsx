@@ -46,7 +46,11 @@ export function HomeScreen(): ReactElement {
       {!household && <Welcome />}
       {ledgers.length > 0 && <MonthSummary ledgers={ledgers} />}
       {household && active.length === 0 && (
-        <EmptyState icon={Gauge} title={t('home.noMeters.title')} text={t('home.noMeters.text')}>
+        <EmptyState
+          icon={Gauge}
+          title={t(ledgers.length > 0 ? 'home.noMeters.allArchived' : 'home.noMeters.title')}
+          text={t('home.noMeters.text')}
+        >
           <Button icon={Plus} label={t('meters.add')} onPress={() => navigation.navigate('MeterEditor')} />
           <Button label={t('csv.offer')} variant="secondary" onPress={() => navigation.navigate('ImportReadings')} />
         </EmptyState>

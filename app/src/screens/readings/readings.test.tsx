@@ -148,3 +148,14 @@ test('all meters are read in one list, whose last field saves', async () => {
   await act(async () => fireEvent(screen.getByLabelText('Gas'), 'submitEditing'));
   await see('2 readings saved');
 });
+
+test('a sum that is too long gets its error beside its field', async () => {
+  await startApp(home([{ tariffs: { '2024-01-01': 1 }, readings: { '2024-01-15': 0 } }]));
+  await tap('Add reading for Electricity');
+  await enter('2024-02-15', { Reading: '10' });
+  fireEvent.press(screen.getByRole('switch', { name: 'Mark as paid' }));
+  await fill('Amount paid', '1234567890123');
+  await tap('Save');
+  await see('This number has too many digits.');
+  expect(screen.getByLabelText('Amount paid').props.accessibilityHint).toBe('This number has too many digits.');
+});

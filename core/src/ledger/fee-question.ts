@@ -1,34 +1,14 @@
-import type { FeeBasis, Meter, Reading } from '../schemas';
+import type { FeeBasis } from '../schemas';
 import { monthsBetween, type Fixed } from '../values';
-import { buildLedger } from './build-ledger';
+import { changeLedger } from './change-ledger';
 import type { Entry, Ledger } from './entry';
 import { totalAmount } from './lookup';
-
-interface LedgerChange {
-  meter?: Partial<Meter>;
-  /** They replace those with the same id. */
-  readings?: readonly Reading[];
-  removedIds?: readonly string[];
-}
 
 export interface FeeQuestion {
   /** How many readings the answer changes. */
   readings: number;
   /** What those readings come to under each answer. */
   amounts: Record<FeeBasis, Fixed>;
-}
-
-/** One meter's ledger as it would be with other readings. `withEdits` previews edits to any table. */
-export function changeLedger(ledger: Ledger, { meter, readings = [], removedIds = [] }: LedgerChange): Ledger {
-  const gone = new Set([...removedIds, ...readings.map(({ id }) => id)]);
-  const kept = ledger.entries.map(({ reading }) => reading).filter(({ id }) => !gone.has(id));
-  const changed = buildLedger(
-    meter ? { ...ledger.meter, ...meter } : ledger.meter,
-    ledger.tariffs,
-    [...kept, ...readings],
-    ledger,
-  );
-  return { ...changed, payments: ledger.payments };
 }
 
 const dependsOnFeeBasis = ({ fee, previous, reading }: Entry): boolean =>
