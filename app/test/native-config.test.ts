@@ -79,3 +79,8 @@ test('Android’s backup takes the readings and photos along to a new phone', ()
   expect(application).not.toHaveProperty('android:dataExtractionRules');
   expect(application).not.toHaveProperty('android:fullBackupContent');
 });
+
+test('iOS starts through a scene, without which a build from Xcode 27 crashes at launch', () => {
+  const scenes = ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  expect(scenes).toMatchObject([{ UISceneDelegateClassName: expect.stringContaining('SceneDelegate') }]);
+});

@@ -12,6 +12,11 @@ function toTrigger({ at, repeat }: LocalNotification): Notifications.Schedulable
     : { type: DATE, date: at, channelId };
 }
 
+/** On Android the user can switch the channel off while the app's permission stays granted. */
+const isChannelOff = async (): Promise<boolean> =>
+  Platform.OS === 'android' &&
+  (await Notifications.getNotificationChannelAsync(channelId))?.importance === Notifications.AndroidImportance.NONE;
+
 export const notifier: Notifier = {
   firesWhenClosed: true,
 
@@ -36,6 +41,7 @@ export const notifier: Notifier = {
 
   async permission() {
     const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted && (await isChannelOff())) return { status: 'denied', canAsk: false };
     return { status, canAsk: canAskAgain && !granted };
   },
 

@@ -12,6 +12,7 @@ jest.mock('expo-notifications', () => {
     system,
     setNotificationHandler: jest.fn(),
     setNotificationChannelAsync: jest.fn(),
+    getNotificationChannelAsync: async () => system.channel,
     getPermissionsAsync: jest.fn(),
     requestPermissionsAsync: jest.fn(),
     getAllScheduledNotificationsAsync: async () => [...system.pending.values()],
@@ -38,6 +39,7 @@ beforeEach(() => {
   const { system, getPermissionsAsync, scheduleNotificationAsync } = jest.requireMock('expo-notifications');
   system.pending.clear();
   system.lastTap = null;
+  system.channel = null;
   getPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true, canAskAgain: true });
   scheduleNotificationAsync.mockReset().mockImplementation(async (request) => {
     system.pending.set(request.identifier, request);

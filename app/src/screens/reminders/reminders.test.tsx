@@ -160,3 +160,17 @@ test('text typed into a note survives Back, and a deletion from elsewhere', asyn
   await tap('Notebook', 'tab');
   expect(await see('Valve leaks')).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  test('a channel that is switched off counts as off, though the permission is granted', async () => {
+    system.channel = { importance: Notifications.AndroidImportance.NONE };
+    await openReminders([reminder()]);
+    await see('Notifications are off');
+    await see('Open settings');
+
+    system.channel = { importance: Notifications.AndroidImportance.HIGH };
+    await toForeground();
+    await waitFor(() => expect(pending()).toHaveLength(1));
+    expect(screen.queryByText('Notifications are off')).toBeNull();
+  });
+}
