@@ -142,7 +142,7 @@ test('a leak is told on Save, stays on Home and in the history, and goes once it
   const water = { ...leakingWater, tariffs: { '2024-01-01': 4 }, readings: monthlyReadings('2024-08', [6.2, 6, 6.2]) };
   await startApp(page, home([water]), { today: '2024-12-01' });
   await tap(page, 'Add reading for Kitchen');
-  await page.getByRole('textbox').first().fill('36.4');
+  await fill(page, 'Reading', '36.4');
   await tap(page, 'Save');
   await expect(page.getByRole('alertdialog')).toContainText(
     '12 m³ more than usual since Nov 1, 2024, about $48.00 so far.',
@@ -169,7 +169,7 @@ test('an offer is priced beside the prices of today, and stored only when adopte
   };
   await open(page, home([{ ...meter, tariffs: { '2023-01-01': [0.3, 0.1] } }]));
   await tap(page, 'Would another tariff be cheaper?');
-  await see(page, 'With your use, it is cheaper below 0.25 per kWh.');
+  await see(page, 'With your use, it is cheaper below $0.25 per kWh.');
   await tap(page, 'One price for all zones', 'switch');
   await see(page, 'The same as today');
   const price = page.getByRole('textbox').first();

@@ -16,12 +16,22 @@ const WEATHER_DAYS = 60;
 /** A rise goes on while use stays over this many times the usual. Weather alone moves heating by a half. */
 export const stillAbove = ({ heats }: UseHistory): number => (heats ? FAR_ABOVE : LEAST_RATIO);
 
-/** What some days should use, to judge by those before `known`. For heating, a cold season so far raises it. */
+/** The yearly rate of the middle one of the last twelve windows, which a holiday does not pull down. */
+function middleRate(history: UseHistory, known: number): number {
+  const count = Math.max(1, Math.min(12, Math.floor((known - history.start) / WINDOW_DAYS)));
+  const rates = Array.from({ length: count }, (_, back) => history.yearlyRate(known - back * WINDOW_DAYS, WINDOW_DAYS));
+  return rates.sort((a, b) => a - b)[Math.floor(count / 2)] as number;
+}
+
+/**
+ * What some days should use, to judge by those before `known`. Recent use can raise it, so that neither a cold season
+ * nor being at home in a month that was spent away last year is a warning.
+ */
 export function expectedUse(history: UseHistory, from: number, to: number, known: number): number {
-  const usual = history.usual(from, to, known);
-  if (!history.heats) return usual;
-  const lately = (history.yearlyRate(known, WEATHER_DAYS) + history.yearlyRate(known, DAYS_IN_YEAR)) / 2;
-  return Math.max(usual, lately * history.typical(from, to));
+  const lately = history.heats
+    ? (history.yearlyRate(known, WEATHER_DAYS) + history.yearlyRate(known, DAYS_IN_YEAR)) / 2
+    : middleRate(history, known);
+  return Math.max(history.usual(from, to, known), lately * history.typical(from, to));
 }
 
 /** Whether the days from `from` to the end of the history used far more than `times` what they should. */
@@ -29,6 +39,8 @@ export function isFarAbove(history: UseHistory, from: number, times: number): bo
   const { start, end, typical } = history;
   if (from - start < LEAST_HISTORY_DAYS || typical(start, from) < SUMMER_SHARE * flatYear(start, from)) return false;
   const use = history.between(from, end);
+  // Nearly every reading is settled by this cheaper test.
+  if (use <= history.usual(from, end, from) * LEAST_RATIO) return false;
   const usual = expectedUse(history, from, end, from) * times;
   if (usual < 0 || use <= usual * LEAST_RATIO) return false;
   const averageDay = Math.abs(history.yearlyRate(from, DAYS_IN_YEAR)) / DAYS_IN_YEAR;

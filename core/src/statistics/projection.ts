@@ -1,5 +1,5 @@
 import type { Ledger } from '../ledger';
-import { dayNumber, toFloat } from '../values';
+import { dayNumber, firstIndexWhere, toFloat } from '../values';
 import type { Span } from './period';
 import { judgedUseOf, type Stretch } from './rises';
 import { DAYS_IN_YEAR, flatYear, typicalYearOf, type Hemisphere, type TypicalYear } from './typical-year';
@@ -63,12 +63,13 @@ function swingOf(history: UseHistory): number {
 
 /** `ledgers` are a meter and those that it replaced, oldest first. None without a reading to go by. */
 export function projectionOf(ledgers: readonly Ledger[], hemisphere: Hemisphere, isNear: boolean): Projection | null {
-  const all = ledgers.flatMap((ledger) => judgedUseOf(ledger, hemisphere).stretches);
+  const byMeter = ledgers.map((ledger) => judgedUseOf(ledger, hemisphere).stretches);
   const meter = ledgers.at(-1)?.meter;
-  const end = all.at(-1)?.to;
+  const end = byMeter.at(-1)?.at(-1)?.to;
   if (!meter || end === undefined) return null;
 
-  const stretches = all.filter(({ to }) => to > end - (SEASON_YEARS + 2) * DAYS_IN_YEAR);
+  const isNeeded = ({ to }: Stretch): boolean => to > end - (SEASON_YEARS + 1) * (DAYS_IN_YEAR + 1);
+  const stretches = byMeter.reduce((joined, all) => joined.concat(all.slice(firstIndexWhere(all, isNeeded))), []);
   const typical = typicalYearOf(meter, hemisphere);
   const whole = historyOf(stretches, typical, ({ counted }) => counted);
   const days = end - whole.start;

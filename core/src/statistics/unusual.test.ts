@@ -78,3 +78,7 @@ test('with daily readings a wash day is not unusual, and a burst pipe is at once
   const ledger = steadyLedger(daysApart('2024-01-01', 51, 1), { utility: 'cold-water', perDay });
   expect(found(ledger)).toMatchObject([{ span: { from: '2024-02-19', to: '2024-02-20' }, ongoing: true }]);
 });
+
+test('coming home is not unusual, after a month away or a year after it', () => {
+  expect(found(monthlyLedger('2022-06', [9, 0, 12, 8, ...repeat(14, 9)], { utility: 'cold-water' }))).toEqual([]);
+});

@@ -30,8 +30,7 @@ export class UseHistory {
   add(to: number, use: number): void {
     const { end, totals, typical } = this;
     const total = totals[totals.length - 1] as number;
-    const yearly = use / typical(end, to);
-    for (let day = end + 1; day < to; day++) totals.push(total + yearly * typical(end, day));
+    for (let day = end + 1; day < to; day++) totals.push(total + (use * typical(end, day)) / typical(end, to));
     if (to > end) totals.push(total + use);
   }
 

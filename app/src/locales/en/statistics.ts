@@ -106,6 +106,11 @@ export const statistics = {
   why: {
     title: 'Why the cost changed',
     unchanged: 'Use and prices did not change.',
+    likeForLike: {
+      more: '{{amount}} more than {{period}}, like for like',
+      less: '{{amount}} less than {{period}}, like for like',
+      same: 'No change from {{period}}, like for like',
+    },
     because: {
       use: { more: 'Using more added {{amount}}.', less: 'Using less saved {{amount}}.' },
       price: { more: 'Higher prices added {{amount}}.', less: 'Lower prices saved {{amount}}.' },
@@ -166,6 +171,7 @@ export const statistics = {
     title: 'Forecast',
     for: 'Forecast for {{period}}',
     range: 'Likely {{low}} to {{high}}',
+    parts: { actual: 'So far', coming: 'To come', range: 'Likely range' },
     tooThin: 'Too early to say',
     seasons_one: 'Rests on the same days of last year, adjusted to your recent use.',
     seasons_other: 'Rests on the same days of the last {{count}} years, adjusted to your recent use.',

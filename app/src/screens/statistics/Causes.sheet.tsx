@@ -120,8 +120,11 @@ export function CausesSheet({
 }: CausesProps & { open: boolean; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
-  const { difference } = props.explanation;
-  const subtitle = t(`statistics.change.${directionOf(difference)}`, {
+  const { use, price, fees, tax } = props.explanation;
+  // A year in progress has cost less than the whole year before, which is no news.
+  const isLimited = props.comparison.limitedTo !== null;
+  const difference = isLimited ? use + price + fees + tax : props.explanation.difference;
+  const subtitle = t(`statistics.${isLimited ? 'why.likeForLike' : 'change'}.${directionOf(difference)}`, {
     amount: money(abs(difference)),
     period: spanName(props.comparison.against),
   });

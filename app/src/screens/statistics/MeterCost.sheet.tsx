@@ -1,6 +1,9 @@
 import {
   allInPrice,
+  dataExtent,
+  lastDayOfSpan,
   partsOfPeriod,
+  periodAround,
   roundToPlaces,
   shiftSpan,
   sum,
@@ -9,9 +12,6 @@ import {
   type Fixed,
   type MeterCost,
   type Period,
-  lastDayOfSpan,
-  periodAround,
-  dataExtent,
 } from '@meters/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +22,7 @@ import { lineName } from '@/components/ledger/line-text';
 import { ListSection } from '@/components/List';
 import { Sheet } from '@/components/Sheet';
 import { Figure, Muted, Strong } from '@/components/Text';
-import { useMoney } from '@/stores/currency';
+import { useCurrency, useMoney } from '@/stores/currency';
 import { usePalette } from '@/theme/usePalette';
 import { FactRow } from './components/FactRow';
 import { OfferRow } from './components/OfferRow';
@@ -41,6 +41,7 @@ interface MeterCostProps {
 function PriceChart({ cost: { ledger }, period, counting }: MeterCostProps): ReactElement | null {
   const { t } = useTranslation();
   const { utility, surface } = usePalette();
+  const currency = useCurrency();
   const [pickedFrom, setPickedFrom] = useState<string>();
   const [lastDay = period.from] = [lastDayOfSpan(period), dataExtent([ledger])?.lastRead].sort();
   const last = periodAround('month', lastDay);
@@ -55,7 +56,7 @@ function PriceChart({ cost: { ledger }, period, counting }: MeterCostProps): Rea
   const months = all.slice(all.findIndex(({ price }) => price !== null));
   const color = utility[ledger.meter.utility];
   const describe = ({ span, price }: (typeof all)[number]): string =>
-    `${spanName(span)}: ${price === null ? t('statistics.noData') : formatPrice(price)}`;
+    `${spanName(span)}: ${price === null ? t('statistics.noData') : formatPrice(price, currency)}`;
   const groups = months.map((month, index) => ({
     tick: index % MONTHS_BETWEEN_TICKS === 1 ? monthName(month.span, 'short') : undefined,
     bars: [
@@ -84,6 +85,7 @@ function PriceChart({ cost: { ledger }, period, counting }: MeterCostProps): Rea
 function CostByLine({ cost: { ledger, total, due, lines, allInPrice: price } }: MeterCostProps): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
+  const currency = useCurrency();
   const { meter } = ledger;
   const rows = lines.map(({ line, amount }): [string, Fixed] => [lineName(meter, line), roundToPlaces(amount, 2)]);
   const rounding = total - sum(rows.map(([, amount]) => amount));
@@ -93,7 +95,7 @@ function CostByLine({ cost: { ledger, total, due, lines, allInPrice: price } }: 
       <View>
         <Figure>{money(total)}</Figure>
         {price !== null && (
-          <Muted>{t('statistics.money.allIn', { price: formatPrice(price), unit: meter.unit })}</Muted>
+          <Muted>{t('statistics.money.allIn', { price: formatPrice(price, currency), unit: meter.unit })}</Muted>
         )}
         <Muted>
           {t('statistics.money.paid', { amount: money(total - due) }) + DOT}

@@ -103,7 +103,7 @@ function TariffOffer({ ledger, now, onDone }: { ledger: Ledger; now: TodaysPrice
             <SwitchRow
               title={t('statistics.offer.singleRate')}
               description={t('statistics.offer.evenRate', {
-                price: formatPrice(single.price),
+                price: formatPrice(single.price, currency),
                 unit: billedUnitOf(meter, now.tariff),
               })}
               checked={isSingle}

@@ -4,9 +4,9 @@ import {
   monthOf,
   ONE,
   periodAround,
-  roundToPlaces,
   spanContains,
   spanDays,
+  toFloat,
   yearOf,
   type Figure,
   type Fixed,
@@ -18,7 +18,7 @@ import {
 } from '@meters/core';
 import { t } from 'i18next';
 import { zoneName } from '@/components/meter-text';
-import { formatDay, formatMonth, formatNumber, formatQuantity, formatRate } from '@/lib/format';
+import { formatDay, formatMonth, formatNumber, formatQuantity } from '@/lib/format';
 import type { MoneyFormat } from '@/stores/currency';
 
 export const DOT = ' · ';
@@ -49,7 +49,8 @@ export const signed = (change: Fixed, money: MoneyFormat): string =>
 
 const PRICE_PLACES = 4;
 
-export const formatPrice = (price: Fixed): string => formatRate(roundToPlaces(price, PRICE_PLACES));
+export const formatPrice = (price: Fixed, currency: string): string =>
+  formatNumber(toFloat(price), { style: 'currency', currency, maximumFractionDigits: PRICE_PLACES });
 
 export const meterNames = (meters: readonly Meter[]): string => [...new Set(meters.map(({ name }) => name))].join(', ');
 
@@ -65,6 +66,9 @@ export const formatShare = (share: number): string =>
   share > 0 && share < LEAST_SHARE
     ? `<${formatShare(LEAST_SHARE)}`
     : formatNumber(share, { style: 'percent', maximumFractionDigits: share < 0.1 ? 1 : 0 });
+
+/** For the parts of a whole, which should be seen to add up. */
+export const formatPart = (share: number): string => formatNumber(share, { style: 'percent' });
 
 export const shareOf = (part: Fixed, whole: Fixed): number => (whole === 0n ? 0 : Number(part) / Number(whole));
 

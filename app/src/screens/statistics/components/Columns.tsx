@@ -1,21 +1,23 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 const TWO_COLUMNS_FROM = 740;
 
-export function useTwoColumns(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale >= TWO_COLUMNS_FROM;
+interface ColumnsProps {
+  /** Runs of cards. On a wide screen they go to the left and the right column by turns. */
+  runs: readonly ReactNode[];
 }
 
-/** Two runs of cards: side by side on a wide screen, and one after the other on a phone. */
-export function Columns({ first, second }: { first: ReactNode; second: ReactNode }): ReactElement {
-  const isWide = useTwoColumns();
-  const column = isWide ? 'flex-1 gap-4' : 'gap-4';
+export function Columns({ runs }: ColumnsProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const columns = width / fontScale >= TWO_COLUMNS_FROM ? [0, 1] : [0];
   return (
-    <View className={isWide ? 'flex-row gap-4' : 'gap-4'}>
-      <View className={column}>{first}</View>
-      <View className={column}>{second}</View>
+    <View className="flex-row gap-4">
+      {columns.map((column) => (
+        <View key={column} className="flex-1 gap-4">
+          {runs.map((run, index) => index % columns.length === column && <Fragment key={index}>{run}</Fragment>)}
+        </View>
+      ))}
     </View>
   );
 }

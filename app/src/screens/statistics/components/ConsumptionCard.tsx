@@ -18,7 +18,7 @@ import { SmallBars } from '@/components/charts/SmallBars';
 import { Figure, Muted } from '@/components/Text';
 import { UtilityIcon } from '@/components/TintedIcon';
 import { useSubject } from '../hooks/useSubject';
-import { DOT, formatRounded, formatShare, seriesName, shareOf } from '../text';
+import { DOT, formatRounded, formatPart, seriesName, shareOf } from '../text';
 import { CardLink } from './CardLink';
 import { ChangeBadge } from './ChangeBadge';
 import { FactRow } from './FactRow';
@@ -108,7 +108,7 @@ export function ConsumptionCard(props: ConsumptionCardProps): ReactElement {
               leading={zone.swatch}
               name={zone.name}
               value={format(zone.used)}
-              aside={zones.every(({ used }) => used >= 0n) ? formatShare(shareOf(zone.used, total.total)) : undefined}
+              aside={zones.every(({ used }) => used >= 0n) ? formatPart(shareOf(zone.used, total.total)) : undefined}
             />
           ))}
         </View>

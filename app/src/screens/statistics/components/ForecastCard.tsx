@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
+import { KeyItem, Swatch } from '@/components/charts/ChartKey';
 import { blend } from '@/components/charts/colors';
 import { RowBar } from '@/components/charts/RowBar';
 import { Figure, Muted } from '@/components/Text';
@@ -40,6 +41,13 @@ export function ForecastCard({ subjects, shown }: ForecastCardProps): ReactEleme
   if (!forecast || forecast.expected === forecast.actual) return null;
 
   const { actual, low, expected, high, leftOut } = forecast;
+  const parts = (
+    [
+      { name: 'actual', value: actual, color },
+      { name: 'coming', value: low - actual, color: blend(color, surface, 0.45) },
+      { name: 'range', value: high - low, color: blend(color, surface, 0.72) },
+    ] as const
+  ).filter(({ value }) => value !== 0n);
   return (
     <Card>
       <CardLink title={t('statistics.forecast.for', { period: spanName(period) })} onPress={() => setOpen(true)}>
@@ -47,14 +55,17 @@ export function ForecastCard({ subjects, shown }: ForecastCardProps): ReactEleme
           <Figure className="text-2xl">{`≈\u00a0${roughly(expected)}`}</Figure>
           <Muted>{t('statistics.forecast.range', { low: roughly(low), high: roughly(high) })}</Muted>
         </View>
-        {actual >= 0n && low >= actual && (
-          <RowBar
-            parts={[
-              { share: shareOf(actual, high), color },
-              { share: shareOf(low - actual, high), color: blend(color, surface, 0.45) },
-              { share: shareOf(high - low, high), color: blend(color, surface, 0.75) },
-            ]}
-          />
+        {parts.every(({ value }) => value > 0n) && (
+          <>
+            <RowBar parts={parts.map((part) => ({ share: shareOf(part.value, high), color: part.color }))} />
+            <View aria-hidden className="flex-row flex-wrap gap-x-4 gap-y-1">
+              {parts.map((part) => (
+                <KeyItem key={part.name} label={t(`statistics.forecast.parts.${part.name}`)}>
+                  <Swatch color={part.color} />
+                </KeyItem>
+              ))}
+            </View>
+          </>
         )}
         {leftOut.length > 0 && (
           <Muted className="text-xs">{t('statistics.forecast.leftOut', { meters: meterNames(leftOut) })}</Muted>

@@ -11,7 +11,7 @@ import { Muted } from '@/components/Text';
 import { usePalette } from '@/theme/usePalette';
 import { useSubject } from '../hooks/useSubject';
 import { MeterCostSheet } from '../MeterCost.sheet';
-import { formatShare, shareOf } from '../text';
+import { formatPart, shareOf } from '../text';
 import { FactRow } from './FactRow';
 
 const KINDS = ['use', 'fees', 'tax'] as const;
@@ -63,7 +63,7 @@ export function MoneyCard({ subject, period }: { subject: Subject; period: Perio
               leading={<Swatch color={kind.color} />}
               name={t(`statistics.why.cause.${kind.kind}`)}
               value={format(kind.total)}
-              aside={kind.total > 0n ? formatShare(shareIn(kinds, kind.total)) : ' '}
+              aside={kind.total > 0n ? formatPart(shareIn(kinds, kind.total)) : ' '}
             />
           ))}
           <Muted role="heading" className="mt-3 font-medium">

@@ -65,15 +65,19 @@ export function Overview({ ledgers, period, extent }: OverviewProps): ReactEleme
       {showsAll && period.to > extent.lastUsed && <ForecastCard subjects={subjects} shown={period} />}
     </>
   );
-  const second = showsAll && (
-    <>
-      {isPriced ? consumption : <YearAgainstYearCard key={year} subject={utilities[0]} year={year} extent={extent} />}
-      <MoneyCard subject={cost} period={period} />
-      <ListSection>
-        <ListRow icon={CalendarDays} title={t('statistics.allYears.title')} onPress={() => open(subjects[0])} />
-        {inUse.length > 0 && <OfferRow ledgers={inUse} />}
-      </ListSection>
-    </>
+  if (!showsAll) return <Columns runs={[first]} />;
+
+  const use = isPriced ? (
+    consumption
+  ) : (
+    <YearAgainstYearCard key={year} subject={utilities[0]} year={year} extent={extent} />
   );
-  return <Columns first={first} second={second} />;
+  const money = <MoneyCard subject={cost} period={period} />;
+  const more = (
+    <ListSection>
+      <ListRow icon={CalendarDays} title={t('statistics.allYears.title')} onPress={() => open(subjects[0])} />
+      {inUse.length > 0 && <OfferRow ledgers={inUse} />}
+    </ListSection>
+  );
+  return <Columns runs={[first, use, money, more]} />;
 }

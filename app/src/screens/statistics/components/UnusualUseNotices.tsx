@@ -1,5 +1,5 @@
 import { ongoingUnusualUse, type Ledger, type UnusualUse } from '@meters/core';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/Notice';
 import { REGION_HEMISPHERE } from '@/lib/hemisphere';
@@ -26,6 +26,8 @@ export function UnusualUseNotices({ found }: { found: readonly UnusualUse[] }): 
 }
 
 /** For Home: the unusual use that no reading has yet shown to be over. */
-export const OngoingUnusualUse = ({ ledgers }: { ledgers: readonly Ledger[] }): ReactElement => (
-  <UnusualUseNotices found={ledgers.flatMap((ledger) => ongoingUnusualUse(ledger, REGION_HEMISPHERE) ?? [])} />
-);
+export function OngoingUnusualUse({ ledgers }: { ledgers: readonly Ledger[] }): ReactElement {
+  // Judging goes through every reading, so it waits for the first paint.
+  const judged = useDeferredValue(true, false) ? ledgers : [];
+  return <UnusualUseNotices found={judged.flatMap((ledger) => ongoingUnusualUse(ledger, REGION_HEMISPHERE) ?? [])} />;
+}
