@@ -11,12 +11,12 @@ import { shownPayments } from './shown-payments';
 const paidOn = '2025-05-10';
 const bothDues = { readingIds: [IDS.april, IDS.gasApril], paidOn, sum: null };
 
-/** Two devices on one clock, which moves on a second at each look. */
-async function twoDevices(edits = []) {
+/** Two devices on one clock, which moves on by `tickMs` at each look. */
+async function twoDevices(edits = [], tickMs = 1000) {
   let time = Date.now();
   const server = createFakeServer();
   const api = server.api.account(await server.api.register({ email: 'a@example.com', password: 'password' }));
-  const [a, b] = await Promise.all([1, 2].map(() => openRowStore(memoryDisk(), () => (time += 1000))));
+  const [a, b] = await Promise.all([1, 2].map(() => openRowStore(memoryDisk(), () => (time += tickMs))));
   /** Gives the payments beyond the home's first two. */
   async function sync() {
     for (const store of [a, b, a]) await syncRows(store, api);
@@ -59,7 +59,7 @@ test('a bill that one device marked and undid still counts where the other marke
 
 test('a sum that the user typed beats the figure that a later deletion of the reading fills in', async () => {
   const settled = insert('payment', IDS.april, { meterId: IDS.water, readingId: IDS.april, paid: true, paidOn });
-  const { a, b, sync } = await twoDevices([settled]);
+  const { a, b, sync } = await twoDevices([settled], 0);
   await run(a, editPayment, { paymentId: IDS.april, sum: toFixed('28') });
   await run(b, editPayment, { paymentId: IDS.april, note: 'By card' });
   await run(b, deleteReading, { meterId: IDS.water, readingId: IDS.april });

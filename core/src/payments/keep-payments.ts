@@ -7,6 +7,18 @@ import { isPayment } from './listing';
 const entriesById = (entries: readonly Entry[]): Map<string | null, Entry> =>
   new Map(entries.map((entry) => [entry.reading.id, entry]));
 
+/** A row as it counts. What was kept has fields of its own and only fills gaps, so it can never outvote a user's edit. */
+export function withKeptFigures(row: PaymentShare): PaymentShare {
+  const { paid, paidOn, paidAmount, keptOn, keptAmount, keptAsNone } = row;
+  if (!keptOn && !keptAsNone) return row;
+  return {
+    ...row,
+    paid: paid && !(keptAsNone && !paidAmount),
+    paidOn: paidOn ?? keptOn,
+    paidAmount: paidAmount ?? keptAmount,
+  };
+}
+
 function keepRow(row: PaymentShare, old: Entry, now: Entry | undefined): Edit | [] {
   const edit = (fields: Partial<Fields<'payment'>>): Edit => ({
     table: 'payment',
@@ -14,15 +26,15 @@ function keepRow(row: PaymentShare, old: Entry, now: Entry | undefined): Edit | 
     fields,
     automatic: true,
   });
-  if (!isPayment(row, old)) return isPayment(row, now ?? null) ? edit({ paid: false }) : [];
+  if (!isPayment(row, old)) return isPayment(row, now ?? null) ? edit({ keptAsNone: true }) : [];
 
-  const paidOn = row.paidOn ?? old.reading.takenOn;
+  const keptOn = row.paidOn ?? old.reading.takenOn;
   if (row.paidAmount === null && (now?.amount !== old.amount || now.status !== old.status)) {
-    if (old.amount !== null) return edit({ paidOn, paidAmount: toMoney(old.amount) });
+    if (old.amount !== null) return edit({ keptOn, keptAmount: toMoney(old.amount) });
     // With no price there is no figure to keep, but the payment must stay in the list.
-    if (now?.status === 'baseline') return edit({ paidOn, isSeparate: true });
+    if (now?.status === 'baseline') return edit({ keptOn, isSeparate: true });
   }
-  return row.paidOn === null && now?.reading.takenOn !== paidOn ? edit({ paidOn }) : [];
+  return row.paidOn === null && now?.reading.takenOn !== keptOn ? edit({ keptOn }) : [];
 }
 
 /**

@@ -2,6 +2,7 @@ import type { RowReader } from '../rows';
 import type { Attachment, PaymentShare } from '../schemas';
 import { compareText } from '../values';
 import type { Standing } from './balance';
+import { withKeptFigures } from './keep-payments';
 import type { Payment } from './listing';
 
 /** Photos by the id of their owner and of their payment. */
@@ -47,7 +48,7 @@ export const dialPhotosOf = (photos: PhotosByHolder, readingId: string): Attachm
 export function isReceipt(rows: RowReader, { isDial, ownerId, paymentId }: Attachment): boolean {
   const sharesWith = (id: string | null): (PaymentShare | undefined)[] =>
     id ? [rows.live('payment', id), ...rows.liveWhere('payment', 'paymentId', id)] : [];
-  return !isDial && [ownerId, paymentId].flatMap(sharesWith).some((share) => share?.paid);
+  return !isDial && [ownerId, paymentId].flatMap(sharesWith).some((share) => share && withKeptFigures(share).paid);
 }
 
 /** A receipt that is held so stays while any share of its payment does. */

@@ -1,4 +1,5 @@
 import { buildLedger, withLostReplacements, type Ledger } from '../ledger';
+import { withKeptFigures } from '../payments';
 import { withTicks } from '../reminders/ticks';
 import {
   SETTINGS_ID,
@@ -66,7 +67,7 @@ function refreshLedgers(
       const readings = (): Row<'reading'>[] => withLostReplacements(meter, own('reading'), rows.allDeleted('reading'));
       const isBuilt = kept?.meter === meter && !withNewEntries.has(meter.id);
       const built = isBuilt ? kept : buildLedger(meter, own('tariff'), readings(), kept);
-      const payments = kept && !withNewPayments.has(meter.id) ? kept.payments : own('payment');
+      const payments = kept && !withNewPayments.has(meter.id) ? kept.payments : own('payment').map(withKeptFigures);
       return [meter.id, built.payments === payments ? built : { ...built, payments }];
     }),
   );

@@ -4,6 +4,8 @@ import { defineTable } from './define-table';
 
 export const MAX_PAYMENT_NOTE_LENGTH = 500;
 
+const sumSchema = z.string().regex(/^-?\d{1,12}(\.\d{1,6})?$/);
+
 /** A row is one reading's share of a payment. Most payments have a single share. */
 export const paymentTable = defineTable({
   fields: z.object({
@@ -15,15 +17,16 @@ export const paymentTable = defineTable({
     /** None means the day of the reading. */
     paidOn: daySchema.nullable(),
     /** Below zero for a refund. None means that it follows the reading's amount. */
-    paidAmount: z
-      .string()
-      .regex(/^-?\d{1,12}(\.\d{1,6})?$/)
-      .nullable(),
+    paidAmount: sumSchema.nullable(),
     /** The same in all shares of one transfer for several readings. */
     paymentId: idSchema.nullable(),
     note: z.string().max(MAX_PAYMENT_NOTE_LENGTH),
     /** Known to be a payment of its own: not another one recorded again, and not a baseline marked as settled. */
     isSeparate: z.boolean(),
+    /** What the day and the sum came to before the reading changed, and whether they came to no payment at all. */
+    keptOn: daySchema.nullable(),
+    keptAmount: sumSchema.nullable(),
+    keptAsNone: z.boolean(),
     createdAt: timestampSchema.nullable(),
   }),
   defaults: {
@@ -34,6 +37,9 @@ export const paymentTable = defineTable({
     paymentId: null,
     note: '',
     isSeparate: false,
+    keptOn: null,
+    keptAmount: null,
+    keptAsNone: false,
     createdAt: null,
   },
   // In the order of format 1, so that a tie has the same winner before and after an upgrade.
