@@ -93,3 +93,14 @@ test('a double tap deletes one photo, which goes only when the note is saved', a
     await expect(photos).toHaveCount(left);
   }
 });
+
+test('the list comes back after the only note that a search found was deleted', async ({ page }) => {
+  await startApp(page, [note('Boiler'), note('Lease')], { path: '/notebook' });
+  await fill(page, 'Search notes', 'boil');
+  await page.getByText('Boiler').click();
+  await tap(page, /Delete/);
+  await tap(page, 'Delete');
+  await see(page, /No note/);
+  await tap(page, 'Clear search');
+  await see(page, 'Lease');
+});

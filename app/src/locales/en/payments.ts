@@ -58,13 +58,13 @@ export const payments = {
     title: 'Advance or refund',
     kind: 'Kind of payment',
     payment: 'Advance',
-    paymentText: 'Money that you paid for no one reading. It covers the oldest dues, and the rest is credit.',
+    paymentText: 'Money that you paid for no particular reading. It covers the oldest dues, and the rest is credit.',
     refund: 'Refund',
     refundText: 'Money that you got back. It comes off the meter’s credit.',
   },
   export: {
     title: 'Export payments as CSV',
-    text: 'Each part, advance and refund, with its note',
+    text: 'Every part, advance and refund',
     file: '{{name}} payments',
   },
   double: {

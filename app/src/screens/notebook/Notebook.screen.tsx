@@ -1,6 +1,6 @@
 import { noteSearch, sortNotes, type Note } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { SearchBox } from '@/components/fields/SearchBox';
+import { LongList } from '@/components/LongList';
 import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
 import { COLUMN } from '@/layouts/column';
 import { TabLayout } from '@/layouts/Tab.layout';
@@ -47,7 +48,7 @@ function NoteList({ notes, query, setQuery }: NoteListProps): ReactElement {
       <View style={[COLUMN, { paddingBottom: 8 }]}>
         <SearchBox label={t('notebook.search')} value={query} onChange={changeQuery} />
       </View>
-      <FlashList
+      <LongList
         ref={list}
         data={found}
         keyExtractor={({ id }) => id}

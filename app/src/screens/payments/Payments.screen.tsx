@@ -1,8 +1,8 @@
 import { isPaymentFilterOn, NO_PAYMENT_FILTER, type Ledger } from '@meters/core';
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LongList } from '@/components/LongList';
 import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
 import { COLUMN } from '@/layouts/column';
 import { TabLayout } from '@/layouts/Tab.layout';
@@ -14,10 +14,7 @@ import { NothingListed, NothingToPay } from './components/EmptyStates';
 import { PaidHeader, type PaidView } from './components/PaidHeader';
 import { PaidRow } from './components/PaidRow';
 import { usePaymentLists } from './hooks/usePaymentLists';
-import { gridItems, keyOfItem, listItems, type PaidItem } from './paid-items';
-
-/** A row of its own, because FlashList never draws again once its data has been empty behind another screen. */
-const NOTHING = { kind: 'nothing' } as const;
+import { gridItems, keyOfItem, listItems } from './paid-items';
 
 function PaymentList({ ledgers }: { ledgers: Ledger[] }): ReactElement {
   const refreshControl = useSyncRefreshControl();
@@ -27,10 +24,10 @@ function PaymentList({ ledgers }: { ledgers: Ledger[] }): ReactElement {
   const filter = useDeferredValue(typedFilter);
   const isFiltered = isPaymentFilterOn(filter);
   const { dues, payments, years } = usePaymentLists(ledgers, filter);
-  const items = useMemo((): (PaidItem | typeof NOTHING)[] => {
-    const found = view === 'list' ? listItems(payments) : gridItems(payments, photos);
-    return found.length > 0 ? found : [NOTHING];
-  }, [view, payments, photos]);
+  const items = useMemo(
+    () => (view === 'list' ? listItems(payments) : gridItems(payments, photos)),
+    [view, payments, photos],
+  );
 
   if (years.length === 0) return <NothingToPay hasMeters={ledgers.length > 0} />;
   const header = (
@@ -40,19 +37,19 @@ function PaymentList({ ledgers }: { ledgers: Ledger[] }): ReactElement {
       {payments.length > 0 && <PaidHeader payments={payments} view={view} onViewChange={setView} />}
     </View>
   );
-  const nothing = (
-    <NothingListed
-      cause={payments.length > 0 ? 'noReceipts' : isFiltered ? 'noMatch' : 'nonePaid'}
-      onClearFilter={() => setFilter(NO_PAYMENT_FILTER)}
-    />
-  );
   return (
-    <FlashList
+    <LongList
       data={items}
-      renderItem={({ item }) => (item.kind === 'nothing' ? nothing : <PaidRow item={item} />)}
-      keyExtractor={(item) => (item.kind === 'nothing' ? item.kind : keyOfItem(item))}
+      renderItem={({ item }) => <PaidRow item={item} />}
+      keyExtractor={keyOfItem}
       getItemType={({ kind }) => kind}
       ListHeaderComponent={header}
+      ListEmptyComponent={
+        <NothingListed
+          cause={payments.length > 0 ? 'noReceipts' : isFiltered ? 'noMatch' : 'nonePaid'}
+          onClearFilter={() => setFilter(NO_PAYMENT_FILTER)}
+        />
+      }
       contentContainerStyle={COLUMN}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

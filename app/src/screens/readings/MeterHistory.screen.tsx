@@ -1,5 +1,4 @@
 import { findEntry } from '@meters/core';
-import { FlashList } from '@shopify/flash-list';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useMemo, type ReactElement } from 'react';
@@ -8,6 +7,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { LedgerNotices } from '@/components/ledger/LedgerNotices';
+import { LongList } from '@/components/LongList';
 import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
 import { COLUMN } from '@/layouts/column';
 import { MissingLayout } from '@/layouts/Missing.layout';
@@ -45,7 +45,7 @@ export function MeterHistoryScreen({ navigation, route: { params } }: ScreenProp
         />
       }
     >
-      <FlashList
+      <LongList
         data={newestFirst}
         keyExtractor={({ reading }) => reading.id}
         renderItem={({ item, index }) => (
