@@ -1,26 +1,31 @@
 import {
-  CHANGED_FIELDS,
   FIRST_MARK,
   FORMAT,
   FORMAT_HEADER,
   formatProblem,
+  idSchema,
   pullResponseSchema,
   pushResponseSchema,
-  stampedRowSchema,
+  TABLE_NAMES,
   type Health,
   type StampedRow,
 } from '@meters/core';
 import type { AxiosInstance } from 'axios';
 import type { AxiosAuthRefreshRequestConfig } from 'axios-auth-refresh';
 import { z } from 'zod';
+import { isSound } from '@/stores/rows/record';
 import { ApiError, type AccountApi, type Page } from './api';
 import { parsed } from './transport';
 
 /** Under the 30 s after which many proxies give up on a silent reply. */
 const WAIT_SECONDS = 25;
 
-const isReadable = (row: unknown): row is StampedRow =>
-  z.validate(stampedRowSchema, row) && z.validate(CHANGED_FIELDS[row.table], row.fields);
+/** The store's own check, which is quicker on thousands of rows than their whole schema. */
+function isReadable(input: unknown): input is StampedRow {
+  const row = Object(input) as StampedRow;
+  const hasItsParts = TABLE_NAMES.includes(row.table) && z.validate(idSchema, row.id) && row.fields && row.stamps;
+  return Boolean(hasItsParts) && isSound(row.table, row);
+}
 
 const pageSchema = pullResponseSchema
   .required()

@@ -86,7 +86,7 @@ function isValid(schema: z.ZodType, value: unknown): boolean {
   return true;
 }
 
-function isSound(table: TableName, { fields, updatedAt, deletedAt, stamps }: RowState): boolean {
+export function isSound(table: TableName, { fields, updatedAt, deletedAt, stamps }: RowState): boolean {
   const shape: Record<string, z.ZodType> = TABLES[table].fields.shape;
   for (const field in fields) {
     const schema = shape[field];
