@@ -1,3 +1,4 @@
+import './src/lib/zod-settings';
 import { registerRootComponent } from 'expo';
 import { App } from './src/App';
 

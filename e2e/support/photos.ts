@@ -31,7 +31,8 @@ export async function storedPhotos(page, size = 'full') {
 export const expectLoaded = (image) => expect.poll(() => image.evaluate((img) => img.naturalWidth)).toBeGreaterThan(0);
 
 /** The page that the app handed to the print dialog. */
-export const printedPage = (page) => page.locator('iframe').getAttribute('srcdoc');
+export const printedPage = (page) =>
+  page.locator('#printed').evaluate(({ shadowRoot }) => `<!doctype html>${shadowRoot.innerHTML}`);
 
 /** Presses a button and gives the file that it downloads. */
 export async function downloaded(page, button) {

@@ -1,4 +1,5 @@
-import { openDB, type IDBPObjectStore } from 'idb';
+import type { IDBPDatabase, IDBPObjectStore } from 'idb';
+import { database } from './database.web';
 import { LogReader, logPages } from './disk-log';
 import type { Disk, DiskWrite } from './disk.types';
 import { isDisplaced } from './only-window';
@@ -8,6 +9,8 @@ import { asStorageError, StorageError } from './storage-error';
 const RECORDS = 'records';
 
 type Log = IDBPObjectStore<unknown, [typeof RECORDS], typeof RECORDS, 'readwrite'>;
+
+const openLog = (opened: IDBPDatabase): Log => opened.transaction(RECORDS, 'readwrite', { durability: 'strict' }).store;
 
 /** A page's key is its number in an array, which sorts after any other kind of key. */
 const putPages = (log: Log, pages: string[], first: number): Promise<unknown> =>
@@ -21,12 +24,11 @@ async function append(log: Log, entries: readonly DiskWrite[]): Promise<void> {
 const rewrite = (log: Log, pages: string[]): Promise<unknown> => Promise.all([log.clear(), putPages(log, pages, 0)]);
 
 export async function openDisk(name: string): Promise<Disk> {
-  const database = await openDB(`meters-${name}`, 1, { upgrade: (created) => created.createObjectStore(RECORDS) });
-  const openLog = (): Log => database.transaction(RECORDS, 'readwrite', { durability: 'strict' }).store;
+  const withDatabase = database(`meters-${name}`, RECORDS);
 
   return {
     async scan(visit) {
-      const log = openLog();
+      const log = await withDatabase(async (opened) => openLog(opened));
       const reader = new LogReader(visit);
       // All are asked for at once and come in that order, so the browser reads the next while one is parsed.
       const newestFirst = (await log.getAllKeys()).reverse();
@@ -37,12 +39,14 @@ export async function openDisk(name: string): Promise<Disk> {
     async write(entries) {
       if (isDisplaced()) throw new StorageError('other-tab');
       try {
-        const log = openLog();
-        await Promise.all([append(log, entries), log.transaction.done]);
+        await withDatabase((opened) => {
+          const log = openLog(opened);
+          return Promise.all([append(log, entries), log.transaction.done]);
+        });
       } catch (error) {
         throw asStorageError(error);
       }
     },
-    erase: () => database.clear(RECORDS),
+    erase: () => withDatabase((opened) => opened.clear(RECORDS)),
   };
 }

@@ -8,7 +8,7 @@ const pending = new Map<string, LocalNotification>();
 const tapListeners = new Set<(data: unknown) => void>();
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-// Phone browsers show notifications only through a service worker, which this app does not have.
+// A phone stops a page's timers once it is out of sight, so there a reminder goes into the calendar.
 const isSupported = (): boolean =>
   window.isSecureContext && 'Notification' in window && !/Android|iPhone|iPad/.test(navigator.userAgent);
 

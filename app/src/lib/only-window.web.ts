@@ -5,6 +5,13 @@ let displaced = false;
 channel.addEventListener('message', () => (displaced = true));
 channel.postMessage('opened');
 
+// WebKit brings a page back from its back/forward cache without the messages that it missed, so its rows may be stale.
+addEventListener('pageshow', ({ persisted }) => {
+  if (!persisted) return;
+  channel.dispatchEvent(new MessageEvent('message'));
+  takeOver();
+});
+
 export const isDisplaced = (): boolean => displaced;
 
 export function onDisplaced(listener: () => void): () => void {

@@ -13,3 +13,30 @@ body {
 [data-vaul-detached-wrapper] {
   overflow: clip !important;
 }
+
+/* The document that `printDocument` adds shows only on paper, and there alone. */
+#printed {
+  display: none;
+}
+
+@media print {
+  @page {
+    margin: 14mm;
+  }
+
+  #printed {
+    display: block;
+  }
+
+  html:has(#printed),
+  body:has(#printed) {
+    height: auto;
+    overflow: visible;
+    background: #fff;
+    color-scheme: light;
+  }
+
+  body:has(#printed) > :not(#printed) {
+    display: none !important;
+  }
+}

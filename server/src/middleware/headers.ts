@@ -26,8 +26,6 @@ export const protectPages: MiddlewareHandler = secureHeaders({
     fontSrc: ["'self'", 'data:'],
     // The app can be pointed at any server.
     connectSrc: ["'self'", 'https:', 'http:', 'blob:', 'data:'],
-    // A proof of payment is printed from a frame that holds it as a blob.
-    frameSrc: ["'self'", 'blob:'],
     frameAncestors: ["'self'"],
     objectSrc: ["'none'"],
     baseUri: ["'none'"],

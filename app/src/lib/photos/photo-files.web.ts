@@ -1,4 +1,5 @@
-import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import type { DBSchema } from 'idb';
+import { database } from '../database.web';
 import type { Bytes, PhotoFile, PhotoFiles, PhotoSize } from './types';
 
 type Key = [scope: string, id: string, size: PhotoSize];
@@ -7,30 +8,25 @@ interface Schema extends DBSchema {
   files: { key: Key; value: Bytes };
 }
 
-let opened: Promise<IDBPDatabase<Schema>> | undefined;
-
-const database = (): Promise<IDBPDatabase<Schema>> =>
-  (opened ??= openDB<Schema>('meter-photos', 1, {
-    upgrade: (created) => created.createObjectStore('files'),
-    // Safari cuts the connection of a tab in the background.
-    terminated: () => (opened = undefined),
-  }));
+const withFiles = database<Schema>('meter-photos', 'files');
 
 const keyOf = ({ scope, id, size }: PhotoFile): Key => [scope, id, size];
 
 /** An array sorts after every string, so this spans all the keys that start with `prefix`. */
 const under = (...prefix: string[]): IDBKeyRange => IDBKeyRange.bound(prefix, [...prefix, []]);
 
-const keysIn = async (scope: string): Promise<Key[]> => (await database()).getAllKeys('files', under(scope));
+const keysIn = (scope: string): Promise<Key[]> => withFiles((files) => files.getAllKeys('files', under(scope)));
 
 export const photoFiles: PhotoFiles = {
-  has: async (photo) => (await (await database()).count('files', keyOf(photo))) > 0,
+  has: async (photo) => (await withFiles((files) => files.count('files', keyOf(photo)))) > 0,
 
-  read: async (photo) => (await (await database()).get('files', keyOf(photo))) ?? null,
+  read: async (photo) => (await withFiles((files) => files.get('files', keyOf(photo)))) ?? null,
 
   async write(photo, bytes) {
-    const transaction = (await database()).transaction('files', 'readwrite', { durability: 'strict' });
-    await Promise.all([transaction.store.put(bytes, keyOf(photo)), transaction.done]);
+    await withFiles((files) => {
+      const transaction = files.transaction('files', 'readwrite', { durability: 'strict' });
+      return Promise.all([transaction.store.put(bytes, keyOf(photo)), transaction.done]);
+    });
   },
 
   async open(photo) {
@@ -56,8 +52,10 @@ export const photoFiles: PhotoFiles = {
   list: async (scope) => [...new Set((await keysIn(scope)).map(([, id]) => id))],
 
   async remove(scope, ...ids) {
-    const { store, done } = (await database()).transaction('files', 'readwrite');
-    await Promise.all([...ids.map((id) => store.delete(under(scope, id))), done]);
+    await withFiles((files) => {
+      const { store, done } = files.transaction('files', 'readwrite');
+      return Promise.all([...ids.map((id) => store.delete(under(scope, id))), done]);
+    });
   },
 
   async copyScope(from, to) {
@@ -67,5 +65,5 @@ export const photoFiles: PhotoFiles = {
     }
   },
 
-  eraseScope: async (scope) => (await database()).delete('files', under(scope)),
+  eraseScope: (scope) => withFiles((files) => files.delete('files', under(scope))),
 };
