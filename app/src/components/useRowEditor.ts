@@ -1,11 +1,12 @@
 import { deletionOf, update, type Edit, type NewFields, type Row } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { newId } from '@/lib/ids';
 import { currentStore } from '@/stores/scope';
 import { confirmDeletion } from './feedback/ask';
 import { save } from './feedback/save';
+import { useKeptState } from './feedback/useKept';
 import { useLeaveGuard } from './feedback/useLeaveGuard';
 
 const WORDING = { note: 'notebook', reminder: 'reminders', template: 'templates' } as const;
@@ -20,7 +21,7 @@ export interface OpenedRow<T extends EditedTable> {
 
 /** Holds on to the row that an editor opened, so that a sync cannot take the form away. None if the id names no row. */
 export function useOpenedRow<T extends EditedTable>(table: T, id: string | undefined): OpenedRow<T> | null {
-  return useState(() => {
+  return useKeptState<OpenedRow<T> | null>('row', () => {
     if (id === undefined) return { table, id: newId(), row: undefined };
     const row = currentStore().records.live(table, id);
     return row ? { table, id, row } : null;
@@ -36,12 +37,13 @@ interface RowEditor<T extends EditedTable> {
 }
 
 /** Saving, deleting and the question before leaving, for the editor of a note, a reminder or a template. */
-export function useRowEditor<T extends EditedTable>(
+export function useRowEditor<T extends EditedTable, Typed extends FieldValues, Result>(
   { table, id, row }: OpenedRow<T>,
-  hasChanges: boolean,
+  form: UseFormReturn<Typed, unknown, Result>,
+  hasChanges?: boolean,
 ): RowEditor<T> {
   const navigation = useNavigation();
-  const release = useLeaveGuard(hasChanges);
+  const release = useLeaveGuard(form, hasChanges);
   const wording = WORDING[table as EditedTable];
 
   function leave(): void {

@@ -1,18 +1,16 @@
 import { watchLinks } from '@/services/account/links';
-import { restoreForm } from '@/services/photos/interrupted-form';
 import { startPhotos } from '@/services/photos/start';
 import { startReminders } from '@/services/reminders/start';
 import { startSync } from '@/services/sync/start';
 import { onSignInEnded } from '@/services/sync/connection';
 import { navigation } from './navigation';
 import { openAlert } from './open-alert';
+import { reopenForms } from './reopen-forms';
 
 /** Services only say what happened. Which screen that opens is decided here. Returns how to stop. */
 export function startServices(): () => void {
-  const interrupted = restoreForm();
-  if (interrupted)
-    navigation.reset({ routes: [{ name: 'Tabs' }, { name: interrupted.screen, params: interrupted.params }] });
   const stops = [
+    reopenForms(),
     onSignInEnded(() => navigation.navigate('SignIn')),
     startSync(),
     watchLinks(() => navigation.navigate('MailedLink')),

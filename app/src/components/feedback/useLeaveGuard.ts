@@ -1,11 +1,18 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useCallback, useEffect, useRef } from 'react';
-import { askBeforeClosing } from '@/lib/closing';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { ask, dismissQuestion } from './ask';
+import { useKeptFields, useKeptPart } from './useKept';
 
-/** Asks before typed text is lost. Call the result once the form is saved, before leaving it. */
-export function useLeaveGuard(hasChanges: boolean): () => void {
+/**
+ * Asks before the user leaves typed text behind, and reopens the form with it should the app end first.
+ * Call the result once the form is saved, before leaving it.
+ */
+export function useLeaveGuard<Typed extends FieldValues, Result>(
+  form: UseFormReturn<Typed, unknown, Result>,
+  hasChanges: boolean = form.formState.isDirty,
+): () => void {
   const navigation = useNavigation();
   const released = useRef(false);
 
@@ -22,7 +29,9 @@ export function useLeaveGuard(hasChanges: boolean): () => void {
     if (leave) navigation.dispatch(data.action);
   });
 
-  useEffect(() => (hasChanges ? askBeforeClosing() : undefined), [hasChanges]);
+  useKeptFields(form);
+  const { keep } = useKeptPart<null>('guard');
+  useEffect(() => keep(null, hasChanges), [keep, hasChanges]);
 
   return useCallback(() => void (released.current = true), []);
 }

@@ -1,20 +1,19 @@
 import { MAX_PAYMENT_NOTE_LENGTH, roundToPlaces, toFixed, toMoney, type Fixed } from '@meters/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { t } from 'i18next';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { formatTyped, moneyPlaces } from '@/lib/format';
 import { today, useToday } from '@/lib/today';
 import { useCurrency } from '@/stores/currency';
+import { useKeptState } from '../feedback/useKept';
 import { MomentField } from '../fields/MomentField';
 import { NumberField } from '../fields/NumberField';
 import { TextField } from '../fields/TextField';
 import { typedDay } from '../fields/typed-day-schema';
 import { optionalTypedNumber } from '../fields/typed-number-schema';
-
-const typedSchema = z.object({ paidOn: z.string(), sum: z.string(), note: z.string().default('') });
 
 const paidSchema = z.object({
   paidOn: typedDay.refine((day) => day <= today(), { error: () => t('payments.form.future') }),
@@ -29,10 +28,11 @@ export type PaidForm = UseFormReturn<TypedPaid, unknown, PaidValues>;
 
 export const typedSum = (sum: Fixed): string => formatTyped(toMoney(sum));
 
-/** Starts from a stored payment, or from today. `restored` is what an interrupted form held. */
-export function usePaidForm({ stored, restored }: { stored?: TypedPaid; restored?: unknown }): PaidForm {
+/** Starts from a stored payment, or from today. */
+export function usePaidForm(stored?: TypedPaid): PaidForm {
   const places = moneyPlaces(useCurrency());
-  const form = useForm({
+  const [paidOn] = useKeptState('paidOn', today);
+  return useForm({
     resolver: zodResolver(
       paidSchema.extend({
         // An imported sum may have more places, and must not keep its day or note from being changed.
@@ -44,14 +44,8 @@ export function usePaidForm({ stored, restored }: { stored?: TypedPaid; restored
         ),
       }),
     ),
-    defaultValues: stored ?? { paidOn: today(), sum: '', note: '' },
+    defaultValues: stored ?? { paidOn, sum: '', note: '' },
   });
-  const { reset } = form;
-  useEffect(() => {
-    const { data } = typedSchema.safeParse(restored);
-    if (data) reset(data, { keepDefaultValues: true });
-  }, [restored, reset]);
-  return form;
 }
 
 /** For a form in which a blank sum stands for nothing. */

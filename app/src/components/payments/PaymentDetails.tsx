@@ -24,7 +24,7 @@ export function PaymentDetails({ ledger, entry, onLeave }: PaymentDetailsProps):
   const money = useMoney();
   const photos = usePhotos();
   const { successText, warningText } = usePalette();
-  const { id: readingId, meterId } = entry.reading;
+  const readingId = entry.reading.id;
   const standing = standingOf(ledger, entry);
   const { covered, due } = standing;
   const shares = sharesOn(standing);
@@ -70,8 +70,6 @@ export function PaymentDetails({ ledger, entry, onLeave }: PaymentDetailsProps):
         key={readingId}
         holder={latest ? receiptHolder(latest.row) : { ownerType: 'reading', ownerId: readingId }}
         saved={photosOfReading(photos, standing)}
-        screen="MeterHistory"
-        params={{ meterId, readingId }}
         onLeave={onLeave}
       />
     </>

@@ -11,14 +11,13 @@ import {
   type Standing,
 } from '@meters/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import type { FormState } from '@/services/photos/interrupted-form';
 import { useMoney } from '@/stores/currency';
 import { usePhotos } from '@/stores/photos';
 import { Card } from '../Card';
 import { toast } from '../feedback/toast';
+import { useKeptFields, useKeptState } from '../feedback/useKept';
 import { ListRow, SwitchRow } from '../List';
 import { DialPhotoField } from '../photos/DialPhotoField';
 import { PhotoField } from '../photos/PhotoField';
@@ -31,8 +30,6 @@ export interface PaymentDraftOptions {
   readingId: string;
   /** The live amount, while the typed values give one. */
   amount: Fixed | null;
-  /** The route that brings this form back with its typed values, should the camera end the app. */
-  resumeRoute: () => { name: 'ReadingEditor'; params: object };
 }
 
 export interface PaymentDraft {
@@ -44,8 +41,6 @@ export interface PaymentDraft {
   /** Waits for photos in progress. Gives what to save with the reading, or nothing if a field is wrong. */
   finish(): Promise<Pick<SaveReadingInput, 'payment' | 'photos'> | null>;
 }
-
-const switchSchema = z.object({ pays: z.boolean() });
 
 type LiveFieldsProps = Pick<PaymentDraftOptions, 'ledger' | 'amount'> & { form: PaidForm; standing?: Standing };
 
@@ -70,13 +65,14 @@ function LiveFields({ form, ledger, standing, amount }: LiveFieldsProps): ReactE
 }
 
 /** The form only ever adds a payment. One that is stored is changed on its own screen. */
-export function usePaymentDraft({ ledger, readingId, amount, resumeRoute }: PaymentDraftOptions): PaymentDraft {
+export function usePaymentDraft({ ledger, readingId, amount }: PaymentDraftOptions): PaymentDraft {
   const { t } = useTranslation();
   const money = useMoney();
   const photos = usePhotos();
-  const draft = usePhotoDraft('ReadingEditor');
-  const form = usePaidForm({ restored: draft.restoredValues });
-  const [pays, setPays] = useState(() => switchSchema.safeParse(draft.restoredValues).data?.pays ?? false);
+  const draft = usePhotoDraft();
+  const form = usePaidForm();
+  useKeptFields(form, 'payment');
+  const [pays, setPays] = useKeptState('pays', () => false);
   const standing = useMemo(() => {
     const entry = findEntry(ledger, readingId);
     return entry && standingOf(ledger, entry);
@@ -99,8 +95,7 @@ export function usePaymentDraft({ ledger, readingId, amount, resumeRoute }: Paym
     return { payment, photos: await draft.edits({ ownerType: 'reading', ownerId: readingId, paymentId }) };
   }
 
-  const formState = (): FormState => ({ params: resumeRoute().params, values: { ...form.getValues(), pays } });
-  const dialField = <DialPhotoField draft={draft} formState={formState} readingId={readingId} />;
+  const dialField = <DialPhotoField draft={draft} readingId={readingId} />;
   const fields = (
     <Card>
       {shares.map((share) => (
@@ -127,7 +122,6 @@ export function usePaymentDraft({ ledger, readingId, amount, resumeRoute }: Paym
         label={t('payments.receipts')}
         saved={standing && photosOfReading(photos, standing)}
         ownerId={readingId}
-        formState={formState}
       />
     </Card>
   );

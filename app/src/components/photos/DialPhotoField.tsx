@@ -12,17 +12,16 @@ import { DraftStrip, photosInForm } from './DraftStrip';
 import { PhotoNotices } from './PhotoNotices';
 import { usePicking, type PickingOptions } from './usePicking';
 
-type DialPhotoFieldProps = Pick<PickingOptions, 'draft' | 'formState'> & { readingId: string };
+type DialPhotoFieldProps = Pick<PickingOptions, 'draft'> & { readingId: string };
 
 /** One quiet line under a reading's values, until it has a photo. */
-export function DialPhotoField({ draft, formState, readingId }: DialPhotoFieldProps): ReactElement {
+export function DialPhotoField({ draft, readingId }: DialPhotoFieldProps): ReactElement {
   const { t } = useTranslation();
   const { link } = usePalette();
   const all = photosInForm(draft, usePhotos()(readingId));
   const limit = MAX_PHOTOS_PER_OWNER;
   const { pick, ...problems } = usePicking({
     draft,
-    formState,
     limit,
     room: limit - all.length,
     isDial: true,

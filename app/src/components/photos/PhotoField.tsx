@@ -14,7 +14,7 @@ import { DraftStrip, photosInForm } from './DraftStrip';
 import { PhotoNotices } from './PhotoNotices';
 import { usePicking, type PickingOptions } from './usePicking';
 
-interface PhotoFieldProps extends Pick<PickingOptions, 'draft' | 'photosOnly' | 'formState' | 'onLeave'> {
+interface PhotoFieldProps extends Pick<PickingOptions, 'draft' | 'photosOnly' | 'onLeave'> {
   label: string;
   /** Shown while there is no photo. */
   hint?: string;

@@ -1,16 +1,16 @@
 import { MAX_PDF_PAGES, type Edit } from '@meters/core';
 import { t } from 'i18next';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { newId } from '@/lib/ids';
 import { interruptedPick } from '@/lib/photos/picker';
 import { MAX_PDF_MEGABYTES, MAX_SOURCE_MEGABYTES } from '@/lib/photos/pipeline';
 import type { SourceImage } from '@/lib/photos/types';
-import type { StackParams } from '@/navigation/routes';
 import {
   addDraftPhotos,
   attachmentOf,
   dropDraftPhotos,
+  holdDraftPhotos,
   openDrafts,
   storedDraftPhotos,
   useDraftPhotos,
@@ -18,9 +18,21 @@ import {
   type PhotoFailure,
   type PhotoHolder,
 } from '@/services/photos/drafts';
-import { finishRestoring, forgetForm, restoredForm, type OpenPick } from '@/services/photos/interrupted-form';
 import { currentStore } from '@/stores/scope';
 import { ask } from '../feedback/ask';
+import { useKeptPart } from '../feedback/useKept';
+
+/** The camera or the picker that is open over a form. */
+export interface OpenPick {
+  from: 'camera' | 'gallery' | 'files';
+  isDial: boolean;
+}
+
+interface KeptDraft {
+  key: string;
+  changes: readonly DraftPhoto[];
+  pick: OpenPick | null;
+}
 
 interface DraftFailure {
   text: string;
@@ -29,19 +41,15 @@ interface DraftFailure {
 
 export interface PhotoDraft {
   key: string;
-  screen: keyof StackParams;
   /** Set where photos are attached at once, with no Save. */
   holder: PhotoHolder | undefined;
-  /** The `values` that the field remembered, if this form was reopened after the app was ended. */
-  restoredValues: unknown;
   photos: readonly DraftPhoto[];
   /** The photos with rows that were taken out of the form. They go when it is saved. */
   removedIds: readonly string[];
   hasChanges: boolean;
   /** Why the last photos were not added. */
   failures: readonly DraftFailure[];
-  /** Kept here because a form's receipts and its dial photos share one draft. */
-  openPick: OpenPick | null;
+  /** Call before the camera or a picker opens, since the system may end the app behind it. */
   setOpenPick(pick: OpenPick | null): void;
   add(sources: readonly SourceImage[], isDial: boolean): void;
   /** Waits for the photos in progress, and gives those whose files are stored. */
@@ -57,18 +65,30 @@ const LIMITS = { megabytes: MAX_SOURCE_MEGABYTES, pdfMegabytes: MAX_PDF_MEGABYTE
 const describeFailure = ({ name, fault }: PhotoFailure): string =>
   t(`photos.fault.${fault}`, { name: name ? `“${name}”` : t('photos.unnamed'), ...LIMITS });
 
-/** The new photos of the form on `screen`, for a `PhotoField`. */
-export function usePhotoDraft(screen: keyof StackParams, holder?: PhotoHolder): PhotoDraft {
-  const [restored] = useState(() => restoredForm(screen));
-  const [key] = useState(() => restored?.draftKey ?? newId());
+/** The app may have ended between a form's save and its closing. */
+const isUnsaved = ({ id, state }: DraftPhoto): boolean =>
+  state === 'removed' || !currentStore().records.held('attachment', id);
+
+/** The new photos of this screen's form, for a `PhotoField`. */
+export function usePhotoDraft(holder?: PhotoHolder): PhotoDraft {
+  const { restored, keep } = useKeptPart<KeptDraft>('photos');
+  const [key] = useState(() => restored?.key ?? newId());
   const [failures, setFailures] = useState<DraftFailure[]>([]);
-  const [openPick, setOpenPick] = useState<OpenPick | null>(null);
+  const openPick = useRef<OpenPick | null>(null);
   const changes = useDraftPhotos(useShallow((all) => all.photos.filter(({ draftKey }) => draftKey === key)));
   const photos = useMemo(() => changes.filter(({ state }) => state !== 'removed'), [changes]);
   const removedIds = changes
     .filter(({ id, state }) => state === 'removed' && currentStore().records.live('attachment', id))
     .map(({ id }) => id);
   const work = useRef({ running: Promise.resolve() as Promise<unknown>, isLeaving: false });
+
+  const keepDraft = useCallback(() => {
+    const pick = openPick.current;
+    const done = useDraftPhotos
+      .getState()
+      .photos.filter(({ draftKey, state }) => draftKey === key && state !== 'working');
+    keep({ key, changes: done, pick }, done.length > 0 || pick !== null);
+  }, [keep, key]);
 
   function add(sources: readonly SourceImage[], isDial: boolean): void {
     if (sources.length === 0) return;
@@ -91,15 +111,12 @@ export function usePhotoDraft(screen: keyof StackParams, holder?: PhotoHolder): 
     return storedDraftPhotos(key);
   }
 
-  function clear(): void {
-    dropDraftPhotos(({ draftKey }) => draftKey === key);
-    forgetForm(key);
-  }
+  const clear = (): void => dropDraftPhotos(({ draftKey }) => draftKey === key);
 
   useEffect(() => {
     const state = work.current;
     openDrafts.add(key);
-    if (restored) finishRestoring();
+    if (restored) holdDraftPhotos(restored.changes.filter(isUnsaved));
     if (restored?.pick) {
       const { from, isDial } = restored.pick;
       interruptedPick(from === 'camera').then(
@@ -110,23 +127,23 @@ export function usePhotoDraft(screen: keyof StackParams, holder?: PhotoHolder): 
     return () => {
       state.isLeaving = true;
       openDrafts.delete(key);
-      forgetForm(key);
       void state.running.then(clear);
     };
     // eslint-disable-next-line react-hooks/exhaustive-deps -- Once for the life of the form.
   }, []);
+  useEffect(keepDraft, [keepDraft, changes]);
 
   return {
     key,
-    screen,
     holder,
-    restoredValues: restored?.values,
     photos,
     removedIds,
     hasChanges: photos.length + removedIds.length > 0,
     failures,
-    openPick,
-    setOpenPick,
+    setOpenPick(pick) {
+      openPick.current = pick;
+      if (openDrafts.has(key)) keepDraft();
+    },
     add,
     finish,
     edits: async (owner) => [

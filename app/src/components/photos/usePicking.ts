@@ -1,15 +1,14 @@
 import { t } from 'i18next';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { AppState, Keyboard } from 'react-native';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { logError } from '@/lib/error-log';
 import { choosePdfs, choosePhotos, takePhoto } from '@/lib/photos/picker';
 import type { SourceImage } from '@/lib/photos/types';
 import { openAppSettings } from '@/lib/system-settings';
-import { forgetForm, rememberForm, type FormState, type OpenPick } from '@/services/photos/interrupted-form';
 import { isSampleId } from '@/stores/sample';
 import { offerOwnHousehold } from '../feedback/save';
 import type { NoticeAction } from '../Notice';
-import type { PhotoDraft } from './usePhotoDraft';
+import type { OpenPick, PhotoDraft } from './usePhotoDraft';
 
 type PickFrom = OpenPick['from'];
 
@@ -21,7 +20,6 @@ export interface PickingOptions {
   isDial?: boolean;
   /** Takes no PDFs. */
   photosOnly?: boolean;
-  formState: () => FormState;
   onLeave?: () => void;
 }
 
@@ -43,30 +41,10 @@ const cameraNotice = (cause: 'denied' | 'unavailable'): PickingNotice => ({
 });
 
 /** Opens the camera or the gallery, having first stored what brings the form back should the app be ended. */
-export function usePicking({
-  draft,
-  limit,
-  room,
-  isDial = false,
-  photosOnly,
-  formState,
-  onLeave,
-}: PickingOptions): Picking {
+export function usePicking({ draft, limit, room, isDial = false, photosOnly, onLeave }: PickingOptions): Picking {
   const [notices, setNotices] = useState<PickingNotice[]>([]);
-  const { openPick, setOpenPick } = draft;
+  const { setOpenPick } = draft;
   const tell = (notice: PickingNotice): void => setNotices((earlier) => [...earlier, notice]);
-  const remember = (pick: OpenPick | null): Promise<void> =>
-    rememberForm({ ...formState(), draftKey: draft.key, screen: draft.screen, pick });
-
-  const keepInStep = useEffectEvent(() => {
-    if (openPick || draft.hasChanges) void remember(openPick);
-    else forgetForm(draft.key);
-  });
-  useEffect(() => {
-    keepInStep();
-    const leaving = AppState.addEventListener('change', () => keepInStep());
-    return () => leaving.remove();
-  }, [openPick, draft.photos]);
 
   async function askDevice(from: PickFrom): Promise<SourceImage[]> {
     if (from === 'files') return choosePdfs(room);
@@ -87,7 +65,6 @@ export function usePicking({
     Keyboard.dismiss();
     setOpenPick({ from, isDial });
     try {
-      await remember({ from, isDial });
       const sources = await askDevice(from);
       if (sources.length > room) tell({ text: t('photos.leftOut', { count: sources.length - room, limit }) });
       draft.add(

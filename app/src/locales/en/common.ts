@@ -16,7 +16,7 @@ export const common = {
   },
   storage: {
     full: 'The device’s storage is full. Free some space and try again.',
-    closed: 'The browser closed the app’s storage. Try again.',
+    closed: 'The browser closed or erased the app’s storage. Reload the page and try again.',
     'other-tab': 'The app is open in another tab.',
     refused: 'The device’s storage refused it and gave no reason. Check whether it is full, and try again.',
   },
@@ -38,6 +38,7 @@ export const common = {
     heating: 'Heating',
     other: 'Other',
   },
+  formReopened: 'Reopened where you left off',
   discard: { title: 'Discard your changes?', confirm: 'Discard', cancel: 'Keep editing' },
   missing: {
     header: 'Not found',

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { supportFieldsSchema } from '@meters/core';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -34,16 +34,13 @@ const formSchema = supportFieldsSchema.pick({ text: true });
 function SupportForm({ server }: { server: string }): ReactElement {
   const { t } = useTranslation();
   const mailsSupport = useMailsSupport(server);
-  const draft = usePhotoDraft('Support');
-  const { control, handleSubmit, getValues, setValue, reset, formState } = useForm({
+  const draft = usePhotoDraft();
+  const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { text: '' },
   });
-  useLeaveGuard(formState.isDirty || draft.hasChanges);
-
-  useEffect(() => {
-    if (typeof draft.restoredValues === 'string') setValue('text', draft.restoredValues, { shouldDirty: true });
-  }, [draft.restoredValues, setValue]);
+  const { control, handleSubmit, getValues, setValue, reset, formState } = form;
+  useLeaveGuard(form, formState.isDirty || draft.hasChanges);
 
   async function send(text: string): Promise<void> {
     const { scope, store } = currentScope();
@@ -67,13 +64,7 @@ function SupportForm({ server }: { server: string }): ReactElement {
       {mailsSupport === false && <Notice text={t('account.support.notMailed')} />}
       <Card>
         <TextField control={control} name="text" label={t('account.support.message')} multiline />
-        <PhotoField
-          photosOnly
-          draft={draft}
-          label={t('account.support.screenshot')}
-          limit={1}
-          formState={() => ({ params: undefined, values: getValues('text') })}
-        />
+        <PhotoField photosOnly draft={draft} label={t('account.support.screenshot')} limit={1} />
       </Card>
       <ErrorLogOffer onAdd={(log) => setValue('text', `${getValues('text')}\n\n${log}`, { shouldDirty: true })} />
       <SupportMessages isMailed={mailsSupport === true} />

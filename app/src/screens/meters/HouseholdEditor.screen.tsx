@@ -9,6 +9,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useCommand } from '@/components/commands/useCommand';
 import { CurrencyRow } from '@/components/CurrencyRow';
+import { useKeptState } from '@/components/feedback/useKept';
 import { useLeaveGuard } from '@/components/feedback/useLeaveGuard';
 import { trimmed, trimmedOrNull } from '@/components/fields/text-schemas';
 import { TextField } from '@/components/fields/TextField';
@@ -35,13 +36,14 @@ export function HouseholdEditorScreen({ navigation, route }: ScreenProps<'Househ
   const isSample = useRows((rows) => rows.isSample);
   const run = useCommand();
   const defaultCurrency = useDefaultCurrency();
-  const [chosenCurrency, chooseCurrency] = useState<string>();
+  const [chosenCurrency, chooseCurrency] = useKeptState<string | undefined>('currency', () => undefined);
   const currency = chosenCurrency ?? household?.currency ?? defaultCurrency;
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { name: household?.name ?? '', addressLabel: household?.addressLabel ?? '' },
   });
-  const release = useLeaveGuard(formState.isDirty || chosenCurrency !== undefined);
+  const { control, handleSubmit, formState } = form;
+  const release = useLeaveGuard(form, formState.isDirty || chosenCurrency !== undefined);
   if (householdId && !household) return <MissingLayout />;
 
   function leave(): void {

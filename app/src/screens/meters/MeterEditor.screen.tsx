@@ -39,7 +39,7 @@ export function MeterEditorScreen({ navigation, route }: ScreenProps<'MeterEdito
     control: form.control,
     name: ['utility', 'unit', 'zoneCount', 'zoneNames', 'fixedFee', 'tariff.isItemised'],
   });
-  const release = useLeaveGuard(form.formState.isDirty);
+  const release = useLeaveGuard(form);
   if (!household || (meterId && !ledger)) return <MissingLayout />;
   const householdId = household.id;
 

@@ -17,24 +17,19 @@ import type { ScreenProps } from '@/navigation/routes';
 import { askForNotifications } from '@/services/reminders/reschedule';
 import { usePhotos } from '@/stores/photos';
 import { DueSection } from './components/DueSection';
-import { noteFormOf, noteFormSchema, typedNoteSchema } from './note-form';
+import { noteFormOf, noteFormSchema } from './note-form';
 
 function NoteEditor({ opened }: { opened: OpenedRow<'note'> }): ReactElement {
   const { t } = useTranslation();
-  const draft = usePhotoDraft('NoteEditor');
+  const draft = usePhotoDraft();
   const savedPhotos = usePhotos()(opened.id);
   const hasPhotos = draft.photos.length + savedPhotos.length > draft.removedIds.length;
-  const { control, formState, getValues, handleSubmit, reset, trigger } = useForm({
+  const form = useForm({
     resolver: zodResolver(noteFormSchema(opened.row, hasPhotos)),
     defaultValues: noteFormOf(opened.row),
   });
-  const { store, remove } = useRowEditor(opened, formState.isDirty || draft.hasChanges);
-
-  // Android may end the app while the camera is open. What was typed then comes back as unsaved changes.
-  useEffect(() => {
-    const { data } = typedNoteSchema.safeParse(draft.restoredValues);
-    if (data) reset(data, { keepDefaultValues: true });
-  }, [draft.restoredValues, reset]);
+  const { control, formState, handleSubmit, trigger } = form;
+  const { store, remove } = useRowEditor(opened, form, formState.isDirty || draft.hasChanges);
 
   // One field can settle another's error: a later date mends the time, and a body mends the missing title.
   const typed = useWatch({ control, disabled: !formState.isSubmitted });
@@ -62,13 +57,7 @@ function NoteEditor({ opened }: { opened: OpenedRow<'note'> }): ReactElement {
       </Card>
       <DueSection control={control} />
       <Card>
-        <PhotoField
-          draft={draft}
-          label={t('notebook.photos')}
-          hint={t('notebook.photosHint')}
-          saved={savedPhotos}
-          formState={() => ({ params: { noteId: opened.row?.id }, values: getValues() })}
-        />
+        <PhotoField draft={draft} label={t('notebook.photos')} hint={t('notebook.photosHint')} saved={savedPhotos} />
       </Card>
       {opened.row && (
         <ListSection>

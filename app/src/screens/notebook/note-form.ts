@@ -17,7 +17,7 @@ import { today } from '@/lib/today';
 const { title, body, reminderOn, done } = noteTable.fields.shape;
 
 /** The form as typed, before any rule. */
-export const typedNoteSchema = z.object({
+const typedNoteSchema = z.object({
   title: z.string(),
   body: z.string(),
   hasDue: z.boolean(),

@@ -1,9 +1,10 @@
 import { balanceOf, payMeter } from '@meters/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useCommand } from '@/components/commands/useCommand';
+import { useKeptState } from '@/components/feedback/useKept';
 import { useLeaveGuard } from '@/components/feedback/useLeaveGuard';
 import { Chips } from '@/components/fields/Chips';
 import { Segmented } from '@/components/fields/Segmented';
@@ -28,12 +29,17 @@ export function OtherPaymentScreen({ route: { params }, navigation }: ScreenProp
   const money = useMoney();
   const run = useCommand();
   const ledgers = useHouseholdLedgers();
-  const [kind, setKind] = useState<(typeof KINDS)[number]>(params?.kind === 'refund' ? 'refund' : 'payment');
-  const [chosenId, setChosenId] = useState(params?.meterId ?? ledgers.find(({ meter }) => !meter.archived)?.meter.id);
-  const draft = usePhotoDraft('OtherPayment');
-  const form = usePaidForm({ restored: draft.restoredValues });
+  const [kind, setKind] = useKeptState<(typeof KINDS)[number]>('kind', () =>
+    params?.kind === 'refund' ? 'refund' : 'payment',
+  );
+  const [chosenId, setChosenId] = useKeptState(
+    'meterId',
+    () => params?.meterId ?? ledgers.find(({ meter }) => !meter.archived)?.meter.id,
+  );
+  const draft = usePhotoDraft();
+  const form = usePaidForm();
   const { isDirty, isSubmitting } = form.formState;
-  const release = useLeaveGuard(isDirty || draft.hasChanges);
+  const release = useLeaveGuard(form, isDirty || draft.hasChanges);
 
   const ledger = chosenId ? ledgers.find(({ meter }) => meter.id === chosenId) : ledgers[0];
   if (!ledger) return <MissingLayout />;
@@ -88,11 +94,7 @@ export function OtherPaymentScreen({ route: { params }, navigation }: ScreenProp
         />
       </Card>
       <Card>
-        <PhotoField
-          draft={draft}
-          label={t('payments.receipts')}
-          formState={() => ({ params: { meterId, kind }, values: form.getValues() })}
-        />
+        <PhotoField draft={draft} label={t('payments.receipts')} />
       </Card>
     </PageLayout>
   );

@@ -1,11 +1,12 @@
 import { dueOn, loosePhotosOf, payReadings, type Standing } from '@meters/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useCommand } from '@/components/commands/useCommand';
 import { EmptyState } from '@/components/EmptyState';
+import { useKeptState } from '@/components/feedback/useKept';
 import { useLeaveGuard } from '@/components/feedback/useLeaveGuard';
 import { Chip } from '@/components/fields/Chips';
 import { CheckRow } from '@/components/List';
@@ -33,23 +34,20 @@ export function PayScreen({ route, navigation }: ScreenProps<'Pay'>): ReactEleme
   const run = useCommand();
   const askedIds = route.params?.readingIds;
   const dues = useDuesAround(askedIds);
-  const [ticked, setTicked] = useState(() => new Set(askedIds ?? dues.map(idOf)));
-  const draft = usePhotoDraft('Pay');
-  const form = usePaidForm({ restored: draft.restoredValues });
+  const [tickedIds, setTickedIds] = useKeptState('ticked', () => askedIds ?? dues.map(idOf));
+  const ticked = new Set(tickedIds);
+  const draft = usePhotoDraft();
+  const form = usePaidForm();
   const { isDirty, isSubmitting } = form.formState;
-  const release = useLeaveGuard(isDirty || draft.hasChanges);
+  const release = useLeaveGuard(form, isDirty || draft.hasChanges);
 
   const chosen = dues.filter((due) => ticked.has(idOf(due)));
   const total = dueOn(chosen);
   const alone = chosen.length === 1 ? chosen[0] : undefined;
   const allTicked = chosen.length === dues.length;
 
-  function tick(due: Standing, on: boolean): void {
-    const next = new Set(ticked);
-    if (on) next.add(idOf(due));
-    else next.delete(idOf(due));
-    setTicked(next);
-  }
+  const tick = (due: Standing, on: boolean): void =>
+    setTickedIds(on ? [...tickedIds, idOf(due)] : tickedIds.filter((id) => id !== idOf(due)));
 
   async function pay({ sum, ...values }: PaidValues): Promise<void> {
     const { receipts, undoable } = await receiptsInForm(draft);
@@ -77,7 +75,7 @@ export function PayScreen({ route, navigation }: ScreenProps<'Pay'>): ReactEleme
           <Chip
             role="button"
             label={t(allTicked ? 'payments.pay.none' : 'payments.pay.all')}
-            onPress={() => setTicked(new Set(allTicked ? [] : dues.map(idOf)))}
+            onPress={() => setTickedIds(allTicked ? [] : dues.map(idOf))}
           />
         )
       }
@@ -118,7 +116,6 @@ export function PayScreen({ route, navigation }: ScreenProps<'Pay'>): ReactEleme
           label={t('payments.receipts')}
           hint={t(chosen.length > 1 ? 'payments.pay.oneReceipt' : 'payments.receiptsHint')}
           saved={alone && loosePhotosOf(commandContext().rows, alone)}
-          formState={() => ({ params: { readingIds: [...ticked] }, values: form.getValues() })}
         />
       </Card>
     </PageLayout>

@@ -74,12 +74,7 @@ function PaymentPage({ payment, onLeaving, route, navigation }: PaymentPageProps
       </Card>
       <PaymentNotices payment={payment} />
       <Card>
-        <ReceiptField
-          holder={receiptHolder(parts[0].row)}
-          saved={receiptsOf(photos, payment)}
-          screen="Payment"
-          params={route.params}
-        />
+        <ReceiptField holder={receiptHolder(parts[0].row)} saved={receiptsOf(photos, payment)} />
       </Card>
       <PagedSection
         title={t('payments.purpose.title')}

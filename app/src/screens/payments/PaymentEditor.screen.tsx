@@ -19,11 +19,9 @@ function PaymentForm({ payment, onSaved }: { payment: Payment; onSaved: () => vo
   const { id: paymentId, day, parts, total } = payment;
   const kind = total < 0n ? 'refund' : 'payment';
   const needsSum = parts.some(hasFigure);
-  const form = usePaidForm({
-    stored: { paidOn: day, sum: needsSum ? typedSum(abs(total)) : '', note: noteOf(payment) },
-  });
-  const { isDirty, dirtyFields, isSubmitting } = form.formState;
-  const release = useLeaveGuard(isDirty);
+  const form = usePaidForm({ paidOn: day, sum: needsSum ? typedSum(abs(total)) : '', note: noteOf(payment) });
+  const { dirtyFields, isSubmitting } = form.formState;
+  const release = useLeaveGuard(form);
   const sharedHint = parts.length > 1 ? t('payments.form.oldestFirst') : undefined;
 
   async function submit({ paidOn, sum, note }: PaidValues): Promise<void> {

@@ -153,7 +153,7 @@ test('a form that Android ended behind the camera comes back with its values and
   await fill('Reading', '130');
   await tap('Mark as paid', 'switch');
   await fill('Amount paid', '20');
-  const device = jest.requireMock('react-native-mmkv').createMMKV({ id: 'device' });
+  const device = jest.requireMock('react-native-mmkv').createMMKV({ id: 'unsaved-forms' });
   let whenEnded;
   jest.mocked(picker.launchCameraAsync).mockImplementation(() => {
     whenEnded = device.getAllKeys().map((key) => [key, device.getString(key)]);

@@ -84,7 +84,7 @@ if (Platform.OS === 'android') {
     await startApp(paidHome());
     await open('ReadingEditor', { meterId: IDS.water, takenOn: '2025-06-01' });
     await fill('Reading', '130');
-    const device = jest.requireMock('react-native-mmkv').createMMKV({ id: 'device' });
+    const device = jest.requireMock('react-native-mmkv').createMMKV({ id: 'unsaved-forms' });
     jest.mocked(picker.requestCameraPermissionsAsync).mockResolvedValue({ granted: true });
     jest.mocked(picker.launchCameraAsync).mockReturnValue(new Promise(() => undefined));
     await tap('Photograph the dial');

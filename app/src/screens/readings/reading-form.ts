@@ -33,7 +33,7 @@ export type ReadingForm = z.output<typeof readingFormSchema>;
 
 export type ReadingFormResult = Omit<TypedReading, 'meterId' | 'readingId'>;
 
-/** A form that is carried in a route, past the camera or from the list of all meters. */
+/** A form that is carried in a route from the list of all meters. */
 export const carriedFormSchema = z.object({ readingId: z.string(), typed: readingFormSchema });
 
 export const carryForm = (readingId: string, typed: ReadingForm): string => JSON.stringify({ readingId, typed });

@@ -6,7 +6,7 @@ declare module '@/navigation/routes' {
   interface ScreenParams {
     /** With `readingId`, that reading's sheet is open. */
     MeterHistory: { meterId: string; readingId?: string };
-    /** `meterIds` are the meters to walk through, and `draft` is a form that the camera interrupted. */
+    /** `meterIds` are the meters to walk through, and `draft` is what was typed in the list of all meters. */
     ReadingEditor:
       { meterId?: string; readingId?: string; takenOn?: string; meterIds?: string[]; draft?: string } | undefined;
   }

@@ -42,14 +42,15 @@ function ReminderEditor({ opened }: { opened: OpenedRow<'reminder'> }): ReactEle
       path: ['meterIds'],
       error: t('reminders.chooseMeter'),
     });
-  const { control, formState, handleSubmit } = useForm<ReminderFields>({
+  const form = useForm<ReminderFields>({
     resolver: zodResolver(schema),
     defaultValues: listed ?? { kind: 'enter', meterIds, dayOfMonth: 25, time: '18:00', enabled: true },
   });
+  const { control, formState, handleSubmit } = form;
   const { value: kind, onChange: setKind } = useController({ control, name: 'kind' }).field;
   const { value: day, onChange: setDay } = useController({ control, name: 'dayOfMonth' }).field;
   const { value: enabled, onChange: setEnabled } = useController({ control, name: 'enabled' }).field;
-  const { leave, remove } = useRowEditor(opened, formState.isDirty);
+  const { leave, remove } = useRowEditor(opened, form);
 
   const submit = handleSubmit(
     async (fields) => {

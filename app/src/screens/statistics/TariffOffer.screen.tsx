@@ -19,6 +19,7 @@ import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useCommand } from '@/components/commands/useCommand';
+import { useKeptState } from '@/components/feedback/useKept';
 import { useLeaveGuard } from '@/components/feedback/useLeaveGuard';
 import { NumberField } from '@/components/fields/NumberField';
 import { optionalTypedNumber } from '@/components/fields/typed-number-schema';
@@ -57,7 +58,7 @@ function TariffOffer({ ledger, now, onDone }: { ledger: Ledger; now: TodaysPrice
   const currency = useCurrency();
   const { meter } = ledger;
   const single = useMemo(() => singleRateOf(ledger, now.tariff), [ledger, now.tariff]);
-  const [isSingle, setIsSingle] = useState(false);
+  const [isSingle, setIsSingle] = useKeptState('isSingle', () => false);
   // One price for all zones is typed as for a meter with one zone.
   const zoneCount = isSingle ? 1 : meter.zoneCount;
   const schema = z.object({
@@ -69,7 +70,7 @@ function TariffOffer({ ledger, now, onDone }: { ledger: Ledger; now: TodaysPrice
     monthlyFee: formatTyped(now.fee ?? ''),
   }));
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
-  const release = useLeaveGuard(form.formState.isDirty);
+  const release = useLeaveGuard(form);
   const typed = useWatch({ control: form.control });
   const offered = schema.safeParse(typed).data;
   const offer = offered ? lastYearAt(ledger, offered.tariff, offered.monthlyFee) : null;

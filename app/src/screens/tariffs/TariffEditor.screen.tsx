@@ -51,7 +51,7 @@ function TariffEditor(props: TariffEditorProps): ReactElement {
   const [id] = useState(() => opened?.id ?? newId());
   const [defaultValues] = useState(() => startingForm(props));
   const form = useForm({ resolver: zodResolver(z.object({ tariff: tariffSchema(meter.zoneCount) })), defaultValues });
-  const release = useLeaveGuard(form.formState.isDirty);
+  const release = useLeaveGuard(form);
 
   function leave(): void {
     release();

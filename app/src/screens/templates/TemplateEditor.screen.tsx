@@ -30,7 +30,7 @@ function TemplateEditor({ opened }: { opened: OpenedRow<'template'> }): ReactEle
     name: 'channel',
     rules: { deps: 'recipient' },
   }).field;
-  const { store, remove } = useRowEditor(opened, formState.isDirty);
+  const { store, remove } = useRowEditor(opened, form);
 
   const submit = form.handleSubmit(async (fields) => {
     const stored = await store({ ...fields, subject: fields.subject || null });

@@ -33,7 +33,7 @@ function faultOf(error: unknown): PhotoFailure['fault'] {
 
 export const useDraftPhotos = create<{ photos: readonly DraftPhoto[] }>(() => ({ photos: [] }));
 
-/** The keys of the forms that are open. A viewer's address can name one that a reload has closed. */
+/** The keys of the forms that are open. A viewer's address can name one that is closed. */
 export const openDrafts = new Set<string>();
 
 const change = (next: (photos: readonly DraftPhoto[]) => readonly DraftPhoto[]): void =>

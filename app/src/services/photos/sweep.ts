@@ -2,6 +2,7 @@ import { isRestorable } from '@meters/core';
 import { photoFiles } from '@/lib/photos/photo-files';
 import { isSampleId } from '@/stores/sample';
 import type { OpenScope } from '@/stores/scope';
+import { isInUnsavedForm } from '../unsaved-forms';
 import { awaitingRows } from './awaiting-rows';
 import { useDraftPhotos } from './drafts';
 import { SAMPLE_SCOPE } from './sample-receipts';
@@ -13,6 +14,7 @@ function isNeeded({ store }: OpenScope, id: string): boolean {
   if (held) return !deletedAt || isRestorable(deletedAt, Date.now());
   return (
     useDraftPhotos.getState().photos.some((draft) => draft.id === id) ||
+    isInUnsavedForm(id) ||
     // A record that could not be read may yet be repaired.
     Object.keys(store.state.getState().setAside).some((key) => key.includes(id))
   );

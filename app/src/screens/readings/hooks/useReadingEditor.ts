@@ -13,6 +13,7 @@ import { useMemo, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '@/components/commands/useCommand';
+import { useKeptState } from '@/components/feedback/useKept';
 import { useLeaveGuard } from '@/components/feedback/useLeaveGuard';
 import { PAYMENT_WORDING } from '@/components/payments/payment-wording';
 import { usePaymentDraft, type PaymentDraft } from '@/components/payments/usePaymentDraft';
@@ -22,7 +23,6 @@ import { today } from '@/lib/today';
 import { useUnusualUse } from '../../statistics/hooks/useUnusualUse';
 import {
   carriedFormSchema,
-  carryForm,
   readingFormOf,
   readingSchema,
   type ReadingForm,
@@ -57,9 +57,11 @@ export function useReadingEditor({ ledger, saved, takenOn, draft }: EditorStart)
   const { warn } = useUnusualUse();
   const meterId = ledger.meter.id;
   const [carried] = useState(() => parseJson(carriedFormSchema, draft));
-  const [readingId] = useState(() => saved?.id ?? carried?.readingId ?? newId());
+  const [readingId] = useKeptState('readingId', () => saved?.id ?? carried?.readingId ?? newId());
+  // A form that is reopened days later is still of the day on which the meter was read.
+  const [openedOn] = useKeptState('openedOn', today);
   const [defaultValues] = useState(
-    () => carried?.typed ?? readingFormOf(ledger, saved?.takenOn ?? takenOn ?? today(), saved),
+    () => carried?.typed ?? readingFormOf(ledger, saved?.takenOn ?? takenOn ?? openedOn, saved),
   );
 
   const form = useForm<ReadingForm, unknown, ReadingFormResult>({
@@ -76,12 +78,8 @@ export function useReadingEditor({ ledger, saved, takenOn, draft }: EditorStart)
     ledger,
     readingId,
     amount: entry?.amount ?? null,
-    resumeRoute: () => ({
-      name: 'ReadingEditor',
-      params: { meterId, readingId: saved?.id, draft: carryForm(readingId, form.getValues()) },
-    }),
   });
-  const release = useLeaveGuard(form.formState.isDirty || payment.hasChanges || carried !== undefined);
+  const release = useLeaveGuard(form, form.formState.isDirty || payment.hasChanges || carried !== undefined);
   useFreshErrors(form, typed);
   const doubt = useDoubt(typed);
   const onRefusal = useRefusals(({ change }) => form.setValue('change', change, { shouldDirty: true }));

@@ -15,6 +15,7 @@ import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '@/components/commands/useCommand';
 import { toast } from '@/components/feedback/toast';
+import { useKeptState } from '@/components/feedback/useKept';
 import { useLeaveGuard } from '@/components/feedback/useLeaveGuard';
 import { newId } from '@/lib/ids';
 import { today } from '@/lib/today';
@@ -61,16 +62,18 @@ export function useRound(ledgers: readonly Ledger[]): Round {
   const navigation = useNavigation();
   const run = useCommand();
   const { warn } = useUnusualUse();
+  const [openedOn] = useKeptState('openedOn', today);
   const form = useForm<RoundForm, unknown, RoundFormResult>({
     resolver: (values, unused, options) =>
       zodResolver(roundSchema(values, placesOn(ledgers, values.takenOn)))(values, unused, options),
-    defaultValues: { takenOn: today(), values: {} },
+    defaultValues: { takenOn: openedOn, values: {} },
   });
   const typed = useWatch({ control: form.control }) as RoundForm;
   const places = useMemo(() => placesOn(ledgers, typed.takenOn), [ledgers, typed.takenOn]);
   const meters = places.map((place) => roundMeter(typed, place));
 
   const release = useLeaveGuard(
+    form,
     meters.some(({ place, isRead }) => !isRead && typed.values[place.meter.id]?.some(Boolean)),
   );
   useFreshErrors(form, typed);
