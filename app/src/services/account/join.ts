@@ -24,8 +24,10 @@ export function adoptRow(
 /** Queues every row of `from` in `to`, which has pulled its account. Safe to repeat, and to cut off. */
 export function copyRows(from: RowStore, to: RowStore, fromAnAccount = false): Promise<void> {
   return to.transact((transaction) => {
-    // An account in use keeps its currency, or all its amounts would change their meaning.
-    const keepsSettings = hasContent(to) || to.state.getState().currency !== undefined;
+    const isSameData = from.records.all('household').some(({ id }) => to.records.held('household', id));
+    // An account with other data keeps its currency, or all its amounts would change their meaning.
+    const keepsSettings =
+      !(fromAnAccount && isSameData) && (hasContent(to) || to.state.getState().currency !== undefined);
     for (const { table, id, record } of TABLE_NAMES.flatMap((name) => from.records.all(name))) {
       const { sharedUpTo, stampBeforeLeap, queue } = withNothingConfirmed(table, record);
       const state = stateOf(table, { queue });

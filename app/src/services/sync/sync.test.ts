@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { deletionOf, insert } from '@meters/core';
+import { deletionOf, insert, SETTINGS_ID } from '@meters/core';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { useErrorLog } from '@/lib/error-log';
 import { StorageError } from '@/lib/storage-error';
@@ -123,6 +123,14 @@ test.each([
   expect(a.queued()).toEqual([]);
   await sync(b);
   expect(b.state.getState()).toMatchObject({ currency, notes: [{ title: 'Edited' }] });
+});
+
+test('a second copy of a lost account brings the currency that the first one had not heard of', async () => {
+  const lost = await setUp(home([], { currency: 'EUR' }));
+  await lost.b.edit([insert('settings', SETTINGS_ID, { currency: 'CZK' })]);
+  const { a } = await setUp();
+  for (const copy of [lost.a, lost.b]) await copyRows(copy, a, true);
+  expect(a.state.getState().currency).toBe('CZK');
 });
 
 async function runningEngine(edits = []) {
