@@ -67,6 +67,11 @@ it.each([
   expect(await series(text, typeof answers === 'object' ? answers : {})).toEqual([GAS, WATER]);
 });
 
+it('takes a column as readings for every meter once it plainly is for one', async () => {
+  const text = 'date,type,amount\n2024-01-15,gas,10\n2024-01-15,power,5000\n2024-02-15,gas,60\n2024-02-15,power,5200';
+  expect(await series(text)).toEqual(['2024-01-15 10, 2024-02-15 60', '2024-01-15 5000, 2024-02-15 5200']);
+});
+
 it('tells meters apart that were never read on one day, but not estimates from readings', async () => {
   const rows = (values) => values.map((value, row) => `2024-0${row + 1}-15,${'ab'[row % 2]},${value}`).join('\n');
   expect(await series(rows([700, 40, 745, 44, 781, 49]))).toHaveLength(2);

@@ -67,7 +67,7 @@ test('nothing can be imported until each question is answered', async () => {
   await openImport();
   await choose('PK\x03\x04', 'readings.xlsx');
   await see('This file is damaged, or is not a workbook');
-  await choose('01/02/24,298\n01/03/24,350.237');
+  await choose('01/02/24;298\n01/03/24;350.237');
   await see('“01/02/24” is February 1, 2024');
   await see('“01/02/24” is January 2, 2024');
   await tap(/Month first/, 'radio');

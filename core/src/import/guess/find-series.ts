@@ -117,7 +117,16 @@ function* seriesOfTable(table: CsvTable, fileName: string, today: Day): Work<Ser
   const parts = splitByLabels(table, labels).flatMap((group) =>
     datings.map((dating, index) => ({ group, dating, end: datings[index + 1]?.from })),
   );
-  return (yield* mapInParts(parts, ({ group, dating, end }) => seriesOf(group, dating, end, fileName, today))).flat();
+  const series = (yield* mapInParts(parts, ({ group, dating, end }) =>
+    seriesOf(group, dating, end, fileName, today),
+  )).flat();
+  // A column that holds one meter's readings holds the others' too, however few those are.
+  const counters = series.filter(({ likely }) => likely.readings).map(({ column }) => column);
+  return series.map((each) =>
+    counters.includes(each.column) && each.trend.level > 0 && each.trend.falls === 0
+      ? { ...each, likely: { ...each.likely, readings: true } }
+      : each,
+  );
 }
 
 /** Every column of dated figures in a file's tables, in the file's order. */

@@ -34,7 +34,7 @@ export const TOTAL = vocabulary(`
 /** Figures that are never a meter's, whatever else their heading says. */
 export const NOT_METERED = vocabulary(`
   *temp temper* *temperat* температур* °* degree* graaddag* gradtag* hdd cdd humid* pressure volt* weather
-  k_w watt* max min avg average mean per pro_tag par_jour *schnitt gemiddeld* moyenne promedio średni* průměr средн*
+  k_w *watt *watts max min avg average mean per pro_tag par_jour *schnitt gemiddeld* moyenne promedio średni* průměr средн*
   forecast project* predict* prognose hochrechnung budget target percent* prozent *factor *faktor multiplier calori*
   brennwert zustandszahl days tage dagen jours días giorni dagar dni дней duration dauer`);
 

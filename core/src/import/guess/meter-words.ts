@@ -24,7 +24,7 @@ const UTILITY_WORDS = [
     'electricity',
     vocabulary(`
       elec* elek* elett* eletr* el power *strom* *stroom* heat_pump w.rmepumpe warmtepomp wallbox luz luce s.hk.* pr.d
-      pr.du villany áram curent электр* електр* свет світло 電気* 电*`),
+      pr.du villany áram curent электр* електр* свет світло 電気* 电* 1_8_0`),
   ],
   [
     'heating',
