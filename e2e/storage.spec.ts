@@ -1,7 +1,9 @@
 import { home } from '../app/test/homes';
+import * as images from '../app/test/images';
 import { storedAfter } from '../app/test/memory-disk';
-import { expect, fill, see, tap, test } from './support/app';
+import { expect, fill, see, startApp, tap, test } from './support/app';
 import { storeOnDevice } from './support/browser';
+import { addPhotos, expectLoaded, file } from './support/photos';
 
 const pageCount = (page) =>
   page.evaluate(
@@ -52,4 +54,41 @@ test('a rewrite that fails leaves the log whole, and the app opens', async ({ pa
     await see(page, 'Name 300');
     expect(await pageCount(page)).toBe(4);
   }
+});
+
+test('rows and photos are saved after the browser has closed their connections', async ({ page }) => {
+  await page.addInitScript(() => {
+    // Each connection serves one transaction, and closes with no event.
+    const { transaction } = IDBDatabase.prototype;
+    IDBDatabase.prototype.transaction = function (...asked) {
+      const opened = transaction.apply(this, asked);
+      this.close();
+      return opened;
+    };
+  });
+  await startApp(page, home([{}]));
+  await tap(page, 'Add reading');
+  await fill(page, 'Reading', '42');
+  await addPhotos(page, 'Gallery', await file('receipt.jpg', images.jpeg(300, 400)));
+  await tap(page, 'Save');
+  await see(page, 'Saved');
+  await page.reload();
+  await see(page, 'Baseline');
+  await expectLoaded(page.locator('img').last());
+});
+
+test('once the site’s data is erased under the open app, a save fails and starts no partial store', async ({
+  page,
+  baseURL,
+}) => {
+  await startApp(page, home([{}]));
+  await tap(page, 'Add reading');
+  await fill(page, 'Reading', '42');
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Storage.clearDataForOrigin', { origin: baseURL, storageTypes: 'indexeddb' });
+  await tap(page, 'Save');
+  await see(page, /closed or erased the app’s storage/);
+  expect(await page.evaluate(async () => (await indexedDB.databases()).map(({ name }) => name))).not.toContain(
+    'meters-rows-local',
+  );
 });

@@ -1,20 +1,29 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { buildServiceWorker } from './build-service-worker.js';
 import { ROOT, run, whenStale } from './run.js';
 
-const sources = ['app/src', 'app/assets', 'core/src']
+const sources = ['app/src', 'app/assets', 'app/public/icons', 'app/service-worker', 'core/src']
   .flatMap((folder) => readdirSync(join(ROOT, folder), { recursive: true, withFileTypes: true }))
   .filter((entry) => entry.isFile() && !/\.test\.tsx?$/.test(entry.name))
   .map((entry) => join(entry.parentPath, entry.name))
   .concat(
-    ['package-lock.json', 'app/.env', 'app/app.json', 'app/index.ts', 'app/metro.config.cjs'].map((file) =>
-      join(ROOT, file),
-    ),
+    [
+      'package-lock.json',
+      'app/.env',
+      'app/app.json',
+      'app/index.ts',
+      'app/metro.config.cjs',
+      'app/public/index.html',
+      'app/public/manifest.json',
+      'scripts/build-service-worker.js',
+    ].map((file) => join(ROOT, file)),
   )
   .filter(existsSync)
   .sort();
 const settings = JSON.stringify(Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')));
 
-whenStale('app/dist/.built', [settings, ...sources.flatMap((file) => [file, readFileSync(file)])], () =>
-  run('npx expo export --platform web', { cwd: 'app' }),
-);
+whenStale('app/dist/.built', [settings, ...sources.flatMap((file) => [file, readFileSync(file)])], () => {
+  run('npx expo export --platform web', { cwd: 'app' });
+  buildServiceWorker(join(ROOT, 'app/dist'));
+});

@@ -18,9 +18,16 @@ const draw = (name: string, size: number, margin: number, ground = '') =>
     ),
   )
     .png({ palette: true })
-    .toFile(`app/assets/${name}.png`);
+    .toFile(`app/${name}.png`);
 
-await draw('icon', 1024, 172, `<rect width="1024" height="1024" fill="${BLUE}"/>`);
-await draw('favicon', 96, 212, `<rect x="212" y="212" width="600" height="600" rx="130" fill="${BLUE}"/>`);
-await draw('mark', 1024, 0);
-await draw('notification', 96, 272);
+const SQUARE = `<rect width="1024" height="1024" fill="${BLUE}"/>`;
+const ROUNDED = `<rect x="212" y="212" width="600" height="600" rx="130" fill="${BLUE}"/>`;
+
+await draw('assets/icon', 1024, 172, SQUARE);
+await draw('assets/favicon', 96, 212, ROUNDED);
+await draw('assets/mark', 1024, 0);
+await draw('assets/notification', 96, 272);
+await draw('public/icons/180', 180, 172, SQUARE);
+await draw('public/icons/192', 192, 212, ROUNDED);
+await draw('public/icons/512', 512, 212, ROUNDED);
+await draw('public/icons/maskable', 512, 120, SQUARE);

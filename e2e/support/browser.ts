@@ -6,7 +6,13 @@ import { makeTempFolder } from '../../server/test/environment';
 
 export const LAUNCH = { executablePath: findChromium(), args: ['--disable-quic'] };
 
-export const DEVICE = { viewport: { width: 390, height: 844 }, locale: 'en-US', timezoneId: 'Europe/Prague' };
+export const DEVICE = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-US',
+  timezoneId: 'Europe/Prague',
+  // Storing the app would slow every test, and hide requests from those that watch them.
+  serviceWorkers: 'block' as const,
+};
 
 /** The real server with the web build, on a free port and an empty data folder. */
 export async function serveApp(env = {}) {

@@ -9,13 +9,15 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Muted } from '@/components/Text';
 import { HomeScreen } from '@/screens/home/Home.screen';
-import { NotebookScreen } from '@/screens/notebook/Notebook.screen';
-import { PaymentsScreen } from '@/screens/payments/Payments.screen';
-import { StatisticsScreen } from '@/screens/statistics/Statistics.screen';
 import { usePalette } from '@/theme/usePalette';
+import { later } from './later';
 import type { TabParams } from './routes';
 
 const Tab = createBottomTabNavigator<TabParams>();
+
+const StatisticsScreen = later('StatisticsScreen');
+const PaymentsScreen = later('PaymentsScreen');
+const NotebookScreen = later('NotebookScreen');
 
 const ICONS: Record<keyof TabParams, LucideIcon> = {
   Home: House,

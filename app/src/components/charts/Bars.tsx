@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import Svg, { Circle, Defs, Line, Path, Pattern, Rect } from 'react-native-svg';
 import { usePalette } from '@/theme/usePalette';
+import { AverageLine } from './AverageLine';
 import type { BarLayout } from './bar-layout';
 
 const NO_STACK = [{ value: 0, color: 'transparent' }];
@@ -43,13 +44,6 @@ function Stacks({ layout, side }: { layout: BarLayout; side: 'above' | 'below' }
         />
       </View>
     </View>
-  );
-}
-
-export function AverageLine({ layout: { width, yOf }, value }: { layout: BarLayout; value: number }): ReactElement {
-  const y = yOf(value);
-  return (
-    <Line x1={0} x2={width} y1={y} y2={y} stroke={usePalette().foreground} strokeOpacity={0.6} strokeDasharray="4 4" />
   );
 }
 

@@ -2,7 +2,7 @@ import { averageOfBuckets, toFloat, type Bucket } from '@meters/core';
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { placeBars, tightScale, type Bar } from './bar-layout';
-import { AverageLine } from './Bars';
+import { AverageLine } from './AverageLine';
 
 const SIZE = { width: 130, height: 72 };
 const TALLEST_SHARE = 0.9;

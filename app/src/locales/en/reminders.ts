@@ -34,12 +34,19 @@ export const reminders = {
     inBrowser:
       'Your reminders stay saved. To see them, allow notifications in this site’s settings, behind the icon beside the address.',
     unsupported:
-      'This browser cannot show them for this site. Your reminders stay saved, and show in the phone app once you sign in there.',
+      'This browser cannot show them for this site. Use “Add to calendar” in a reminder or a note, and your calendar will remind you.',
     allow: 'Allow notifications',
     openSettings: 'Open settings',
     checkAgain: 'Check again',
   },
-  whileOpen: 'In a browser, reminders show only while this app is open. The phone app shows them at any time.',
+  whileOpen:
+    'In a browser, reminders show only while this app is open. Add one to your calendar to get it at any time.',
+  calendar: {
+    add: 'Add to calendar',
+    gain: 'Reminds you while this app is closed. Add it again after a change.',
+    made: 'Open the downloaded file to add it to your calendar.',
+    failed: 'The calendar file could not be made. Check the connection and try again.',
+  },
   exact: { title: 'Alarms and reminders', text: 'Allow this, or Android may show reminders late.' },
   failed: 'Some reminders could not be scheduled on this device.',
 } as const;

@@ -1,8 +1,5 @@
+import { later } from '@/navigation/later';
 import type { Routes } from '@/navigation/routes';
-import { MailedLinkScreen } from './MailedLink.screen';
-import { SignInScreen } from './SignIn.screen';
-import { SupportScreen } from './Support.screen';
-import { SyncStatusScreen } from './SyncStatus.screen';
 
 declare module '@/navigation/routes' {
   interface ScreenParams {
@@ -14,8 +11,8 @@ declare module '@/navigation/routes' {
 }
 
 export const accountRoutes = {
-  SignIn: { screen: SignInScreen, path: 'sign-in' },
-  MailedLink: { screen: MailedLinkScreen, path: 'link' },
-  SyncStatus: { screen: SyncStatusScreen, path: 'sync' },
-  Support: { screen: SupportScreen, path: 'support' },
+  SignIn: { screen: later('SignInScreen'), path: 'sign-in' },
+  MailedLink: { screen: later('MailedLinkScreen'), path: 'link' },
+  SyncStatus: { screen: later('SyncStatusScreen'), path: 'sync' },
+  Support: { screen: later('SupportScreen'), path: 'support' },
 } satisfies Routes;

@@ -1,5 +1,5 @@
+import { later } from '@/navigation/later';
 import type { Routes } from '@/navigation/routes';
-import { BackupScreen } from './Backup.screen';
 
 declare module '@/navigation/routes' {
   interface ScreenParams {
@@ -7,4 +7,4 @@ declare module '@/navigation/routes' {
   }
 }
 
-export const backupRoutes = { Backup: { screen: BackupScreen, path: 'backup' } } satisfies Routes;
+export const backupRoutes = { Backup: { screen: later('BackupScreen'), path: 'backup' } } satisfies Routes;

@@ -1,5 +1,5 @@
+import { later } from '@/navigation/later';
 import type { Routes } from '@/navigation/routes';
-import { ImportScreen } from './Import.screen';
 
 declare module '@/navigation/routes' {
   interface ScreenParams {
@@ -8,4 +8,4 @@ declare module '@/navigation/routes' {
   }
 }
 
-export const csvRoutes = { ImportReadings: { screen: ImportScreen, path: 'import' } } satisfies Routes;
+export const csvRoutes = { ImportReadings: { screen: later('ImportScreen'), path: 'import' } } satisfies Routes;

@@ -1,5 +1,5 @@
+import { later } from '@/navigation/later';
 import type { Routes } from '@/navigation/routes';
-import { RecentlyDeletedScreen } from './RecentlyDeleted.screen';
 
 declare module '@/navigation/routes' {
   interface ScreenParams {
@@ -8,5 +8,5 @@ declare module '@/navigation/routes' {
 }
 
 export const deletedRoutes = {
-  RecentlyDeleted: { screen: RecentlyDeletedScreen, path: 'deleted' },
+  RecentlyDeleted: { screen: later('RecentlyDeletedScreen'), path: 'deleted' },
 } satisfies Routes;

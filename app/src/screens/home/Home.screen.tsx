@@ -13,6 +13,7 @@ import { SignedOutNotice } from '../account/components/SignedOutNotice';
 import { OneCopyNotice } from '../backup/components/OneCopyNotice';
 import { HiddenWorkNotice } from '../deleted/components/HiddenWorkNotice';
 import { SetAsideNotice } from '../settings/components/SetAsideNotice';
+import { UpdateNotice } from '../settings/components/UpdateNotice';
 import { OngoingUnusualUse } from '../statistics/components/UnusualUseNotices';
 import { ActionTiles } from './components/ActionTiles';
 import { ArchivedMeters } from './components/ArchivedMeters';
@@ -38,6 +39,7 @@ export function HomeScreen(): ReactElement {
   return (
     <TabLayout title={household ? <HouseholdSwitcher household={household} /> : t('home.title')}>
       <AccountNotice />
+      <UpdateNotice />
       <SetAsideNotice dismissible />
       {isSignedIn && <HiddenWorkNotice />}
       <SampleNotice />

@@ -1,7 +1,5 @@
+import { later } from '@/navigation/later';
 import type { Routes } from '@/navigation/routes';
-import { TariffEditorScreen } from '../tariffs/TariffEditor.screen';
-import { HouseholdEditorScreen } from './HouseholdEditor.screen';
-import { MeterEditorScreen } from './MeterEditor.screen';
 
 declare module '@/navigation/routes' {
   interface ScreenParams {
@@ -12,7 +10,7 @@ declare module '@/navigation/routes' {
 }
 
 export const meterRoutes = {
-  HouseholdEditor: { screen: HouseholdEditorScreen, path: 'household' },
-  MeterEditor: { screen: MeterEditorScreen, path: 'meter' },
-  TariffEditor: { screen: TariffEditorScreen, path: 'tariff' },
+  HouseholdEditor: { screen: later('HouseholdEditorScreen'), path: 'household' },
+  MeterEditor: { screen: later('MeterEditorScreen'), path: 'meter' },
+  TariffEditor: { screen: later('TariffEditorScreen'), path: 'tariff' },
 } satisfies Routes;

@@ -14,8 +14,9 @@ import { useOpenedRow, useRowEditor, type OpenedRow } from '@/components/useRowE
 import { MissingLayout } from '@/layouts/Missing.layout';
 import { PageLayout } from '@/layouts/Page.layout';
 import type { ScreenProps } from '@/navigation/routes';
-import { askForNotifications } from '@/services/reminders/reschedule';
+import { askForNotifications, noteWording } from '@/services/reminders/reschedule';
 import { usePhotos } from '@/stores/photos';
+import { addToCalendar } from '../reminders/components/CalendarSection';
 import { DueSection } from './components/DueSection';
 import { noteFormOf, noteFormSchema } from './note-form';
 
@@ -46,6 +47,10 @@ function NoteEditor({ opened }: { opened: OpenedRow<'note'> }): ReactElement {
     ({ dueDay, dueTime }) => (dueDay || dueTime) && toast(t('notebook.checkDue')),
   );
 
+  const toCalendar = handleSubmit(async ({ dueAt, title = '', body = '' }) => {
+    if (dueAt) await addToCalendar({ ...noteWording({ title, body }), body, id: opened.id, when: dueAt });
+  });
+
   return (
     <PageLayout
       title={t(opened.row ? 'notebook.edit' : 'notebook.add')}
@@ -55,7 +60,7 @@ function NoteEditor({ opened }: { opened: OpenedRow<'note'> }): ReactElement {
         <TextField control={control} name="title" label={t('notebook.title')} />
         <TextField control={control} name="body" label={t('notebook.body')} multiline inputClassName="min-h-44" />
       </Card>
-      <DueSection control={control} />
+      <DueSection control={control} onAddToCalendar={toCalendar} />
       <Card>
         <PhotoField draft={draft} label={t('notebook.photos')} hint={t('notebook.photosHint')} saved={savedPhotos} />
       </Card>

@@ -1,5 +1,5 @@
+import { later } from '@/navigation/later';
 import type { Routes } from '@/navigation/routes';
-import { NoteEditorScreen } from './NoteEditor.screen';
 
 declare module '@/navigation/routes' {
   interface ScreenParams {
@@ -7,4 +7,4 @@ declare module '@/navigation/routes' {
   }
 }
 
-export const notebookRoutes = { NoteEditor: { screen: NoteEditorScreen, path: 'note' } } satisfies Routes;
+export const notebookRoutes = { NoteEditor: { screen: later('NoteEditorScreen'), path: 'note' } } satisfies Routes;

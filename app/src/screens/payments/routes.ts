@@ -1,8 +1,5 @@
+import { later } from '@/navigation/later';
 import type { Routes } from '@/navigation/routes';
-import { OtherPaymentScreen } from './OtherPayment.screen';
-import { PayScreen } from './Pay.screen';
-import { PaymentScreen } from './Payment.screen';
-import { PaymentEditorScreen } from './PaymentEditor.screen';
 
 declare module '@/navigation/routes' {
   interface ScreenParams {
@@ -16,8 +13,8 @@ declare module '@/navigation/routes' {
 }
 
 export const paymentRoutes = {
-  Pay: { screen: PayScreen, path: { path: 'pay', parse: { readingIds: (ids: string) => ids.split(',') } } },
-  OtherPayment: { screen: OtherPaymentScreen, path: 'other-payment' },
-  Payment: { screen: PaymentScreen, path: 'payment/:paymentId' },
-  PaymentEditor: { screen: PaymentEditorScreen, path: 'payment/:paymentId/edit' },
+  Pay: { screen: later('PayScreen'), path: { path: 'pay', parse: { readingIds: (ids: string) => ids.split(',') } } },
+  OtherPayment: { screen: later('OtherPaymentScreen'), path: 'other-payment' },
+  Payment: { screen: later('PaymentScreen'), path: 'payment/:paymentId' },
+  PaymentEditor: { screen: later('PaymentEditorScreen'), path: 'payment/:paymentId/edit' },
 } satisfies Routes;

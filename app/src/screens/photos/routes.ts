@@ -1,5 +1,5 @@
+import { later } from '@/navigation/later';
 import type { Routes } from '@/navigation/routes';
-import { PhotoViewerScreen } from './PhotoViewer.screen';
 
 declare module '@/navigation/routes' {
   interface ScreenParams {
@@ -9,7 +9,7 @@ declare module '@/navigation/routes' {
 
 export const photoRoutes = {
   PhotoViewer: {
-    screen: PhotoViewerScreen,
+    screen: later('PhotoViewerScreen'),
     path: { path: 'photo/:startId', parse: { photoIds: (ids: string) => ids.split(',') } },
     // A swipe here turns to the next photo.
     options: { animation: 'fade', gestureEnabled: false },

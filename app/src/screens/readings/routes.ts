@@ -1,5 +1,5 @@
+import { later } from '@/navigation/later';
 import type { Routes } from '@/navigation/routes';
-import { MeterHistoryScreen } from './MeterHistory.screen';
 import { ReadingEditorScreen } from './ReadingEditor.screen';
 
 declare module '@/navigation/routes' {
@@ -13,7 +13,7 @@ declare module '@/navigation/routes' {
 }
 
 export const readingRoutes = {
-  MeterHistory: { screen: MeterHistoryScreen, path: 'history' },
+  MeterHistory: { screen: later('MeterHistoryScreen'), path: 'history' },
   ReadingEditor: {
     screen: ReadingEditorScreen,
     path: {

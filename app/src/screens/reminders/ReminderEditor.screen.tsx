@@ -19,9 +19,10 @@ import { useOpenedRow, useRowEditor, type OpenedRow } from '@/components/useRowE
 import { MissingLayout } from '@/layouts/Missing.layout';
 import { PageLayout } from '@/layouts/Page.layout';
 import type { ScreenProps } from '@/navigation/routes';
-import { askForNotifications } from '@/services/reminders/reschedule';
+import { askForNotifications, reminderWording } from '@/services/reminders/reschedule';
 import { useHousehold } from '@/stores/household';
 import { shownRows } from '@/stores/shown-rows';
+import { addToCalendar, CalendarSection } from './components/CalendarSection';
 import { MeterChecklist } from './components/MeterChecklist';
 import { useActiveMeters } from './hooks/useActiveMeters';
 
@@ -52,15 +53,20 @@ function ReminderEditor({ opened }: { opened: OpenedRow<'reminder'> }): ReactEle
   const { value: enabled, onChange: setEnabled } = useController({ control, name: 'enabled' }).field;
   const { leave, remove } = useRowEditor(opened, form);
 
-  const submit = handleSubmit(
-    async (fields) => {
-      const input = { id: opened.id, opened: listed, fields };
-      if (!(await run(saveReminder, input, { done: t('common.saved'), undoable: false }))) return;
-      leave();
-      if (fields.enabled) void askForNotifications();
-    },
-    // The field at fault may be out of view.
-    () => toast(t('reminders.checkForm')),
+  // The field at fault may be out of view.
+  const pointToError = (): void => toast(t('reminders.checkForm'));
+
+  const submit = handleSubmit(async (fields) => {
+    const input = { id: opened.id, opened: listed, fields };
+    if (!(await run(saveReminder, input, { done: t('common.saved'), undoable: false }))) return;
+    leave();
+    if (fields.enabled) void askForNotifications();
+  }, pointToError);
+
+  const toCalendar = handleSubmit(
+    (fields) =>
+      addToCalendar({ id: opened.id, when: fields, ...reminderWording(fields, remindedMeters(fields, meters)) }),
+    pointToError,
   );
 
   return (
@@ -97,6 +103,7 @@ function ReminderEditor({ opened }: { opened: OpenedRow<'reminder'> }): ReactEle
           <ListSection>
             <SwitchRow title={t('reminders.enabled')} checked={enabled} onChange={setEnabled} />
           </ListSection>
+          <CalendarSection onPress={toCalendar} />
         </>
       )}
       {opened.row && (

@@ -1,6 +1,5 @@
+import { later } from '@/navigation/later';
 import type { Routes } from '@/navigation/routes';
-import { ReminderEditorScreen } from './ReminderEditor.screen';
-import { RemindersScreen } from './Reminders.screen';
 
 declare module '@/navigation/routes' {
   interface ScreenParams {
@@ -10,6 +9,6 @@ declare module '@/navigation/routes' {
 }
 
 export const reminderRoutes = {
-  Reminders: { screen: RemindersScreen, path: 'reminders' },
-  ReminderEditor: { screen: ReminderEditorScreen, path: 'reminder' },
+  Reminders: { screen: later('RemindersScreen'), path: 'reminders' },
+  ReminderEditor: { screen: later('ReminderEditorScreen'), path: 'reminder' },
 } satisfies Routes;

@@ -1,5 +1,5 @@
+import { later } from '@/navigation/later';
 import type { Routes } from '@/navigation/routes';
-import { SendScreen } from './Send.screen';
 
 declare module '@/navigation/routes' {
   interface ScreenParams {
@@ -10,7 +10,7 @@ declare module '@/navigation/routes' {
 
 export const sendRoutes = {
   Send: {
-    screen: SendScreen,
+    screen: later('SendScreen'),
     path: {
       path: 'send',
       parse: { meterIds: (text: string) => text.split(',') },

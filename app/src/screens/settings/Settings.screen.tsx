@@ -13,6 +13,7 @@ import { SupportSection } from '../account/components/SupportSection';
 import { BackupRow } from '../backup/components/BackupRow';
 import { RecentlyDeletedRow } from '../deleted/components/RecentlyDeletedRow';
 import { RemindersSection } from '../reminders/components/RemindersSection';
+import { InstallSection } from './components/InstallSection';
 import { SetAsideNotice } from './components/SetAsideNotice';
 
 export function SettingsScreen(): ReactElement {
@@ -31,6 +32,7 @@ export function SettingsScreen(): ReactElement {
         <BackupRow />
         <RecentlyDeletedRow />
       </ListSection>
+      <InstallSection />
       <RemindersSection />
       <SupportSection />
       <Muted className="text-center">{t('settings.version', { version: APP_VERSION })}</Muted>

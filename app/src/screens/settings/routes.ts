@@ -1,5 +1,5 @@
+import { later } from '@/navigation/later';
 import type { Routes } from '@/navigation/routes';
-import { SettingsScreen } from './Settings.screen';
 
 declare module '@/navigation/routes' {
   interface ScreenParams {
@@ -7,4 +7,4 @@ declare module '@/navigation/routes' {
   }
 }
 
-export const settingsRoutes = { Settings: { screen: SettingsScreen, path: 'settings' } } satisfies Routes;
+export const settingsRoutes = { Settings: { screen: later('SettingsScreen'), path: 'settings' } } satisfies Routes;

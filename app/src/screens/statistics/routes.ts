@@ -1,6 +1,5 @@
+import { later } from '@/navigation/later';
 import type { Routes } from '@/navigation/routes';
-import { StatisticsDetailScreen } from './StatisticsDetail.screen';
-import { TariffOfferScreen } from './TariffOffer.screen';
 
 declare module '@/navigation/routes' {
   interface ScreenParams {
@@ -11,6 +10,6 @@ declare module '@/navigation/routes' {
 }
 
 export const statisticsRoutes = {
-  StatisticsDetail: { screen: StatisticsDetailScreen, path: 'years' },
-  TariffOffer: { screen: TariffOfferScreen, path: 'offer' },
+  StatisticsDetail: { screen: later('StatisticsDetailScreen'), path: 'years' },
+  TariffOffer: { screen: later('TariffOfferScreen'), path: 'offer' },
 } satisfies Routes;

@@ -1,6 +1,5 @@
+import { later } from '@/navigation/later';
 import type { Routes } from '@/navigation/routes';
-import { TemplateEditorScreen } from './TemplateEditor.screen';
-import { TemplatesScreen } from './Templates.screen';
 
 declare module '@/navigation/routes' {
   interface ScreenParams {
@@ -10,6 +9,6 @@ declare module '@/navigation/routes' {
 }
 
 export const templateRoutes = {
-  Templates: { screen: TemplatesScreen, path: 'templates' },
-  TemplateEditor: { screen: TemplateEditorScreen, path: 'template' },
+  Templates: { screen: later('TemplatesScreen'), path: 'templates' },
+  TemplateEditor: { screen: later('TemplateEditorScreen'), path: 'template' },
 } satisfies Routes;

@@ -1,4 +1,12 @@
-import { planAlerts, summariseNote, type AlertRows, type AlertSource, type PlannedAlert } from '@meters/core';
+import {
+  planAlerts,
+  summariseNote,
+  type AlertRows,
+  type Meter,
+  type Note,
+  type PlannedAlert,
+  type Reminder,
+} from '@meters/core';
 import { t } from 'i18next';
 import { logError, logFailure } from '@/lib/error-log';
 import type { LocalNotification } from '@/lib/notification-types';
@@ -13,17 +21,21 @@ export function alertRows(): AlertRows {
   return { reminders, notes, meters: [...ledgers.values()].map(({ meter }) => meter) };
 }
 
-function wording(source: AlertSource): Pick<LocalNotification, 'title' | 'body'> {
-  if (source.table === 'reminder') {
-    return { title: t(`reminders.alert.${source.row.kind}`), body: source.meters.map(({ name }) => name).join(', ') };
-  }
-  const { headline, excerpt } = summariseNote(source.row);
+type Wording = Pick<LocalNotification, 'title' | 'body'>;
+
+export const reminderWording = ({ kind }: Pick<Reminder, 'kind'>, meters: readonly Meter[]): Wording => ({
+  title: t(`reminders.alert.${kind}`),
+  body: meters.map(({ name }) => name).join(', '),
+});
+
+export function noteWording(note: Pick<Note, 'title' | 'body'>): Wording {
+  const { headline, excerpt } = summariseNote(note);
   return { title: headline || t('notebook.untitled'), body: excerpt };
 }
 
 const toNotification = ({ source, ...timing }: PlannedAlert): LocalNotification => ({
   ...timing,
-  ...wording(source),
+  ...(source.table === 'reminder' ? reminderWording(source.row, source.meters) : noteWording(source.row)),
   data: { rowId: source.row.id },
 });
 

@@ -8,10 +8,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MomentField } from '@/components/fields/MomentField';
 import { ListSection, SwitchRow } from '@/components/List';
+import { CalendarSection } from '../../reminders/components/CalendarSection';
 import { PermissionBanner } from '../../reminders/components/PermissionBanner';
 import type { NoteForm } from '../note-form';
 
-export function DueSection({ control }: { control: Control<NoteForm, unknown, NewFields<'note'>> }): ReactElement {
+interface DueSectionProps {
+  control: Control<NoteForm, unknown, NewFields<'note'>>;
+  onAddToCalendar: () => void;
+}
+
+export function DueSection({ control, onAddToCalendar }: DueSectionProps): ReactElement {
   const { t } = useTranslation();
   const { value: hasDue, onChange: setHasDue } = useController({ control, name: 'hasDue' }).field;
   const { value: reminds, onChange: setReminds } = useController({ control, name: 'reminderOn' }).field;
@@ -36,6 +42,7 @@ export function DueSection({ control }: { control: Control<NoteForm, unknown, Ne
         <SwitchRow icon={CircleCheck} title={t('notebook.done')} checked={done} onChange={setDone} />
       </ListSection>
       {hasDue && reminds && !done && <PermissionBanner />}
+      {hasDue && !done && <CalendarSection onPress={onAddToCalendar} />}
     </>
   );
 }

@@ -1,0 +1,30 @@
+// Every screen but Home and Add reading. They share one script, since Metro would load what several scripts have in
+// common before Home.
+export { MailedLinkScreen } from '@/screens/account/MailedLink.screen';
+export { SignInScreen } from '@/screens/account/SignIn.screen';
+export { SupportScreen } from '@/screens/account/Support.screen';
+export { SyncStatusScreen } from '@/screens/account/SyncStatus.screen';
+export { BackupScreen } from '@/screens/backup/Backup.screen';
+export { ImportScreen } from '@/screens/csv/Import.screen';
+export { RecentlyDeletedScreen } from '@/screens/deleted/RecentlyDeleted.screen';
+export { HouseholdEditorScreen } from '@/screens/meters/HouseholdEditor.screen';
+export { MeterEditorScreen } from '@/screens/meters/MeterEditor.screen';
+export { NoteEditorScreen } from '@/screens/notebook/NoteEditor.screen';
+export { NotebookScreen } from '@/screens/notebook/Notebook.screen';
+export { OtherPaymentScreen } from '@/screens/payments/OtherPayment.screen';
+export { PayScreen } from '@/screens/payments/Pay.screen';
+export { PaymentScreen } from '@/screens/payments/Payment.screen';
+export { PaymentEditorScreen } from '@/screens/payments/PaymentEditor.screen';
+export { PaymentsScreen } from '@/screens/payments/Payments.screen';
+export { PhotoViewerScreen } from '@/screens/photos/PhotoViewer.screen';
+export { MeterHistoryScreen } from '@/screens/readings/MeterHistory.screen';
+export { ReminderEditorScreen } from '@/screens/reminders/ReminderEditor.screen';
+export { RemindersScreen } from '@/screens/reminders/Reminders.screen';
+export { SendScreen } from '@/screens/send/Send.screen';
+export { SettingsScreen } from '@/screens/settings/Settings.screen';
+export { StatisticsScreen } from '@/screens/statistics/Statistics.screen';
+export { StatisticsDetailScreen } from '@/screens/statistics/StatisticsDetail.screen';
+export { TariffOfferScreen } from '@/screens/statistics/TariffOffer.screen';
+export { TariffEditorScreen } from '@/screens/tariffs/TariffEditor.screen';
+export { TemplateEditorScreen } from '@/screens/templates/TemplateEditor.screen';
+export { TemplatesScreen } from '@/screens/templates/Templates.screen';
