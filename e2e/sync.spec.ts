@@ -28,11 +28,8 @@ test('acceptance 10: a note and a reading added offline reach the other device i
 
   await page.context().setOffline(true);
   await tap(page, 'Add reading');
-  await page.getByRole('textbox').first().waitFor();
-  await page
-    .getByRole('textbox', { name: /kWh|Value|Reading/i })
-    .first()
-    .fill('125');
+  await fill(page, 'Date', '2024-03-15');
+  await fill(page, 'Reading', '125');
   await tap(page, 'Save');
   await expect(marks(page)).toHaveCount(1);
   await tap(page, 'Back');

@@ -39,7 +39,7 @@ function isTooLate(record: StoredRecord, { fields, updatedAt }: RowChange, limit
     updatedAt > time || CLOCK_FIELDS.some((field) => String(fields[field] ?? '') > time);
   if (!isAfter(limit)) return false;
   const shared = sharedUpTo(record);
-  return !shared || (updatedAt > shared && isAfter(limitAfter(Date.parse(shared))));
+  return !shared || (updatedAt > (record.sharedUpTo ?? '') && isAfter(limitAfter(Date.parse(shared))));
 }
 
 function restamped(record: StoredRecord, nowMs: number): StoredRecord {
