@@ -1,4 +1,5 @@
 import { readdir, readFile } from 'node:fs/promises';
+import { addDays, localDay } from '@meters/core';
 import * as images from '../app/test/images';
 import { IDS, paidHome } from '../app/test/paid-home';
 import { bill } from '../app/test/pdfs';
@@ -9,7 +10,8 @@ import { addPhotos, expectLoaded, file, photosDone } from './support/photos';
 
 const SLOW = { timeout: 60_000 };
 const LARGE = /pdfjs|heic-to|read-workbook/;
-const meter = { id: IDS.water, tariffs: { '2024-01-01': 2 }, readings: { '2024-07-20': 1000 } };
+const lastMonth = addDays(localDay(new Date()), -30);
+const meter = { id: IDS.water, tariffs: { '2024-01-01': 2 }, readings: { [lastMonth]: 1000 } };
 
 test('it is installable, and with the server stopped a new tab saves a reading with a photo, which syncs later', async ({
   page,
