@@ -1,7 +1,7 @@
 import Coins from 'lucide-react-native/icons/coins';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatNumber } from '@/lib/format';
+import { currencyName } from '@/lib/format';
 import { CURRENCIES, REGION_CURRENCY } from '@/lib/region';
 import { SearchBox } from './fields/SearchBox';
 import { CheckRow, ListRow, ListSection } from './List';
@@ -10,12 +10,6 @@ import { Muted } from './Text';
 
 const COMMON = [REGION_CURRENCY, 'EUR', 'USD', 'GBP', 'CHF', 'CZK', 'PLN', 'UAH', 'CAD', 'AUD', 'INR'];
 const MOST_SHOWN = 12;
-
-/** Hermes has no `Intl.DisplayNames`, so the name is cut from a formatted amount. */
-const currencyName = (currency: string): string =>
-  formatNumber(2, { style: 'currency', currency, currencyDisplay: 'name', minimumFractionDigits: 0 })
-    .replace('2', '')
-    .trim();
 
 interface CurrencyRowProps {
   value: string;

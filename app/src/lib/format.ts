@@ -16,21 +16,46 @@ const MINUTE_MS = 60_000;
 const numberFormats = new Map<string, Intl.NumberFormat>();
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
+/** For month and currency names. None where it is the device's own. */
+let wordsLocale: string | undefined;
+
+export const formatLocale = (): string | undefined => wordsLocale;
+
+/** Puts dates into a language, with the device's region and clock. Numbers always keep the device's marks. */
+export function setFormatLanguage(language: string | null): void {
+  wordsLocale = undefined;
+  if (language === null) return;
+  const { locale, hourCycle } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
+  if (locale.split('-')[0] === language) return;
+  const region = /-[A-Z]{2}\b/.exec(locale)?.[0] ?? '';
+  wordsLocale = `${language}${region}${hourCycle ? `-u-hc-${hourCycle}` : ''}`;
+}
+
 /** Building an Intl format is slow, on Hermes above all. */
 function cached<Options, Format>(
   cache: Map<string, Format>,
+  locale: string | undefined,
   options: Options,
-  build: new (locale: undefined, options: Options) => Format,
+  build: new (locale: string | undefined, options: Options) => Format,
 ): Format {
-  const key = JSON.stringify(options);
-  const format = cache.get(key) ?? new build(undefined, options);
+  const key = JSON.stringify([locale, options]);
+  const format = cache.get(key) ?? new build(locale, options);
   cache.set(key, format);
   return format;
 }
 
 /** A float in the device's locale, for axis labels, shares and estimates. */
 export const formatNumber = (value: number, options: Intl.NumberFormatOptions = {}): string =>
-  cached(numberFormats, options, Intl.NumberFormat).format(value);
+  cached(numberFormats, undefined, options, Intl.NumberFormat).format(value);
+
+/** Hermes has no `Intl.DisplayNames`, so the name is cut from a formatted amount. */
+export function currencyName(currency: string): string {
+  const options = { style: 'currency', currency, currencyDisplay: 'name', minimumFractionDigits: 0 } as const;
+  return cached(numberFormats, wordsLocale, options, Intl.NumberFormat).format(2).replace('2', '').trim();
+}
+
+/** Ukrainian and Russian put a letter and a dot after the year, which would double the full stop of a sentence. */
+const YEAR_MARK = /\s[рг]\./;
 
 /**
  * Shows the day and time that `Date` itself reads. A format left to find them can disagree: it keeps the zone that it
@@ -38,7 +63,8 @@ export const formatNumber = (value: number, options: Intl.NumberFormatOptions = 
  */
 export function formatMoment(moment: Date, options: Intl.DateTimeFormatOptions): string {
   const wallClock = moment.getTime() - moment.getTimezoneOffset() * MINUTE_MS;
-  return cached(dateFormats, { ...options, timeZone: 'UTC' }, Intl.DateTimeFormat).format(wallClock);
+  const format = cached(dateFormats, wordsLocale, { ...options, timeZone: 'UTC' }, Intl.DateTimeFormat);
+  return format.format(wallClock).replace(YEAR_MARK, '');
 }
 
 // Rounded exactly first. A double then carries the 15 digits that a meter or an amount can have.

@@ -13,13 +13,14 @@ declare module 'i18next' {
 
 void i18next.use(initReactI18next).init({
   lng: 'en',
+  fallbackLng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
   // Strings reach React as text, so there is no markup to escape.
   interpolation: { escapeValue: false },
 });
 
-// Counts follow the device's locale like every other figure, though the words are English.
+// Counts follow the device's locale like every other figure, whichever language the words are in.
 i18next.services.formatter?.add('number', (count: number) => formatNumber(count));
 
 // Forms reuse the table schemas, whose limits then read as the app's own words.
@@ -31,6 +32,6 @@ z.config({
       return i18next.t('common.invalid.tooLong', { count: Number(issue.maximum) });
     if (issue.code === 'invalid_format' && issue.format === 'date') return i18next.t('common.invalid.date');
     if (issue.code === 'invalid_format' && issue.format === 'time') return i18next.t('common.invalid.time');
-    return undefined;
+    return i18next.t('common.invalid.other');
   },
 });

@@ -4,10 +4,11 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import House from 'lucide-react-native/icons/house';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Muted } from '@/components/Text';
+import { formatLocale } from '@/lib/format';
 import { HomeScreen } from '@/screens/home/Home.screen';
 import { usePalette } from '@/theme/usePalette';
 import { later } from './later';
@@ -61,8 +62,14 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
 }
 
 export function Tabs(): ReactElement {
+  const { i18n } = useTranslation();
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      // The tabs stay open under Settings and keep what they have worded, so a new language starts them afresh.
+      screenLayout={({ children }) => <Fragment key={`${i18n.language} ${formatLocale()}`}>{children}</Fragment>}
+    >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Statistics" component={StatisticsScreen} />
       <Tab.Screen name="Payments" component={PaymentsScreen} />

@@ -1,5 +1,6 @@
 import { startWebApp } from '@/lib/web-app';
 import { watchLinks } from '@/services/account/links';
+import { followDeviceLanguage } from '@/services/language';
 import { startPhotos } from '@/services/photos/start';
 import { startReminders } from '@/services/reminders/start';
 import { startSync } from '@/services/sync/start';
@@ -18,6 +19,7 @@ export function startServices(): () => void {
     startSync(),
     watchLinks(() => navigation.navigate('MailedLink')),
     startWebApp(),
+    followDeviceLanguage(),
     startPhotos(),
     startReminders(openAlert),
   ];

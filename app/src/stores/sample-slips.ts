@@ -17,19 +17,20 @@ const RULE = '-'.repeat(SLIP.columns);
 const centred = (text: string): string => text.padStart((SLIP.columns + text.length) / 2);
 const spread = (left: string, right: string): string => left + right.padStart(SLIP.columns - left.length);
 
+/** A slip has no words, since the typeface that a phone draws it in lacks Cyrillic and Polish letters. */
 const linesOf = ({ day, parts, total }: Payment): string[] => [
-  centred('City utilities'),
-  centred('Sample receipt'),
+  centred('* * *'),
+  centred(`# ${day.replaceAll('-', '').slice(2)}`),
   '',
-  spread('Date', day),
+  centred(day),
   RULE,
-  ...parts.map(({ ledger, paid }) => spread(ledger.meter.name, toMoney(paid))),
+  ...parts.map(({ ledger, paid }) => spread(ledger.meter.serial ?? '', toMoney(paid))),
   RULE,
-  spread('Total', toMoney(total)),
+  spread('=', toMoney(total)),
   '',
-  centred('*** Paid ***'),
+  centred('|| ||| | |||| || | |||'),
   '',
-  centred('Thank you'),
+  centred('* * *'),
 ];
 
 export interface SampleSlip {
@@ -44,7 +45,7 @@ export const sampleSlips = (ledgers: readonly Ledger[]): SampleSlip[] =>
     .map((payment) => {
       const lines = linesOf(payment);
       // The id names the file, so it changes with what is printed.
-      const id = `sample-${payment.day}-${payment.total}`;
+      const id = `sample-slip-${payment.day}-${payment.total}`;
       const fields = { ...receiptHolder(payment.parts[0].row), ...slipSize(lines.length) };
       return { lines, attachment: makeRow('attachment', id, fields) };
     });

@@ -1,15 +1,16 @@
 import { EARLIEST_DAY, isDayInBounds, localDay, localMoment, localNoon } from '@meters/core';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Platform, Pressable, View } from 'react-native';
-import { formatDay, formatMoment } from '@/lib/format';
+import { formatDay, formatLocale, formatMoment } from '@/lib/format';
 import { today } from '@/lib/today';
 import { Body } from '../Text';
 import type { MomentInputProps } from './MomentInput.types';
 
 const ANY_DAY = '2000-01-01';
 
-/** iOS draws its own compact control. Android opens a dialog. */
+/** iOS draws its own compact control. Android opens a dialog, whose calendar is in the system's language. */
 export function MomentInput({ mode, label, value, onChange, latestDay }: MomentInputProps): ReactElement {
   const picker =
     mode === 'date'
@@ -31,7 +32,7 @@ export function MomentInput({ mode, label, value, onChange, latestDay }: MomentI
   if (Platform.OS === 'ios') {
     return (
       <View className="min-h-12 items-start justify-center">
-        <DateTimePicker {...picker} display="compact" accessibilityLabel={label} />
+        <DateTimePicker {...picker} display="compact" locale={formatLocale()} accessibilityLabel={label} />
       </View>
     );
   }
@@ -44,7 +45,13 @@ export function MomentInput({ mode, label, value, onChange, latestDay }: MomentI
       role="button"
       aria-label={label}
       aria-valuetext={text}
-      onPress={() => DateTimePickerAndroid.open(picker)}
+      onPress={() =>
+        DateTimePickerAndroid.open({
+          ...picker,
+          positiveButton: { label: t('common.ok') },
+          negativeButton: { label: t('common.cancel') },
+        })
+      }
       className="min-h-12 justify-center rounded-field bg-fill px-3 active:opacity-60"
     >
       <Body>{text}</Body>

@@ -2,6 +2,7 @@ export const backup = {
   title: 'Backup',
   last: 'Last backup: {{day}}',
   none: 'No backup yet',
+  fileName: 'Meters backup {{day}}',
   save: {
     title: 'Keep a copy',
     text: 'One file holds all your readings, payments, notes, photos and PDFs. It has no password, so keep it somewhere private, away from this device.',

@@ -7,6 +7,7 @@ export const common = {
   close: 'Close',
   delete: 'Delete',
   edit: 'Edit',
+  ok: 'OK',
   save: 'Save',
   saved: 'Saved',
   unsaved: {
@@ -50,6 +51,7 @@ export const common = {
     tooLong: 'Use at most {{count, number}} characters.',
     date: 'Enter a full date.',
     time: 'Enter a time.',
+    other: 'Check what you entered here.',
   },
   number: {
     blank: 'Enter a number.',

@@ -1,6 +1,11 @@
 export const settings = {
   title: 'Settings',
   general: 'General',
+  language: {
+    title: 'Language',
+    ofDevice: 'Same as the device',
+    notLoaded: 'This language has not been downloaded yet. Go online and choose it again.',
+  },
   currency: 'Currency',
   searchCurrency: 'Search all currencies',
   currencyNote: 'Amounts keep their numbers: nothing is converted.',

@@ -3,6 +3,7 @@ import { useEffect, useState, useSyncExternalStore, type ReactElement, type Reac
 import { useTranslation } from 'react-i18next';
 import { logError } from '@/lib/error-log';
 import { isDisplaced, onDisplaced, takeOver } from '@/lib/only-window';
+import { applyLanguage } from '@/services/language';
 import { NewerFormatError } from '@/stores/rows/load';
 import { openStoredData } from '@/stores/scope';
 import { StoppedPage } from './StoppedPage';
@@ -19,13 +20,15 @@ export function Launch({ children }: { children: ReactNode }): ReactElement | nu
 
   useEffect(() => {
     if (stage !== 'opening') return hideSplash();
-    openStoredData().then(
-      () => setStage('open'),
-      (error: unknown) => {
-        logError('open the stored data', error);
-        setStage(error instanceof NewerFormatError ? 'newer' : 'failed');
-      },
-    );
+    openStoredData()
+      .finally(applyLanguage)
+      .then(
+        () => setStage('open'),
+        (error: unknown) => {
+          logError('open the stored data', error);
+          setStage(error instanceof NewerFormatError ? 'newer' : 'failed');
+        },
+      );
   }, [stage]);
 
   if (stage === 'opening') return null;

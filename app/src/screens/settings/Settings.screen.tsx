@@ -14,6 +14,7 @@ import { BackupRow } from '../backup/components/BackupRow';
 import { RecentlyDeletedRow } from '../deleted/components/RecentlyDeletedRow';
 import { RemindersSection } from '../reminders/components/RemindersSection';
 import { InstallSection } from './components/InstallSection';
+import { LanguageRow } from './components/LanguageRow';
 import { SetAsideNotice } from './components/SetAsideNotice';
 
 export function SettingsScreen(): ReactElement {
@@ -25,6 +26,7 @@ export function SettingsScreen(): ReactElement {
       <SetAsideNotice />
       <AccountSection />
       <ListSection title={t('settings.general')}>
+        <LanguageRow />
         <CurrencyRow
           value={currency}
           onChange={(chosen) => run(setDefaultCurrency, chosen, { done: t('common.saved') })}

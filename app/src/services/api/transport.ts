@@ -1,6 +1,7 @@
 import { isKnownErrorCode, receivedErrorSchema } from '@meters/core';
 import axios, { type AxiosAdapter, type AxiosInstance, type AxiosResponse } from 'axios';
 import { createAuthRefresh } from 'axios-auth-refresh';
+import i18next from 'i18next';
 import type { z } from 'zod';
 import { parseJson } from '@/lib/json';
 import { ApiError } from './api';
@@ -66,6 +67,11 @@ export interface Access {
 /** An axios client that rejects with `ApiError`. With `access`, a refused call is repeated once, after a refresh. */
 export function createTransport(baseURL: string, timeoutMs: number, access?: Access): AxiosInstance {
   const http = axios.create({ baseURL, adapter: stallLimitedAdapter(timeoutMs) });
+  // The server writes its mail in this language.
+  http.interceptors.request.use((config) => {
+    config.headers.set('Accept-Language', i18next.language);
+    return config;
+  });
   if (access) {
     http.interceptors.request.use((config) => {
       config.headers.setAuthorization(`Bearer ${access.token}`);

@@ -1,5 +1,6 @@
 import { localDay, TABLE_NAMES, type StampedRow, type Timestamp } from '@meters/core';
 import { openBackup, planRestore, writeBackup, type OpenedBackup, type RestorePlan } from '@meters/core/src/backup';
+import { t } from 'i18next';
 import { logFailure } from '@/lib/error-log';
 import { startLargeFile } from '@/lib/large-file';
 import type { LargeFile } from '@/lib/large-file.types';
@@ -37,7 +38,7 @@ export async function makeBackup({ scope, store }: OpenScope, report: ReportProg
   const now = new Date();
   const rows = allRows(store);
   const total = rows.filter(({ table }) => table === 'attachment').length;
-  const file = startLargeFile(`Meters backup ${localDay(now)}.zip`, 'application/zip');
+  const file = startLargeFile(`${t('backup.fileName', { day: localDay(now) })}.zip`, 'application/zip');
   const made: MadeBackup = { file, madeAt: now.toISOString(), missing: 0 };
   let done = 0;
 

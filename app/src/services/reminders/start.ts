@@ -1,9 +1,10 @@
+import i18next from 'i18next';
 import { AppState } from 'react-native';
 import { notifier } from '@/lib/notifications';
 import { shownRows } from '@/stores/shown-rows';
 import { reschedule } from './reschedule';
 
-/** Reschedules at launch, on foreground and whenever an edit, a pull or another account changes the rows. */
+/** Reschedules at launch, on foreground, in a new language, and whenever the rows change. */
 export function startReminders(onTap: (data: unknown) => void): () => void {
   void reschedule();
   const foreground = AppState.addEventListener('change', (state) => state === 'active' && void reschedule());
@@ -12,7 +13,9 @@ export function startReminders(onTap: (data: unknown) => void): () => void {
     if (metersMatter || now.reminders !== before.reminders || now.notes !== before.notes) void reschedule();
   });
   const stopTaps = notifier.onTap(onTap);
+  i18next.on('languageChanged', reschedule);
   return () => {
+    i18next.off('languageChanged', reschedule);
     foreground.remove();
     stopWatching();
     stopTaps();

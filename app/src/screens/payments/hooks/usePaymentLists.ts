@@ -16,18 +16,16 @@ import { useMemo } from 'react';
 import { formatDay, GROUPING_MARK } from '@/lib/format';
 import { usePhotos } from '@/stores/photos';
 
-let monthNames: string[][] | undefined;
-
 const LANGUAGE: SearchLanguage = {
-  /** In the app's language, and as the device writes them alone and inside a date. */
+  /** As the catalogue has them, and as the app prints them alone and inside a date, where many languages inflect them. */
   get monthNames() {
-    return (monthNames ??= t('payments.monthNames')
+    return t('payments.monthNames')
       .split(' ')
       .map((name, index) => {
         const day = makeDay(2000, index + 1, 1);
         const inDate = formatDay(day, { day: 'numeric', month: 'long' }).replace(/[\d.\s]/g, '');
         return [name, formatDay(day, { month: 'long' }), inDate];
-      }));
+      });
   },
   describeMeter: ({ name, utility }) => `${name} ${t(`common.utility.${utility}`)}`,
   groupingMark: GROUPING_MARK,

@@ -1,5 +1,5 @@
 import { noteOf, totalPaid, type Day, type Household, type Payment } from '@meters/core';
-import { t } from 'i18next';
+import i18next, { t } from 'i18next';
 import { meterNamesOf, paidWhen, periodOf, sumPaid } from '@/components/payments/payment-text';
 import { formatDay } from '@/lib/format';
 import type { MoneyFormat } from '@/stores/currency';
@@ -47,7 +47,7 @@ function paymentSection(payment: ProvenPayment, money: MoneyFormat): Markup {
 export function proofPage(proof: Proof): string {
   const { title, household, payments, madeOn, money } = proof;
   return markup`<!doctype html>
-<html lang="en">
+<html lang="${i18next.language}">
 <head>
   <meta charset="utf-8"><meta name="viewport" content="width=device-width">
   <title>${title}</title><style>${PROOF_STYLE}</style>

@@ -1,0 +1,18 @@
+import { en } from './en';
+
+export interface LanguageEntry {
+  /** In the language itself, so that its speakers find it whichever one is showing. */
+  name: string;
+  load(): Promise<{ catalogue: object }>;
+}
+
+/** The languages on offer. English is always loaded, since it stands in for one that cannot be. */
+export const LANGUAGES = {
+  en: { name: 'English', load: async () => ({ catalogue: en }) },
+} satisfies Record<string, LanguageEntry>;
+
+export type Language = keyof typeof LANGUAGES;
+
+export const LANGUAGE_CODES = Object.keys(LANGUAGES) as Language[];
+
+export const isLanguage = (code: unknown): code is Language => LANGUAGE_CODES.includes(code as Language);
