@@ -3,9 +3,9 @@ import { CHANGED_FIELDS } from '../src';
 import cases from './bill-cases.json';
 import { runCase } from './run-case';
 
-const OTHER_KINDS = ['multiplier', 'exportZones', 'counts', 'source'];
-
-test.each(cases.filter(({ meter }) => !OTHER_KINDS.some((field) => field in meter)))('$name', (testCase) => {
+test.each(cases)('$name', (testCase) => {
   expect(runCase(testCase).entries).toEqual(testCase.expect.entries);
+  expect(CHANGED_FIELDS.meter.parse(testCase.meter)).toEqual(testCase.meter);
+  for (const reading of testCase.readings) expect(CHANGED_FIELDS.reading.parse(reading)).toEqual(reading);
   for (const tariff of testCase.tariffs) expect(CHANGED_FIELDS.tariff.parse(tariff)).toEqual(tariff);
 });

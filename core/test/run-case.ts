@@ -2,16 +2,18 @@ import {
   buildLedger,
   consumptionSubject,
   costSubject,
+  derivedLedger,
   makeRow,
   monthlyFigures,
   monthOf,
+  serviceLedger,
   toDecimal,
   toMoney,
 } from '../src';
 import { splitPayment } from './split-payment';
 
 /** Builds a ledger from only the fields that a test cares about. */
-export function ledgerOf({ meter = {}, tariffs = [], readings = [] }) {
+export function ledgerOf({ meter = {}, tariffs = [], readings = [], inputs = [], today = undefined }) {
   const meterDefaults = {
     householdId: 'home',
     name: 'Meter',
@@ -21,10 +23,15 @@ export function ledgerOf({ meter = {}, tariffs = [], readings = [] }) {
     digitCapacity: 6,
   };
   const rows = readings.map((reading, index) => splitPayment({ id: `reading-${index}`, meterId: 'meter', ...reading }));
-  const ledger = buildLedger(
-    makeRow('meter', meter.id ?? 'meter', { ...meterDefaults, ...meter }),
-    tariffs.map((tariff, index) => makeRow('tariff', tariff.id ?? `tariff-${index}`, { meterId: 'meter', ...tariff })),
-    rows.map(({ reading }) => makeRow('reading', reading.id, reading)),
+  const meterId = meter.id ?? 'meter';
+  const [build, source] = {
+    derived: [derivedLedger, inputs.map((input) => ({ ...ledgerOf(input), sign: input.sign }))],
+    none: [serviceLedger, today],
+  }[meter.source] ?? [buildLedger, rows.map(({ reading }) => makeRow('reading', reading.id, reading))];
+  const ledger = build(
+    makeRow('meter', meterId, { ...meterDefaults, ...meter }),
+    tariffs.map((tariff, index) => makeRow('tariff', tariff.id ?? `tariff-${index}`, { meterId, ...tariff })),
+    source,
   );
   const payments = rows.flatMap(({ reading: { id, meterId }, payment }) =>
     payment ? makeRow('payment', id, { meterId, readingId: id, ...payment }) : [],
@@ -39,7 +46,7 @@ const byMonth = (subject, counting, print) =>
     ),
   );
 
-/** Runs a case of `ledger-cases.json` and returns an object shaped like its `expect`. */
+/** Runs a case of `ledger-cases.json` or `bill-cases.json`, and returns an object shaped like its `expect`. */
 export function runCase(testCase) {
   const ledger = ledgerOf(testCase);
   return {

@@ -1,4 +1,4 @@
-import { answerCommand, CHANGED_FIELDS, EMPTY_VIEW, RowIndex, toMoney, withEdits } from '../src';
+import { answerCommand, CHANGED_FIELDS, EMPTY_VIEW, refreshView, RowIndex, toMoney, withEdits } from '../src';
 
 /** Ids that pass the schemas and sort in the order of their numbers. */
 export const idOf = (number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
@@ -10,7 +10,7 @@ export function makeWorld(edits = [], today = '2026-12-31') {
   const world = {
     rows,
     today,
-    view: EMPTY_VIEW,
+    view: { ...EMPTY_VIEW, today },
     /** The questions of the last command. */
     asked: [],
     context: () => ({
@@ -35,6 +35,11 @@ export function makeWorld(edits = [], today = '2026-12-31') {
       });
       if (outcome.plan) world.save(outcome.plan.edits);
       return outcome;
+    },
+    /** Lets the days pass. */
+    passTo(day) {
+      world.today = day;
+      world.view = refreshView(world.view, rows, [], day);
     },
     ledger: (meterId) => world.view.ledgers.get(meterId),
     amounts: (meterId) => world.ledger(meterId).entries.map(({ amount }) => (amount === null ? null : toMoney(amount))),

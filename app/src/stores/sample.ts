@@ -39,7 +39,7 @@ export function sampleView(day: Day): RowsView {
     ...keyed('reading', readings),
     ...keyed('payment', payments),
   ];
-  const view = refreshView(EMPTY_VIEW, indexOf(home), home);
+  const view = refreshView(EMPTY_VIEW, indexOf(home), home, day);
   const slips = sampleSlips([...view.ledgers.values()]);
   const attachments = slips.map(({ attachment }) => attachment);
   const rows = [...home, ...keyed('attachment', attachments)];

@@ -1,6 +1,6 @@
-import { feeQuestionOf, type FeeQuestion, type Ledger } from '../ledger';
+import { entryOn, feeQuestionOf, totalAmount, traitsOf, type Entry, type FeeQuestion, type Ledger } from '../ledger';
 import { balanceOf, isPaidAtAll, isReceipt, keepPayments, listPayments, type Share } from '../payments';
-import { deletionOf, update, withEdits, type Edit, type RowsView, type Snapshot } from '../rows';
+import { deletionOf, sameValue, update, withEdits, type Edit, type RowsView, type Snapshot } from '../rows';
 import { FEE_BASES, type FeeBasis, type TableName } from '../schemas';
 import type { Fixed } from '../values';
 import { askUser, type CommandContext, type Plan, type Question, type Steps } from './command';
@@ -14,6 +14,8 @@ export interface Effects {
   after: Fixed;
   /** Readings that the edits would put under review. */
   underReview: number;
+  /** The names of the derived meters whose amounts move because an input changed. */
+  derived?: string[];
 }
 
 export interface FeeBasisQuestion extends Question<FeeBasis>, FeeQuestion {
@@ -55,9 +57,30 @@ const rebuiltLedgers = (before: RowsView, after: RowsView): { old: Ledger | unde
 const changedLedgers = (before: RowsView, after: RowsView): Ledger[] =>
   [...before.ledgers.values()].filter((ledger) => after.ledgers.get(ledger.meter.id) !== ledger);
 
+/** A worked-out entry can also go, merge with the next or get another date. Only the last of these changes no amount. */
+function addWorkedOutEffects(effects: Effects, old: Ledger, ledger: Ledger): void {
+  const lacks = (other: Ledger, { reading, amount }: Entry): boolean =>
+    Boolean(amount) && entryOn(other, reading.takenOn)?.amount !== amount;
+  const olds = balanceOf(old).standings.filter(({ entry }, at) => entry !== ledger.entries[at] && lacks(ledger, entry));
+  if (olds.length === 0) return;
+  const news = ledger.entries.filter((entry) => lacks(old, entry));
+  const [before, after] = [totalAmount(olds.map(({ entry }) => entry)), totalAmount(news)];
+  if (before === after && olds.length === news.length) return;
+  effects.moved += olds.length;
+  effects.movedPaid += olds.filter(isPaidAtAll).length;
+  effects.before += before;
+  effects.after += after;
+  if (old.meter === ledger.meter && sameValue(old.tariffs, ledger.tariffs))
+    (effects.derived ??= []).push(old.meter.name);
+}
+
 export function effectsBetween(before: RowsView, after: RowsView, { shownIds = [] }: ReviewOptions = {}): Effects {
   const effects: Effects = { moved: 0, movedPaid: 0, before: 0n, after: 0n, underReview: 0 };
   for (const { old: oldLedger, ledger } of rebuiltLedgers(before, after)) {
+    if (!traitsOf(ledger.meter).takesReadings) {
+      if (oldLedger) addWorkedOutEffects(effects, oldLedger, ledger);
+      continue;
+    }
     const standings = oldLedger ? balanceOf(oldLedger).standings : [];
     const first = ledger.entries.findIndex((entry, index) => entry !== standings[index]?.entry);
     if (first < 0) continue;

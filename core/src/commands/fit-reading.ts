@@ -2,8 +2,9 @@ import {
   agreedFit,
   arrangementsOf,
   dialOn,
-  lowValues,
   measureBoth,
+  strayValues,
+  traitsOf,
   type Arrangement,
   type Fit,
   type ReadingPlace,
@@ -27,16 +28,25 @@ function evidentArrangement(place: ReadingPlace, likelier: Arrangement, other: A
   if (total) return isAgreed ? null : other;
 
   // A first reading has no agreed use to go by, so only a value that the new meter never showed tells.
-  const isNewMeterPossible = measureBoth(place, other) && (next?.rollover || lowValues(null, other.own).length === 0);
+  const isNewMeterPossible =
+    measureBoth(place, other) && (next?.rollover || strayValues(place.meter, null, other.own).length === 0);
   return next?.replacement && !isNewMeterPossible && measureBoth(place, likelier) ? likelier : null;
 }
 
-/** Gives a replacement to the reading that follows it, and asks where the figures do not tell which that is. */
+/** A delivery leaves the total as it is wherever it goes, so only a level that would rise tells. */
+function evidentDelivery(place: ReadingPlace, likelier: Arrangement, other: Arrangement): Arrangement | null {
+  if (!measureBoth(place, other)) return likelier;
+  if (!measureBoth(place, likelier)) return other;
+  return !likelier.own.added && place.former?.takenOn === likelier.own.takenOn ? likelier : null;
+}
+
+/** Gives a replacement or a delivery to the reading that follows it, and asks where the figures do not tell which that is. */
 function* arrangeReplacements(place: ReadingPlace, draft: Reading): Steps<ReplacementTimeQuestion, never, Arrangement> {
   const { meter, next } = place;
   const [likelier, other] = arrangementsOf(place, draft);
   if (!other || !next) return likelier;
-  const evident = !draft.replacement && evidentArrangement(place, likelier, other);
+  const replacement = other.own.replacement ?? other.next?.replacement;
+  const evident = !draft.replacement && (replacement ? evidentArrangement : evidentDelivery)(place, likelier, other);
   if (evident) return evident;
 
   const outcomes: ReplacementTimeQuestion['outcomes'] = {};
@@ -47,7 +57,7 @@ function* arrangeReplacements(place: ReadingPlace, draft: Reading): Steps<Replac
   const time = yield* askUser({
     kind: 'replacement-time',
     choices: [other.time, likelier.time],
-    isReset: Boolean((other.own.replacement ?? other.next?.replacement)?.reset),
+    event: replacement ? (replacement.reset ? 'reset' : 'replaced') : 'filled',
     day: draft.takenOn,
     nextDay: next.takenOn,
     outcomes,
@@ -72,7 +82,7 @@ export function* fitReading(
   draft: Reading,
   typedCapacity: number,
 ): Steps<MisfitQuestion | ReplacementTimeQuestion, ReadingRefusal, Fit> {
-  const { previous, former, total } = place;
+  const { meter, previous, former, total } = place;
   const arranged = yield* arrangeReplacements(place, draft);
   const agreed = agreedFit(place, arranged);
   const laterCapacity = dialOn(place.others, (place.next ?? draft).takenOn).digitCapacity;
@@ -81,12 +91,14 @@ export function* fitReading(
   const doubtsDigits =
     draft.rollover &&
     Boolean(agreed?.own.reading.rollover) &&
-    draft.rolloverDigits !== capacityThatFell(previous, arranged.own, capacity);
+    draft.rolloverDigits !== capacityThatFell(meter, previous, arranged.own, capacity);
   if (agreed && !doubtsDigits) return agreed;
 
   const correctsReplacement =
     replacementFigures(arranged.own, arranged.next) !== replacementFigures(former, place.next);
-  const rules = { place, capacity, mayAddUse: !total || correctsReplacement || doubtsDigits };
+  // A net meter can pass zero and come back, and a tank can be filled once more.
+  const mayAddUse = !total || correctsReplacement || doubtsDigits || !traitsOf(meter).onlyRises;
+  const rules = { place, capacity, mayAddUse };
   const own = yield* settleStep({ ...rules, side: 'own', from: previous, to: arranged.own, asksAnyway: doubtsDigits });
   if (own.reading.values !== draft.values)
     return yield* fitReading(place, { ...draft, values: own.reading.values }, capacity);

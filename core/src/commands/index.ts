@@ -2,6 +2,7 @@ export * from './change-payment';
 export * from './command';
 export * from './effects';
 export * from './households';
+export type { KindRefusal } from './meter-kinds';
 export * from './meter-order';
 export * from './meters';
 export * from './plan-reading';

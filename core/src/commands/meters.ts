@@ -1,19 +1,11 @@
-import { fitsCounter, lastSoundEntry, type Ledger } from '../ledger';
+import { dependentsOf, fitsCounter, kindOf, lastSoundEntry, traitsOf, type Ledger } from '../ledger';
 import { changeFee, isSameFee, type FeeHistory } from '../pricing';
 import { deletionOf, insert, update, type Edit } from '../rows';
 import { makeRow, type Fields, type Meter, type NewFields, type TariffTerms } from '../schemas';
 import type { Day, Decimal } from '../values';
-import {
-  askUser,
-  defineCommand,
-  plainCommand,
-  refuse,
-  type CommandContext,
-  type Plan,
-  type Question,
-  type Steps,
-} from './command';
+import { askUser, defineCommand, refuse, type CommandContext, type Plan, type Question, type Steps } from './command';
 import { reviewDeletion, reviewEdits, type EffectsQuestion, type FeeBasisQuestion } from './effects';
+import { feedInEdits, kindRefusal, type KindRefusal } from './meter-kinds';
 import { tariffEdit, type MeterGone, type PriceSlipQuestion, type TariffRefusal } from './tariffs';
 
 export interface NewMeter {
@@ -34,8 +26,10 @@ export function* newMeterEdits(
 export const createMeter = defineCommand(function* (
   context,
   meter: NewMeter,
-): Steps<PriceSlipQuestion, TariffRefusal | MeterGone, Plan> {
+): Steps<PriceSlipQuestion, TariffRefusal | MeterGone | KindRefusal, Plan> {
   if (!context.rows.live('household', meter.fields.householdId)) yield* refuse({ kind: 'meter-gone' });
+  const refusal = kindRefusal(context.view, makeRow('meter', meter.id, meter.fields));
+  if (refusal) yield* refuse(refusal);
   return { edits: yield* newMeterEdits(context, meter) };
 });
 
@@ -58,6 +52,7 @@ export interface UnitChangeQuestion extends Question<'change'> {
 
 export type MeterRefusal =
   | MeterGone
+  | KindRefusal
   | { kind: 'zones-locked' }
   | { kind: 'too-few-digits' }
   /** The earlier fee at `index` would not end after the one before it. */
@@ -87,7 +82,9 @@ export const changeMeter = defineCommand(function* (
 ): Steps<UnitChangeQuestion | FeeBasisQuestion | EffectsQuestion, MeterRefusal, Plan> {
   const { seen, fields } = change;
   const ledger = context.view.ledgers.get(seen.id) ?? (yield* refuse({ kind: 'meter-gone' }));
-  const refusal = refusalOf(ledger, update('meter', seen, fields).fields ?? {});
+  const changed = update('meter', seen, fields).fields ?? {};
+  const refusal =
+    refusalOf(ledger, changed) ?? kindRefusal(context.view, { ...ledger.meter, ...changed }, ledger.meter);
   if (refusal) yield* refuse(refusal);
 
   const { unit = seen.unit } = fields;
@@ -96,12 +93,35 @@ export const changeMeter = defineCommand(function* (
     const price = latest.lines ? null : (latest.zoneRates[0] ?? null);
     yield* askUser<UnitChangeQuestion>({ kind: 'unit-change', choices: ['change'], from: seen.unit, to: unit, price });
   }
-  return yield* reviewEdits(context, [update('meter', seen, { ...fields, ...feesAfter(ledger, change) })]);
+  const edit = update('meter', seen, { ...fields, ...feesAfter(ledger, change) });
+  return yield* reviewEdits(context, [edit, ...feedInEdits(ledger, { ...ledger.meter, ...edit.fields })]);
 });
 
-export const archiveMeter = plainCommand((_, { meter, archived }: { meter: Meter; archived: boolean }) => [
-  update('meter', meter, { archived }),
-]);
+export interface DependentsQuestion extends Question<'archive'> {
+  kind: 'dependents';
+  names: string[];
+}
+
+/** Entries that are worked out would go on by themselves. A service stays ended, or it would bill the time between. */
+function lastBillAfter(meter: Meter, archived: boolean, today: Day): Day | null {
+  const { lastBillOn } = meter;
+  if (archived && !traitsOf(meter).takesReadings) return lastBillOn && lastBillOn < today ? lastBillOn : today;
+  return kindOf(meter) === 'service' ? lastBillOn : null;
+}
+
+export const archiveMeter = defineCommand(function* (
+  context,
+  { meter, archived }: { meter: Meter; archived: boolean },
+): Steps<DependentsQuestion | FeeBasisQuestion | EffectsQuestion, never, Plan> {
+  const { view, today } = context;
+  const names = archived
+    ? dependentsOf(view.ledgers.values(), meter.id).flatMap((one) => (one.archived ? [] : one.name))
+    : [];
+  if (names.length > 0) yield* askUser<DependentsQuestion>({ kind: 'dependents', choices: ['archive'], names });
+  return yield* reviewEdits(context, [
+    update('meter', meter, { archived, lastBillOn: lastBillAfter(meter, archived, today) }),
+  ]);
+});
 
 export const deleteMeter = defineCommand(function* (context, meterId: string) {
   return yield* reviewDeletion(context, deletionOf(context.rows, 'meter', meterId));

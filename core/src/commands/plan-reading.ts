@@ -11,6 +11,7 @@ import {
   placeOfReading,
   readingOn,
   repeatsReplacement,
+  traitsOf,
   type Dial,
   type EventHandover,
   type Fit,
@@ -31,32 +32,36 @@ export interface ReadingInput extends TypedReading {
   opened?: Reading;
 }
 
-type Figures = Pick<TypedReading, 'takenOn' | 'values' | 'replacement'>;
+type Figures = Pick<TypedReading, 'takenOn' | 'values' | 'replacement' | 'added'>;
 
 function haveSameFigures(a: Figures, b: Figures): boolean {
-  const listed = ({ takenOn, values, replacement }: Figures): unknown[] => [
+  const listed = ({ takenOn, values, replacement, added }: Figures): unknown[] => [
     takenOn,
     values,
     replacement?.oldFinal,
     replacement?.newStart,
     replacement?.reset,
+    added,
   ];
   return sameValue(listed(a), listed(b));
 }
 
-export const asTyped = ({ id, meterId, takenOn, values, replacement }: Reading): TypedReading => ({
+export const asTyped = ({ id, meterId, takenOn, values, replacement, added }: Reading): TypedReading => ({
   meterId,
   readingId: id,
   takenOn,
   values,
   replacement,
+  added,
 });
 
+/** No screen offers a reading for a meter that takes none, so such a meter counts as gone. */
 export function* ledgerOfMeter(
   { view }: CommandContext,
   meterId: string,
 ): Steps<never, { kind: 'meter-gone' }, Ledger> {
-  return view.ledgers.get(meterId) ?? (yield* refuse({ kind: 'meter-gone' }));
+  const ledger = view.ledgers.get(meterId);
+  return ledger && traitsOf(ledger.meter).takesReadings ? ledger : yield* refuse({ kind: 'meter-gone' });
 }
 
 /** The edits that close the gap which a deleted or moved reading leaves. */

@@ -5,8 +5,8 @@ import type { Day } from '../values';
 
 /** Stores a reading's measurement. One that another device has deleted meanwhile comes back, since it was just typed. */
 export function measurementEdit(rows: RowReader, reading: Reading): Edit {
-  const { id, meterId, takenOn, values, rollover, rolloverDigits, replacement, confirmedUse } = reading;
-  const fields = { takenOn, values, rollover, rolloverDigits, replacement, confirmedUse };
+  const { id, meterId, takenOn, values, rollover, rolloverDigits, replacement, added, confirmedUse } = reading;
+  const fields = { takenOn, values, rollover, rolloverDigits, replacement, added, confirmedUse };
   const stored = rows.stored('reading', id);
   if (!stored) return insert('reading', id, { meterId, ...fields });
   return { ...update('reading', stored, fields), ...(stored.deletedAt !== null && { deleted: false }) };
@@ -20,10 +20,16 @@ export const confirmStoredEvents = ({ meter, entries }: Ledger): Edit[] =>
   });
 
 /** Records the device in use after a day: on the replacement that retires it, or else on the meter. */
-export function dialEdit(ledger: Ledger, day: Day, { serial, digitCapacity }: Dial): Edit {
+export function dialEdit(ledger: Ledger, day: Day, dial: Dial): Edit {
+  const { serial, digitCapacity, multiplier: oldMultiplier } = dial;
   const later = replacementAfter(ledger, day)?.reading;
-  if (!later?.replacement) return update('meter', ledger.meter, { serial, digitCapacity });
+  if (!later?.replacement) return update('meter', ledger.meter, dial);
   return update('reading', later, {
-    replacement: { ...later.replacement, oldSerial: serial, oldCapacity: digitCapacity },
+    replacement: {
+      ...later.replacement,
+      oldSerial: serial,
+      oldCapacity: digitCapacity,
+      ...(oldMultiplier && { oldMultiplier }),
+    },
   });
 }

@@ -2,14 +2,15 @@ import {
   hasEvent,
   isConfirmedFor,
   likelyFit,
-  lowValues,
   measureAsStored,
   measureFrom,
+  strayValues,
+  traitsOf,
   wrapDigits,
   type Measured,
   type ReadingPlace,
 } from '../ledger';
-import { MIN_DIGITS, type Reading } from '../schemas';
+import { MIN_DIGITS, type Meter, type Reading } from '../schemas';
 import { sum, toFixed, type Decimal } from '../values';
 import { askUser, refuse, type Steps } from './command';
 import {
@@ -32,14 +33,14 @@ interface CounterStep {
   asksAnyway?: boolean;
 }
 
-export function capacityThatFell(from: Reading | null, to: Reading, capacity: number): number {
-  const oldMeterFell = lowValues(from, to).some(({ field }) => field === 'oldFinal');
+export function capacityThatFell(meter: Meter, from: Reading | null, to: Reading, capacity: number): number {
+  const oldMeterFell = strayValues(meter, from, to).some(({ field }) => field === 'oldFinal');
   return (oldMeterFell && to.replacement?.oldCapacity) || capacity;
 }
 
 /** A counter that falls from 99990 has five digits, whatever the meter's settings say. */
-function digitsShown(from: Reading | null, to: Reading): number | null {
-  const wholes = lowValues(from, to).map(({ zone }) => from?.values[zone]?.split('.')[0] ?? '');
+function digitsShown(meter: Meter, from: Reading | null, to: Reading): number | null {
+  const wholes = strayValues(meter, from, to).map(({ zone }) => from?.values[zone]?.split('.')[0] ?? '');
   const digits = Math.max(...wholes.map(({ length }) => length));
   return digits >= MIN_DIGITS && wholes.every((whole) => whole.startsWith('9')) ? digits : null;
 }
@@ -58,7 +59,7 @@ function explanationsOf({ place, side, from, to, capacity, mayAddUse }: CounterS
   const found = new Map<MisfitChoice, Measured>();
   const offer = (choice: MisfitChoice, measured: Measured | null | undefined): unknown =>
     measured && found.set(choice, measured);
-  const fell = lowValues(from, to).length > 0;
+  const fell = strayValues(meter, from, to).length > 0;
 
   if (side === 'own' && fell) {
     const swapped = Array.from(swapsOf(to.values), (values) => likelyFit(place, { ...to, values }));
@@ -69,18 +70,29 @@ function explanationsOf({ place, side, from, to, capacity, mayAddUse }: CounterS
   }
   if (mayAddUse && !fell) offer('confirm', measureFrom(meter, from, to, null));
   if (mayAddUse && fell) {
-    const digits = capacityThatFell(from, to, capacity);
-    const otherDigits = [wrapDigits(meter, to), digitsShown(from, to)].find((other) => other && other !== digits);
+    const digits = capacityThatFell(meter, from, to, capacity);
+    const otherDigits = [wrapDigits(meter, to), digitsShown(meter, from, to)].find(
+      (other) => other && other !== digits,
+    );
     offer('rollover', measureFrom(meter, from, to, digits));
     if (otherDigits) offer('rollover-other-digits', measureFrom(meter, from, to, otherDigits));
   }
   return found;
 }
 
-function problemOf({ place: { former, next }, side, from, to, mayAddUse }: CounterStep): MisfitQuestion['problem'] {
+function problemOf({
+  place: { meter, former, next },
+  side,
+  from,
+  to,
+  mayAddUse,
+}: CounterStep): MisfitQuestion['problem'] {
   if (!mayAddUse && [former, next].some((reading) => reading && hasEvent(reading))) return 'between';
-  if (lowValues(from, to).length === 0) return 'more-use';
-  return side === 'own' ? 'lower' : 'higher';
+  if (strayValues(meter, from, to).length === 0) return 'more-use';
+  const { onlyRises, takesDeliveries } = traitsOf(meter);
+  if (onlyRises) return side === 'own' ? 'lower' : 'higher';
+  if (takesDeliveries) return side === 'own' ? 'rise' : 'next-rise';
+  return side === 'own' ? 'jump' : 'next-jump';
 }
 
 function questionAbout(step: CounterStep, explanations: Map<MisfitChoice, Measured>): MisfitQuestion {
@@ -88,10 +100,12 @@ function questionAbout(step: CounterStep, explanations: Map<MisfitChoice, Measur
   const { meter, previous, next } = place;
   const problem = problemOf(step);
   const choices = [...explanations.keys()];
-  if (side === 'own' && !to.replacement) choices.push('replaced', 'reset');
+  const { hasDial, takesDeliveries } = traitsOf(meter);
+  if (side === 'own' && takesDeliveries && !to.added) choices.push('filled');
+  if (side === 'own' && hasDial && !to.replacement) choices.push('replaced', 'reset');
   if (side === 'own' || problem === 'between') choices.push('previous-wrong');
   if (side === 'next' || problem === 'between') choices.push('next-wrong');
-  const low = lowValues(from, to);
+  const stray = strayValues(meter, from, to);
   const confirmedUse = to.confirmedUse?.map(toFixed) ?? [];
   return {
     kind: 'misfit',
@@ -100,7 +114,7 @@ function questionAbout(step: CounterStep, explanations: Map<MisfitChoice, Measur
     side,
     previous: previous && figuresOf(previous),
     next: next && figuresOf(next),
-    doubtful: side === 'own' ? low : low.map(({ zone }) => ({ field: 'values', zone })),
+    doubtful: side === 'own' ? stray : stray.map(({ zone }) => ({ field: 'values', zone })),
     confirmed: hasEvent(to) && sum(confirmedUse) > 0n ? { day: to.takenOn, use: confirmedUse } : null,
     outcomes: Object.fromEntries(
       [...explanations].map(([choice, { use, reading }]) => [choice, { use, digits: reading.rolloverDigits }]),
@@ -118,7 +132,8 @@ export function* settleStep(step: CounterStep): Steps<MisfitQuestion, ReadingRef
   const explanations = explanationsOf(step);
   const choice = yield* askUser(questionAbout(step, explanations));
   const about = aboutMeter(meter);
-  if (choice === 'replaced' || choice === 'reset') yield* refuse({ kind: 'needs-figures', change: choice, ...about });
+  if (choice === 'replaced' || choice === 'reset' || choice === 'filled')
+    yield* refuse({ kind: 'needs-figures', change: choice, ...about });
   const other = choice === 'previous-wrong' ? previous : next;
   return explanations.get(choice) ?? (yield* refuse({ kind: 'edit-other', readingId: other?.id ?? '', ...about }));
 }

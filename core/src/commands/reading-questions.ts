@@ -1,4 +1,4 @@
-import type { ChangedUse, LowValue, ReplacementTime } from '../ledger';
+import type { ChangedUse, ReplacementTime, StrayValue } from '../ledger';
 import type { Meter, Reading } from '../schemas';
 import type { Day, Decimal, Fixed } from '../values';
 import type { Question } from './command';
@@ -9,10 +9,16 @@ export const figuresOf = ({ id, takenOn, values }: Reading): ReadingFigures => (
 
 /** One save may hold the readings of several meters, so each question and refusal names its own. */
 export interface AboutMeter {
-  meter: Pick<Meter, 'id' | 'name' | 'unit'>;
+  /** Each `use` in a question is how far the counter ran, before the multiplier. */
+  meter: Pick<Meter, 'id' | 'name' | 'unit' | 'multiplier'>;
 }
 
-export const aboutMeter = ({ id, name, unit }: Meter): AboutMeter => ({ meter: { id, name, unit } });
+export const aboutMeter = ({ id, name, unit, multiplier }: Meter): AboutMeter => ({
+  meter: { id, name, unit, multiplier },
+});
+
+/** What happened that a form needs more figures for. */
+export type CounterChange = 'replaced' | 'reset' | 'filled';
 
 export interface DateTakenQuestion extends Question<'edit'>, AboutMeter {
   kind: 'date-taken';
@@ -29,7 +35,7 @@ export interface FarDateQuestion extends Question<'save' | 'other-wrong'>, About
 export interface HighUseQuestion extends Question<'save' | 'replaced'>, AboutMeter {
   kind: 'high-use';
   use: readonly Fixed[];
-  sign: { daily: Fixed; usual: Fixed } | { longer: Decimal; shorter: Decimal };
+  sign: { daily: Fixed; usual: Fixed } | { longer: Decimal; shorter: Decimal; hasShrunk?: true };
 }
 
 export type MisfitChoice =
@@ -40,19 +46,21 @@ export type MisfitChoice =
   | 'not-replaced'
   | 'replaced'
   | 'reset'
+  | 'filled'
   | 'previous-wrong'
   | 'next-wrong';
 
 /** A reading does not follow from the one before, does not lead to the one after, or bills more than was confirmed. */
 export interface MisfitQuestion extends Question<MisfitChoice>, AboutMeter {
   kind: 'misfit';
-  problem: 'lower' | 'higher' | 'between' | 'more-use';
+  /** A tank's level rose, or a net meter jumped, on the way to the draft or from it to the next reading. */
+  problem: 'lower' | 'higher' | 'rise' | 'next-rise' | 'jump' | 'next-jump' | 'between' | 'more-use';
   /** Whose use is in question: the draft's own, or the next reading's. */
   side: 'own' | 'next';
   previous: ReadingFigures | null;
   next: ReadingFigures | null;
   /** The figures of the form that are in doubt. */
-  doubtful: LowValue[];
+  doubtful: StrayValue[];
   /** The use for which the rollover or the replacement was confirmed, and the date of its reading. */
   confirmed: { day: Day; use: Fixed[] } | null;
   /** What each answer that settles it would give. */
@@ -61,7 +69,7 @@ export interface MisfitQuestion extends Question<MisfitChoice>, AboutMeter {
 
 export interface ReplacementTimeQuestion extends Question<ReplacementTime>, AboutMeter {
   kind: 'replacement-time';
-  isReset: boolean;
+  event: CounterChange;
   day: Day;
   nextDay: Day;
   /** The use up to the draft and from it to the next reading, where an answer gives both. */
@@ -81,4 +89,4 @@ export type ReadingRefusal =
   /** The user wants to correct another reading first. */
   | ({ kind: 'edit-other'; readingId: string } & AboutMeter)
   /** The user said what happened to the counter, and the form must now ask for its figures. */
-  | ({ kind: 'needs-figures'; change: 'replaced' | 'reset' } & AboutMeter);
+  | ({ kind: 'needs-figures'; change: CounterChange } & AboutMeter);

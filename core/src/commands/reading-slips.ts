@@ -1,5 +1,15 @@
-import { indexFrom, readingOn, surprisingUse, type Fit, type Measured, type ReadingPlace } from '../ledger';
-import type { Reading } from '../schemas';
+import {
+  consumptionOf,
+  indexFrom,
+  meterOn,
+  readingOn,
+  surprisingUse,
+  traitsOf,
+  type Fit,
+  type Measured,
+  type ReadingPlace,
+} from '../ledger';
+import type { Meter, Reading } from '../schemas';
 import { daysBetween, isDayInBounds, ONE, toFixed, type Day, type Decimal } from '../values';
 import { askUser, refuse, type Steps } from './command';
 import {
@@ -44,16 +54,25 @@ export function* checkReadingDate(
 const wholePart = (value: Decimal): bigint => toFixed(value) / ONE;
 
 /** A digit typed twice at least doubles a value. A counter that merely passes 9,999 does not. */
-function extraDigit(previous: Reading, { values, replacement }: Reading): { longer: Decimal; shorter: Decimal } | null {
-  const steps = (replacement?.oldFinal ?? values).map((longer, zone) => ({
-    longer,
-    shorter: previous.values[zone] ?? '0',
-  }));
-  const found = steps.find(({ longer, shorter }) => {
-    const [now, before] = [wholePart(longer), wholePart(shorter)];
-    return before > 0n && now >= before * 2n && String(now).length > String(before).length;
-  });
-  return found ?? null;
+function hasExtraDigit(longer: Decimal, shorter: Decimal): boolean {
+  const [more, less] = [wholePart(longer), wholePart(shorter)];
+  return less > 0n && more >= less * 2n && String(more).length > String(less).length;
+}
+
+/** A net meter takes a lower value without a word, so a digit that was left out shows only here. */
+function wrongDigits(
+  previous: Reading,
+  { values, replacement, rollover }: Reading,
+  meter: Meter,
+): HighUseQuestion['sign'] | null {
+  const { hasDial, onlyRises } = traitsOf(meter);
+  if (!hasDial || (rollover && !onlyRises)) return null;
+  for (const [zone, value] of (replacement?.oldFinal ?? values).entries()) {
+    const before = previous.values[zone] ?? '0';
+    if (hasExtraDigit(value, before)) return { longer: value, shorter: before };
+    if (!onlyRises && hasExtraDigit(before, value)) return { longer: before, shorter: value, hasShrunk: true };
+  }
+  return null;
 }
 
 /** Asks about use far above the meter's own or, where it has no history yet, about a value with a digit more. */
@@ -64,12 +83,16 @@ export function* checkReadingUse(
   // A first reading has no use of its own: a slip in it shows in the one after.
   const [from, to]: [Reading, Measured | null] = previous ? [previous, own] : [own.reading, next];
   if (!to) return;
-  const surprise = surprisingUse(others, to.use, daysBetween(from.takenOn, to.reading.takenOn));
-  const sign = surprise === 'no-history' ? extraDigit(from, to.reading) : surprise;
+  const use = consumptionOf(meterOn(others, to.reading.takenOn), from, to.reading) ?? to.use;
+  const surprise = surprisingUse(others, use, daysBetween(from.takenOn, to.reading.takenOn));
+  const { hasDial, feedsIn } = traitsOf(meter);
+  // Feed-in swings with the sun too much to be judged by its history.
+  const sign = surprise === 'no-history' || (feedsIn && !surprise) ? wrongDigits(from, to.reading, meter) : surprise;
   if (!sign) return;
 
   const about = aboutMeter(meter);
-  const choices = previous && !own.reading.replacement ? (['save', 'replaced'] as const) : (['save'] as const);
+  const choices =
+    previous && hasDial && !own.reading.replacement ? (['save', 'replaced'] as const) : (['save'] as const);
   const answer = yield* askUser({ kind: 'high-use', choices, use: to.use, sign, ...about });
   if (answer === 'replaced') yield* refuse({ kind: 'needs-figures', change: answer, ...about });
 }

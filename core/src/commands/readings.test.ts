@@ -192,9 +192,9 @@ describe('a rollover', () => {
 
   test('whose drop another device has removed is not shown', () => {
     const world = rolled();
-    expect(hasRolledOver(world.ledger(meterId).entries[1])).toBe(true);
+    expect(hasRolledOver(world.ledger(meterId).meter, world.ledger(meterId).entries[1])).toBe(true);
     world.save([update('reading', world.readings()[0], { values: ['10'] })]);
-    expect(hasRolledOver(world.ledger(meterId).entries[1])).toBe(false);
+    expect(hasRolledOver(world.ledger(meterId).meter, world.ledger(meterId).entries[1])).toBe(false);
   });
 });
 

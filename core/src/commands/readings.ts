@@ -1,4 +1,4 @@
-import { findEntry, handOverEvents, readingOn, type TypedReading } from '../ledger';
+import { dialOf, findEntry, handOverEvents, readingOn, type TypedReading } from '../ledger';
 import { standingOf } from '../payments';
 import { deletionOf, update, withEdits, type Edit } from '../rows';
 import { stampAfter } from '../sync';
@@ -59,8 +59,7 @@ export const deleteReading = defineCommand(function* (context, { meterId, readin
   if (!entry) return { edits: [] };
   const handover = handOverEvents(ledger, entry);
   const edits = yield* closeGap(context, ledger, handover);
-  const { serial, digitCapacity } = ledger.meter;
-  if (handover.dial) edits.push(update('reading', entry.reading, { removedDial: { serial, digitCapacity } }));
+  if (handover.dial) edits.push(update('reading', entry.reading, { removedDial: dialOf(ledger.meter) }));
   return yield* reviewDeletion(context, [...edits, ...deletionOf(context.rows, 'reading', readingId)]);
 });
 

@@ -3,7 +3,7 @@ import { counterLimit, toFixed, type Day, type Decimal } from '../values';
 import { entryAfter } from './build-ledger';
 import { isOpenReplacement } from './consumption';
 import { isSound, type Entry, type Ledger } from './entry';
-import { indexFrom, seekEntry } from './lookup';
+import { indexFrom, meterOn, seekEntry, type Dial } from './lookup';
 
 // Throughout, `others` is the meter's ledger without the reading that is being entered.
 
@@ -27,5 +27,5 @@ export const readingOn = (ledger: Ledger, day: Day): Reading | null => entryOn(l
 export const fitsCounter = (value: Decimal, digits: number): boolean => toFixed(value) < counterLimit(digits);
 
 /** The entry that a draft would get. It costs the same however long the history is, so it can run at each key. */
-export const draftEntry = (others: Ledger, draft: Reading): Entry =>
-  entryAfter(others, entryBefore(others, draft.takenOn), draft);
+export const draftEntry = (others: Ledger, draft: Reading, newDial?: Dial): Entry =>
+  entryAfter(others, { ...meterOn(others, draft.takenOn), ...newDial }, entryBefore(others, draft.takenOn), draft);

@@ -1,33 +1,83 @@
 import type { Meter, Reading, Replacement } from '../schemas';
-import { abs, counterLimit, firstIndexWhere, ONE, toFixed, type Decimal, type Fixed } from '../values';
+import { abs, counterLimit, firstIndexWhere, multiply, ONE, toFixed, type Decimal, type Fixed } from '../values';
 import { isSound, type Entry, type Ledger, type Measurement } from './entry';
 import { indexFrom, seekEntry } from './lookup';
 
-export const hasEvent = ({ rollover, replacement }: Measurement): boolean => rollover || replacement !== null;
+export const hasEvent = ({ rollover, replacement, added }: Measurement): boolean =>
+  rollover || replacement !== null || added !== null;
 
 /** The number of digits at which a reading's drops wrap, if it is marked as a rollover. */
 export const wrapDigits = (meter: Meter, { rollover, rolloverDigits }: Measurement): number | null =>
   rollover ? (rolloverDigits ?? meter.digitCapacity) : null;
 
-function distance(from: Decimal | undefined, to: Decimal | undefined, digits: number | null): Fixed | null {
+type Counter = Pick<Meter, 'counts' | 'digitCapacity'>;
+
+/** The use that takes one counter from a value to another. None where it passed zero, unless it wraps at `digits`. */
+export function distance(
+  { counts, digitCapacity }: Counter,
+  from: Decimal | undefined,
+  to: Decimal | undefined,
+  digits: number | null,
+): Fixed | null {
   if (from === undefined || to === undefined) return null;
-  let used = toFixed(to) - toFixed(from);
-  if (used < 0n && digits !== null) used += counterLimit(digits);
+  const moved = toFixed(to) - toFixed(from);
+  if (counts === 'down') return -moved;
+  const passesZero = counts === 'both' ? abs(moved) * 2n > counterLimit(digits ?? digitCapacity) : moved < 0n;
+  if (!passesZero) return moved;
+  if (digits === null || abs(moved) > counterLimit(digits)) return null;
+  return moved < 0n ? moved + counterLimit(digits) : moved - counterLimit(digits);
+}
+
+/** The counter on which a reading's interval began. */
+export const counterBefore = (meter: Meter, { replacement }: Measurement): Counter =>
+  replacement?.oldCapacity ? { counts: meter.counts, digitCapacity: replacement.oldCapacity } : meter;
+
+type Previous = Pick<Measurement, 'values'>;
+
+/** Up to the replacement, or with none, all the way. */
+const firstLeg = (meter: Meter, previous: Previous, current: Measurement, zone: number): Fixed | null =>
+  distance(
+    counterBefore(meter, current),
+    previous.values[zone],
+    (current.replacement?.oldFinal ?? current.values)[zone],
+    wrapDigits(meter, current),
+  );
+
+export function zoneUse(meter: Meter, previous: Previous, current: Measurement, zone: number): Fixed | null {
+  const { values, replacement, added } = current;
+  const first = firstLeg(meter, previous, current, zone);
+  const second = replacement
+    ? distance(meter, replacement.newStart[zone], values[zone], wrapDigits(meter, current))
+    : 0n;
+  if (first === null || second === null) return null;
+  if (meter.counts !== 'down') return first + second;
+  const used = first + second + toFixed(added?.[zone] ?? '0');
   return used < 0n ? null : used;
 }
 
-/** How far each zone's counter ran from one reading to the next, or none if a drop is left unexplained. */
-export function counterUse(meter: Meter, previous: Pick<Measurement, 'values'>, current: Measurement): Fixed[] | null {
-  const { values, replacement } = current;
-  const digits = wrapDigits(meter, current);
+/** How far each zone's counter ran from one reading to the next, or none if a drop, jump or rise is left unexplained. */
+export function counterUse(meter: Meter, previous: Previous, current: Measurement): Fixed[] | null {
   const use: Fixed[] = [];
-  for (let zone = 0; zone < values.length; zone++) {
-    const first = distance(previous.values[zone], (replacement?.oldFinal ?? values)[zone], digits);
-    const second = replacement ? distance(replacement.newStart[zone], values[zone], digits) : 0n;
-    if (first === null || second === null) return null;
-    use.push(first + second);
+  for (let zone = 0; zone < current.values.length; zone++) {
+    const used = zoneUse(meter, previous, current, zone);
+    if (used === null) return null;
+    use.push(used);
   }
   return use;
+}
+
+export const multiplied = (quantity: Fixed, multiplier: Decimal | null | undefined): Fixed =>
+  multiplier ? multiply(quantity, toFixed(multiplier)) : quantity;
+
+/** `counterUse` times the multiplier. `meter` is as it was on the reading's date: see `meterOn`. */
+export function consumptionOf(meter: Meter, previous: Previous, current: Measurement): Fixed[] | null {
+  const use = counterUse(meter, previous, current);
+  const oldMultiplier = current.replacement?.oldMultiplier ?? meter.multiplier;
+  if (!use || !oldMultiplier) return use;
+  return use.map((quantity, zone) => {
+    const oldPart = firstLeg(meter, previous, current, zone) ?? 0n;
+    return multiplied(oldPart, oldMultiplier) + multiplied(quantity - oldPart, meter.multiplier);
+  });
 }
 
 export const isWithinUse = (use: readonly Fixed[], most: readonly Fixed[]): boolean =>
@@ -65,7 +115,7 @@ export function confirmedUseOf(ledger: Ledger, reading: Reading): Fixed[] | null
   return seen && counterUse(ledger.meter, seen.reading, reading);
 }
 
-/** Whether a rollover or a replacement would bill more than the user agreed to. */
+/** Whether a rollover, a replacement or a delivery would bill more than the user agreed to. */
 export function exceedsConfirmedUse(ledger: Ledger, previous: Reading, reading: Reading): boolean {
   const use = hasEvent(reading) && counterUse(ledger.meter, previous, reading);
   if (!use) return false;

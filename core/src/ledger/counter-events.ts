@@ -1,27 +1,37 @@
 import type { Meter, Reading } from '../schemas';
-import { toDecimal, toFixed, type Decimal, type Fixed } from '../values';
-import { counterUse, hasEvent, wrapDigits } from './consumption';
+import { toDecimal, type Decimal, type Fixed } from '../values';
+import { counterBefore, counterUse, distance, hasEvent, wrapDigits, zoneUse } from './consumption';
 import { isSound, type Entry, type Measurement } from './entry';
 
-// An "event" is a rollover, a replacement or a reset. It is stored on the first reading after it.
+// An "event" is a rollover, a replacement, a reset or a delivery. It is stored on the first reading after it.
 
-/** A figure of a reading that is lower than the one from which it counts up. */
-export interface LowValue {
+/** A figure that the counter cannot have reached by itself: a drop, a net meter's jump or a tank's rise. */
+export interface StrayValue {
   field: 'values' | 'oldFinal';
   zone: number;
 }
 
-export function lowValues(previous: Measurement | null, { values, replacement }: Measurement): LowValue[] {
-  const below = (field: LowValue['field'], ends: readonly Decimal[], starts?: readonly Decimal[]): LowValue[] =>
-    ends.flatMap((end, zone) => (toFixed(end) < toFixed(starts?.[zone] ?? '0') ? [{ field, zone }] : []));
+export function strayValues(meter: Meter, previous: Measurement | null, reading: Measurement): StrayValue[] {
+  const { values, replacement } = reading;
+  if (meter.counts === 'down') {
+    const rose = (zone: number): boolean => previous !== null && zoneUse(meter, previous, reading, zone) === null;
+    return [...values.keys()].filter(rose).map((zone) => ({ field: 'values', zone }));
+  }
+  const among = (field: StrayValue['field'], ends: readonly Decimal[], starts?: readonly Decimal[]): StrayValue[] =>
+    ends.flatMap((end, zone) => {
+      const counter = field === 'oldFinal' ? counterBefore(meter, reading) : meter;
+      return distance(counter, starts?.[zone] ?? end, end, null) === null ? [{ field, zone }] : [];
+    });
   return replacement
-    ? [...below('oldFinal', replacement.oldFinal, previous?.values), ...below('values', values, replacement.newStart)]
-    : below('values', values, previous?.values);
+    ? [...among('oldFinal', replacement.oldFinal, previous?.values), ...among('values', values, replacement.newStart)]
+    : among('values', values, previous?.values);
 }
 
 /** Sync can take a drop away and leave the flag, which then means nothing. */
-export const hasRolledOver = ({ reading, previous, consumption }: Entry): boolean =>
-  reading.rollover && consumption !== null && lowValues(previous, reading).length > 0;
+export function hasRolledOver(meter: Meter, { reading, previous, consumption }: Entry): boolean {
+  const digitCapacity = wrapDigits(meter, reading);
+  return Boolean(digitCapacity && consumption && strayValues({ ...meter, digitCapacity }, previous, reading).length);
+}
 
 /** A reading that is confirmed for `use`, the way that each zone's counter ran since the reading before. */
 export interface Measured {
@@ -36,7 +46,7 @@ export function measureFrom(
   reading: Reading,
   digits: number | null,
 ): Measured | null {
-  const rollover = digits !== null && previous !== null && lowValues(previous, reading).length > 0;
+  const rollover = digits !== null && previous !== null && strayValues(meter, previous, reading).length > 0;
   const flagged = { ...reading, rollover, rolloverDigits: rollover ? digits : null };
   const use = previous ? counterUse(meter, previous, flagged) : reading.values.map(() => 0n);
   return use && { use, reading: { ...flagged, confirmedUse: use.map((quantity) => toDecimal(quantity)) } };

@@ -1,14 +1,15 @@
 import type { Bill } from '../pricing';
 import type { Meter, PaymentShare, Reading, Tariff } from '../schemas';
-import type { Fixed } from '../values';
+import type { Day, Fixed } from '../values';
 
 export type EntryStatus = 'baseline' | 'priced' | 'no-tariff' | 'needs-review' | 'duplicate';
 
 /** A reading with all that follows from it. */
 export interface Entry {
+  /** For a derived meter or a service it is made up, with `isWorkedOut` and no values. */
   reading: Reading;
   status: EntryStatus;
-  /** The last sound reading before this one, from which it is measured. */
+  /** The last sound reading before this one, from which it is measured. A service's cycle starts at `reading` itself. */
   previous: Reading | null;
   /** One quantity a zone. None while the reading needs review or is a duplicate. */
   consumption: readonly Fixed[] | null;
@@ -20,6 +21,15 @@ export interface Entry {
   billBefore: Bill | null;
   /** The meter's fixed fees inside a plain reading's amount. */
   fee: Fixed;
+  /** A service is paid ahead, for the days up to this one, on which its next cycle starts. */
+  cycleEnd?: Day;
+  /** The ids that a worked-out entry had on other dates, under which it may have photos. */
+  earlierIds?: readonly string[];
+}
+
+/** One of the meters from which a derived meter is worked out. */
+export interface DerivedInput extends Pick<Ledger, 'meter' | 'entries'> {
+  sign: 1 | -1;
 }
 
 /** Never changed once built, so its identity is a safe cache key. */
@@ -31,9 +41,16 @@ export interface Ledger {
   entries: readonly Entry[];
   /** The meter's live payment rows, in no order. They change no entry, so the view adds them to what was built. */
   payments?: readonly PaymentShare[];
+  /** A derived meter's inputs, less any that are gone. */
+  inputs?: readonly DerivedInput[];
+  /** Those of them that must be read before its next entry. */
+  awaited?: readonly Meter[];
 }
 
 /** The part of a reading that decides its consumption. */
-export type Measurement = Pick<Reading, 'takenOn' | 'values' | 'rollover' | 'rolloverDigits' | 'replacement'>;
+export type Measurement = Pick<Reading, 'takenOn' | 'values' | 'rollover' | 'rolloverDigits' | 'replacement' | 'added'>;
 
 export const isSound = (entry: Entry): boolean => entry.consumption !== null;
+
+/** The day on which the stretch that an entry pays for ends. */
+export const endOf = ({ cycleEnd, reading }: Entry): Day => cycleEnd ?? reading.takenOn;

@@ -2,6 +2,7 @@ import type { FeeBasis } from '../schemas';
 import { monthsBetween, type Fixed } from '../values';
 import { changeLedger } from './change-ledger';
 import type { Entry, Ledger } from './entry';
+import { traitsOf } from './kinds';
 import { totalAmount } from './lookup';
 
 export interface FeeQuestion {
@@ -16,7 +17,7 @@ const dependsOnFeeBasis = ({ fee, previous, reading }: Entry): boolean =>
 
 /** Set while the user has not chosen a fee basis and the two bases give different amounts. */
 export function feeQuestionOf(ledger: Ledger): FeeQuestion | null {
-  if (ledger.meter.feeBasis !== null) return null;
+  if (ledger.meter.feeBasis !== null || !traitsOf(ledger.meter).takesReadings) return null;
   const affected = ledger.entries.filter(dependsOnFeeBasis);
   if (affected.length === 0) return null;
   const ids = new Set(affected.map(({ reading }) => reading.id));

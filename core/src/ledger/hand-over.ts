@@ -3,7 +3,7 @@ import { toDecimal, toFixed, type Day, type Fixed } from '../values';
 import { hasEvent, isWithinUse, repeatsReplacement, wrapDigits } from './consumption';
 import { addUse, counterUseOf, measureFrom, type Measured } from './counter-events';
 import { isSound, type Entry, type Ledger } from './entry';
-import { changesDevice, dialReplacedBy, indexFrom, type Dial } from './lookup';
+import { changesDevice, dialOf, dialReplacedBy, indexFrom, type Dial } from './lookup';
 
 /** The use between two readings, where one reading cannot hold all that happened between them. */
 export interface ChangedUse {
@@ -30,6 +30,9 @@ function entriesAfter(ledger: Ledger, going: Entry): Entry[] {
     .filter(({ reading }, index, all) => all[index + 1]?.reading.takenOn !== reading.takenOn);
 }
 
+const bothDeliveries = ({ added }: Reading, later: Reading): Reading['added'] =>
+  added?.map((quantity, zone) => toDecimal(toFixed(quantity) + toFixed(later.added?.[zone] ?? '0'))) ?? later.added;
+
 /** What must change when a reading leaves its place, so that the use between its neighbours stays as it is. */
 export function handOverEvents(ledger: Ledger, going: Entry): EventHandover {
   const { meter } = ledger;
@@ -39,7 +42,7 @@ export function handOverEvents(ledger: Ledger, going: Entry): EventHandover {
   const next = followers.find(isSound);
   if (!first)
     return changesDevice(reading) && !repeatsReplacement(ledger, reading)
-      ? { dial: dialReplacedBy(reading, meter) }
+      ? { dial: dialReplacedBy(reading, dialOf(meter)) }
       : {};
   if (!hasEvent(reading) && !(next && hasEvent(next.reading))) return {};
 
@@ -49,15 +52,22 @@ export function handOverEvents(ledger: Ledger, going: Entry): EventHandover {
     return passesOn ? { receiver: { ...first, replacement, confirmedUse } } : {};
   }
 
-  const inherit = (later: Reading): Reading => ({ ...later, replacement: later.replacement ?? reading.replacement });
+  // Another device's reading of the same day records the same delivery.
+  if (reading.added && first.added && first.takenOn === reading.takenOn) return {};
+  const inherit = (later: Reading): Reading => ({
+    ...later,
+    replacement: later.replacement ?? reading.replacement,
+    added: previous ? bothDeliveries(reading, later) : later.added,
+  });
   const join = (later: Reading): Measured | null =>
     measureFrom(meter, previous, inherit(later), wrapDigits(meter, later) ?? wrapDigits(meter, reading));
   if (!previous) return { receiver: join(first)?.reading };
 
+  const direction = meter.counts === 'down' ? -1n : 1n;
   const stepTo = (later: Entry): Fixed[] =>
     isSound(later)
       ? counterUseOf(meter, later)
-      : reading.values.map((value, zone) => toFixed(later.reading.values[zone] ?? '0') - toFixed(value));
+      : reading.values.map((value, zone) => (toFixed(later.reading.values[zone] ?? '0') - toFixed(value)) * direction);
   const totalTo = (later: Entry): Fixed[] => addUse(counterUseOf(meter, going), stepTo(later));
 
   // A reading under review may become sound once this one has gone, and then the event belongs to it.

@@ -1,5 +1,5 @@
 import type { Meter, Reading } from '../schemas';
-import { addMonths, firstDayOf, firstIndexWhere, sum, type Day, type Fixed, type Month } from '../values';
+import { addMonths, firstDayOf, firstIndexWhere, sum, type Day, type Decimal, type Fixed, type Month } from '../values';
 import { isSound, type Entry, type Ledger } from './entry';
 
 /** The index of the first entry dated `day` or later. */
@@ -26,7 +26,7 @@ export const findEntry = ({ entries }: Ledger, readingId: string): Entry | undef
 
 /** Walks from `start`, forwards or backwards, to the first entry that matches. */
 export function seekEntry(
-  { entries }: Ledger,
+  { entries }: Pick<Ledger, 'entries'>,
   start: number,
   step: 1 | -1,
   matches: (entry: Entry) => boolean,
@@ -40,7 +40,16 @@ export function seekEntry(
 export const lastSoundEntry = (ledger: Ledger): Entry | null =>
   seekEntry(ledger, ledger.entries.length - 1, -1, isSound);
 
-export type Dial = Pick<Meter, 'serial' | 'digitCapacity'>;
+export interface Dial extends Pick<Meter, 'serial' | 'digitCapacity'> {
+  /** Left out where the meter has never had one. */
+  multiplier?: Decimal;
+}
+
+export const dialOf = ({ serial, digitCapacity, multiplier }: Pick<Meter, keyof Dial>): Dial => ({
+  serial,
+  digitCapacity,
+  ...(multiplier && { multiplier }),
+});
 
 export const changesDevice = (reading: Reading | null | undefined): boolean =>
   Boolean(reading?.replacement && !reading.replacement.reset);
@@ -55,12 +64,41 @@ export const replacementAfter = (ledger: Ledger, day: Day): Entry | null =>
   );
 
 /** The device that a reading's replacement took out. With no replacement, it is the one given. */
-export function dialReplacedBy(reading: Reading | null | undefined, { serial, digitCapacity }: Dial): Dial {
+export function dialReplacedBy(reading: Reading | null | undefined, dial: Dial): Dial {
   const replacement = changesDevice(reading) && reading?.replacement;
-  if (!replacement) return { serial, digitCapacity };
-  return { serial: replacement.oldSerial ?? null, digitCapacity: replacement.oldCapacity ?? digitCapacity };
+  if (!replacement) return dial;
+  return dialOf({
+    serial: replacement.oldSerial ?? null,
+    digitCapacity: replacement.oldCapacity ?? dial.digitCapacity,
+    multiplier: replacement.oldMultiplier ?? dial.multiplier ?? null,
+  });
 }
 
-/** The serial and capacity of the device that was read on a day. */
+/** Whether the readings before this one are measured otherwise than those after it. */
+export const changesMeasure = ({ counts }: Meter, { replacement }: Reading): boolean =>
+  Boolean(replacement && (replacement.oldMultiplier || (counts === 'both' && replacement.oldCapacity)));
+
+/** The meter as it was before these replacements, which are oldest first. */
+export const meterBefore = (meter: Meter, later: readonly Reading[]): Meter =>
+  later.reduceRight(
+    (after, { replacement }) => ({
+      ...after,
+      multiplier: replacement?.oldMultiplier ?? after.multiplier,
+      digitCapacity: (meter.counts === 'both' && replacement?.oldCapacity) || after.digitCapacity,
+    }),
+    meter,
+  );
+
+/** The meter with the multiplier, and a net meter with the capacity, that it had on a day. */
+export function meterOn(ledger: Ledger, day: Day): Meter {
+  const { meter, entries } = ledger;
+  const later = entries.slice(indexFrom(ledger, day)).map(({ reading }) => reading);
+  return meterBefore(
+    meter,
+    later.filter((reading) => reading.takenOn > day && changesMeasure(meter, reading)),
+  );
+}
+
+/** The device that was read on a day. */
 export const dialOn = (ledger: Ledger, day: Day): Dial =>
-  dialReplacedBy(replacementAfter(ledger, day)?.reading, ledger.meter);
+  dialReplacedBy(replacementAfter(ledger, day)?.reading, dialOf(meterOn(ledger, day)));

@@ -13,7 +13,7 @@ export interface PriceChange {
 }
 
 /** A plain version that prices days of the entry's interval from before its own start. */
-export function priceChangeInside({ meter, tariffs }: Ledger, { bill, consumption }: Entry): PriceChange | null {
+export function priceChangeInside({ tariffs }: Ledger, { bill, consumption }: Entry): PriceChange | null {
   const tariff = bill?.shares[0]?.tariff;
   if (!bill || !tariff || !consumption || bill.tariff.lines) return null;
   const splitOn = addDays(tariff.validFrom, -1);
@@ -22,7 +22,8 @@ export function priceChangeInside({ meter, tariffs }: Ledger, { bill, consumptio
   if (earlier.lines) return { tariff, splitOn, amountIfSplit: null };
   if (earlier.zoneRates.join() === tariff.zoneRates.join()) return null;
   const ifSplit = tariffs.map((version) => (version === tariff ? { ...version, split: true } : version));
-  const charge = chargeFor({ meter, tariffs: ifSplit }, { after: bill.after, through: bill.through, use: consumption });
+  const { meter, after, through } = bill;
+  const charge = chargeFor({ meter, tariffs: ifSplit }, { after, through, use: consumption });
   return { tariff, splitOn, amountIfSplit: charge?.amount ?? null };
 }
 

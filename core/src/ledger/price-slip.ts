@@ -1,6 +1,7 @@
 import { estimateCharge, linesOf, type Charge, type PricedMeter } from '../pricing';
 import type { Meter, Tariff, Utility } from '../schemas';
 import { addDays, divide, sum, toFixed, type Decimal, type Fixed } from '../values';
+import { traitsOf } from './kinds';
 
 interface PriceRange {
   low: Fixed;
@@ -49,10 +50,13 @@ function priceUnder(meter: Meter, tariff: Tariff, month: readonly Fixed[], zone:
   const charge = monthUnder(meter, tariff, zone === null ? month : month.map((_, each) => (each === zone ? used : 0n)));
   const lines = charge ? linesOf(charge).lines.filter(({ kind }) => kind === (zone === null ? 'fixed' : 'unit')) : [];
   const cost = sum(lines.map(({ unrounded }) => unrounded));
-  return zone === null || used === 0n ? cost : divide(cost, used);
+  return zone === null || used === 0n ? cost : divide(meter.exportZones.includes(zone) ? -cost : cost, used);
 }
 
-function usualRange({ utility, unit }: Meter, currency: string, zone: number | null): PriceRange | null {
+function usualRange(meter: Meter, currency: string, zone: number | null): PriceRange | null {
+  const { utility, unit } = meter;
+  // A service can be anything from a bin to the rent.
+  if (!traitsOf(meter).hasUse) return null;
   const byUnit = new Map(Object.entries(USUAL_PRICES[utility] ?? {}));
   const range = zone === null ? USUAL_FIXED_CHARGES : byUnit.get(unit.toLowerCase().replace('³', '3'));
   const scale = PER_DOLLAR[currency];

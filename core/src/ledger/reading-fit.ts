@@ -1,12 +1,12 @@
 import type { Meter, Reading, Replacement } from '../schemas';
-import { toFixed } from '../values';
+import { sum, toDecimal, toFixed, type Decimal } from '../values';
 import { draftEntry } from './check-reading';
 import { hasEvent, isSameReplacement, isWithinUse, wrapDigits } from './consumption';
 import { addUse, measureFrom, type Measured } from './counter-events';
 import type { Entry } from './entry';
 import { draftOf, type Neighbours, type ReadingPlace, type TypedReading } from './reading-place';
 
-/** Whether the meter was replaced before a draft, between it and the next reading, both times or not at all. */
+/** Whether the meter was replaced, or a tank filled, before a draft, between it and the next reading, both times or not at all. */
 export type ReplacementTime = 'before' | 'after' | 'both' | 'never';
 
 /** A draft and the reading after it, with the replacements shared out between them. */
@@ -22,6 +22,15 @@ export interface Fit {
   next: Measured | null;
 }
 
+/** The draft takes the next reading's delivery, or as much of it as was typed. None if that is more than there is. */
+function withDeliveryMoved(draft: Reading, next: Reading, delivered: Decimal[]): Arrangement | undefined {
+  const added = draft.added ?? delivered;
+  const left = delivered.map((quantity, zone) => toFixed(quantity) - toFixed(added[zone] ?? '0'));
+  if (left.some((quantity) => quantity < 0n)) return undefined;
+  const rest = sum(left) > 0n ? left.map((quantity) => toDecimal(quantity)) : null;
+  return { time: 'before', own: { ...draft, added }, next: { ...next, added: rest } };
+}
+
 /** The likelier arrangement, and another if what was typed leaves room for one. */
 export function arrangementsOf({ next, former }: Neighbours, draft: Reading): [Arrangement, Arrangement?] {
   const arrange = (before: Replacement | null, after: Replacement | null): Arrangement => ({
@@ -33,6 +42,8 @@ export function arrangementsOf({ next, former }: Neighbours, draft: Reading): [A
   const later = next?.replacement ?? null;
   const had = former?.replacement;
   const asTyped = arrange(typed, later);
+  if (next?.added && !former?.added && !typed && !later && !had)
+    return [{ ...asTyped, time: draft.added ? 'both' : 'after' }, withDeliveryMoved(draft, next, next.added)];
   if (typed && later && !had) {
     // A counter that is reset each year may well reach the same figure twice.
     return !typed.reset && isSameReplacement(typed, later) ? [arrange(typed, null)] : [asTyped, arrange(typed, null)];
@@ -70,7 +81,10 @@ export function agreedFit(neighbours: Neighbours, arrangement: Arrangement): Fit
 /** The likeliest fit that needs no question. */
 export function likelyFit(neighbours: Neighbours, draft: Reading): Fit | null {
   const [likelier, other] = arrangementsOf(neighbours, draft);
-  return agreedFit(neighbours, likelier) ?? (other && !draft.replacement ? agreedFit(neighbours, other) : null);
+  return (
+    agreedFit(neighbours, likelier) ??
+    (other && !draft.replacement && !draft.added ? agreedFit(neighbours, other) : null)
+  );
 }
 
 export const measureAsStored = (meter: Meter, previous: Reading | null, reading: Reading): Measured | null =>
@@ -79,5 +93,5 @@ export const measureAsStored = (meter: Meter, previous: Reading | null, reading:
 /** The entry that a form shows while it is being typed. It costs the same however long the history is. */
 export function liveEntry(place: ReadingPlace, typed: TypedReading): Entry {
   const draft = draftOf(place, typed);
-  return draftEntry(place.others, likelyFit(place, draft)?.own.reading ?? draft);
+  return draftEntry(place.others, likelyFit(place, draft)?.own.reading ?? draft, typed.newDial);
 }

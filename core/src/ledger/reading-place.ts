@@ -15,6 +15,7 @@ export interface TypedReading {
   takenOn: Day;
   values: Decimal[];
   replacement?: Pick<Replacement, 'oldFinal' | 'newStart' | 'reset'> | null;
+  added?: Decimal[] | null;
   /** The device that a replacement put in. */
   newDial?: Dial;
 }
@@ -59,7 +60,8 @@ export function placeOfReading(ledger: Ledger, readingId: string, day: Day): Rea
     isSound(former) &&
     (day <= (former.previous?.takenOn ?? '') || (follower !== null && day >= follower.reading.takenOn));
 
-  const handover = leaves ? handOverEvents(ledger, former) : {};
+  // A delivery goes with its reading, whose level it explains.
+  const handover = leaves && !former.reading.added ? handOverEvents(ledger, former) : {};
   const readings = handover.receiver ? [handover.receiver] : [];
   const others = saved ? changeLedger(ledger, { meter: handover.dial, readings, removedIds: [readingId] }) : ledger;
   const around = leaves ? others : ledger;
@@ -82,28 +84,30 @@ export function placeOfReading(ledger: Ledger, readingId: string, day: Day): Rea
 export const dialBefore = ({ others, former }: ReadingPlace, day: Day): Dial =>
   dialReplacedBy(former, dialOn(others, day));
 
-function replacementOf(place: ReadingPlace, { readingId, takenOn, replacement }: TypedReading): Replacement | null {
+function replacementOf(place: ReadingPlace, typed: TypedReading): Replacement | null {
+  const { readingId, takenOn, replacement, newDial } = typed;
   const { former, saved, handover } = place;
   if (!replacement) return former && former.id !== readingId ? former.replacement : null;
   const staysBehind = handover.receiver && isSameReplacement(replacement, saved?.replacement);
   if (staysBehind) return null;
   const { oldFinal, newStart, reset } = replacement;
   if (reset) return { oldFinal, newStart, reset };
-  const { serial, digitCapacity } = dialBefore(place, takenOn);
-  return { oldFinal, newStart, oldSerial: serial, oldCapacity: digitCapacity };
+  const { serial, digitCapacity, multiplier: oldMultiplier = newDial?.multiplier && '1' } = dialBefore(place, takenOn);
+  return { oldFinal, newStart, oldSerial: serial, oldCapacity: digitCapacity, ...(oldMultiplier && { oldMultiplier }) };
 }
 
 /** The row for what was typed. It keeps what the user confirmed earlier, as long as it is the same kind of event. */
 export function draftOf(place: ReadingPlace, typed: TypedReading): Reading {
   const { meter, saved, former } = place;
-  const { meterId, readingId, takenOn, values } = typed;
+  const { meterId, readingId, takenOn, values, added = null } = typed;
   const replacement = replacementOf(place, typed);
-  const confirmed = former && hasEvent(former) && !former.replacement === !replacement ? former : null;
+  const confirmed = (replacement ? former?.replacement : former?.rollover && !former.replacement) ? former : null;
   return {
     ...(saved ?? makeRow('reading', readingId, { meterId, takenOn, values })),
     takenOn,
     values,
     replacement,
+    added,
     rollover: confirmed?.rollover ?? false,
     rolloverDigits: confirmed && wrapDigits(meter, confirmed),
     confirmedUse: confirmed?.confirmedUse ?? null,

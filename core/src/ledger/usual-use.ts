@@ -1,6 +1,7 @@
+import { totalUse } from '../pricing';
 import type { Meter, Utility } from '../schemas';
-import { addDays, daysBetween, divideRounded, ONE, roundToPlaces, sum, type Fixed } from '../values';
-import type { Ledger } from './entry';
+import { abs, addDays, daysBetween, divideRounded, ONE, roundToPlaces, sum, type Fixed } from '../values';
+import { endOf, type Ledger } from './entry';
 import { indexFrom, lastSoundEntry } from './lookup';
 
 const DAYS_IN_YEAR = 365;
@@ -16,17 +17,18 @@ export const UTILITY_PRESETS: Record<Utility, Pick<Meter, 'unit' | 'digitCapacit
   other: { unit: '', digitCapacity: 6, monthlyUse: 100n },
 };
 
-/** The use per zone in the last year of readings, and the days that it covers. */
-function recentUse(ledger: Ledger): { zones: Fixed[]; days: bigint } | null {
+/** The use per zone in the last year of readings, and the days that it covers. `turnover` counts use without its sign. */
+function recentUse(ledger: Ledger): { zones: Fixed[]; turnover: Fixed; days: bigint } | null {
   const last = lastSoundEntry(ledger);
-  if (!last?.previous) return null;
+  if (!last?.previous || !last.consumption) return null;
   const recent = ledger.entries
     .slice(indexFrom(ledger, addDays(last.reading.takenOn, 1 - DAYS_IN_YEAR)))
     .filter(({ consumption, previous }) => consumption && previous);
   const from = recent[0]?.previous ?? last.previous;
   return {
-    zones: last.reading.values.map((_, zone) => sum(recent.map(({ consumption }) => consumption?.[zone] ?? 0n))),
-    days: BigInt(daysBetween(from.takenOn, last.reading.takenOn)),
+    zones: last.consumption.map((_, zone) => sum(recent.map(({ consumption }) => consumption?.[zone] ?? 0n))),
+    turnover: sum(recent.map(({ consumption }) => abs(totalUse(ledger.meter, consumption ?? [])))),
+    days: BigInt(daysBetween(from.takenOn, endOf(last))),
   };
 }
 
@@ -37,10 +39,10 @@ export function surprisingUse(
   days: number,
 ): { daily: Fixed; usual: Fixed } | 'no-history' | null {
   const recent = recentUse(ledger);
-  const usual = recent ? divideRounded(sum(recent.zones), recent.days) : 0n;
+  const usual = recent ? divideRounded(recent.turnover, recent.days) : 0n;
   if (usual <= 0n) return 'no-history';
-  const daily = divideRounded(sum(use), BigInt(days));
-  return daily > usual * SURPRISING_FACTOR ? { daily, usual } : null;
+  const daily = divideRounded(totalUse(ledger.meter, use), BigInt(days));
+  return abs(daily) > usual * SURPRISING_FACTOR ? { daily, usual } : null;
 }
 
 /** A month's use per zone: the meter's own average, or else a round figure for its utility. */

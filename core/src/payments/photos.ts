@@ -39,7 +39,7 @@ export const receiptsOf = (photos: PhotosByHolder, payment: Payment): Attachment
 
 /** A reading's own photos and the receipts of its payments. Photos of the dial are not among them. */
 export const photosOfReading = (photos: PhotosByHolder, { entry, rows }: Standing): Attachment[] =>
-  receiptsHeldBy(photos, [entry.reading.id, ...rows.flatMap(holderIdsOf)]);
+  receiptsHeldBy(photos, [entry.reading.id, ...(entry.earlierIds ?? []), ...rows.flatMap(holderIdsOf)]);
 
 export const dialPhotosOf = (photos: PhotosByHolder, readingId: string): Attachment[] =>
   photos(readingId).filter(({ isDial }) => isDial);

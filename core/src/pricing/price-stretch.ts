@@ -16,7 +16,7 @@ export interface ExactLine {
 const PLAIN_ROUNDINGS = { lineRounding: null, totalRounding: TO_THE_CENT };
 
 /** A plain version as lines: one a zone, and the meter's fee. */
-function plainLines(zoneRates: readonly Decimal[], fee: Decimal | null): TariffLine[] {
+export function plainLines(zoneRates: readonly Decimal[], fee: Decimal | null): TariffLine[] {
   const lines = zoneRates.map((price, zone): TariffLine => ({ kind: 'unit', name: '', price, zones: [zone] }));
   if (fee !== null && fromDecimal(fee).top !== 0n) lines.push({ kind: 'fixed', name: '', price: fee, per: 'month' });
   return lines;

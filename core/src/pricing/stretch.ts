@@ -1,9 +1,9 @@
 import type { ChargePeriod, Meter, Tariff } from '../schemas';
-import { daysBetween, makeDay, yearOf, type Day, type Decimal } from '../values';
+import { daysBetween, makeDay, sum, yearOf, type Day, type Decimal, type Fixed } from '../values';
 import { plus, ratio, times, ZERO, type Ratio } from './ratio';
 
 /** What pricing needs to know of a meter. */
-export type PricedMeter = Pick<Meter, 'zoneCount' | 'fixedFee' | 'pastFees' | 'feeBasis'>;
+export type PricedMeter = Pick<Meter, 'zoneCount' | 'exportZones' | 'fixedFee' | 'pastFees' | 'feeBasis'>;
 
 /** The days that one version prices, and what was used on them. */
 export interface VersionShare {
@@ -34,9 +34,19 @@ export interface PricedStretch {
   fee: Decimal | null;
 }
 
-/** The zones that a line prices unless it names its own. */
-export const defaultZones = ({ zoneCount }: Pick<PricedMeter, 'zoneCount'>): number[] =>
-  [0, 1, 2, 3].slice(0, zoneCount);
+/** The zones that count use, and not feed-in. A line prices these unless it names its own. */
+export const defaultZones = ({ zoneCount, exportZones }: Pick<PricedMeter, 'zoneCount' | 'exportZones'>): number[] =>
+  [0, 1, 2, 3].filter((zone) => zone < zoneCount && !exportZones.includes(zone));
+
+/** What the home used, out of one quantity a zone. */
+export const totalUse = ({ exportZones }: Pick<PricedMeter, 'exportZones'>, byZone: readonly Fixed[]): Fixed =>
+  sum(exportZones.length === 0 ? byZone : byZone.filter((_, zone) => !exportZones.includes(zone)));
+
+/** Whether a line with these zones prices only what the home feeds in. */
+export const isFeedIn = (
+  { exportZones }: Pick<PricedMeter, 'exportZones'>,
+  zones?: readonly number[] | null,
+): boolean => Boolean(zones?.length && zones.every((zone) => exportZones.includes(zone)));
 
 /** Each day is a 365th or a 366th of its own year. */
 function yearsIn({ after, through }: VersionShare): Ratio {

@@ -11,6 +11,9 @@ export type FeeBasis = (typeof FEE_BASES)[number];
 export const serialSchema = z.string().max(60);
 export const zoneNameSchema = z.string().max(40);
 
+export const MAX_INPUTS = 20;
+export const multiplierSchema = decimalSchema.regex(/[1-9]/);
+
 export const meterTable = defineTable({
   fields: z.object({
     householdId: idSchema,
@@ -27,6 +30,21 @@ export const meterTable = defineTable({
     feeBasis: z.enum(FEE_BASES).nullable(),
     /** Whether its use follows the heating season. None leaves that to its utility. */
     heats: z.boolean().nullable(),
+    /** With `counts` and `exportZones`, this makes its kind: see `kindOf`. */
+    source: z.enum(['counter', 'derived', 'none']),
+    counts: z.enum(['up', 'both', 'down']),
+    /** The zones that count what the home feeds in. */
+    exportZones: z.array(z.int().min(0).lt(MAX_ZONES)).max(MAX_ZONES),
+    /** Consumption is the counter's difference times this. */
+    multiplier: multiplierSchema.nullable(),
+    /** The meters whose use a derived meter adds or takes off. A deleted one stays listed, so that it can be restored. */
+    inputs: z.array(z.object({ meterId: idSchema, sign: z.literal([1, -1]) })).max(MAX_INPUTS),
+    /** The date of a service's first bill. */
+    firstBillOn: daySchema.nullable(),
+    /** A service, or an archived derived meter, has no entry after it. */
+    lastBillOn: daySchema.nullable(),
+    /** The day by which the device must be verified or exchanged. */
+    verifyBy: daySchema.nullable(),
     archived: z.boolean(),
     createdAt: timestampSchema.nullable(),
   }),
@@ -37,6 +55,14 @@ export const meterTable = defineTable({
     pastFees: [],
     feeBasis: null,
     heats: null,
+    source: 'counter',
+    counts: 'up',
+    exportZones: [],
+    multiplier: null,
+    inputs: [],
+    firstBillOn: null,
+    lastBillOn: null,
+    verifyBy: null,
     archived: false,
     createdAt: null,
   },

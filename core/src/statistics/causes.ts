@@ -1,4 +1,4 @@
-import type { BillLine } from '../pricing';
+import { isFeedIn, type BillLine } from '../pricing';
 import type { Meter } from '../schemas';
 import { abs, divideRounded, roundToPlaces, sum, type Fixed } from '../values';
 import { forLaterDays, type Comparison, type Pair, type Side } from './change';
@@ -8,10 +8,10 @@ import { ZONE_USE, zoneTotals } from './slice';
 import type { Source } from './subject';
 
 /**
- * The first four are over the days that both periods cover, and `tax` takes in discounts. `days` comes from days that
+ * The first five are over the days that both periods cover, and `tax` takes in discounts. `days` comes from days that
  * only one period covers and from reading on other dates, and `otherMeters` from meters that only one period has.
  */
-export const COST_CAUSES = ['use', 'price', 'fees', 'tax', 'days', 'otherMeters', 'rounding'] as const;
+export const COST_CAUSES = ['use', 'feedIn', 'price', 'fees', 'tax', 'days', 'otherMeters', 'rounding'] as const;
 export type CostCause = (typeof COST_CAUSES)[number];
 
 /** The causes add up to `difference`, which is that between the two periods' totals. */
@@ -20,7 +20,7 @@ export type CostCauses = Record<CostCause | 'difference', Fixed>;
 /** What one line of the bill adds to a cause. */
 export interface LineCause {
   line: BillLine;
-  cause: 'price' | 'fees' | 'tax';
+  cause: 'feedIn' | 'price' | 'fees' | 'tax';
   change: Fixed;
 }
 
@@ -35,7 +35,7 @@ export interface CostExplanation extends CostCauses {
 }
 
 const CAUSE_OF_KIND = { unit: 'price', fixed: 'fees', minimum: 'fees', percent: 'tax' } as const;
-const NO_CAUSES = { use: 0n, price: 0n, fees: 0n, tax: 0n, days: 0n, otherMeters: 0n, rounding: 0n };
+const NO_CAUSES = { use: 0n, feedIn: 0n, price: 0n, fees: 0n, tax: 0n, days: 0n, otherMeters: 0n, rounding: 0n };
 
 const toCents = (value: Fixed): Fixed => roundToPlaces(value, 2);
 
@@ -43,7 +43,9 @@ const toCents = (value: Fixed): Fixed => roundToPlaces(value, 2);
 const usedIn = ({ parts }: Side, zones: readonly number[] | null): Fixed =>
   sum(
     parts.flatMap(({ source, slice }) =>
-      zoneTotals(slice, ZONE_USE, source.ledger.meter.zoneCount).filter((_, zone) => zones?.includes(zone) ?? true),
+      zoneTotals(slice, ZONE_USE, source.ledger.meter.zoneCount).filter(
+        (_, zone) => zones?.includes(zone) ?? !source.ledger.meter.exportZones.includes(zone),
+      ),
     ),
   );
 
@@ -74,6 +76,10 @@ function causesOf(pair: Pair, difference: Fixed): Omit<MeterCauses, 'meter'> {
     const [later, earlier] = [find(now, key), find(before, key)];
     const [is, was] = [later?.unrounded ?? 0n, earlier?.unrounded ?? 0n];
     const isSteady = !!later?.steadyTerms && later.steadyTerms === earlier?.steadyTerms;
+    if (
+      pair.sources.some(({ ledger }) => ledger.meter.id === line.tariff.meterId && isFeedIn(ledger.meter, line.zones))
+    )
+      return { line, cause: 'feedIn' as const, change: toCents(is - forLaterDays(pair, was)), isSteady };
     let change = is - (line.kind === 'percent' ? forLaterDays(pair, was) : was);
     if (line.kind === 'unit') {
       const unchanged = atOldPrice(pair, line, is, was);
@@ -92,11 +98,11 @@ function causesOf(pair: Pair, difference: Fixed): Omit<MeterCauses, 'meter'> {
   const isSameBill =
     use === 0n && changes.every(({ cause, change, isSteady }) => change === 0n || (cause === 'tax' && isSteady));
   const lines = isSameBill ? [] : changes.filter(({ change }) => change !== 0n);
-  const [price = 0n, fees = 0n, tax = 0n] = ['price', 'fees', 'tax'].map((wanted) =>
+  const [feedIn = 0n, price = 0n, fees = 0n, tax = 0n] = ['feedIn', 'price', 'fees', 'tax'].map((wanted) =>
     sum(lines.filter(({ cause }) => cause === wanted).map(({ change }) => change)),
   );
-  const rest = difference - use - price - fees - tax;
-  return { ...NO_CAUSES, difference, use, price, fees, tax, [datesMatter ? 'days' : 'rounding']: rest, lines };
+  const rest = difference - use - feedIn - price - fees - tax;
+  return { ...NO_CAUSES, difference, use, feedIn, price, fees, tax, [datesMatter ? 'days' : 'rounding']: rest, lines };
 }
 
 /** Splits the difference between two periods' costs into its causes. */

@@ -2,13 +2,12 @@ import type { Ledger } from '../ledger';
 import { chargeFor, type PriceList } from '../pricing';
 import {
   addDays,
-  addMonths,
   CENT,
   daysBetween,
-  daysInMonth,
   divideRounded,
   firstDayOf,
   monthOf,
+  monthsLater,
   multiply,
   toDecimal,
   toFixed,
@@ -37,12 +36,6 @@ export function rhythmOf(ledger: Ledger): Rhythm | null {
   if (!first || !last) return null;
   const daysApart = daysBetween(first.previous.takenOn, last.reading.takenOn) / latest.length;
   return { last, daysApart, monthsApart: daysApart < MONTHLY_DAYS ? 0 : Math.round(daysApart / AVERAGE_MONTH_DAYS) };
-}
-
-/** The same day of a later month, or that month's last. */
-function monthsLater(day: Day, months: number): Day {
-  const month = addMonths(monthOf(day), months);
-  return addDays(firstDayOf(month), Math.min(Number(day.slice(8)), daysInMonth(month)) - 1);
 }
 
 /** The last day before `end` on which the meter will be read, if it is read as it has been. */

@@ -1,6 +1,6 @@
 import type { Ledger } from '../ledger';
 import { balanceOf } from '../payments';
-import type { BillLine } from '../pricing';
+import { isFeedIn, totalUse, type BillLine } from '../pricing';
 import { CENT, divide, roundToPlaces, sum, type Fixed } from '../values';
 import { billedUseIn, lineTotals, type LineTotal } from './line-totals';
 import type { Span } from './period';
@@ -10,9 +10,11 @@ import { tracksOf, type Counting } from './track';
 
 export interface MeterCost {
   ledger: Ledger;
-  /** `use`, `fees` and `tax` add up to it. */
+  /** `use`, `feedIn`, `fees` and `tax` add up to it. */
   total: Fixed;
   use: Fixed;
+  /** Below zero, since it is earned. */
+  feedIn: Fixed;
   /** Standing charges, and what lifts a bill to its minimum. */
   fees: Fixed;
   /** Taxes less discounts. */
@@ -37,7 +39,7 @@ function dueColumn(ledger: Ledger): Column {
 }
 
 function pricePerUnit({ meter }: Ledger, slice: Slice, cost: Fixed): Fixed | null {
-  const quantity = sum(zoneTotals(slice, ZONE_USE, meter.zoneCount));
+  const quantity = totalUse(meter, zoneTotals(slice, ZONE_USE, meter.zoneCount));
   return quantity > 0n ? divide(cost, quantity) : null;
 }
 
@@ -47,15 +49,18 @@ function costOf(ledger: Ledger, slice: Slice): MeterCost {
   const amountOf = (...kinds: BillLine['kind'][]): Fixed =>
     sum(lines.filter(({ line }) => kinds.includes(line.kind)).map(({ amount }) => amount));
   const tax = roundToPlaces(amountOf('percent'), 2);
-  const [exactUse, exactFees] = [amountOf('unit'), amountOf('fixed', 'minimum')];
+  const exactFeedIn = sum(lines.map(({ line, amount }) => (isFeedIn(ledger.meter, line.zones) ? amount : 0n)));
+  const feedIn = roundToPlaces(exactFeedIn, 2);
+  const [exactUse, exactFees] = [amountOf('unit') - exactFeedIn, amountOf('fixed', 'minimum')];
   // The larger of the two takes the cents of rounding.
-  const use = exactUse > exactFees ? total - tax - roundToPlaces(exactFees, 2) : roundToPlaces(exactUse, 2);
+  const use = exactUse > exactFees ? total - tax - feedIn - roundToPlaces(exactFees, 2) : roundToPlaces(exactUse, 2);
   const due = totalOf(slice, dueColumn(ledger));
   return {
     ledger,
     total,
     use,
-    fees: total - tax - use,
+    feedIn,
+    fees: total - tax - feedIn - use,
     tax,
     lines,
     // A cost and its due are each spread over days to the cent, which can put the due a cent above.
@@ -82,11 +87,14 @@ export function allInPrice(ledger: Ledger, span: Span, counting: Counting): Fixe
 
 /** A consumption in the unit that it is billed in, such as gas in kWh. None unless all of it is converted alike. */
 export function billedConsumption(
-  { sources }: Subject,
+  { sources, quantity }: Subject,
   span: Span,
   counting: Counting,
 ): { quantity: Fixed; unit: string } | null {
   const tracks = sources.map(({ ledger }) => tracksOf(ledger));
   if (tracks.some(({ unpriced }) => sliceOf(unpriced, span, counting))) return null;
-  return billedUseIn(tracks.flatMap(({ priced }) => sliceOf(priced, span, counting) ?? []));
+  return billedUseIn(
+    tracks.flatMap(({ priced }) => sliceOf(priced, span, counting) ?? []),
+    quantity?.isFeedIn,
+  );
 }

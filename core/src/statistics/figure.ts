@@ -27,7 +27,7 @@ function leavesOpen(sources: readonly Source[], days: number, span: Span, counti
   const from = sources[0]?.track.cover?.[counting].from;
   const to = latest.track.cover?.[counting].to;
   if (!from || !to) return false;
-  if (days === 0) return !latest.ledger.meter.archived && to <= span.from;
+  if (days === 0) return !latest.ledger.meter.archived && !latest.ledger.meter.lastBillOn && to <= span.from;
   return counting === 'days' ? days < spanDays(span) : !spanContains({ from, to }, span);
 }
 
@@ -89,6 +89,9 @@ export const yearsOf = ({ first, lastRead }: DataExtent): number[] =>
 /** An interval with a mistyped year at one end stands for the one day at its other end. */
 function believableCover(ledger: Ledger): Span[] {
   const { measured, dated } = tracksOf(ledger);
+  // The days for which a service is paid ahead have not come yet.
+  const last = dated.intervals.at(-1);
+  if (dated.cover && last?.cycleEnd) return [{ from: dated.cover.days.from, to: last.reading.takenOn }];
   if (dated === measured) return measured.cover ? [measured.cover.days] : [];
   const oneDay = measured.intervals
     .flatMap(({ previous, reading }) => [previous.takenOn, reading.takenOn])
@@ -98,7 +101,7 @@ function believableCover(ledger: Ledger): Span[] {
 
 export function dataExtent(ledgers: readonly Ledger[]): DataExtent | null {
   const span = enclose(ledgers.flatMap(believableCover));
-  return span && { first: span.from, lastUsed: addDays(span.to, -1), lastRead: span.to };
+  return span && { first: span.from, lastUsed: addDays(span.to, span.to > span.from ? -1 : 0), lastRead: span.to };
 }
 
 const monthsEndingWith = (last: Month, count: number): Span[] =>

@@ -1,10 +1,10 @@
-import type { Ledger } from '../ledger';
+import { serviceLedger, totalAmount, traitsOf, type Ledger } from '../ledger';
 import { tariffOn } from '../pricing';
 import type { Meter } from '../schemas';
 import { daysBetween, sum, type Day, type Fixed } from '../values';
 import { lastReadingBefore, monthsAhead, priceMonths, rhythmOf, type Rhythm } from './coming-readings';
 import { figureOf } from './figure';
-import { overlap, spanDays, type Span } from './period';
+import { lastDayOfSpan, overlap, spanDays, type Span } from './period';
 import { projectionOf, type ForecastBasis } from './projection';
 import { costSubject, type Source, type Subject } from './subject';
 import type { Counting } from './track';
@@ -19,7 +19,7 @@ export interface Forecast {
   /** The period ends between these about four times in five. */
   low: Fixed;
   high: Fixed;
-  bases: { meter: Meter; basis: ForecastBasis }[];
+  bases: { meter: Meter; basis: ForecastBasis | { kind: 'bills' } }[];
   /** Meters that the forecast leaves out, for too few or too old readings, or for want of a tariff. */
   leftOut: Meter[];
   /** A meter's first reading, or first priced one, leaves the start of the period uncounted. */
@@ -42,6 +42,10 @@ interface Task {
   today: Day;
   hemisphere: Hemisphere;
   isNear: boolean;
+  /** The last day on which a service's bill counts. */
+  lastDay: Day;
+  /** What a meter's entries add to the figure, for a service whose coming bills are among them. */
+  totalOf: (ledger: Ledger) => Fixed;
   /** The days after a meter's last reading that count. */
   restOf: (rhythm: Rhythm) => Span;
   /** Whether the meter is read at the end of those days. */
@@ -60,9 +64,21 @@ function lineageOf(source: Source, { successions }: Subject): Ledger[] {
   return ledgers;
 }
 
+/** A service's coming bills are known, so they widen no range. */
+function addBills(forecast: Forecast, ledger: Ledger, { lastDay, totalOf }: Task): boolean {
+  const { meter, tariffs, entries } = ledger;
+  if (!tariffOn(ledger, lastDay)) return false;
+  const ahead = serviceLedger(meter, tariffs, lastDay);
+  const rest = ahead.entries.length > entries.length ? totalOf(ahead) - totalOf(ledger) : 0n;
+  for (const figure of ['expected', 'low', 'high'] as const) forecast[figure] += rest;
+  forecast.bases.push({ meter, basis: { kind: 'bills' } });
+  return true;
+}
+
 /** Adds a meter's days to come. False where it cannot be forecast. */
 function addRest(forecast: Forecast, source: Source, subject: Subject, task: Task): boolean {
   const { ledger } = source;
+  if (!traitsOf(ledger.meter).hasUse) return addBills(forecast, ledger, task);
   const rhythm = rhythmOf(ledger);
   if (!rhythm || daysBetween(rhythm.last.reading.takenOn, task.today) > STALE_AFTER_DAYS) return false;
   const projection = projectionOf(lineageOf(source, subject), task.hemisphere, task.isNear);
@@ -124,6 +140,8 @@ export function forecastOf(
     today,
     hemisphere,
     isNear: spanDays(period) <= NEAR_DAYS,
+    lastDay: lastDayOfSpan(period),
+    totalOf: (ledger) => figureOf(costSubject([ledger]), period, counting)?.total ?? 0n,
     restOf: counting === 'days' ? () => period : readInPeriod,
     endsWithReading: counting === 'reading',
     actualOf: (source) => figureOf({ ...subject, successions: [[source]] }, period, counting)?.total ?? 0n,
@@ -143,6 +161,8 @@ export const costToCome = (
     today,
     hemisphere,
     isNear: daysBetween(today, until) <= NEAR_DAYS,
+    lastDay: until,
+    totalOf: ({ entries }) => totalAmount(entries),
     restOf: ({ last }) => ({ from: last.reading.takenOn, to: until }),
     endsWithReading: true,
     actualOf: () => 0n,

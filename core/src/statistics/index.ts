@@ -8,6 +8,7 @@ export type { LineTotal } from './line-totals';
 export * from './offer';
 export * from './period';
 export type { ForecastBasis } from './projection';
+export * from './runs-out';
 export * from './subject';
 export * from './trace';
 export type { Counting } from './track';

@@ -103,10 +103,12 @@ export function addLines(bills: readonly (readonly BillLine[])[]): LineTotal[] {
 }
 
 /** Use in the billed unit, such as gas in kWh. None unless every bill converts to the same unit. */
-export function billedUseIn(slices: readonly Slice[]): { quantity: Fixed; unit: string } | null {
+export function billedUseIn(slices: readonly Slice[], ofFeedIn = false): { quantity: Fixed; unit: string } | null {
   const runs = slices.flatMap(runsOf);
   const tariffs = runs.flatMap(({ bill }) => bill?.shares.map(({ tariff }) => tariff) ?? []);
   const unit = tariffs[0]?.billedUnit;
   if (!unit || !tariffs.every((tariff) => convertsUnit(tariff) && tariff.billedUnit === unit)) return null;
-  return { quantity: sum(runs.map((run) => run.share(sum(billedUseOf(run))))), unit };
+  const countedIn = (run: Run): Fixed[] =>
+    billedUseOf(run).filter((_, zone) => run.bill?.meter.exportZones.includes(zone) === ofFeedIn);
+  return { quantity: sum(runs.map((run) => run.share(sum(countedIn(run))))), unit };
 }

@@ -51,7 +51,7 @@ export function lastYearAt(ledger: Ledger, terms: TariffTerms, monthlyFee: Decim
 
 /**
  * The same terms for one zone, with the zones' prices merged into the one at which the last 12 months cost the same.
- * None where no price depends on the zone, or one that does has steps.
+ * None where no price depends on the zone, one that does has steps, or a zone counts feed-in.
  */
 export function singleRateOf(ledger: Ledger, terms: TariffTerms): { price: Fixed; terms: TariffTerms } | null {
   const used = lastYearOfUse(ledger)?.zones ?? [];
@@ -59,6 +59,7 @@ export function singleRateOf(ledger: Ledger, terms: TariffTerms): { price: Fixed
     terms.lines ?? terms.zoneRates.map((price, zone): TariffLine => ({ kind: 'unit', name: '', price, zones: [zone] }));
   const zoned = lines.filter((line) => line.kind === 'unit').filter(({ zones }) => zones && zones.length < used.length);
   const [first] = zoned;
+  if (ledger.meter.exportZones.length > 0) return null;
   if (!first || zoned.some(({ price }) => price === undefined) || sum(used) <= 0n) return null;
 
   const costs = zoned.map(({ zones = [], price = '0', times = '1' }) =>

@@ -78,15 +78,18 @@ export function projectionOf(ledgers: readonly Ledger[], hemisphere: Hemisphere,
   const averaged = isNear && !whole.heats ? Math.min(days, RECENT_DAYS) : days;
 
   const zones = Array.from({ length: meter.zoneCount }, (_, zone): ((from: number, to: number) => number) => {
+    // Feed-in follows neither the heating season nor a leak.
+    const isUse = !meter.exportZones.includes(zone);
+    const year = isUse ? typical : flatYear;
     const useOf = ({ interval, use, counted }: Stretch): number =>
-      toFloat(interval.consumption[zone] ?? 0n) * (use > counted && use > 0 ? counted / use : 1);
-    const history = meter.zoneCount === 1 ? whole : historyOf(stretches, typical, useOf);
+      toFloat(interval.consumption[zone] ?? 0n) * (isUse && use > counted && use > 0 ? counted / use : 1);
+    const history = meter.zoneCount === 1 ? whole : historyOf(stretches, year, useOf);
     if (hasSeasons) {
       const level = history.level(end);
       return (from, to) => history.usual(from, to, end) * level;
     }
     const yearly = history.heats ? heatingYearOf(history) : history.yearlyRate(end, averaged);
-    return (from, to) => yearly * typical(from, to);
+    return (from, to) => yearly * year(from, to);
   });
   const useIn = ({ from, to }: Span): number[] => zones.map((usedIn) => usedIn(dayNumber(from), dayNumber(to)));
 

@@ -1,6 +1,7 @@
 import type { Ledger } from '../ledger';
+import { totalUse } from '../pricing';
 import type { Meter } from '../schemas';
-import { dayNumber, sum, toFloat } from '../values';
+import { dayNumber, toFloat } from '../values';
 import { expectedUse, isFarAbove, LEAST_RATIO, stillAbove, WINDOW_DAYS } from './far-above';
 import { tracksOf, type Interval } from './track';
 import { DAYS_IN_YEAR, typicalYearOf, type Hemisphere } from './typical-year';
@@ -123,7 +124,7 @@ export function judgedUseOf(ledger: Ledger, hemisphere: Hemisphere): JudgedUse {
   const history = new UseHistory(cover ? dayNumber(cover.days.from) : 0, typicalYearOf(ledger.meter, hemisphere));
   let end = history.start;
   const stretches = intervals.map((interval): Stretch => {
-    const use = toFloat(sum(interval.consumption));
+    const use = toFloat(totalUse(ledger.meter, interval.consumption));
     return { interval, from: end, to: (end = dayNumber(interval.reading.takenOn)), use, counted: use };
   });
   const judged = { stretches, rises: findRises(stretches, history, ledger.meter) };

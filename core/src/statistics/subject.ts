@@ -1,4 +1,5 @@
-import type { Ledger } from '../ledger';
+import { traitsOf, type Ledger } from '../ledger';
+import { defaultZones } from '../pricing';
 import { UTILITIES, type Meter, type Utility } from '../schemas';
 import { compareText, daysBetween, type Day } from '../values';
 import { COST, ZONE_USE, type Column } from './slice';
@@ -20,14 +21,16 @@ export interface Source {
 export interface Subject {
   key: string;
   /** None for money. */
-  quantity: { utility: Utility; unit: string } | null;
+  quantity: { utility: Utility; unit: string; isFeedIn?: true } | null;
   series: Series[];
   sources: Source[];
   /** The sources that have data. Meters that follow each other in time stand together, oldest first, and count as one. */
   successions: (readonly Source[])[];
 }
 
-const quantityKey = ({ utility, unit }: Meter): string => `${utility} ${unit}`;
+/** What is worked out is counted by other meters already, so it joins none of them. */
+const quantityKey = (meter: Meter): string =>
+  traitsOf(meter).takesReadings ? `${meter.utility} ${meter.unit}` : meter.id;
 
 /** An archived meter's last reading may come this long after its successor's first. */
 const HANDOVER_DAYS = 31;
@@ -59,13 +62,15 @@ export function costSubject(ledgers: readonly Ledger[]): Subject {
 }
 
 /** Zones of one name are one series, so two meters with a day and a night zone make two series, not four. */
-export function consumptionSubject(ledgers: readonly [Ledger, ...Ledger[]]): Subject {
+function zoneSubject(ledgers: readonly [Ledger, ...Ledger[]], isFeedIn: boolean): Subject {
   const series: Series[] = [];
   const names: string[] = [];
   const sources = ledgers.map((ledger): Source => {
     const { meter } = ledger;
-    const columns = ZONE_USE.slice(0, meter.zoneCount).map((column, zone) => {
-      const zoned = meter.zoneCount > 1;
+    const zones = isFeedIn ? meter.exportZones : defaultZones(meter);
+    const columns = zones.map((zone) => {
+      const column = ZONE_USE[zone] as Column;
+      const zoned = zones.length > 1;
       const name = zoned ? `zone ${meter.zoneNames[zone] || zone}` : meter.id;
       // Two zones of one meter stay apart even under one name.
       const repeated = zoned && meter.zoneNames.slice(0, zone).includes(meter.zoneNames[zone] ?? '');
@@ -78,23 +83,29 @@ export function consumptionSubject(ledgers: readonly [Ledger, ...Ledger[]]): Sub
   });
   const { meter } = ledgers[0];
   return {
-    key: quantityKey(meter),
-    quantity: { utility: meter.utility, unit: meter.unit },
+    key: quantityKey(meter) + (isFeedIn ? ' feed-in' : ''),
+    quantity: { utility: meter.utility, unit: meter.unit, ...(isFeedIn && { isFeedIn }) },
     series,
     sources,
     successions: successionsOf(sources),
   };
 }
 
-/** One subject for each utility and unit that has use. */
+export const consumptionSubject = (ledgers: readonly [Ledger, ...Ledger[]]): Subject => zoneSubject(ledgers, false);
+
+/** One subject for each utility and unit that has use, then one for its feed-in. A derived meter has one only alone. */
 export function consumptionSubjects(ledgers: readonly Ledger[]): Subject[] {
   const groups = new Map<string, [Ledger, ...Ledger[]]>();
+  const counted = ledgers.filter(({ meter }) => traitsOf(meter)[ledgers.length === 1 ? 'hasUse' : 'takesReadings']);
   for (const utility of UTILITIES) {
-    for (const ledger of ledgers) {
+    for (const ledger of counted) {
       if (ledger.meter.utility !== utility || !tracksOf(ledger).measured.cover) continue;
       const key = quantityKey(ledger.meter);
       groups.set(key, [...(groups.get(key) ?? []), ledger] as [Ledger, ...Ledger[]]);
     }
   }
-  return [...groups.values()].map(consumptionSubject);
+  return [...groups.values()].flatMap((group) => {
+    const [feeding, ...others] = group.filter(({ meter }) => meter.exportZones.length > 0);
+    return [consumptionSubject(group), ...(feeding ? [zoneSubject([feeding, ...others], true)] : [])];
+  });
 }

@@ -1,6 +1,6 @@
-import type { Entry, Ledger } from '../ledger';
+import { endOf, type Entry, type Ledger } from '../ledger';
 import type { Reading } from '../schemas';
-import { addDays, EARLIEST_DAY, firstIndexWhere, monthOf, type Fixed } from '../values';
+import { addDays, EARLIEST_DAY, firstDayOf, firstIndexWhere, monthOf, type Fixed } from '../values';
 import { monthPeriod, spanDays, type Span } from './period';
 
 /** Spread over the days used, or all on the date of the reading. */
@@ -39,7 +39,7 @@ export const MONTHLY_DAYS = 25;
 /** A reading dated outside these counts in sums, but no year is listed for it and nothing is concluded from it. */
 export const BELIEVABLE_DAYS: Span = { from: EARLIEST_DAY, to: '2100-01-01' };
 
-export const spanOf = ({ previous, reading }: Interval): Span => ({ from: previous.takenOn, to: reading.takenOn });
+export const spanOf = (interval: Interval): Span => ({ from: interval.previous.takenOn, to: endOf(interval) });
 
 function coverOf(first: Interval, last: Interval): Record<Counting, Span> {
   const edge = (interval: Interval, side: keyof Span): string => {
@@ -47,8 +47,8 @@ function coverOf(first: Interval, last: Interval): Record<Counting, Span> {
     return spanDays(spanOf(interval)) >= MONTHLY_DAYS ? monthPeriod(monthOf(takenOn))[side] : addDays(takenOn, 1);
   };
   return {
-    days: { from: first.previous.takenOn, to: last.reading.takenOn },
-    reading: { from: edge(first, 'from'), to: edge(last, 'to') },
+    days: { from: first.previous.takenOn, to: endOf(last) },
+    reading: { from: edge(first, 'from'), to: last.cycleEnd ? firstDayOf(monthOf(last.cycleEnd)) : edge(last, 'to') },
   };
 }
 
@@ -60,7 +60,9 @@ function trackOf(intervals: readonly Interval[], unbroken: boolean): Track {
 
 function pick({ intervals }: Track, status: Entry['status']): Track {
   const picked = intervals.filter((interval) => interval.status === status);
-  const unbroken = picked.every(({ previous }, index) => index === 0 || previous === picked[index - 1]?.reading);
+  const unbroken = picked.every(
+    ({ previous }, index) => index === 0 || previous.takenOn === endOf(picked[index - 1] as Interval),
+  );
   return trackOf(picked, unbroken);
 }
 
@@ -104,7 +106,7 @@ export function indexRange({ intervals }: Track, { from, to }: Span, counting: C
     ];
   }
   return [
-    firstIndexWhere(intervals, ({ reading }) => reading.takenOn > from),
+    firstIndexWhere(intervals, (interval) => endOf(interval) > from),
     firstIndexWhere(intervals, ({ previous }) => previous.takenOn >= to),
   ];
 }

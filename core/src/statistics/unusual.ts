@@ -1,4 +1,4 @@
-import type { Entry, Ledger } from '../ledger';
+import { traitsOf, type Entry, type Ledger } from '../ledger';
 import { estimateCharge } from '../pricing';
 import { toFloat, type Fixed } from '../values';
 import { WINDOW_DAYS } from './far-above';
@@ -23,17 +23,20 @@ export interface UnusualUse extends MeterEntry {
   mayBeLeak: boolean;
 }
 
+/** A derived meter rises with its inputs, which say so themselves. */
 const allUnusualUse = (ledger: Ledger, hemisphere: Hemisphere = 'north'): UnusualUse[] =>
-  judgedUseOf(ledger, hemisphere).rises.map(({ first, last, use, usual, ongoing }) => ({
-    ledger,
-    entry: last.interval,
-    span: { from: first.interval.previous.takenOn, to: last.interval.reading.takenOn },
-    perDay: fromFloat(use / (last.to - first.from)),
-    usual: fromFloat(usual / (last.to - first.from)),
-    excess: fromFloat(use - usual),
-    ongoing,
-    mayBeLeak: isWater(ledger.meter),
-  }));
+  (traitsOf(ledger.meter).takesReadings ? judgedUseOf(ledger, hemisphere).rises : []).map(
+    ({ first, last, use, usual, ongoing }) => ({
+      ledger,
+      entry: last.interval,
+      span: { from: first.interval.previous.takenOn, to: last.interval.reading.takenOn },
+      perDay: fromFloat(use / (last.to - first.from)),
+      usual: fromFloat(usual / (last.to - first.from)),
+      excess: fromFloat(use - usual),
+      ongoing,
+      mayBeLeak: isWater(ledger.meter),
+    }),
+  );
 
 /** The unusual use that a reading is part of. */
 export function unusualUseOf(ledger: Ledger, entry: Entry, hemisphere?: Hemisphere): UnusualUse | null {
@@ -66,7 +69,9 @@ export function costOfExcess({ ledger, entry: { tariff }, span, perDay, usual }:
   const slice = sliceOf(tracksOf(ledger).measured, span, 'days');
   if (!tariff || !slice || perDay === 0n) return null;
   const used = zoneTotals(slice, ZONE_USE, ledger.meter.zoneCount);
-  const asUsual = used.map((use) => fromFloat((toFloat(use) * Number(usual)) / Number(perDay)));
+  const asUsual = used.map((use, zone) =>
+    ledger.meter.exportZones.includes(zone) ? use : fromFloat((toFloat(use) * Number(usual)) / Number(perDay)),
+  );
   const [actual, otherwise] = [used, asUsual].map((use) =>
     estimateCharge(ledger.meter, tariff, { after: span.from, through: span.to, use }),
   );

@@ -1,5 +1,5 @@
 import { plainCommand } from '../commands/command';
-import { update } from '../rows';
+import { entryRowEdits, update } from '../rows';
 import type { Reading, Timestamp } from '../schemas';
 import { toDecimal, toFixed } from '../values';
 
@@ -20,8 +20,9 @@ export function sentStatusOf(reading: Reading): SentStatus {
 }
 
 /** Takes the readings as the message had them, since sync may correct one while the composer is open. */
-export const markSent = plainCommand(({ now }, readings: readonly Reading[]) =>
-  readings.map((reading) =>
-    update('reading', reading, { submittedAt: now, submittedFigures: figuresSentAt(now, reading) }),
-  ),
+export const markSent = plainCommand((context, readings: readonly Reading[]) =>
+  readings.flatMap((reading) => [
+    ...entryRowEdits(context, reading.id),
+    update('reading', reading, { submittedAt: context.now, submittedFigures: figuresSentAt(context.now, reading) }),
+  ]),
 );

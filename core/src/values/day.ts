@@ -46,6 +46,12 @@ export const monthsBetween = (from: Day | Month, to: Day | Month): number => mon
 
 export const daysInMonth = (month: Month): number => daysBetween(firstDayOf(month), firstDayOf(addMonths(month, 1)));
 
+/** The same day of another month, or that month's last. */
+export function monthsLater(day: Day, months: number): Day {
+  const month = addMonths(monthOf(day), months);
+  return addDays(firstDayOf(month), Math.min(Number(day.slice(8)), daysInMonth(month)) - 1);
+}
+
 /** The day that the device's calendar shows at this moment. */
 export const localDay = (moment: Date): Day => makeDay(moment.getFullYear(), moment.getMonth() + 1, moment.getDate());
 

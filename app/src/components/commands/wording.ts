@@ -11,10 +11,12 @@ export type QuestionWording<Q extends Question> = {
 export type SharedQuestion = FeeBasisQuestion | EffectsQuestion;
 
 /** "Changes 3 amounts, 2 of them paid: 412.50 becomes 430.10." Empty where nothing else changes. */
-export function describeEffects({ moved, movedPaid, before, after, underReview }: Effects, money: MoneyFormat): string {
+export function describeEffects(effects: Effects, money: MoneyFormat): string {
+  const { moved, movedPaid, before, after, underReview, derived } = effects;
   const figures = { count: moved, paid: movedPaid, before: money(before), after: money(after) };
   return [
     moved > 0 && t(movedPaid > 0 ? 'common.effects.movedPaid' : 'common.effects.moved', figures),
+    derived && t('kinds.derived.alsoChanges', { names: derived.join(', ') }),
     underReview > 0 && t('common.effects.review', { count: underReview }),
   ]
     .filter(Boolean)

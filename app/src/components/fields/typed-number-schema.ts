@@ -19,3 +19,6 @@ export const typedNumber = (previous?: Decimal | null): z.ZodType<Decimal, strin
 
 export const optionalTypedNumber = (): z.ZodType<Decimal | null, string> =>
   z.string().transform((text, context) => (text.trim() === '' ? null : toDecimalOrIssue(text, context)));
+
+export const typedMultiplier = (): z.ZodType<Decimal | null, string> =>
+  optionalTypedNumber().refine((multiplier) => multiplier !== '0', t('kinds.multiplier.zero'));

@@ -5,6 +5,7 @@ import { common } from './common';
 import { csv } from './csv';
 import { deleted } from './deleted';
 import { home } from './home';
+import { kinds } from './kinds';
 import { meters } from './meters';
 import { notebook } from './notebook';
 import { payments } from './payments';
@@ -26,6 +27,7 @@ export const en = {
   csv,
   deleted,
   home,
+  kinds,
   meters,
   notebook,
   payments,

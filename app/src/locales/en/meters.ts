@@ -16,6 +16,12 @@ export const meters = {
   digits: 'Digits before the decimal mark',
   digitsHint: 'The counter starts again after {{highest}}.',
   refused: {
+    'source-locked': 'A meter that is read cannot become one that is not, nor the other way round.',
+    'no-inputs': 'Add at least one meter.',
+    'unfit-input': 'It can be worked out only from meters of this household that are read and have the same unit.',
+    'all-feed-in': 'At least one zone must count use.',
+    'bill-order': 'The end cannot be before the first bill.',
+    'unit-in-use': 'Its unit must stay the same as that of {{names}}. Leave it out there first.',
     'too-few-digits': 'The last reading has more digits than this.',
     'zones-locked': 'The meter has readings now, so its zones cannot change.',
     'fee-order': 'Each change of the fee must be after the one before it.',

@@ -93,6 +93,8 @@ export const statistics = {
     title: 'Consumption',
     billed: 'Billed as {{value}} {{unit}}',
     unread: 'Not read for these days',
+    feedIn: '{{name}}, fed in',
+    earned: 'Earned {{amount}}',
   },
   money: {
     title: 'Where the money goes',
@@ -113,6 +115,7 @@ export const statistics = {
     },
     because: {
       use: { more: 'Using more added {{amount}}.', less: 'Using less saved {{amount}}.' },
+      feedIn: { more: 'Feed-in earned {{amount}} less.', less: 'Feed-in earned {{amount}} more.' },
       price: { more: 'Higher prices added {{amount}}.', less: 'Lower prices saved {{amount}}.' },
       fees: { more: 'Higher standing charges added {{amount}}.', less: 'Lower standing charges saved {{amount}}.' },
       tax: { more: 'Tax and discounts added {{amount}}.', less: 'Tax and discounts saved {{amount}}.' },
@@ -127,6 +130,7 @@ export const statistics = {
     },
     cause: {
       use: 'Use',
+      feedIn: 'Earned by feed-in',
       price: 'Prices',
       fees: 'Standing charges',
       tax: 'Tax and discounts',
@@ -180,6 +184,7 @@ export const statistics = {
     typical_one: 'Rests on a typical heating year, scaled to your first day.',
     typical_other: 'Rests on a typical heating year, scaled to your first {{count}} days.',
     startsLate: 'Each meter counts only from its first reading.',
+    bills: 'Its coming bills are counted at their known price.',
     newTariff: 'Includes the price changes that you have entered.',
     leftOut: 'No forecast for {{meters}}, for want of readings or a tariff.',
     howSure: 'The range holds about four times in five.',

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { changeMeter, createMeter, type MeterRefusal } from '@meters/core';
+import { changeMeter, createMeter, type MeterRefusal, type TariffRefusal } from '@meters/core';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +22,11 @@ import { IdentityCard } from './components/IdentityCard';
 import { MeterActions } from './components/MeterActions';
 import { meterFormOf, meterSchema, typedFee, type MeterForm, type MeterFormResult } from './meter-form';
 import { METER_QUESTIONS } from './wording';
+
+const REFUSED_FIELDS: Partial<Record<MeterRefusal['kind'], keyof MeterForm>> = {
+  'too-few-digits': 'digitCapacity',
+  'unit-in-use': 'unit',
+};
 
 export function MeterEditorScreen({ navigation, route }: ScreenProps<'MeterEditor'>): ReactElement {
   const { t } = useTranslation();
@@ -48,12 +53,13 @@ export function MeterEditorScreen({ navigation, route }: ScreenProps<'MeterEdito
     navigation.popTo('Tabs', { screen: 'Home' });
   }
 
-  function showRefusal(refusal: MeterRefusal): void {
-    if (refusal.kind === 'meter-gone') return reportTariffRefusal(refusal);
-    const message = t(`meters.refused.${refusal.kind}`);
-    if (refusal.kind === 'fee-order') form.setError(`pastFees.${refusal.index}.before`, { message });
-    else if (refusal.kind === 'too-few-digits') form.setError('digitCapacity', { message });
-    else form.resetField('zoneCount');
+  function showRefusal(refusal: MeterRefusal | TariffRefusal): void {
+    if (refusal.kind === 'meter-gone' || refusal.kind === 'unpriceable') return reportTariffRefusal(refusal);
+    const message = t(`meters.refused.${refusal.kind}`, { names: 'names' in refusal ? refusal.names.join(', ') : '' });
+    const field =
+      refusal.kind === 'fee-order' ? (`pastFees.${refusal.index}.before` as const) : REFUSED_FIELDS[refusal.kind];
+    if (field) form.setError(field, { message });
+    if (refusal.kind === 'zones-locked') form.resetField('zoneCount');
     toast(t('common.unsaved.text', { reason: message }), { isError: true });
   }
 
@@ -68,7 +74,7 @@ export function MeterEditorScreen({ navigation, route }: ScreenProps<'MeterEdito
       : run(
           createMeter,
           { id: idIfNew, fields: { ...fields, householdId }, tariff },
-          { done, undoable: false, questions: TARIFF_QUESTIONS, onRefusal: reportTariffRefusal },
+          { done, undoable: false, questions: TARIFF_QUESTIONS, onRefusal: showRefusal },
         ));
     if (saved) leave();
   });
@@ -86,7 +92,16 @@ export function MeterEditorScreen({ navigation, route }: ScreenProps<'MeterEdito
           <TariffList ledger={ledger} />
         ) : (
           <TariffFields
-            meter={{ utility, unit, zoneCount, zoneNames, fixedFee: typedFee(fixedFee), pastFees: [], feeBasis: null }}
+            meter={{
+              utility,
+              unit,
+              zoneCount,
+              zoneNames,
+              exportZones: [],
+              fixedFee: typedFee(fixedFee),
+              pastFees: [],
+              feeBasis: null,
+            }}
             title={t('tariffs.first')}
             subtitle={t('tariffs.firstNote')}
           />

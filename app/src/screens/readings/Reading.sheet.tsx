@@ -43,7 +43,7 @@ function Details({ ledger, entry, onClose }: DetailsProps): ReactElement {
         count: daysBetween(previous.takenOn, reading.takenOn),
         previous: describeReading(previous),
       }),
-    ...describeCounterEvents(entry),
+    ...describeCounterEvents(ledger, entry),
     submittedAt &&
       sentStatusOf(reading) === 'sent' &&
       t('readings.sentAt', {

@@ -1,9 +1,11 @@
 import {
   dialBefore,
+  dialOf,
   dialOn,
   digitsSchema,
   fitsCounter,
   meterTable,
+  traitsOf,
   type Day,
   type Decimal,
   type Ledger,
@@ -15,7 +17,8 @@ import { t } from 'i18next';
 import { z } from 'zod';
 import { trimmedOrNull } from '@/components/fields/text-schemas';
 import { typedDay } from '@/components/fields/typed-day-schema';
-import { readNumber, typedNumber } from '@/components/fields/typed-number-schema';
+import { readNumber, typedMultiplier, typedNumber } from '@/components/fields/typed-number-schema';
+import { changeOf } from '@/components/ledger/event-text';
 import { formatTyped } from '@/lib/format';
 import { today } from '@/lib/today';
 
@@ -23,11 +26,13 @@ import { today } from '@/lib/today';
 export const readingFormSchema = z.object({
   takenOn: z.string(),
   values: z.array(z.string()),
-  change: z.enum(['none', 'replaced', 'reset']),
+  change: z.enum(['none', 'replaced', 'reset', 'filled']),
+  added: z.array(z.string()),
   oldFinal: z.array(z.string()),
   newStart: z.array(z.string()),
   serial: z.string(),
   digitCapacity: z.number(),
+  multiplier: z.string(),
 });
 export type ReadingForm = z.output<typeof readingFormSchema>;
 
@@ -41,23 +46,29 @@ export const carryForm = (readingId: string, typed: ReadingForm): string => JSON
 export function readingFormOf(ledger: Ledger, takenOn: Day, saved?: Reading): ReadingForm {
   const perZone = (values: readonly Decimal[] | undefined, blank = ''): string[] =>
     Array.from({ length: ledger.meter.zoneCount }, (_, zone) => formatTyped(values?.[zone] ?? blank));
-  const { serial, digitCapacity } = dialOn(ledger, takenOn);
+  const { serial, digitCapacity, multiplier = '' } = dialOn(ledger, takenOn);
   const replacement = saved?.replacement;
   return {
     takenOn,
     values: perZone(saved?.values),
-    change: replacement ? (replacement.reset ? 'reset' : 'replaced') : 'none',
+    change: (saved && changeOf(saved)) ?? 'none',
+    added: perZone(saved?.added ?? undefined),
     oldFinal: perZone(replacement?.oldFinal),
     newStart: perZone(replacement?.newStart, '0'),
     serial: replacement ? (serial ?? '') : '',
     digitCapacity,
+    multiplier: formatTyped(multiplier),
   };
 }
 
+/** The values that the next ones cannot be below. They settle whether 12,345 has a decimal mark. */
+export const floorOf = ({ meter, previous }: ReadingPlace): Decimal[] =>
+  (traitsOf(meter).onlyRises && previous?.values) || [];
+
 /** What each zone's value counts up from: the previous reading, or the start of a new meter. */
-export function startingValues({ change, newStart }: ReadingForm, { previous }: ReadingPlace): (Decimal | undefined)[] {
-  if (change === 'none') return previous?.values ?? [];
-  if (change === 'reset') return [];
+export function startingValues({ change, newStart }: ReadingForm, place: ReadingPlace): (Decimal | undefined)[] {
+  if (change === 'none') return floorOf(place);
+  if (change !== 'replaced' || !traitsOf(place.meter).onlyRises) return [];
   return newStart.map((text) => readNumber(text)).map((typed) => (typed.kind === 'number' ? typed.value : undefined));
 }
 
@@ -85,9 +96,15 @@ export function readingSchema(typed: ReadingForm, place: ReadingPlace): z.ZodTyp
     values: perZone(digits, startingValues(typed, place)),
   });
   if (typed.change === 'none') return plain.transform(({ takenOn, values }) => ({ takenOn, values }));
+  if (typed.change === 'filled') {
+    return plain
+      .extend({ added: z.array(typedNumber()) })
+      .transform(({ takenOn, values, added }) => ({ takenOn, values, added }));
+  }
 
+  const before = dialBefore(place, typed.takenOn);
   const ended = plain.extend({
-    oldFinal: perZone(dialBefore(place, typed.takenOn).digitCapacity, place.previous?.values),
+    oldFinal: perZone(before.digitCapacity, floorOf(place)),
   });
   if (typed.change === 'reset') {
     return ended.transform(({ takenOn, values, oldFinal }) => ({
@@ -101,11 +118,13 @@ export function readingSchema(typed: ReadingForm, place: ReadingPlace): z.ZodTyp
       newStart: perZone(digits),
       serial: trimmedOrNull(meterTable.fields.shape.serial),
       digitCapacity: digitsSchema,
+      // Blank is 1 where the old meter had one.
+      multiplier: typedMultiplier().transform((typedOne) => typedOne ?? (before.multiplier ? '1' : null)),
     })
-    .transform(({ takenOn, values, oldFinal, newStart, serial, digitCapacity }) => ({
+    .transform(({ takenOn, values, oldFinal, newStart, serial, digitCapacity, multiplier }) => ({
       takenOn,
       values,
       replacement: { oldFinal, newStart },
-      newDial: { serial, digitCapacity },
+      newDial: dialOf({ serial, digitCapacity, multiplier }),
     }));
 }

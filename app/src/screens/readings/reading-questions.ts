@@ -1,11 +1,22 @@
-import type { AboutMeter, Fixed, MisfitChoice, MisfitQuestion, ReadingQuestion } from '@meters/core';
+import {
+  multiplied,
+  type AboutMeter,
+  type Fixed,
+  type MisfitChoice,
+  type MisfitQuestion,
+  type ReadingQuestion,
+} from '@meters/core';
 import { t } from 'i18next';
 import type { QuestionWording } from '@/components/commands/wording';
 import type { Choice, Dialog } from '@/components/feedback/ask';
 import { describeReading, formatConsumption } from '@/components/meter-text';
 import { formatDay, formatQuantity, formatTyped } from '@/lib/format';
 
-const quantities = (use: readonly Fixed[], { meter }: AboutMeter): string => formatConsumption(use, meter.unit);
+const quantities = (use: readonly Fixed[], { meter }: AboutMeter): string =>
+  formatConsumption(
+    use.map((quantity) => multiplied(quantity, meter.multiplier)),
+    meter.unit,
+  );
 
 function misfitChoice(question: MisfitQuestion, value: MisfitChoice): Choice<MisfitChoice> {
   const outcome = question.outcomes[value];
@@ -16,13 +27,19 @@ function misfitChoice(question: MisfitQuestion, value: MisfitChoice): Choice<Mis
     case 'rollover-other-digits':
       return question.choices.includes('rollover-other-digits')
         ? { value, label: t('readings.misfit.rolloverAt', { count: outcome?.digits ?? 0 }), detail: gives }
-        : { value, label: t('readings.misfit.rollover'), detail: gives };
+        : {
+            value,
+            label: t(question.problem.endsWith('jump') ? 'readings.misfit.passedZero' : 'readings.misfit.rollover'),
+            detail: gives,
+          };
     case 'swapped':
     case 'confirm':
     case 'not-replaced':
       return { value, label: t(`readings.misfit.${value}`), detail: gives };
-    default:
-      return { value, label: t(`readings.misfit.${value}`), detail: t(`readings.misfit.detail.${value}`) };
+    default: {
+      const label = t(`readings.misfit.${question.problem === 'next-rise' ? 'nextFilled' : value}`);
+      return { value, label, detail: t(`readings.misfit.detail.${value}`) };
+    }
   }
 }
 
@@ -76,7 +93,7 @@ export function readingWording({ namesMeter = false } = {}): QuestionWording<Rea
                 usual: formatQuantity(sign.usual, 3),
                 unit: question.meter.unit,
               })
-            : t('readings.surprise.extraDigit', {
+            : t(sign.hasShrunk ? 'readings.surprise.missingDigit' : 'readings.surprise.extraDigit', {
                 longer: formatTyped(sign.longer),
                 shorter: formatTyped(sign.shorter),
                 consumption: quantities(use, question),
@@ -87,11 +104,10 @@ export function readingWording({ namesMeter = false } = {}): QuestionWording<Rea
             : { value, label: t('readings.misfit.replaced'), variant: 'secondary' },
         ),
       }),
-    'replacement-time': ({ choices, outcomes, isReset, ...question }) => {
-      const words = isReset ? 'reset' : 'replaced';
+    'replacement-time': ({ choices, outcomes, event, ...question }) => {
       const days = { day: formatDay(question.day), nextDay: formatDay(question.nextDay) };
       return about(question, {
-        title: t(`readings.when.${words}.title`),
+        title: t(`readings.when.${event}.title`, days),
         choices: choices.map((value) => {
           const use = outcomes[value];
           const detail = use
@@ -101,7 +117,7 @@ export function readingWording({ namesMeter = false } = {}): QuestionWording<Rea
                 next: quantities(use.next, question),
               })
             : t('readings.when.misfits');
-          return { value, label: t(`readings.when.${words}.${value}`, days), detail };
+          return { value, label: t(`readings.when.${event}.${value}`, days), detail };
         }),
         cancelLabel: t('common.cancel'),
       });

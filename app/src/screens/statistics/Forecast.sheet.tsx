@@ -17,9 +17,12 @@ import { meterNames, spanName, subjectName } from './text';
 function restsOn({ bases }: Forecast): string[] {
   const meters = new Map<string, Meter[]>();
   for (const { meter, basis } of bases) {
-    const text = translate(`statistics.forecast.${basis.kind}`, {
-      count: basis.kind === 'seasons' ? basis.years : basis.days,
-    });
+    const text =
+      basis.kind === 'bills'
+        ? translate('statistics.forecast.bills')
+        : translate(`statistics.forecast.${basis.kind}`, {
+            count: basis.kind === 'seasons' ? basis.years : basis.days,
+          });
     meters.set(text, [...(meters.get(text) ?? []), meter]);
   }
   return [...meters].map(([text, using]) => (meters.size > 1 ? `${meterNames(using)}: ${text}` : text));

@@ -1,8 +1,10 @@
 import {
   changedResults,
   EMPTY_VIEW,
+  localDay,
   refreshView,
   sameValue,
+  type Day,
   type Edit,
   type RowsView,
   type TableName,
@@ -40,7 +42,7 @@ export interface RowStore {
   queued(): HeldRecord[];
   /** Saves and queues the user's edits. Gives the edits that undo them. */
   edit(edits: readonly Edit[]): Promise<Edit[]>;
-  /** For bookkeeping that is not an edit, such as a pull. Saves run one at a time. */
+  /** For bookkeeping that is not an edit, such as a pull. Saves run one at a time, and each brings the view up to today. */
   transact(work: (transaction: Transaction) => void): Promise<void>;
 }
 
@@ -48,6 +50,7 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
   const { records: stored, meta, setAside, unwritten, wasUpgraded } = await loadRecords(disk, now());
   const index = new RecordIndex();
   const queued = new Set<HeldRecord>();
+  const today = (): Day => localDay(new Date(now()));
 
   function remember(held: HeldRecord): void {
     const replaced = index.held(held.table, held.id);
@@ -58,7 +61,7 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
 
   stored.forEach(remember);
   const state = createStore<RowStoreState>(() => ({
-    ...refreshView(EMPTY_VIEW, index, stored),
+    ...refreshView(EMPTY_VIEW, index, stored, today()),
     meta,
     setAside,
     queuedCount: queued.size,
@@ -85,7 +88,7 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
     });
 
     const before = state.getState();
-    const view = refreshView(before, draft, changed);
+    const view = refreshView(before, draft, changed, today());
     for (const { table, id, local } of changedResults(cached, view)) {
       const held = draft.held(table, id);
       if (held && !sameValue(held.record.local, local)) draft.put({ ...held, record: { ...held.record, local } });
@@ -95,7 +98,7 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
       ...saved.map(({ table, id, record }): DiskWrite => [recordKey(table, id), recordText(record)]),
       ...Object.entries(newMeta).map(([name, value]): DiskWrite => [META_PREFIX + name, value]),
     ];
-    if (writes.length === 0) return;
+    if (writes.length === 0) return view.today === before.today ? undefined : state.setState(view);
 
     await disk.write([...unwritten, ...writes]);
     unwritten.length = 0;

@@ -2,6 +2,7 @@ import { calculationOf, dialOn, standingOf, type Share, type Standing } from '@m
 import { t } from 'i18next';
 import { calculationRows } from '@/components/ledger/calculation-rows';
 import { describeCounterEvents } from '@/components/ledger/event-text';
+import { describeInputs } from '@/components/ledger/kind-text';
 import { zoneName } from '@/components/meter-text';
 import { describeDifference, periodOf, sumPaid } from '@/components/payments/payment-text';
 import { formatQuantity, formatRate, formatTyped, moneyPlaces } from '@/lib/format';
@@ -45,7 +46,7 @@ export function readingSection(part: Share, money: MoneyFormat): Markup {
   const currency = homeCurrency(meter.householdId);
   // One price a zone fits beside the zone's values. Any other calculation follows them, row by row.
   const zoneLines =
-    bill?.shares.length === 1 && !bill.tariff.lines
+    !reading.isWorkedOut && bill?.shares.length === 1 && !bill.tariff.lines
       ? calculationOf(bill, moneyPlaces(currency)).parts[0]?.lines
       : undefined;
   const otherRows = calculationRows(meter, entry, currency)
@@ -57,6 +58,7 @@ export function readingSection(part: Share, money: MoneyFormat): Markup {
   const standing = standingOf(ledger, entry);
   const overpaid = standing.due === 0n && describeDifference([standing], money);
 
+  const headings = COLUMNS.map((column) => markup`<th>${t(`payments.proof.columns.${column}`)}</th>`);
   const zones = reading.values.map((value, zone) => {
     const before = previous?.values[zone];
     const used = consumption?.[zone];
@@ -75,11 +77,11 @@ export function readingSection(part: Share, money: MoneyFormat): Markup {
   return markup`<div class="reading">
     ${heading(part)}
     <table>
-      <tr><th></th>${COLUMNS.map((column) => markup`<th>${t(`payments.proof.columns.${column}`)}</th>`)}</tr>
+      ${zones.length > 0 && markup`<tr><th></th>${headings}</tr>`}
       ${zones}
       ${otherRows}
       ${settlementRows(part, standing, money)}
     </table>
-    ${[overpaid, ...describeCounterEvents(entry)].map((note) => note && markup`<p class="quiet">${note}</p>`)}
+    ${[overpaid, describeInputs(ledger, entry), ...describeCounterEvents(ledger, entry)].map((note) => note && markup`<p class="quiet">${note}</p>`)}
   </div>`;
 }

@@ -53,7 +53,7 @@ export const HistoryRow = memo(function HistoryRow({
           )}
           <PaymentStatus ledger={ledger} entry={entry} />
           <SentBadge reading={reading} />
-          {hasRolledOver(entry) && <Badge label={t('readings.status.rollover')} />}
+          {hasRolledOver(ledger.meter, entry) && <Badge label={t('readings.status.rollover')} />}
           {reading.replacement && (
             <Badge label={t(`readings.status.${reading.replacement.reset ? 'reset' : 'replaced'}`)} />
           )}

@@ -1,4 +1,4 @@
-import type { LowValue, MisfitQuestion, Question } from '@meters/core';
+import type { MisfitQuestion, Question, StrayValue } from '@meters/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shownRows, useRows } from '@/stores/shown-rows';
@@ -7,7 +7,7 @@ export interface Doubt {
   /** Takes a question that the user left unanswered. */
   remember(question: Question): void;
   /** Props for a field, with the error if its figure is the one in doubt. */
-  about(meterId: string, field: LowValue['field'], zone: number): { error?: string };
+  about(meterId: string, field: StrayValue['field'], zone: number): { error?: string };
 }
 
 const isMisfit = (question: Question): question is MisfitQuestion => question.kind === 'misfit';
