@@ -45,6 +45,26 @@ const ROW_EDITS = [
   "ImportDeclaration[source.value='@meters/core'] > ImportSpecifier[imported.name=/^(?!withEdits)[a-z].*Edits?$/]",
 ];
 
+const WORDED =
+  '/^(aria-label|alt|text|done|placeholder|footnote|suffix|detail|hint)$|([lL]abel|[tT]itle|accessibilityHint|[dD]escription)$/';
+const TEXT_PLACES = [
+  ':matches(JSXElement, JSXFragment) > JSXExpressionContainer',
+  `JSXAttribute[name.name=${WORDED}]`,
+  `JSXAttribute[name.name=${WORDED}] > JSXExpressionContainer`,
+  `Property[key.name=${WORDED}]`,
+  'CallExpression[callee.name=/^(toast|announce)$/]',
+];
+const HAS_WORD =
+  ':matches(Literal[value=type(string)][value=/[a-z]{2}/i], TemplateLiteral:has(> TemplateElement[value.raw=/(^| )[a-z]{2}/i]))';
+
+/** Words that would reach the user in English whatever the language: in a place for text, or anywhere as a sentence. */
+const LITERAL_TEXT = [
+  'JSXText[value=/[a-z]/i]',
+  `:matches(${TEXT_PLACES}) > ${HAS_WORD}`,
+  `:matches(${TEXT_PLACES}) > :matches(ConditionalExpression, LogicalExpression) > ${HAS_WORD}`,
+  ':not(NewExpression) > Literal[value=/^[A-Z][a-z]* [a-z]/]',
+];
+
 const folders = (...names) => `^(@/|(\\.\\./)+)(${names.join('|')})(/|$)`;
 const appFolders = (...names) => `${folders(...names)}|^@meters/server`;
 
@@ -117,12 +137,13 @@ export default defineConfig([
     rules: { 'own/explained-catch': 'error' },
   },
   {
-    files: ['app/src/{screens,components}/**'],
+    files: ['app/src/{screens,components,layouts,navigation}/**'],
     ignores: TESTS,
     rules: {
       'no-restricted-syntax': [
         'error',
         ...ROW_EDITS.map((selector) => ({ selector, message: 'Run a command of core: see docs/architecture.md.' })),
+        ...LITERAL_TEXT.map((selector) => ({ selector, message: 'Put text in a catalogue: see docs/languages.md.' })),
       ],
     },
   },

@@ -1,4 +1,5 @@
 // The native settings that app.json has no key for. Listed first there, so that it runs after the other plugins.
+const { readdirSync } = require('node:fs');
 const { AndroidConfig, withAndroidManifest, withEntitlementsPlist } = require('expo/config-plugins');
 
 const LAST_ANDROID_WHOSE_CAMERA_NEEDS_STORAGE = '28';
@@ -8,7 +9,7 @@ const withManifestSettings = (config) =>
     Object.assign(AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$, {
       // A server on the home network has no certificate, and a release build would refuse it.
       'android:usesCleartextTraffic': 'true',
-      // The words are English, and a mirrored chart would part from the marks that are drawn over it.
+      // Every language of the app runs left to right, and a mirrored chart would part from the marks over it.
       'android:supportsRtl': 'false',
     });
     const storage = mod.modResults.manifest['uses-permission'].find(
@@ -25,4 +26,14 @@ const withoutPush = (config) =>
     return mod;
   });
 
-module.exports = (config) => withoutPush(withManifestSettings(config));
+/** The app's name and its permission prompts, which the system shows in its own language. */
+function withNativeWords(config) {
+  const folders = readdirSync(`${__dirname}/src/locales`, { withFileTypes: true }).filter((entry) =>
+    entry.isDirectory(),
+  );
+  config.locales = Object.fromEntries(folders.map(({ name }) => [name, `./src/locales/${name}/native.json`]));
+  Object.assign(config.ios.infoPlist, require(config.locales.en).ios);
+  return config;
+}
+
+module.exports = (config) => withoutPush(withManifestSettings(withNativeWords(config)));

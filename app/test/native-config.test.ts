@@ -3,15 +3,18 @@ import { existsSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { expect, test } from 'vitest';
 import { dependencies } from '../package.json';
+import english from '../src/locales/en/native.json';
+import { LANGUAGE_CODES } from '../src/locales/languages';
 
 const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
-const { ios, android } = JSON.parse(
+const config = JSON.parse(
   execFileSync(process.execPath, [expo, 'config', '--type', 'introspect', '--json'], {
     cwd: new URL('..', import.meta.url),
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     encoding: 'utf8',
   }),
-)._internal.modResults;
+);
+const { ios, android } = config._internal.modResults;
 const { manifest } = android.manifest;
 const application = manifest.application[0].$;
 
@@ -25,6 +28,14 @@ test('iOS asks only for what the app uses, in the app’s own words', () => {
   ]);
   expect(reasons.join()).not.toMatch(/Expo|PRODUCT_NAME/);
   expect(ios.entitlements).toEqual({});
+});
+
+test('the system has the prompts in each language on offer, and in English for any other', () => {
+  expect(Object.keys(config.locales)).toEqual(expect.arrayContaining(LANGUAGE_CODES));
+  expect(Object.values(config.locales).filter((file) => !existsSync(new URL(`../${file}`, import.meta.url)))).toEqual(
+    [],
+  );
+  expect(ios.infoPlist).toMatchObject(english.ios);
 });
 
 test('Android declares only what the app uses', () => {
@@ -58,7 +69,7 @@ test('storage is asked for only up to Android 9', () => {
   expect(storage.$).toMatchObject({ 'android:maxSdkVersion': '28', 'tools:replace': 'android:maxSdkVersion' });
 });
 
-test('a phone set to a right-to-left language does not mirror the English screens', () => {
+test('a phone set to a right-to-left language does not mirror the screens', () => {
   expect(application['android:supportsRtl']).toBe('false');
   expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
 });

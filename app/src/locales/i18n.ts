@@ -3,7 +3,7 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { z } from 'zod';
 import { formatNumber } from '@/lib/format';
-import { en } from './en';
+import { catalogue as en } from './en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,4 +1,4 @@
-import { en } from './en';
+import * as english from './en';
 
 export interface LanguageEntry {
   /** In the language itself, so that its speakers find it whichever one is showing. */
@@ -8,7 +8,7 @@ export interface LanguageEntry {
 
 /** The languages on offer. English is always loaded, since it stands in for one that cannot be. */
 export const LANGUAGES = {
-  en: { name: 'English', load: async () => ({ catalogue: en }) },
+  en: { name: 'English', load: async () => english },
 } satisfies Record<string, LanguageEntry>;
 
 export type Language = keyof typeof LANGUAGES;

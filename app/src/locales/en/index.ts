@@ -1,25 +1,26 @@
-import { account } from './account';
-import { backup } from './backup';
-import { bill } from './bill';
-import { common } from './common';
-import { csv } from './csv';
-import { deleted } from './deleted';
-import { home } from './home';
-import { kinds } from './kinds';
-import { meters } from './meters';
-import { notebook } from './notebook';
-import { payments } from './payments';
-import { photos } from './photos';
-import { readings } from './readings';
-import { reminders } from './reminders';
-import { send } from './send';
-import { settings } from './settings';
-import { statistics } from './statistics';
-import { sync } from './sync';
-import { tariffs } from './tariffs';
-import { templates } from './templates';
+import account from './account.json';
+import backup from './backup.json';
+import bill from './bill.json';
+import common from './common.json';
+import csv from './csv.json';
+import deleted from './deleted.json';
+import home from './home.json';
+import kinds from './kinds.json';
+import mail from './mail.json';
+import meters from './meters.json';
+import notebook from './notebook.json';
+import payments from './payments.json';
+import photos from './photos.json';
+import readings from './readings.json';
+import reminders from './reminders.json';
+import send from './send.json';
+import settings from './settings.json';
+import statistics from './statistics.json';
+import sync from './sync.json';
+import tariffs from './tariffs.json';
+import templates from './templates.json';
 
-export const en = {
+export const catalogue = {
   account,
   backup,
   bill,
@@ -28,6 +29,7 @@ export const en = {
   deleted,
   home,
   kinds,
+  mail,
   meters,
   notebook,
   payments,

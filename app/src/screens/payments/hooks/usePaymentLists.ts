@@ -12,24 +12,23 @@ import {
   type Standing,
 } from '@meters/core';
 import { t } from 'i18next';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { formatDay, GROUPING_MARK } from '@/lib/format';
 import { usePhotos } from '@/stores/photos';
 
-const LANGUAGE: SearchLanguage = {
-  /** As the catalogue has them, and as the app prints them alone and inside a date, where many languages inflect them. */
-  get monthNames() {
-    return t('payments.monthNames')
-      .split(' ')
-      .map((name, index) => {
-        const day = makeDay(2000, index + 1, 1);
-        const inDate = formatDay(day, { day: 'numeric', month: 'long' }).replace(/[\d.\s]/g, '');
-        return [name, formatDay(day, { month: 'long' }), inDate];
-      });
-  },
+const searchLanguage = (): SearchLanguage => ({
+  // As the catalogue has them, and as the app prints them alone and inside a date, where many languages inflect them.
+  monthNames: t('payments.monthNames')
+    .split(' ')
+    .map((name, index) => {
+      const day = makeDay(2000, index + 1, 1);
+      // Spanish and Portuguese write "1 de marzo".
+      const inDate = formatDay(day, { day: 'numeric', month: 'long' }).replace(/[\d.\s]|\bde\b/g, '');
+      return [name, formatDay(day, { month: 'long' }), inDate];
+    }),
   describeMeter: ({ name, utility }) => `${name} ${t(`common.utility.${utility}`)}`,
   groupingMark: GROUPING_MARK,
-};
+});
 
 export interface PaymentLists {
   dues: Standing[];
@@ -40,6 +39,7 @@ export interface PaymentLists {
 
 export function usePaymentLists(ledgers: readonly Ledger[], filter: PaymentFilter): PaymentLists {
   const photos = usePhotos();
+  const [language] = useState(searchLanguage);
   const all = useMemo(() => {
     const dues = listDues(ledgers);
     const payments = listPayments(ledgers);
@@ -52,9 +52,9 @@ export function usePaymentLists(ledgers: readonly Ledger[], filter: PaymentFilte
   return useMemo(
     () => ({
       years: all.years,
-      dues: filterDues(all.dues, filter, LANGUAGE),
-      payments: filterPayments(all.payments, filter, LANGUAGE, photos),
+      dues: filterDues(all.dues, filter, language),
+      payments: filterPayments(all.payments, filter, language, photos),
     }),
-    [all, filter, photos],
+    [all, filter, language, photos],
   );
 }
