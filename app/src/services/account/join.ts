@@ -26,8 +26,8 @@ export function copyRows(from: RowStore, to: RowStore, fromAnAccount = false): P
   return to.transact((transaction) => {
     const isSameData = from.records.all('household').some(({ id }) => to.records.held('household', id));
     // An account with other data keeps its currency, or all its amounts would change their meaning.
-    const keepsSettings =
-      !(fromAnAccount && isSameData) && (hasContent(to) || to.state.getState().currency !== undefined);
+    const hasCurrency = to.state.getState().currency !== undefined;
+    const keepsSettings = fromAnAccount ? hasCurrency && !isSameData : hasCurrency || hasContent(to);
     for (const { table, id, record } of TABLE_NAMES.flatMap((name) => from.records.all(name))) {
       const { sharedUpTo, stampBeforeLeap, queue } = withNothingConfirmed(table, record);
       const state = stateOf(table, { queue });
