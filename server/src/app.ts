@@ -3,6 +3,7 @@ import { describeIssue, type ApiErrorBody } from '@meters/core';
 import manifest from '../package.json' with { type: 'json' };
 import { answerErrors } from './middleware/errors';
 import { allowAnyOrigin, neverCache, protectPages } from './middleware/headers';
+import { keepLanguage } from './middleware/language';
 import { requestLog } from './middleware/request-log';
 import { addAccountRoutes } from './routes/account.route';
 import { addAttachmentRoutes } from './routes/attachment.route';
@@ -24,6 +25,7 @@ export function createApp(services: Services): App {
   app.onError(answerErrors(services.log));
   app.notFound((c) => c.json({ code: 'not-found', message: 'There is nothing here.' } satisfies ApiErrorBody, 404));
   app.use(requestLog(services.log), protectPages, allowAnyOrigin, neverCache);
+  app.use('/auth/*', keepLanguage);
 
   addSyncRoutes(app, services);
   addAttachmentRoutes(app, services);

@@ -7,7 +7,7 @@ import { openPostgres, openSqlite } from './config/database';
 import { OperatorError } from './config/operator-error';
 import type { Settings } from './config/settings';
 import { createIdentity, type SendLink } from './services/identity';
-import { linkMailText } from './services/mail.service';
+import { linkMail } from './services/link-mail';
 
 /** The text of a reset mail, for the operator to pass on. It takes no lock, so the server may be running. */
 export async function writeResetMail(settings: Settings, address: string): Promise<string> {
@@ -20,7 +20,7 @@ export async function writeResetMail(settings: Settings, address: string): Promi
   }
 
   let text = '';
-  const keepText: SendLink = async (kind, _user, token) => void (text = linkMailText({ kind, token, server }));
+  const keepText: SendLink = async (kind, _user, token) => void (text = (await linkMail({ kind, token, server })).text);
   const secret = await readSecret(DATA_DIR);
   const db = DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(file);
   await createIdentity(db, keepText, secret, server)

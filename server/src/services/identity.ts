@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { isSqlite } from '../config/database';
 import type { Database, Tables } from '../config/tables';
 import type { ApiError } from './api-error';
-import { LINK_HOURS } from './mail.service';
+import { LINK_HOURS } from './link-mail';
 
 const HOUR = 3600;
 

@@ -1,32 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { phoneLinkUrl, webLinkUrl, type AccountUser, type LinkKind, type MailedLink } from '@meters/core';
+import type { AccountUser, LinkKind } from '@meters/core';
+import { tryGetContext } from 'hono/context-storage';
 import { createTransport, type Transporter } from 'nodemailer';
+import type { Language } from '../../../app/src/locales/languages';
 import { isLoopback } from '../config/addresses';
 import { DATA, makePrivateFolder, writePrivateFile } from '../config/data-folder';
 import type { Logger } from '../config/logger';
 import type { Settings } from '../config/settings';
 import type { Background } from './background';
+import { linkMail } from './link-mail';
 
 export const APP_NAME = 'Household Meter Reading';
-
-export const LINK_HOURS: Record<LinkKind, number> = { 'sign-in': 1, reset: 1, verify: 72 };
-
-const LINK_MAILS: Record<LinkKind, { subject: string; action: string }> = {
-  'sign-in': { subject: 'Your sign-in link', action: 'sign in' },
-  reset: { subject: 'Set a new password', action: 'set a new password' },
-  verify: { subject: 'Confirm your e-mail address', action: 'confirm the address of your new account' },
-};
-
-export function linkMailText(link: MailedLink): string {
-  const hours = LINK_HOURS[link.kind];
-  return [
-    `Open this link to ${LINK_MAILS[link.kind].action}:\n${webLinkUrl(link)}`,
-    `Or, on a phone with ${APP_NAME} installed:\n${phoneLinkUrl(link)}`,
-    `The link works for ${hours === 1 ? 'an hour' : `${hours} hours`}. If you did not ask for it, do not open it.\n`,
-  ].join('\n\n');
-}
 
 /** Left to itself, nodemailer sends the password and the links in the clear to a mail server that offers no TLS. */
 function requiringTls(smtpUrl: string): string {
@@ -72,8 +58,9 @@ export class MailService {
   }
 
   async sendLink(kind: LinkKind, user: AccountUser, token: string): Promise<void> {
-    const text = linkMailText({ kind, token, server: this.publicUrl });
-    const sending = this.send({ userId: user.id, to: user.email, subject: LINK_MAILS[kind].subject, text });
+    const language = tryGetContext<{ Variables: { language: Language } }>()?.get('language');
+    const mail = await linkMail({ kind, token, server: this.publicUrl }, language);
+    const sending = this.send({ userId: user.id, to: user.email, ...mail });
     // The reply does not wait for a mail server, whose delay or refusal would tell that the account exists.
     if (this.smtp) this.background.run('Sending a link', sending);
     else await sending;

@@ -10,9 +10,11 @@ export interface MailedLink {
 }
 
 // The token is in the fragment, which reaches no log, proxy or Referer header.
-const pathOf = ({ kind, token }: MailedLink): string => `link/${kind}#token=${token}`;
+const pathOf = ({ kind, token }: MailedLink, query = ''): string => `link/${kind}${query}#token=${token}`;
 
-export const webLinkUrl = (link: MailedLink): string => `${link.server}/${pathOf(link)}`;
+/** With a language, the page opens in it. */
+export const webLinkUrl = (link: MailedLink, language?: string): string =>
+  `${link.server}/${pathOf(link, language && `?lang=${language}`)}`;
 
 export const phoneLinkUrl = (link: MailedLink): string => `householdmeters://${pathOf(link)}&server=${link.server}`;
 
