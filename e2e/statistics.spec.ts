@@ -176,6 +176,11 @@ test('an offer is priced beside the prices of today, and stored only when adopte
   await price.fill('0.22');
   await see(page, '$72.00 cheaper');
   await page.reload();
+  await see(page, '$72.00 cheaper');
+  const address = page.url();
+  await tap(page, 'Back');
+  await tap(page, 'Discard');
+  await page.goto(address);
   await expect(price).toHaveValue('0.3');
 
   await tap(page, 'One price for all zones', 'switch');
@@ -184,7 +189,6 @@ test('an offer is priced beside the prices of today, and stored only when adopte
   await see(page, '$48.00 cheaper');
   await expect(page.getByRole('row', { name: 'Total $720.00 $672.00' })).toBeVisible();
   await checkLook(page, 'statistics-offer');
-  const address = page.url();
   await tap(page, 'Switch to this tariff');
   await see(page, 'New tariff saved');
   await page.goto(address);

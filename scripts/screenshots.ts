@@ -23,17 +23,13 @@ async function typeReading(page: Page) {
     await fill(page, name, String(parseInt(previous[zone].slice('Previous: '.length)) + 140 - 55 * zone));
 }
 
-async function openTab(page: Page, name: string) {
-  await page.goto('/');
-  await tap(page, name, 'tab');
+async function leaveForStatistics(page: Page) {
+  await tap(page, 'Back');
+  await tap(page, 'Discard');
+  await tap(page, 'Statistics', 'tab');
 }
 
-const STEPS = [
-  openSample,
-  typeReading,
-  (page: Page) => openTab(page, 'Statistics'),
-  (page: Page) => openTab(page, 'Payments'),
-];
+const STEPS = [openSample, typeReading, leaveForStatistics, (page: Page) => tap(page, 'Payments', 'tab')];
 
 const server = await serveApp();
 const browser = await chromium.launch(LAUNCH);
@@ -41,7 +37,6 @@ await mkdir('docs/images', { recursive: true });
 try {
   for (const colorScheme of ['light', 'dark'] as const) {
     const page = await browser.newPage({ ...DEVICE, colorScheme, baseURL: server.url });
-    page.on('dialog', (leaving) => leaving.accept());
     const screens = [];
     for (const [index, step] of STEPS.entries()) {
       await step(page);
