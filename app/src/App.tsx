@@ -11,6 +11,7 @@ import { Toaster } from '@/components/feedback/Toaster';
 import { Root } from '@/navigation/Root';
 import { CrashBoundary } from '@/screens/launch/CrashBoundary';
 import { Launch } from '@/screens/launch/Launch.screen';
+import { PaletteProvider } from '@/theme/usePalette';
 
 // The library's toasts float over the page. Ours take room in it.
 const HERO_CONFIG: HeroUINativeConfig = {
@@ -23,16 +24,19 @@ export function App(): ReactElement {
     <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <HeroUINativeProvider config={HERO_CONFIG}>
-            <StatusBar style="auto" />
-            <CrashBoundary>
-              <Launch>
-                <Root />
-              </Launch>
-              <QuestionDialog />
-              <Toaster />
-            </CrashBoundary>
-          </HeroUINativeProvider>
+          {/* It is outside heroui, which draws dialogs beside the children of its provider. */}
+          <PaletteProvider>
+            <HeroUINativeProvider config={HERO_CONFIG}>
+              <StatusBar style="auto" />
+              <CrashBoundary>
+                <Launch>
+                  <Root />
+                </Launch>
+                <QuestionDialog />
+                <Toaster />
+              </CrashBoundary>
+            </HeroUINativeProvider>
+          </PaletteProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

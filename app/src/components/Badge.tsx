@@ -1,36 +1,31 @@
-import { cn } from 'heroui-native/utils';
+import { Chip } from 'heroui-native/chip';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { usePalette } from '@/theme/usePalette';
-import { Muted } from './Text';
+import { NOT_PRESSABLE } from './not-pressable';
 
-const STYLES = {
-  muted: { background: 'bg-fill', color: 'muted' },
-  link: { background: 'bg-accent/10', color: 'link' },
-  success: { background: 'bg-success/15', color: 'successText' },
-  warning: { background: 'bg-warning/15', color: 'warningText' },
-  danger: { background: 'bg-danger/10', color: 'dangerText' },
+const COLORS = {
+  muted: { chip: 'default', icon: 'muted' },
+  link: { chip: 'accent', icon: 'link' },
+  success: { chip: 'success', icon: 'successText' },
+  warning: { chip: 'warning', icon: 'warningText' },
+  danger: { chip: 'danger', icon: 'dangerText' },
 } as const;
 
-/** A word or two of status, such as "Paid". */
-export function Badge({
-  label,
-  tone = 'muted',
-  icon: Icon,
-}: {
+interface BadgeProps {
   label: string;
-  tone?: keyof typeof STYLES;
+  tone?: keyof typeof COLORS;
   icon?: LucideIcon;
-}): ReactElement {
-  const { background, color } = STYLES[tone];
+}
+
+/** A word or two of status, such as "Paid". A tap on it goes to the row that it is in. */
+export function Badge({ label, tone = 'muted', icon: Icon }: BadgeProps): ReactElement {
   const palette = usePalette();
+  const { chip, icon } = COLORS[tone];
   return (
-    <View className={cn('max-w-full flex-row items-center gap-1 self-start rounded-xl px-2 py-0.5', background)}>
-      {Icon && <Icon size={12} strokeWidth={2.5} color={palette[color]} />}
-      <Muted tone={tone} className="shrink text-xs font-semibold">
-        {label}
-      </Muted>
-    </View>
+    <Chip {...NOT_PRESSABLE} variant="soft" size="sm" color={chip} className="pointer-events-none max-w-full">
+      {Icon && <Icon size={12} strokeWidth={2.5} color={palette[icon]} />}
+      <Chip.Label className="shrink font-semibold tabular-nums">{label}</Chip.Label>
+    </Chip>
   );
 }

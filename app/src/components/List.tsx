@@ -1,11 +1,13 @@
+import { ListGroup } from 'heroui-native/list-group';
+import { Separator } from 'heroui-native/separator';
 import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { View, type PressableProps } from 'react-native';
 import { usePalette } from '@/theme/usePalette';
 import { useRoom } from '@/theme/useRoom';
+import { NOT_PRESSABLE } from './not-pressable';
 import { Body, Muted } from './Text';
 
 interface ListSectionProps {
@@ -25,14 +27,14 @@ export function ListSection({ title, footnote, className, children }: ListSectio
           {title}
         </Muted>
       )}
-      <View className={cn('overflow-hidden rounded-3xl bg-surface', className)}>
+      <ListGroup className={cn('p-0', className)}>
         {Children.toArray(children).map((child, index) => (
           <Fragment key={(child as ReactElement).key ?? index}>
-            {index > 0 && <View className="mx-4 h-px bg-separator" />}
+            {index > 0 && <Separator thickness={1} className="mx-4" />}
             {child}
           </Fragment>
         ))}
-      </View>
+      </ListGroup>
       {footnote ? <Muted className="px-4">{footnote}</Muted> : null}
     </View>
   );
@@ -66,25 +68,26 @@ function Row({
   const { foreground, dangerText } = usePalette();
   // With very large text, the words need the icon's room.
   const { isCramped } = useRoom();
-  const classes = cn('min-h-14 flex-row items-center gap-3 px-4 py-3', className);
-  const content = (
-    <>
+  return (
+    <ListGroup.Item
+      {...(press.onPress ? press : NOT_PRESSABLE)}
+      className={cn(
+        'min-h-14 py-3',
+        press.onPress ? 'active:bg-fill' : 'cursor-auto',
+        press.disabled && 'opacity-50',
+        className,
+      )}
+    >
       {!isCramped && (leading ?? (Icon && <Icon size={22} color={danger ? dangerText : foreground} />))}
-      <View className="flex-1">
+      <ListGroup.ItemContent>
         <Body tone={danger ? 'danger' : 'normal'} className="font-medium">
           {title}
         </Body>
         {description ? <Muted>{description}</Muted> : null}
         {warning ? <Muted tone="warning">{warning}</Muted> : null}
-      </View>
+      </ListGroup.ItemContent>
       {trailing}
-    </>
-  );
-  if (!press.onPress) return <View className={classes}>{content}</View>;
-  return (
-    <Pressable {...press} className={cn(classes, 'active:bg-fill', press.disabled && 'opacity-50')}>
-      {content}
-    </Pressable>
+    </ListGroup.Item>
   );
 }
 
@@ -94,7 +97,6 @@ export function ListRow({
   trailing,
   ...row
 }: RowContent & { value?: string; onPress?: () => void }): ReactElement {
-  const { muted } = usePalette();
   const { isNarrow } = useRoom();
   const description = [isNarrow && value, row.description].filter(Boolean).join('\n');
   const end = (
@@ -105,7 +107,7 @@ export function ListRow({
         </Body>
       ) : null}
       {trailing}
-      {onPress && !row.danger && <ChevronRight size={20} color={muted} />}
+      {onPress && !row.danger && <ListGroup.ItemSuffix />}
     </>
   );
   return <Row {...row} description={description} role="button" onPress={onPress && (() => onPress())} trailing={end} />;

@@ -1,18 +1,12 @@
+import { Alert } from 'heroui-native/alert';
 import { cn } from 'heroui-native/utils';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Info from 'lucide-react-native/icons/info';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { usePalette } from '@/theme/usePalette';
+import { View } from 'react-native';
 import { useAlert } from './feedback/announce';
+import { LinkButton } from './LinkButton';
 import { Muted, Strong } from './Text';
 
-const KINDS = {
-  info: { icon: Info, background: 'bg-accent/10', color: 'link' },
-  warning: { icon: TriangleAlert, background: 'bg-warning/15', color: 'warningText' },
-  danger: { icon: CircleAlert, background: 'bg-danger/10', color: 'dangerText' },
-} as const;
+const TINTS = { info: 'bg-accent/10', warning: 'bg-warning/15', danger: 'bg-danger/10' };
 
 export interface NoticeAction {
   label: string;
@@ -20,7 +14,7 @@ export interface NoticeAction {
 }
 
 interface NoticeProps {
-  kind?: keyof typeof KINDS;
+  kind?: keyof typeof TINTS;
   title?: string;
   text?: string;
   actions?: readonly NoticeAction[];
@@ -38,38 +32,29 @@ export function Notice({
   isAlert = kind === 'danger',
   children,
 }: NoticeProps): ReactElement {
-  const { icon: Icon, background, color } = KINDS[kind];
-  const palette = usePalette();
   useAlert(isAlert ? [title, text].filter(Boolean).join('. ') : undefined);
   return (
-    <View
+    <Alert
+      status={kind === 'info' ? 'accent' : kind}
       role={isAlert ? 'alert' : undefined}
-      className={cn('flex-row gap-3 rounded-2xl p-3', background, actions.length > 0 && 'pb-0.5')}
+      // The library names an alert by its title, which most notices lack.
+      aria-labelledby={undefined}
+      aria-describedby={undefined}
+      className={cn('rounded-2xl', TINTS[kind], actions.length > 0 && 'pb-0.5')}
     >
-      <View className="pt-0.5">
-        <Icon size={18} color={palette[color]} />
-      </View>
-      <View className="flex-1 gap-0.5">
+      <Alert.Indicator className="pt-0.5" />
+      <Alert.Content className="gap-0.5">
         {title ? <Strong>{title}</Strong> : null}
         {text ? <Muted tone="normal">{text}</Muted> : null}
         {children}
         {actions.length > 0 && (
           <View className="flex-row flex-wrap gap-x-5">
-            {actions.map(({ label, onPress }) => (
-              <Pressable
-                key={label}
-                role="button"
-                onPress={() => onPress()}
-                className="min-h-11 min-w-11 max-w-full justify-center py-1.5 active:opacity-60"
-              >
-                <Muted tone="link" className="font-semibold">
-                  {label}
-                </Muted>
-              </Pressable>
+            {actions.map((action) => (
+              <LinkButton key={action.label} {...action} />
             ))}
           </View>
         )}
-      </View>
-    </View>
+      </Alert.Content>
+    </Alert>
   );
 }

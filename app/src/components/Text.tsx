@@ -2,7 +2,7 @@ import { cn } from 'heroui-native/utils';
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-export const TONES = {
+const TONES = {
   normal: 'text-foreground',
   muted: 'text-muted',
   link: 'text-link',

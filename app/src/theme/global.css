@@ -4,7 +4,7 @@
 
 @source '..';
 
-/* The same values as palette.ts, which serves icons and charts. A test keeps the two equal. */
+/* Icons and charts read these through `usePalette`. They are hex, since neither can draw CSS colour functions. */
 @layer theme {
   :root {
     @variant light {
@@ -20,6 +20,12 @@
       --danger-text: #b42028;
       --warning-text: #874d00;
       --success-text: #146c36;
+      --electricity: #c27c00;
+      --cold-water: #0b86c9;
+      --hot-water: #dc3d5e;
+      --gas: #7c5ce6;
+      --heating: #e0591b;
+      --other-utility: #12917f;
       --accent-pressed: #0055b3;
       --default-pressed: #cfcfd5;
       --danger-pressed: #a31f26;
@@ -42,6 +48,12 @@
       --danger-text: #ff8a8a;
       --warning-text: #f5b84f;
       --success-text: #5bd48a;
+      --electricity: #f7bd3b;
+      --cold-water: #45b8f5;
+      --hot-water: #fb7390;
+      --gas: #a892ff;
+      --heating: #ff8c50;
+      --other-utility: #3ccfb8;
       --accent-pressed: #085cba;
       --default-pressed: #42424a;
       --danger-pressed: #ac282f;
@@ -57,6 +69,13 @@
   --color-danger-text: var(--danger-text);
   --color-warning-text: var(--warning-text);
   --color-success-text: var(--success-text);
+
+  /* The text and icons of heroui's tinted chips and alerts. */
+  --color-accent-soft-foreground: var(--link);
+  --color-default-soft-foreground: var(--muted);
+  --color-danger-soft-foreground: var(--danger-text);
+  --color-warning-soft-foreground: var(--warning-text);
+  --color-success-soft-foreground: var(--success-text);
 
   /* Buttons read these from script, which in a browser cannot resolve heroui's color-mix(). */
   --color-accent-hover: var(--accent-pressed);

@@ -1,7 +1,8 @@
+import { Chip as HeroChip } from 'heroui-native/chip';
 import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Pressable, Text, View } from 'react-native';
+import { View } from 'react-native';
 import { ON_ACCENT } from '@/theme/palette';
 import { usePalette } from '@/theme/usePalette';
 
@@ -29,24 +30,21 @@ interface ChipProps extends Omit<Option<unknown>, 'value'> {
 
 export function Chip({ label, icon: Icon, role, selected = false, disabled, onPress }: ChipProps): ReactElement {
   const { foreground } = usePalette();
-  const color = selected ? ON_ACCENT : foreground;
   return (
-    <Pressable
+    <HeroChip
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
+      color={selected ? 'accent' : 'default'}
       disabled={disabled}
       onPress={() => onPress()}
       className={cn(
-        'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-3xl px-3.5 active:opacity-60',
-        selected ? 'bg-accent' : 'bg-default',
+        'min-h-11 min-w-11 max-w-full gap-1.5 self-auto rounded-3xl px-3.5 active:opacity-60',
         disabled && 'opacity-50',
       )}
     >
-      {Icon && <Icon size={16} color={color} />}
-      <Text className="shrink text-sm font-medium" style={{ color }}>
-        {label}
-      </Text>
-    </Pressable>
+      {Icon && <Icon size={16} color={selected ? ON_ACCENT : foreground} />}
+      <HeroChip.Label className="shrink">{label}</HeroChip.Label>
+    </HeroChip>
   );
 }
 

@@ -4,8 +4,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FigureTable, type TableData } from '@/components/charts/FigureTable';
+import { LinkButton } from '@/components/LinkButton';
 import { useScreenReader } from '@/lib/screen-reader';
-import { LinkButton } from './LinkButton';
 
 interface ChartOrTableProps {
   label: string;

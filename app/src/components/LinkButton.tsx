@@ -1,30 +1,30 @@
+import { LinkButton as HeroLinkButton } from 'heroui-native/link-button';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
-import { Muted } from '@/components/Text';
 import { usePalette } from '@/theme/usePalette';
+import { Muted } from './Text';
 
 interface LinkButtonProps {
   label: string;
   /** The label, with what it acts on. */
   spoken?: string;
-  icon: LucideIcon;
+  icon?: LucideIcon;
   onPress: () => void;
 }
 
-/** A quiet control at the foot of a card. */
+/** A button that is only its words, at the foot of a card or a notice. */
 export function LinkButton({ label, spoken, icon: Icon, onPress }: LinkButtonProps): ReactElement {
+  const { link } = usePalette();
   return (
-    <Pressable
-      role="button"
+    <HeroLinkButton
       aria-label={spoken}
       onPress={() => onPress()}
-      className="min-h-11 max-w-full flex-row items-center gap-1.5 active:opacity-60"
+      className="min-h-11 min-w-11 max-w-full justify-start gap-1.5 rounded-none px-0 py-1.5"
     >
-      <Icon size={15} color={usePalette().link} />
-      <Muted tone="link" className="shrink font-medium">
+      {Icon && <Icon size={15} color={link} />}
+      <Muted tone="link" className="shrink font-semibold">
         {label}
       </Muted>
-    </Pressable>
+    </HeroLinkButton>
   );
 }
