@@ -1,5 +1,6 @@
 import {
   allDeletions,
+  EARLIEST_STAMP,
   keyOfDeletion,
   rowsOfDeletion,
   stampOf,
@@ -20,9 +21,6 @@ export interface HiddenWork {
   at: Timestamp;
 }
 
-/** The stamp of a row that the app made by itself. */
-const AUTOMATIC_STAMP = new Date(0).toISOString();
-
 /** For each deletion, the latest work that the user has chosen to leave deleted. */
 const leftDeleted = defineMeta('leftDeleted', z.record(z.string(), timestampSchema));
 
@@ -30,7 +28,7 @@ const leftDeleted = defineMeta('leftDeleted', z.record(z.string(), timestampSche
 function workStamps({ records }: RowStore, { table, row }: TableRow): Timestamp[] {
   const state = row.updatedAt !== row.deletedAt && stateOf(table, records.held(table, row.id)?.record ?? {});
   if (!state) return [];
-  const since = row.deletedAt ? stampOf(state, 'deletedAt') : AUTOMATIC_STAMP;
+  const since = row.deletedAt ? stampOf(state, 'deletedAt') : EARLIEST_STAMP;
   // The server writes `storagePath` by itself, also when it purges a deleted photo.
   return Object.keys(state.fields)
     .flatMap((field) => (field === 'storagePath' ? [] : stampOf(state, field)))

@@ -1,13 +1,7 @@
-import { indexPhotos, type Attachment, type PhotosByHolder } from '@meters/core';
+import { indexPhotos, onceEach, type Attachment, type PhotosByHolder } from '@meters/core';
 import { shownRows, useRows } from './shown-rows';
 
-const indexes = new WeakMap<readonly Attachment[], PhotosByHolder>();
-
-function indexOf(attachments: readonly Attachment[]): PhotosByHolder {
-  let index = indexes.get(attachments);
-  if (!index) indexes.set(attachments, (index = indexPhotos(attachments)));
-  return index;
-}
+const indexOf = onceEach((attachments: readonly Attachment[]) => indexPhotos(attachments));
 
 export const currentPhotos = (): PhotosByHolder => indexOf(shownRows.getState().attachments);
 

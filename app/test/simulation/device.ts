@@ -1,7 +1,7 @@
 import { copyRows } from '../../src/services/account/join';
 import { ApiError, failedWith } from '../../src/services/api/api';
 import { acceptSkew } from '../../src/services/sync/clock';
-import { catchUp, syncRows } from '../../src/services/sync/sync-rows';
+import { pullOnly, syncRows } from '../../src/services/sync/sync-rows';
 import { uploadPhotos } from '../../src/services/sync/uploads';
 import { openRowStore } from '../../src/stores/rows/row-store';
 import { memoryDisk } from '../memory-disk';
@@ -60,7 +60,7 @@ export function createDevice(world, skewMs: number, futureChanges) {
   async function moveTo(newAccount) {
     const newDisk = memoryDisk();
     const newStore = await openRowStore(newDisk, now);
-    await catchUp(newStore, apiOf(newAccount));
+    await pullOnly(newStore, apiOf(newAccount));
     await copyRows(device.store, newStore, true);
     [account, disk] = [newAccount, newDisk];
     await launch();

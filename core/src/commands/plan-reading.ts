@@ -79,7 +79,7 @@ export function* closeGap(
 }
 
 /** A reading that moves away from its replacement leaves a deleted copy, which `withLostReplacements` may need. */
-function traceOfReplacement({ rows, newId }: CommandContext, ledger: Ledger, readingId: string): Edit[] {
+function deletedCopyOfReplacement({ rows, newId }: CommandContext, ledger: Ledger, readingId: string): Edit[] {
   const entry = rows.live('reading', readingId)?.replacement && findEntry(ledger, readingId);
   return entry
     ? [{ ...measurementEdit(rows, { ...asConfirmed(ledger.meter, entry), id: newId() }), deleted: true }]
@@ -132,7 +132,7 @@ export function* planReading(
   const dial = dialAfter(place, fit, typed);
   const { rows } = withEdits(context, edits, context.now);
   edits.push(...readings.map((reading) => measurementEdit(rows, reading)));
-  if (!place.former) edits.push(...traceOfReplacement(context, ledger, own.id));
+  if (!place.former) edits.push(...deletedCopyOfReplacement(context, ledger, own.id));
   if (dial) edits.push(dialEdit(changeLedger(place.others, { readings }), typed.takenOn, dial));
   return edits;
 }

@@ -1,6 +1,6 @@
 import { foldForSearch } from '../values';
 
-/** No name in one of these is another month's in a second. Croatian, whose `listopad` is October, can't join. */
+/** No name means different months in two of these. Croatian is left out: its `listopad` is October, and Polish's November. */
 const LANGUAGES = 'en de fr es it pt nl sv da nb fi pl cs sk hu ro tr ru uk'.split(' ');
 const SHORTEST_MONTH = 3;
 

@@ -52,7 +52,7 @@ export interface DatedRows {
 
 const NO_VALUE = /^[-–—]?$/;
 
-const fault = (row: CsvRow, cause: SkipCause, cell: string): SkippedRow =>
+const skipUnreadable = (row: CsvRow, cause: SkipCause, cell: string): SkippedRow =>
   skip(row, isGarbled(cell) ? 'garbled' : cause, cell);
 
 /** Reads each row's day and figures. Every row that is not read is listed with its cause. */
@@ -78,10 +78,10 @@ export function readDatedRows(table: CsvTable, options: RowOptions): DatedRows {
     const values = zones.flatMap((zone) => zone[index] ?? options.blankZone ?? []);
     const cells = zones.some((zone) => !zone[index]) ? zoneColumns.map((zone) => bareValue(cellAt(row, zone))) : null;
     if (cells?.every((cell) => NO_VALUE.test(cell))) return skip(row, 'no-value');
-    if (!takenOn) return fault(row, 'bad-date', cellAt(row, dateColumn));
+    if (!takenOn) return skipUnreadable(row, 'bad-date', cellAt(row, dateColumn));
     if (today !== undefined && takenOn > today) return skip(row, 'future', cellAt(row, dateColumn));
     const unread = cells?.find((cell, zone) => !NO_VALUE.test(cell) && !zones[zone]?.[index]);
-    if (unread) return fault(row, 'bad-number', unread);
+    if (unread) return skipUnreadable(row, 'bad-number', unread);
     if (values.length < zones.length) return skip(row, 'missing-zone');
     const payment = paymentAt(index);
     const event = eventAt(index);

@@ -3,48 +3,48 @@ import { dayOfCell, type DateCell, type DateOrder } from './date-cell';
 import type { DayOfMonth } from './questions';
 import { countSteps, openSenses, readsAlike, readsMore, type Sense } from './settle-form';
 
-/** Nobody reads a meter less often. */
+/** A sense that puts readings further apart than this, on average, is taken to be wrong. */
 const LONGEST_USUAL_GAP_DAYS = 5 * 365;
 
 /** The days that one sense makes of a column, those after today aside. */
-interface Rhythm {
+interface DaySequence {
   days: Day[];
   /** Steps against the direction in which the file runs. */
-  turns: number;
+  reversals: number;
 }
 
-function rhythmOf({ values }: Sense<DateOrder>, today?: Day): Rhythm {
+function sequenceOf({ values }: Sense<DateOrder>, today?: Day): DaySequence {
   const days = values.filter((day): day is Day => day !== null && (today === undefined || day <= today));
   const { up, down } = countSteps(days);
-  return { days, turns: Math.min(up, down) };
+  return { days, reversals: Math.min(up, down) };
 }
 
-/** A shuffled file turns about as often in every sense, and so settles nothing. */
-const isLessOrderly = (a: Rhythm, b: Rhythm): boolean => a.turns > b.turns * 2;
+/** It takes twice as many reversals, since a shuffled file has about as many in every sense. */
+const isLessOrderly = (a: DaySequence, b: DaySequence): boolean => a.reversals > b.reversals * 2;
 
-function meanGap({ days }: Rhythm): number {
+function meanGap({ days }: DaySequence): number {
   const sorted = [...new Set(days)].sort();
   return sorted.length < 2 ? 0 : daysBetween(sorted[0] as Day, sorted.at(-1) as Day) / (sorted.length - 1);
 }
 
 /** Several readings a year, all within one month of it: what monthly readings become when day and month change places. */
-function isBunched({ days }: Rhythm): boolean {
+function hasOneMonthAYear({ days }: DaySequence): boolean {
   const years = new Set(days.map(yearOf)).size;
   return new Set(days).size > years && new Set(days.map(monthOf)).size === years;
 }
 
-/** Dots nearly always have the day first, so that sense needs only the rhythm of the readings on its side. */
+/** Dots nearly always have the day first, so that sense wins as soon as it gives the more orderly dates. */
 function dottedSenses(dayFirst: Sense<DateOrder>, monthFirst: Sense<DateOrder>): Sense<DateOrder>[] {
   const open = openSenses(dayFirst, monthFirst);
   if (open.length === 1 || readsMore(monthFirst, dayFirst)) return open;
-  const [byDay, byMonth] = [rhythmOf(dayFirst), rhythmOf(monthFirst)];
-  return isLessOrderly(byMonth, byDay) || (isBunched(byMonth) && !isBunched(byDay)) ? [dayFirst] : open;
+  const [byDay, byMonth] = [sequenceOf(dayFirst), sequenceOf(monthFirst)];
+  return isLessOrderly(byMonth, byDay) || (hasOneMonthAYear(byMonth) && !hasOneMonthAYear(byDay)) ? [dayFirst] : open;
 }
 
 /** Nearly every `24/03/15` can have its year at either end. The rare year-first sense stays open while it is credible. */
 function mayBeYearFirst(yearFirst: Sense<DateOrder>, yearLast: Sense<DateOrder>, today: Day | undefined): boolean {
   if (readsAlike(yearFirst, yearLast)) return false;
-  const [first, last] = [rhythmOf(yearFirst, today), rhythmOf(yearLast, today)];
+  const [first, last] = [sequenceOf(yearFirst, today), sequenceOf(yearLast, today)];
   if (first.days.length > last.days.length) return true;
   if (first.days.length * 2 <= last.days.length || isLessOrderly(first, last)) return false;
   // Readings on the first of each month are far likelier than a file that lies wholly in 2001.
@@ -72,10 +72,11 @@ export function dateSenses(cells: readonly (DateCell | null)[], today?: Day): Se
 
 /** Of several senses, the one beside which each other is out of order, or bunched in one month year after year. */
 export function likeliestOrder(senses: readonly Sense<DateOrder>[]): Sense<DateOrder> | undefined {
-  const isUnlikely = (a: Rhythm, b: Rhythm): boolean =>
-    (a.turns > 1 && isLessOrderly(a, b)) || (isBunched(a) && !isBunched(b) && new Set(a.days.map(yearOf)).size > 1);
+  const isUnlikely = (a: DaySequence, b: DaySequence): boolean =>
+    (a.reversals > 1 && isLessOrderly(a, b)) ||
+    (hasOneMonthAYear(a) && !hasOneMonthAYear(b) && new Set(a.days.map(yearOf)).size > 1);
   return senses.find((sense) =>
-    senses.every((other) => other === sense || isUnlikely(rhythmOf(other), rhythmOf(sense))),
+    senses.every((other) => other === sense || isUnlikely(sequenceOf(other), sequenceOf(sense))),
   );
 }
 

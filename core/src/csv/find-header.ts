@@ -28,7 +28,7 @@ function groupsHeadings(upper: CsvRow | undefined, main: CsvRow): upper is CsvRo
 }
 
 /** A merged cell is stored in its first column only, so a name also heads the blank columns after it. */
-function spread(row: CsvRow, below: CsvRow | undefined, length: number): string[] {
+function fillMergedCells(row: CsvRow, below: CsvRow | undefined, length: number): string[] {
   let name = '';
   return Array.from({ length }, (_, column) => {
     name = cellAt(row, column) || (below && cellAt(below, column) ? name : '');
@@ -46,7 +46,7 @@ export function findHeader(above: readonly CsvRow[], width: number): { names: st
     .slice(index + 1, index + 1 + MOST_ROWS_BELOW)
     .filter((row) => !isComment(row) && row.cells.every(isWord) && row.cells.slice(1).some(Boolean));
   const rows = [...(groupsHeadings(upper, main) ? [upper] : []), main, ...below];
-  const layers = rows.map((row, layer) => spread(row, rows[layer + 1], main.cells.length));
+  const layers = rows.map((row, layer) => fillMergedCells(row, rows[layer + 1], main.cells.length));
   const nameOf = (column: number): string =>
     distinct(layers.map((layer) => layer[column]).filter(Boolean))
       .join(' ')

@@ -1,4 +1,4 @@
-import { PLACES, toDecimal, toFixed, type Decimal } from '../values';
+import { MAX_WHOLE_DIGITS, PLACES, toDecimal, toFixed, type Decimal } from '../values';
 import { bareValue } from './cell-text';
 import { distinct } from './lists';
 import { openSenses, type Sense } from './settle-form';
@@ -9,8 +9,6 @@ export type DecimalMark = '.' | ',';
 /** Looks like a dot. A workbook's numbers are written with it, since their decimal mark is in no doubt. */
 export const STORED_POINT = '\u2024';
 
-/** No stored decimal has more digits before its mark. */
-const MAX_WHOLE_DIGITS = 12;
 const LOOKS_GROUPED = /^[1-9]\d{0,2}\.\d{3}$/;
 const EXPONENT = /^(\d)(?:[.,](\d+))?e([-+]?\d\d?)$/i;
 const USUAL_UNITS = ['kWh', 'm³'];

@@ -11,7 +11,7 @@ export const WHOLE_FILE = -1;
 const BEFORE_COMMA = /^\d[\d.\s'’]*$/;
 /** A fraction, or the last group of `1,012.5`. */
 const AFTER_COMMA = /^(?:\d{1,4}|\d{3}\.\d+)$/;
-/** Fractions do not run one way for this many steps. */
+/** A column that only rises or only falls for this many steps is a counter, and not the decimals of its neighbour. */
 const COUNTER_STEPS = 4;
 
 /** A separator inside an unquoted cell, such as a decimal comma, moves every cell after it. */
@@ -37,7 +37,7 @@ function holdsFigures(rows: readonly CsvRow[], column: number, heading: string, 
 }
 
 /** The columns before `end` at which a row has what may be the start of a split number. */
-function seamsOf(row: CsvRow, end: number): number[] {
+function splitsIn(row: CsvRow, end: number): number[] {
   return row.cells
     .slice(0, end)
     .flatMap((cell, column) =>
@@ -59,31 +59,33 @@ export function findSplitNumbers(table: CsvTable, rows: readonly CsvRow[], lastV
   const { header, delimiter } = table;
   if (delimiter !== ',') return null;
   const isRagged = rows.some(({ cells }) => cells.length !== header.length);
-  const spill = header.findIndex((name, column) => column > lastValue && !holdsFigures(rows, column, name, isRagged));
+  const overflowColumn = header.findIndex(
+    (name, column) => column > lastValue && !holdsFigures(rows, column, name, isRagged),
+  );
   const doubts = rows
-    .filter((row) => !overflows(row, table) && looksLikeNumber(cellAt(row, spill)))
-    .map((row) => ({ row, seams: seamsOf(row, spill) }))
-    .filter(({ seams }) => seams.some((seam) => seam <= lastValue));
+    .filter((row) => !overflows(row, table) && looksLikeNumber(cellAt(row, overflowColumn)))
+    .map((row) => ({ row, splits: splitsIn(row, overflowColumn) }))
+    .filter(({ splits }) => splits.some((split) => split <= lastValue));
   const [first] = doubts;
   if (!first) return null;
 
-  const numberAt = (row: CsvRow, seam: number): string => `${cellAt(row, seam)},${cellAt(row, seam + 1)}`;
-  const join = (row: CsvRow, seam: number): CsvRow => ({
+  const numberAt = (row: CsvRow, split: number): string => `${cellAt(row, split)},${cellAt(row, split + 1)}`;
+  const join = (row: CsvRow, split: number): CsvRow => ({
     line: row.line,
-    cells: [...row.cells.slice(0, seam), numberAt(row, seam), ...row.cells.slice(seam + 2)],
+    cells: [...row.cells.slice(0, split), numberAt(row, split), ...row.cells.slice(split + 2)],
   });
-  const seam = first.seams[0] as number;
-  const example = { line: first.row.line, cell: numberAt(first.row, seam) };
-  const unread = doubts.filter(({ seams }) => seams.length > 1).length;
+  const split = first.splits[0] as number;
+  const example = { line: first.row.line, cell: numberAt(first.row, split) };
+  const unread = doubts.filter(({ splits }) => splits.length > 1).length;
   return {
     question: {
       kind: 'split-number',
       column: WHOLE_FILE,
       options: [
-        { form: 'apart', example: { ...example, value: cellAt(first.row, seam) }, unread: 0 },
+        { form: 'apart', example: { ...example, value: cellAt(first.row, split) }, unread: 0 },
         { form: 'joined', example: { ...example, value: example.cell }, unread },
       ],
     },
-    joined: new Map(doubts.map(({ row, seams }) => [row, seams.length > 1 ? null : join(row, seams[0] as number)])),
+    joined: new Map(doubts.map(({ row, splits }) => [row, splits.length > 1 ? null : join(row, splits[0] as number)])),
   };
 }

@@ -39,21 +39,21 @@ function splitRows(text: string, delimiter: string, limit: number): { rows: CsvR
 
 const isFigureOrMonth = (cell: string): boolean => looksLikeNumber(cell) || monthNamed(cell) !== null;
 
-/** Counting separators is not enough, since decimal commas are as regular as they are: the right one frees the dates. */
+/** Counting separators is not enough, since decimal commas are as regular as they are: the right one leaves the dates in cells of their own. */
 function chooseDelimiter(text: string): string {
   const start = text.slice(0, SAMPLE_LENGTH);
   const splits = [...DELIMITERS, SPACES].map((delimiter) => {
     const rows = splitRows(start, delimiter, SAMPLE_ROWS).rows.filter(({ cells }) => cells.length > 1);
     return { delimiter, rows, dated: rows.filter(({ cells }) => cells.some(isDateOrMonth)).length };
   });
-  // A space also frees a date from its time, so it has to do far better than the others.
+  // A space also splits a date from its time, so it has to do far better than the others.
   const byDates = best(splits, ({ delimiter, rows, dated }) =>
     delimiter === SPACES ? ((dated - 1) * SAMPLE_ROWS) / 2 : dated * SAMPLE_ROWS + rows.length,
   );
   if (byDates && byDates.dated > 1) return byDates.delimiter;
-  const freed = ({ rows, dated }: (typeof splits)[number]): number =>
+  const score = ({ rows, dated }: (typeof splits)[number]): number =>
     dated * 2 + rows.length + rows.flatMap(({ cells }) => cells.filter(isFigureOrMonth)).length;
-  return best(splits.slice(0, DELIMITERS.length), freed)?.delimiter ?? ',';
+  return best(splits.slice(0, DELIMITERS.length), score)?.delimiter ?? ',';
 }
 
 /** Splits a text file into cells. */

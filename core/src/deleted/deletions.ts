@@ -1,9 +1,9 @@
 import { DELETED_FOR_GOOD, isShown, parentLinks, type RowReader } from '../rows';
 import { TABLE_NAMES, type FieldValues, type Row, type TableName, type Timestamp } from '../schemas';
-import { compareText } from '../values';
+import { compareText, DAY_MS } from '../values';
 
 export const RESTORABLE_DAYS = 30;
-export const RESTORABLE_MS = RESTORABLE_DAYS * 24 * 3_600_000;
+export const RESTORABLE_MS = RESTORABLE_DAYS * DAY_MS;
 
 /** Format 1 read the clock anew for each row of one deletion, so a child's time can be this far after its parent's. */
 const CASCADE_MS = 60_000;

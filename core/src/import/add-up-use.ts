@@ -7,6 +7,7 @@ import type { Reading } from '../schemas';
 import {
   addDays,
   addMonths,
+  AVERAGE_MONTH_DAYS,
   compareText,
   daysBetween,
   divideRounded,
@@ -35,7 +36,6 @@ export interface StartOption {
   start: Decimal[];
 }
 
-const DAYS_IN_MONTH = 30.4;
 const DAYS_IN_WEEK = 7;
 const MOST_OPTIONS = 5;
 
@@ -47,12 +47,12 @@ function boundsOf(days: readonly Day[], ends: readonly (Day | null | undefined)[
   const lengths = days.map((day, index) => daysBetween(day, ends[index] ?? day));
   if (median(lengths) > 1) {
     // One supplier's period ends on the day before the next begins, another's on that very day.
-    const seams = successive(days).map(([day, next], index) => daysBetween(ends[index] ?? day, next));
-    const isInclusive = seams.length > 0 ? median(seams) > 0 : isFirst(addDays(ends[0] as Day, 1));
+    const gapsBetween = successive(days).map(([day, next], index) => daysBetween(ends[index] ?? day, next));
+    const isInclusive = gapsBetween.length > 0 ? median(gapsBetween) > 0 : isFirst(addDays(ends[0] as Day, 1));
     return days.map((day, index) => [day, addDays(day, Math.max(1, (lengths[index] ?? 0) + Number(isInclusive)))]);
   }
   const gap = median(successive(days).map(([day, next]) => daysBetween(day, next)));
-  const months = Math.max(1, Math.round(gap / DAYS_IN_MONTH));
+  const months = Math.max(1, Math.round(gap / AVERAGE_MONTH_DAYS));
   if (gap < DAYS_IN_WEEK) return days.map((day) => [day, addDays(day, 1)]);
   if (days.every(isFirst) && !END.isIn(heading)) return days.map((day) => [day, monthsFrom(day, months)]);
   if (days.every((day) => isFirst(addDays(day, 1))))

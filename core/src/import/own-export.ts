@@ -24,7 +24,7 @@ interface PricedRow {
   amount: Fixed | null;
 }
 
-const TELLING_HEADINGS = [HEADINGS.date, HEADINGS.meter, 'Unit', 'Fee', HEADINGS.amount, 'Currency', 'Status'];
+const EXPORT_HEADINGS = [HEADINGS.date, HEADINGS.meter, 'Unit', 'Fee', HEADINGS.amount, 'Currency', 'Status'];
 const NO_FEES: Fees = { fixedFee: null, pastFees: [], feeBasis: null };
 
 /** The columns `Reading`, or `Reading 1` and so on, that this meter's rows fill. */
@@ -32,8 +32,7 @@ export const exportedZoneColumns = ({ header, rows }: CsvTable): number[] =>
   header.flatMap((name, column) => (/^reading( \d)?$/i.test(name) && sampleCells(rows, column, 1)[0] ? column : []));
 
 export const isOwnExport = (table: CsvTable): boolean =>
-  TELLING_HEADINGS.every((heading) => columnHeaded(table.header, heading) >= 0) &&
-  exportedZoneColumns(table).length > 0;
+  EXPORT_HEADINGS.every((heading) => columnHeaded(table.header, heading) >= 0) && exportedZoneColumns(table).length > 0;
 
 /** What an export repeats in each row of a meter. Blank in any other file. */
 export const exportedCell = (table: CsvTable, heading: 'Unit' | 'Zones' | 'Currency'): string =>

@@ -17,8 +17,8 @@ export const UTILITY_PRESETS: Record<Utility, Pick<Meter, 'unit' | 'digitCapacit
   other: { unit: '', digitCapacity: 6, monthlyUse: 100n },
 };
 
-/** The use per zone in the last year of readings, and the days that it covers. `turnover` counts use without its sign. */
-function recentUse(ledger: Ledger): { zones: Fixed[]; turnover: Fixed; days: bigint } | null {
+/** The use per zone in the last year of readings, and the days that it covers. `unsignedUse` counts use without its sign. */
+function recentUse(ledger: Ledger): { zones: Fixed[]; unsignedUse: Fixed; days: bigint } | null {
   const last = lastSoundEntry(ledger);
   if (!last?.previous || !last.consumption) return null;
   const recent = ledger.entries
@@ -27,7 +27,7 @@ function recentUse(ledger: Ledger): { zones: Fixed[]; turnover: Fixed; days: big
   const from = recent[0]?.previous ?? last.previous;
   return {
     zones: last.consumption.map((_, zone) => sum(recent.map(({ consumption }) => consumption?.[zone] ?? 0n))),
-    turnover: sum(recent.map(({ consumption }) => abs(totalUse(ledger.meter, consumption ?? [])))),
+    unsignedUse: sum(recent.map(({ consumption }) => abs(totalUse(ledger.meter, consumption ?? [])))),
     days: BigInt(daysBetween(from.takenOn, endOf(last))),
   };
 }
@@ -39,7 +39,7 @@ export function surprisingUse(
   days: number,
 ): { daily: Fixed; usual: Fixed } | 'no-history' | null {
   const recent = recentUse(ledger);
-  const usual = recent ? divideRounded(recent.turnover, recent.days) : 0n;
+  const usual = recent ? divideRounded(recent.unsignedUse, recent.days) : 0n;
   if (usual <= 0n) return 'no-history';
   const daily = divideRounded(totalUse(ledger.meter, use), BigInt(days));
   return abs(daily) > usual * SURPRISING_FACTOR ? { daily, usual } : null;

@@ -1,5 +1,5 @@
 import type { Note } from '../schemas';
-import { compareText, foldForSearch } from '../values';
+import { compareText, foldForSearch, onceEach } from '../values';
 
 const HEADLINE_LENGTH = 120;
 const EXCERPT_LENGTH = 200;
@@ -17,14 +17,7 @@ export const sortNotes = (notes: readonly Note[]): Note[] =>
       compareText(a.id, b.id),
   );
 
-// Rows are replaced and never changed, so an edit folds one note again and not all of them.
-const foldedNotes = new WeakMap<Note, string>();
-
-function foldedText(note: Note): string {
-  const folded = foldedNotes.get(note) ?? foldForSearch(`${note.title}\n${note.body}`);
-  foldedNotes.set(note, folded);
-  return folded;
-}
+const foldedText = onceEach((note: Note) => foldForSearch(`${note.title}\n${note.body}`));
 
 /** Prepares a search for the notes that hold every word of a query, whatever the case and accents. */
 export function noteSearch(notes: readonly Note[]): (query: string) => readonly Note[] {

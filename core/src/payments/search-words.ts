@@ -1,5 +1,5 @@
 import type { Meter } from '../schemas';
-import { foldForSearch, readTypedNumber, toFixed, toMoney } from '../values';
+import { foldForSearch, readTypedNumber, toFixed, toMoney, twoDigits } from '../values';
 
 export interface SearchLanguage {
   /** For January to December, every name by which the month may be typed. */
@@ -28,8 +28,6 @@ export interface Word {
 /** People type a serial with or without the gaps and dashes that its plate has. */
 export const compactSerial = (text: string): string => foldForSearch(text).replace(/[\s/-]/g, '');
 
-const twoDigits = (figure: string): string => figure.padStart(2, '0');
-
 function amountsMeantBy(text: string, groupingMark: string): string[] {
   const figure = text.replace(/^[^\d.,]+|[^\d.,]+$/g, '');
   const typed = readTypedNumber(figure, { groupingMark });
@@ -54,7 +52,7 @@ function datePatternsOf(text: string): string[] {
 export function readWords(query: string, { monthNames, groupingMark }: SearchLanguage): Word[] {
   const names = monthNames.map((forms) => forms.map(foldForSearch));
   const monthsNamed = (text: string): string[] =>
-    names.flatMap((forms, month) => (forms.some((form) => form.startsWith(text)) ? twoDigits(`${month + 1}`) : []));
+    names.flatMap((forms, month) => (forms.some((form) => form.startsWith(text)) ? twoDigits(month + 1) : []));
   const texts = foldForSearch(query)
     .replace(/\b(\d{1,3})\s(?=\d{3}\b)/g, '$1')
     .split(/\s+/)

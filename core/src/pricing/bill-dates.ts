@@ -1,9 +1,8 @@
 import type { Cycle } from '../schemas';
-import { dayFromNumber, dayNumber, monthNumber, type Day } from '../values';
+import { DAY_MS, dayFromNumber, dayNumber, monthNumber, type Day } from '../values';
 
 // A bill date is known by the number of its month: see `monthNumber`.
 
-const DAY_MS = 86_400_000;
 const HALF_A_MONTH = 15;
 const JANUARY_1970 = 1970 * 12;
 
@@ -21,8 +20,8 @@ export interface NearestBillDate {
   daysAway: number;
 }
 
-/** Of two that are as near, the earlier. */
-export function nearestBillDate(cycle: Cycle, day: Day): NearestBillDate {
+/** The bill date nearest to a day. Of two that are as near, it is the earlier. */
+function nearestBillDate(cycle: Cycle, day: Day): NearestBillDate {
   const number = dayNumber(day);
   const anchor = monthNumber(cycle.billedOn);
   const month = anchor + Math.floor((monthNumber(day) - anchor) / cycle.months) * cycle.months;
@@ -34,7 +33,7 @@ export function nearestBillDate(cycle: Cycle, day: Day): NearestBillDate {
 }
 
 /** Whether two cycles give the same bill dates, though they may name different ones. */
-export const sameBillDates = (a: Cycle, b: Cycle): boolean =>
+const sameBillDates = (a: Cycle, b: Cycle): boolean =>
   a === b ||
   (a.months === b.months &&
     dayOfMonth(a.billedOn) === dayOfMonth(b.billedOn) &&

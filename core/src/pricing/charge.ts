@@ -28,8 +28,8 @@ function joinShares(earlier: readonly VersionShare[], added: readonly VersionSha
   const first = added[0];
   if (!first || last?.tariff !== first.tariff) return [...earlier, ...added];
   const use = last.use.map((quantity, zone) => plus(quantity, first.use[zone] ?? ZERO));
-  const turnover = plus(last.turnover, first.turnover);
-  const joined = { tariff: last.tariff, after: last.after, through: first.through, use, turnover };
+  const unsignedUse = plus(last.unsignedUse, first.unsignedUse);
+  const joined = { tariff: last.tariff, after: last.after, through: first.through, use, unsignedUse };
   const shares = earlier.map((share) => (share === last ? joined : share));
   return added.length === 1 ? shares : [...shares, ...added.slice(1)];
 }

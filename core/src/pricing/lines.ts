@@ -1,5 +1,5 @@
 import type { Tariff, TariffLine } from '../schemas';
-import { sum, type Fixed } from '../values';
+import { onceEach, sum, type Fixed } from '../values';
 import type { Bill } from './charge';
 import { billedQuantities, priceStretch, type ExactLine } from './price-stretch';
 import { nearestFixed, total, ZERO } from './ratio';
@@ -48,14 +48,8 @@ const toBillLine = ({ basis, source, index, working, amount }: ExactLine): BillL
   unrounded: nearestFixed(working.amount),
 });
 
-const knownLines = new WeakMap<Bill, readonly BillLine[]>();
-
 /** The lines of a whole bill so far. They are written out when first asked for, since a launch needs only totals. */
-export function billLines(bill: Bill): readonly BillLine[] {
-  let lines = knownLines.get(bill);
-  if (!lines) knownLines.set(bill, (lines = priceStretch(bill).lines.map(toBillLine)));
-  return lines;
-}
+export const billLines = onceEach((bill: Bill): readonly BillLine[] => priceStretch(bill).lines.map(toBillLine));
 
 const isSameLine = (a: BillLine, b: BillLine): boolean =>
   a.tariff === b.tariff && a.index === b.index && a.step === b.step;

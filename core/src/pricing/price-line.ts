@@ -46,7 +46,7 @@ function partOfLimits(line: SteppedLine, basis: LineBasis): Ratio {
 }
 
 /** The step in which a quantity ends, and the limits that it passed on the way. */
-function climb(
+function findStep(
   line: SteppedLine,
   steps: readonly PriceStep[],
   quantity: Ratio,
@@ -68,7 +68,7 @@ function climb(
 /** `charged` at the line's one price, or at that of the band which `used` falls in. */
 function atOnePrice(line: SteppedLine, charged: Ratio, used: Ratio, basis: LineBasis): Working {
   if (!line.bands) return atPrice(charged, line.price);
-  const step = climb(line, line.bands, used, basis);
+  const step = findStep(line, line.bands, used, basis);
   return atPrice(charged, line.bands[step.index]?.price, step);
 }
 
@@ -76,7 +76,7 @@ function priceUse(line: TariffLineOf<'unit'>, basis: LineBasis): Working[] {
   const quantity = round(times(quantityIn(basis, line.zones), timesOf(line)), line.quantityRounding);
   const { tiers } = line;
   if (!tiers) return [atOnePrice(line, quantity, quantity, basis)];
-  const { passed, left } = climb(line, tiers, quantity, basis);
+  const { passed, left } = findStep(line, tiers, quantity, basis);
   return [...passed, quantity].map((end, index) =>
     atPrice(minus(end, passed[index - 1] ?? ZERO), tiers[index]?.price, {
       index,

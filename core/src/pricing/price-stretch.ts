@@ -50,8 +50,8 @@ function basisOf(stretch: PricedStretch, share: VersionShare, billed: readonly R
   const { meter, tariff, shares, months, limitMonths } = stretch;
   if (shares.length === 1 || !tariff.lines) return { meter, share, billed, months, limitMonths };
   const byDays = ratio(daysBetween(share.after, share.through), daysBetween(stretch.after, stretch.through));
-  const turnover = total(shares.map((each) => each.turnover));
-  const byUse = turnover.top === 0n ? byDays : over(share.turnover, turnover);
+  const unsignedUse = total(shares.map((each) => each.unsignedUse));
+  const byUse = unsignedUse.top === 0n ? byDays : over(share.unsignedUse, unsignedUse);
   return { meter, share, billed, months: times(months, byDays), limitMonths: times(limitMonths, byUse) };
 }
 

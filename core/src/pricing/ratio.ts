@@ -66,6 +66,6 @@ export function round(value: Ratio, rounding: Rounding | null | undefined): Rati
   const step = fromDecimal(rounding.step);
   const top = value.top * step.bottom;
   const bottom = value.bottom * step.top;
-  const push = rounding.mode === 'half-up' ? bottom / 2n : rounding.mode === 'up' ? bottom - 1n : 0n;
-  return { top: ((top < 0n ? top - push : top + push) / bottom) * step.top, bottom: step.bottom };
+  const offset = rounding.mode === 'half-up' ? bottom / 2n : rounding.mode === 'up' ? bottom - 1n : 0n;
+  return { top: ((top < 0n ? top - offset : top + offset) / bottom) * step.top, bottom: step.bottom };
 }

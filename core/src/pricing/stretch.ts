@@ -14,7 +14,7 @@ export interface VersionShare {
   /** One quantity a zone, in the meter's unit. */
   use: readonly Ratio[];
   /** The use of every interval and zone, without signs. */
-  turnover: Ratio;
+  unsignedUse: Ratio;
 }
 
 /** Days that are priced together: a bill so far, or a plain reading's interval. */

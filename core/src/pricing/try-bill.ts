@@ -1,5 +1,5 @@
 import { CYCLE_MONTHS, makeRow, type Cycle, type Rounding, type TariffTerms } from '../schemas';
-import { abs, addDays, daysBetween, type Decimal, type Fixed } from '../values';
+import { abs, addDays, AVERAGE_MONTH_DAYS, daysBetween, type Decimal, type Fixed } from '../values';
 import { chargeFor, type Charge } from './charge';
 import type { PricedMeter } from './stretch';
 import type { UseInterval } from './versions';
@@ -9,8 +9,6 @@ export type BillRemedy = Partial<Pick<TariffTerms, 'cycle' | 'lineRounding' | 't
   /** The bill counts the day of its first reading too. */
   bothEndDays?: true;
 };
-
-const DAYS_IN_MONTH = 365 / 12;
 
 const roundingsTo = (...steps: Decimal[]): Rounding[] =>
   steps.flatMap((step) => (['half-up', 'down', 'up'] as const).map((mode) => ({ mode, step })));
@@ -42,7 +40,7 @@ export function tryBill(
 }
 
 function cycleOf({ after, through }: UseInterval): Cycle {
-  const gap = (months: number): number => Math.abs(months - daysBetween(after, through) / DAYS_IN_MONTH);
+  const gap = (months: number): number => Math.abs(months - daysBetween(after, through) / AVERAGE_MONTH_DAYS);
   return {
     months: CYCLE_MONTHS.reduce((best, months) => (gap(months) < gap(best) ? months : best)),
     billedOn: through,

@@ -47,22 +47,22 @@ export interface UseInterval {
 export function shareByDays(tariffs: readonly Tariff[], last: Tariff, interval: UseInterval): VersionShare[] {
   const { after, through } = interval;
   const use = interval.use.map(fromFixed);
-  const turnover = total(use.map(unsigned));
-  let first: VersionShare = { tariff: last, after, through, use, turnover };
+  const unsignedUse = total(use.map(unsigned));
+  let first: VersionShare = { tariff: last, after, through, use, unsignedUse };
   const shares = [first];
   while (first.tariff.validFrom > after) {
     const { tariff } = first;
     // On an itemised bill every version takes its own days, even a plain one that does not split.
     const earlier = last.lines ? versionBefore(tariffs, tariff.validFrom) : splitsWith(tariffs, tariff);
-    const eve = addDays(tariff.validFrom, -1);
-    if (!earlier || eve === after) break;
-    first.after = eve;
-    first = { tariff: earlier, after, through: eve, use, turnover };
+    const dayBefore = addDays(tariff.validFrom, -1);
+    if (!earlier || dayBefore === after) break;
+    first.after = dayBefore;
+    first = { tariff: earlier, after, through: dayBefore, use, unsignedUse };
     shares.unshift(first);
   }
   if (shares.length === 1) return shares;
   return shares.map((share) => {
     const part = ratio(daysBetween(share.after, share.through), daysBetween(after, through));
-    return { ...share, use: use.map((quantity) => times(quantity, part)), turnover: times(turnover, part) };
+    return { ...share, use: use.map((quantity) => times(quantity, part)), unsignedUse: times(unsignedUse, part) };
   });
 }

@@ -22,7 +22,7 @@ type Ledgers = ReadonlyMap<string, Ledger>;
 export const oldestFirst = <T extends Pick<Household, 'createdAt' | 'id'>>(rows: T[]): T[] =>
   rows.sort((a, b) => compareText(a.createdAt ?? '', b.createdAt ?? '') || compareText(a.id, b.id));
 
-function inWalkingOrder(rows: RowReader, meters: Meter[]): Meter[] {
+function inMeterOrder(rows: RowReader, meters: Meter[]): Meter[] {
   function position({ id, householdId }: Meter): number {
     const index = rows.live('household', householdId)?.meterOrder.indexOf(id) ?? -1;
     return index < 0 ? Number.MAX_SAFE_INTEGER : index;
@@ -73,7 +73,7 @@ export function refreshLedgers(
     };
   }
 
-  const meters = inWalkingOrder(
+  const meters = inMeterOrder(
     rows,
     rows.allLive('meter').filter((meter) => isShown(rows, 'meter', meter)),
   );

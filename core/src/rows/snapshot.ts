@@ -2,15 +2,13 @@ import { TABLES, type Row, type TableName, type Timestamp } from '../schemas';
 import { stampAfter } from '../sync';
 import { changedFields, deletedAtOf, fieldsToSave, type Edit } from './edit';
 import { RowIndex, type KeyedRow, type RowReader } from './row-index';
-import { EMPTY_VIEW, refreshView, type RowsView } from './view';
+import { refreshView, type RowsView } from './view';
 
 /** Rows, with all that follows from them. */
 export interface Snapshot {
   rows: RowReader;
   view: RowsView;
 }
-
-export const EMPTY_SNAPSHOT: Snapshot = { rows: new RowIndex(), view: EMPTY_VIEW };
 
 /** How things would stand if the edits were saved at `now`. It stores nothing, and rebuilds only what they touch. */
 export function withEdits(before: Snapshot, edits: readonly Edit[], now: Timestamp): Snapshot & { rows: RowIndex } {

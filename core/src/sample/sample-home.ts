@@ -32,10 +32,10 @@ const sampleId = (kind: (typeof ID_KINDS)[number], meter: number, index: number)
 export const SAMPLE_HOUSEHOLD_ID = sampleId('household', 0, 0);
 
 /** Within 7% of 1, and the same on every run. */
-const wobble = (month: Month, salt: number): number =>
-  1 + 0.07 * Math.sin(monthNumber(month) * 12.9898 + salt * 78.233);
+const variation = (month: Month, seed: number): number =>
+  1 + 0.07 * Math.sin(monthNumber(month) * 12.9898 + seed * 78.233);
 
-function valuesOf(plan: MeterPlan, salt: number, firstMonth: Month): string[][] {
+function valuesOf(plan: MeterPlan, seed: number, firstMonth: Month): string[][] {
   let counters = plan.zones.map(({ start }) => start);
   const values = [counters];
   for (let index = 0; index < MONTHS; index++) {
@@ -44,7 +44,8 @@ function valuesOf(plan: MeterPlan, salt: number, firstMonth: Month): string[][] 
     const factor = (plan.seasons[monthNumber(month) % 12] ?? 1) * plan.growth ** (index / 12) * surge;
     const before = counters;
     counters = plan.zones.map(
-      ({ perDay }, zone) => (before[zone] ?? 0) + perDay * daysInMonth(month) * factor * wobble(month, salt + zone / 3),
+      ({ perDay }, zone) =>
+        (before[zone] ?? 0) + perDay * daysInMonth(month) * factor * variation(month, seed + zone / 3),
     );
     values.push(counters);
   }

@@ -11,8 +11,12 @@ export const idSchema = z.guid();
 export const timestampSchema = z.iso.datetime({ precision: 3 });
 export type Timestamp = string;
 
+/** The stamp of what the app made by itself, which any edit by a user outranks. */
+export const EARLIEST_STAMP: Timestamp = '1970-01-01T00:00:00.000Z';
+
 export const daySchema = z.iso.date();
 export const decimalSchema = z.string().regex(/^\d{1,12}(\.\d{1,6})?$/);
+export const signedDecimalSchema = z.string().regex(/^-?\d{1,12}(\.\d{1,6})?$/);
 export const zoneDecimalsSchema = z.array(decimalSchema).min(1).max(MAX_ZONES);
 export const digitsSchema = z.int().min(MIN_DIGITS).max(MAX_DIGITS);
 export const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);

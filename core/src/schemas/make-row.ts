@@ -1,4 +1,4 @@
-import type { Timestamp } from './common';
+import { EARLIEST_STAMP, type Timestamp } from './common';
 import { TABLES, type NewFields, type Row, type TableName } from './tables';
 
 /** A live row that has not been stored: a form's draft, a preview or sample data. */
@@ -6,5 +6,5 @@ export const makeRow = <T extends TableName>(
   table: T,
   id: string,
   fields: NewFields<T>,
-  updatedAt: Timestamp = '1970-01-01T00:00:00.000Z',
+  updatedAt: Timestamp = EARLIEST_STAMP,
 ): Row<T> => ({ ...TABLES[table].defaults, ...fields, id, updatedAt, deletedAt: null }) as Row<T>;

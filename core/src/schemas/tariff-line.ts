@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { decimalSchema, MAX_NAME_LENGTH, MAX_ZONES } from './common';
+import { decimalSchema, MAX_NAME_LENGTH, MAX_ZONES, signedDecimalSchema } from './common';
 
 export const MAX_TARIFF_LINES = 40;
 export const MAX_PRICE_STEPS = 16;
@@ -12,7 +12,7 @@ export const roundingSchema = z.object({ mode: z.enum(['half-up', 'down', 'up'])
 export type Rounding = z.output<typeof roundingSchema>;
 
 /** Below zero for feed-in or a discount. */
-const priceSchema = z.string().regex(/^-?\d{1,12}(\.\d{1,6})?$/);
+const priceSchema = signedDecimalSchema;
 const periodSchema = z.enum(CHARGE_PERIODS);
 const indexesSchema = (count: number): z.ZodArray<z.ZodInt> => z.array(z.int().min(0).lt(count)).max(count);
 

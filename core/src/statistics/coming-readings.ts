@@ -2,6 +2,7 @@ import type { Ledger } from '../ledger';
 import { chargeFor, type PriceList } from '../pricing';
 import {
   addDays,
+  AVERAGE_MONTH_DAYS,
   CENT,
   daysBetween,
   divideRounded,
@@ -28,7 +29,6 @@ export interface Rhythm {
 }
 
 const RHYTHM_INTERVALS = 6;
-const AVERAGE_MONTH_DAYS = 365 / 12;
 
 export function rhythmOf(ledger: Ledger): Rhythm | null {
   const latest = tracksOf(ledger).dated.intervals.slice(-RHYTHM_INTERVALS);

@@ -4,7 +4,7 @@ import type { UseHistory } from './use-history';
 /** Use is judged over at least this many days, so that a daily and a monthly reader get the same verdict. */
 export const WINDOW_DAYS = 28;
 const FAR_ABOVE = 1.7;
-/** A long interval thins a leak out, so it needs the excess of one window and only this ratio. */
+/** The least ratio to usual use that is reported. It is low because a leak barely moves the average of a long interval. */
 export const LEAST_RATIO = 4 / 3;
 /** The excess must be worth this many average days, so that a cold week in summer is not news. */
 const LEAST_EXCESS_DAYS = 21;

@@ -54,7 +54,7 @@ interface Task {
 }
 
 /** The meter, after the archived ones that it replaced and whose seasons it inherits. */
-function lineageOf(source: Source, { successions }: Subject): Ledger[] {
+function withReplacedMeters(source: Source, { successions }: Subject): Ledger[] {
   const succession = successions.find((sources) => sources.includes(source)) ?? [source];
   const ledgers = [source.ledger];
   for (const { ledger } of succession.slice(0, succession.indexOf(source)).reverse()) {
@@ -81,7 +81,7 @@ function addRest(forecast: Forecast, source: Source, subject: Subject, task: Tas
   if (!traitsOf(ledger.meter).hasUse) return addBills(forecast, ledger, task);
   const rhythm = rhythmOf(ledger);
   if (!rhythm || daysBetween(rhythm.last.reading.takenOn, task.today) > STALE_AFTER_DAYS) return false;
-  const projection = projectionOf(lineageOf(source, subject), task.hemisphere, task.isNear);
+  const projection = projectionOf(withReplacedMeters(source, subject), task.hemisphere, task.isNear);
   if (!projection || projection.days < NEEDED_DAYS[task.isNear ? 'near' : 'far']) return false;
   const rest = task.restOf(rhythm);
   const isCost = subject.quantity === null;
@@ -106,7 +106,7 @@ function addRest(forecast: Forecast, source: Source, subject: Subject, task: Tas
   return true;
 }
 
-function foresee(subject: Subject, task: Task): Forecast | null {
+function buildForecast(subject: Subject, task: Task): Forecast | null {
   const actual = sum(subject.sources.map(task.actualOf));
   const forecast: Forecast = {
     actual,
@@ -136,7 +136,7 @@ export function forecastOf(
     from: period.from > today ? lastReadingBefore(rhythm, period.from) : rhythm.last.reading.takenOn,
     to: lastReadingBefore(rhythm, period.to),
   });
-  const forecast = foresee(subject, {
+  const forecast = buildForecast(subject, {
     today,
     hemisphere,
     isNear: spanDays(period) <= NEAR_DAYS,
@@ -157,7 +157,7 @@ export const costToCome = (
   today: Day,
   hemisphere: Hemisphere = 'north',
 ): Forecast | null =>
-  foresee(costSubject(ledgers), {
+  buildForecast(costSubject(ledgers), {
     today,
     hemisphere,
     isNear: daysBetween(today, until) <= NEAR_DAYS,

@@ -21,8 +21,8 @@ export interface Projection {
 const RECENT_DAYS = 90;
 const MONTH_DAYS = 30;
 const FADING_A_MONTH = 0.7;
-/** Until a home shows its own swings, it is given three months that each miss the usual by this share. */
-const ASSUMED_SWING = { heating: 0.5, other: 0.2 };
+/** A short history would give too narrow a range, so the error starts from three months that each miss by this share. */
+const ASSUMED_ERROR = { heating: 0.5, other: 0.2 };
 const ASSUMED_MONTHS = 3;
 
 function historyOf(stretches: readonly Stretch[], typical: TypicalYear, useOf: (one: Stretch) => number): UseHistory {
@@ -49,10 +49,10 @@ function heatingYearOf(history: UseHistory): number {
 }
 
 /** How far the last twelve months each were from what was usual at the time, as a share of it. */
-function swingOf(history: UseHistory): number {
+function averageErrorOf(history: UseHistory): number {
   const { start, end } = history;
   let usual = (Math.abs(history.yearlyRate(end, DAYS_IN_YEAR)) * ASSUMED_MONTHS) / 12;
-  let missed = usual * ASSUMED_SWING[history.heats ? 'heating' : 'other'];
+  let missed = usual * ASSUMED_ERROR[history.heats ? 'heating' : 'other'];
   for (let from = end - MONTH_DAYS; from >= Math.max(start + MONTH_DAYS, end - DAYS_IN_YEAR); from -= MONTH_DAYS) {
     const expected = history.usual(from, from + MONTH_DAYS, from);
     usual += Math.abs(expected);
@@ -94,7 +94,7 @@ export function projectionOf(ledgers: readonly Ledger[], hemisphere: Hemisphere,
   const useIn = ({ from, to }: Span): number[] => zones.map((usedIn) => usedIn(dayNumber(from), dayNumber(to)));
 
   // The less of a year's use the readings have seen, the wider the range.
-  const spread = swingOf(whole) / Math.sqrt(Math.min(1, typical(whole.start, end)));
+  const spread = averageErrorOf(whole) / Math.sqrt(Math.min(1, typical(whole.start, end)));
   const basis: ForecastBasis = hasSeasons
     ? { kind: 'seasons', years: Math.min(SEASON_YEARS, Math.floor(days / DAYS_IN_YEAR)) }
     : { kind: whole.heats ? 'typical' : 'recent', days: averaged };

@@ -89,11 +89,11 @@ function findRises(stretches: readonly Stretch[], history: UseHistory, meter: Me
     let risen = stretches.slice(start, edgeOfRise(stretches, index, 1, surplusOf, goesOn) + 1);
     const last = risen.at(-1) as Stretch;
 
-    const excused = risen.findIndex(({ interval }) => interval.reading.useExpected);
-    if (excused >= 0) risen = risen.slice(0, Math.max(excused, index - start) + 1);
+    const firstExpected = risen.findIndex(({ interval }) => interval.reading.useExpected);
+    if (firstExpected >= 0) risen = risen.slice(0, Math.max(firstExpected, index - start) + 1);
     const use = addUp(risen, (one) => one.use);
     const usual = addUp(risen, usualOf);
-    if (excused >= 0) accepted = { times: (times * use) / usual, until: last.to };
+    if (firstExpected >= 0) accepted = { times: (times * use) / usual, until: last.to };
     else {
       const ongoing = (stretches.at(-1) as Stretch).to - last.to < BACK_TO_NORMAL_DAYS;
       const rise = { first, last, use, usual, ongoing };

@@ -1,6 +1,6 @@
 import { endOf, type Entry, type Ledger } from '../ledger';
 import type { Reading } from '../schemas';
-import { addDays, EARLIEST_DAY, firstDayOf, firstIndexWhere, monthOf, type Fixed } from '../values';
+import { addDays, EARLIEST_DAY, firstDayOf, firstIndexWhere, monthOf, onceEach, type Fixed } from '../values';
 import { monthPeriod, spanDays, type Span } from './period';
 
 /** Spread over the days used, or all on the date of the reading. */
@@ -15,7 +15,7 @@ export interface Interval extends Entry {
 /** Some of a meter's intervals, oldest first. */
 export interface Track {
   intervals: readonly Interval[];
-  /** The days that the track speaks for. */
+  /** The days for which the track has data, under each way of counting. */
   cover: Record<Counting, Span> | null;
   /** Each interval starts where the one before it ends. */
   unbroken: boolean;
@@ -88,14 +88,8 @@ function buildTracks({ entries }: Ledger): Tracks {
   return { measured, priced: pick(measured, 'priced'), unpriced: pick(measured, 'no-tariff'), dated, unsound };
 }
 
-const cache = new WeakMap<Ledger, Tracks>();
-
 /** A ledger never changes, so an edit to one meter leaves every other meter's totals in place. */
-export function tracksOf(ledger: Ledger): Tracks {
-  let tracks = cache.get(ledger);
-  if (!tracks) cache.set(ledger, (tracks = buildTracks(ledger)));
-  return tracks;
-}
+export const tracksOf = onceEach(buildTracks);
 
 /** Where the intervals that count in a span start and end, the end not included. */
 export function indexRange({ intervals }: Track, { from, to }: Span, counting: Counting): [number, number] {

@@ -71,14 +71,14 @@ export class UseHistory {
     return ((used + blended * this.yearlyRate(known, DAYS_IN_YEAR)) / (share + blended)) * wanted;
   }
 
-  /** How recent use stands to the same days of earlier years, about halfway back to 1. */
+  /** Recent use as a multiple of the same days in earlier years, moved about halfway towards 1. */
   level(known: number): number {
     const from = Math.max(known - LEVEL_DAYS, this.start + DAYS_IN_YEAR);
     if (from >= known) return 1;
     // Half a year's use on both sides keeps a few weeks, or a summer with hardly any gas, from scaling a whole winter.
-    const pull = this.between(known - DAYS_IN_YEAR, known) / 2;
+    const damping = this.between(known - DAYS_IN_YEAR, known) / 2;
     const used = this.between(from, known);
     const usual = this.usual(from, known, known);
-    return pull > 0 && used >= 0 && usual >= 0 ? (used + pull) / (usual + pull) : 1;
+    return damping > 0 && used >= 0 && usual >= 0 ? (used + damping) / (usual + damping) : 1;
   }
 }

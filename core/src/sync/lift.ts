@@ -1,6 +1,7 @@
 import {
   changeSchema,
   checkPushedChange,
+  EARLIEST_STAMP,
   type Change,
   type CheckedChange,
   type FieldValues,
@@ -15,7 +16,6 @@ import { applyChange, stampOf, type RowChange, type RowState } from './merge';
 
 const PAYMENT_FIELDS = ['paid', 'paidOn', 'paidAmount', 'paymentId'];
 const MOVED_OR_DROPPED: Partial<Record<TableName, string[]>> = { reading: PAYMENT_FIELDS, attachment: ['orphaned'] };
-const EARLIEST_STAMP = new Date(0).toISOString();
 
 /** The format 2 rows that have the changed row's id. */
 export type StoredStates = (table: TableName) => RowState | undefined;

@@ -1,4 +1,5 @@
 import { TABLES, type Change, type FieldValues, type StampedRow, type TableName, type Timestamp } from '../schemas';
+import { DAY_MS } from '../values';
 
 /** A change without its row's key, as a row's own record queues it. */
 export type RowChange = Omit<Change, 'table' | 'id'>;
@@ -72,4 +73,4 @@ export const stampAfter = (nowMs: number, last: Timestamp | null | undefined): T
   new Date(last ? Math.max(nowMs, Date.parse(last) + 1) : nowMs).toISOString();
 
 /** Clocks that are further apart than any wrong time zone explains count as wrong. */
-export const CLOCK_TOLERANCE_MS = 2 * 24 * 3_600_000;
+export const CLOCK_TOLERANCE_MS = 2 * DAY_MS;

@@ -4,9 +4,10 @@ export type Day = string;
 /** A calendar month, `YYYY-MM`. */
 export type Month = string;
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
+export const AVERAGE_MONTH_DAYS = 365 / 12;
 
-const twoDigits = (value: number): string => String(value).padStart(2, '0');
+export const twoDigits = (value: number | string): string => String(value).padStart(2, '0');
 
 export const makeDay = (year: number, month: number, dayOfMonth: number): Day =>
   `${String(year).padStart(4, '0')}-${twoDigits(month)}-${twoDigits(dayOfMonth)}`;

@@ -5,6 +5,7 @@ export type Decimal = string;
 export type Fixed = bigint;
 
 export const PLACES = 6;
+export const MAX_WHOLE_DIGITS = 12;
 export const ONE: Fixed = 1_000_000n;
 export const CENT: Fixed = 10_000n;
 

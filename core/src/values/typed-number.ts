@@ -1,4 +1,4 @@
-import { PLACES, toDecimal, toFixed, type Decimal } from './decimal';
+import { MAX_WHOLE_DIGITS, PLACES, toDecimal, toFixed, type Decimal } from './decimal';
 
 export type NumberRefusal = 'blank' | 'negative' | 'not-a-number' | 'marks' | 'too-precise' | 'too-long';
 
@@ -14,7 +14,6 @@ export interface TypingContext {
   previous?: Decimal | null;
 }
 
-const MAX_WHOLE_DIGITS = 12;
 const GROUPED = /^\d{1,3}(?:([.,])\d{2,3}(?:\1\d{2,3})*\1|[.,])\d{3}$/;
 
 const refused = (cause: NumberRefusal): TypedNumber => ({ kind: 'refused', cause });

@@ -14,8 +14,8 @@ export function forgetCopy(scope: string): Promise<void> {
   return accountCopies.set(others);
 }
 
-/** A store is open only once, since each holds its rows in memory. */
-export const reachScope = async (scope: string): Promise<OpenScope> =>
+/** The current scope is reused, since a second copy of its rows in memory would miss later edits. */
+export const getOrOpenScope = async (scope: string): Promise<OpenScope> =>
   currentScope().scope === scope ? currentScope() : openScope(scope);
 
 function scopeWhere(matches: (owner: Account) => boolean): string | undefined {
@@ -30,12 +30,12 @@ export async function openCopy(account: Account): Promise<OpenScope> {
     ({ id, server, serverId = account.serverId }) =>
       id === account.id && (server === account.server || serverId === account.serverId),
   );
-  if (known) return reachScope(known);
-  const here = await reachScope(scopeOf(account));
+  if (known) return getOrOpenScope(known);
+  const here = await getOrOpenScope(scopeOf(account));
   const server = chosenServer.get() ?? account.server;
   if (server === account.server || storeOwner.read(here.store)) return here;
   // Release 1.0 kept no list of copies, so one that it signed out of is known only by the last address.
-  const earlier = await reachScope(scopeOf({ ...account, server }));
+  const earlier = await getOrOpenScope(scopeOf({ ...account, server }));
   return storeOwner.read(earlier.store) ? earlier : here;
 }
 

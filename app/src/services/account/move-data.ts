@@ -4,10 +4,10 @@ import { asStorageError } from '@/lib/storage-error';
 import { definePreference } from '@/stores/preferences';
 import { currentScope, LOCAL_SCOPE, openScopeDisk, switchScope, type OpenScope } from '@/stores/scope';
 import { screenshotScope } from '../support/outbox';
-import { forgetCopy, reachScope } from './copies';
+import { forgetCopy, getOrOpenScope } from './copies';
 import { copyRows } from './join';
 
-/** The scope that data is moving into. That data can then go to no other. */
+/** The scope that data is moving into. It is stored so that a move which was cut off ends in the same account. */
 export const joiningScope = definePreference('joining', z.string().nullable(), null);
 export const leavingScope = definePreference('leaving', z.string(), LOCAL_SCOPE);
 
@@ -43,5 +43,5 @@ export async function moveData(from: OpenScope, to: OpenScope): Promise<void> {
 
 export async function finishInterruptedMove(): Promise<void> {
   const scope = joiningScope.get();
-  if (scope) await moveData(await reachScope(leavingScope.get()), await reachScope(scope));
+  if (scope) await moveData(await getOrOpenScope(leavingScope.get()), await getOrOpenScope(scope));
 }

@@ -6,7 +6,7 @@ import { ApiError, failedWith, type AccountApi } from '../api/api';
 import { httpApi } from '../api/http-api';
 import { connect, connectedApi, currentScopeData, disconnect } from '../sync/connection';
 import { completeServerCopy } from '../sync/server-copy';
-import { catchUp } from '../sync/sync-rows';
+import { pullOnly } from '../sync/sync-rows';
 import { openCopy, rememberCopy } from './copies';
 import { hasContent } from './join';
 import { eraseScope, moveData } from './move-data';
@@ -54,7 +54,7 @@ export async function enterAccount(server: string, signIn: SignIn, questions: Si
 
   // Any server can claim another's id, so only the user can say that it is the same one.
   if (owner && owner.server !== server && !(await questions.askToReaddress(owner))) return backOut();
-  if (opened !== currentScope()) await catchUp(opened.store, api.account(signIn));
+  if (opened !== currentScope()) await pullOnly(opened.store, api.account(signIn));
   const joining = await chooseWhatJoins(account, opened, questions.askToJoin);
   if (!joining) return backOut();
 

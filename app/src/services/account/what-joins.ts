@@ -4,7 +4,7 @@ import { defineMeta } from '@/stores/rows/meta';
 import type { RowStore } from '@/stores/rows/row-store';
 import { currentScope, LOCAL_SCOPE, type OpenScope } from '@/stores/scope';
 import { useSyncStatus } from '../sync/connection';
-import { reachScope, scopeOfReplacedAccount } from './copies';
+import { getOrOpenScope, scopeOfReplacedAccount } from './copies';
 import { hasContent } from './join';
 import { joiningScope, leavingScope } from './move-data';
 
@@ -46,12 +46,12 @@ export async function chooseWhatJoins(
   ask: AskToJoin,
 ): Promise<OpenScope[] | undefined> {
   const unfinished = joiningScope.get();
-  if (unfinished) return unfinished === to.scope ? [await reachScope(leavingScope.get())] : [];
+  if (unfinished) return unfinished === to.scope ? [await getOrOpenScope(leavingScope.get())] : [];
 
   const candidates = [openDataFor(account, to) ?? []].flat();
   const replaced = scopeOfReplacedAccount(account);
   if (replaced && replaced !== candidates[0]?.source.scope) {
-    candidates.unshift({ source: await reachScope(replaced), reason: 'account-gone' });
+    candidates.unshift({ source: await getOrOpenScope(replaced), reason: 'account-gone' });
   }
   const joining: OpenScope[] = [];
   for (const { source, reason, canStayApart = true } of candidates) {

@@ -9,7 +9,7 @@ const acceptedSkew = defineMeta('acceptedSkew', z.number());
 export const noteServerTime = (store: RowStore, time: Timestamp): void =>
   void timeOfLastPull.set(store.state, Date.parse(time));
 
-/** How far the device's clock is ahead of the server's. It is exact only just after a pull, and endless before one. */
+/** How far the device's clock is ahead of the server's. It is exact only just after a pull, and `Infinity` before the first. */
 export const clockSkewMs = (store: RowStore): number => store.now() - (timeOfLastPull.get(store.state) ?? -Infinity);
 
 export const clocksAgree = (store: RowStore): boolean => Math.abs(clockSkewMs(store)) <= CLOCK_TOLERANCE_MS;

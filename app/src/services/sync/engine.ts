@@ -49,7 +49,7 @@ export function startEngine(given: ScopeData, api: AccountApi, onStatus: (status
   let status = IDLE;
   let stopped = false;
   let isLive = false;
-  /** A sync that was asked for pulls afresh. One that only a wait began takes the wait's page. */
+  /** What started the next sync: a request, which pulls afresh, or a waiting pull, whose page it then stores. */
   let nextSync: PulledPage | 'asked' | undefined;
 
   // A reply may come after sign-out, when the store has been erased or opened afresh.

@@ -16,7 +16,7 @@ function takeRows(transaction: Transaction, rows: Page['rows']): void {
   const { records, put } = transaction;
   for (const { table, id, ...state } of rows) {
     const record = records.held(table, id)?.record ?? {};
-    // Most of what follows a push is its own echo.
+    // A pull after a push mostly brings back the rows that were just pushed.
     if (record.synced && changesBeyond(table, state, record.synced).length === 0) continue;
     // The server keeps a losing text too, but it never gets one that is still queued, and it may be rolled back.
     keepOtherVersion(transaction, table, id, state);

@@ -31,7 +31,7 @@ function* batchesOf(records: HeldRecord[]): Generator<HeldRecord[]> {
   if (batch.length > 0) yield batch;
 }
 
-/** Where the server or a proxy turns down a whole batch, its halves go by themselves until the cause stands alone. */
+/** Where the server or a proxy turns down a whole batch, its halves are sent apart until the change at fault is found. */
 async function send(api: AccountApi, changes: Change[], mark: string): Promise<Outcome> {
   try {
     return await api.push(changes, mark);
@@ -67,7 +67,7 @@ function storeOutcome(store: RowStore, batch: HeldRecord[], outcome: Outcome): P
 }
 
 /** Waits for both even when one fails, so that nothing of a sync outlives it. */
-async function alongside<T>(storing: Promise<void> | undefined, call: Promise<T>): Promise<T> {
+async function awaitBoth<T>(storing: Promise<void> | undefined, call: Promise<T>): Promise<T> {
   await Promise.allSettled([storing, call]);
   await storing;
   return call;
@@ -83,9 +83,9 @@ export async function pushRecords(
   let storing: Promise<void> | undefined;
   let { mark } = cursorOf(store);
   for (const batch of batchesOf(records)) {
-    const outcome = await alongside(storing, send(api, batch.flatMap(changesOf), mark));
+    const outcome = await awaitBoth(storing, send(api, batch.flatMap(changesOf), mark));
     mark = outcome.mark;
     storing = storeOutcome(store, batch, outcome);
   }
-  await alongside(storing, nextCall(mark));
+  await awaitBoth(storing, nextCall(mark));
 }

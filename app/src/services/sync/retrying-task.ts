@@ -1,4 +1,4 @@
-import pLimit from 'p-limit';
+import { mergeCalls } from '@/lib/merge-calls';
 import { ApiError } from '../api/api';
 
 const FIRST_RETRY_MS = 2_000;
@@ -12,14 +12,11 @@ export interface RetryingTask {
 
 /** Runs `work` one at a time, and again after a failure, waiting twice as long each time. */
 export function createRetryingTask(work: () => Promise<void>, onFailure: (error: unknown) => void): RetryingTask {
-  const oneAtATime = pLimit(1);
-  let waiting: Promise<void> | undefined;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
   let stopped = false;
 
   async function attempt(): Promise<void> {
-    waiting = undefined;
     clearTimeout(retry);
     if (stopped) return;
     try {
@@ -34,7 +31,7 @@ export function createRetryingTask(work: () => Promise<void>, onFailure: (error:
     }
   }
 
-  const run = (): Promise<void> => (waiting ??= oneAtATime(attempt));
+  const run = mergeCalls(attempt);
 
   return {
     run,

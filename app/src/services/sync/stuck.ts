@@ -1,9 +1,9 @@
-import { timestampSchema, type Timestamp } from '@meters/core';
+import { DAY_MS, timestampSchema, type Timestamp } from '@meters/core';
 import { logFailure } from '@/lib/error-log';
 import { defineMeta } from '@/stores/rows/meta';
 import type { RowStore } from '@/stores/rows/row-store';
 
-const STUCK_AFTER_MS = 24 * 3_600_000;
+const STUCK_AFTER_MS = DAY_MS;
 
 const failingSince = defineMeta('failingSince', timestampSchema.nullable());
 

@@ -22,7 +22,7 @@ async function acrossRollback<T>(store: RowStore, work: () => Promise<T>): Promi
 }
 
 /** Pulls, and sends nothing. */
-export const catchUp = (store: RowStore, api: AccountApi): Promise<void> =>
+export const pullOnly = (store: RowStore, api: AccountApi): Promise<void> =>
   acrossRollback(store, () => pullRows(store, api));
 
 /**

@@ -18,13 +18,13 @@ export interface FigureColumn {
   hasSign: boolean;
 }
 
-/** Use seldom rises this often with hardly a fall. */
+/** This many rises for each fall mark a counter, since use seldom climbs so steadily. */
 const CONVINCING_RISES = 8;
 /** No counter has more than nine digits. */
 const LARGEST_LEVEL = 1e9;
-/** Each column is set against each other, so a very wide table is judged by near ones alone. */
-const REACH = 12;
-/** More are the steps of one meter's day, or a layout that is not understood. */
+/** Comparing every pair of columns would be slow in a very wide table, so only those this near are compared. */
+const MOST_COLUMNS_APART = 12;
+/** More columns than this are not meters, but one meter's hours of the day or a layout that is not understood. */
 const MOST_COLUMNS_OF_USE = 16;
 
 const PER_SOMETHING = /\/\s*(?:d|day|tag|dag|jour|h|kwh|m[3³]|unit|month|monat|year|jahr)(?![a-z])/i;
@@ -34,7 +34,7 @@ const namesMeter = ({ heading }: FigureColumn): boolean => utilityNamed(heading)
 const saysReading = ({ heading }: FigureColumn): boolean => READING.isIn(heading) && !USE.isIn(heading);
 
 const near = (column: FigureColumn, others: readonly FigureColumn[]): FigureColumn[] =>
-  others.filter((other) => other !== column && Math.abs(other.index - column.index) <= REACH);
+  others.filter((other) => other !== column && Math.abs(other.index - column.index) <= MOST_COLUMNS_APART);
 
 /** Two columns whose headings name different things are not worked out from one another. */
 function subjectOf({ heading }: FigureColumn): string {
@@ -104,11 +104,12 @@ function isWorkedOut(column: FigureColumn, counters: readonly FigureColumn[]): b
   const rank = (each: FigureColumn): number => Number(saysReading(each)) - Number(isDoubted(each)) - each.index / 1e4;
   const sources = others.filter((other) => mayFollow(column, other));
   const closeness = isDoubted(column) ? 0.9 : 0.9999;
-  const keepsStep = (other: FigureColumn): boolean => correlation(stepsOf(other.figures), stepsOf(figures)) > closeness;
+  const movesAlike = (other: FigureColumn): boolean =>
+    correlation(stepsOf(other.figures), stepsOf(figures)) > closeness;
   const isUnproven = PERHAPS_MONEY.isIn(heading) || (column.trend.rises < CONVINCING_RISES && column.trend.pace > 0.02);
   return (
     others.some((other) => repeatsPrevious(figures, other.figures)) ||
-    sources.some((other) => followsUse(figures, other.figures) || (rank(other) > rank(column) && keepsStep(other))) ||
+    sources.some((other) => followsUse(figures, other.figures) || (rank(other) > rank(column) && movesAlike(other))) ||
     (isDoubted(column) && isUnproven && others.some((other) => !isDoubted(other))) ||
     isTotal(column, counters)
   );

@@ -34,7 +34,7 @@ const namingWords = (text: string): string[] =>
     );
 
 /** What the zones of one meter have in common: `Power day` and `Night` are alike, `Export day` is another meter. */
-function stemOf(series: Series, withNumbers: boolean): string {
+function meterKeyOf(series: Series, withNumbers: boolean): string {
   const rest = [ZONE, READING, USE, FILLER, METER].reduce(
     (text, words) => words.without(text),
     wordsOf(titleOf(series)),
@@ -61,13 +61,13 @@ const isOneMeter = (zones: Zones): boolean =>
 /** A number may belong to the zone, as in `Low (1)` and `High (2)`, or tell two meters with zones apart. */
 function groupZones(series: readonly Series[]): Zones[] {
   const keyOf = (each: Series): unknown =>
-    isOwnExport(each.table) ? each.table : ZONE.isIn(titleOf(each)) ? stemOf(each, false) : each;
+    isOwnExport(each.table) ? each.table : ZONE.isIn(titleOf(each)) ? meterKeyOf(each, false) : each;
   const unlessOneMeter =
     (split: (each: Series) => unknown) =>
     (zones: Zones): Zones[] =>
       isOwnExport(zones[0].table) || isOneMeter(zones) ? [zones] : grouped(zones, split);
   return grouped(series, keyOf)
-    .flatMap(unlessOneMeter((each) => stemOf(each, true)))
+    .flatMap(unlessOneMeter((each) => meterKeyOf(each, true)))
     .flatMap(unlessOneMeter((each) => each));
 }
 

@@ -23,7 +23,7 @@ interface Moves {
   rises: number;
   falls: number;
   /** How far the figures went, up and down together. */
-  way: number;
+  distance: number;
 }
 
 interface Disorder {
@@ -68,7 +68,7 @@ function disorderOf(
     return {
       rises: steps.filter((step) => step > 0).length,
       falls: steps.filter((step) => step < 0).length,
-      way: steps.reduce((way, step) => way + Math.abs(step), 0),
+      distance: steps.reduce((distance, step) => distance + Math.abs(step), 0),
     };
   };
   const others = measured.filter(({ index }) => !labels.includes(index));
@@ -105,7 +105,10 @@ export function findLabelColumns({ header }: CsvTable, moments: readonly Moment[
       // Estimates that run a little ahead of true readings cause falls too, but no long way up and down.
       const endsFalls = moves.some(
         ({ was, now }) =>
-          was.falls > 1 && now.rises > now.falls * 8 && now.rises * 5 > moments.length && was.way > now.way * 2,
+          was.falls > 1 &&
+          now.rises > now.falls * 8 &&
+          now.rises * 5 > moments.length &&
+          was.distance > now.distance * 2,
       );
       const helps = after.repeats < before.repeats || moves.some(({ was, now }) => now.falls < was.falls);
       const gain = before.repeats - after.repeats + Number(endsFalls) + Number(kind === 'meters') / 2;

@@ -14,13 +14,13 @@ import {
 } from '../../csv/table';
 import { joinDateParts, withoutYear } from './date-parts';
 import { joinTables } from './join-tables';
-import { splitPeriods, stackTimes, stackYears, turned } from './reshape';
+import { splitPeriods, stackTimes, stackYears, transposed } from './reshape';
 
 const isTitle = (row: CsvRow | undefined): row is CsvRow =>
   row !== undefined && filledCells(row) === 1 && !row.cells.some((cell) => isDateOrMonth(cell) || isMonthName(cell));
 
 function tableOf(sheet: CellSheet): CsvTable | CsvRefusal {
-  const across = turned(sheet);
+  const across = transposed(sheet);
   const table = findTable(across?.sheet ?? sheet);
   return across && !isRefusal(table) ? { ...table, titles: [...across.titles, ...table.titles] } : table;
 }

@@ -17,7 +17,7 @@ import { joinTables } from './join-tables';
 
 const TITLE_ROWS = 20;
 const FEWEST_HOURS = 23;
-/** A row of quarter hours is a day, so this is over ten years. */
+/** The most figures that `stackTimes` turns into rows: over ten years of quarter hours. */
 const MOST_TIME_CELLS = MAX_CSV_ROWS * 10;
 
 /** The first row that has more dates than there are rows with one, and figures under them. */
@@ -34,7 +34,7 @@ function rowOfDates(rows: readonly CsvRow[], isDated: (cell: string) => boolean)
 }
 
 /** Where the dates run across the columns, gives the sheet with its columns as rows, and the titles above it. */
-export function turned(sheet: CellSheet): { sheet: CellSheet; titles: CsvRow[] } | null {
+export function transposed(sheet: CellSheet): { sheet: CellSheet; titles: CsvRow[] } | null {
   const top = sheet.rows.slice(0, TITLE_ROWS);
   const dates = rowOfDates(top, isDateOrMonth) ?? rowOfDates(top, isMonthName) ?? -1;
   if (dates < 0 || sheet.rows.length > MAX_COLUMNS) return null;
