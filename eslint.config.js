@@ -36,7 +36,7 @@ const explainedCatch = {
   },
 };
 
-const COMMAND_TABLES = '/^(household|meter|tariff|reading|payment)$/';
+const COMMAND_TABLES = '/^(household|meter|tariff|reading|payment|supplier|instalmentPlan|supplierBill|settlement)$/';
 
 /** The ways to build a row edit by hand: a helper, an object, or one of the steps that commands are made of. */
 const ROW_EDITS = [

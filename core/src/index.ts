@@ -10,6 +10,7 @@ export * from './rows';
 export * from './sample';
 export * from './schemas';
 export * from './statistics';
+export * from './suppliers';
 export * from './sync';
 export * from './templates';
 export * from './values';

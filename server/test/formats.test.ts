@@ -20,6 +20,7 @@ import { spawnCommand } from './spawn-server';
 import { startTestServer } from './start-server';
 import { useServer } from './use-server';
 
+const TABLES_SINCE_1_0 = ['reminderTick', 'supplier', 'instalmentPlan', 'supplierBill', 'settlement'];
 const FIXTURES = fileURLToPath(new URL('fixtures', import.meta.url));
 const RELEASES = readdirSync(FIXTURES).filter((name) => /^\d/.test(name));
 
@@ -46,7 +47,7 @@ describe.each(RELEASES)('a data folder of release %s', (release) => {
       paidAmount: '12.50',
     });
     expect(new Set(pulled.rows.map(({ table }) => table))).toEqual(
-      new Set(TABLE_NAMES.filter((table) => release !== '1.0.0' || table !== 'reminderTick')),
+      new Set(TABLE_NAMES.filter((table) => release !== '1.0.0' || !TABLES_SINCE_1_0.includes(table))),
     );
 
     const { id } = pulled.rows.find(({ table }) => table === 'attachment')!;

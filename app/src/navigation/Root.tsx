@@ -16,6 +16,7 @@ import { reminderRoutes } from '@/screens/reminders/routes';
 import { sendRoutes } from '@/screens/send/routes';
 import { settingsRoutes } from '@/screens/settings/routes';
 import { statisticsRoutes } from '@/screens/statistics/routes';
+import { supplierRoutes } from '@/screens/suppliers/routes';
 import { templateRoutes } from '@/screens/templates/routes';
 import { useOpenScope } from '@/stores/scope';
 import { usePalette } from '@/theme/usePalette';
@@ -36,6 +37,7 @@ const ROUTES = Object.entries({
   ...readingRoutes,
   ...statisticsRoutes,
   ...paymentRoutes,
+  ...supplierRoutes,
   ...photoRoutes,
   ...sendRoutes,
   ...templateRoutes,

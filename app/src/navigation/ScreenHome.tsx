@@ -5,8 +5,10 @@ import { useOpenScope } from '@/stores/scope';
 
 function homeOfRow(rows: RowReader, id: string): string | undefined {
   const ownId = rows.live('attachment', id)?.ownerId ?? id;
-  const meterId = (rows.live('reading', ownId) ?? rows.live('payment', ownId))?.meterId ?? ownId;
-  return rows.live('meter', meterId)?.householdId ?? rows.live('household', id)?.id;
+  const payment = rows.live('payment', ownId);
+  const meter = rows.live('meter', (rows.live('reading', ownId) ?? payment)?.meterId ?? ownId);
+  const supplier = rows.live('supplier', rows.live('supplierBill', ownId)?.supplierId ?? ownId);
+  return (meter ?? supplier ?? payment)?.householdId ?? rows.live('household', id)?.id;
 }
 
 /** Tells a screen which home it is about, by the first row of a home that its parameters name. */

@@ -1,4 +1,4 @@
-import { remindedMeters } from '@meters/core';
+import { findAccount, remindedMeters } from '@meters/core';
 import { StackActions } from '@react-navigation/native';
 import { z } from 'zod';
 import { alertRows } from '@/services/reminders/reschedule';
@@ -14,7 +14,8 @@ const open = <Name extends keyof StackParams>(name: Name, params: StackParams[Na
 /** Opens what a tapped notification is about, as its row stands now. If the row is gone, the app just opens. */
 export function openAlert(data: unknown): void {
   const rowId = tappedSchema.safeParse(data).data?.rowId;
-  const { reminders, notes, meters } = alertRows();
+  const { reminders, notes, meters, accounts } = alertRows();
+  if (rowId && findAccount({ accounts }, rowId)) return open('PayInstalments', { supplierId: rowId });
   if (notes.some(({ id }) => id === rowId)) return open('NoteEditor', { noteId: rowId });
 
   const reminder = reminders.find(({ id }) => id === rowId);

@@ -3,6 +3,7 @@ import { watchLinks } from '@/services/account/links';
 import { followDeviceLanguage } from '@/services/language';
 import { startPhotos } from '@/services/photos/start';
 import { startReminders } from '@/services/reminders/start';
+import { startDirectDebits } from '@/services/suppliers/direct-debits';
 import { startSync } from '@/services/sync/start';
 import { onSignInEnded } from '@/services/sync/connection';
 import { loadLaterScreens } from './later';
@@ -21,6 +22,7 @@ export function startServices(): () => void {
     startWebApp(),
     followDeviceLanguage(),
     startPhotos(),
+    startDirectDebits(),
     startReminders(openAlert),
   ];
   return () => stops.forEach((stop) => stop());

@@ -5,6 +5,7 @@ import { retryRefused } from '../../src/services/sync/refused';
 import { stateOf } from '../../src/stores/rows/record';
 import { checkFiles, checkNoEditIsMissing, checkPayments, checkTexts } from './checks';
 import { checkNothingIsFromTheFuture } from './future-changes';
+import { checkInstalments } from './suppliers';
 import { createWorld, statesOnServer } from './world';
 
 const RUNS = Number(process.env.SYNC_RUNS ?? 200);
@@ -38,25 +39,32 @@ async function simulate(seed) {
   checkNoEditIsMissing(books, onServer);
   checkNothingIsFromTheFuture(onServer);
   await checkFiles(devices, account);
-  return { ...checkPayments(books, devices[0].store.state.getState()), keptTexts: checkTexts(books, onServer) };
+  const view = devices[0].store.state.getState();
+  return {
+    ...checkPayments(books, view),
+    instalments: checkInstalments(books, view),
+    keptTexts: checkTexts(books, onServer),
+  };
 }
 
 test(
   `three devices end equal and lose no edit, payment or receipt, in ${RUNS} stormy runs`,
   { timeout: RUNS * 1000 + 5000 },
   async () => {
-    const checked = { payments: 0, receipts: 0, keptTexts: 0 };
+    const checked = { payments: 0, receipts: 0, instalments: 0, keptTexts: 0 };
     for (let seed = FIRST_SEED; seed < FIRST_SEED + RUNS; seed++) {
-      const { payments, receipts, keptTexts } = await simulate(seed).catch((error) => {
+      const { payments, receipts, instalments, keptTexts } = await simulate(seed).catch((error) => {
         error.message = `SYNC_SEED=${seed}: ${error.message}`;
         throw error;
       });
       checked.payments += payments;
       checked.receipts += receipts;
+      checked.instalments += instalments;
       checked.keptTexts += keptTexts;
     }
     // Runs that ended with nothing paid, or with no race for a text, would prove nothing.
     if (RUNS >= 20) expect(Math.min(checked.payments, checked.receipts)).toBeGreaterThan(RUNS * 3);
+    if (RUNS >= 20) expect(checked.instalments).toBeGreaterThan(RUNS / 2);
     if (RUNS >= 200) expect(checked.keptTexts).toBeGreaterThan(RUNS / 50);
   },
 );

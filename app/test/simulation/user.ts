@@ -23,6 +23,7 @@ import {
   TABLES,
   update,
 } from '@meters/core';
+import { SUPPLIER_ACTS } from './suppliers';
 
 const METER = { name: 'Gas', utility: 'gas', unit: 'm³', zoneCount: 1, digitCapacity: 6 };
 
@@ -127,6 +128,7 @@ const ACTS = [
     (world, note) => [update('note', note, { [world.pick(['title', 'body', 'body'])]: word(world) })],
   ],
   [1, 'note', saveEdits, (_, { id }, { rows }) => deletionOf(rows, 'note', id)],
+  ...SUPPLIER_ACTS,
 ];
 const TOTAL_WEIGHT = ACTS.reduce((total, [weight]) => total + weight, 0);
 

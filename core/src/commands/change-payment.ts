@@ -1,19 +1,21 @@
 import { lastSoundEntry } from '../ledger';
 import {
-  balanceOf,
   byReadingDate,
   findPayment,
   hasFigure,
+  netOwed,
   noteOf,
   possibleDoubleOf,
+  shareOut,
   standingOf,
   type Payment,
   type Share,
 } from '../payments';
 import { deletionOf, update, type Edit } from '../rows';
+import { ledgersWithPayments } from '../suppliers';
 import { abs, sum as sumOf, toMoney, type Day, type Fixed } from '../values';
 import { askUser, defineCommand, refuse, type CommandContext, type Question, type Steps } from './command';
-import { checkPaymentSum, checkRefundSum, shareOut, type PaymentQuestion } from './payment-sum';
+import { checkPaymentSum, checkRefundSum, type PaymentQuestion } from './payment-sum';
 
 export interface PaymentKey {
   /** The id of any of its shares. */
@@ -37,7 +39,7 @@ export interface DeletePaymentQuestion extends Question<'delete'> {
 }
 
 function* storedPayment({ view }: CommandContext, id: string): Steps<never, { kind: 'payment-gone' }, Payment> {
-  return findPayment(view.ledgers.values(), id) ?? (yield* refuse({ kind: 'payment-gone' }));
+  return findPayment(ledgersWithPayments(view), id) ?? (yield* refuse({ kind: 'payment-gone' }));
 }
 
 /** What its reading would have due without this share. */
@@ -45,9 +47,12 @@ const needOf = ({ ledger, entry, paid }: Share): Fixed => paid + (entry ? standi
 
 function* newShares({ parts, total }: Payment, sum: Fixed): Steps<PaymentQuestion, never, Map<Share, Fixed>> {
   const [first] = parts;
+  if (first.row.supplierId) {
+    yield* checkPaymentSum(sum, [abs(total)]);
+    return new Map([[first, total < 0n ? -sum : sum]]);
+  }
   if (total < 0n) {
-    const { due, credit } = balanceOf(first.ledger);
-    const creditWithout = credit - due - total;
+    const creditWithout = -netOwed(first.ledger) - total;
     yield* checkRefundSum(sum, creditWithout > 0n ? creditWithout : 0n);
     return new Map([[first, -sum]]);
   }

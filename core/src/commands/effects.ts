@@ -2,8 +2,10 @@ import { entryOn, feeQuestionOf, totalAmount, traitsOf, type Entry, type FeeQues
 import { balanceOf, isPaidAtAll, isReceipt, keepPayments, listPayments, type Share } from '../payments';
 import { deletionOf, sameValue, update, withEdits, type Edit, type RowsView, type Snapshot } from '../rows';
 import { FEE_BASES, type FeeBasis, type TableName } from '../schemas';
+import { ledgersWithPayments } from '../suppliers';
 import type { Fixed } from '../values';
 import { askUser, type CommandContext, type Plan, type Question, type Steps } from './command';
+import { readjustments } from './supplier-bills';
 
 /** How far edits move amounts that were there before. */
 export interface Effects {
@@ -14,6 +16,8 @@ export interface Effects {
   after: Fixed;
   /** Readings that the edits would put under review. */
   underReview: number;
+  /** How many checked bills of suppliers would no longer match. */
+  movedBills?: number;
   /** The names of the derived meters whose amounts move because an input changed. */
   derived?: string[];
 }
@@ -23,7 +27,8 @@ export interface FeeBasisQuestion extends Question<FeeBasis>, FeeQuestion {
   meterName: string;
 }
 
-export interface EffectsQuestion extends Question<'save'> {
+/** `readjust` saves too, and keeps the totals of those bills by working their adjustments out again. */
+export interface EffectsQuestion extends Question<'save' | 'readjust'> {
   kind: 'effects';
   effects: Effects;
 }
@@ -55,7 +60,7 @@ const rebuiltLedgers = (before: RowsView, after: RowsView): { old: Ledger | unde
 
 /** As they were before. */
 const changedLedgers = (before: RowsView, after: RowsView): Ledger[] =>
-  [...before.ledgers.values()].filter((ledger) => after.ledgers.get(ledger.meter.id) !== ledger);
+  ledgersWithPayments(before).filter((ledger) => after.ledgers.get(ledger.meter.id) !== ledger);
 
 /** A worked-out entry can also go, merge with the next or get another date. Only the last of these changes no amount. */
 function addWorkedOutEffects(effects: Effects, old: Ledger, ledger: Ledger): void {
@@ -99,7 +104,8 @@ export function effectsBetween(before: RowsView, after: RowsView, { shownIds = [
       effects.after += amount ?? 0n;
     }
   }
-  return effects;
+  const movedBills = readjustments(before, after).length;
+  return movedBills > 0 ? { ...effects, movedBills } : effects;
 }
 
 /** Asks how a meter's fee is charged, if that is open and now matters. */
@@ -152,8 +158,11 @@ export function* reviewEdits(
 ): Steps<FeeBasisQuestion | EffectsQuestion, never, ReviewedPlan> {
   const plan = yield* completeEdits(context, edits, options);
   const { effects } = plan;
-  if (effects.moved > 0 || effects.underReview > 0) yield* askUser({ kind: 'effects', choices: ['save'], effects });
-  return plan;
+  if (effects.moved === 0 && effects.underReview === 0 && !effects.movedBills) return plan;
+  const choices: EffectsQuestion['choices'] = effects.movedBills ? ['readjust', 'save'] : ['save'];
+  if ((yield* askUser({ kind: 'effects', choices, effects })) === 'save') return plan;
+  const added = readjustments(context.view, plan.after.view);
+  return { effects, edits: [...plan.edits, ...added], after: withEdits(plan.after, added, context.now) };
 }
 
 /** The last step of a command that deletes. It always asks, and says what goes and what moves. */

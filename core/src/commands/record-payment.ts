@@ -1,22 +1,26 @@
-import { lastSoundEntry } from '../ledger';
+import { lastSoundEntry, type Ledger } from '../ledger';
 import {
   balanceOf,
   byReadingDate,
   dueOn,
   isReceipt,
   listPayments,
+  netOwed,
   photosOfReading,
   receiptHolder,
   shareEdit,
+  shareOut,
+  supplierShare,
   type PhotosByHolder,
   type ReceiptHolder,
   type Standing,
 } from '../payments';
 import { update, type Edit, type RowReader } from '../rows';
 import type { Attachment } from '../schemas';
+import { findAccount, leftFromSettlement } from '../suppliers';
 import { derivedId, toMoney, type Day, type Fixed } from '../values';
 import { defineCommand, refuse, type CommandContext, type Steps } from './command';
-import { checkPaymentSum, checkRefundSum, shareOut, type PaymentQuestion } from './payment-sum';
+import { checkPaymentSum, checkRefundSum, type PaymentQuestion } from './payment-sum';
 
 export interface PaymentInput {
   paidOn: Day;
@@ -78,20 +82,30 @@ export const payReadings = defineCommand(function* (context, { readingIds, ...in
 });
 
 export interface PayMeterInput extends PaymentInput {
+  /** Or the id of a supplier. */
   meterId: string;
   sum: Fixed;
   isRefund?: boolean;
 }
 
+/** What an advance or, below zero, a refund would settle: what is left of a supplier's last year, or else the balance. */
+export const openSumOf = (ledger: Ledger): Fixed =>
+  (ledger.account && leftFromSettlement(ledger.account)) || netOwed(ledger);
+
 /** A payment that is made for no reading, or a refund. */
 export const payMeter = defineCommand(function* (context, input: PayMeterInput) {
   const { meterId, paidOn, sum, isRefund, note = '', receipts } = input;
-  const ledger = context.view.ledgers.get(meterId) ?? (yield* refuse({ kind: 'meter-gone' }));
-  const { due, credit } = balanceOf(ledger);
-  if (isRefund) yield* checkRefundSum(sum, credit);
-  else yield* checkPaymentSum(sum, [due, listPayments([ledger])[0]?.total ?? 0n, lastSoundEntry(ledger)?.amount ?? 0n]);
+  const account = findAccount(context.view, meterId);
+  const ledger = account?.ledger ?? context.view.ledgers.get(meterId) ?? (yield* refuse({ kind: 'meter-gone' }));
+  const open = openSumOf(ledger);
+  if (isRefund) yield* checkRefundSum(sum, open < 0n ? -open : 0n);
+  else
+    yield* checkPaymentSum(sum, [open, listPayments([ledger])[0]?.total ?? 0n, lastSoundEntry(ledger)?.amount ?? 0n]);
 
-  const paidAmount = toMoney(isRefund ? -sum : sum);
-  const edit = shareEdit(context, { meterId, paidOn, paidAmount, note }, { settles: false });
+  const share = { meterId, paidOn, paidAmount: toMoney(isRefund ? -sum : sum), note };
+  const left = account ? leftFromSettlement(account) : 0n;
+  const settles = ((isRefund ? left < 0n : left > 0n) && account?.settlements.at(-1)?.lastDay) || null;
+  const fields = account ? supplierShare(account.supplier, { ...share, settles }) : share;
+  const edit = shareEdit(context, fields, { settles: false });
   return { edits: [edit, ...(receipts?.(receiptHolder({ id: edit.id, paymentId: null })) ?? [])] };
 });

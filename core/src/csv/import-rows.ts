@@ -32,13 +32,14 @@ export function importPayments(
   added: ReadonlyMap<string, CsvPayment | undefined>,
   choice: PaymentChoice,
 ): NewShare[] {
-  return balanceOf(ledger).standings.flatMap(({ entry: { reading, status }, covered, due }) => {
+  return balanceOf(ledger).standings.flatMap(({ entry: { reading, status }, covered, due, deferred }) => {
+    const open = due + deferred;
     const share = { meterId: ledger.meter.id, readingId: reading.id, paidOn: reading.takenOn };
     const stated = added.get(reading.id);
     if (choice === 'file' && stated?.paid)
       return { ...share, paidOn: stated.paidOn ?? share.paidOn, paidAmount: stated.paidAmount };
     // Use that an earlier payment covers is not paid again, which would invent a credit.
-    const isOpen = added.has(reading.id) && (due > 0n || status === 'no-tariff');
-    return choice === 'settled' && isOpen ? { ...share, paidAmount: covered > 0n ? toDecimal(due) : null } : [];
+    const isOpen = added.has(reading.id) && (open > 0n || status === 'no-tariff');
+    return choice === 'settled' && isOpen ? { ...share, paidAmount: covered > 0n ? toDecimal(open) : null } : [];
   });
 }

@@ -29,6 +29,7 @@ export type RestoreRefusal = { kind: 'date-taken'; day: Day } | { kind: 'too-man
 /** The text that "Delete for good" takes out of a row, since a deleted row itself stays on every device. */
 const BLANKED: { [T in TableName]?: Partial<Fields<T>> } = {
   household: { addressLabel: null },
+  supplier: { customerNumber: null },
   payment: { note: '' },
   note: { title: '', body: '' },
   attachment: { fileName: null },

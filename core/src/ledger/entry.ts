@@ -1,5 +1,6 @@
 import type { Bill } from '../pricing';
 import type { Meter, PaymentShare, Reading, Tariff } from '../schemas';
+import type { SupplierLinks } from '../suppliers/account';
 import type { Day, Fixed } from '../values';
 
 export type EntryStatus = 'baseline' | 'priced' | 'no-tariff' | 'needs-review' | 'duplicate';
@@ -33,7 +34,7 @@ export interface DerivedInput extends Pick<Ledger, 'meter' | 'entries'> {
 }
 
 /** Never changed once built, so its identity is a safe cache key. */
-export interface Ledger {
+export interface Ledger extends SupplierLinks {
   meter: Meter;
   /** Every live version, oldest first. Of two with one start date, the one that counts is last. */
   tariffs: readonly Tariff[];

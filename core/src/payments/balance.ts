@@ -1,77 +1,40 @@
 import { indexFrom, type Entry, type Ledger } from '../ledger';
-import type { PaymentShare } from '../schemas';
-import { sum, toFixed, type Fixed } from '../values';
-
-/** Where one reading stands. For a priced one, `amount - due` is settled. */
-export interface Standing {
-  ledger: Ledger;
-  entry: Entry;
-  /** The payment rows that name this reading. `sharesOn` gives those that are payments. */
-  rows: readonly PaymentShare[];
-  /** What was paid for this reading. */
-  paid: Fixed;
-  /** The part of its amount that the meter's credit covers. */
-  covered: Fixed;
-  due: Fixed;
-}
+import {
+  AFTER_ALL,
+  BEFORE_ALL,
+  hasInstalments,
+  isInRange,
+  isLiveAccount,
+  isSupplierLedger,
+  type DayRange,
+  type SupplierAccount,
+} from '../suppliers/account';
+import { sum, type Fixed } from '../values';
+import {
+  byReadingDate,
+  dayPaid,
+  looseRowsOf,
+  ownStandings,
+  statedSum,
+  surplusOn,
+  type OpenBooks,
+  type Standing,
+} from './standing';
 
 export interface Balance {
   /** One for each of the ledger's entries, in their order. */
   standings: readonly Standing[];
   /** The standings with something due, oldest first. */
   dues: readonly Standing[];
-  /** How far refunds exceed the credit. It is due, but on no reading. */
+  /** How far refunds and a supplier's adjustments exceed the credit. It is due, but on no reading. */
   overRefunded: Fixed;
   due: Fixed;
-  /** The surplus that is left once every due is covered. */
+  /** The surplus that is left once every due is covered. Under a supplier it is on the supplier's own ledger. */
   credit: Fixed;
 }
 
-interface Tally {
-  rows: PaymentShare[];
-  /** The sum of the payments that have one. */
-  stated: Fixed;
-  /** How many payments follow the amount. */
-  following: bigint;
-}
-
-const NO_ROWS: PaymentShare[] = [];
-const NOTHING_PAID: Tally = { rows: NO_ROWS, stated: 0n, following: 0n };
-const tallies = new WeakMap<readonly PaymentShare[], Map<string | null, Tally>>();
-
-function talliesByReading(payments: readonly PaymentShare[]): ReadonlyMap<string | null, Tally> {
-  let byReading = tallies.get(payments);
-  if (byReading) return byReading;
-  tallies.set(payments, (byReading = new Map<string | null, Tally>()));
-  for (const row of payments) {
-    let tally = byReading.get(row.readingId);
-    if (!tally) byReading.set(row.readingId, (tally = { ...NOTHING_PAID, rows: [] }));
-    tally.rows.push(row);
-    if (!row.paid) continue;
-    if (row.paidAmount === null) tally.following++;
-    else tally.stated += toFixed(row.paidAmount);
-  }
-  return byReading;
-}
-
-/** Sets each reading against its own payments. The surplus is all that was paid beyond that, less refunds. */
-function ownStandings(ledger: Ledger): { standings: Standing[]; surplus: Fixed } {
-  const byReading = talliesByReading(ledger.payments ?? NO_ROWS);
-  let surplus = 0n;
-  for (const { stated } of byReading.values()) surplus += stated;
-  const standings = ledger.entries.map((entry): Standing => {
-    const { rows, stated, following } = byReading.get(entry.reading.id) ?? NOTHING_PAID;
-    const paid = following === 0n ? stated : stated + following * (entry.amount ?? 0n);
-    // A payment with no tariff waits for its price. Any other unpriced reading's use is billed on its neighbour.
-    const owed = entry.status === 'no-tariff' ? paid : (entry.amount ?? 0n);
-    surplus += (paid > owed ? paid - owed : 0n) - stated;
-    return { ledger, entry, rows, paid, covered: 0n, due: paid < owed ? owed - paid : 0n };
-  });
-  return { standings, surplus };
-}
-
-/** `standings` are oldest first, and are changed in place. */
-function coverDues(standings: Standing[], surplus: Fixed): Balance {
+/** Changes the standings in place. */
+function coverDues({ standings, surplus }: OpenBooks): Balance {
   const overRefunded = surplus < 0n ? -surplus : 0n;
   let credit = surplus + overRefunded;
   for (const standing of standings) {
@@ -80,30 +43,82 @@ function coverDues(standings: Standing[], surplus: Fixed): Balance {
     standing.due -= standing.covered;
     credit -= standing.covered;
   }
+  return balanceWith(standings, { overRefunded, credit });
+}
+
+function balanceWith(
+  standings: Standing[],
+  { overRefunded, credit }: Pick<Balance, 'overRefunded' | 'credit'>,
+): Balance {
   const dues = standings.filter(({ due }) => due > 0n);
   return { standings, dues, overRefunded, due: dueOn(dues) + overRefunded, credit };
 }
 
-const balances = new WeakMap<Ledger, Balance>();
+function cachedBy<Key extends object, Value>(workOut: (key: Key) => Value): (key: Key) => Value {
+  const known = new WeakMap<Key, Value>();
+  return (key) => known.get(key) ?? (known.set(key, workOut(key)).get(key) as Value);
+}
 
-/** A meter's amounts against its payments: the one reckoning that every screen and document shows. */
-export function balanceOf(ledger: Ledger): Balance {
-  let balance = balances.get(ledger);
-  if (!balance) {
-    const { standings, surplus } = ownStandings(ledger);
-    balances.set(ledger, (balance = coverDues(standings, surplus)));
-  }
-  return balance;
+const booksOf = cachedBy((ledger: Ledger) => ownStandings(ledger));
+
+export const passedOnIn = ({ passedOn = [] }: Ledger, range: DayRange): Fixed =>
+  sum(passedOn.map(({ day, amount }) => (isInRange(day, range) ? amount : 0n)));
+
+/** The part of a meter's books that counts with one supplier, or with none. */
+function booksIn(ledger: Ledger, range: DayRange): OpenBooks {
+  const whole = booksOf(ledger);
+  const passedOn = passedOnIn(ledger, range);
+  if (range.after === BEFORE_ALL && range.through === AFTER_ALL) return { ...whole, surplus: whole.surplus + passedOn };
+  if (range.after === AFTER_ALL) return { standings: [], surplus: 0n };
+  const standings = whole.standings.filter(({ entry }) => isInRange(entry.reading.takenOn, range));
+  const loose = looseRowsOf(ledger).filter((row) => isInRange(dayPaid(row), range));
+  return { standings, surplus: sum(standings.map(surplusOn)) + statedSum(loose) + passedOn };
+}
+
+/** Covers the dues of all of a supplier's meters from one surplus, oldest first. */
+const sharedBalanceOf = cachedBy((account: SupplierAccount): Balance & { owed: Fixed } => {
+  const parts = account.supplies.map((supply) => booksIn(supply.ledger, supply));
+  const paid = isLiveAccount(account) ? statedSum(account.ledger.payments) : 0n;
+  const { dues, due, credit, overRefunded } = coverDues({
+    standings: parts.flatMap(({ standings }) => standings.filter((one) => one.due > 0n)).sort(byReadingDate),
+    surplus: paid + sum(parts.map(({ surplus }) => surplus)) - sum(account.adjustments.map(({ amount }) => amount)),
+  });
+  const defers = hasInstalments(account);
+  for (const standing of defers ? dues : []) [standing.deferred, standing.due] = [standing.due, 0n];
+  return { ...balanceWith([], { overRefunded: defers ? 0n : overRefunded, credit }), owed: due - credit };
+});
+
+/** What follows a meter's last supplier, which is all of its history if it never had one. */
+const ownBalanceOf = cachedBy((ledger: Ledger): Balance =>
+  coverDues(booksIn(ledger, { after: ledger.supplies?.at(-1)?.through ?? BEFORE_ALL, through: AFTER_ALL })),
+);
+
+/** A ledger's amounts against its payments: the one reckoning that every screen and document shows. */
+export const balanceOf: (ledger: Ledger) => Balance = cachedBy((ledger: Ledger): Balance => {
+  const { account, supplies = [] } = ledger;
+  if (account && isSupplierLedger(ledger)) return sharedBalanceOf(account);
+  // Each supplier settles its own part of the standings, in place.
+  for (const supply of supplies) sharedBalanceOf(supply.account);
+  const own = ownBalanceOf(ledger);
+  return supplies.length === 0 ? own : balanceWith(booksOf(ledger).standings, own);
+});
+
+/** Amounts and adjustments less payments, due or not: the supplier's, if there is one. A credit is below zero. */
+export function netOwed(ledger: Ledger): Fixed {
+  if (ledger.account) return sharedBalanceOf(ledger.account).owed;
+  const { due, credit } = ownBalanceOf(ledger);
+  return due - credit;
 }
 
 /** `entry` is one of the ledger's. */
 export const standingOf = (ledger: Ledger, entry: Entry): Standing =>
   balanceOf(ledger).standings[ledger.entries.indexOf(entry, indexFrom(ledger, entry.reading.takenOn))] as Standing;
 
-/** One meter's credit never covers another's dues: they are different bills. */
+/** One meter's credit covers another's dues only under one supplier. Otherwise they are different bills. */
 export const totalDue = (ledgers: readonly Ledger[]): Fixed => sum(ledgers.map((ledger) => balanceOf(ledger).due));
 
-export const isInCredit = (ledger: Ledger): boolean => balanceOf(ledger).credit > 0n;
+/** Instalments run ahead of the readings as a rule, and that is no credit to speak of. */
+export const isInCredit = (ledger: Ledger): boolean => balanceOf(ledger).credit > 0n && !hasInstalments(ledger.account);
 
 export const dueOn = (standings: readonly Standing[]): Fixed => sum(standings.map(({ due }) => due));
 
@@ -118,4 +133,5 @@ export const overpaidOn = (standings: readonly Standing[]): Fixed =>
 /** Whether any money has gone to the reading. */
 export const isPaidAtAll = ({ rows, covered }: Standing): boolean => covered > 0n || rows.some(({ paid }) => paid);
 
-export const isPaidInFull = (standing: Standing): boolean => standing.due === 0n && isPaidAtAll(standing);
+export const isPaidInFull = (standing: Standing): boolean =>
+  standing.due === 0n && standing.deferred === 0n && isPaidAtAll(standing);

@@ -1,9 +1,12 @@
+import type { Ledger } from '../ledger';
+import { ledgersBehind } from '../suppliers/account';
+import type { SupplierDue } from '../suppliers/dues';
 import { monthOf, sum, type Day, type Month } from '../values';
-import type { Standing } from './balance';
-import type { Payment, Share } from './listing';
+import type { Payment } from './listing';
 import { receiptsOf, type PhotosByHolder } from './photos';
 import { compileSearch } from './search';
 import type { SearchLanguage } from './search-words';
+import type { Standing } from './standing';
 
 export type { SearchLanguage };
 
@@ -26,8 +29,8 @@ export const NO_PAYMENT_FILTER: PaymentFilter = { meterId: null, months: null, w
 export const isPaymentFilterOn = ({ meterId, months, withoutReceipt, query }: PaymentFilter): boolean =>
   meterId !== null || months !== null || withoutReceipt || query.trim() !== '';
 
-const isOnMeter = ({ ledger }: Standing | Share, { meterId }: PaymentFilter): boolean =>
-  meterId === null || ledger.meter.id === meterId;
+const isOnMeter = ({ ledger }: { ledger: Ledger }, { meterId }: PaymentFilter): boolean =>
+  meterId === null || ledgersBehind(ledger).some(({ meter }) => meter.id === meterId);
 
 const isInMonths = (day: Day, { months }: PaymentFilter): boolean =>
   months === null || (monthOf(day) >= months.first && monthOf(day) <= months.last);
@@ -38,6 +41,18 @@ export function filterDues(dues: Standing[], filter: PaymentFilter, language: Se
   const search = compileSearch(filter.query, language);
   return dues.filter(
     (due) => isOnMeter(due, filter) && isInMonths(due.entry.reading.takenOn, filter) && (!search || search(due)),
+  );
+}
+
+export function filterSupplierDues(
+  dues: SupplierDue[],
+  filter: PaymentFilter,
+  language: SearchLanguage,
+): SupplierDue[] {
+  const search = compileSearch(filter.query, language);
+  return dues.filter(
+    (due) =>
+      !filter.withoutReceipt && isOnMeter(due, filter) && isInMonths(due.day, filter) && (!search || search(due)),
   );
 }
 

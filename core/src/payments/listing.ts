@@ -1,7 +1,8 @@
 import type { Entry, Ledger } from '../ledger';
 import type { PaymentShare } from '../schemas';
 import { compareText, monthOf, sum, toFixed, yearOf, type Day, type Fixed } from '../values';
-import { balanceOf, standingOf, type Standing } from './balance';
+import { balanceOf, standingOf } from './balance';
+import { byReadingDate, dayPaid, looseRowsOf, type Standing } from './standing';
 
 /** A payment row with all that follows from it. */
 export interface Share {
@@ -9,7 +10,6 @@ export interface Share {
   row: PaymentShare;
   /** None where it was made for no reading, or for one that has been deleted. */
   entry: Entry | null;
-  /** The date paid or, where none was recorded, that of the reading. */
   day: Day;
   paid: Fixed;
 }
@@ -44,7 +44,7 @@ const sharesFor = (ledger: Ledger, entry: Entry | null, rows: readonly PaymentSh
       ledger,
       row,
       entry,
-      day: row.paidOn ?? entry?.reading.takenOn ?? row.updatedAt.slice(0, 10),
+      day: dayPaid(row, entry),
       paid: row.paidAmount === null ? (entry?.amount ?? 0n) : toFixed(row.paidAmount),
     }));
 
@@ -60,10 +60,9 @@ const knownShares = new WeakMap<Ledger, Share[]>();
 export function sharesOf(ledger: Ledger): readonly Share[] {
   let shares = knownShares.get(ledger);
   if (!shares) {
-    const readingIds = new Set<string | null>(ledger.entries.map(({ reading }) => reading.id));
-    const loose = (ledger.payments ?? []).filter(({ readingId }) => !readingIds.has(readingId));
-    shares = sharesFor(ledger, null, loose);
-    for (const standing of balanceOf(ledger).standings) shares.push(...sharesOn(standing));
+    shares = sharesFor(ledger, null, looseRowsOf(ledger));
+    for (const standing of balanceOf(ledger).standings)
+      if (standing.rows.length > 0) shares.push(...sharesOn(standing));
     knownShares.set(ledger, shares);
   }
   return shares;
@@ -72,9 +71,6 @@ export function sharesOf(ledger: Ledger): readonly Share[] {
 /** Where the readings stand that these shares were made for. */
 export const standingsOfParts = (parts: readonly Share[]): Standing[] =>
   parts.flatMap(({ ledger, entry }) => (entry ? standingOf(ledger, entry) : []));
-
-export const byReadingDate = (a: Pick<Share, 'entry'>, b: Pick<Share, 'entry'>): number =>
-  compareText(a.entry?.reading.takenOn ?? '', b.entry?.reading.takenOn ?? '');
 
 /** What is due on all the meters, oldest first. */
 export const listDues = (ledgers: readonly Ledger[]): Standing[] =>

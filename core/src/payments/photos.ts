@@ -1,9 +1,9 @@
 import type { RowReader } from '../rows';
 import type { Attachment, PaymentShare } from '../schemas';
 import { compareText } from '../values';
-import type { Standing } from './balance';
 import { withKeptFigures } from './keep-payments';
 import type { Payment } from './listing';
+import type { Standing } from './standing';
 
 /** Photos by the id of their owner and of their payment. */
 export type PhotosByHolder = (holderId: string) => readonly Attachment[];

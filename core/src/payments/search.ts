@@ -1,11 +1,15 @@
 import type { Entry, Ledger } from '../ledger';
+import { ledgersBehind, suppliersOf } from '../suppliers/account';
+import type { SupplierDue } from '../suppliers/dues';
 import { abs, foldForSearch, monthFromNumber, monthNumber, toMoney, type Day, type Fixed, type Month } from '../values';
-import type { Standing } from './balance';
 import { noteOf, type Payment, type Share } from './listing';
 import { compactSerial, readWords, type SearchLanguage, type Word } from './search-words';
+import type { Standing } from './standing';
+
+type Item = Standing | SupplierDue | Share;
 
 /** Tests a due, or a share of `payment`. */
-export type Search = (item: Standing | Share, payment?: Payment) => boolean;
+export type Search = (item: Item, payment?: Payment) => boolean;
 
 /** What a search compares, apart from the meter. */
 interface Facts {
@@ -24,9 +28,10 @@ function monthsCovered({ previous, reading }: Entry): Month[] {
 }
 
 // Kept from key to key. A share's facts include its payment's, so they last as long as that payment does.
-const knownFacts = new WeakMap<Standing | Share, Facts & { payment?: Payment }>();
+const knownFacts = new WeakMap<Item, Facts & { payment?: Payment }>();
 
-function factsOf(item: Standing | Share, payment: Payment | undefined): Facts {
+function factsOf(item: Item, payment: Payment | undefined): Facts {
+  if ('month' in item) return { figures: [toMoney(item.amount)], note: '', dates: [item.day] };
   const known = knownFacts.get(item);
   if (known && known.payment === payment) return known;
   const { entry, paid } = item;
@@ -37,17 +42,22 @@ function factsOf(item: Standing | Share, payment: Payment | undefined): Facts {
     note: payment ? foldForSearch(noteOf(payment)) : '',
     dates: ['day' in item ? item.day : item.entry.reading.takenOn, ...(entry ? monthsCovered(entry) : [])],
   };
+  if ('row' in item && item.row.instalment) facts.dates.push(item.row.instalment);
   knownFacts.set(item, facts);
   return facts;
 }
 
 const knownSerials = new WeakMap<Ledger, string[]>();
 
-/** The meter's serial, and those of the devices that it replaced. */
+/** The meter's serial, those of the devices that it replaced, and its suppliers' customer numbers. */
 function serialsOf(ledger: Ledger): string[] {
   let serials = knownSerials.get(ledger);
   if (!serials) {
-    const all = [ledger.meter.serial, ...ledger.entries.map(({ reading }) => reading.replacement?.oldSerial)];
+    const all = [
+      ledger.meter.serial,
+      ...suppliersOf(ledger).map(({ customerNumber }) => customerNumber),
+      ...ledger.entries.map(({ reading }) => reading.replacement?.oldSerial),
+    ];
     knownSerials.set(ledger, (serials = all.flatMap((serial) => (serial ? compactSerial(serial) : []))));
   }
   return serials;
@@ -78,7 +88,7 @@ function matchesDates(words: readonly Word[], dates: readonly (Day | Month)[]): 
   return words.every((word) => left.some((date) => isMeantBy(word, date)));
 }
 
-/** Every word must match a meter, a serial, an amount, the note or a date. */
+/** Every word must match a meter or a supplier, a serial, an amount, the note or a date. */
 export function compileSearch(query: string, language: SearchLanguage): Search | null {
   const words = readWords(query, language);
   if (words.length === 0) return null;
@@ -88,7 +98,8 @@ export function compileSearch(query: string, language: SearchLanguage): Search |
   const wordsLeft = new Map<Ledger, Word[]>();
 
   function wordsBeyondMeter(ledger: Ledger): Word[] {
-    const described = foldForSearch(language.describeMeter(ledger.meter));
+    const meters = ledgersBehind(ledger).map(({ meter }) => language.describeMeter(meter));
+    const described = foldForSearch([...meters, ...suppliersOf(ledger).map(({ name }) => name)].join(' '));
     const isSerial = (typed: string): boolean => serialsOf(ledger).some((serial) => isPartOfSerial(typed, serial));
     if (isSerial(compactSerial(query))) return [];
     return words.filter(
@@ -105,6 +116,7 @@ export function compileSearch(query: string, language: SearchLanguage): Search |
       amounts.some((start) => figures.some((figure) => figure.startsWith(start)));
     const dateWords = left.filter((word) => !isAmount(word) && !isInNote(note, word));
     // A reading of 1 April is March's, so its own date counts only where a day is asked for.
-    return matchesDates(dateWords, namesDay && item.entry ? [...dates, item.entry.reading.takenOn] : dates);
+    const readOn = namesDay && 'entry' in item && item.entry?.reading.takenOn;
+    return matchesDates(dateWords, readOn ? [...dates, readOn] : dates);
   };
 }

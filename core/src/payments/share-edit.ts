@@ -1,9 +1,17 @@
 import type { CommandContext } from '../commands';
 import type { Edit } from '../rows';
-import type { NewFields } from '../schemas';
+import type { NewFields, Supplier } from '../schemas';
 import { derivedId, toFixed, type Day } from '../values';
 
 export type NewShare = Omit<NewFields<'payment'>, 'paid'> & { paidOn: Day };
+
+/** A payment to a supplier belongs to the home, so that it outlasts any meter and the supplier itself. */
+export const supplierShare = ({ id, householdId }: Supplier, share: Omit<NewShare, 'meterId'>): NewShare => ({
+  ...share,
+  meterId: null,
+  supplierId: id,
+  householdId,
+});
 
 /**
  * Records what was paid for one reading. A share that settles its reading has an id that follows from the reading,

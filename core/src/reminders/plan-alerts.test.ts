@@ -21,7 +21,7 @@ const reminder = (id, fields = {}) =>
   makeRow('reminder', id, { kind: 'enter', meterIds: ['gas'], dayOfMonth: 20, time: '09:00', ...fields });
 const note = (id, dueAt, fields = {}) => makeRow('note', id, { title: id, dueAt, reminderOn: true, ...fields });
 const plan = (rows, now, pending = []) =>
-  planAlerts({ reminders: [], notes: [], meters: [meter('gas')], ...rows }, pending, Date.parse(now));
+  planAlerts({ reminders: [], notes: [], accounts: [], meters: [meter('gas')], ...rows }, pending, Date.parse(now));
 const times = ({ schedule }) => schedule.map(({ at }) => new Date(at).toISOString().slice(0, 16));
 const ids = ({ schedule }) => schedule.map(({ id }) => id);
 const lastDay = (time) => ({ reminders: [reminder('r', { dayOfMonth: LAST_DAY_OF_MONTH, time })] });

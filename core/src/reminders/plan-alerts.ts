@@ -1,6 +1,7 @@
-import { LAST_DAY_OF_MONTH, type Meter, type Note, type Reminder } from '../schemas';
-import { compareText } from '../values';
-import { nextMonthlyTime, type MonthlyRule } from './clock-time';
+import { LAST_DAY_OF_MONTH, type Meter, type Note, type Reminder, type Supplier } from '../schemas';
+import { comingInstalments, type SupplierAccount } from '../suppliers';
+import { compareText, localDay, type Fixed } from '../values';
+import { localMoment, nextMonthlyTime, type MonthlyRule } from './clock-time';
 
 /** iOS keeps this many pending notifications for an app, and drops the rest. */
 export const MAX_PENDING_ALERTS = 64;
@@ -11,7 +12,10 @@ const LAST_DAY_MONTHS = 12;
 /** Android may deliver an alarm this late. Replacing or cancelling it meanwhile would lose it. */
 const LATE_DELIVERY_MS = 3_600_000;
 
-export type AlertSource = { table: 'reminder'; row: Reminder; meters: Meter[] } | { table: 'note'; row: Note };
+export type AlertSource =
+  | { table: 'reminder'; row: Reminder; meters: Meter[] }
+  | { table: 'note'; row: Note }
+  | { table: 'supplier'; row: Supplier; amount: Fixed };
 
 export interface PlannedAlert {
   /** The same for the same row and time, so scheduling it again replaces it. */
@@ -26,6 +30,7 @@ export interface AlertRows {
   reminders: readonly Reminder[];
   notes: readonly Note[];
   meters: readonly Meter[];
+  accounts: readonly SupplierAccount[];
 }
 
 export interface AlertPlan {
@@ -61,9 +66,19 @@ function reminderAlerts(row: Reminder, liveMeters: readonly Meter[], now: number
 const noteAlerts = (row: Note): PlannedAlert[] =>
   row.dueAt && row.reminderOn && !row.done ? [once({ table: 'note', row }, Date.parse(row.dueAt))] : [];
 
+/** Each has a date of its own, since a month that is skipped or already paid needs none. */
+function instalmentAlerts(account: SupplierAccount, now: number): PlannedAlert[] {
+  const { supplier: row } = account;
+  const { remindAt } = row;
+  if (!remindAt) return [];
+  return comingInstalments(account, localDay(new Date(now - LATE_DELIVERY_MS))).map(({ day, amount }) =>
+    once({ table: 'supplier', row, amount }, localMoment(day, remindAt).getTime()),
+  );
+}
+
 /** What to schedule and cancel so that the system holds the soonest alerts of these live rows, and no others. */
 export function planAlerts(
-  { reminders, notes, meters }: AlertRows,
+  { reminders, notes, meters, accounts }: AlertRows,
   pendingIds: readonly string[],
   now: number,
 ): AlertPlan {
@@ -74,7 +89,11 @@ export function planAlerts(
     return pending.has(id) && due > lateSince && due <= now;
   };
 
-  const wanted = [...reminders.flatMap((row) => reminderAlerts(row, meters, now)), ...notes.flatMap(noteAlerts)]
+  const wanted = [
+    ...reminders.flatMap((row) => reminderAlerts(row, meters, now)),
+    ...notes.flatMap(noteAlerts),
+    ...accounts.flatMap((account) => instalmentAlerts(account, now)),
+  ]
     .filter((alert) => alert.at > now || mayStillArrive(alert))
     .sort((a, b) => a.at - b.at || compareText(a.id, b.id))
     .slice(0, MAX_PENDING_ALERTS);

@@ -9,6 +9,8 @@ import {
   type TableName,
   type Template,
 } from '../schemas';
+import type { SupplierAccount } from '../suppliers/account';
+import { SUPPLIER_TABLES, withoutSuppliers, withSuppliers } from '../suppliers/link';
 import { EARLIEST_DAY, type Day } from '../values';
 import { oldestFirst, refreshLedgers } from './ledgers';
 import type { KeyedRow, RowReader } from './row-index';
@@ -22,6 +24,8 @@ export interface RowsView {
   households: readonly Household[];
   /** By meter id, in each home's order. Archived meters are here; those under a deleted household are not. */
   ledgers: ReadonlyMap<string, Ledger>;
+  /** Each home's suppliers, oldest first. A deleted one is here while it has payments. */
+  accounts: readonly SupplierAccount[];
   /** Not deleted themselves. Reach them from a visible owner or payment. */
   attachments: readonly Attachment[];
   notes: readonly Note[];
@@ -34,6 +38,7 @@ export const EMPTY_VIEW: RowsView = {
   currency: undefined,
   households: [],
   ledgers: new Map(),
+  accounts: [],
   attachments: [],
   notes: [],
   reminders: [],
@@ -49,14 +54,16 @@ export function refreshView(
 ): RowsView {
   const tables = new Set(changed.map(({ table }) => table));
   const touches = (...names: TableName[]): boolean => names.some((name) => tables.has(name));
+  const { ledgers, accounts } =
+    today !== before.today || touches('household', 'meter', 'tariff', 'reading', 'payment', ...SUPPLIER_TABLES)
+      ? withSuppliers(before, rows, refreshLedgers(withoutSuppliers(before), rows, changed, today))
+      : before;
   return {
     today,
     currency: rows.live('settings', SETTINGS_ID)?.currency,
     households: touches('household') ? oldestFirst(rows.allLive('household')) : before.households,
-    ledgers:
-      today !== before.today || touches('household', 'meter', 'tariff', 'reading', 'payment')
-        ? refreshLedgers(before, rows, changed, today)
-        : before.ledgers,
+    ledgers,
+    accounts,
     attachments: touches('attachment') ? oldestFirst(rows.allLive('attachment')) : before.attachments,
     notes: touches('note') ? rows.allLive('note') : before.notes,
     reminders: touches('reminder', 'reminderTick')

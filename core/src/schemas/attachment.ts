@@ -5,7 +5,7 @@ import { defineTable } from './define-table';
 export const MAX_PHOTOS_PER_OWNER = 10;
 export const MAX_PDF_PAGES = 100;
 export const MAX_FILE_NAME_LENGTH = 120;
-export const OWNER_TYPES = ['note', 'reading', 'payment'] as const;
+export const OWNER_TYPES = ['note', 'reading', 'payment', 'supplierBill'] as const;
 
 const pixelsSchema = z.int().min(1).max(20_000);
 
@@ -43,6 +43,7 @@ export const attachmentTable = defineTable({
     { field: 'ownerId', table: 'note' },
     { field: 'ownerId', table: 'reading' },
     { field: 'ownerId', table: 'payment' },
+    { field: 'ownerId', table: 'supplierBill' },
     { field: 'paymentId', table: 'payment' },
     { field: 'paymentId', table: 'payment', key: 'paymentId' },
   ],

@@ -11,6 +11,7 @@ export * from './payment';
 export * from './reading';
 export * from './reminder';
 export * from './settings';
+export * from './supplier';
 export * from './tables';
 export * from './tariff';
 export * from './template';

@@ -45,6 +45,10 @@ export const meterTable = defineTable({
     lastBillOn: daySchema.nullable(),
     /** The day by which the device must be verified or exchanged. */
     verifyBy: daySchema.nullable(),
+    /** It stays when that supplier is deleted, since the supplier's payments pass to the meter by it. */
+    supplierId: idSchema.nullable(),
+    /** Oldest first. Each keeps the readings up to its day in its balance. */
+    pastSuppliers: z.array(z.object({ supplierId: idSchema, through: daySchema })).max(600),
     archived: z.boolean(),
     createdAt: timestampSchema.nullable(),
   }),
@@ -63,11 +67,14 @@ export const meterTable = defineTable({
     firstBillOn: null,
     lastBillOn: null,
     verifyBy: null,
+    supplierId: null,
+    pastSuppliers: [],
     archived: false,
     createdAt: null,
   },
   groups: [
     ['fixedFee', 'pastFees', 'feeBasis'],
+    ['supplierId', 'pastSuppliers'],
     ['zoneCount', 'zoneNames'],
   ],
   parents: [{ field: 'householdId', table: 'household' }],

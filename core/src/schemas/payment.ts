@@ -4,12 +4,22 @@ import { defineTable } from './define-table';
 
 export const MAX_PAYMENT_NOTE_LENGTH = 500;
 
-const sumSchema = z.string().regex(/^-?\d{1,12}(\.\d{1,6})?$/);
+export const sumSchema = z.string().regex(/^-?\d{1,12}(\.\d{1,6})?$/);
 
 /** A row is one reading's share of a payment. Most payments have a single share. */
 export const paymentTable = defineTable({
   fields: z.object({
-    meterId: idSchema,
+    /** None for a payment to a supplier. That names its home and the supplier, which is no parent. */
+    meterId: idSchema.nullable(),
+    householdId: idSchema.nullable(),
+    supplierId: idSchema.nullable(),
+    /** The month whose instalment it is. */
+    instalment: z
+      .string()
+      .regex(/^\d{4}-(0[1-9]|1[0-2])$/)
+      .nullable(),
+    /** The last day of the billing year whose last payment or refund it is. */
+    settles: daySchema.nullable(),
     /** The reading that it was made for. It is no parent: the payment stays when the reading goes. */
     readingId: idSchema.nullable(),
     /** Off where format 1 marked the reading as not paid. Such a row is no payment, but its stamp outvotes older ones. */
@@ -30,6 +40,10 @@ export const paymentTable = defineTable({
     createdAt: timestampSchema.nullable(),
   }),
   defaults: {
+    householdId: null,
+    supplierId: null,
+    instalment: null,
+    settles: null,
     readingId: null,
     paid: false,
     paidOn: null,
@@ -44,5 +58,8 @@ export const paymentTable = defineTable({
   },
   // In the order of format 1, so that a tie has the same winner before and after an upgrade.
   groups: [['paid', 'paidOn', 'paidAmount', 'paymentId']],
-  parents: [{ field: 'meterId', table: 'meter' }],
+  parents: [
+    { field: 'meterId', table: 'meter' },
+    { field: 'householdId', table: 'household' },
+  ],
 });

@@ -8,6 +8,7 @@ import { paymentTable } from './payment';
 import { readingTable } from './reading';
 import { reminderTable, reminderTickTable } from './reminder';
 import { settingsTable } from './settings';
+import { instalmentPlanTable, settlementTable, supplierBillTable, supplierTable } from './supplier';
 import { tariffTable } from './tariff';
 import { templateTable } from './template';
 
@@ -15,6 +16,10 @@ import { templateTable } from './template';
 export const TABLES = {
   settings: settingsTable,
   household: householdTable,
+  supplier: supplierTable,
+  instalmentPlan: instalmentPlanTable,
+  supplierBill: supplierBillTable,
+  settlement: settlementTable,
   meter: meterTable,
   tariff: tariffTable,
   reading: readingTable,
@@ -37,6 +42,10 @@ export type NewFields<T extends TableName> = Omit<Fields<T>, keyof (typeof TABLE
 export type Row<T extends TableName> = Fields<T> & { id: string; updatedAt: Timestamp; deletedAt: Timestamp | null };
 
 export type Household = Row<'household'>;
+export type Supplier = Row<'supplier'>;
+export type InstalmentPlan = Row<'instalmentPlan'>;
+export type SupplierBill = Row<'supplierBill'>;
+export type Settlement = Row<'settlement'>;
 export type Meter = Row<'meter'>;
 export type Tariff = Row<'tariff'>;
 export type Reading = Row<'reading'>;

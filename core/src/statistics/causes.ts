@@ -1,17 +1,29 @@
 import { isFeedIn, type BillLine } from '../pricing';
 import type { Meter } from '../schemas';
 import { abs, divideRounded, roundToPlaces, sum, type Fixed } from '../values';
+import { adjustmentsIn } from './adjustments';
 import { forLaterDays, type Comparison, type Pair, type Side } from './change';
 import { figureOf } from './figure';
 import { lineTotals, type LineTotal } from './line-totals';
-import { ZONE_USE, zoneTotals } from './slice';
+import type { Span } from './period';
+import { sliceOf, ZONE_USE, zoneTotals } from './slice';
 import type { Source } from './subject';
 
 /**
  * The first five are over the days that both periods cover, and `tax` takes in discounts. `days` comes from days that
  * only one period covers and from reading on other dates, and `otherMeters` from meters that only one period has.
  */
-export const COST_CAUSES = ['use', 'feedIn', 'price', 'fees', 'tax', 'days', 'otherMeters', 'rounding'] as const;
+export const COST_CAUSES = [
+  'use',
+  'feedIn',
+  'price',
+  'fees',
+  'tax',
+  'adjustments',
+  'days',
+  'otherMeters',
+  'rounding',
+] as const;
 export type CostCause = (typeof COST_CAUSES)[number];
 
 /** The causes add up to `difference`, which is that between the two periods' totals. */
@@ -35,7 +47,17 @@ export interface CostExplanation extends CostCauses {
 }
 
 const CAUSE_OF_KIND = { unit: 'price', fixed: 'fees', minimum: 'fees', percent: 'tax' } as const;
-const NO_CAUSES = { use: 0n, feedIn: 0n, price: 0n, fees: 0n, tax: 0n, days: 0n, otherMeters: 0n, rounding: 0n };
+const NO_CAUSES = {
+  use: 0n,
+  feedIn: 0n,
+  price: 0n,
+  fees: 0n,
+  tax: 0n,
+  adjustments: 0n,
+  days: 0n,
+  otherMeters: 0n,
+  rounding: 0n,
+};
 
 const toCents = (value: Fixed): Fixed => roundToPlaces(value, 2);
 
@@ -115,8 +137,13 @@ export function explainCost({ subject, period, against, counting, pairs }: Compa
     const { meter } = (sources.at(-1) as Source).ledger;
     const difference = (now?.total ?? 0n) - (before?.total ?? 0n);
     const pair = pairs.find((one) => one.sources === sources);
-    if (pair) return [{ meter, ...causesOf(pair, difference) }];
-    return [{ meter, ...NO_CAUSES, difference, [now && before ? 'days' : 'otherMeters']: difference, lines: [] }];
+    const adjustedIn = (span: Span): Fixed =>
+      sum(sources.map(({ ledger, track }) => adjustmentsIn(ledger, sliceOf(track, span, counting))));
+    const adjustments = adjustedIn(period) - adjustedIn(against);
+    const causes = pair
+      ? causesOf(pair, difference - adjustments)
+      : { ...NO_CAUSES, [now && before ? 'days' : 'otherMeters']: difference - adjustments, lines: [] };
+    return [{ meter, ...causes, adjustments, difference }];
   });
   const explanation = { ...NO_CAUSES, difference: 0n, meters };
   for (const cause of [...COST_CAUSES, 'difference'] as const)

@@ -2,6 +2,7 @@ import type { Ledger } from '../ledger';
 import { balanceOf } from '../payments';
 import { isFeedIn, totalUse, type BillLine } from '../pricing';
 import { CENT, divide, roundToPlaces, sum, type Fixed } from '../values';
+import { adjustmentsIn, costColumn } from './adjustments';
 import { billedUseIn, lineTotals, type LineTotal } from './line-totals';
 import type { Span } from './period';
 import { COST, sliceOf, totalOf, ZONE_USE, zoneTotals, type Column, type Slice } from './slice';
@@ -10,7 +11,7 @@ import { tracksOf, type Counting } from './track';
 
 export interface MeterCost {
   ledger: Ledger;
-  /** `use`, `feedIn`, `fees` and `tax` add up to it. */
+  /** `use`, `feedIn`, `fees`, `tax` and `adjustments` add up to it. */
   total: Fixed;
   use: Fixed;
   /** Below zero, since it is earned. */
@@ -19,6 +20,8 @@ export interface MeterCost {
   fees: Fixed;
   /** Taxes less discounts. */
   tax: Fixed;
+  /** What accepted bills of its supplier have beyond its amounts. */
+  adjustments: Fixed;
   lines: LineTotal[];
   /** How much of `total` is still to pay. */
   due: Fixed;
@@ -33,7 +36,10 @@ function dueColumn(ledger: Ledger): Column {
   let column = dueColumns.get(ledger);
   if (!column) {
     const priced = balanceOf(ledger).standings.filter((_, index) => ledger.entries[index]?.status === 'priced');
-    dueColumns.set(ledger, (column = { step: CENT, of: (_, index) => priced[index]?.due ?? 0n }));
+    dueColumns.set(
+      ledger,
+      (column = { step: CENT, of: (_, index) => (priced[index]?.due ?? 0n) + (priced[index]?.deferred ?? 0n) }),
+    );
   }
   return column;
 }
@@ -55,9 +61,11 @@ function costOf(ledger: Ledger, slice: Slice): MeterCost {
   // The larger of the two takes the cents of rounding.
   const use = exactUse > exactFees ? total - tax - feedIn - roundToPlaces(exactFees, 2) : roundToPlaces(exactUse, 2);
   const due = totalOf(slice, dueColumn(ledger));
+  const adjustments = adjustmentsIn(ledger, slice);
   return {
     ledger,
-    total,
+    total: total + adjustments,
+    adjustments,
     use,
     feedIn,
     fees: total - tax - feedIn - use,
@@ -66,7 +74,7 @@ function costOf(ledger: Ledger, slice: Slice): MeterCost {
     // A cost and its due are each spread over days to the cent, which can put the due a cent above.
     due: due > total && total >= 0n ? total : due,
     unitPrice: pricePerUnit(ledger, slice, exactUse),
-    allInPrice: pricePerUnit(ledger, slice, total),
+    allInPrice: pricePerUnit(ledger, slice, total + adjustments),
   };
 }
 
@@ -82,7 +90,7 @@ export const costByMeter = (ledgers: readonly Ledger[], span: Span, counting: Co
 /** What a unit cost in a span, with standing charges and tax. */
 export function allInPrice(ledger: Ledger, span: Span, counting: Counting): Fixed | null {
   const slice = sliceOf(tracksOf(ledger).priced, span, counting);
-  return slice && pricePerUnit(ledger, slice, totalOf(slice, COST));
+  return slice && pricePerUnit(ledger, slice, totalOf(slice, costColumn(ledger)));
 }
 
 /** A consumption in the unit that it is billed in, such as gas in kWh. None unless all of it is converted alike. */

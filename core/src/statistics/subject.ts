@@ -2,7 +2,8 @@ import { traitsOf, type Ledger } from '../ledger';
 import { defaultZones } from '../pricing';
 import { UTILITIES, type Meter, type Utility } from '../schemas';
 import { compareText, daysBetween, type Day } from '../values';
-import { COST, ZONE_USE, type Column } from './slice';
+import { costColumn } from './adjustments';
+import { ZONE_USE, type Column } from './slice';
 import { tracksOf, type Track } from './track';
 
 /** One part of a figure: a zone, or a whole meter where `zone` is none. */
@@ -55,7 +56,7 @@ export function costSubject(ledgers: readonly Ledger[]): Subject {
   const sources = ledgers.map((ledger, series) => ({
     ledger,
     track: tracksOf(ledger).priced,
-    columns: [{ column: COST, series }],
+    columns: [{ column: costColumn(ledger), series }],
   }));
   const series = ledgers.map(({ meter }) => ({ meter, zone: null }));
   return { key: 'cost', quantity: null, series, sources, successions: successionsOf(sources) };

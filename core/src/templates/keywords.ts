@@ -7,6 +7,7 @@ export const TEMPLATE_KEYWORDS = [
   'date',
   'meter',
   'serial',
+  'account',
   'zone',
   'value',
   'previous',
@@ -72,6 +73,8 @@ export function keywordText(
       return each(({ ledger }) => ledger.meter.name);
     case 'serial':
       return each(({ ledger, entry }) => dialOn(ledger, entry.reading.takenOn).serial || MISSING);
+    case 'account':
+      return [...new Set(scope.map(({ ledger }) => ledger.account?.supplier.customerNumber ?? MISSING))].join(', ');
     case 'zone':
       return each(({ ledger, entry }) =>
         entry.reading.values.map((_, zone) => format.zoneName(ledger.meter, zone)).join(' / '),

@@ -12,11 +12,12 @@ export type SharedQuestion = FeeBasisQuestion | EffectsQuestion;
 
 /** "Changes 3 amounts, 2 of them paid: 412.50 becomes 430.10." Empty where nothing else changes. */
 export function describeEffects(effects: Effects, money: MoneyFormat): string {
-  const { moved, movedPaid, before, after, underReview, derived } = effects;
+  const { moved, movedPaid, before, after, underReview, derived, movedBills } = effects;
   const figures = { count: moved, paid: movedPaid, before: money(before), after: money(after) };
   return [
     moved > 0 && t(movedPaid > 0 ? 'common.effects.movedPaid' : 'common.effects.moved', figures),
     derived && t('kinds.derived.alsoChanges', { names: derived.join(', ') }),
+    movedBills && t('suppliers.bill.effects', { count: movedBills }),
     underReview > 0 && t('common.effects.review', { count: underReview }),
   ]
     .filter(Boolean)
@@ -39,9 +40,13 @@ export const SHARED_WORDING: QuestionWording<SharedQuestion> = {
       detail: t('common.feeQuestion.amount', { count: readings, amount: money(amounts[basis]) }),
     })),
   }),
-  effects: ({ effects }, money) => ({
+  effects: ({ effects, choices }, money) => ({
     title: t('readings.effectsTitle'),
     text: describeEffects(effects, money),
-    choices: [{ value: 'save', label: t('common.save') }],
+    choices: choices.map((value, index) =>
+      value === 'save'
+        ? { value, label: t('common.save'), variant: index > 0 ? 'secondary' : 'primary' }
+        : { value, label: t('suppliers.bill.saveAndReadjust') },
+    ),
   }),
 };

@@ -1,7 +1,16 @@
-import { photosOfReading, receiptHolder, sharesOn, standingOf, type Entry, type Ledger } from '@meters/core';
+import {
+  hasInstalments,
+  photosOfReading,
+  receiptHolder,
+  sharesOn,
+  standingOf,
+  type Entry,
+  type Ledger,
+} from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
+import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '@/stores/currency';
@@ -26,7 +35,7 @@ export function PaymentDetails({ ledger, entry, onLeave }: PaymentDetailsProps):
   const { successText, warningText } = usePalette();
   const readingId = entry.reading.id;
   const standing = standingOf(ledger, entry);
-  const { covered, due } = standing;
+  const { covered, due, deferred } = standing;
   const shares = sharesOn(standing);
   const latest = shares[shares.length - 1];
 
@@ -37,7 +46,7 @@ export function PaymentDetails({ ledger, entry, onLeave }: PaymentDetailsProps):
 
   return (
     <>
-      {(latest || covered > 0n || due > 0n) && (
+      {(latest || covered > 0n || due > 0n || deferred > 0n) && (
         <ListSection className="bg-fill">
           {shares.map((share) => (
             <ListRow
@@ -52,9 +61,12 @@ export function PaymentDetails({ ledger, entry, onLeave }: PaymentDetailsProps):
           {covered > 0n && (
             <ListRow
               leading={<CircleCheck size={22} color={successText} />}
-              title={t('payments.status.covered')}
+              title={t(hasInstalments(ledger.account) ? 'suppliers.instalment.covered' : 'payments.status.covered')}
               value={money(covered)}
             />
+          )}
+          {deferred > 0n && (
+            <ListRow icon={Repeat} title={t('suppliers.instalment.deferred')} value={money(deferred)} />
           )}
           {due > 0n && (
             <ListRow

@@ -1,6 +1,7 @@
-import { overpaidOn, sharesOn, standingOf, type Entry, type Ledger } from '@meters/core';
+import { hasInstalments, overpaidOn, sharesOn, standingOf, type Entry, type Ledger } from '@meters/core';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
+import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '@/stores/currency';
@@ -17,6 +18,9 @@ export function PaymentStatus({ ledger, entry }: { ledger: Ledger; entry: Entry 
     const label =
       due === entry.amount ? t('payments.status.due') : t('payments.status.stillDue', { amount: money(due) });
     return <Badge tone="warning" icon={Clock} label={label} />;
+  }
+  if (standing.deferred > 0n || (covered > 0n && hasInstalments(ledger.account))) {
+    return <Badge icon={Repeat} label={t('suppliers.instalment.status')} />;
   }
   if (sharesOn(standing).length > 0) {
     const differs = overpaidOn([standing]) > 0n;

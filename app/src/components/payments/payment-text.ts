@@ -12,7 +12,7 @@ import {
   type Standing,
 } from '@meters/core';
 import { t } from 'i18next';
-import { formatDay } from '@/lib/format';
+import { formatDay, formatMonth } from '@/lib/format';
 import type { MoneyFormat } from '@/stores/currency';
 
 type Parts = readonly (Standing | Share)[];
@@ -35,20 +35,25 @@ export function shortMeterNamesOf(parts: Parts): string {
 
 function whyNoReading({ row, paid }: Share): string {
   if (row.readingId !== null) return t('payments.purpose.deletedReading');
+  if (row.instalment) return t('suppliers.instalment.for', { month: formatMonth(row.instalment) });
+  if (row.settles) return t('suppliers.settle.purpose', { day: formatDay(row.settles) });
   return t(paid < 0n ? 'payments.purpose.refund' : 'payments.purpose.ahead');
 }
 
-/** "Mar 1 – Apr 1, 2025": the days that the readings cover between them, or why there is no reading. */
+/** "Mar 1 – Apr 1, 2025" */
+export function formatPeriod(from: Day, to: Day): string {
+  if (from === to) return formatDay(to);
+  return `${yearOf(from) === yearOf(to) ? formatShortDay(from) : formatDay(from)} – ${formatDay(to)}`;
+}
+
+/** The days that the readings cover between them, or why there is no reading. */
 export function periodOf(parts: Parts): string {
   const days = parts.flatMap(({ entry }) =>
     entry ? [(entry.previous ?? entry.reading).takenOn, entry.reading.takenOn] : [],
   );
   if (days.length === 0) return whyNoReading(parts[0] as Share);
   days.sort(compareText);
-  const from = days[0] as Day;
-  const to = days[days.length - 1] as Day;
-  if (from === to) return formatDay(to);
-  return `${yearOf(from) === yearOf(to) ? formatShortDay(from) : formatDay(from)} – ${formatDay(to)}`;
+  return formatPeriod(days[0] as Day, days[days.length - 1] as Day);
 }
 
 /** "Paid Apr 5, 2025" */

@@ -1,7 +1,9 @@
 import {
   balanceOf,
   findEntry,
+  hasInstalments,
   isPaidInFull,
+  payeeOf,
   photosOfReading,
   sharesOn,
   standingOf,
@@ -50,7 +52,7 @@ function LiveFields({ form, ledger, standing, amount }: LiveFieldsProps): ReactE
   const money = useMoney();
   const paid = standing?.paid ?? 0n;
   const open = amount !== null && amount > paid ? amount - paid : 0n;
-  const credit = balanceOf(ledger).credit + (standing?.covered ?? 0n);
+  const credit = balanceOf(payeeOf(ledger)).credit + (standing?.covered ?? 0n);
   const covered = credit < open ? credit : open;
   const creditHint =
     covered === open ? t('payments.form.coveredInFull') : t('payments.form.blankIsRest', { covered: money(covered) });
@@ -107,7 +109,7 @@ export function usePaymentDraft({ ledger, readingId, amount }: PaymentDraftOptio
           className="min-h-11 px-0 py-0"
         />
       ))}
-      {(pays || !isSettled) && (
+      {(pays || !(isSettled || hasInstalments(ledger.account))) && (
         <SwitchRow
           icon={CircleCheck}
           title={t(shares.length > 0 ? 'payments.payRest' : 'payments.markPaid')}

@@ -16,6 +16,7 @@ import reminders from './reminders.json';
 import send from './send.json';
 import settings from './settings.json';
 import statistics from './statistics.json';
+import suppliers from './suppliers.json';
 import sync from './sync.json';
 import tariffs from './tariffs.json';
 import templates from './templates.json';
@@ -39,6 +40,7 @@ export const catalogue = {
   send,
   settings,
   statistics,
+  suppliers,
   sync,
   tariffs,
   templates,

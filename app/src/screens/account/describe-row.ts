@@ -15,6 +15,22 @@ const HANDLING: { [T in TableName]: Handling<T> } = {
     names: [name],
     edit: () => navigation.navigate('HouseholdEditor', { householdId: id }),
   }),
+  supplier: ({ id, name }) => ({
+    names: [name],
+    edit: () => navigation.navigate('SupplierEditor', { supplierId: id }),
+  }),
+  instalmentPlan: ({ id, supplierId, validFrom }) => ({
+    names: [formatDay(validFrom)],
+    edit: () => navigation.navigate('InstalmentPlan', { supplierId, planId: id }),
+  }),
+  supplierBill: ({ id, supplierId, lastDay }) => ({
+    names: [formatDay(lastDay)],
+    edit: () => navigation.navigate('BillEditor', { supplierId, billId: id }),
+  }),
+  settlement: ({ id, supplierId, lastDay }) => ({
+    names: [formatDay(lastDay)],
+    edit: () => navigation.navigate('BillingYear', { supplierId, settlementId: id }),
+  }),
   meter: ({ id, name }) => ({ names: [name], edit: () => navigation.navigate('MeterEditor', { meterId: id }) }),
   tariff: ({ id, meterId, validFrom }) => ({
     names: [meterName(meterId), formatDay(validFrom)],
@@ -25,7 +41,7 @@ const HANDLING: { [T in TableName]: Handling<T> } = {
     edit: () => navigation.navigate('ReadingEditor', { meterId, readingId: id }),
   }),
   payment: ({ id, meterId, paidOn }) => ({
-    names: [meterName(meterId), paidOn ? formatDay(paidOn) : undefined],
+    names: [meterName(meterId ?? ''), paidOn ? formatDay(paidOn) : undefined],
     edit: () => navigation.navigate('PaymentEditor', { paymentId: id }),
   }),
   note: ({ id, title }) => ({ names: [title], edit: () => navigation.navigate('NoteEditor', { noteId: id }) }),

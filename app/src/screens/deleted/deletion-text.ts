@@ -10,12 +10,16 @@ import {
 import { t } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
+import Building2 from 'lucide-react-native/icons/building-2';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import FileSearch from 'lucide-react-native/icons/file-search';
 import FileText from 'lucide-react-native/icons/file-text';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Hash from 'lucide-react-native/icons/hash';
 import House from 'lucide-react-native/icons/house';
 import Image from 'lucide-react-native/icons/image';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Tag from 'lucide-react-native/icons/tag';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { describeReading } from '@/components/meter-text';
@@ -34,6 +38,10 @@ interface Look<T extends TableName> {
 
 const LOOKS: { [T in ListedTable]: Look<T> } = {
   household: { icon: House, name: ({ name }) => name },
+  supplier: { icon: Building2, name: ({ name }) => name },
+  instalmentPlan: { icon: Repeat, name: ({ validFrom }) => t('deleted.planFrom', { day: formatDay(validFrom) }) },
+  supplierBill: { icon: FileSearch, name: ({ lastDay }) => t('deleted.billTo', { day: formatDay(lastDay) }) },
+  settlement: { icon: CalendarCheck, name: ({ lastDay }) => t('deleted.settlementOf', { day: formatDay(lastDay) }) },
   meter: { icon: Gauge, name: ({ name }) => name },
   tariff: { icon: Tag, name: ({ validFrom }) => t('deleted.tariffFrom', { day: formatDay(validFrom) }) },
   reading: { icon: Hash, name: (reading) => describeReading(reading) },

@@ -15,6 +15,7 @@ import { HiddenWorkNotice } from '../deleted/components/HiddenWorkNotice';
 import { SetAsideNotice } from '../settings/components/SetAsideNotice';
 import { UpdateNotice } from '../settings/components/UpdateNotice';
 import { OngoingUnusualUse } from '../statistics/components/UnusualUseNotices';
+import { SupplierCards } from '../suppliers/components/SupplierCards';
 import { ActionTiles } from './components/ActionTiles';
 import { ArchivedMeters } from './components/ArchivedMeters';
 import { HouseholdSwitcher } from './components/HouseholdSwitcher';
@@ -58,6 +59,7 @@ export function HomeScreen(): ReactElement {
         </EmptyState>
       )}
       {active.length > 0 && <ActionTiles />}
+      <SupplierCards householdId={household?.id} />
       <OngoingUnusualUse ledgers={active} />
       {active.slice(0, cardsDrawn).map((ledger) => (
         <MeterCard key={ledger.meter.id} ledger={ledger} />

@@ -1,4 +1,4 @@
-import { balanceOf, payMeter } from '@meters/core';
+import { leftFromSettlement, openSumOf, payMeter } from '@meters/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -9,26 +9,31 @@ import { useLeaveGuard } from '@/components/feedback/useLeaveGuard';
 import { Chips } from '@/components/fields/Chips';
 import { Segmented } from '@/components/fields/Segmented';
 import { askForSum, PaidFields, usePaidForm, type PaidValues } from '@/components/payments/PaidFields';
+import { iconOfPayee } from '@/components/payments/PayeeIcon';
 import { PAYMENT_WORDING, reportGone } from '@/components/payments/payment-wording';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { usePhotoDraft } from '@/components/photos/usePhotoDraft';
 import { Muted } from '@/components/Text';
-import { UTILITY_ICONS } from '@/components/TintedIcon';
 import { MissingLayout } from '@/layouts/Missing.layout';
 import { PageLayout } from '@/layouts/Page.layout';
 import type { ScreenProps } from '@/navigation/routes';
 import { useMoney } from '@/stores/currency';
-import { useHouseholdLedgers } from '@/stores/household';
+import { useHousehold, useLedgersOf } from '@/stores/household';
+import { useSuppliersOf } from '@/stores/suppliers';
 import { receiptsInForm } from './receipts-in-form';
 
 const KINDS = ['payment', 'refund'] as const;
 
-/** Records money that went to a meter ahead of any reading, or came back from it. */
+/** Records money that went to a meter or a supplier ahead of any reading, or came back from it. */
 export function OtherPaymentScreen({ route: { params }, navigation }: ScreenProps<'OtherPayment'>): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
   const run = useCommand();
-  const ledgers = useHouseholdLedgers();
+  const householdId = useHousehold()?.id;
+  const ledgers = [
+    ...useSuppliersOf(householdId).map(({ ledger }) => ledger),
+    ...useLedgersOf(householdId).filter(({ account }) => !account),
+  ];
   const [kind, setKind] = useKeptState<(typeof KINDS)[number]>('kind', () =>
     params?.kind === 'refund' ? 'refund' : 'payment',
   );
@@ -44,9 +49,11 @@ export function OtherPaymentScreen({ route: { params }, navigation }: ScreenProp
   const ledger = chosenId ? ledgers.find(({ meter }) => meter.id === chosenId) : ledgers[0];
   if (!ledger) return <MissingLayout />;
   const meterId = ledger.meter.id;
-  const { credit } = balanceOf(ledger);
   const isRefund = kind === 'refund';
-  const blankSum = isRefund && credit > 0n ? credit : null;
+  const open = isRefund ? -openSumOf(ledger) : ledger.account && leftFromSettlement(ledger.account);
+  const blankSum = open && open > 0n ? open : null;
+  const blankHint = (sum: string): string =>
+    isRefund ? t('payments.form.blankIsCredit', { credit: sum }) : t('suppliers.settle.blank', { amount: sum });
 
   async function submit(values: PaidValues): Promise<void> {
     const sum = values.sum ?? blankSum;
@@ -75,10 +82,10 @@ export function OtherPaymentScreen({ route: { params }, navigation }: ScreenProp
         {ledgers.length > 1 && (
           <Chips
             label={t('payments.filter.meter')}
-            options={ledgers.map(({ meter }) => ({
-              value: meter.id,
-              label: meter.name,
-              icon: UTILITY_ICONS[meter.utility],
+            options={ledgers.map((payee) => ({
+              value: payee.meter.id,
+              label: payee.meter.name,
+              icon: iconOfPayee(payee),
             }))}
             value={meterId}
             onChange={setChosenId}
@@ -90,7 +97,7 @@ export function OtherPaymentScreen({ route: { params }, navigation }: ScreenProp
           form={form}
           kind={kind}
           blankSum={blankSum}
-          sumHint={blankSum ? t('payments.form.blankIsCredit', { credit: money(credit) }) : undefined}
+          sumHint={blankSum ? blankHint(money(blankSum)) : undefined}
         />
       </Card>
       <Card>

@@ -1,4 +1,13 @@
-import { deletePayment, noteOf, receiptHolder, receiptsOf, standingsOfParts, type Payment } from '@meters/core';
+import {
+  deletePayment,
+  isSupplierLedger,
+  noteOf,
+  receiptHolder,
+  receiptsOf,
+  standingsOfParts,
+  type Payment,
+  type Share,
+} from '@meters/core';
 import Check from 'lucide-react-native/icons/check';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -11,11 +20,11 @@ import { Button, IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useCommand } from '@/components/commands/useCommand';
 import { ListRow, ListSection } from '@/components/List';
+import { PayeeIcon } from '@/components/payments/PayeeIcon';
 import { describeDifference, meterNamesOf, paidWhen, periodOf, sumPaid } from '@/components/payments/payment-text';
 import { PAYMENT_WORDING, reportGone } from '@/components/payments/payment-wording';
 import { ReceiptField } from '@/components/payments/ReceiptField';
 import { Body } from '@/components/Text';
-import { UtilityIcon } from '@/components/TintedIcon';
 import { TotalFigure } from '@/components/TotalFigure';
 import { MissingLayout } from '@/layouts/Missing.layout';
 import { PageLayout } from '@/layouts/Page.layout';
@@ -46,6 +55,13 @@ function PaymentPage({ payment, onLeaving, route, navigation }: PaymentPageProps
     const options = { done: t(`payments.${kind}.deleted`), questions: PAYMENT_WORDING, onRefusal: reportGone };
     if (await run(deletePayment, route.params, options)) navigation.goBack();
     else onLeaving(undefined);
+  }
+
+  function openerOf({ ledger, entry }: Share): (() => void) | undefined {
+    const { id } = ledger.meter;
+    if (!isSupplierLedger(ledger))
+      return () => navigation.push('MeterHistory', { meterId: id, readingId: entry?.reading.id });
+    return ledger.account?.supplier.deletedAt ? undefined : () => navigation.push('Supplier', { supplierId: id });
   }
 
   return (
@@ -85,10 +101,10 @@ function PaymentPage({ payment, onLeaving, route, navigation }: PaymentPageProps
           return (
             <ListRow
               key={part.row.id}
-              leading={<UtilityIcon utility={meter.utility} />}
+              leading={<PayeeIcon ledger={part.ledger} />}
               title={meter.name}
               {...amountInRow(sumPaid([part], money), [periodOf([part]), difference].filter(Boolean).join('\n'))}
-              onPress={() => navigation.push('MeterHistory', { meterId: meter.id, readingId: part.entry?.reading.id })}
+              onPress={openerOf(part)}
             />
           );
         }}

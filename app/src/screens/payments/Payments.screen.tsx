@@ -1,4 +1,4 @@
-import { isPaymentFilterOn, NO_PAYMENT_FILTER, type Ledger } from '@meters/core';
+import { isPaymentFilterOn, isSupplierLedger, NO_PAYMENT_FILTER, type Ledger } from '@meters/core';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,8 +6,9 @@ import { LongList } from '@/components/LongList';
 import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
 import { COLUMN } from '@/layouts/column';
 import { TabLayout } from '@/layouts/Tab.layout';
-import { useHousehold, useLedgersOf } from '@/stores/household';
+import { useHousehold } from '@/stores/household';
 import { usePhotos } from '@/stores/photos';
+import { usePayingLedgersOf } from '@/stores/suppliers';
 import { DueCard } from './components/DueCard';
 import { Filters } from './components/Filters';
 import { NothingListed, NothingToPay } from './components/EmptyStates';
@@ -23,7 +24,7 @@ function PaymentList({ ledgers }: { ledgers: Ledger[] }): ReactElement {
   const [typedFilter, setFilter] = useState(NO_PAYMENT_FILTER);
   const filter = useDeferredValue(typedFilter);
   const isFiltered = isPaymentFilterOn(filter);
-  const { dues, payments, years } = usePaymentLists(ledgers, filter);
+  const { dues, supplierDues, payments, years } = usePaymentLists(ledgers, filter);
   const items = useMemo(
     () => (view === 'list' ? listItems(payments) : gridItems(payments, photos)),
     [view, payments, photos],
@@ -32,8 +33,13 @@ function PaymentList({ ledgers }: { ledgers: Ledger[] }): ReactElement {
   if (years.length === 0) return <NothingToPay hasMeters={ledgers.length > 0} />;
   const header = (
     <View className="gap-4">
-      <Filters filter={typedFilter} onChange={setFilter} ledgers={ledgers} years={years} />
-      <DueCard dues={dues} ledgers={ledgers} isFiltered={isFiltered} />
+      <Filters
+        filter={typedFilter}
+        onChange={setFilter}
+        ledgers={ledgers.filter((ledger) => !isSupplierLedger(ledger))}
+        years={years}
+      />
+      <DueCard dues={dues} supplierDues={supplierDues} ledgers={ledgers} isFiltered={isFiltered} />
       {payments.length > 0 && <PaidHeader payments={payments} view={view} onViewChange={setView} />}
     </View>
   );
@@ -62,7 +68,7 @@ function PaymentList({ ledgers }: { ledgers: Ledger[] }): ReactElement {
 export function PaymentsScreen(): ReactElement {
   const { t } = useTranslation();
   const household = useHousehold();
-  const ledgers = useLedgersOf(household?.id);
+  const ledgers = usePayingLedgersOf(household?.id);
   return (
     <TabLayout title={t('common.tabs.Payments')} subtitle={household?.name} scrolls={false}>
       <PaymentList key={household?.id} ledgers={ledgers} />

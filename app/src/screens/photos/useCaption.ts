@@ -1,7 +1,17 @@
-import { findEntry, indexPhotos, listPayments, receiptsOf, standingOf } from '@meters/core';
+import {
+  findEntry,
+  indexPhotos,
+  isSupplierLedger,
+  ledgersWithPayments,
+  listPayments,
+  receiptsOf,
+  standingOf,
+  toFixed,
+} from '@meters/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { meterNamesOf, paidWhen, periodOf, sumPaid } from '@/components/payments/payment-text';
+import { useShallow } from 'zustand/react/shallow';
+import { formatPeriod, meterNamesOf, paidWhen, periodOf, sumPaid } from '@/components/payments/payment-text';
 import { formatDay, formatValues } from '@/lib/format';
 import { useMoney } from '@/stores/currency';
 import { useRows } from '@/stores/shown-rows';
@@ -17,7 +27,7 @@ export interface Caption {
 export function useCaption(photo: ViewedPhoto): Caption {
   const { t } = useTranslation();
   const money = useMoney();
-  const ledgers = useRows((rows) => rows.ledgers);
+  const ledgers = useRows(useShallow(ledgersWithPayments));
   const notes = useRows((rows) => rows.notes);
 
   return useMemo(() => {
@@ -26,7 +36,7 @@ export function useCaption(photo: ViewedPhoto): Caption {
       return { title: notes.find(({ id }) => id === photo.ownerId)?.title || t('photos.photo') };
 
     const onlyThis = indexPhotos([photo]);
-    const payment = listPayments([...ledgers.values()]).find((one) => receiptsOf(onlyThis, one).length > 0);
+    const payment = listPayments(ledgers).find((one) => receiptsOf(onlyThis, one).length > 0);
     if (payment) {
       const { parts } = payment;
       return {
@@ -36,7 +46,14 @@ export function useCaption(photo: ViewedPhoto): Caption {
         status: paidWhen(payment),
       };
     }
-    for (const ledger of ledgers.values()) {
+    for (const ledger of ledgers) {
+      const bill = isSupplierLedger(ledger) && ledger.account?.bills.find(({ id }) => id === photo.ownerId);
+      if (bill)
+        return {
+          title: ledger.meter.name,
+          period: formatPeriod(bill.firstDay, bill.lastDay),
+          amount: money(toFixed(bill.total)),
+        };
       const entry = findEntry(ledger, photo.ownerId);
       if (!entry) continue;
       if (photo.isDial) {

@@ -13,6 +13,7 @@ import { SupportSection } from '../account/components/SupportSection';
 import { BackupRow } from '../backup/components/BackupRow';
 import { RecentlyDeletedRow } from '../deleted/components/RecentlyDeletedRow';
 import { RemindersSection } from '../reminders/components/RemindersSection';
+import { SuppliersSection } from '../suppliers/components/SuppliersSection';
 import { InstallSection } from './components/InstallSection';
 import { LanguageRow } from './components/LanguageRow';
 import { SetAsideNotice } from './components/SetAsideNotice';
@@ -35,6 +36,7 @@ export function SettingsScreen(): ReactElement {
         <RecentlyDeletedRow />
       </ListSection>
       <InstallSection />
+      <SuppliersSection />
       <RemindersSection />
       <SupportSection />
       <Muted className="text-center">{t('settings.version', { version: APP_VERSION })}</Muted>

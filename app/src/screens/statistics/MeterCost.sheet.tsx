@@ -82,12 +82,15 @@ function PriceChart({ cost: { ledger }, period, counting }: MeterCostProps): Rea
   );
 }
 
-function CostByLine({ cost: { ledger, total, due, lines, allInPrice: price } }: MeterCostProps): ReactElement {
+function CostByLine({
+  cost: { ledger, total, due, lines, adjustments, allInPrice: price },
+}: MeterCostProps): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
   const currency = useCurrency();
   const { meter } = ledger;
   const rows = lines.map(({ line, amount }): [string, Fixed] => [lineName(meter, line), roundToPlaces(amount, 2)]);
+  if (adjustments !== 0n) rows.push([t('statistics.why.cause.adjustments'), adjustments]);
   const rounding = total - sum(rows.map(([, amount]) => amount));
   if (rounding !== 0n) rows.push([t('statistics.why.cause.rounding'), rounding]);
   return (

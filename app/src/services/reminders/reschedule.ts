@@ -2,6 +2,7 @@ import {
   planAlerts,
   summariseNote,
   type AlertRows,
+  type AlertSource,
   type Meter,
   type Note,
   type PlannedAlert,
@@ -9,16 +10,18 @@ import {
 } from '@meters/core';
 import { t } from 'i18next';
 import { logError, logFailure } from '@/lib/error-log';
+import { formatMoney } from '@/lib/format';
 import type { LocalNotification } from '@/lib/notification-types';
 import { notifier } from '@/lib/notifications';
+import { homeCurrency } from '@/stores/currency';
 import { useNotificationState } from '@/stores/notification-state';
 import { shownRows } from '@/stores/shown-rows';
 
-const NO_ROWS: AlertRows = { reminders: [], notes: [], meters: [] };
+const NO_ROWS: AlertRows = { reminders: [], notes: [], meters: [], accounts: [] };
 
 export function alertRows(): AlertRows {
-  const { reminders, notes, ledgers } = shownRows.getState();
-  return { reminders, notes, meters: [...ledgers.values()].map(({ meter }) => meter) };
+  const { reminders, notes, ledgers, accounts } = shownRows.getState();
+  return { reminders, notes, accounts, meters: [...ledgers.values()].map(({ meter }) => meter) };
 }
 
 type Wording = Pick<LocalNotification, 'title' | 'body'>;
@@ -33,9 +36,17 @@ export function noteWording(note: Pick<Note, 'title' | 'body'>): Wording {
   return { title: headline || t('notebook.untitled'), body: excerpt };
 }
 
+function wordingOf(source: AlertSource): Wording {
+  if (source.table === 'reminder') return reminderWording(source.row, source.meters);
+  if (source.table === 'note') return noteWording(source.row);
+  const { name, householdId } = source.row;
+  const amount = formatMoney(source.amount, homeCurrency(householdId));
+  return { title: t('suppliers.instalment.alert'), body: t('suppliers.instalment.alertText', { amount, name }) };
+}
+
 const toNotification = ({ source, ...timing }: PlannedAlert): LocalNotification => ({
   ...timing,
-  ...(source.table === 'reminder' ? reminderWording(source.row, source.meters) : noteWording(source.row)),
+  ...wordingOf(source),
   data: { rowId: source.row.id },
 });
 

@@ -10,7 +10,8 @@ export function startReminders(onTap: (data: unknown) => void): () => void {
   const foreground = AppState.addEventListener('change', (state) => state === 'active' && void reschedule());
   const stopWatching = shownRows.subscribe((now, before) => {
     const metersMatter = now.reminders.length > 0 && now.ledgers !== before.ledgers;
-    if (metersMatter || now.reminders !== before.reminders || now.notes !== before.notes) void reschedule();
+    const rowsChanged = (['reminders', 'notes', 'accounts'] as const).some((part) => now[part] !== before[part]);
+    if (metersMatter || rowsChanged) void reschedule();
   });
   const stopTaps = notifier.onTap(onTap);
   i18next.on('languageChanged', reschedule);

@@ -14,6 +14,10 @@ test('the records of format 1 open whole, with their queue', async () => {
   expect(Object.fromEntries(TABLE_NAMES.map((table) => [table, store.records.allLive(table).length]))).toEqual({
     settings: 1,
     household: 1,
+    supplier: 0,
+    instalmentPlan: 0,
+    supplierBill: 0,
+    settlement: 0,
     meter: 1,
     tariff: 1,
     reading: 4,

@@ -18,7 +18,7 @@ export function HouseholdCsvSection({ household }: { household: Household }): Re
         description={t('csv.fromFile')}
         onPress={() => navigation.navigate('ImportReadings', { householdId: household.id })}
       />
-      <ExportRow name={household.name} ledgers={ledgers} />
+      <ExportRow name={household.name} ledgers={ledgers} householdId={household.id} />
     </ListSection>
   );
 }

@@ -1,4 +1,4 @@
-import { entriesInMonth, knownTotal, monthOf, totalDue, type Ledger } from '@meters/core';
+import { dueToday, entriesInMonth, knownTotal, monthOf, type Ledger } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -11,13 +11,17 @@ import { Heading, Muted } from '@/components/Text';
 import { formatMonth } from '@/lib/format';
 import { useToday } from '@/lib/today';
 import { useMoney } from '@/stores/currency';
+import { usePayingLedgersOf } from '@/stores/suppliers';
 import { SummaryFigures, type SummaryFigure } from './SummaryFigures';
 
 export function MonthSummary({ ledgers }: { ledgers: readonly Ledger[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const money = useMoney();
-  const month = monthOf(useToday());
+  const today = useToday();
+  const month = monthOf(today);
+  const paying = usePayingLedgersOf(ledgers[0]?.meter.householdId);
+  const due = dueToday(paying, today);
   const entries = ledgers.flatMap((ledger) => entriesInMonth(ledger, month));
   const leftOut = entries.filter(({ amount, status }) => amount === null && status !== 'duplicate').length;
   const active = ledgers.filter(({ meter }) => !meter.archived);
@@ -34,7 +38,7 @@ export function MonthSummary({ ledgers }: { ledgers: readonly Ledger[] }): React
     },
     {
       icon: Wallet,
-      value: hasAmounts ? money(totalDue(ledgers)) : null,
+      value: hasAmounts || due > 0n ? money(due) : null,
       caption: t('home.due'),
       onPress: () => navigation.navigate('Tabs', { screen: 'Payments' }),
     },
@@ -53,7 +57,7 @@ export function MonthSummary({ ledgers }: { ledgers: readonly Ledger[] }): React
         {formatMonth(month)}
       </Heading>
       <SummaryFigures figures={figures} />
-      <CreditLines ledgers={ledgers} className="text-center" />
+      <CreditLines ledgers={paying} className="text-center" />
       {leftOut > 0 && <Muted className="text-center">{t('home.leftOut', { count: leftOut })}</Muted>}
     </Card>
   );

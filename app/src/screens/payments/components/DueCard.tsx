@@ -1,4 +1,14 @@
-import { balanceOf, dueOn, isInCredit, totalDue, type Ledger, type Standing } from '@meters/core';
+import {
+  balanceOf,
+  dueOn,
+  hasInstalments,
+  isInCredit,
+  sumOfAmounts,
+  totalDue,
+  type Ledger,
+  type Standing,
+  type SupplierDue,
+} from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
@@ -8,6 +18,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/List';
 import { CreditLines } from '@/components/payments/CreditLines';
+import { PayeeIcon } from '@/components/payments/PayeeIcon';
 import { describeDue } from '@/components/payments/payment-text';
 import { Caption, Heading, Muted } from '@/components/Text';
 import { TintedIcon, UtilityIcon } from '@/components/TintedIcon';
@@ -15,6 +26,7 @@ import { TotalFigure } from '@/components/TotalFigure';
 import { useMoney } from '@/stores/currency';
 import { usePalette } from '@/theme/usePalette';
 import { useAmountInRow } from '../hooks/useAmountInRow';
+import { SupplierDues } from './SupplierDues';
 
 /** The rest are a tap away, so that what was paid stays within reach. */
 const DUES_SHOWN = 4;
@@ -34,11 +46,12 @@ export function OtherPaymentButton({ className }: { className?: string }): React
 
 interface DueCardProps {
   dues: readonly Standing[];
+  supplierDues: readonly SupplierDue[];
   ledgers: readonly Ledger[];
   isFiltered: boolean;
 }
 
-export function DueCard({ dues, ledgers, isFiltered }: DueCardProps): ReactElement | null {
+export function DueCard({ dues, supplierDues, ledgers, isFiltered }: DueCardProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const money = useMoney();
@@ -48,8 +61,8 @@ export function DueCard({ dues, ledgers, isFiltered }: DueCardProps): ReactEleme
     navigation.navigate('Pay', { readingIds: chosen.map(({ entry }) => entry.reading.id) });
   const payAll = (): void => (isFiltered ? pay(dues) : navigation.navigate('Pay'));
 
-  const total = isFiltered ? dueOn(dues) : totalDue(ledgers);
-  const balances = isFiltered ? [] : ledgers.map((ledger) => ({ meter: ledger.meter, ...balanceOf(ledger) }));
+  const total = (isFiltered ? dueOn(dues) : totalDue(ledgers)) + sumOfAmounts(supplierDues);
+  const balances = isFiltered ? [] : ledgers.map((ledger) => ({ ledger, ...balanceOf(ledger) }));
 
   if (total === 0n) {
     return isFiltered ? null : (
@@ -58,7 +71,17 @@ export function DueCard({ dues, ledgers, isFiltered }: DueCardProps): ReactEleme
           <TintedIcon icon={CircleCheck} color={successText} size={48} />
           <View className="flex-1">
             <Heading>{t('payments.due.none')}</Heading>
-            {ledgers.some(isInCredit) ? <CreditLines ledgers={ledgers} /> : <Muted>{t('payments.due.noneText')}</Muted>}
+            {ledgers.some(isInCredit) ? (
+              <CreditLines ledgers={ledgers} />
+            ) : (
+              <Muted>
+                {t(
+                  ledgers.some(({ account }) => hasInstalments(account))
+                    ? 'suppliers.instalment.allPaid'
+                    : 'payments.due.noneText',
+                )}
+              </Muted>
+            )}
           </View>
         </View>
         <OtherPaymentButton />
@@ -73,6 +96,9 @@ export function DueCard({ dues, ledgers, isFiltered }: DueCardProps): ReactEleme
         {!isFiltered && <CreditLines ledgers={ledgers} />}
       </View>
       <View>
+        {[...new Set(supplierDues.map(({ ledger }) => ledger))].map((ledger) => (
+          <SupplierDues key={ledger.meter.id} dues={supplierDues.filter((due) => due.ledger === ledger)} />
+        ))}
         {dues.slice(0, DUES_SHOWN).map((due) => (
           <ListRow
             key={due.entry.reading.id}
@@ -93,13 +119,16 @@ export function DueCard({ dues, ledgers, isFiltered }: DueCardProps): ReactEleme
         )}
         {balances
           .filter(({ overRefunded }) => overRefunded > 0n)
-          .map(({ meter, overRefunded }) => (
+          .map(({ ledger, overRefunded }) => (
             <ListRow
-              key={meter.id}
-              leading={<UtilityIcon utility={meter.utility} />}
-              title={meter.name}
-              {...amountInRow(money(overRefunded), t('payments.due.overRefunded'))}
-              onPress={() => navigation.navigate('OtherPayment', { meterId: meter.id })}
+              key={ledger.meter.id}
+              leading={<PayeeIcon ledger={ledger} />}
+              title={ledger.meter.name}
+              {...amountInRow(
+                money(overRefunded),
+                t(ledger.account ? 'suppliers.beyondReadings' : 'payments.due.overRefunded'),
+              )}
+              onPress={() => navigation.navigate('OtherPayment', { meterId: ledger.meter.id })}
               className="py-2"
             />
           ))}

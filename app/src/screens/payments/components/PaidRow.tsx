@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Badge } from '@/components/Badge';
+import { PayeeIcon } from '@/components/payments/PayeeIcon';
 import {
   formatShortDay,
   meterNamesOf,
@@ -18,7 +19,7 @@ import {
 import { Thumbnail } from '@/components/photos/Thumbnail';
 import { UnsyncedMark } from '@/components/sync/UnsyncedMark';
 import { Body, Muted, Strong } from '@/components/Text';
-import { TintedIcon, UTILITY_ICONS, UtilityIcon } from '@/components/TintedIcon';
+import { TintedIcon, UTILITY_ICONS } from '@/components/TintedIcon';
 import { formatMonth } from '@/lib/format';
 import { useMoney } from '@/stores/currency';
 import { usePhotos } from '@/stores/photos';
@@ -69,7 +70,7 @@ function PaymentRow({ payment, isFirst, isLast }: Extract<PaidItem, { kind: 'pay
       : possibleDoubleOf(payment) && t('payments.double.title');
   const icon =
     metersOf(parts).length === 1 ? (
-      <UtilityIcon utility={parts[0].ledger.meter.utility} size={PICTURE_SIZE} />
+      <PayeeIcon ledger={parts[0].ledger} size={PICTURE_SIZE} />
     ) : (
       <TintedIcon icon={Layers} size={PICTURE_SIZE} />
     );

@@ -3,6 +3,7 @@ import {
   dueOn,
   keepBothPayments,
   overpaidOn,
+  payeeOf,
   possibleDoubleOf,
   standingsOfParts,
   sum,
@@ -49,7 +50,7 @@ export function PaymentNotices({ payment }: { payment: Payment }): ReactElement 
   const stillDue = standings.filter(({ due }) => due > 0n);
   if (stillDue.length === 0) {
     const overpaid = standings.filter((standing) => overpaidOn([standing]) > 0n);
-    const isCredit = overpaid.some(({ ledger }) => balanceOf(ledger).credit > 0n);
+    const isCredit = overpaid.some(({ ledger }) => balanceOf(payeeOf(ledger)).credit > 0n);
     return <Notice title={title} text={t(isCredit ? 'payments.surplus.credit' : 'payments.surplus.used')} />;
   }
 

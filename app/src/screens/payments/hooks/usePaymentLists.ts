@@ -1,8 +1,10 @@
 import {
   filterDues,
   filterPayments,
+  filterSupplierDues,
   listDues,
   listPayments,
+  listSupplierDues,
   makeDay,
   yearOf,
   type Ledger,
@@ -10,10 +12,12 @@ import {
   type PaymentFilter,
   type SearchLanguage,
   type Standing,
+  type SupplierDue,
 } from '@meters/core';
 import { t } from 'i18next';
 import { useMemo, useState } from 'react';
 import { formatDay, GROUPING_MARK } from '@/lib/format';
+import { useToday } from '@/lib/today';
 import { usePhotos } from '@/stores/photos';
 
 const searchLanguage = (): SearchLanguage => ({
@@ -32,6 +36,7 @@ const searchLanguage = (): SearchLanguage => ({
 
 export interface PaymentLists {
   dues: Standing[];
+  supplierDues: SupplierDue[];
   payments: Payment[];
   /** Those with a due or a payment, whatever the filter, newest first. */
   years: number[];
@@ -40,19 +45,24 @@ export interface PaymentLists {
 export function usePaymentLists(ledgers: readonly Ledger[], filter: PaymentFilter): PaymentLists {
   const photos = usePhotos();
   const [language] = useState(searchLanguage);
+  const today = useToday();
   const all = useMemo(() => {
+    const supplierDues = listSupplierDues(ledgers, today);
     const dues = listDues(ledgers);
     const payments = listPayments(ledgers);
     const years = new Set(
-      [...dues.map(({ entry }) => entry.reading.takenOn), ...payments.map(({ day }) => day)].map(yearOf),
+      [...dues.map(({ entry }) => entry.reading.takenOn), ...[...supplierDues, ...payments].map(({ day }) => day)].map(
+        yearOf,
+      ),
     );
-    return { dues, payments, years: [...years].sort((a, b) => b - a) };
-  }, [ledgers]);
+    return { dues, supplierDues, payments, years: [...years].sort((a, b) => b - a) };
+  }, [ledgers, today]);
 
   return useMemo(
     () => ({
       years: all.years,
       dues: filterDues(all.dues, filter, language),
+      supplierDues: filterSupplierDues(all.supplierDues, filter, language),
       payments: filterPayments(all.payments, filter, language, photos),
     }),
     [all, filter, language, photos],

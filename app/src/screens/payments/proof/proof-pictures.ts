@@ -1,4 +1,4 @@
-import { dialPhotosOf, receiptsOf, type Payment, type PhotosByHolder } from '@meters/core';
+import { dialPhotosOf, receiptsOf, type Payment, type PhotosByHolder, type Share } from '@meters/core';
 import { t } from 'i18next';
 import { meterNamesOf, periodOf } from '@/components/payments/payment-text';
 import { formatDay } from '@/lib/format';
@@ -8,6 +8,17 @@ export interface ProofPicture extends Page {
   caption: string;
   /** Absent until the file is read, and where it is not to be had. */
   dataUri?: string | null;
+}
+
+export function dialPicturesOf(
+  photos: PhotosByHolder,
+  { ledger, entry }: Pick<Share, 'ledger' | 'entry'>,
+): ProofPicture[] {
+  if (!entry) return [];
+  const caption = t('payments.proof.dial', { meter: ledger.meter.name, day: formatDay(entry.reading.takenOn) });
+  return dialPhotosOf(photos, entry.reading.id)
+    .flatMap(pagesOf)
+    .map((page) => ({ ...page, caption }));
 }
 
 /** Every page of a payment's receipts, and then the dials of its readings. */
@@ -25,12 +36,5 @@ export function picturesOf(photos: PhotosByHolder, payment: Payment): ProofPictu
       caption: length > 1 ? t('payments.proof.page', { caption, number: page.number, count: length }) : caption,
     }));
   });
-  const dials = parts.flatMap(({ ledger, entry }) => {
-    if (!entry) return [];
-    const caption = t('payments.proof.dial', { meter: ledger.meter.name, day: formatDay(entry.reading.takenOn) });
-    return dialPhotosOf(photos, entry.reading.id)
-      .flatMap(pagesOf)
-      .map((page) => ({ ...page, caption }));
-  });
-  return [...receipts, ...dials];
+  return [...receipts, ...parts.flatMap((part) => dialPicturesOf(photos, part))];
 }

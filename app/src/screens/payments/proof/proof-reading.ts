@@ -1,4 +1,4 @@
-import { calculationOf, dialOn, standingOf, type Share, type Standing } from '@meters/core';
+import { calculationOf, standingOf, type Share, type Standing } from '@meters/core';
 import { t } from 'i18next';
 import { calculationRows } from '@/components/ledger/calculation-rows';
 import { describeCounterEvents } from '@/components/ledger/event-text';
@@ -7,6 +7,7 @@ import { zoneName } from '@/components/meter-text';
 import { describeDifference, periodOf, sumPaid } from '@/components/payments/payment-text';
 import { formatQuantity, formatRate, formatTyped, moneyPlaces } from '@/lib/format';
 import { homeCurrency, type MoneyFormat } from '@/stores/currency';
+import { meterHeading } from './document-page';
 import { markup, type Markup } from './markup';
 
 const COLUMNS = ['previous', 'current', 'used', 'price', 'cost'] as const;
@@ -15,7 +16,11 @@ const wideRow = (label: string, figure: string, className = ''): Markup =>
   markup`<tr class="${className}"><td colspan="5">${label}</td><td>${figure}</td></tr>`;
 
 /** The share beside all else that settles its reading, as every screen reckons it. */
-function settlementRows(part: Share, { entry: { amount }, paid, covered, due }: Standing, money: MoneyFormat): Markup {
+function settlementRows(
+  part: Share,
+  { entry: { amount }, paid, covered, due, deferred }: Standing,
+  money: MoneyFormat,
+): Markup {
   const others = paid - part.paid;
   const isAllOfIt = amount === null || (part.paid === amount && others === 0n);
   return markup`
@@ -23,16 +28,12 @@ function settlementRows(part: Share, { entry: { amount }, paid, covered, due }: 
     ${others !== 0n && wideRow(t('payments.proof.otherPayments'), money(others))}
     ${covered > 0n && wideRow(t('payments.status.covered'), money(covered))}
     ${wideRow(t(isAllOfIt ? 'payments.status.paid' : 'payments.proof.thisPayment'), sumPaid([part], money), 'sum')}
+    ${deferred > 0n && wideRow(t('suppliers.instalment.deferred'), money(deferred))}
     ${due > 0n && wideRow(t('payments.proof.stillDue'), money(due))}`;
 }
 
-function heading(part: Share): Markup {
-  const { serial } = dialOn(part.ledger, part.entry?.reading.takenOn ?? part.day);
-  return markup`<div class="spread">
-    <h3><bdi>${part.ledger.meter.name}</bdi> ${serial && markup`<span class="quiet">${t('payments.proof.serial')} <bdi>${serial}</bdi></span>`}</h3>
-    <p>${periodOf([part])}</p>
-  </div>`;
-}
+const heading = (part: Share): Markup =>
+  markup`<div class="spread">${meterHeading(part.ledger, part.entry?.reading.takenOn ?? part.day)}<p>${periodOf([part])}</p></div>`;
 
 /** One share of a payment: its meter, and its reading's values and calculation. */
 export function readingSection(part: Share, money: MoneyFormat): Markup {

@@ -1,4 +1,4 @@
-import { balanceOf, type Ledger } from '@meters/core';
+import { abs, balanceOf, netOwed, type Ledger } from '@meters/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,13 +12,18 @@ export function HistorySummary({ ledger }: { ledger: Ledger }): ReactElement | n
   const money = useMoney();
   // With no price yet, "0.00 due" would be a claim.
   if (!ledger.entries.some(({ status }) => status === 'priced')) return null;
-  const { due, credit } = balanceOf(ledger);
+  const owed = (!ledger.account && balanceOf(ledger).due) || netOwed(ledger);
+  const name = ledger.account?.supplier.name;
   return (
     <Card className="flex-row flex-wrap items-center">
       <UtilityIcon utility={ledger.meter.utility} size={52} />
       <View className="max-w-full">
-        <Figure>{money(credit > 0n ? credit : due)}</Figure>
-        <Muted>{t(credit > 0n ? 'readings.credit' : 'readings.due')}</Muted>
+        <Figure>{money(abs(owed))}</Figure>
+        <Muted>
+          {name
+            ? t(`suppliers.balanceWith.${owed < 0n ? 'credit' : 'owed'}`, { name })
+            : t(owed < 0n ? 'readings.credit' : 'readings.due')}
+        </Muted>
       </View>
     </Card>
   );

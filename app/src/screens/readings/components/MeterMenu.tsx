@@ -1,5 +1,6 @@
 import type { Ledger } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
+import Building2 from 'lucide-react-native/icons/building-2';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -23,6 +24,11 @@ export function MeterMenu({ ledger }: { ledger: Ledger }): ReactElement {
     close();
     navigation.navigate(screen, { meterId });
   }
+  function showSupplier(): void {
+    close();
+    if (ledger.account) navigation.navigate('Supplier', { supplierId: ledger.account.supplier.id });
+    else navigation.navigate('SupplierEditor', { meterId });
+  }
   function showStatistics(): void {
     close();
     chosenHouseholdId.remember(householdId);
@@ -37,6 +43,12 @@ export function MeterMenu({ ledger }: { ledger: Ledger }): ReactElement {
         <ListSection className="bg-fill">
           <ListRow icon={Pencil} title={t('meters.edit')} onPress={() => edit('MeterEditor')} />
           <ListRow icon={Tag} title={t('tariffs.add')} onPress={() => edit('TariffEditor')} />
+          <ListRow
+            icon={Building2}
+            title={t('suppliers.open')}
+            description={ledger.account?.supplier.name}
+            onPress={showSupplier}
+          />
         </ListSection>
         <MeterCsvSection ledger={ledger} onLeave={close} />
       </Sheet>

@@ -14,8 +14,8 @@ import { MeterCostSheet } from '../MeterCost.sheet';
 import { formatPart, shareOf } from '../text';
 import { FactRow } from './FactRow';
 
-const KINDS = ['use', 'fees', 'tax'] as const;
-const FADE_A_KIND = 0.35;
+const KINDS = ['use', 'fees', 'tax', 'adjustments'] as const;
+const FADE_A_KIND = 0.25;
 
 /** The period's cost by kind of line, and by meter. */
 export function MoneyCard({ subject, period }: { subject: Subject; period: Period }): ReactElement | null {

@@ -1,0 +1,137 @@
+import { balanceOf, dueOn, shareEdit, supplierShare } from '../payments';
+import { deletionOf, insert, update, withEdits, type Edit } from '../rows';
+import type { Supplier } from '../schemas';
+import {
+  findAccount,
+  hasInstalments,
+  openYear,
+  sumOfAmounts,
+  unpaidInstalments,
+  yearCut,
+  type Instalment,
+  type PlanTerms,
+  type SupplierAccount,
+} from '../suppliers';
+import { derivedId, monthsLater, toFixed, toMoney, type Day, type Fixed, type Month } from '../values';
+import { askUser, defineCommand, refuse, type CommandContext, type Plan, type Question, type Steps } from './command';
+import { checkLikelySum, type UnusualPaymentQuestion } from './payment-sum';
+
+export interface SupplierGone {
+  kind: 'supplier-gone';
+}
+
+export interface PastInstalmentsQuestion extends Question<'all' | 'some' | 'none'> {
+  kind: 'past-instalments';
+  count: number;
+  total: Fixed;
+  since: Day;
+}
+
+export interface EarlierDuesQuestion extends Question<'paid' | 'owed'> {
+  kind: 'earlier-dues';
+  count: number;
+  total: Fixed;
+  through: Day;
+}
+
+export type PastQuestion = PastInstalmentsQuestion | EarlierDuesQuestion;
+
+export interface PlanWithPast extends Plan {
+  /** The user wants to tick the months that were paid. */
+  ticksMonths: boolean;
+}
+
+export function* accountOfSupplier({ view }: CommandContext, id: string): Steps<never, SupplierGone, SupplierAccount> {
+  return findAccount(view, id) ?? (yield* refuse({ kind: 'supplier-gone' }));
+}
+
+/** A month has one id for good, so neither two devices nor a restored row can record it twice. */
+function instalmentEdit(supplier: Supplier, { month, day, amount }: Instalment, today: Day): Edit {
+  const share = supplierShare(supplier, { paidOn: day < today ? day : today, paidAmount: toMoney(amount) });
+  return insert('payment', derivedId('instalment', supplier.id, month), { ...share, paid: true, instalment: month });
+}
+
+const paidByUser = (supplier: Supplier, instalments: readonly Instalment[], today: Day): Edit[] =>
+  instalments.map((instalment) => ({ ...instalmentEdit(supplier, instalment, today), deleted: false }));
+
+/** Each is recorded on the day that it fell due, or today if that is still ahead. */
+export const payInstalments = defineCommand(function* (
+  context,
+  { supplierId, months }: { supplierId: string; months: readonly Month[] },
+) {
+  const account = yield* accountOfSupplier(context, supplierId);
+  const chosen = unpaidInstalments(account, monthsLater(context.today, 12)).filter(({ month }) =>
+    months.includes(month),
+  );
+  return { edits: paidByUser(account.supplier, chosen, context.today) };
+});
+
+/** The instalments that direct debit has taken by today. One that the user has deleted is not recorded again. */
+export const directDebitEdits = ({ rows, view, today }: CommandContext): Edit[] =>
+  view.accounts.flatMap((account) => {
+    const { debitedAfter } = account.supplier;
+    if (!debitedAfter) return [];
+    return unpaidInstalments(account, today)
+      .filter(({ day }) => day > debitedAfter)
+      .map((instalment): Edit => ({ ...instalmentEdit(account.supplier, instalment, today), automatic: true }))
+      .filter(({ id }) => !rows.stored('payment', id));
+  });
+
+/** Someone who pays instalments never marked a reading as paid, and earlier years must not turn into a debt. */
+function* askEarlierDues(context: CommandContext, account: SupplierAccount): Steps<EarlierDuesQuestion, never, Edit[]> {
+  const through = openYear(account, context.today).after;
+  const dues = account.supplies.flatMap(({ ledger, after }) => {
+    const end = yearCut(account, ledger, through).day;
+    const before = context.view.ledgers.get(ledger.meter.id) ?? ledger;
+    return balanceOf(before).dues.filter(({ entry: { reading } }) => reading.takenOn > after && reading.takenOn <= end);
+  });
+  if (dues.length === 0) return [];
+  const figures = { count: dues.length, total: dueOn(dues), through };
+  if ((yield* askUser({ kind: 'earlier-dues', choices: ['paid', 'owed'], ...figures })) === 'owed') return [];
+  return dues.map(({ entry: { reading }, due }) => {
+    const share = { meterId: reading.meterId, readingId: reading.id, paidOn: reading.takenOn };
+    return shareEdit(context, { ...share, paidAmount: toMoney(due) }, { settles: true });
+  });
+}
+
+/** The last step of a command that can start instalments in the past. It asks what was paid before today. */
+export function* reviewPast(
+  context: CommandContext,
+  supplierId: string,
+  given: readonly Edit[],
+): Steps<PastQuestion, never, PlanWithPast> {
+  const { view, today, now } = context;
+  const account = findAccount(withEdits(context, given, now).view, supplierId);
+  if (!account || !hasInstalments(account)) return { edits: given, ticksMonths: false };
+  const edits = [...given, ...(yield* askEarlierDues(context, account))];
+
+  const before = findAccount(view, supplierId);
+  const known = new Set(before && unpaidInstalments(before, today).map(({ month }) => month));
+  const past = unpaidInstalments(account, today).filter(({ month }) => !known.has(month));
+  if (!past[0]) return { edits, ticksMonths: false };
+  const figures = { count: past.length, total: sumOfAmounts(past), since: past[0].day };
+  const choices = past.length > 1 ? (['all', 'some', 'none'] as const) : (['all', 'none'] as const);
+  const paid = yield* askUser<PastInstalmentsQuestion>({ kind: 'past-instalments', choices, ...figures });
+
+  const { supplier } = account;
+  if (paid === 'all') edits.push(...paidByUser(supplier, past, today));
+  else if (supplier.debitedAfter) edits.push(update('supplier', supplier, { debitedAfter: today }));
+  return { edits, ticksMonths: paid === 'some' };
+}
+
+export const saveInstalmentPlan = defineCommand(function* (
+  context,
+  { supplierId, id, terms }: { supplierId: string; id: string; terms: PlanTerms },
+): Steps<UnusualPaymentQuestion | PastQuestion, SupplierGone, PlanWithPast> {
+  const { plans } = yield* accountOfSupplier(context, supplierId);
+  const amount = toFixed(terms.amount);
+  if (amount > 0n) yield* checkLikelySum(amount, plans.map((plan) => toFixed(plan.amount)).reverse());
+  const edit: Edit = { ...insert('instalmentPlan', id, { supplierId, ...terms }), deleted: false };
+  return yield* reviewPast(context, supplierId, [edit]);
+});
+
+/** What was paid under the version stays. */
+export const deleteInstalmentPlan = defineCommand(function* ({ rows }, planId: string) {
+  yield* askUser({ kind: 'delete-plan', choices: ['delete'] });
+  return { edits: deletionOf(rows, 'instalmentPlan', planId) };
+});

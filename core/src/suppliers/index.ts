@@ -1,0 +1,8 @@
+export * from './account';
+export * from './check-bill';
+export { linesIn, readingsAround, type MeterPeriod } from './cut';
+export * from './dues';
+export * from './explain-bill';
+export * from './instalments';
+export * from './outlook';
+export * from './years';
