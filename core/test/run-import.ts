@@ -7,7 +7,14 @@ const nameOf = (utility) => NAMES[utility] ?? utility[0].toUpperCase() + utility
 
 /** What the import screen shows for a file, once `answers` are given and all else is left as it was guessed. */
 export async function previewFile({ fileName = 'readings.csv', bytes, answers = {} }, world, meterId?) {
-  const home = { ledgers: [...world.view.ledgers.values()], meterId, today: world.today, nameOf, plainUnit: 'units' };
+  const home = {
+    ledgers: [...world.view.ledgers.values()],
+    meterId,
+    today: world.today,
+    nameOf,
+    unitName: String,
+    plainUnit: 'units',
+  };
   const guessed = finishWork(draftImport(await openFile(new Uint8Array(bytes)), fileName, home));
   if (isRefusal(guessed)) return { refusal: guessed, meters: [], questions: [], skipped: [] };
 

@@ -11,14 +11,18 @@ import {
   type RowsView,
   type TableName,
 } from '@meters/core';
+import i18next, { t } from 'i18next';
 import { z } from 'zod';
+import { unitName } from '@/lib/unit-name';
 import { definePreference } from './preferences';
 import { sampleSlips, type SampleSlip } from './sample-slips';
 
 /** The sample home lives only in memory, so it can be neither changed nor synced. */
 export const sampleShown = definePreference('sample-shown', z.boolean(), false);
 
-let built: { day: Day; view: RowsView; slips: SampleSlip[]; rows: KeyedRow[]; ids: ReadonlySet<unknown> } | undefined;
+let built:
+  | { day: Day; language: string; view: RowsView; slips: SampleSlip[]; rows: KeyedRow[]; ids: ReadonlySet<unknown> }
+  | undefined;
 
 const keyed = <T extends TableName>(table: T, rows: readonly Row<T>[]): KeyedRow<T>[] =>
   rows.map((row) => ({ table, id: row.id, row }));
@@ -30,8 +34,14 @@ function indexOf(rows: readonly KeyedRow[], base?: RowReader): RowReader {
 }
 
 export function sampleView(day: Day): RowsView {
-  if (built?.day === day) return built.view;
-  const { household, meters, tariffs, readings, payments } = sampleHome(day);
+  const { language } = i18next;
+  if (built?.day === day && built.language === language) return built.view;
+  const { household, meters, tariffs, readings, payments } = sampleHome(day, {
+    homeName: t('common.sample.name'),
+    dayAndNight: [t('meters.dayZone'), t('meters.nightZone')],
+    nameOf: (utility) => t(`common.utility.${utility}`),
+    unitName,
+  });
   const home = [
     ...keyed('household', [household]),
     ...keyed('meter', meters),
@@ -43,7 +53,7 @@ export function sampleView(day: Day): RowsView {
   const slips = sampleSlips([...view.ledgers.values()]);
   const attachments = slips.map(({ attachment }) => attachment);
   const rows = [...home, ...keyed('attachment', attachments)];
-  built = { day, view: { ...view, attachments }, slips, rows, ids: new Set(rows.map(({ id }) => id)) };
+  built = { day, language, view: { ...view, attachments }, slips, rows, ids: new Set(rows.map(({ id }) => id)) };
   return built.view;
 }
 

@@ -1,4 +1,5 @@
 import { EMPTY_VIEW } from '@meters/core';
+import i18next from 'i18next';
 import { createStore, useStore } from 'zustand';
 import { today } from '@/lib/today';
 import type { RowStoreState } from './rows/row-store';
@@ -35,6 +36,9 @@ export function showSample(shown: boolean): void {
   sampleShown.remember(shown);
   publish();
 }
+
+// The sample's names are in the app's language.
+i18next.on('languageChanged', publish);
 
 let stopWatching: (() => void) | undefined;
 useOpenScope.subscribe((opened) => {

@@ -1,8 +1,7 @@
-import { MAX_WHOLE_DIGITS, PLACES, toDecimal, toFixed, type Decimal } from '../values';
+import { MAX_WHOLE_DIGITS, PLACES, toDecimal, toFixed, unitKey, type Decimal } from '../values';
 import { bareValue } from './cell-text';
 import { distinct } from './lists';
 import { openSenses, type Sense } from './settle-form';
-import { unitKey } from './units';
 
 export type DecimalMark = '.' | ',';
 

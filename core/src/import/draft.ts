@@ -18,6 +18,8 @@ export interface ImportHome {
   today: Day;
   /** The name of a meter that the file does not name. */
   nameOf(utility: Utility): string;
+  /** A unit as the user's language writes it. */
+  unitName(unit: string): string;
   /** The unit of a meter whose kind and unit the file does not tell. */
   plainUnit: string;
 }

@@ -1,6 +1,5 @@
 import { foldHeading } from '../csv/headings';
-import { withoutUnits } from '../csv/units';
-import { foldForSearch } from '../values';
+import { foldForSearch, withoutUnits } from '../values';
 
 /** A heading as its words, between spaces: `eDag1 (kWh)` is ` e dag 1 `. */
 export const wordsOf = (text: string): string =>

@@ -1,6 +1,6 @@
 import { estimateCharge, linesOf, type Charge, type PricedMeter } from '../pricing';
 import type { Meter, Tariff, Utility } from '../schemas';
-import { addDays, divide, sum, toFixed, type Decimal, type Fixed } from '../values';
+import { addDays, divide, standardUnit, sum, toFixed, type Decimal, type Fixed } from '../values';
 import { traitsOf } from './kinds';
 
 interface PriceRange {
@@ -21,11 +21,11 @@ const DAYS_IN_MONTH = 30;
 
 /** Round figures in dollars, only good enough to tell a price from one typed in cents. */
 const USUAL_PRICES: Partial<Record<Utility, Record<string, [low: Decimal, high: Decimal]>>> = {
-  electricity: { kwh: ['0.05', '0.6'] },
-  gas: { kwh: ['0.03', '0.2'], m3: ['0.1', '2'] },
-  heating: { kwh: ['0.03', '0.3'] },
-  'cold-water': { m3: ['0.5', '8'] },
-  'hot-water': { m3: ['1', '20'] },
+  electricity: { kWh: ['0.05', '0.6'] },
+  gas: { kWh: ['0.03', '0.2'], 'm³': ['0.1', '2'] },
+  heating: { kWh: ['0.03', '0.3'] },
+  'cold-water': { 'm³': ['0.5', '8'] },
+  'hot-water': { 'm³': ['1', '20'] },
 };
 const USUAL_FIXED_CHARGES: [Decimal, Decimal] = ['0', '50'];
 
@@ -58,7 +58,7 @@ function usualRange(meter: Meter, currency: string, zone: number | null): PriceR
   // A service can be anything from a bin to the rent.
   if (!traitsOf(meter).hasUse) return null;
   const byUnit = new Map(Object.entries(USUAL_PRICES[utility] ?? {}));
-  const range = zone === null ? USUAL_FIXED_CHARGES : byUnit.get(unit.toLowerCase().replace('³', '3'));
+  const range = zone === null ? USUAL_FIXED_CHARGES : byUnit.get(standardUnit(unit));
   const scale = PER_DOLLAR[currency];
   return range && scale ? { low: toFixed(range[0]) * scale, high: toFixed(range[1]) * scale } : null;
 }

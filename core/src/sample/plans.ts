@@ -10,7 +10,7 @@ export interface ZonePlan {
 
 /** How one meter of the sample home behaves. */
 export interface MeterPlan {
-  meter: Omit<NewFields<'meter'>, 'householdId' | 'zoneCount'>;
+  meter: Omit<NewFields<'meter'>, 'householdId' | 'name' | 'zoneCount' | 'zoneNames'>;
   zones: ZonePlan[];
   /** Decimal places on its dial. */
   places: number;
@@ -28,11 +28,9 @@ export interface MeterPlan {
 export const PLANS: MeterPlan[] = [
   {
     meter: {
-      name: 'Electricity',
       utility: 'electricity',
       unit: 'kWh',
       serial: 'E-4471902',
-      zoneNames: ['Day', 'Night'],
       digitCapacity: 6,
       fixedFee: '9.5',
       feeBasis: 'month',
@@ -54,7 +52,6 @@ export const PLANS: MeterPlan[] = [
   },
   {
     meter: {
-      name: 'Gas',
       utility: 'gas',
       unit: 'm³',
       serial: 'G-208816',
@@ -72,7 +69,7 @@ export const PLANS: MeterPlan[] = [
     ],
   },
   {
-    meter: { name: 'Cold water', utility: 'cold-water', unit: 'm³', serial: 'W-77310', digitCapacity: 5 },
+    meter: { utility: 'cold-water', unit: 'm³', serial: 'W-77310', digitCapacity: 5 },
     zones: [{ start: 412, perDay: 0.21 }],
     places: 3,
     seasons: [0.9, 0.9, 0.94, 1, 1.1, 1.2, 1.24, 1.12, 1, 0.94, 0.9, 0.94],
@@ -84,7 +81,7 @@ export const PLANS: MeterPlan[] = [
     latestSurge: 2.6,
   },
   {
-    meter: { name: 'Hot water', utility: 'hot-water', unit: 'm³', serial: 'W-77342', digitCapacity: 5 },
+    meter: { utility: 'hot-water', unit: 'm³', serial: 'W-77342', digitCapacity: 5 },
     zones: [{ start: 188, perDay: 0.095 }],
     places: 3,
     seasons: [1.16, 1.14, 1.08, 1, 0.92, 0.84, 0.76, 0.8, 0.94, 1.04, 1.12, 1.2],

@@ -1,5 +1,13 @@
 import { buildLedger } from '../ledger';
-import { makeRow, type Household, type Meter, type PaymentShare, type Reading, type Tariff } from '../schemas';
+import {
+  makeRow,
+  type Household,
+  type Meter,
+  type PaymentShare,
+  type Reading,
+  type Tariff,
+  type Utility,
+} from '../schemas';
 import {
   addDays,
   addMonths,
@@ -20,6 +28,13 @@ export interface SampleHome {
   /** For each meter, oldest first. */
   readings: Reading[];
   payments: PaymentShare[];
+}
+
+export interface SampleWords {
+  homeName: string;
+  dayAndNight: string[];
+  nameOf(utility: Utility): string;
+  unitName(unit: string): string;
 }
 
 const MONTHS = 36;
@@ -52,11 +67,19 @@ function valuesOf(plan: MeterPlan, seed: number, firstMonth: Month): string[][] 
   return values.map((zones) => zones.map((value) => String(Number(value.toFixed(plan.places)))));
 }
 
-function sampleMeter(plan: MeterPlan, number: number, thisMonth: Month): Omit<SampleHome, 'household'> {
+function sampleMeter(
+  plan: MeterPlan,
+  number: number,
+  thisMonth: Month,
+  words: SampleWords,
+): Omit<SampleHome, 'household'> {
   const ago = (months: number): Day => firstDayOf(addMonths(thisMonth, -months));
   const meterId = sampleId('meter', number, 0);
   const meter = makeRow('meter', meterId, {
     ...plan.meter,
+    name: words.nameOf(plan.meter.utility),
+    unit: words.unitName(plan.meter.unit),
+    zoneNames: plan.zones.length > 1 ? words.dayAndNight : [],
     householdId: SAMPLE_HOUSEHOLD_ID,
     zoneCount: plan.zones.length,
     pastFees: plan.earlierFee ? [{ before: ago(plan.earlierFee.untilMonthsAgo), fee: plan.earlierFee.fee }] : [],
@@ -89,10 +112,10 @@ function sampleMeter(plan: MeterPlan, number: number, thisMonth: Month): Omit<Sa
 }
 
 /** Three years of monthly readings up to the first of this month. Each month's are paid together; the latest are due. */
-export function sampleHome(today: Day): SampleHome {
-  const parts = PLANS.map((plan, number) => sampleMeter(plan, number, monthOf(today)));
+export function sampleHome(today: Day, words: SampleWords): SampleHome {
+  const parts = PLANS.map((plan, number) => sampleMeter(plan, number, monthOf(today), words));
   return {
-    household: makeRow('household', SAMPLE_HOUSEHOLD_ID, { name: 'Sample home' }),
+    household: makeRow('household', SAMPLE_HOUSEHOLD_ID, { name: words.homeName }),
     meters: parts.flatMap(({ meters }) => meters),
     tariffs: parts.flatMap(({ tariffs }) => tariffs),
     readings: parts.flatMap(({ readings }) => readings),

@@ -1,6 +1,6 @@
 import { billedUseOf, convertsUnit, estimateCharge, feeCount, linesOf, type Bill, type BillLine } from '../pricing';
 import type { TariffLine } from '../schemas';
-import { divideRounded, sum, type Fixed } from '../values';
+import { divideRounded, isSameUnit, sum, type Fixed } from '../values';
 import { ZONE_USE, zoneTotals, type Slice } from './slice';
 import type { Interval } from './track';
 
@@ -107,7 +107,8 @@ export function billedUseIn(slices: readonly Slice[], ofFeedIn = false): { quant
   const runs = slices.flatMap(runsOf);
   const tariffs = runs.flatMap(({ bill }) => bill?.shares.map(({ tariff }) => tariff) ?? []);
   const unit = tariffs[0]?.billedUnit;
-  if (!unit || !tariffs.every((tariff) => convertsUnit(tariff) && tariff.billedUnit === unit)) return null;
+  if (!unit || !tariffs.every((tariff) => convertsUnit(tariff) && isSameUnit(tariff.billedUnit ?? '', unit)))
+    return null;
   const countedIn = (run: Run): Fixed[] =>
     billedUseOf(run).filter((_, zone) => run.bill?.meter.exportZones.includes(zone) === ofFeedIn);
   return { quantity: sum(runs.map((run) => run.share(sum(countedIn(run))))), unit };

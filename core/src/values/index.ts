@@ -5,3 +5,4 @@ export * from './once-each';
 export * from './search-text';
 export * from './sorted';
 export * from './typed-number';
+export * from './units';

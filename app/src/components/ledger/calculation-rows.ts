@@ -88,7 +88,7 @@ export function calculationRows(
   const rows: CalculationRow[] = [];
   for (const part of parts) {
     const days = { from: formatDay(part.firstDay), to: formatDay(part.lastDay), count: part.days };
-    if (!isSimple) rows.push({ kind: 'heading', label: t('bill.days', days) });
+    if (!isSimple) rows.push({ kind: 'heading', label: t(part.days === 1 ? 'bill.singleDay' : 'bill.days', days) });
     rows.push(...conversionRows(part, printing));
     for (const line of part.lines) {
       const name = lineName(meter, line);

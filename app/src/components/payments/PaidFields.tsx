@@ -39,7 +39,7 @@ export function usePaidForm(stored?: TypedPaid): PaidForm {
         sum: paidSchema.shape.sum.refine(
           (sum) => !sum || sum === roundToPlaces(sum, places) || typedSum(sum) === stored?.sum,
           {
-            error: () => t('payments.form.cents', { places }),
+            error: () => t('payments.form.cents', { count: places }),
           },
         ),
       }),

@@ -60,10 +60,10 @@ export interface PhotoDraft {
   clear(): void;
 }
 
-const LIMITS = { megabytes: MAX_SOURCE_MEGABYTES, pdfMegabytes: MAX_PDF_MEGABYTES, pages: MAX_PDF_PAGES };
+const LIMITS = { megabytes: MAX_SOURCE_MEGABYTES, pdfMegabytes: MAX_PDF_MEGABYTES, count: MAX_PDF_PAGES };
 
 const describeFailure = ({ name, fault }: PhotoFailure): string =>
-  t(`photos.fault.${fault}`, { name: name ? `“${name}”` : t('photos.unnamed'), ...LIMITS });
+  t(`photos.fault.${fault}`, { name: name ? t('photos.named', { name }) : t('photos.unnamed'), ...LIMITS });
 
 /** The app may have ended between a form's save and its closing. */
 const isUnsaved = ({ id, state }: DraftPhoto): boolean =>

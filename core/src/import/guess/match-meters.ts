@@ -1,6 +1,6 @@
 import { distinct, only } from '../../csv/lists';
-import { unitKey } from '../../csv/units';
 import type { Meter } from '../../schemas';
+import { isSameUnit } from '../../values';
 import type { ImportHome, MeterChoice } from '../draft';
 import { wordsOf } from '../words';
 import { FEED_IN } from './meter-words';
@@ -13,7 +13,7 @@ const mentions = (text: string, name: string | null | undefined): boolean =>
 
 /** Whether a meter has the unit that the file names, if it names one. Readings in another unit would be nonsense. */
 export const fitsUnit = ({ zones }: MeterChoice, meter: Meter): boolean =>
-  zones.every(({ unit }) => !unit || unitKey(unit) === unitKey(meter.unit));
+  zones.every(({ unit }) => !unit || isSameUnit(unit, meter.unit));
 
 const fits = (choice: MeterChoice, meter: Meter): boolean =>
   fitsUnit(choice, meter) &&

@@ -1,9 +1,9 @@
 import { isGarbled, restoreDefused } from '../../csv/cell-text';
 import { distinct, grouped, mostly } from '../../csv/lists';
 import { cellAt } from '../../csv/table';
-import { withoutUnits } from '../../csv/units';
 import { UTILITY_PRESETS } from '../../ledger';
 import { MAX_NAME_LENGTH, MAX_ZONES } from '../../schemas';
+import { withoutUnits } from '../../values';
 import type { ImportHome, MeterChoice } from '../draft';
 import { exportedCell, isOwnExport } from '../own-export';
 import { wordsOf } from '../words';
@@ -107,7 +107,7 @@ function choiceOf(zones: Zones, home: ImportHome): MeterChoice {
     meterId: null,
     name: name.slice(0, MAX_NAME_LENGTH - ROOM_FOR_NUMBER),
     utility,
-    unit: (first.unit || UTILITY_PRESETS[utility].unit || home.plainUnit).slice(0, LONGEST_UNIT),
+    unit: home.unitName(first.unit || UTILITY_PRESETS[utility].unit || home.plainUnit).slice(0, LONGEST_UNIT),
     zoneNames,
     start: null,
   };

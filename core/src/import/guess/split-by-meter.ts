@@ -4,7 +4,7 @@ import { foldHeading, NOTE_HEADING } from '../../csv/headings';
 import { best, distinct, grouped, mostly } from '../../csv/lists';
 import { looksLikeNumber } from '../../csv/numbers';
 import { cellAt, isComment, type CsvRow, type CsvTable } from '../../csv/table';
-import { unitIn } from '../../csv/units';
+import { unitIn } from '../../values';
 import { MONTH, TIME } from '../time-words';
 import type { Moment } from './date-columns';
 import { METER, MONEY, NUMBERING, READING } from './heading-words';

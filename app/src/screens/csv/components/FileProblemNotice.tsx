@@ -9,8 +9,7 @@ export function FileProblemNotice({ problem }: { problem: FileProblem }): ReactE
   const facts = {
     line: 'line' in problem ? problem.line : 0,
     megabytes: (problem.cause === 'too-large' ? MAX_FILE_BYTES : MAX_UNPACKED_BYTES) / 2 ** 20,
-    rows: MAX_CSV_ROWS,
-    columns: MAX_COLUMNS,
+    count: problem.cause === 'too-many-rows' ? MAX_CSV_ROWS : MAX_COLUMNS,
   };
   return (
     <Notice

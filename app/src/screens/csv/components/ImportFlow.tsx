@@ -11,6 +11,7 @@ import { save } from '@/components/feedback/save';
 import { toast } from '@/components/feedback/toast';
 import { PageLayout } from '@/layouts/Page.layout';
 import { useToday } from '@/lib/today';
+import { unitName } from '@/lib/unit-name';
 import { useCurrency } from '@/stores/currency';
 import { chosenHouseholdId, useLedgersOf } from '@/stores/household';
 import { rememberImport } from '@/stores/last-import';
@@ -37,6 +38,7 @@ export function ImportFlow({ household, meterId }: ImportFlowProps): ReactElemen
     meterId,
     today: useToday(),
     nameOf: (utility) => t(utility === 'other' ? 'csv.meter.plainName' : `common.utility.${utility}`),
+    unitName,
     plainUnit: t('csv.meter.plainUnit'),
   };
   const { progress, start, cancel } = useProgress();

@@ -21,6 +21,7 @@ import { trimmed } from '@/components/fields/text-schemas';
 import { TextField } from '@/components/fields/TextField';
 import { zoneName } from '@/components/meter-text';
 import { UTILITY_ICONS } from '@/components/TintedIcon';
+import { unitName } from '@/lib/unit-name';
 import { columnName, seriesName } from '../import-text';
 
 interface MeterChoiceFormProps {
@@ -47,7 +48,7 @@ export function MeterChoiceForm({ opened, draft, home, onDone }: MeterChoiceForm
 
   function problem(): string | undefined {
     if (stored && zones.length !== stored.zoneCount) return t('csv.columns.needed', { count: stored.zoneCount });
-    if (!choice || zones.length > MAX_ZONES) return t('csv.columns.oneToMost', { most: MAX_ZONES });
+    if (!choice || zones.length > MAX_ZONES) return t('csv.columns.upTo', { count: MAX_ZONES });
     return stored && !fitsUnit(choice, stored) ? t('csv.columns.otherUnit', { unit: stored.unit }) : undefined;
   }
 
@@ -61,7 +62,7 @@ export function MeterChoiceForm({ opened, draft, home, onDone }: MeterChoiceForm
 
   function chooseUtility(chosen: Utility): void {
     if (getValues('name') === home.nameOf(utility)) setValue('name', home.nameOf(chosen));
-    if (!first?.unit) setValue('unit', UTILITY_PRESETS[chosen].unit || home.plainUnit);
+    if (!first?.unit) setValue('unit', unitName(UTILITY_PRESETS[chosen].unit) || home.plainUnit);
     setUtility(chosen);
   }
 

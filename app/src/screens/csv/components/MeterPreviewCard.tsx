@@ -38,7 +38,7 @@ function Summary({ preview: { plan, meter } }: { preview: MeterPreview }): React
       {plan.entries.some(({ previous }) => previous) && (
         <Strong>{t('csv.preview.used', { quantity: formatConsumption(plan.consumption, meter.unit) })}</Strong>
       )}
-      <Muted>{t('csv.preview.span', span)}</Muted>
+      <Muted>{t(first === last ? 'csv.preview.single' : 'csv.preview.span', span)}</Muted>
     </View>
   );
 }

@@ -1,7 +1,7 @@
-/** Each unit as the app writes it, with the ways in which files do. */
+/** Each unit as the app writes it, with the ways in which files and other languages do. */
 const SPELLINGS: Record<string, string> = {
   kWh: 'kw[ ·-]?h|kilowatt[ -]?hours?|квт[ .*·/-]?(?:ч|год)',
-  MWh: 'mwh',
+  MWh: 'mwh|мвт[ .*·/-]?(?:ч|год)',
   Wh: 'wh',
   'm³': 'm\\^?[3³]|м[3³]|cbm|s?mc|куб\\.? ?м|cubic met(?:er|re)s?',
   'ft³': 'ft[3³]|cu\\.? ?ft|cubic feet',
@@ -10,7 +10,7 @@ const SPELLINGS: Record<string, string> = {
   therms: 'therms?',
   CCF: 'ccf',
   HCF: 'hcf',
-  GJ: 'gj',
+  GJ: 'gj|гдж',
   MJ: 'mj',
   Gcal: 'gcal|гкал',
 };
@@ -28,6 +28,11 @@ export const unitIn = (text: string): string | null => PATTERNS.find(([, pattern
 export const withoutUnits = (text: string): string =>
   PATTERNS.reduce((rest, [, pattern]) => rest.replace(pattern, '$1'), text).replace(/\(\s*\)|\[\s*\]/g, '');
 
+/** `кВт·год` is kWh. A unit that the app does not know stays as it is. */
+export const standardUnit = (unit: string): string =>
+  (!(unit in SPELLINGS) && withoutUnits(unit).trim() === '' && unitIn(unit)) || unit.trim();
+
 /** A unit as two are compared. */
-export const unitKey = (unit: string): string =>
-  ((withoutUnits(unit).trim() === '' && unitIn(unit)) || unit.trim()).toLowerCase();
+export const unitKey = (unit: string): string => standardUnit(unit).toLowerCase();
+
+export const isSameUnit = (a: string, b: string): boolean => a === b || unitKey(a) === unitKey(b);
