@@ -1,7 +1,7 @@
 import { traitsOf, type Ledger } from '../ledger';
 import { defaultZones } from '../pricing';
 import { UTILITIES, type Meter, type Utility } from '../schemas';
-import { compareText, daysBetween, type Day } from '../values';
+import { compareText, daysBetween, standardUnit, type Day } from '../values';
 import { costColumn } from './adjustments';
 import { ZONE_USE, type Column } from './slice';
 import { tracksOf, type Track } from './track';
@@ -31,7 +31,7 @@ export interface Subject {
 
 /** What is worked out is counted by other meters already, so it joins none of them. */
 const quantityKey = (meter: Meter): string =>
-  traitsOf(meter).takesReadings ? `${meter.utility} ${meter.unit}` : meter.id;
+  traitsOf(meter).takesReadings ? `${meter.utility} ${standardUnit(meter.unit)}` : meter.id;
 
 /** An archived meter's last reading may come this long after its successor's first. */
 const HANDOVER_DAYS = 31;

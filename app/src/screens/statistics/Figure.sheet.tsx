@@ -43,7 +43,7 @@ function FigureDetail({ subject, span, onClose }: Detail & { onClose: () => void
     note:
       days === ofDays
         ? t('statistics.detail.allDays', { count: days })
-        : t('statistics.detail.someDays', { days, ofDays }),
+        : t('statistics.detail.someDays', { days, count: ofDays }),
   }));
   return (
     <>

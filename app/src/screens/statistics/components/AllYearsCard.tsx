@@ -107,7 +107,7 @@ export function AllYearsCard({ subject }: { subject: Subject }): ReactElement | 
           ))}
         </View>
       )}
-      <LeftOutNote subject={subject} span={ALL_TIME} name={t('statistics.allYears.these')} />
+      <LeftOutNote subject={subject} span={ALL_TIME} isAllYears />
       {sheet}
     </Card>
   );

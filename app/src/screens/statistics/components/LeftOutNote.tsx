@@ -10,14 +10,14 @@ import { PAGE_OF_READINGS, ReadingList } from './ReadingList';
 interface LeftOutNoteProps {
   subject: Subject;
   span: Span;
-  /** Takes the place of the span's name. */
-  name?: string;
+  /** The span then goes unnamed. */
+  isAllYears?: boolean;
   /** Set inside a sheet, which then lists the readings itself and closes as one opens. */
   onLeave?: () => void;
 }
 
 /** Says how many readings a figure leaves out, and leads to them. */
-export function LeftOutNote({ subject, span, name, onLeave }: LeftOutNoteProps): ReactElement | null {
+export function LeftOutNote({ subject, span, isAllYears, onLeave }: LeftOutNoteProps): ReactElement | null {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const [limit, setLimit] = useState(PAGE_OF_READINGS);
@@ -26,7 +26,9 @@ export function LeftOutNote({ subject, span, name, onLeave }: LeftOutNoteProps):
   if (count === 0) return null;
 
   const close = (): void => setOpen(false);
-  const title = t('statistics.leftOut.title', { count, period: name ?? spanName(span) });
+  const title = isAllYears
+    ? t('statistics.leftOut.ofAllYears', { count })
+    : t('statistics.leftOut.title', { count, period: spanName(span) });
   const readings = leftOut
     .sort(newestEntryFirst)
     .slice(0, limit)
