@@ -1,16 +1,8 @@
 import { AWKWARD, mailTemplate, template, twoMeters } from '../app/test/messaging-data';
 import { checkLook, expect, field, fill, historyRow, home, see, shown, startApp, tap, test } from './support/app';
+import { linkOf } from './support/composer';
 
 const today = '2024-02-22';
-
-/** The link that this button opens. It is not followed, since the browser's own prompt would block the page. */
-async function linkOf(page, button) {
-  await page.evaluate(() => void (window.open = (...opened) => (globalThis.opened = opened)));
-  await tap(page, button);
-  const [link, target] = await (await page.waitForFunction(() => globalThis.opened)).jsonValue();
-  expect(target, 'webmail must not take the place of the app').toBe('_blank');
-  return link;
-}
 
 test('acceptance 6: the preview reaches the composer, and "Sent" marks the reading', async ({ page }) => {
   await startApp(page, [...twoMeters(), template(), mailTemplate({ name: 'Tax office' })], { today });

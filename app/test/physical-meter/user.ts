@@ -7,6 +7,7 @@ import { memoryDisk } from '../memory-disk';
 import { dayOf, DAYS, indexOfDay } from './model';
 
 const meterId = idOf(1);
+export const [derivedId, serviceId] = [idOf(900_001), idOf(900_002)];
 
 export const anyAction = (...kinds) =>
   fc.record({
@@ -19,11 +20,12 @@ export const anyAction = (...kinds) =>
 
 /** Someone who enters readings in any order, and answers truthfully or not at all. `met` gathers the answers. */
 export async function honestUser(physical, met = new Set()) {
-  const { days, runs, zoneCount, trueUse } = physical;
+  const { fields, days, runs, zoneCount, trueRun } = physical;
   const store = await openRowStore(memoryDisk());
-  const ledger = () => store.state.getState().ledgers.get(meterId);
+  const ledger = (id = meterId) => store.state.getState().ledgers.get(id);
   const readings = () => ledger().entries.map(({ reading }) => reading);
   const runOf = (reading) => days[indexOfDay(reading.takenOn)].run;
+  const deliveredSince = ({ takenOn }, day) => days[day].delivered - days[indexOfDay(takenOn)].delivered;
   let ids = 1;
   const context = () => ({
     rows: store.records,
@@ -37,6 +39,7 @@ export async function honestUser(physical, met = new Set()) {
   await store.edit(
     home([
       {
+        ...fields,
         id: meterId,
         zoneCount,
         digitCapacity,
@@ -45,12 +48,15 @@ export async function honestUser(physical, met = new Set()) {
         tariffs,
         readings: { [dayOf(0)]: days[0].values },
       },
+      { id: derivedId, source: 'derived', inputs: [{ meterId, sign: 1 }], tariffs: { '2020-01-01': '2' } },
+      { id: serviceId, source: 'none', firstBillOn: dayOf(0) },
     ]),
   );
 
   function answer(question, day?, previous?) {
-    const isTrue = (use, from, to) => use && use.map(toFloat).join() === trueUse(from, to).join();
+    const isTrue = (use, from, to) => use && use.map(toFloat).join() === trueRun(from, to).join();
     if (question.kind === 'changed-use') return undefined;
+    if (question.event === 'filled') return previous && deliveredSince(previous, day) > 0 ? 'before' : 'after';
     if (question.kind === 'replacement-time') {
       const isBefore = !previous || runOf(previous) < days[day].run;
       const isAfter = days[indexOfDay(question.nextDay)].run > days[day].run;
@@ -79,7 +85,7 @@ export async function honestUser(physical, met = new Set()) {
     const next = others.find(({ takenOn }) => takenOn > dayOf(day));
     const own = readings().find(({ id }) => id === readingId);
     const { run: runIndex, values } = days[day];
-    const { replacement, digits, serial } = runs[runIndex];
+    const { replacement, digits, serial, multiplier } = runs[runIndex];
     const isRecorded = (index) => readings().some((reading) => reading.replacement && runOf(reading) === index);
     // One reading holds one replacement, and one that comes after it must have been entered there.
     const anchor = previous ?? next ?? own;
@@ -88,8 +94,18 @@ export async function honestUser(physical, met = new Set()) {
     // A form opens with its reading's own replacement switched on.
     const isOwn = own?.replacement && runOf(own) === runIndex;
     const types = isOwn || (previous && runOf(previous) < runIndex && (repeats || !isRecorded(runIndex)));
-    const event = types && { replacement, ...(!replacement.reset && { newDial: { serial, digitCapacity: digits } }) };
-    return run(saveReading, { readingId, takenOn: dayOf(day), values, ...event }, (question) =>
+    const event = types && {
+      replacement,
+      ...(!replacement.reset && { newDial: { serial, digitCapacity: digits, ...(multiplier && { multiplier }) } }),
+    };
+    const delivered = previous ? deliveredSince(previous, day) : 0;
+    const nextHas = Number(next?.added?.[0] ?? 0);
+    // A delivery belongs to its reading's date, and one before the first reading was never entered.
+    if (own?.added && own.takenOn !== dayOf(day)) return {};
+    if (!previous && next && nextHas + deliveredSince(next, day) !== 0) return {};
+    const typesDelivery = delivered > 0 && (repeats || own?.added || nextHas !== delivered);
+    const added = typesDelivery ? values.map(() => String(delivered)) : null;
+    return run(saveReading, { readingId, takenOn: dayOf(day), values, added, ...event }, (question) =>
       answer(question, day, previous),
     );
   }
@@ -97,7 +113,8 @@ export async function honestUser(physical, met = new Set()) {
   /** Back-dates a value that no counter of this meter ever showed, and agrees to whatever would let it pass. */
   function slip(day) {
     const [first, last] = [readings()[0], readings().at(-1)].map(({ takenOn }) => takenOn);
-    if (dayOf(day) <= first || dayOf(day) >= last) return {};
+    // A net meter or a tank can show any value.
+    if (fields.counts || dayOf(day) <= first || dayOf(day) >= last) return {};
     const values = ['7777', ...days[day].values.slice(1)];
     return run(saveReading, { readingId: idOf(++ids), takenOn: dayOf(day), values }, ({ choices }) => choices[0]);
   }

@@ -1,4 +1,4 @@
-import { canBeInputOf, dependentsOf, kindOf, seekEntry, type Ledger } from '../ledger';
+import { canBeInputOf, dependentsOf, haveSameUnit, kindOf, seekEntry, type Ledger } from '../ledger';
 import { defaultZones, withFeedInPrices } from '../pricing';
 import { sameValue, update, type Edit, type RowsView } from '../rows';
 import type { Meter } from '../schemas';
@@ -11,7 +11,7 @@ export type KindRefusal =
 function inputsRefusal({ ledgers }: RowsView, meter: Meter): KindRefusal | null {
   const ids = meter.inputs.map(({ meterId }) => meterId);
   const inputs = ids.flatMap((id) => (id === meter.id ? meter : (ledgers.get(id)?.meter ?? [])));
-  const isFit = (input: Meter): boolean => canBeInputOf(meter, input) && input.unit === meter.unit;
+  const isFit = (input: Meter): boolean => canBeInputOf(meter, input) && haveSameUnit(input, meter);
   if (new Set(ids).size < ids.length || !inputs.every(isFit)) return { kind: 'unfit-input' };
   return meter.inputs.some(({ meterId, sign }) => sign > 0 && ledgers.has(meterId)) ? null : { kind: 'no-inputs' };
 }
@@ -27,7 +27,7 @@ export function kindRefusal(view: RowsView, meter: Meter, stored?: Meter): KindR
   if (kind === 'derived')
     return sameValue([unit, inputs], [stored?.unit, stored?.inputs]) ? null : inputsRefusal(view, meter);
   const dependents = stored?.unit === unit ? [] : dependentsOf(view.ledgers.values(), meter.id);
-  const names = dependents.filter((dependent) => dependent.unit !== unit).map(({ name }) => name);
+  const names = dependents.filter((dependent) => !haveSameUnit(dependent, meter)).map(({ name }) => name);
   return names.length > 0 ? { kind: 'unit-in-use', names } : null;
 }
 

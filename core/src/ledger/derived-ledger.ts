@@ -1,6 +1,6 @@
 import { chargeFor, totalUse, type PriceList } from '../pricing';
 import type { Meter, Tariff } from '../schemas';
-import { daysBetween, divideRounded, firstIndexWhere, sum, type Day, type Fixed } from '../values';
+import { daysBetween, divideRounded, firstIndexWhere, sum, unitKey, type Day, type Fixed } from '../values';
 import { baselineEntry, chargedEntry, oldestVersionFirst } from './build-ledger';
 import { isSound, type DerivedInput, type Entry, type Ledger } from './entry';
 import { traitsOf } from './kinds';
@@ -10,6 +10,8 @@ import { standInMaker } from './worked-out';
 /** Only a meter that is read can be an input, so even a circle that sync has made leads nowhere. */
 export const canBeInputOf = ({ householdId }: Pick<Meter, 'householdId'>, input: Meter): boolean =>
   input.householdId === householdId && traitsOf(input).takesReadings;
+
+export const haveSameUnit = (a: Meter, b: Meter): boolean => unitKey(a.unit) === unitKey(b.unit);
 
 export const inputsOf = (meter: Meter, ledgers: ReadonlyMap<string, Ledger>): DerivedInput[] =>
   meter.inputs.flatMap(({ meterId, sign }) => {
@@ -93,4 +95,14 @@ export function derivedLedger(
       entries.push(chargedEntry(standInOn(day), last.reading, use, charge));
     } else entries.push(baselineEntry(standInOn(day), 1));
   }
+}
+
+/** The entry that new latest readings of its inputs would give a derived meter, if they give it one. */
+export function derivedEntryFor(ledger: Ledger, drafts: readonly Entry[]): Entry | undefined {
+  const inputs = ledger.inputs?.map((input) => {
+    const draft = drafts.find(({ reading }) => reading.meterId === input.meter.id);
+    const isLatest = draft && indexAfter(input, draft.reading.takenOn) === input.entries.length;
+    return isLatest ? { ...input, entries: input.entries.concat(draft) } : input;
+  });
+  return inputs && derivedLedger(ledger.meter, ledger.tariffs, inputs, ledger).entries[ledger.entries.length];
 }

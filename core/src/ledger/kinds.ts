@@ -1,4 +1,5 @@
 import type { Meter } from '../schemas';
+import { monthsLater, type Day } from '../values';
 
 export type KindFields = Pick<Meter, 'source' | 'counts' | 'exportZones'>;
 
@@ -62,3 +63,7 @@ export const traitsOf = (meter: KindFields): KindTraits => METER_KINDS[kindOf(me
 
 /** Whether someone should go and read it. */
 export const isToBeRead = (meter: Meter): boolean => !meter.archived && traitsOf(meter).takesReadings;
+
+/** The day from which the user is told of a meter's verification: a month ahead. */
+export const verificationNoticeOn = ({ verifyBy, archived }: Meter): Day | null =>
+  verifyBy && !archived ? monthsLater(verifyBy, -1) : null;

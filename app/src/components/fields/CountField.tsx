@@ -4,7 +4,12 @@ import { Field, type FieldProps } from './Field';
 import { Segmented } from './Segmented';
 import type { Bound } from './TextField';
 
-type CountFieldProps = FieldProps & { min: number; max: number; disabled?: boolean };
+type CountFieldProps = FieldProps & {
+  min: number;
+  max: number;
+  disabled?: boolean;
+  onChosen?: (count: number) => void;
+};
 
 /** A whole number from a short range, all of it in view. */
 export function CountField<Form extends FieldValues, Output>({
@@ -13,10 +18,15 @@ export function CountField<Form extends FieldValues, Output>({
   min,
   max,
   disabled,
+  onChosen,
   ...frame
 }: Bound<Form, Output> & CountFieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name });
-  const { value, onChange } = field;
+  const { value } = field;
+  function onChange(count: number): void {
+    field.onChange(count);
+    if (count !== value) onChosen?.(count);
+  }
   const options = Array.from({ length: max - min + 1 }, (_, index) => ({
     value: min + index,
     label: String(min + index),

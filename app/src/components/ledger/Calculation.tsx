@@ -1,4 +1,4 @@
-import type { Entry, Fixed, Ledger } from '@meters/core';
+import { traitsOf, type Entry, type Fixed, type Ledger } from '@meters/core';
 import { cn } from 'heroui-native/utils';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -65,12 +65,16 @@ export function CalculationTable({ rows, amount, householdId }: CalculationTable
 export function Calculation({ ledger: { meter }, entry }: { ledger: Ledger; entry: Entry }): ReactElement {
   const { t } = useTranslation();
   const rows = calculationRows(meter, entry, useCurrency(meter.householdId));
-  if (!entry.bill) {
+  if (!entry.bill && traitsOf(meter).hasUse) {
     entry.consumption?.forEach((quantity, zone) => {
       const label = usualLineName(meter, { kind: 'unit', zones: [zone], isCredit: false });
       rows.push({ kind: 'line', label, working: `${formatQuantity(quantity)} ${meter.unit}` });
     });
   }
-  if (entry.status === 'baseline') rows.push({ kind: 'line', label: t('readings.baselineNote') });
+  if (entry.status === 'baseline')
+    rows.push({
+      kind: 'line',
+      label: t(entry.reading.isWorkedOut ? 'kinds.derived.baselineNote' : 'readings.baselineNote'),
+    });
   return <CalculationTable rows={rows} amount={entry.amount} householdId={meter.householdId} />;
 }

@@ -1,11 +1,14 @@
 import {
   chooseFeeBasis,
-  counterUse,
+  consumptionOf,
   feeQuestionOf,
   hasEvent,
   isDayInBounds,
+  meterOn,
+  multiplied,
   repeatsReplacement,
   toFixed,
+  traitsOf,
   type Entry,
   type Ledger,
   type Reading,
@@ -18,6 +21,7 @@ import { today } from '@/lib/today';
 import { useCommand } from '../commands/useCommand';
 import { describeReading, formatConsumption } from '../meter-text';
 import { Notice, type NoticeAction } from '../Notice';
+import { KindNotices } from './KindNotices';
 
 interface ReviewNoticeProps {
   ledger: Ledger;
@@ -26,16 +30,21 @@ interface ReviewNoticeProps {
 }
 
 function whyUnderReview(ledger: Ledger, { reading, previous }: Entry): string {
-  const { meter } = ledger;
+  const meter = meterOn(ledger, reading.takenOn);
   const words = { reading: describeReading(reading), previous: previous ? describeReading(previous) : '' };
   if (reading.values.length !== meter.zoneCount)
     return t('readings.review.zones', { ...words, count: meter.zoneCount });
   if (repeatsReplacement(ledger, reading)) return t('readings.review.repeats', words);
-  const use = previous && counterUse(meter, previous, reading);
-  if (previous && !use) return t('readings.review.drop', words);
+  const use = previous && consumptionOf(meter, previous, reading);
+  if (previous && !use) return t(traitsOf(meter).takesDeliveries ? 'kinds.tank.review' : 'readings.review.drop', words);
   if (!use || !hasEvent(reading)) return t('readings.review.waits', words);
   const consumption = formatConsumption(use, meter.unit);
-  const confirmed = reading.confirmedUse ? formatConsumption(reading.confirmedUse.map(toFixed), meter.unit) : '';
+  const confirmed = reading.confirmedUse
+    ? formatConsumption(
+        reading.confirmedUse.map((run) => multiplied(toFixed(run), meter.multiplier)),
+        meter.unit,
+      )
+    : '';
   return t(confirmed ? 'readings.review.moreUse' : 'readings.review.unconfirmed', { ...words, consumption, confirmed });
 }
 
@@ -66,7 +75,9 @@ export function ReviewNotice({ ledger, entry, onLeave }: ReviewNoticeProps): Rea
 function StrayDateNotice({ ledger: { meter, entries, tariffs } }: { ledger: Ledger }): ReactElement | null {
   const navigation = useNavigation();
   const isStray = (day: string | undefined): boolean => day !== undefined && !isDayInBounds(day, today());
-  const reading = [entries[0], entries.at(-1)].find((entry) => isStray(entry?.reading.takenOn))?.reading;
+  const reading = [entries[0], entries.at(-1)].find(
+    (entry) => !entry?.reading.isWorkedOut && isStray(entry?.reading.takenOn),
+  )?.reading;
   const tariff = tariffs.find(({ validFrom }) => isStray(validFrom));
   const day = reading?.takenOn ?? tariff?.validFrom;
   if (!day) return null;
@@ -101,6 +112,7 @@ export function LedgerNotices({ ledger }: { ledger: Ledger }): ReactElement {
   return (
     <>
       <StrayDateNotice ledger={ledger} />
+      <KindNotices ledger={ledger} />
       {drop && <ReviewNotice ledger={ledger} entry={drop} />}
       {duplicate && (
         <Notice
@@ -116,7 +128,9 @@ export function LedgerNotices({ ledger }: { ledger: Ledger }): ReactElement {
       )}
       {unpriced > 0 && (
         <Notice
-          text={t('readings.unpriced', { count: unpriced })}
+          text={t(traitsOf(ledger.meter).takesReadings ? 'readings.unpriced' : 'kinds.workedOut.unpriced', {
+            count: unpriced,
+          })}
           actions={[{ label: t('common.setTariff'), onPress: () => navigation.navigate('TariffEditor', { meterId }) }]}
         />
       )}

@@ -1,9 +1,18 @@
-import { convertsUnit, type Fixed, type Meter, type TariffLine, type TariffTerms } from '@meters/core';
+import {
+  convertsUnit,
+  isFeedIn,
+  traitsOf,
+  type Fixed,
+  type KindFields,
+  type Meter,
+  type TariffLine,
+  type TariffTerms,
+} from '@meters/core';
 import { t } from 'i18next';
 import { formatQuantity, formatRate } from '@/lib/format';
 import { zoneName } from '../meter-text';
 
-export type NamedMeter = Pick<Meter, 'unit' | 'zoneCount' | 'zoneNames'>;
+export type NamedMeter = Pick<Meter, 'unit' | 'zoneCount' | 'zoneNames'> & KindFields;
 
 /** What decides the name of a line that the user gave none. */
 interface Unnamed {
@@ -14,6 +23,8 @@ interface Unnamed {
 
 export function usualLineName(meter: NamedMeter, { kind, zones, isCredit }: Unnamed): string {
   const isByZone = kind === 'unit' && zones?.length && zones.length < meter.zoneCount;
+  if (isFeedIn(meter, zones) && !zones?.some((zone) => meter.zoneNames[zone])) return t('kinds.solar.fedIn');
+  if (kind === 'fixed' && !isCredit && !traitsOf(meter).hasUse) return t('kinds.service.line');
   if (isByZone) return zones.map((zone) => zoneName(meter, zone)).join(' + ');
   return t(`bill.lineName.${isCredit ? 'credit' : kind}`);
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { changeMeter, createMeter, type MeterRefusal, type TariffRefusal } from '@meters/core';
+import { changeMeter, createMeter, METER_KINDS, type MeterRefusal, type TariffRefusal } from '@meters/core';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,20 +12,27 @@ import { PageLayout } from '@/layouts/Page.layout';
 import { newId } from '@/lib/ids';
 import { today } from '@/lib/today';
 import type { ScreenProps } from '@/navigation/routes';
+import { askForNotifications } from '@/services/reminders/reschedule';
 import { useHousehold, useLedger } from '@/stores/household';
 import { TariffFields } from '../tariffs/components/TariffFields';
 import { TariffList } from '../tariffs/components/TariffList';
 import { reportTariffRefusal, TARIFF_QUESTIONS } from '../tariffs/wording';
+import { BillDatesCard } from './components/BillDatesCard';
 import { CounterCard } from './components/CounterCard';
 import { FeeCard } from './components/FeeCard';
 import { IdentityCard } from './components/IdentityCard';
+import { InputsCard } from './components/InputsCard';
+import { KindRow } from './components/KindRow';
 import { MeterActions } from './components/MeterActions';
-import { meterFormOf, meterSchema, typedFee, type MeterForm, type MeterFormResult } from './meter-form';
+import { meterFormOf, meterSchema, typedMeter, type MeterForm, type MeterFormResult } from './meter-form';
 import { METER_QUESTIONS } from './wording';
 
 const REFUSED_FIELDS: Partial<Record<MeterRefusal['kind'], keyof MeterForm>> = {
   'too-few-digits': 'digitCapacity',
   'unit-in-use': 'unit',
+  'no-inputs': 'inputs',
+  'unfit-input': 'inputs',
+  'bill-order': 'lastBillOn',
 };
 
 export function MeterEditorScreen({ navigation, route }: ScreenProps<'MeterEditor'>): ReactElement {
@@ -40,13 +47,14 @@ export function MeterEditorScreen({ navigation, route }: ScreenProps<'MeterEdito
     resolver: (typed, context, options) => zodResolver(meterSchema(typed, opened))(typed, context, options),
     defaultValues: meterFormOf(opened, today()),
   });
-  const [utility, unit, zoneCount, zoneNames, fixedFee, isItemised] = useWatch({
+  const [kind, utility, unit, zoneCount, zoneNames, exportZones, fixedFee, isItemised] = useWatch({
     control: form.control,
-    name: ['utility', 'unit', 'zoneCount', 'zoneNames', 'fixedFee', 'tariff.isItemised'],
+    name: ['kind', 'utility', 'unit', 'zoneCount', 'zoneNames', 'exportZones', 'fixedFee', 'tariff.isItemised'],
   });
   const release = useLeaveGuard(form);
   if (!household || (meterId && !ledger)) return <MissingLayout />;
-  const householdId = household.id;
+  const householdId = opened?.householdId ?? household.id;
+  const { hasDial, hasUse } = METER_KINDS[kind];
 
   function leave(): void {
     release();
@@ -76,7 +84,9 @@ export function MeterEditorScreen({ navigation, route }: ScreenProps<'MeterEdito
           { id: idIfNew, fields: { ...fields, householdId }, tariff },
           { done, undoable: false, questions: TARIFF_QUESTIONS, onRefusal: showRefusal },
         ));
-    if (saved) leave();
+    if (!saved) return;
+    leave();
+    if (fields.verifyBy && fields.verifyBy !== opened?.verifyBy) void askForNotifications();
   });
 
   return (
@@ -86,27 +96,22 @@ export function MeterEditorScreen({ navigation, route }: ScreenProps<'MeterEdito
         subtitle={opened?.name ?? household.name}
         footer={<Button label={t('common.save')} busy={form.formState.isSubmitting} onPress={submit} />}
       >
+        <KindRow kind={kind} ledger={ledger} />
         <IdentityCard isNew={!ledger} />
-        <CounterCard zonesLocked={Boolean(ledger?.entries.length)} />
+        {hasDial && <CounterCard isNew={!ledger} zonesLocked={Boolean(ledger?.entries.length)} />}
+        {kind === 'derived' && <InputsCard householdId={householdId} isNew={!ledger} />}
         {ledger ? (
           <TariffList ledger={ledger} />
         ) : (
           <TariffFields
-            meter={{
-              utility,
-              unit,
-              zoneCount,
-              zoneNames,
-              exportZones: [],
-              fixedFee: typedFee(fixedFee),
-              pastFees: [],
-              feeBasis: null,
-            }}
+            key={[kind, zoneCount, exportZones].join()}
+            meter={typedMeter({ kind, utility, unit, zoneCount, zoneNames, exportZones, fixedFee })}
             title={t('tariffs.first')}
             subtitle={t('tariffs.firstNote')}
           />
         )}
-        {!isItemised && <FeeCard ledger={ledger} opened={opened} />}
+        {!hasUse && <BillDatesCard />}
+        {hasUse && !isItemised && <FeeCard ledger={ledger} opened={opened} />}
         {ledger && <MeterActions meter={ledger.meter} onDeleted={leave} />}
       </PageLayout>
     </FormProvider>

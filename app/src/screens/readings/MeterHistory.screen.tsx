@@ -1,4 +1,4 @@
-import { findEntry } from '@meters/core';
+import { findEntry, traitsOf } from '@meters/core';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useMemo, type ReactElement } from 'react';
@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { describeSource } from '@/components/ledger/kind-text';
 import { LedgerNotices } from '@/components/ledger/LedgerNotices';
 import { LongList } from '@/components/LongList';
 import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
@@ -30,19 +31,29 @@ export function MeterHistoryScreen({ navigation, route: { params } }: ScreenProp
   const refreshControl = useSyncRefreshControl();
   if (!ledger) return <MissingLayout />;
   const { meter } = ledger;
+  const { takesReadings, hasUse } = traitsOf(meter);
+  const empty = hasUse ? 'derived' : 'service';
 
   return (
     <PageLayout
       title={meter.name}
-      subtitle={meter.serial ? t('readings.serial', { serial: meter.serial }) : t('readings.history')}
+      subtitle={
+        !takesReadings
+          ? describeSource(ledger)
+          : meter.serial
+            ? t('readings.serial', { serial: meter.serial })
+            : t('readings.history')
+      }
       actions={<MeterMenu ledger={ledger} />}
       scrolls={false}
       footer={
-        <Button
-          icon={Plus}
-          label={t('readings.add')}
-          onPress={() => navigation.navigate('ReadingEditor', { meterId: meter.id })}
-        />
+        takesReadings && (
+          <Button
+            icon={Plus}
+            label={t('readings.add')}
+            onPress={() => navigation.navigate('ReadingEditor', { meterId: meter.id })}
+          />
+        )
       }
     >
       <LongList
@@ -67,13 +78,17 @@ export function MeterHistoryScreen({ navigation, route: { params } }: ScreenProp
           </View>
         }
         ListEmptyComponent={
-          <EmptyState icon={Gauge} title={t('home.noReadings')} text={t('readings.emptyHistory')}>
-            <Button
-              variant="secondary"
-              label={t('csv.title')}
-              onPress={() => navigation.navigate('ImportReadings', { meterId: meter.id })}
-            />
-          </EmptyState>
+          !takesReadings ? (
+            <EmptyState icon={Gauge} title={t(`kinds.${empty}.empty.title`)} text={t(`kinds.${empty}.empty.text`)} />
+          ) : (
+            <EmptyState icon={Gauge} title={t('home.noReadings')} text={t('readings.emptyHistory')}>
+              <Button
+                variant="secondary"
+                label={t('csv.title')}
+                onPress={() => navigation.navigate('ImportReadings', { meterId: meter.id })}
+              />
+            </EmptyState>
+          )
         }
       />
       <ReadingSheet

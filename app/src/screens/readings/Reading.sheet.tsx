@@ -11,6 +11,7 @@ import { deletionDialog, describeEffects } from '@/components/commands/wording';
 import { toast } from '@/components/feedback/toast';
 import { Calculation } from '@/components/ledger/Calculation';
 import { describeCounterEvents, describeHandover } from '@/components/ledger/event-text';
+import { describeInputs, describeQuantity } from '@/components/ledger/kind-text';
 import { ReviewNotice } from '@/components/ledger/LedgerNotices';
 import { describeReading } from '@/components/meter-text';
 import { PaymentDetails } from '@/components/payments/PaymentDetails';
@@ -37,7 +38,9 @@ function Details({ ledger, entry, onClose }: DetailsProps): ReactElement {
   const { submittedAt } = reading;
   const dialPhotos = dialPhotosOf(usePhotos(), reading.id);
   const facts = [
-    previous &&
+    describeInputs(ledger, entry),
+    !reading.isWorkedOut &&
+      previous &&
       consumption &&
       t('readings.since', {
         count: daysBetween(previous.takenOn, reading.takenOn),
@@ -132,8 +135,13 @@ export function ReadingSheet({
       open={entry !== undefined}
       onClose={onClose}
       title={entry ? formatDay(entry.reading.takenOn) : ''}
-      subtitle={entry && `${formatValues(entry.reading.values)} ${ledger.meter.unit}`}
-      footer={entry && <Actions ledger={ledger} entry={entry} onClose={onClose} />}
+      subtitle={
+        entry &&
+        (entry.reading.isWorkedOut
+          ? describeQuantity(ledger.meter, entry)
+          : `${formatValues(entry.reading.values)} ${ledger.meter.unit}`)
+      }
+      footer={entry && !entry.reading.isWorkedOut && <Actions ledger={ledger} entry={entry} onClose={onClose} />}
     >
       {entry && <Details ledger={ledger} entry={entry} onClose={onClose} />}
     </Sheet>

@@ -1,4 +1,4 @@
-import { daySchema, findEntry, readingOn, type Day, type Ledger } from '@meters/core';
+import { daySchema, findEntry, isToBeRead, readingOn, traitsOf, type Day, type Ledger } from '@meters/core';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -12,6 +12,7 @@ import { PageLayout } from '@/layouts/Page.layout';
 import type { ScreenProps } from '@/navigation/routes';
 import { useHousehold, useLedger } from '@/stores/household';
 import { useRows } from '@/stores/shown-rows';
+import { DeliveryCard } from './components/DeliveryCard';
 import { LiveAmount, LiveCalculation } from './components/LiveCalculation';
 import { MeterPicker } from './components/MeterPicker';
 import { ReplacementCard } from './components/ReplacementCard';
@@ -35,6 +36,8 @@ function Editor({ start, round, navigation }: Props & { start: EditorStart; roun
   const editor = useReadingEditor(start);
   const { form, typed, submit } = editor;
   const { meter } = start.ledger;
+  // A reading keeps the fields of its own event, also after the meter has become another kind.
+  const takesDeliveries = traitsOf(meter).takesDeliveries && typed.change === 'none';
   const home = useHomeName(meter.householdId);
   const action = start.saved ? 'edit' : 'add';
   const busy = form.formState.isSubmitting;
@@ -60,7 +63,7 @@ function Editor({ start, round, navigation }: Props & { start: EditorStart; roun
         }
         footer={
           <>
-            <LiveAmount entry={editor.entry} unit={meter.unit} />
+            <LiveAmount entry={editor.entry} meter={meter} />
             <View className="flex-row gap-2">
               {next && (
                 <Button
@@ -82,7 +85,11 @@ function Editor({ start, round, navigation }: Props & { start: EditorStart; roun
         }
       >
         <ValuesCard editor={editor} onDone={saveAndClose} />
-        <ReplacementCard editor={editor} />
+        {takesDeliveries || typed.change === 'filled' ? (
+          <DeliveryCard editor={editor} />
+        ) : (
+          <ReplacementCard editor={editor} />
+        )}
         <LiveCalculation editor={editor} />
         {editor.payment.fields}
         <Button
@@ -104,7 +111,8 @@ export function ReadingEditorScreen(props: Props): ReactElement {
   const round = useRows(
     useShallow(({ ledgers }) =>
       [...ledgers.values()].filter(
-        ({ meter }) => !meter.archived && (meterIds ? meterIds.includes(meter.id) : meter.householdId === householdId),
+        ({ meter }) =>
+          isToBeRead(meter) && (meterIds ? meterIds.includes(meter.id) : meter.householdId === householdId),
       ),
     ),
   );
@@ -112,7 +120,7 @@ export function ReadingEditorScreen(props: Props): ReactElement {
   const [onlyMeterId] = useState(() => (round.length === 1 ? round[0]?.meter.id : undefined));
   const ledger = useLedger(meterId ?? onlyMeterId);
   if (!meterId && !onlyMeterId && round.length > 0) return <RoundScreen ledgers={round} />;
-  if (!ledger) return <MissingLayout />;
+  if (!ledger || !traitsOf(ledger.meter).takesReadings) return <MissingLayout />;
   return (
     <OpenedEditor
       key={`${ledger.meter.id}/${readingId}`}

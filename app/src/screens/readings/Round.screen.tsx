@@ -1,9 +1,10 @@
-import { knownTotal, type Ledger } from '@meters/core';
+import { derivedEntryFor, isToBeRead, knownTotal, type Entry, type Ledger, type Meter } from '@meters/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type TextInput } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { Button, IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { MomentField } from '@/components/fields/MomentField';
@@ -15,13 +16,13 @@ import { useToday } from '@/lib/today';
 import { homeCurrency } from '@/stores/currency';
 import { useRows } from '@/stores/shown-rows';
 import { LiveLine } from './components/LiveCalculation';
-import { RoundRow, type WalkStep } from './components/RoundRow';
+import { DerivedRow, RoundRow, type WalkStep } from './components/RoundRow';
 import { useHomeName } from './hooks/useHomeName';
 import { useRound, type RoundMeter } from './hooks/useRound';
 
 /** One sum for each currency, since a reminder can gather the meters of several homes. */
-function describeTotal(meters: readonly RoundMeter[]): string {
-  const currencyOf = ({ place }: RoundMeter): string => homeCurrency(place.meter.householdId);
+function describeTotal(meters: readonly { meter: Meter; entry: Entry | null }[]): string {
+  const currencyOf = ({ meter }: { meter: Meter }): string => homeCurrency(meter.householdId);
   return [...new Set(meters.map(currencyOf))]
     .flatMap((currency) => {
       const total = knownTotal(meters.flatMap((one) => (currencyOf(one) === currency && one.entry) || []));
@@ -46,9 +47,23 @@ export function RoundScreen({ ledgers }: { ledgers: readonly Ledger[] }): ReactE
   const busy = form.formState.isSubmitting;
   const meterIds = meters.filter(({ entry }) => entry).map(({ place }) => place.meter.id);
 
+  const unread = useRows(
+    useShallow((rows) =>
+      [...rows.ledgers.values()].filter(
+        ({ meter }) => !meter.archived && !isToBeRead(meter) && metersOf(meter.householdId).length > 0,
+      ),
+    ),
+  );
+  const drafts = meters.flatMap(({ entry, isRead }) => (isRead ? [] : (entry ?? [])));
+  const derived = unread.flatMap((ledger) => {
+    const entry = derivedEntryFor(ledger, drafts);
+    return entry ? { meter: ledger.meter, entry } : [];
+  });
+  const sentIds = [...meterIds, ...unread.map(({ meter }) => meter.id)];
+
   const saveAndClose = (): Promise<void> => submit(() => navigation.goBack());
   const saveAndSend = (): Promise<void> =>
-    submit(() => navigation.dispatch(StackActions.replace('Send', { meterIds })));
+    submit(() => navigation.dispatch(StackActions.replace('Send', { meterIds: sentIds })));
   function order(): void {
     Keyboard.dismiss();
     setOrdering(true);
@@ -79,7 +94,7 @@ export function RoundScreen({ ledgers }: { ledgers: readonly Ledger[] }): ReactE
         <>
           <LiveLine
             text={t('readings.round.progress', { read: meterIds.length, count: meters.length })}
-            amount={describeTotal(meters)}
+            amount={describeTotal([...meters.map(({ place: { meter }, entry }) => ({ meter, entry })), ...derived])}
           />
           <View className="flex-row gap-2">
             <Button
@@ -106,6 +121,7 @@ export function RoundScreen({ ledgers }: { ledgers: readonly Ledger[] }): ReactE
           {metersOf(id).map((one) => (
             <RoundRow key={one.place.meter.id} {...one} round={round} stepAt={stepAt} />
           ))}
+          {derived.map((one) => one.meter.householdId === id && <DerivedRow key={one.meter.id} {...one} />)}
         </ListSection>
       ))}
       <MeterOrderSheet householdId={onlyHomeId} open={isOrdering} onClose={() => setOrdering(false)} />

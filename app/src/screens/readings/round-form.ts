@@ -1,6 +1,6 @@
 import { readingOn, type Day, type Decimal, type ReadingPlace } from '@meters/core';
 import { z } from 'zod';
-import { counterValue, mostDigitsAt, readingDay } from './reading-form';
+import { counterValue, floorOf, mostDigitsAt, readingDay } from './reading-form';
 
 /** The list of a home's meters as typed: one date, and under each meter's id one text a zone. */
 export interface RoundForm {
@@ -16,14 +16,14 @@ export interface RoundFormResult {
 
 /** A meter is skipped while all its fields are blank, or if the date has its reading already. */
 export function meterValuesSchema({ takenOn, values }: RoundForm, place: ReadingPlace): z.ZodType<Decimal[] | null> {
-  const { meter, others, previous } = place;
+  const { meter, others } = place;
   if (!values[meter.id]?.some((text) => text?.trim()) || readingOn(others, takenOn))
     return z
       .unknown()
       .optional()
       .transform(() => null);
   const zones = Array.from({ length: meter.zoneCount }, (_, zone) =>
-    counterValue(mostDigitsAt(place, takenOn), previous?.values[zone]).prefault(''),
+    counterValue(mostDigitsAt(place, takenOn), floorOf(place)[zone]).prefault(''),
   );
   return z.tuple(zones as [(typeof zones)[number]]);
 }

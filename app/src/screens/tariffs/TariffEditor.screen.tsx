@@ -2,9 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import {
   daySchema,
   deleteTariff,
+  lastSoundEntry,
   missingPricesFrom,
   saveTariff,
   tariffOn,
+  traitsOf,
+  withFeedInPrices,
   type Ledger,
   type Tariff,
 } from '@meters/core';
@@ -23,7 +26,9 @@ import { PageLayout } from '@/layouts/Page.layout';
 import { newId } from '@/lib/ids';
 import { today } from '@/lib/today';
 import type { ScreenProps } from '@/navigation/routes';
+import { homeCurrency } from '@/stores/currency';
 import { useLedger } from '@/stores/household';
+import { withFirstLines } from './bill-shapes';
 import { TariffFields } from './components/TariffFields';
 import { tariffFormOf, tariffSchema, type TariffForm } from './tariff-form';
 import { reportTariffRefusal, TARIFF_QUESTIONS } from './wording';
@@ -37,10 +42,14 @@ interface TariffEditorProps {
 
 /** A new version is a copy of the last. */
 function startingForm({ ledger, opened, validFrom }: TariffEditorProps): TariffForm {
-  if (opened) return tariffFormOf(opened.validFrom, opened);
+  const { meter } = ledger;
   const last = ledger.tariffs.at(-1);
-  const start = missingPricesFrom(ledger, daySchema.safeParse(validFrom).data) ?? today();
-  return tariffFormOf(start, last && { ...last, split: false });
+  const terms = opened ?? (last && { ...last, split: false });
+  const start = opened?.validFrom ?? missingPricesFrom(ledger, daySchema.safeParse(validFrom).data) ?? today();
+  const billedOn = lastSoundEntry(ledger)?.reading.takenOn ?? today();
+  const { tariff } = tariffFormOf(start, terms && !terms.lines ? withFeedInPrices(terms, meter, [], billedOn) : terms);
+  const lacksLines = traitsOf(meter).needsLines && !tariff.isItemised;
+  return { tariff: lacksLines ? withFirstLines(tariff, meter, homeCurrency(meter.householdId), billedOn) : tariff };
 }
 
 function TariffEditor(props: TariffEditorProps): ReactElement {

@@ -1,4 +1,4 @@
-import { ONE, toDecimal, type Day, type Rounding } from '@meters/core';
+import { defaultZones, ONE, toDecimal, traitsOf, type Day, type Rounding } from '@meters/core';
 import { t } from 'i18next';
 import { currencyDigits, formatTyped } from '@/lib/format';
 import { blankLine, isTyped, stepsWith, type LineForm } from './line-form';
@@ -34,13 +34,15 @@ export function withShape(
   const per = isDaily ? 'day' : shape === 'yearly' ? 'year' : 'month';
   const keepsRates = shape !== 'gas' && shape !== 'steps' && rates.some(isTyped);
 
-  const byZone = rates.map((price, zone) => ({
-    zones: rates.length > 1 ? [zone] : null,
-    steps: stepsWith(keepsRates ? { price } : {}),
+  const priceOf = (zone: number): LineForm['steps'] => stepsWith(keepsRates ? { price: rates[zone] } : {});
+  const byZone = defaultZones(meter).map((zone, _, all) => ({
+    zones: all.length > 1 ? [zone] : null,
+    steps: priceOf(zone),
   }));
   const fee = per === 'month' ? formatTyped(meter.fixedFee ?? '') : '';
   const lines: Partial<LineForm>[] = [
     ...(shape === 'steps' ? [{ pricing: 'tiers' as const }] : byZone),
+    ...meter.exportZones.map((zone) => ({ zones: [zone], isCredit: true, steps: priceOf(zone) })),
     ...(shape === 'water' ? [{ name: t('tariffs.sewage') }] : []),
     { kind: 'fixed', per, steps: stepsWith({ price: fee }) },
     { kind: 'percent' },
@@ -58,6 +60,13 @@ export function withShape(
   };
 }
 
+/** The blank lines of a meter that has no plain tariffs. A service starts with one price for each bill. */
+export function withFirstLines(typed: TypedTariff, meter: TariffMeter, currency: string, billedOn: Day): TypedTariff {
+  const monthly = withShape(typed, 'monthly', meter, currency, billedOn);
+  if (traitsOf(meter).hasUse) return monthly;
+  return { ...monthly, inCents: false, lines: [blankLine(0, { kind: 'fixed', per: 'bill' })] };
+}
+
 /** What "Add a line" offers. */
 export const NEW_LINES = {
   unit: {},
@@ -69,6 +78,9 @@ export const NEW_LINES = {
 } satisfies Record<string, Partial<LineForm>>;
 
 export type NewLine = keyof typeof NEW_LINES;
+
+export const newLinesFor = (meter: TariffMeter): NewLine[] =>
+  traitsOf(meter).hasUse ? (Object.keys(NEW_LINES) as NewLine[]) : ['fixed', 'tax', 'discount'];
 
 /** Bills list use first and tax last, so a new line goes where it most likely stands on the paper. */
 export function placeFor(added: NewLine, lines: readonly LineForm[]): number {

@@ -1,4 +1,4 @@
-import { insert, type Attachment, type Edit } from '@meters/core';
+import { entryRowEdits, insert, type Attachment, type Edit } from '@meters/core';
 import { create } from 'zustand';
 import { logError } from '@/lib/error-log';
 import { newId } from '@/lib/ids';
@@ -88,8 +88,10 @@ export async function addDraftPhotos(
     holdDraftPhotos([{ ...photo, draftKey, state: 'working' }]);
     try {
       const facts = await storePhoto(scope, id, source);
-      if (holder) await store.edit([attachmentOf({ ...photo, ...facts }, holder)]).then(drop);
-      else changeDraftPhoto(id, { ...facts, state: 'stored' });
+      if (holder) {
+        const owner = entryRowEdits({ rows: store.records, view: store.state.getState() }, holder.ownerId);
+        await store.edit([...owner, attachmentOf({ ...photo, ...facts }, holder)]).then(drop);
+      } else changeDraftPhoto(id, { ...facts, state: 'stored' });
       return [];
     } catch (error) {
       logError('store a photo', error);

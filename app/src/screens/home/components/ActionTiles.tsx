@@ -1,3 +1,4 @@
+import { isToBeRead } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
@@ -7,10 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Caption } from '@/components/Text';
 import { TintedIcon } from '@/components/TintedIcon';
+import { useHouseholdLedgers } from '@/stores/household';
 
 export function ActionTiles(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canRead = useHouseholdLedgers().some(({ meter }) => isToBeRead(meter));
   const tiles = [
     { icon: PencilLine, label: t('readings.add'), onPress: () => navigation.navigate('ReadingEditor') },
     { icon: Send, label: t('home.send'), onPress: () => navigation.navigate('Send', {}) },
@@ -18,7 +21,7 @@ export function ActionTiles(): ReactElement {
   ];
   return (
     <View className="flex-row gap-3">
-      {tiles.map(({ icon, label, onPress }) => (
+      {tiles.slice(canRead ? 0 : 1).map(({ icon, label, onPress }) => (
         <Pressable
           key={label}
           role="button"

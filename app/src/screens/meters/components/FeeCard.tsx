@@ -1,4 +1,13 @@
-import { FEE_BASES, isSameFee, tariffOn, toFixed, type Decimal, type Ledger, type Meter } from '@meters/core';
+import {
+  FEE_BASES,
+  isSameFee,
+  METER_KINDS,
+  tariffOn,
+  toFixed,
+  type Decimal,
+  type Ledger,
+  type Meter,
+} from '@meters/core';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,9 +24,9 @@ import { typedFee, type MeterForm } from '../meter-form';
 export function FeeCard({ ledger, opened }: { ledger: Ledger | undefined; opened: Meter | undefined }): ReactElement {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<MeterForm>();
-  const [fixedFee, feeBasis, feeForAll, pastFees] = useWatch({
+  const [kind, fixedFee, feeBasis, feeForAll, pastFees] = useWatch({
     control,
-    name: ['fixedFee', 'feeBasis', 'feeForAll', 'pastFees'],
+    name: ['kind', 'fixedFee', 'feeBasis', 'feeForAll', 'pastFees'],
   });
   const currency = useCurrency();
   const storedFee = opened?.fixedFee ?? null;
@@ -68,7 +77,7 @@ export function FeeCard({ ledger, opened }: { ledger: Ledger | undefined; opened
           />
         );
       })}
-      {(fixedFee !== '' || pastFees.length > 0) && (
+      {METER_KINDS[kind].takesReadings && (fixedFee !== '' || pastFees.length > 0) && (
         <Field label={t('meters.fee.basis')} hint={t(`meters.fee.basisHint.${feeBasis ?? 'open'}`)}>
           <Segmented
             label={t('meters.fee.basis')}

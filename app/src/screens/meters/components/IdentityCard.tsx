@@ -1,4 +1,4 @@
-import { meterHeats, UTILITIES, type Utility } from '@meters/core';
+import { METER_KINDS, meterHeats, UTILITIES } from '@meters/core';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,22 +10,25 @@ import { TextField } from '@/components/fields/TextField';
 import { SwitchRow } from '@/components/List';
 import { UTILITY_ICONS } from '@/components/TintedIcon';
 import { useRoom } from '@/theme/useRoom';
-import { presetOf, type MeterForm } from '../meter-form';
+import type { MeterForm } from '../meter-form';
+import { useMeterSetup } from '../useMeterSetup';
 
 export function IdentityCard({ isNew }: { isNew: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { control, getValues, setValue } = useFormContext<MeterForm>();
+  const { control, setValue } = useFormContext<MeterForm>();
   const { isCramped } = useRoom();
-  const [utility, heats] = useWatch({ control, name: ['utility', 'heats'] });
+  const { chooseUtility } = useMeterSetup(isNew);
+  const [kind, utility, heats] = useWatch({ control, name: ['kind', 'utility', 'heats'] });
+  const { takesReadings, hasUse } = METER_KINDS[kind];
 
-  /** Fills in what the user has not changed. */
-  function chooseUtility(chosen: Utility): void {
-    setValue('utility', chosen, { shouldDirty: true });
-    for (const name of isNew ? (['name', 'unit', 'digitCapacity'] as const) : []) {
-      if (getValues(name) === presetOf(utility)[name]) setValue(name, presetOf(chosen)[name]);
-    }
+  if (!takesReadings) {
+    const placeholder = hasUse ? undefined : t('kinds.service.namePlaceholder');
+    return (
+      <Card>
+        <TextField control={control} name="name" label={t('meters.name')} placeholder={placeholder} />
+      </Card>
+    );
   }
-
   return (
     <Card>
       <Field label={t('meters.utility')}>

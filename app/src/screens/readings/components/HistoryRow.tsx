@@ -4,7 +4,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Badge } from '@/components/Badge';
-import { formatConsumption } from '@/components/meter-text';
+import { changeOf } from '@/components/ledger/event-text';
+import { describeQuantity } from '@/components/ledger/kind-text';
 import { PaymentStatus } from '@/components/payments/PaymentStatus';
 import { ReceiptThumbnails } from '@/components/payments/ReceiptThumbnails';
 import { UnsyncedMark } from '@/components/sync/UnsyncedMark';
@@ -32,6 +33,7 @@ export const HistoryRow = memo(function HistoryRow({
   const { t } = useTranslation();
   const money = useMoney();
   const { reading, status, consumption, amount } = entry;
+  const change = changeOf(reading);
   return (
     <View className={cn('overflow-hidden bg-surface', isFirst && 'rounded-t-3xl', isLast && 'rounded-b-3xl')}>
       {!isFirst && <View className="mx-4 h-px bg-separator" />}
@@ -43,8 +45,8 @@ export const HistoryRow = memo(function HistoryRow({
           {status === 'no-tariff' && <Strong tone="warning">{t('common.setTariff')}</Strong>}
         </View>
         <View className="mb-1.5 flex-row flex-wrap justify-between gap-x-3">
-          <Muted>{formatValues(reading.values)}</Muted>
-          {consumption && <Muted>{formatConsumption(consumption, ledger.meter.unit)}</Muted>}
+          {!reading.isWorkedOut && <Muted>{formatValues(reading.values)}</Muted>}
+          {consumption && <Muted>{describeQuantity(ledger.meter, entry)}</Muted>}
         </View>
         <View className="flex-row flex-wrap gap-1.5 pb-1.5">
           {status === 'baseline' && <Badge label={t('readings.status.baseline')} />}
@@ -54,9 +56,7 @@ export const HistoryRow = memo(function HistoryRow({
           <PaymentStatus ledger={ledger} entry={entry} />
           <SentBadge reading={reading} />
           {hasRolledOver(ledger.meter, entry) && <Badge label={t('readings.status.rollover')} />}
-          {reading.replacement && (
-            <Badge label={t(`readings.status.${reading.replacement.reset ? 'reset' : 'replaced'}`)} />
-          )}
+          {change && <Badge label={t(`readings.status.${change}`)} />}
           <UnusualUseMark ledger={ledger} entry={entry} />
         </View>
       </Pressable>

@@ -1,11 +1,11 @@
-import type { Entry } from '@meters/core';
+import type { Entry, Meter } from '@meters/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { useLiveRegion } from '@/components/feedback/announce';
 import { Calculation } from '@/components/ledger/Calculation';
-import { formatConsumption } from '@/components/meter-text';
+import { describeUse, strayKind } from '@/components/ledger/kind-text';
 import { Muted, Strong } from '@/components/Text';
 import { useMoney } from '@/stores/currency';
 import { PINNED_TEXT } from '@/theme/useRoom';
@@ -23,7 +23,11 @@ export function LiveCalculation({ editor: { entry, place } }: { editor: ReadingE
       </Card>
     );
   }
-  const waiting = entry ? 'readings.live.lower' : previous ? 'readings.live.waiting' : 'readings.baselineNote';
+  const waiting = entry
+    ? (`readings.live.${strayKind(place.meter)}` as const)
+    : previous
+      ? 'readings.live.waiting'
+      : 'readings.baselineNote';
   return (
     <Card>
       <Muted>{t(waiting)}</Muted>
@@ -45,8 +49,8 @@ export function LiveLine({ text, amount }: { text: string; amount: string }): Re
   );
 }
 
-export function LiveAmount({ entry, unit }: { entry: Entry | null; unit: string }): ReactElement {
+export function LiveAmount({ entry, meter }: { entry: Entry | null; meter: Meter }): ReactElement {
   const money = useMoney();
-  const used = entry?.consumption ? formatConsumption(entry.consumption, unit) : '';
+  const used = entry?.consumption ? describeUse(meter, entry.consumption) : '';
   return <LiveLine text={used} amount={entry && entry.amount !== null ? money(entry.amount) : ''} />;
 }

@@ -33,7 +33,7 @@ export function PriceNotices({
     const day = entry.reading.takenOn;
     return (
       <Notice
-        text={t('readings.noPrice', { day: formatDay(day) })}
+        text={t(entry.reading.isWorkedOut ? 'kinds.workedOut.noPrice' : 'readings.noPrice', { day: formatDay(day) })}
         actions={[{ label: t('tariffs.add'), onPress: () => open('TariffEditor', { validFrom: day }) }]}
       />
     );

@@ -13,7 +13,7 @@ import { Muted } from '@/components/Text';
 import { formatTyped } from '@/lib/format';
 import { useRoom } from '@/theme/useRoom';
 import type { ReadingEditor } from '../hooks/useReadingEditor';
-import type { ReadingForm } from '../reading-form';
+import { floorOf, type ReadingForm } from '../reading-form';
 
 const CHANGES = ['replaced', 'reset'] as const;
 
@@ -34,7 +34,7 @@ function ZoneFields({ editor, zone }: { editor: ReadingEditor; zone: number }): 
         name={`oldFinal.${zone}`}
         label={inZone(t(isReset ? 'readings.reset.oldFinal' : 'readings.replaced.oldFinal'))}
         hint={previous && t('readings.previousValue', { value: formatTyped(previous) })}
-        previous={previous}
+        previous={floorOf(place)[zone]}
         // The focus brings the fields into view when an answer in a dialog has called for them.
         autoFocus={zone === 0 && !typed.oldFinal[0] && typed.values.every(Boolean)}
         className={share}
@@ -91,6 +91,15 @@ export function ReplacementCard({ editor }: { editor: ReadingEditor }): ReactEle
                 max={MAX_DIGITS}
                 label={t('meters.digits')}
               />
+              {(place.meter.multiplier !== null || place.meter.utility === 'electricity') && (
+                <NumberField
+                  control={control}
+                  name="multiplier"
+                  label={t('readings.replaced.multiplier')}
+                  hint={t('meters.optional')}
+                  placeholder="1"
+                />
+              )}
             </>
           )}
           <Segmented

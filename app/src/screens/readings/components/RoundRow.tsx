@@ -1,16 +1,18 @@
-import type { Entry } from '@meters/core';
+import type { Entry, Meter } from '@meters/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
+import { describeQuantity, describeUse, strayKind } from '@/components/ledger/kind-text';
 import { ListRow } from '@/components/List';
-import { formatConsumption, zoneName } from '@/components/meter-text';
+import { zoneName } from '@/components/meter-text';
 import { Muted, Strong } from '@/components/Text';
 import { UtilityIcon } from '@/components/TintedIcon';
 import { formatTyped, formatValues } from '@/lib/format';
 import { useMoney } from '@/stores/currency';
 import { useRoom } from '@/theme/useRoom';
 import type { Round, RoundMeter } from '../hooks/useRound';
+import { floorOf } from '../reading-form';
 import { CounterField, previousHint } from './CounterField';
 
 /** How a field takes part in the keyboard's walk through the list. */
@@ -52,9 +54,9 @@ export function RoundRow({ round: { form, doubt }, place, entry, isRead, stepAt 
     );
   }
 
-  function describeUse({ status, consumption }: Entry): string {
+  function describeResult({ status, consumption }: Entry): string {
     if (status === 'baseline') return t('readings.status.baseline');
-    return consumption ? formatConsumption(consumption, unit) : t('readings.round.lower');
+    return consumption ? describeUse(meter, consumption) : t(`readings.round.${strayKind(meter)}`);
   }
   const sharesRow = zoneCount > 1 && !isNarrow;
   return (
@@ -65,7 +67,7 @@ export function RoundRow({ round: { form, doubt }, place, entry, isRead, stepAt 
         <View className="max-w-1/2 items-end">
           {amount && <Strong>{amount}</Strong>}
           {entry?.status === 'no-tariff' && <Strong tone="warning">{t('common.setTariff')}</Strong>}
-          {entry && <Muted className="text-right">{describeUse(entry)}</Muted>}
+          {entry && <Muted className="text-right">{describeResult(entry)}</Muted>}
         </View>
       </View>
       <View className={sharesRow ? 'flex-row flex-wrap gap-3' : 'gap-3'}>
@@ -84,7 +86,7 @@ export function RoundRow({ round: { form, doubt }, place, entry, isRead, stepAt 
               key={zone}
               control={form.control}
               name={`values.${meterId}.${zone}`}
-              previous={before}
+              previous={floorOf(place)[zone]}
               className={sharesRow ? 'grow basis-2/5' : undefined}
               {...words}
               {...stepAt(meterId, zone)}
@@ -94,5 +96,18 @@ export function RoundRow({ round: { form, doubt }, place, entry, isRead, stepAt 
         })}
       </View>
     </View>
+  );
+}
+
+/** What the typed readings give a meter that is worked out from them. */
+export function DerivedRow({ meter, entry }: { meter: Meter; entry: Entry }): ReactElement {
+  const money = useMoney(meter.householdId);
+  return (
+    <ListRow
+      leading={<UtilityIcon utility={meter.utility} size={ICON_SIZE} />}
+      title={meter.name}
+      description={describeQuantity(meter, entry)}
+      trailing={entry.amount !== null && <Strong>{money(entry.amount)}</Strong>}
+    />
   );
 }

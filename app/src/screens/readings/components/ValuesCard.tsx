@@ -1,4 +1,4 @@
-import { readingOn, type Reading } from '@meters/core';
+import { readingOn, traitsOf, type Reading } from '@meters/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +47,11 @@ export function ValuesCard({
             key={zone}
             control={form.control}
             name={`values.${zone}`}
-            label={meter.zoneCount > 1 ? zoneName(meter, zone) : t('readings.value')}
+            label={
+              meter.zoneCount > 1
+                ? zoneName(meter, zone)
+                : t(traitsOf(meter).takesDeliveries ? 'readings.level' : 'readings.value')
+            }
             hint={typed.change === 'none' ? previousHint(previous, zone) : t(`readings.${typed.change}.valueHint`)}
             previous={from[zone]}
             suffix={meter.unit}

@@ -6,7 +6,7 @@ import { MomentField } from '@/components/fields/MomentField';
 import { Segmented } from '@/components/fields/Segmented';
 import { useTariffDraft } from '../useTariffDraft';
 
-export function CycleFields(): ReactElement {
+export function CycleFields({ hasBillDates }: { hasBillDates: boolean }): ReactElement {
   const { t } = useTranslation();
   const { control, typed, change } = useTariffDraft();
   return (
@@ -19,12 +19,14 @@ export function CycleFields(): ReactElement {
           onChange={(months) => change({ cycle: { ...typed.cycle, months } })}
         />
       </Field>
-      <MomentField
-        control={control}
-        name="tariff.cycle.billedOn"
-        label={t('tariffs.cycle.billedOn')}
-        hint={t('tariffs.cycle.billedOnHint')}
-      />
+      {hasBillDates && (
+        <MomentField
+          control={control}
+          name="tariff.cycle.billedOn"
+          label={t('tariffs.cycle.billedOn')}
+          hint={t('tariffs.cycle.billedOnHint')}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { isSameFee, MAX_TARIFF_LINES } from '@meters/core';
+import { isSameFee, MAX_TARIFF_LINES, traitsOf } from '@meters/core';
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
@@ -17,7 +17,7 @@ import { ListRow, ListSection } from '@/components/List';
 import { Body } from '@/components/Text';
 import { currencyDigits } from '@/lib/format';
 import { useCurrency } from '@/stores/currency';
-import { NEW_LINES, placeFor, type NewLine } from '../bill-shapes';
+import { NEW_LINES, newLinesFor, placeFor, type NewLine } from '../bill-shapes';
 import { ChoiceSheet } from '../Choice.sheet';
 import { blankLine } from '../line-form';
 import { LineSheet } from '../Line.sheet';
@@ -57,7 +57,7 @@ export function LineList({ meter }: { meter: TariffMeter }): ReactElement {
         title={t('tariffs.lines.title')}
         footnote={isFull ? t('tariffs.lines.full', { most: MAX_TARIFF_LINES }) : note}
       >
-        {(currencyDigits(currency) === 2 || typed.inCents) && (
+        {((currencyDigits(currency) === 2 && traitsOf(meter).hasUse) || typed.inCents) && (
           <View className="flex-row flex-wrap items-center justify-between gap-2 px-4 py-3">
             <Body aria-hidden className="font-medium">
               {t('tariffs.lines.pricesIn')}
@@ -83,7 +83,7 @@ export function LineList({ meter }: { meter: TariffMeter }): ReactElement {
         open={adding}
         onClose={() => setAdding(false)}
         title={t('tariffs.lines.add')}
-        choices={(Object.keys(NEW_LINES) as NewLine[]).map((added) => ({
+        choices={newLinesFor(meter).map((added) => ({
           title: t(`tariffs.newLine.${added}.title`),
           description: t(`tariffs.newLine.${added}.text`),
           icon: ICONS[added],

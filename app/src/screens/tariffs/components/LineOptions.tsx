@@ -1,4 +1,4 @@
-import { CHARGE_PERIODS, defaultZones, MAX_NAME_LENGTH } from '@meters/core';
+import { CHARGE_PERIODS, defaultZones, MAX_NAME_LENGTH, traitsOf } from '@meters/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -78,6 +78,8 @@ export function LineOptions(props: LineOptionsProps): ReactElement {
   const { t } = useTranslation();
   const { control, typed, changeLine } = useTariffDraft();
   const { kind, pricing } = line;
+  const { hasUse, feedsIn } = traitsOf(meter);
+  const allZones = Array.from({ length: meter.zoneCount }, (_, zone) => zone);
   const periods = CHARGE_PERIODS.map((value) => ({ value, label: t(`tariffs.period.${value}`) }));
   const above = typed.lines
     .slice(0, index)
@@ -102,9 +104,10 @@ export function LineOptions(props: LineOptionsProps): ReactElement {
       {kind === 'unit' && (meter.zoneCount > 1 || line.zones?.some((zone) => zone > 0)) && (
         <SomeOfField
           label={t('meters.zones')}
-          options={defaultZones(meter).map((zone) => ({ value: zone, label: zoneName(meter, zone) }))}
-          value={line.zones}
-          onChange={(zones) => changeLine(index, { zones })}
+          options={allZones.map((zone) => ({ value: zone, label: zoneName(meter, zone) }))}
+          // A line that names no zones leaves out feed-in.
+          value={line.zones ?? defaultZones(meter)}
+          onChange={(zones) => changeLine(index, { zones: zones ?? (feedsIn ? allZones : null) })}
         />
       )}
       {kind === 'percent' && (
@@ -115,7 +118,7 @@ export function LineOptions(props: LineOptionsProps): ReactElement {
           onChange={(of) => changeLine(index, { of })}
         />
       )}
-      {(kind === 'unit' || kind === 'fixed') && (
+      {hasUse && (kind === 'unit' || kind === 'fixed') && (
         <ChipsField<LineForm['pricing']>
           label={t('tariffs.price')}
           hint={pricing === 'price' ? undefined : t(`tariffs.line.pricingHint.${pricing}`)}

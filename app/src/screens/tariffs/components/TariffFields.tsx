@@ -1,4 +1,4 @@
-import { lastSoundEntry, versionBefore, type Ledger, type Tariff } from '@meters/core';
+import { lastSoundEntry, traitsOf, versionBefore, type Ledger, type Tariff } from '@meters/core';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,6 +43,7 @@ export function TariffFields(props: TariffFieldsProps): ReactElement {
   const currency = useCurrency();
   const { control, typed, change } = useTariffDraft();
   const [choosesShape, setChoosesShape] = useState(false);
+  const { hasUse, needsLines } = traitsOf(meter);
   const terms = typedTerms(typed, meter.zoneCount);
 
   function start(shape: BillShape): void {
@@ -58,13 +59,14 @@ export function TariffFields(props: TariffFieldsProps): ReactElement {
   }
 
   const splits = (typed.isItemised || typed.split) && versionBefore(ledger?.tariffs ?? [], typed.validFrom);
-  const typicalMonth = showsMonth && terms && <TypicalMonth meter={meter} ledger={ledger} terms={terms} />;
-  const validFrom = (
+  const typicalMonth = showsMonth && hasUse && terms && <TypicalMonth meter={meter} ledger={ledger} terms={terms} />;
+  // A new service's first price starts with its first bill.
+  const validFrom = (hasUse || ledger) && (
     <MomentField
       control={control}
       name="tariff.validFrom"
       label={t('tariffs.validFrom')}
-      hint={t(splits ? 'tariffs.validFromDays' : 'tariffs.validFromReadings')}
+      hint={t(!hasUse ? 'kinds.service.validFrom' : splits ? 'tariffs.validFromDays' : 'tariffs.validFromReadings')}
     />
   );
 
@@ -77,13 +79,17 @@ export function TariffFields(props: TariffFieldsProps): ReactElement {
           {typicalMonth}
           <Card>
             {validFrom}
-            <CycleFields />
+            <CycleFields hasBillDates={hasUse} />
           </Card>
-          <ListSection>
-            <TryBillRow meter={meter} terms={terms} />
-            <RoundingRow />
-            <ListRow icon={Undo2} title={t('tariffs.toPlain')} onPress={() => change({ isItemised: false })} />
-          </ListSection>
+          {hasUse && (
+            <ListSection>
+              <TryBillRow meter={meter} terms={terms} />
+              <RoundingRow />
+              {!needsLines && (
+                <ListRow icon={Undo2} title={t('tariffs.toPlain')} onPress={() => change({ isItemised: false })} />
+              )}
+            </ListSection>
+          )}
         </>
       ) : (
         <Card title={title} subtitle={subtitle}>

@@ -1,0 +1,13 @@
+import { traitsOf, type Meter } from '@meters/core';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Sigma from 'lucide-react-native/icons/sigma';
+import type { ReactElement } from 'react';
+import { usePalette } from '@/theme/usePalette';
+import { TintedIcon, UTILITY_ICONS } from './TintedIcon';
+
+/** Its utility's icon, unless the meter is one that nobody reads. */
+export function MeterIcon({ meter, size }: { meter: Meter; size?: number }): ReactElement {
+  const { takesReadings, hasUse } = traitsOf(meter);
+  const icon = takesReadings ? UTILITY_ICONS[meter.utility] : hasUse ? Sigma : ReceiptText;
+  return <TintedIcon icon={icon} color={usePalette().utility[meter.utility]} size={size} />;
+}

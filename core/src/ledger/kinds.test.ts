@@ -1,0 +1,231 @@
+import { describe, expect, test } from 'vitest';
+import {
+  archiveMeter,
+  balanceOf,
+  changeMeter,
+  consumptionSubjects,
+  costByMeter,
+  costSubject,
+  costToCome,
+  createMeter,
+  deleteMeter,
+  deleteReading,
+  entryRowEdits,
+  figureOf,
+  forecastOf,
+  indexPhotos,
+  insert,
+  listPayments,
+  markSent,
+  monthPeriod,
+  payReadings,
+  photosOfReading,
+  runsOutOn,
+  saveReading,
+  sentStatusOf,
+  toDecimal,
+  toMoney,
+  unusualUseIn,
+  update,
+  yearPeriod,
+} from '..';
+import { idOf, makeWorld } from '../../test/world';
+
+const [householdId, cold, hot, sewage, other] = [1, 2, 3, 4, 5].map(idOf);
+const WATER = { householdId, name: 'Water', utility: 'cold-water', unit: 'm³', zoneCount: 1, digitCapacity: 5 };
+const SUM = { name: 'Sewage', source: 'derived', inputs: [cold, hot].map((meterId) => ({ meterId, sign: 1 })) };
+const YEAR = yearPeriod(2026);
+const YES = ({ choices }) => choices[0];
+
+const readingId = (meterId, day) => idOf(Number(meterId.at(-1) + day.replace('-', '')));
+
+/** `readings` are by month and day of 2026. */
+const meter = (id, fields, readings = {}, terms: object = { zoneRates: ['2'] }) => [
+  insert('meter', id, { ...WATER, ...fields }),
+  insert('tariff', idOf(Number(id.at(-1)) + 10), { meterId: id, validFrom: '2026-01-01', ...terms }),
+  ...Object.entries(readings).map(([day, values]) =>
+    insert('reading', readingId(id, day), { meterId: id, takenOn: `2026-${day}`, values: [values].flat().map(String) }),
+  ),
+];
+
+function homeWith(...meters) {
+  const world = makeWorld([insert('household', householdId, { name: 'Flat' }), ...meters.flat()], '2026-04-10');
+  return Object.assign(world, {
+    all: () => [...world.view.ledgers.values()],
+    read: (meterId, day, value, typed = {}, choices: object = YES) =>
+      world.run(
+        saveReading,
+        { meterId, readingId: readingId(meterId, day), takenOn: `2026-${day}`, values: [String(value)], ...typed },
+        choices,
+      ),
+    remove: (meterId, day) => world.run(deleteReading, { meterId, readingId: readingId(meterId, day) }, YES),
+  });
+}
+
+const usedIn = (world) =>
+  consumptionSubjects(world.all()).map((subject) => toDecimal(figureOf(subject, YEAR, 'days').total));
+
+describe('a derived meter', () => {
+  const flat = () =>
+    homeWith(
+      meter(cold, {}, { '01-01': 100, '02-01': 104 }),
+      meter(hot, { name: 'Hot' }, { '01-01': 50, '02-01': 53 }),
+      meter(sewage, SUM),
+      meter(other, { unit: 'l' }, { '01-01': 0 }),
+    );
+
+  test('waits for each input that is in use, and adds to no consumption', async () => {
+    const world = flat();
+    await world.read(cold, '03-01', 109);
+    expect(world.ledger(sewage).awaited).toMatchObject([{ name: 'Hot' }]);
+    await world.run(archiveMeter, { meter: world.ledger(hot).meter, archived: true }, YES);
+    expect(world.asked).toMatchObject([{ kind: 'dependents', names: ['Sewage'] }]);
+    expect(world.amounts(sewage)).toEqual(['0.00', '14.00', '10.00']);
+    expect(usedIn(world)).toEqual(['12']);
+  });
+
+  test('is rebuilt with its input and nothing else, and says so first', async () => {
+    const world = flat();
+    const before = world.all();
+    await world.read(cold, '02-01', 105);
+    expect(world.asked).toMatchObject([{ effects: { moved: 1, after: 16_000_000n, derived: ['Sewage'] } }]);
+    expect(
+      world
+        .all()
+        .filter((ledger) => !before.includes(ledger))
+        .map(({ meter: { id } }) => id),
+    ).toEqual([cold, sewage]);
+    await world.run(deleteMeter, hot, YES);
+    expect(world.asked).toMatchObject([{ effects: { after: 10_000_000n, derived: ['Sewage'] } }]);
+  });
+
+  test('keeps its payment, photo and sent mark when its date moves, and the payment when it goes', async () => {
+    const world = flat();
+    const { reading } = world.ledger(sewage).entries[1];
+    await world.run(payReadings, { readingIds: [reading.id], paidOn: '2026-02-02', sum: null });
+    const photo = insert('attachment', idOf(90), { ownerType: 'reading', ownerId: reading.id, width: 1, height: 1 });
+    world.save([...entryRowEdits(world, reading.id), photo]);
+    await world.run(markSent, [reading]);
+    await world.read(hot, '02-01', 53, { takenOn: '2026-02-04' });
+    expect(world.asked).toEqual([]);
+    const standing = balanceOf(world.ledger(sewage)).standings[1];
+    expect(standing).toMatchObject({ entry: { reading: { takenOn: '2026-02-04' } }, paid: 14_000_000n, due: 0n });
+    expect(photosOfReading(indexPhotos(world.view.attachments), standing)).toHaveLength(1);
+    expect(sentStatusOf(standing.entry.reading)).toBe('changed');
+
+    await world.remove(hot, '02-01');
+    expect(world.asked).toMatchObject([{ effects: { movedPaid: 1, derived: ['Sewage'] } }]);
+    expect(listPayments(world.all())).toMatchObject([{ total: 14_000_000n }]);
+    expect(toMoney(balanceOf(world.ledger(sewage)).credit)).toBe('14.00');
+  });
+
+  test('gets no more entries once it is archived, and reports no leak of its own', async () => {
+    const world = flat();
+    await world.run(archiveMeter, { meter: world.ledger(sewage).meter, archived: true });
+    world.passTo('2026-05-01');
+    await world.read(cold, '05-01', 200);
+    await world.read(hot, '05-01', 62);
+    expect(world.amounts(sewage)).toHaveLength(2);
+    await world.run(archiveMeter, { meter: world.ledger(sewage).meter, archived: false });
+    expect(world.amounts(sewage)).toHaveLength(3);
+    expect(unusualUseIn(world.all(), YEAR)).toMatchObject([{ ledger: { meter: { id: cold } } }]);
+  });
+
+  test('refuses a circle and another unit, and outlasts a circle from sync', async () => {
+    const world = flat();
+    const seen = world.ledger(sewage).meter;
+    const from = (meterId) => ({ ...SUM, inputs: [{ meterId, sign: 1 }] });
+    const outcomes = [
+      await world.run(changeMeter, { seen, fields: from(sewage) }),
+      await world.run(changeMeter, { seen, fields: from(other) }),
+      await world.run(createMeter, { id: idOf(6), fields: { ...WATER, ...from(sewage) } }),
+      await world.run(changeMeter, { seen: world.ledger(cold).meter, fields: from(sewage) }),
+      await world.run(changeMeter, { seen: world.ledger(cold).meter, fields: { unit: 'l' } }),
+    ];
+    expect(outcomes.map(({ refusal }) => refusal.kind).join()).toBe(
+      'unfit-input,unfit-input,unfit-input,source-locked,unit-in-use',
+    );
+    world.save([update('meter', world.ledger(cold).meter, from(sewage))]);
+    expect([world.amounts(cold), world.amounts(sewage)]).toEqual([[], ['0.00', '6.00']]);
+  });
+});
+
+describe('a service', () => {
+  const quarterly = {
+    cycle: { months: 3, billedOn: '2026-01-01' },
+    lines: [{ name: '', kind: 'fixed', price: '90', per: 'bill' }],
+  };
+  const refuse = () => homeWith(meter(other, { source: 'none', firstBillOn: '2026-01-01' }, {}, quarterly));
+
+  test('gets each bill on its day, under the same id, until it is archived', async () => {
+    const world = refuse();
+    const ids = () => world.ledger(other).entries.map(({ reading }) => reading.id);
+    const before = ids();
+    world.passTo('2026-07-01');
+    expect(ids()).toEqual([...before, expect.any(String)]);
+    await world.run(archiveMeter, { meter: world.ledger(other).meter, archived: true });
+    world.passTo('2027-07-01');
+    expect(world.amounts(other)).toEqual(['90.00', '90.00', '90.00']);
+    expect((await world.read(other, '03-01', 1)).refusal).toBeDefined();
+  });
+
+  test('counts on its date or over the days that it pays for, and is forecast exactly', () => {
+    const world = refuse();
+    const cost = costSubject(world.all());
+    const inMonth = (month, counting) => figureOf(cost, monthPeriod(month), counting)?.total;
+    expect([inMonth('2026-01', 'reading'), inMonth('2026-02', 'reading'), inMonth('2026-02', 'days')]).toEqual([
+      90_000_000n,
+      undefined,
+      28_000_000n,
+    ]);
+    expect(forecastOf(cost, YEAR, world.today, { counting: 'reading' })).toMatchObject({
+      low: 360_000_000n,
+      high: 360_000_000n,
+    });
+    expect(costToCome(world.all(), '2026-08-01', world.today).expected).toBe(90_000_000n);
+    expect(usedIn(world)).toEqual([]);
+  });
+});
+
+test('a zone that becomes feed-in earns its price, apart from use', async () => {
+  const world = homeWith(
+    meter(cold, { zoneCount: 2 }, { '01-01': [0, 0], '02-01': [40, 700] }, { zoneRates: ['0.3', '0.05'] }),
+  );
+  await world.run(changeMeter, { seen: world.ledger(cold).meter, fields: { exportZones: [1] } }, YES);
+  expect(world.asked).toMatchObject([{ effects: { before: 47_000_000n, after: -23_000_000n } }]);
+  expect(toMoney(balanceOf(world.ledger(cold)).credit)).toBe('23.00');
+  expect(usedIn(world)).toEqual(['40', '700']);
+  expect(costByMeter(world.all(), YEAR, 'reading')).toMatchObject([
+    { use: 12_000_000n, feedIn: -35_000_000n, fees: 0n },
+  ]);
+});
+
+test('a net meter asks only about passing zero and about a missing digit', async () => {
+  const world = homeWith(meter(cold, { counts: 'both' }, { '01-01': 30 }));
+  await world.read(cold, '02-01', 2, {}, {});
+  expect(world.asked).toMatchObject([{ kind: 'high-use', sign: { hasShrunk: true } }]);
+  await world.read(cold, '02-01', 20);
+  expect(world.asked).toEqual([]);
+  await world.read(cold, '03-01', 99990);
+  expect(world.asked).toMatchObject([{ problem: 'jump' }]);
+  expect(world.amounts(cold)).toEqual(['0.00', '-20.00', '-60.00']);
+});
+
+test('a replaced meter keeps its multiplier, and gets it back if the replacement is deleted', async () => {
+  const world = homeWith(meter(cold, { multiplier: '40' }, { '01-01': 100, '02-01': 101 }));
+  const newDial = { serial: null, digitCapacity: 5, multiplier: '10' };
+  await world.read(cold, '03-01', 3, { replacement: { oldFinal: ['101.5'], newStart: ['0'] }, newDial });
+  expect(world.amounts(cold)).toEqual(['0.00', '80.00', '100.00']);
+  await world.remove(cold, '03-01');
+  expect(world.amounts(cold)).toEqual(['0.00', '80.00']);
+});
+
+test('a tank asks whether it was filled, keeps a deleted reading’s delivery, and says when it runs out', async () => {
+  const world = homeWith(meter(cold, { counts: 'down' }, { '01-01': 500, '01-11': 400 }));
+  expect((await world.read(cold, '01-21', 1300)).refusal).toMatchObject({ change: 'filled' });
+  await world.read(cold, '01-21', 1300, { added: ['1000'] });
+  await world.read(cold, '01-31', 1200);
+  await world.remove(cold, '01-21');
+  expect(world.amounts(cold)).toEqual(['0.00', '200.00', '400.00']);
+  expect(runsOutOn(world.ledger(cold))).toBe('2026-05-31');
+});
