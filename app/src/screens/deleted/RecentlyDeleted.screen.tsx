@@ -11,6 +11,7 @@ import { PageLayout } from '@/layouts/Page.layout';
 import { formatDay } from '@/lib/format';
 import { useMoney } from '@/stores/currency';
 import type { RowStore } from '@/stores/rows/row-store';
+import { DeletionHome } from './components/DeletionHome';
 import { countRows, iconOfDeletion, isListed, nameOfDeletion, placeOfDeletion } from './deletion-text';
 import { useDeletionActions } from './hooks/useDeletionActions';
 import { useStoreScan } from './hooks/useStoreScan';
@@ -63,7 +64,9 @@ export function RecentlyDeletedScreen(): ReactElement {
           {shown
             .filter((deletion) => dayOf(deletion) === day)
             .map((deletion) => (
-              <DeletionRow key={keyOfDeletion(deletion)} deletion={deletion} />
+              <DeletionHome key={keyOfDeletion(deletion)} deletion={deletion}>
+                <DeletionRow deletion={deletion} />
+              </DeletionHome>
             ))}
         </ListSection>
       ))}

@@ -4,20 +4,19 @@ import { reportUnsaved } from '@/components/feedback/save';
 import { Notice } from '@/components/Notice';
 import { Muted } from '@/components/Text';
 import { useMoney } from '@/stores/currency';
-import { findHiddenWork, leaveDeleted } from '@/stores/hidden-work';
+import { findHiddenWork, leaveDeleted, type HiddenWork } from '@/stores/hidden-work';
 import { currentStore } from '@/stores/scope';
 import { countRows, nameOfDeletion } from '../deletion-text';
 import { useDeletionActions } from '../hooks/useDeletionActions';
 import { useStoreScan } from '../hooks/useStoreScan';
+import { DeletionHome } from './DeletionHome';
 
 const SCAN_DELAY_MS = 400;
 
-export function HiddenWorkNotice(): ReactElement | null {
+function RestoreOffer({ work }: { work: HiddenWork }): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
   const { restore } = useDeletionActions();
-  const work = useStoreScan(findHiddenWork, SCAN_DELAY_MS);
-  if (!work) return null;
   const { deletion } = work;
   const added = countRows(deletion.hidden);
   return (
@@ -37,5 +36,16 @@ export function HiddenWorkNotice(): ReactElement | null {
         </Muted>
       ) : null}
     </Notice>
+  );
+}
+
+export function HiddenWorkNotice(): ReactElement | undefined {
+  const work = useStoreScan(findHiddenWork, SCAN_DELAY_MS);
+  return (
+    work && (
+      <DeletionHome deletion={work.deletion}>
+        <RestoreOffer work={work} />
+      </DeletionHome>
+    )
   );
 }

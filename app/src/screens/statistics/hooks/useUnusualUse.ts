@@ -2,9 +2,9 @@ import { costOfExcess, expectUse, ongoingUnusualUse, type UnusualUse } from '@me
 import { t } from 'i18next';
 import { useCommand } from '@/components/commands/useCommand';
 import { ask } from '@/components/feedback/ask';
-import { formatDay } from '@/lib/format';
+import { formatDay, formatMoney } from '@/lib/format';
 import { REGION_HEMISPHERE } from '@/lib/hemisphere';
-import { useMoney } from '@/stores/currency';
+import { homeCurrency } from '@/stores/currency';
 import { shownRows } from '@/stores/shown-rows';
 import { formatRounded, spanName } from '../text';
 
@@ -17,7 +17,6 @@ interface UnusualUseActions {
 }
 
 export function useUnusualUse(): UnusualUseActions {
-  const money = useMoney();
   const run = useCommand();
 
   const describe: UnusualUseActions['describe'] = (unusual) => {
@@ -30,7 +29,7 @@ export function useUnusualUse(): UnusualUseActions {
         excess: `${formatRounded(excess)} ${ledger.meter.unit}`,
         day: formatDay(span.from),
         period: spanName(span),
-        cost: money(cost),
+        cost: formatMoney(cost, homeCurrency(ledger.meter.householdId)),
       }),
       advice: t(mayBeLeak ? 'statistics.unusual.leak' : 'statistics.unusual.check'),
     };
