@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shareFile } from '@/lib/share-file';
-import { exportPhoto } from '@/services/photos/find-photo';
+import { exportPhoto, sharedNameOf } from '@/services/photos/find-photo';
 import { syncNow, useSyncStatus } from '@/services/sync/connection';
 import { uploadRefusal } from '@/services/sync/uploads';
 import { useAccount } from '@/stores/account';
@@ -39,7 +39,7 @@ export function UploadState({ attachment, detailed }: UploadStateProps): ReactEl
   async function saveCopy(): Promise<void> {
     const content = await exportPhoto(attachment);
     if (!content) throw new Error('The file is gone.');
-    await shareFile({ name: `${t('sync.table.attachment')}.jpg`, mimeType: 'image/jpeg', content });
+    await shareFile({ ...sharedNameOf(attachment, t('sync.table.attachment')), content });
   }
 
   const state = storagePath ? 'uploaded' : (stage ?? (refusal ? 'failed' : 'pending'));

@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { composeAsync } from 'expo-mail-composer';
+import { shareAsync } from 'expo-sharing';
 import { AppState, Linking, RefreshControl } from 'react-native';
 import { insert, phoneLinkUrl } from '@meters/core';
 import { photoFiles } from '@/lib/photos/photo-files';
+import { navigation } from '@/navigation/navigation';
 import { requestSync } from '@/services/sync/connection';
 import { syncRows } from '@/services/sync/sync-rows';
 import { openRowStore } from '@/stores/rows/row-store';
@@ -254,6 +256,22 @@ test('a refused change can be retried or discarded', async () => {
   await tap('Discard');
   await see('Everything is synced');
   expect(currentScope().store.state.getState().notes).toEqual([]);
+});
+
+test('the copy of a PDF that the server refused is saved as a PDF', async () => {
+  const [ownerId, id] = [randomUUID(), randomUUID()];
+  const pdf = { ownerType: 'note', ownerId, width: 1, height: 1, pageCount: 1, fileName: 'Lease' };
+  await otherDevice([insert('note', ownerId, { title: 'Flat' }), insert('attachment', id, pdf)]);
+  await startApp();
+  await signIn();
+  await photoFiles.write({ scope: currentScope().scope, id, size: 'full' }, new TextEncoder().encode('%PDF-'));
+  server().switches.refusal = () => ({ code: 'storage-full', message: 'No room' });
+  await act(requestSync);
+  await act(async () => navigation.navigate('PhotoViewer', { photoIds: [id], startId: id }));
+  await tap('Save a copy');
+  await eventually(() =>
+    expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/Lease\.pdf$/), { mimeType: 'application/pdf' }),
+  );
 });
 
 test('a support message outlasts a restart offline, and e-mail goes to the address that the server gives', async () => {

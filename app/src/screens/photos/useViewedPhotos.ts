@@ -12,7 +12,7 @@ import {
   useDraftPhotos,
   type DraftPhoto,
 } from '@/services/photos/drafts';
-import { exportPhoto } from '@/services/photos/find-photo';
+import { exportPhoto, sharedNameOf } from '@/services/photos/find-photo';
 import { useRows } from '@/stores/shown-rows';
 
 /** A photo with a row, or one that waits in a form for its Save. */
@@ -53,10 +53,7 @@ export function deletePhoto(photo: ViewedPhoto, draftKey: string | undefined): v
 export async function sharePhoto(photo: ViewedPhoto, name: string): Promise<void> {
   try {
     const content = await exportPhoto(photo);
-    const kind = photo.pageCount
-      ? { name: `${photo.fileName ?? name}.pdf`, mimeType: 'application/pdf' }
-      : { name: `${name}.jpg`, mimeType: 'image/jpeg' };
-    if (content) await shareFile({ ...kind, content });
+    if (content) await shareFile({ ...sharedNameOf(photo, name), content });
     else toast(t('photos.missing.title'), { isError: true });
   } catch (error) {
     logError('share a photo', error);

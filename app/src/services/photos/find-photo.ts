@@ -1,6 +1,7 @@
 import { photoFiles } from '@/lib/photos/photo-files';
 import { withRotation } from '@/lib/photos/image-bytes';
 import type { Bytes, PhotoFile, PhotoSize } from '@/lib/photos/types';
+import type { SharedFile } from '@/lib/shared-file';
 import { isSampleId } from '@/stores/sample';
 import { currentScope } from '@/stores/scope';
 import type { Photo } from './drafts';
@@ -23,3 +24,9 @@ export async function exportPhoto(photo: Photo): Promise<Bytes | null> {
   const bytes = file && (await photoFiles.read(file));
   return bytes && !photo.pageCount ? withRotation(bytes, photo.rotation) : bytes;
 }
+
+/** What a photo or a PDF is called outside the app. A PDF keeps the name that it came with. */
+export const sharedNameOf = ({ pageCount, fileName }: Photo, name: string): Omit<SharedFile, 'content'> =>
+  pageCount
+    ? { name: `${fileName ?? name}.pdf`, mimeType: 'application/pdf' }
+    : { name: `${name}.jpg`, mimeType: 'image/jpeg' };
