@@ -4,7 +4,7 @@ import { cp, readdir, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { sql } from 'kysely';
 import { DATA, flush, lockDataFolder, makePrivateFolder, PRIVATE_FILE, PRIVATE_FOLDER } from './config/data-folder';
-import { checkpoint, openSqlite } from './config/database';
+import { checkpoint, openSqlite, refuseMissingDatabase } from './config/database';
 import { OperatorError } from './config/operator-error';
 import type { Settings } from './config/settings';
 import type { Database } from './config/tables';
@@ -52,9 +52,7 @@ async function copyFiles(from: string, to: string): Promise<void> {
 /** Safe while the server runs. The folder gets its name only once it is whole. */
 export async function backup(settings: Settings, target: string): Promise<void> {
   refusePostgres(settings);
-  if (!existsSync(join(settings.DATA_DIR, DATA.database))) {
-    throw new OperatorError(`${settings.DATA_DIR} holds no database. Set DATA_DIR to the server's folder.`);
-  }
+  refuseMissingDatabase(settings);
   if (existsSync(target)) throw new OperatorError(`${target} exists. Name a new folder for the backup.`);
   const draft = `${target}.${timeInName()}.unfinished`;
   try {

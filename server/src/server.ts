@@ -9,12 +9,12 @@ import { checkpoint } from './config/database';
 import { createLogger } from './config/logger';
 import { OperatorError } from './config/operator-error';
 import type { Settings } from './config/settings';
-import { createServices, runChores, type Services } from './services';
+import { createServices, runMaintenance, type Services } from './services';
 import { ChangeFeed } from './services/change-feed';
 import { relayChanges } from './services/change-relay';
 import { openStorage } from './storage';
 
-const CHORES_EVERY_MS = 10 * 60_000;
+const MAINTENANCE_EVERY_MS = 10 * 60_000;
 const SHUTDOWN_GRACE_MS = 8000;
 
 export interface RunningServer {
@@ -32,7 +32,7 @@ async function listen(server: Server, { HOST, PORT }: Settings): Promise<string>
   return localUrl(HOST, (server.address() as AddressInfo).port);
 }
 
-async function drain(server: Server): Promise<void> {
+async function closeWhenIdle(server: Server): Promise<void> {
   const closeIdle = setInterval(() => server.closeIdleConnections(), 50);
   const giveUp = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
   await once(server.close(), 'close');
@@ -53,14 +53,14 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     }
     const services = createServices({ settings, db: storage.db, log, secret, publicUrl: settings.PUBLIC_URL ?? url });
     server.on('request', getRequestListener(createApp(services).fetch));
-    runChores(services);
-    const chores = setInterval(() => runChores(services), CHORES_EVERY_MS);
+    runMaintenance(services);
+    const maintenance = setInterval(() => runMaintenance(services), MAINTENANCE_EVERY_MS);
     const stopRelay = settings.DATABASE_URL ? relayChanges(settings.DATABASE_URL, services) : undefined;
 
     const close = async (): Promise<void> => {
-      clearInterval(chores);
+      clearInterval(maintenance);
       ChangeFeed.of(storage.db).close();
-      await drain(server);
+      await closeWhenIdle(server);
       await stopRelay?.();
       await services.background.finish();
       await checkpoint(storage.db);

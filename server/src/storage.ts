@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { DATA, lockDataFolder } from './config/data-folder';
-import { openPostgres, openSqlite } from './config/database';
+import { openDatabase } from './config/database';
 import { OperatorError } from './config/operator-error';
 import type { Settings } from './config/settings';
 import type { Database } from './config/tables';
@@ -13,7 +13,8 @@ export interface Storage {
 }
 
 /** Opens and migrates the database. A SQLite folder serves one process; PostgreSQL serves any number. */
-export async function openStorage({ DATA_DIR, DATABASE_URL }: Settings): Promise<Storage> {
+export async function openStorage(settings: Settings): Promise<Storage> {
+  const { DATA_DIR, DATABASE_URL } = settings;
   const unlock = DATABASE_URL ? undefined : await lockDataFolder(DATA_DIR);
   let db: Database | undefined;
   const close = async (): Promise<void> => {
@@ -24,7 +25,7 @@ export async function openStorage({ DATA_DIR, DATABASE_URL }: Settings): Promise
     if (existsSync(join(DATA_DIR, DATA.unfinishedRestore))) {
       throw new OperatorError(`A restore into ${DATA_DIR} was cut short. Run it again.`);
     }
-    db = DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(join(DATA_DIR, DATA.database));
+    db = openDatabase(settings);
     await migrate(db);
     return { db, close };
   } catch (error) {

@@ -21,7 +21,7 @@ export function LinkButton({ label, spoken, icon: Icon, onPress }: LinkButtonPro
       onPress={() => onPress()}
       className="min-h-11 min-w-11 max-w-full justify-start gap-1.5 rounded-none px-0 py-1.5"
     >
-      {Icon && <Icon size={15} color={link} />}
+      {Icon && <Icon size={18} color={link} />}
       <Muted tone="link" className="shrink font-semibold">
         {label}
       </Muted>

@@ -6,7 +6,7 @@ import { useAlert } from './feedback/announce';
 import { LinkButton } from './LinkButton';
 import { Muted, Strong } from './Text';
 
-const TINTS = { info: 'bg-accent/10', warning: 'bg-warning/15', danger: 'bg-danger/10' };
+const TINTS = { info: 'bg-accent/10', success: 'bg-success/15', warning: 'bg-warning/15', danger: 'bg-danger/10' };
 
 export interface NoticeAction {
   label: string;

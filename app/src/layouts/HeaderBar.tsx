@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Muted } from '@/components/Text';
+import { PINNED_TEXT } from '@/theme/useRoom';
 import { COLUMN, WIDE_COLUMN } from './column';
 
 export function HeaderBar({ isWide, children }: { isWide?: boolean; children: ReactNode }): ReactElement {
@@ -12,6 +14,19 @@ export function HeaderBar({ isWide, children }: { isWide?: boolean; children: Re
       >
         {children}
       </View>
+    </View>
+  );
+}
+
+export function HeaderTitle({ subtitle, children }: { subtitle?: string; children: ReactNode }): ReactElement {
+  return (
+    <View className="flex-1">
+      {children}
+      {subtitle ? (
+        <Muted {...PINNED_TEXT} numberOfLines={1}>
+          {subtitle}
+        </Muted>
+      ) : null}
     </View>
   );
 }

@@ -7,10 +7,9 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/Button';
 import { ToastBar } from '@/components/feedback/ToastBar';
-import { Muted, Title } from '@/components/Text';
-import { PINNED_TEXT } from '@/theme/useRoom';
+import { Title } from '@/components/Text';
 import { STACKED_COLUMN } from './column';
-import { HeaderBar } from './HeaderBar';
+import { HeaderBar, HeaderTitle } from './HeaderBar';
 
 interface PageLayoutProps {
   title: string;
@@ -43,16 +42,11 @@ export function PageLayout({
     <View className="flex-1 bg-background" style={{ paddingBottom: bottom }}>
       <HeaderBar>
         <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
-        <View className="flex-1">
+        <HeaderTitle subtitle={subtitle}>
           <Title numberOfLines={2} className="text-xl">
             {title}
           </Title>
-          {subtitle ? (
-            <Muted {...PINNED_TEXT} numberOfLines={1}>
-              {subtitle}
-            </Muted>
-          ) : null}
-        </View>
+        </HeaderTitle>
         {actions}
       </HeaderBar>
       {scrolls ? (

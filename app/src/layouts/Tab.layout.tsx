@@ -6,10 +6,9 @@ import { ScrollView, View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { ToastBar } from '@/components/feedback/ToastBar';
 import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
-import { Muted, Title } from '@/components/Text';
-import { PINNED_TEXT } from '@/theme/useRoom';
+import { Title } from '@/components/Text';
 import { STACKED_COLUMN } from './column';
-import { HeaderBar } from './HeaderBar';
+import { HeaderBar, HeaderTitle } from './HeaderBar';
 
 interface TabLayoutProps {
   /** A text, or a control that takes the title's place. */
@@ -38,7 +37,7 @@ export function TabLayout({
   return (
     <View className="flex-1 bg-background">
       <HeaderBar isWide={isWide}>
-        <View className="flex-1">
+        <HeaderTitle subtitle={subtitle}>
           {typeof title === 'string' ? (
             <Title numberOfLines={1} maxFontSizeMultiplier={1.1}>
               {title}
@@ -46,12 +45,7 @@ export function TabLayout({
           ) : (
             title
           )}
-          {subtitle ? (
-            <Muted {...PINNED_TEXT} numberOfLines={1}>
-              {subtitle}
-            </Muted>
-          ) : null}
-        </View>
+        </HeaderTitle>
         {actions}
         <IconButton icon={User} label={t('settings.title')} onPress={() => navigation.navigate('Settings')} />
       </HeaderBar>

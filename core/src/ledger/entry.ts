@@ -51,6 +51,7 @@ export interface Ledger extends SupplierLinks {
 /** The part of a reading that decides its consumption. */
 export type Measurement = Pick<Reading, 'takenOn' | 'values' | 'rollover' | 'rolloverDigits' | 'replacement' | 'added'>;
 
+/** A sound entry counts: it neither needs review nor is a duplicate, so the next reading is measured from it. */
 export const isSound = (entry: Entry): boolean => entry.consumption !== null;
 
 /** The day on which the stretch that an entry pays for ends. */

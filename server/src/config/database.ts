@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import {
   Kysely,
   PostgresDialect,
@@ -8,7 +10,9 @@ import {
   type SqliteStatement,
 } from 'kysely';
 import pg from 'pg';
-import { openPrivateSqlite } from './data-folder';
+import { DATA, openPrivateSqlite } from './data-folder';
+import { OperatorError } from './operator-error';
+import type { Settings } from './settings';
 import type { Database } from './tables';
 
 /** Kysely migrates SQLite outside a transaction, where a crash would leave half a schema. */
@@ -80,4 +84,13 @@ export function openPostgres(connectionString: string): Database {
   const ignore = (): void => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
+}
+
+export const openDatabase = ({ DATA_DIR, DATABASE_URL }: Settings): Database =>
+  DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(join(DATA_DIR, DATA.database));
+
+/** For a command that reads a server's data, since opening SQLite in the wrong folder would create an empty database. */
+export function refuseMissingDatabase({ DATA_DIR, DATABASE_URL }: Settings): void {
+  if (DATABASE_URL || existsSync(join(DATA_DIR, DATA.database))) return;
+  throw new OperatorError(`${DATA_DIR} holds no database. Set DATA_DIR to the server's folder.`);
 }

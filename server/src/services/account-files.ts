@@ -21,7 +21,7 @@ export class AccountFiles {
     return join(this.root, userId, `${id}.${ENDINGS[kind]}`);
   }
 
-  /** Call it under the account's lock. A file counts once its row commits, so a torn one is just written again. */
+  /** Call it under the account's lock. A file counts once its row commits, so a half-written one is just written again. */
   async write(userId: string, id: string, kind: FileKind, content: Buffer): Promise<void> {
     const { bavail, bsize } = await statfs(this.dataDir);
     if (bavail * bsize - content.length < KEPT_FREE_BYTES) {

@@ -57,7 +57,7 @@ export function createServices(resources: Resources): Services {
 }
 
 /** Safe to run at any time, and in several processes at once. */
-export function runChores({ background, accounts, photos, support }: Services): void {
+export function runMaintenance({ background, accounts, photos, support }: Services): void {
   background.run('Erasing deleted accounts', accounts.eraseFiles());
   background.run('Purging deleted photos', photos.purge());
   background.run('Mailing support messages', support.deliver());

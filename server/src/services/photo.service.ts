@@ -88,9 +88,8 @@ export class PhotoService {
   }
 
   /**
-   * Removes the files of attachments that the server has known as deleted for 30 days, or that were
-   * deleted for good. A deleted owner is no reason:
-   * other readings of the same payment still show the photo.
+   * Removes the files of attachments that the server has known as deleted for 30 days, or that were deleted for
+   * good. A photo whose owner is deleted stays, since other readings of the same payment may still show it.
    */
   async purge(): Promise<void> {
     const expired = await this.db
@@ -136,12 +135,12 @@ export class PhotoService {
     if (fileBytes !== null && this.kindOnDisk(userId, id)) return null;
     if (fileBytes === null && !row.deletedAt) {
       // The row has the last word: another device may have given the photo another owner.
-      await this.refuseCrowdedOwner(account, userId, (row.fields.ownerId as string | undefined) ?? ownerId);
+      await this.refusePastPhotoLimit(account, userId, (row.fields.ownerId as string | undefined) ?? ownerId);
     }
     return row;
   }
 
-  private async refuseCrowdedOwner(account: LockedAccount, userId: string, ownerId: string): Promise<void> {
+  private async refusePastPhotoLimit(account: LockedAccount, userId: string, ownerId: string): Promise<void> {
     const photos = await account.db
       .selectFrom('synced_row')
       .select('key')

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Muted } from '../Text';
+import { PAGE_AND_CARD_PADDING } from '../TotalFigure';
 import { placeBars, roundScale, tightScale, type BarGroup } from './bar-layout';
 import { Bars } from './Bars';
 import { formatCompact } from './format-compact';
@@ -13,8 +14,6 @@ interface ColumnChartProps {
 
 const HEIGHT = 148;
 const TICK = { width: 32, height: 16, characterWidth: 7.5 };
-/** The page's and the card's padding, for the first frame. */
-const SIDE_ROOM = 64;
 
 const Tick = (props: Parameters<typeof Muted>[0]): ReactElement => (
   <Muted aria-hidden allowFontScaling={false} numberOfLines={1} className="absolute text-xs" {...props} />
@@ -27,7 +26,7 @@ export function ColumnChart({ label, groups, average }: ColumnChartProps): React
   const scale = roundScale(tightScale(groups));
   const marks = [scale.top, scale.bottom || scale.top / 2, 0].map((value) => ({ value, text: formatCompact(value) }));
   const scaleWidth = Math.max(...marks.map(({ text }) => text.length)) * TICK.characterWidth + 8;
-  const width = (measured ?? window.width - SIDE_ROOM) - scaleWidth;
+  const width = (measured ?? window.width - PAGE_AND_CARD_PADDING) - scaleWidth;
   const placed = placeBars(groups, { width, height: HEIGHT }, scale);
 
   return (

@@ -1,13 +1,9 @@
+import { colorKit } from 'heroui-native/utils';
 import type { Palette } from '@/theme/palette';
-
-const channel = (hex: string, index: number): number => parseInt(hex.slice(1 + index * 2, 3 + index * 2), 16);
 
 /** `color` moved `share` of the way to `towards`. */
 export const blend = (color: string, towards: string, share: number): string =>
-  `#${[0, 1, 2]
-    .map((index) => Math.round(channel(color, index) * (1 - share) + channel(towards, index) * share))
-    .map((value) => value.toString(16).padStart(2, '0'))
-    .join('')}`;
+  colorKit.blend(color, towards, share * 100).hex();
 
 /** Shades of one colour, strongest first. More than two need the room on both sides of it. */
 export function shadesOf(color: string, count: number, { surface, foreground }: Palette): string[] {

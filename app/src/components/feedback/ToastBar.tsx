@@ -7,14 +7,14 @@ import { Body, Strong } from '../Text';
 import { hideToast, useLatestToast, type ToastMessage } from './toast';
 
 function Bar({ text, isError, action, className }: ToastMessage & { className: string }): ReactElement {
-  const ink = isError ? 'text-white' : 'text-background';
+  const textColor = isError ? 'text-white' : 'text-background';
   return (
     <View className={cn('w-full max-w-2xl self-center', className)}>
       <View
         role={isError ? 'alert' : 'status'}
         className={cn('flex-row items-center gap-3 rounded-2xl px-4', isError ? 'bg-danger' : 'bg-foreground')}
       >
-        <Body {...PINNED_TEXT} className={cn('flex-1 py-2.5 font-medium', ink)}>
+        <Body {...PINNED_TEXT} className={cn('flex-1 py-2.5 font-medium', textColor)}>
           {text}
         </Body>
         {action && (
@@ -26,7 +26,7 @@ function Bar({ text, isError, action, className }: ToastMessage & { className: s
               action.onPress();
             }}
           >
-            <Strong {...PINNED_TEXT} className={cn('underline', ink)}>
+            <Strong {...PINNED_TEXT} className={cn('underline', textColor)}>
               {action.label}
             </Strong>
           </Pressable>

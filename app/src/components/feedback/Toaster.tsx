@@ -6,7 +6,7 @@ import { hideToast, useLatestToast, type ToastMessage } from './toast';
 
 const durationOf = ({ action, isError }: ToastMessage): number => (action || isError ? 8000 : 2500);
 
-/** Announces and ends each toast. One often comes with a new screen under the finger, so each shields it. */
+/** Announces and ends each toast. A toast often comes with a new screen, so each also blocks a second tap on that. */
 export function Toaster(): ReactElement | null {
   const [shown, setShown] = useState(0);
 

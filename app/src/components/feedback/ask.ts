@@ -47,10 +47,16 @@ export function dismissQuestion(): boolean {
   return question !== undefined;
 }
 
-export async function confirmDeletion(
-  title: string,
-  text?: string,
-  label: string = t('common.delete'),
-): Promise<boolean> {
-  return (await ask({ title, text, choices: [{ value: true, label, variant: 'danger' }] })) ?? false;
+/** Tells the user something that needs no decision. */
+export async function inform(title: string, text: string, cancelLabel: string = t('common.close')): Promise<void> {
+  await ask({ title, text, choices: [], cancelLabel });
 }
+
+type Confirmation = Omit<Dialog<true>, 'choices'> & Pick<Choice<true>, 'label' | 'variant'>;
+
+/** Offers one way to go on, named by `label`. Gives whether the user took it. */
+export const askToConfirm = async ({ label, variant, ...dialog }: Confirmation): Promise<boolean> =>
+  (await ask({ ...dialog, choices: [{ value: true, label, variant }] })) ?? false;
+
+export const confirmDeletion = (title: string, text?: string, label: string = t('common.delete')): Promise<boolean> =>
+  askToConfirm({ title, text, label, variant: 'danger' });

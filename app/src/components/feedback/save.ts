@@ -6,7 +6,7 @@ import { StorageError } from '@/lib/storage-error';
 import { navigation } from '@/navigation/navigation';
 import { touchesSample } from '@/stores/sample';
 import { currentStore } from '@/stores/scope';
-import { ask } from './ask';
+import { askToConfirm } from './ask';
 import { toast } from './toast';
 
 export interface SaveOptions {
@@ -17,10 +17,10 @@ export interface SaveOptions {
 }
 
 export async function offerOwnHousehold(): Promise<void> {
-  const create = await ask({
+  const create = await askToConfirm({
     title: t('common.sample.readOnlyTitle'),
     text: t('common.sample.readOnlyText'),
-    choices: [{ value: true, label: t('common.sample.createOwn') }],
+    label: t('common.sample.createOwn'),
     cancelLabel: t('common.sample.keepLooking'),
   });
   if (create) navigation.reset({ routes: [{ name: 'Tabs' }, { name: 'HouseholdEditor' }] });

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useCallback, useEffect, useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { ask, dismissQuestion } from './ask';
+import { askToConfirm, dismissQuestion } from './ask';
 import { useKeptFields, useKeptPart } from './useKept';
 
 /**
@@ -21,9 +21,10 @@ export function useLeaveGuard<Typed extends FieldValues, Result>(
     if (!released.current && dismissQuestion()) return;
     const leave =
       released.current ||
-      (await ask({
+      (await askToConfirm({
         title: t('common.discard.title'),
-        choices: [{ value: true, label: t('common.discard.confirm'), variant: 'danger' }],
+        label: t('common.discard.confirm'),
+        variant: 'danger',
         cancelLabel: t('common.discard.cancel'),
       }));
     if (leave) navigation.dispatch(data.action);

@@ -3,11 +3,11 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { usePhotos } from '@/stores/photos';
 import { usePalette } from '@/theme/usePalette';
 import { IconButton } from '../Button';
-import { Muted } from '../Text';
+import { LinkButton } from '../LinkButton';
 import { DraftStrip, photosInForm } from './DraftStrip';
 import { PhotoNotices } from './PhotoNotices';
 import { usePicking, type PickingOptions } from './usePicking';
@@ -30,16 +30,9 @@ export function DialPhotoField({ draft, readingId }: DialPhotoFieldProps): React
   return (
     <>
       <View className="-my-2 flex-row items-center">
-        <Pressable
-          role="button"
-          onPress={() => pick('camera')}
-          className="min-h-11 flex-1 flex-row items-center gap-2 active:opacity-60"
-        >
-          <Camera size={20} color={link} />
-          <Muted tone="link" className="flex-1 font-semibold">
-            {t('photos.dial.take')}
-          </Muted>
-        </Pressable>
+        <View className="flex-1">
+          <LinkButton icon={Camera} label={t('photos.dial.take')} onPress={() => pick('camera')} />
+        </View>
         <IconButton
           icon={Images}
           color={link}

@@ -19,7 +19,7 @@ import {
   type PhotoHolder,
 } from '@/services/photos/drafts';
 import { currentStore } from '@/stores/scope';
-import { ask } from '../feedback/ask';
+import { inform } from '../feedback/ask';
 import { useKeptPart } from '../feedback/useKept';
 
 /** The camera or the picker that is open over a form. */
@@ -97,9 +97,8 @@ export function usePhotoDraft(holder?: PhotoHolder): PhotoDraft {
       if (failed.length === 0) return;
       const texts = failed.map(describeFailure);
       setFailures((earlier) => [...earlier, ...texts.map((text) => ({ text, isDial }))]);
-      // The field is gone, or about to go, so it cannot be the one to tell.
-      const question = { title: t('photos.failed', { count: texts.length }), text: texts.join('\n'), choices: [] };
-      if (work.current.isLeaving) void ask({ ...question, cancelLabel: t('common.close') });
+      // A dialog shows the failures once the form is closing, since its field would no longer be seen.
+      if (work.current.isLeaving) void inform(t('photos.failed', { count: texts.length }), texts.join('\n'));
     });
     work.current.running = Promise.all([work.current.running, adding]);
   }

@@ -1,6 +1,6 @@
 import type { SignIn } from '@meters/core';
 import { t } from 'i18next';
-import { ask, confirmDeletion } from '@/components/feedback/ask';
+import { ask, confirmDeletion, inform } from '@/components/feedback/ask';
 import { hideToast, toast } from '@/components/feedback/toast';
 import { deleteAccount, enterAccount, eraseCheckedCopy, leaveAccount } from '@/services/account/session';
 import { currentScopeData } from '@/services/sync/connection';
@@ -30,13 +30,7 @@ async function eraseIfOnServer(): Promise<boolean> {
     describeFailure,
   );
   hideToast();
-  if (obstacle)
-    await ask({
-      title: t('account.signOut.notErased'),
-      text: obstacle,
-      choices: [],
-      cancelLabel: t('account.link.understood'),
-    });
+  if (obstacle) await inform(t('account.signOut.notErased'), obstacle, t('account.link.understood'));
   return !obstacle;
 }
 

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { ask, type Choice } from '@/components/feedback/ask';
+import { ask, askToConfirm, type Choice } from '@/components/feedback/ask';
 import type { SignInQuestions } from '@/services/account/session';
 import { storeOwner } from '@/stores/account';
 
@@ -26,9 +26,9 @@ export const signInQuestions = (server: string, email: string): SignInQuestions 
     });
   },
   askToReaddress: (owner) =>
-    ask({
+    askToConfirm({
       title: t('account.newAddress.title'),
       text: t('account.newAddress.text', { email, oldServer: owner.server, server }),
-      choices: [{ value: true, label: t('account.newAddress.confirm') }],
+      label: t('account.newAddress.confirm'),
     }),
 });

@@ -1,6 +1,6 @@
 import type { LinkSignIn, MailedLink } from '@meters/core';
 import { t } from 'i18next';
-import { ask } from '@/components/feedback/ask';
+import { askToConfirm, inform } from '@/components/feedback/ask';
 import { toast } from '@/components/feedback/toast';
 import { failedWith } from '@/services/api/api';
 import { httpApi } from '@/services/api/http-api';
@@ -12,17 +12,12 @@ import { completeSignIn, reportFailure } from './account-actions';
 async function offerNewPassword(server: string, email: string): Promise<void> {
   const title = t('account.link.droppedTitle');
   if ((await httpApi(server).health()).mails?.links === false) {
-    return ask({
-      title,
-      text: t('account.link.droppedNoMail'),
-      choices: [],
-      cancelLabel: t('account.link.understood'),
-    });
+    return inform(title, t('account.link.droppedNoMail'), t('account.link.understood'));
   }
-  const wanted = await ask({
+  const wanted = await askToConfirm({
     title,
     text: t('account.link.droppedText'),
-    choices: [{ value: true, label: t('account.link.droppedSet') }],
+    label: t('account.link.droppedSet'),
     cancelLabel: t('account.link.droppedLater'),
   });
   if (!wanted) return;
@@ -36,12 +31,12 @@ const spent = new WeakMap<MailedLink, LinkSignIn>();
 /** Anyone can send a link to an account of their own, so the user first sees whose it is and what it would do. */
 async function spendIfWanted({ server, token }: MailedLink): Promise<LinkSignIn | undefined> {
   const { user, confirmed } = await httpApi(server).linkOwner({ kind: 'sign-in', token });
-  const isOwn = await ask({
+  const isOwn = await askToConfirm({
     title: t('account.link.whose', { email: user.email }),
     text: t(confirmed ? 'account.link.whoseText' : 'account.link.whoseUnconfirmed', { server }),
-    choices: [{ value: true, label: t('account.mode.password.submit') }],
+    label: t('account.mode.password.submit'),
   });
-  return isOwn && httpApi(server).loginByLink(token);
+  return isOwn ? httpApi(server).loginByLink(token) : undefined;
 }
 
 export async function signInByLink(link: MailedLink): Promise<void> {
@@ -69,10 +64,10 @@ export async function confirmIfSignedIn({ server, token }: MailedLink): Promise<
 
 /** Says whether the user went on. */
 export async function confirmWithoutPassword({ server, token }: MailedLink, email: string): Promise<boolean> {
-  const wanted = await ask({
+  const wanted = await askToConfirm({
     title: t('account.link.withoutPasswordTitle'),
     text: t('account.link.withoutPasswordText'),
-    choices: [{ value: true, label: t('account.link.verify.submit') }],
+    label: t('account.link.verify.submit'),
   });
   if (!wanted) return false;
   await httpApi(server).confirmAddress(token);

@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { t } from 'i18next';
-import { ask } from '@/components/feedback/ask';
+import { askToConfirm } from '@/components/feedback/ask';
 import { toast } from '@/components/feedback/toast';
 import { APP_VERSION } from '@/lib/app-version';
 import { composeMail } from '@/lib/composers';
@@ -17,10 +17,10 @@ export async function writeByMail(body = ''): Promise<void> {
   if (!address) return toast(t('account.support.noAddress'), { isError: true });
   const subject = t('settings.version', { version: APP_VERSION });
   if ((await composeMail({ recipient: address, subject, body })) === 'opened') return;
-  const copies = await ask({
+  const copies = await askToConfirm({
     title: t('account.support.noMailApp'),
     text: t('account.support.writeTo', { address }),
-    choices: [{ value: true, label: t('account.support.copyAddress') }],
+    label: t('account.support.copyAddress'),
   });
   if (copies) await setStringAsync(address);
 }

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { changeHousehold, createHousehold, deleteHousehold, householdTable } from '@meters/core';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,11 +8,12 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useCommand } from '@/components/commands/useCommand';
 import { CurrencyRow } from '@/components/CurrencyRow';
+import { DeleteSection } from '@/components/DeleteSection';
 import { useKeptState } from '@/components/feedback/useKept';
 import { useLeaveGuard } from '@/components/feedback/useLeaveGuard';
 import { trimmed, trimmedOrNull } from '@/components/fields/text-schemas';
 import { TextField } from '@/components/fields/TextField';
-import { ListRow, ListSection } from '@/components/List';
+import { ListSection } from '@/components/List';
 import { MissingLayout } from '@/layouts/Missing.layout';
 import { PageLayout } from '@/layouts/Page.layout';
 import { newId } from '@/lib/ids';
@@ -98,14 +98,10 @@ export function HouseholdEditorScreen({ navigation, route }: ScreenProps<'Househ
       {household && (
         <>
           <HouseholdCsvSection household={household} />
-          <ListSection>
-            <ListRow
-              danger
-              icon={Trash}
-              title={t(isSample ? 'home.sample.remove' : 'meters.household.delete')}
-              onPress={() => remove(household.id, household.name)}
-            />
-          </ListSection>
+          <DeleteSection
+            title={t(isSample ? 'home.sample.remove' : 'meters.household.delete')}
+            onPress={() => remove(household.id, household.name)}
+          />
         </>
       )}
     </PageLayout>

@@ -1,13 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { DeleteSection } from '@/components/DeleteSection';
 import { toast } from '@/components/feedback/toast';
 import { TextField } from '@/components/fields/TextField';
-import { ListRow, ListSection } from '@/components/List';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { usePhotoDraft } from '@/components/photos/usePhotoDraft';
 import { useOpenedRow, useRowEditor, type OpenedRow } from '@/components/useRowEditor';
@@ -64,11 +63,7 @@ function NoteEditor({ opened }: { opened: OpenedRow<'note'> }): ReactElement {
       <Card>
         <PhotoField draft={draft} label={t('notebook.photos')} hint={t('notebook.photosHint')} saved={savedPhotos} />
       </Card>
-      {opened.row && (
-        <ListSection>
-          <ListRow danger icon={Trash} title={t('notebook.delete')} onPress={remove} />
-        </ListSection>
-      )}
+      {opened.row && <DeleteSection title={t('notebook.delete')} onPress={remove} />}
     </PageLayout>
   );
 }

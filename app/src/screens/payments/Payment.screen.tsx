@@ -11,7 +11,6 @@ import {
 import Check from 'lucide-react-native/icons/check';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,7 +18,8 @@ import { Badge } from '@/components/Badge';
 import { Button, IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useCommand } from '@/components/commands/useCommand';
-import { ListRow, ListSection } from '@/components/List';
+import { DeleteSection } from '@/components/DeleteSection';
+import { ListRow } from '@/components/List';
 import { PayeeIcon } from '@/components/payments/PayeeIcon';
 import { describeDifference, meterNamesOf, paidWhen, periodOf, sumPaid } from '@/components/payments/payment-text';
 import { PAYMENT_WORDING, reportGone } from '@/components/payments/payment-wording';
@@ -109,9 +109,7 @@ function PaymentPage({ payment, onLeaving, route, navigation }: PaymentPageProps
           );
         }}
       />
-      <ListSection>
-        <ListRow icon={Trash2} danger title={t(`payments.${kind}.delete`)} onPress={remove} />
-      </ListSection>
+      <DeleteSection title={t(`payments.${kind}.delete`)} onPress={remove} />
     </PageLayout>
   );
 }

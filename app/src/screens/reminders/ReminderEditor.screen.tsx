@@ -1,20 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { LAST_DAY_OF_MONTH, remindedMeters, reminderTable, saveReminder, type ReminderFields } from '@meters/core';
 import Gauge from 'lucide-react-native/icons/gauge';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useCommand } from '@/components/commands/useCommand';
+import { DeleteSection } from '@/components/DeleteSection';
 import { EmptyState } from '@/components/EmptyState';
 import { toast } from '@/components/feedback/toast';
-import { Chips } from '@/components/fields/Chips';
-import { Field } from '@/components/fields/Field';
+import { ChipsField, SegmentedField } from '@/components/fields/ChoiceFields';
 import { MomentField } from '@/components/fields/MomentField';
-import { Segmented } from '@/components/fields/Segmented';
-import { ListRow, ListSection, SwitchRow } from '@/components/List';
+import { ListSection, SwitchRow } from '@/components/List';
 import { useOpenedRow, useRowEditor, type OpenedRow } from '@/components/useRowEditor';
 import { MissingLayout } from '@/layouts/Missing.layout';
 import { PageLayout } from '@/layouts/Page.layout';
@@ -79,25 +77,21 @@ function ReminderEditor({ opened }: { opened: OpenedRow<'reminder'> }): ReactEle
       ) : (
         <>
           <Card>
-            <Field label={t('reminders.kind')}>
-              <Segmented
-                label={t('reminders.kind')}
-                options={KINDS.map((value) => ({ value, label: t(`reminders.kinds.${value}`) }))}
-                value={kind}
-                onChange={setKind}
-              />
-            </Field>
+            <SegmentedField
+              label={t('reminders.kind')}
+              options={KINDS.map((value) => ({ value, label: t(`reminders.kinds.${value}`) }))}
+              value={kind}
+              onChange={setKind}
+            />
           </Card>
           <MeterChecklist control={control} meters={meters} />
           <Card>
-            <Field label={t('reminders.day')}>
-              <Chips
-                label={t('reminders.day')}
-                options={[...DAYS, { value: LAST_DAY_OF_MONTH, label: t('reminders.lastDay') }]}
-                value={day}
-                onChange={setDay}
-              />
-            </Field>
+            <ChipsField
+              label={t('reminders.day')}
+              options={[...DAYS, { value: LAST_DAY_OF_MONTH, label: t('reminders.lastDay') }]}
+              value={day}
+              onChange={setDay}
+            />
             <MomentField control={control} name="time" mode="time" label={t('reminders.time')} />
           </Card>
           <ListSection>
@@ -106,11 +100,7 @@ function ReminderEditor({ opened }: { opened: OpenedRow<'reminder'> }): ReactEle
           <CalendarSection onPress={toCalendar} />
         </>
       )}
-      {opened.row && (
-        <ListSection>
-          <ListRow danger icon={Trash} title={t('reminders.delete')} onPress={remove} />
-        </ListSection>
-      )}
+      {opened.row && <DeleteSection title={t('reminders.delete')} onPress={remove} />}
     </PageLayout>
   );
 }

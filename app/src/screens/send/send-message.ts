@@ -1,7 +1,7 @@
 import type { Template } from '@meters/core';
 import { setStringAsync } from 'expo-clipboard';
 import { t } from 'i18next';
-import { ask } from '@/components/feedback/ask';
+import { ask, askToConfirm } from '@/components/feedback/ask';
 import { toast } from '@/components/feedback/toast';
 import { composeMail, composeSms } from '@/lib/composers';
 import { logFailure } from '@/lib/error-log';
@@ -35,10 +35,10 @@ export async function sendMessage(
   readingCount: number,
 ): Promise<boolean> {
   if ((await (channel === 'sms' ? composeSms : composeMail)(message)) === 'unavailable') {
-    const wantsCopy = await ask({
+    const wantsCopy = await askToConfirm({
       title: t('send.noApp.title'),
       text: t(`send.noApp.${channel}`, { recipient: message.recipient }),
-      choices: [{ value: true, label: t('send.copy') }],
+      label: t('send.copy'),
     });
     if (!wantsCopy) return false;
     await copy(message);

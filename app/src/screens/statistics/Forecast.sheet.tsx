@@ -30,8 +30,8 @@ function restsOn({ bases }: Forecast): string[] {
 
 function ForecastRow({ subject, period }: { subject: Subject; period: Period }): ReactElement {
   const { t } = useTranslation();
-  const { foresee, roughly } = useForecast(subject);
-  const forecast = foresee(period);
+  const { forecastFor, formatRoughly } = useForecast(subject);
+  const forecast = forecastFor(period);
   const { quantity } = subject;
   const isOpen = forecast && forecast.low !== forecast.high;
   return (
@@ -41,11 +41,11 @@ function ForecastRow({ subject, period }: { subject: Subject; period: Period }):
           quantity ? <UtilityIcon utility={quantity.utility} size={28} /> : <TintedIcon icon={Wallet} size={28} />
         }
         name={subjectName(subject)}
-        value={forecast ? `≈\u00a0${roughly(forecast.expected)}` : t('statistics.forecast.tooThin')}
+        value={forecast ? `≈\u00a0${formatRoughly(forecast.expected)}` : t('statistics.forecast.tooThin')}
       />
       {isOpen && (
         <Muted className="text-right text-xs">
-          {t('statistics.forecast.range', { low: roughly(forecast.low), high: roughly(forecast.high) })}
+          {t('statistics.forecast.range', { low: formatRoughly(forecast.low), high: formatRoughly(forecast.high) })}
         </Muted>
       )}
     </View>
@@ -62,7 +62,7 @@ function Forecasts({ subjects, period: given }: ForecastsProps): ReactElement {
   const month = periodAround('month', useToday());
   const [kind, setKind] = useState(given.kind);
   const period = kind === 'month' ? month : given;
-  const forecast = useForecast(subjects[0]).foresee(period);
+  const forecast = useForecast(subjects[0]).forecastFor(period);
   const notes = [
     ...(forecast ? restsOn(forecast) : []),
     forecast?.usesNewTariff && t('statistics.forecast.newTariff'),

@@ -1,12 +1,11 @@
 import { acceptBill, billStatusOf, checkBill, deleteSupplierBill, withdrawAcceptance } from '@meters/core';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useCommand } from '@/components/commands/useCommand';
-import { ListRow, ListSection } from '@/components/List';
+import { DeleteSection } from '@/components/DeleteSection';
 import { Notice } from '@/components/Notice';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { usePhotoDraft } from '@/components/photos/usePhotoDraft';
@@ -82,9 +81,7 @@ function BillCheckPage({ account, route, navigation }: SupplierPageProps<'BillCh
           saved={photos(billId)}
         />
       </Card>
-      <ListSection>
-        <ListRow danger icon={Trash} title={t('suppliers.bill.delete')} onPress={remove} />
-      </ListSection>
+      <DeleteSection title={t('suppliers.bill.delete')} onPress={remove} />
     </PageLayout>
   );
 }

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { addDays, comingInstalments, deleteInstalmentPlan, saveInstalmentPlan } from '@meters/core';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +7,8 @@ import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useCommand } from '@/components/commands/useCommand';
+import { DeleteSection } from '@/components/DeleteSection';
 import { useLeaveGuard } from '@/components/feedback/useLeaveGuard';
-import { ListRow, ListSection } from '@/components/List';
 import { PageLayout } from '@/layouts/Page.layout';
 import { newId } from '@/lib/ids';
 import { today } from '@/lib/today';
@@ -65,11 +64,7 @@ function PlanEditor({ account, route, navigation }: SupplierPageProps<'Instalmen
         <Card>
           <PlanFields amountHint={account.plans.length > 0 ? t('suppliers.plan.changeHint') : undefined} />
         </Card>
-        {stored && (
-          <ListSection>
-            <ListRow danger icon={Trash} title={t('suppliers.plan.delete')} onPress={remove} />
-          </ListSection>
-        )}
+        {stored && <DeleteSection title={t('suppliers.plan.delete')} onPress={remove} />}
       </PageLayout>
     </FormProvider>
   );

@@ -1,15 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { deleteSupplier, saveSupplier, suppliedLedgers } from '@meters/core';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useCommand } from '@/components/commands/useCommand';
+import { DeleteSection } from '@/components/DeleteSection';
 import { useLeaveGuard } from '@/components/feedback/useLeaveGuard';
 import { TextField } from '@/components/fields/TextField';
-import { ListRow, ListSection } from '@/components/List';
 import { MissingLayout } from '@/layouts/Missing.layout';
 import { PageLayout } from '@/layouts/Page.layout';
 import { newId } from '@/lib/ids';
@@ -99,11 +98,7 @@ export function SupplierEditorScreen({ navigation, route }: ScreenProps<'Supplie
         <MeterTicks ledgers={ledgers} supplierId={id} />
         <InstalmentFields account={account} />
         <SettlementFields />
-        {seen && (
-          <ListSection>
-            <ListRow danger icon={Trash} title={t('suppliers.deletion.label')} onPress={remove} />
-          </ListSection>
-        )}
+        {seen && <DeleteSection title={t('suppliers.deletion.label')} onPress={remove} />}
       </PageLayout>
     </FormProvider>
   );

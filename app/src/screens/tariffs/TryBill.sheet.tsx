@@ -1,4 +1,13 @@
-import { addDays, MAX_ZONES, remedyFor, toFixed, tryBill, type BillRemedy, type TariffTerms } from '@meters/core';
+import {
+  addDays,
+  AVERAGE_MONTH_DAYS,
+  MAX_ZONES,
+  remedyFor,
+  toFixed,
+  tryBill,
+  type BillRemedy,
+  type TariffTerms,
+} from '@meters/core';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactElement } from 'react';
 import { useForm, useFormContext, useWatch } from 'react-hook-form';
@@ -21,8 +30,6 @@ import { useRoom } from '@/theme/useRoom';
 import { describeGap, TrialVerdict } from './components/TrialVerdict';
 import type { TariffForm, TariffMeter } from './tariff-form';
 import { useTariffDraft } from './useTariffDraft';
-
-const DAYS_IN_MONTH = 365 / 12;
 
 const cell = (fillsRow: boolean): string => (fillsRow ? 'w-full px-1' : 'w-1/2 grow px-1');
 
@@ -65,7 +72,7 @@ export function TryBillRow({ meter, terms }: { meter: TariffMeter; terms: Tariff
     if (!terms?.cycle) return void handleSubmit(() => undefined)();
     if (!isDirty) {
       setValue('through', terms.cycle.billedOn);
-      setValue('after', addDays(terms.cycle.billedOn, -Math.round(terms.cycle.months * DAYS_IN_MONTH)));
+      setValue('after', addDays(terms.cycle.billedOn, -Math.round(terms.cycle.months * AVERAGE_MONTH_DAYS)));
     }
     setOpen(true);
   }

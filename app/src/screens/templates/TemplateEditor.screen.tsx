@@ -1,15 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { templateTable } from '@meters/core';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Field } from '@/components/fields/Field';
-import { Segmented } from '@/components/fields/Segmented';
+import { DeleteSection } from '@/components/DeleteSection';
+import { SegmentedField } from '@/components/fields/ChoiceFields';
 import { TextField } from '@/components/fields/TextField';
-import { ListRow, ListSection } from '@/components/List';
 import { useOpenedRow, useRowEditor, type OpenedRow } from '@/components/useRowEditor';
 import { MissingLayout } from '@/layouts/Missing.layout';
 import { PageLayout } from '@/layouts/Page.layout';
@@ -49,14 +47,12 @@ function TemplateEditor({ opened }: { opened: OpenedRow<'template'> }): ReactEle
           label={t('templates.name')}
           placeholder={t('templates.namePlaceholder')}
         />
-        <Field label={t('templates.channel')}>
-          <Segmented
-            label={t('templates.channel')}
-            options={CHANNELS.map((value) => ({ value, label: t(`templates.channels.${value}`) }))}
-            value={channel}
-            onChange={setChannel}
-          />
-        </Field>
+        <SegmentedField
+          label={t('templates.channel')}
+          options={CHANNELS.map((value) => ({ value, label: t(`templates.channels.${value}`) }))}
+          value={channel}
+          onChange={setChannel}
+        />
         <TextField
           control={control}
           name="recipient"
@@ -69,11 +65,7 @@ function TemplateEditor({ opened }: { opened: OpenedRow<'template'> }): ReactEle
       </Card>
       <WordingCard form={form} hasSubject={channel === 'email'} />
       <LivePreview control={control} />
-      {opened.row && (
-        <ListSection>
-          <ListRow danger icon={Trash} title={t('templates.delete')} onPress={remove} />
-        </ListSection>
-      )}
+      {opened.row && <DeleteSection title={t('templates.delete')} onPress={remove} />}
     </PageLayout>
   );
 }

@@ -11,6 +11,7 @@ import {
 import { t } from 'i18next';
 import { logError, logFailure } from '@/lib/error-log';
 import { formatMoney } from '@/lib/format';
+import { mergeCalls } from '@/lib/merge-calls';
 import type { LocalNotification } from '@/lib/notification-types';
 import { notifier } from '@/lib/notifications';
 import { homeCurrency } from '@/stores/currency';
@@ -68,24 +69,13 @@ async function applyPlan(): Promise<void> {
   useNotificationState.setState({ failed: results.some(({ status }) => status === 'rejected') });
 }
 
-let latest: Promise<void> = Promise.resolve();
-let isWaiting = false;
-
-/** Brings the system's pending notifications in line with the rows. Runs never overlap, and waiting ones merge. */
-export function reschedule(): Promise<void> {
-  if (isWaiting) return latest;
-  isWaiting = true;
-  latest = latest
-    .then(() => {
-      isWaiting = false;
-      return applyPlan();
-    })
-    .catch((error: unknown) => {
-      logError('schedule reminders', error);
-      useNotificationState.setState({ failed: true });
-    });
-  return latest;
-}
+/** Brings the system's pending notifications in line with the rows. */
+export const reschedule = mergeCalls(() =>
+  applyPlan().catch((error: unknown) => {
+    logError('schedule reminders', error);
+    useNotificationState.setState({ failed: true });
+  }),
+);
 
 /** Shows the system's prompt, if it has one left to show. */
 export async function askForNotifications(): Promise<void> {

@@ -6,7 +6,7 @@ import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useCommand } from '@/components/commands/useCommand';
-import { ask } from '@/components/feedback/ask';
+import { askToConfirm } from '@/components/feedback/ask';
 import { toast } from '@/components/feedback/toast';
 import { logError, logFailure } from '@/lib/error-log';
 import { pickedInParts } from '@/lib/large-file';
@@ -51,11 +51,11 @@ function causeOf(error: unknown): string {
   return t(`backup.problem.${(error as Error).name === 'AsyncRequireError' ? 'offline' : 'unexpected'}`);
 }
 
-const confirm = (question: 'incomplete' | 'saved', count = 0): Promise<true | undefined> =>
-  ask({
+const confirm = (question: 'incomplete' | 'saved', count = 0): Promise<boolean> =>
+  askToConfirm({
     title: t(`backup.${question}.title`, { count }),
     text: t(`backup.${question}.text`),
-    choices: [{ value: true, label: t(`backup.${question}.yes`) }],
+    label: t(`backup.${question}.yes`),
   });
 
 export function useBackup(onRestored: () => void): Backup {

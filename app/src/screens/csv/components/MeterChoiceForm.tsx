@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { MAX_ZONES, meterTable, UTILITIES, UTILITY_PRESETS, type Utility } from '@meters/core';
+import { MAX_ZONES, meterTable, UTILITY_PRESETS, type Utility } from '@meters/core';
 import {
   fitsUnit,
   isSameColumn,
@@ -15,12 +15,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { Button } from '@/components/Button';
-import { Chip, Chips } from '@/components/fields/Chips';
+import { Chip } from '@/components/fields/Chips';
+import { ChipsField, meterOption, UtilityField } from '@/components/fields/ChoiceFields';
 import { Field } from '@/components/fields/Field';
 import { trimmed } from '@/components/fields/text-schemas';
 import { TextField } from '@/components/fields/TextField';
 import { zoneName } from '@/components/meter-text';
-import { UTILITY_ICONS } from '@/components/TintedIcon';
 import { unitName } from '@/lib/unit-name';
 import { columnName, seriesName } from '../import-text';
 
@@ -70,22 +70,16 @@ export function MeterChoiceForm({ opened, draft, home, onDone }: MeterChoiceForm
   const zoneLines = zones.map((series, zone) =>
     t('csv.columns.zone', { zone: zoneName(stored ?? choice ?? opened, zone), column: seriesName(series) }),
   );
-  const targets = home.ledgers.map(({ meter }) => ({
-    value: meter.id,
-    label: meter.name,
-    icon: UTILITY_ICONS[meter.utility],
-  }));
+  const targets = home.ledgers.map(meterOption);
   return (
     <>
       {targets.length > 0 && (
-        <Field label={t('csv.meter.into')}>
-          <Chips<string | null>
-            label={t('csv.meter.into')}
-            options={[...targets, { value: null, label: t('csv.meter.new') }]}
-            value={meterId}
-            onChange={setMeterId}
-          />
-        </Field>
+        <ChipsField<string | null>
+          label={t('csv.meter.into')}
+          options={[...targets, { value: null, label: t('csv.meter.new') }]}
+          value={meterId}
+          onChange={setMeterId}
+        />
       )}
       {!stored && (
         <>
@@ -99,18 +93,7 @@ export function MeterChoiceForm({ opened, draft, home, onDone }: MeterChoiceForm
               className="flex-1"
             />
           </View>
-          <Field label={t('csv.meter.kind')}>
-            <Chips
-              label={t('csv.meter.kind')}
-              options={UTILITIES.map((value) => ({
-                value,
-                label: t(`common.utility.${value}`),
-                icon: UTILITY_ICONS[value],
-              }))}
-              value={utility}
-              onChange={chooseUtility}
-            />
-          </Field>
+          <UtilityField label={t('csv.meter.kind')} value={utility} onChange={chooseUtility} />
         </>
       )}
       <Field
@@ -131,14 +114,12 @@ export function MeterChoiceForm({ opened, draft, home, onDone }: MeterChoiceForm
         </View>
       </Field>
       {first && first.dateColumns.length > 1 && (
-        <Field label={t('csv.columns.date')}>
-          <Chips
-            label={t('csv.columns.date')}
-            options={first.dateColumns.map((value) => ({ value, label: columnName(first.table, value) }))}
-            value={first.dateColumn}
-            onChange={(dateColumn) => setZones(zones.map((zone) => ({ ...zone, dateColumn, startColumn: null })))}
-          />
-        </Field>
+        <ChipsField
+          label={t('csv.columns.date')}
+          options={first.dateColumns.map((value) => ({ value, label: columnName(first.table, value) }))}
+          value={first.dateColumn}
+          onChange={(dateColumn) => setZones(zones.map((zone) => ({ ...zone, dateColumn, startColumn: null })))}
+        />
       )}
       <View className="gap-2">
         <Button label={t('csv.meter.done')} onPress={submit} />

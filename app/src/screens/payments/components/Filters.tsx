@@ -4,12 +4,13 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { ChipRow } from '@/components/fields/ChipRow';
 import { Chip, type ChoiceProps } from '@/components/fields/Chips';
+import { meterOption } from '@/components/fields/ChoiceFields';
 import { SearchBox } from '@/components/fields/SearchBox';
 import { CheckRow, ListSection } from '@/components/List';
 import { Sheet } from '@/components/Sheet';
-import { UTILITY_ICONS } from '@/components/TintedIcon';
 import { MonthRangeChip } from './MonthRangeChip';
 
 /** A chip that names the choice, and opens a sheet to change it. */
@@ -73,21 +74,11 @@ export function Filters({ filter, onChange, ledgers, years }: FiltersProps): Rea
         value={filter.query}
         onChange={(query) => onChange({ ...filter, query })}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        className="-mx-4"
-        contentContainerClassName="gap-2 px-4"
-      >
+      <ChipRow>
         <ChoiceChip
           label={t('payments.filter.meter')}
           icon={Gauge}
-          options={ledgers.map(({ meter }) => ({
-            value: meter.id,
-            label: meter.name,
-            icon: UTILITY_ICONS[meter.utility],
-          }))}
+          options={ledgers.map(meterOption)}
           value={filter.meterId}
           onChange={(meterId) => onChange({ ...filter, meterId })}
         />
@@ -99,7 +90,7 @@ export function Filters({ filter, onChange, ledgers, years }: FiltersProps): Rea
           selected={filter.withoutReceipt}
           onPress={() => onChange({ ...filter, withoutReceipt: !filter.withoutReceipt })}
         />
-      </ScrollView>
+      </ChipRow>
     </View>
   );
 }

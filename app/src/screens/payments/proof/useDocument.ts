@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { useState } from 'react';
-import { ask } from '@/components/feedback/ask';
+import { ask, askToConfirm } from '@/components/feedback/ask';
 import { toastFailure } from '@/components/feedback/toast';
 import { photoFiles } from '@/lib/photos/photo-files';
 import { printDocument } from '@/lib/print-document';
@@ -33,10 +33,10 @@ async function makeDocument(compose: () => PrintedDocument): Promise<void> {
   const missing = new Set(pictures.filter(({ dataUri }) => !dataUri).map(({ photo }) => photo)).size;
   const goOn =
     missing === 0 ||
-    (await ask({
+    (await askToConfirm({
       title: t('payments.proof.incomplete.title', { count: missing }),
       text: t('payments.proof.incomplete.text'),
-      choices: [{ value: true, label: t('payments.proof.incomplete.goOn') }],
+      label: t('payments.proof.incomplete.goOn'),
     }));
   if (goOn) await printDocument(titleOfDocument(document, household), documentPage(document, household, today()));
 }

@@ -27,16 +27,16 @@ export function ForecastCard({ subjects, shown }: ForecastCardProps): ReactEleme
   const today = useToday();
   const { surface } = usePalette();
   const { color } = useSubject(subjects[0]);
-  const { foresee, roughly } = useForecast(subjects[0]);
+  const { forecastFor, formatRoughly } = useForecast(subjects[0]);
   const [open, setOpen] = useState(false);
 
   const year = shown.kind === 'range' && shown.to > today ? shown : periodAround('year', today);
   // Once a year's last reading is in, the next year is what is left to tell. A meter's first weeks tell only a month.
   let period = year;
-  let forecast = foresee(period);
+  let forecast = forecastFor(period);
   if (!forecast || forecast.expected === forecast.actual) {
     period = forecast ? stepPeriod(year, 1) : periodAround('month', today);
-    forecast = foresee(period);
+    forecast = forecastFor(period);
   }
   if (!forecast || forecast.expected === forecast.actual) return null;
 
@@ -52,8 +52,8 @@ export function ForecastCard({ subjects, shown }: ForecastCardProps): ReactEleme
     <Card>
       <CardLink title={t('statistics.forecast.for', { period: spanName(period) })} onPress={() => setOpen(true)}>
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-          <Figure className="text-2xl">{`≈\u00a0${roughly(expected)}`}</Figure>
-          <Muted>{t('statistics.forecast.range', { low: roughly(low), high: roughly(high) })}</Muted>
+          <Figure className="text-2xl">{`≈\u00a0${formatRoughly(expected)}`}</Figure>
+          <Muted>{t('statistics.forecast.range', { low: formatRoughly(low), high: formatRoughly(high) })}</Muted>
         </View>
         {parts.every(({ value }) => value > 0n) && (
           <>

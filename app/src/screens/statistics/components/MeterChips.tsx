@@ -4,12 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
+import { ChipRow } from '@/components/fields/ChipRow';
 import { Chip } from '@/components/fields/Chips';
 import { CheckRow, ListSection } from '@/components/List';
 import { Sheet } from '@/components/Sheet';
 import { UTILITY_ICONS, UtilityIcon } from '@/components/TintedIcon';
 import { meterFilter, type MeterFilter } from '../hooks/useMeterFilter';
-import { ChipRow } from './ChipRow';
 
 interface MeterChipsProps {
   all: readonly Ledger[];

@@ -10,8 +10,8 @@ const WHOLE_FROM = 20;
 
 interface Forecaster {
   /** Counted as the page counts, so that it carries on from the total on show. */
-  foresee: (period: Span) => Forecast | null;
-  roughly: (value: Fixed) => string;
+  forecastFor: (period: Span) => Forecast | null;
+  formatRoughly: (value: Fixed) => string;
 }
 
 export function useForecast(subject: Subject): Forecaster {
@@ -19,8 +19,8 @@ export function useForecast(subject: Subject): Forecaster {
   const currency = useCurrency();
   const { counting, format } = useSubject(subject);
   return {
-    foresee: (period) => forecastOf(subject, period, today, { counting, hemisphere: REGION_HEMISPHERE }),
-    roughly: (value) =>
+    forecastFor: (period) => forecastOf(subject, period, today, { counting, hemisphere: REGION_HEMISPHERE }),
+    formatRoughly: (value) =>
       subject.quantity || Math.abs(toFloat(value)) < WHOLE_FROM
         ? format(value)
         : formatNumber(toFloat(value), {

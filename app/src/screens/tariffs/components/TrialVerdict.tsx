@@ -1,13 +1,9 @@
 import { abs, type BillRemedy, type Fixed } from '@meters/core';
 import { t } from 'i18next';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Notice } from '@/components/Notice';
-import { Strong } from '@/components/Text';
 import { formatDay, formatTyped } from '@/lib/format';
 import { useMoney, type MoneyFormat } from '@/stores/currency';
-import { usePalette } from '@/theme/usePalette';
 
 const ROUNDINGS = ['quantityRounding', 'lineRounding', 'totalRounding'] as const;
 
@@ -37,16 +33,8 @@ interface TrialVerdictProps {
 }
 
 export function TrialVerdict({ gap, remedy, onApply }: TrialVerdictProps): ReactElement {
-  const { successText } = usePalette();
   const title = describeGap(gap, useMoney());
-  if (gap === 0n) {
-    return (
-      <View className="flex-row items-center gap-3 rounded-2xl bg-success/15 p-3">
-        <CircleCheck size={20} color={successText} />
-        <Strong className="flex-1">{title}</Strong>
-      </View>
-    );
-  }
+  if (gap === 0n) return <Notice kind="success" title={title} />;
   if (!remedy) return <Notice kind="warning" title={title} text={t('tariffs.trial.compare')} />;
   const apply = { label: t('tariffs.trial.apply'), onPress: () => onApply(remedy) };
   return <Notice title={title} text={describeRemedy(remedy)} actions={[apply]} />;

@@ -7,6 +7,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
       className="-mx-4 grow-0"
       contentContainerClassName="gap-2 px-4"
     >
