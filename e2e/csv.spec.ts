@@ -185,8 +185,8 @@ test('an unquoted decimal comma is asked about, and a file over the limits is re
   await checkLook(page, 'csv-split-number');
 });
 
-test.describe('on a German device', () => {
-  test.use({ locale: 'de-DE' });
+test.describe('on a Danish device', () => {
+  test.use({ locale: 'da-DK' });
 
   test('an export uses semicolons and decimal commas, and imports again with its rollover', async ({ page }) => {
     const [householdId, copyId] = [randomUUID(), randomUUID()];
@@ -205,7 +205,7 @@ test.describe('on a German device', () => {
     await openImport(page);
     await choose(page, text);
     await importUnpaid(page, 2);
-    await expect(historyRow(page, '15. Feb')).toContainText('250,63');
+    await expect(historyRow(page, '15. feb')).toContainText('250,63');
 
     await page.goto(`/household?householdId=${householdId}`);
     const household = await exportFile(page);

@@ -210,8 +210,8 @@ test('an unexplained drop is pointed out, with the reading before it', async ({ 
   await expect(shown(page, 'Needs review')).toHaveCount(0);
 });
 
-test.describe('on a German device', () => {
-  test.use({ locale: 'de-DE' });
+test.describe('on a Danish device', () => {
+  test.use({ locale: 'da-DK' });
   test('a number that could mean two is asked about', async ({ page }) => {
     await startApp(page, home([{}], { currency: 'EUR' }), { today });
     await addReading(page);
@@ -220,6 +220,6 @@ test.describe('on a German device', () => {
     await see(page, 'Choose which number you mean.');
     await tap(page, '12,345');
     await tap(page, 'Save');
-    await expect(historyRow(page, '20. Aug. 2024')).toContainText(/0,00\s€.*12,345/);
+    await expect(historyRow(page, '20. aug. 2024')).toContainText(/0,00\s€.*12,345/);
   });
 });

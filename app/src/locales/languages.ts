@@ -9,6 +9,7 @@ export interface LanguageEntry {
 /** The languages on offer. English is always loaded, since it stands in for one that cannot be. */
 export const LANGUAGES = {
   en: { name: 'English', load: async () => english },
+  uk: { name: 'Українська', load: () => import('./uk/catalogue-uk') },
 } satisfies Record<string, LanguageEntry>;
 
 export type Language = keyof typeof LANGUAGES;

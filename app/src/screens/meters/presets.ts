@@ -8,6 +8,7 @@ import {
   type Utility,
 } from '@meters/core';
 import { t } from 'i18next';
+import { unitName } from '@/lib/unit-name';
 
 export const USUAL_UTILITY: Record<MeterKind, Utility> = {
   counter: 'electricity',
@@ -20,7 +21,7 @@ export const USUAL_UTILITY: Record<MeterKind, Utility> = {
 
 /** What a new meter starts with. */
 export function presetOf(utility: Utility, kind: MeterKind): Pick<Meter, 'name' | 'unit' | 'digitCapacity'> {
-  const { unit } = UTILITY_PRESETS[utility];
+  const unit = unitName(UTILITY_PRESETS[utility].unit);
   const digitCapacity = METER_KINDS[kind].hasDial ? UTILITY_PRESETS[utility].digitCapacity : MAX_DIGITS;
   // Every meter stores a unit, but a service's is never shown.
   if (kind === 'service') return { name: '', unit: '—', digitCapacity };

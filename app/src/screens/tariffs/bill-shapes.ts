@@ -1,12 +1,14 @@
-import { defaultZones, ONE, toDecimal, traitsOf, type Day, type Rounding } from '@meters/core';
+import { defaultZones, ONE, standardUnit, toDecimal, traitsOf, type Day, type Rounding } from '@meters/core';
 import { t } from 'i18next';
 import { currencyDigits, formatTyped } from '@/lib/format';
+import { unitName } from '@/lib/unit-name';
 import { blankLine, isTyped, stepsWith, type LineForm } from './line-form';
 import type { TariffMeter, TypedTariff } from './tariff-form';
 
 export type BillShape = 'daily' | 'monthly' | 'yearly' | 'steps' | 'gas' | 'water';
 
-export const countsGasByVolume = ({ utility, unit }: TariffMeter): boolean => utility === 'gas' && !/wh/i.test(unit);
+export const countsGasByVolume = ({ utility, unit }: TariffMeter): boolean =>
+  utility === 'gas' && !/wh/i.test(standardUnit(unit));
 
 /** The common bills of a meter's utility, its own first. */
 export function shapesFor(meter: TariffMeter): BillShape[] {
@@ -54,7 +56,7 @@ export function withShape(
     inCents: isBritish && !keepsRates,
     cycle: { months: shape === 'yearly' ? 12 : 1, billedOn },
     converts: shape === 'gas',
-    billedUnit: countsGasByVolume(meter) ? 'kWh' : '',
+    billedUnit: countsGasByVolume(meter) ? unitName('kWh') : '',
     lineRounding: toSmallestUnit(currency),
     totalRounding: toSmallestUnit(currency),
   };

@@ -55,7 +55,7 @@ export function LineList({ meter }: { meter: TariffMeter }): ReactElement {
     <View>
       <ListSection
         title={t('tariffs.lines.title')}
-        footnote={isFull ? t('tariffs.lines.full', { most: MAX_TARIFF_LINES }) : note}
+        footnote={isFull ? t('tariffs.lines.full', { count: MAX_TARIFF_LINES }) : note}
       >
         {((currencyDigits(currency) === 2 && traitsOf(meter).hasUse) || typed.inCents) && (
           <View className="flex-row flex-wrap items-center justify-between gap-2 px-4 py-3">
