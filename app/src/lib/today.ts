@@ -4,7 +4,8 @@ import { AppState } from 'react-native';
 
 export const today = (): Day => localDay(new Date());
 
-function watchClock(check: () => void): () => void {
+/** Calls back each minute and on return to the app. Returns how to stop. */
+export function watchClock(check: () => void): () => void {
   const timer = setInterval(check, 60_000);
   const foreground = AppState.addEventListener('change', check);
   return () => {

@@ -17,6 +17,7 @@ export function openAlert(data: unknown): void {
   const { reminders, notes, meters, accounts } = alertRows();
   if (rowId && findAccount({ accounts }, rowId)) return open('PayInstalments', { supplierId: rowId });
   if (notes.some(({ id }) => id === rowId)) return open('NoteEditor', { noteId: rowId });
+  if (rowId && meters.some(({ id }) => id === rowId)) return open('MeterHistory', { meterId: rowId });
 
   const reminder = reminders.find(({ id }) => id === rowId);
   const meterIds = reminder ? remindedMeters(reminder, meters).map(({ id }) => id) : [];

@@ -1,6 +1,7 @@
 import { startWebApp } from '@/lib/web-app';
 import { watchLinks } from '@/services/account/links';
 import { followDeviceLanguage } from '@/services/language';
+import { followDays } from '@/services/new-day';
 import { startPhotos } from '@/services/photos/start';
 import { startReminders } from '@/services/reminders/start';
 import { startDirectDebits } from '@/services/suppliers/direct-debits';
@@ -21,6 +22,7 @@ export function startServices(): () => void {
     watchLinks(() => navigation.navigate('MailedLink')),
     startWebApp(),
     followDeviceLanguage(),
+    followDays(),
     startPhotos(),
     startDirectDebits(),
     startReminders(openAlert),

@@ -39,6 +39,7 @@ export function sampleView(day: Day): RowsView {
   const { household, meters, tariffs, readings, payments } = sampleHome(day, {
     homeName: t('common.sample.name'),
     dayAndNight: [t('meters.dayZone'), t('meters.nightZone')],
+    sewage: t('kinds.derived.sewage'),
     nameOf: (utility) => t(`common.utility.${utility}`),
     unitName,
   });

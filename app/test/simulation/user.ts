@@ -23,6 +23,7 @@ import {
   TABLES,
   update,
 } from '@meters/core';
+import { kindActs } from './kinds';
 import { SUPPLIER_ACTS } from './suppliers';
 
 const METER = { name: 'Gas', utility: 'gas', unit: 'm³', zoneCount: 1, digitCapacity: 6 };
@@ -70,6 +71,7 @@ function readingInput(world, meterId, readingId) {
 
 /** How often, what it needs one of, the command, and its input. */
 const ACTS = [
+  ...kindActs(newReading),
   [
     1,
     null,

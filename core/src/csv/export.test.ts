@@ -8,6 +8,7 @@ import { importFile } from '../import';
 import { balanceOf } from '../payments';
 import { addDays, toDecimal } from '../values';
 import { planImport, readReadingsCsv, writeReadingsCsv } from '.';
+import { isToBeRead, kindOf } from '../ledger';
 
 const write = (ledgers, decimalMark = '.') => writeReadingsCsv(ledgers, { decimalMark, currency: 'EUR' });
 
@@ -165,3 +166,15 @@ it('imports its own export to the same amounts and dues, with rollovers, replace
     { numRuns: 500 },
   );
 }, 60_000);
+
+it.each(['.', ','])(
+  'brings back each kind of meter that is read, and leaves out the others, with "%s"',
+  async (mark) => {
+    const ledgers = bills
+      .filter(({ meter }) => ['multiplier', 'exportZones', 'counts', 'source'].some((field) => field in meter))
+      .map((bill) => ledgerOf({ ...bill, meter: { ...bill.meter, name: bill.name } }));
+    const measured = ({ meter, entries }) => [meter.name, kindOf(meter), entries.map(({ consumption }) => consumption)];
+    const again = await importAgain(write(ledgers, mark));
+    expect(again.ledgers.map(measured)).toEqual(ledgers.filter(({ meter }) => isToBeRead(meter)).map(measured));
+  },
+);

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import type { Entry, Ledger } from '../ledger';
+import { kindOf, traitsOf, type Entry, type Ledger } from '../ledger';
 import { hasFigure, sharesOn, standingOf, type Share } from '../payments';
 import { linesOf, type BillLine } from '../pricing';
 import { sum, toDecimal, toMoney, type Decimal, type Fixed } from '../values';
@@ -39,11 +39,12 @@ interface Layout extends ExportSettings {
   zoneCount: number;
   isItemised: boolean;
   hasReset: boolean;
+  hasOtherKinds: boolean;
 }
 
 function columnsOf(ledger: Ledger, meterName: string, layout: Layout): Column[] {
   const { meter } = ledger;
-  const { decimalMark, currency, zoneCount, isItemised, hasReset } = layout;
+  const { decimalMark, currency, zoneCount, isItemised, hasReset, hasOtherKinds } = layout;
   const paidFor = (entry: Entry): Share[] => sharesOn(standingOf(ledger, entry));
   const format = { delimiter: DELIMITERS[decimalMark] };
   // Only text can need quotes. Quoting whole rows would take most of an export's time.
@@ -73,14 +74,22 @@ function columnsOf(ledger: Ledger, meterName: string, layout: Layout): Column[] 
     ),
     number('Rounding', (entry) => money(entry.bill && linesOf(entry).rounding)),
   ];
+  const { hasUse } = traitsOf(meter);
+  const ofKind = [
+    constant(HEADINGS.kind, kindOf(meter)),
+    constant(HEADINGS.exportZones, meter.exportZones.map((zone) => zone + 1).join(' and ')),
+    number(HEADINGS.multiplier, () => meter.multiplier),
+    number(HEADINGS.oldMultiplier, ({ reading }) => reading.replacement?.oldMultiplier),
+    ...byZone(HEADINGS.added, ({ reading }) => reading.added),
+  ];
 
   return [
     plain(HEADINGS.date, ({ reading }) => reading.takenOn),
     constant(HEADINGS.meter, meterName),
     ...(zoneCount > 1 ? [constant('Zones', meter.zoneCount > 1 && meter.zoneNames.join(' / '))] : []),
     ...byZone(HEADINGS.reading, ({ reading }) => reading.values),
-    ...byZone('Consumption', ({ consumption }) => consumption),
-    constant('Unit', meter.unit),
+    ...byZone('Consumption', ({ consumption }) => (hasUse ? consumption : null)),
+    constant('Unit', hasUse && meter.unit),
     ...byZone('Rate', ({ bill }) => (bill?.shares.length === 1 && !bill.tariff.lines ? bill.tariff.zoneRates : null)),
     number('Fee', ({ tariff, fee }) => money(tariff && !tariff.lines ? fee : null)),
     number(HEADINGS.amount, ({ amount }) => money(amount)),
@@ -99,6 +108,7 @@ function columnsOf(ledger: Ledger, meterName: string, layout: Layout): Column[] 
     plain(HEADINGS.oldCapacity, ({ reading }) => reading.replacement?.oldCapacity),
     ...(hasReset ? [plain(HEADINGS.reset, ({ reading }) => reading.replacement?.reset && 'yes')] : []),
     ...(isItemised ? byKindOfLine : []),
+    ...(hasOtherKinds ? ofKind : []),
   ];
 }
 
@@ -110,9 +120,11 @@ export function writeReadingsCsv(ledgers: readonly Ledger[], settings: ExportSet
   const zoneCount = ledgers.reduce((most, ledger) => Math.max(most, zonesIn(ledger)), 1);
   const hasReset = ledgers.some(({ entries }) => entries.some(({ reading }) => reading.replacement?.reset));
   const isItemised = ledgers.some(({ tariffs }) => tariffs.some((tariff) => tariff.lines || tariff.split));
+  const hasOtherKinds = ledgers.some(({ meter }) => kindOf(meter) !== 'counter' || meter.multiplier);
+  const layout = { ...settings, zoneCount, isItemised, hasReset, hasOtherKinds };
   const lineOf = (cells: string[]): string => `${cells.join(DELIMITERS[settings.decimalMark])}\r\n`;
   const lines = ledgers.flatMap((ledger, index) => {
-    const columns = columnsOf(ledger, distinctName(ledgers, ledger), { ...settings, zoneCount, isItemised, hasReset });
+    const columns = columnsOf(ledger, distinctName(ledgers, ledger), layout);
     const rows = ledger.entries.map((entry) => lineOf(columns.map(([, cell]) => cell(entry))));
     return index === 0 ? [lineOf(columns.map(([heading]) => heading)), ...rows] : rows;
   });

@@ -15,6 +15,11 @@ export const HEADINGS = {
   oldSerial: 'Old meter serial',
   oldCapacity: 'Old meter digits',
   reset: 'Counter reset',
+  kind: 'Kind of meter',
+  exportZones: 'Feed-in zones',
+  multiplier: 'Multiplier',
+  oldMultiplier: 'Old meter multiplier',
+  added: 'Added',
 } as const;
 
 /** In the Paid column: paid in full, whatever the amount comes to. */

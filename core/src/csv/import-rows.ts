@@ -16,11 +16,11 @@ export function importRows(
   { enteredAt }: { enteredAt: Timestamp },
 ): { readings: NewFields<'reading'>[] } {
   const readings = plan.entries.map((entry) => {
-    const { takenOn, values, rollover, rolloverDigits, replacement } = entry.reading;
+    const { takenOn, values, rollover, rolloverDigits, replacement, added } = entry.reading;
     const confirmedUse = isSound(entry)
       ? counterUseOf(meter, entry).map((use) => toDecimal(use))
       : entry.reading.confirmedUse;
-    const event = hasEvent(entry.reading) && { rollover, rolloverDigits, replacement };
+    const event = hasEvent(entry.reading) && { rollover, rolloverDigits, replacement, added };
     return { meterId: meter.id, takenOn, values, enteredAt, confirmedUse, ...event };
   });
   return { readings };

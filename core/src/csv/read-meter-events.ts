@@ -5,13 +5,15 @@ import { columnHeaded, HEADINGS } from './headings';
 import { cellAt, type CsvRow } from './table';
 import type { RowDetail } from './read-payments';
 
-/** What explains a drop: the counter rolled over, or the meter was replaced. */
+/** The counter rolled over, the meter was replaced, or the tank was filled. */
 export type MeterEvent = Pick<Reading, 'rollover' | 'rolloverDigits' | 'replacement'> &
-  Partial<Pick<Reading, 'confirmedUse'>>;
+  Partial<Pick<Reading, 'confirmedUse' | 'added'>>;
 
-const eventSchema = readingTable.fields.pick({ rollover: true, rolloverDigits: true, replacement: true });
+const eventSchema = readingTable.fields
+  .pick({ rollover: true, rolloverDigits: true, replacement: true, added: true })
+  .partial({ added: true });
 
-/** Reads back the rollovers and replacements that an export wrote. */
+/** Reads back the rollovers, replacements and deliveries that an export wrote. */
 export function readMeterEvents(
   reader: ColumnReader,
   header: readonly string[],
@@ -30,6 +32,9 @@ export function readMeterEvents(
   if (rolloverColumn < 0 && replacementColumns.every((column) => column < 0)) return () => undefined;
   const finals = finalColumns.map((column) => reader.numbers(column));
   const starts = startColumns.map((column) => reader.numbers(column));
+  const addedColumns = byZone(HEADINGS.added);
+  const added = addedColumns.map((column) => reader.numbers(column));
+  const oldMultipliers = reader.numbers(columnHeaded(header, HEADINGS.oldMultiplier));
   const underReview = reader.cells(columnHeaded(header, 'Status')).map((status) => status === 'needs review');
   const lastSound = underReview.lastIndexOf(false);
 
@@ -38,16 +43,21 @@ export function readMeterEvents(
     const digits = (column: number): number | null => (cell(column) ? Number(cell(column)) : null);
     const replaced = replacementColumns.some(cell);
     const rolloverDigits = digits(rolloverColumn);
-    if (!replaced && rolloverDigits === null) return undefined;
+    const isFilled = addedColumns.some(cell);
+    if (!replaced && !isFilled && rolloverDigits === null) return undefined;
     const replacement = {
       oldFinal: finals.map((values) => values[index]),
       newStart: starts.map((values) => values[index]),
       oldSerial: restoreDefused(cell(serialColumn)) || null,
       oldCapacity: digits(capacityColumn),
+      ...(oldMultipliers[index] && { oldMultiplier: oldMultipliers[index] }),
       ...(cell(resetColumn) === 'yes' && { reset: true }),
     };
     const event = { rollover: rolloverDigits !== null, rolloverDigits, replacement: replaced ? replacement : null };
-    const read = eventSchema.safeParse(event).data;
+    const read = eventSchema.safeParse({
+      ...event,
+      ...(isFilled && { added: added.map((values) => values[index]) }),
+    }).data;
     // An event that was under review stays unconfirmed. For a replacement, that also holds up every later reading.
     const isUnconfirmed = underReview[index] && (!replaced || index > lastSound);
     return read && isUnconfirmed ? { ...read, confirmedUse: zoneColumns.map(() => '0') } : (read ?? 'unreadable');

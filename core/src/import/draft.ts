@@ -31,6 +31,8 @@ export interface MeterChoice extends Pick<Meter, 'name' | 'utility' | 'unit' | '
   meterId: string | null;
   /** What each zone showed before the first use. With none, that follows from the meter's readings, or is 0. */
   start: readonly Decimal[] | null;
+  /** Whether a new meter is a net meter. Left out, its values decide. */
+  runsBackwards?: boolean;
 }
 
 /** A file with all that was guessed or said about it. */

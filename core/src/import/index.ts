@@ -8,3 +8,4 @@ export * from './import-command';
 export * from './preview';
 export * from './work';
 export type { AddedUpUse } from './read-meter';
+export { canRunBackwards } from './new-meter';

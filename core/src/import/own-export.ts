@@ -35,7 +35,7 @@ export const isOwnExport = (table: CsvTable): boolean =>
   EXPORT_HEADINGS.every((heading) => columnHeaded(table.header, heading) >= 0) && exportedZoneColumns(table).length > 0;
 
 /** What an export repeats in each row of a meter. Blank in any other file. */
-export const exportedCell = (table: CsvTable, heading: 'Unit' | 'Zones' | 'Currency'): string =>
+export const exportedCell = (table: CsvTable, heading: string): string =>
   (isOwnExport(table) && sampleCells(table.rows, columnHeaded(table.header, heading), 1)[0]) || '';
 
 function pricedRows(table: CsvTable, zoneColumns: readonly number[], { readings, rowOf }: CsvReadings): PricedRow[] {

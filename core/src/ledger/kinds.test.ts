@@ -20,6 +20,7 @@ import {
   monthPeriod,
   payReadings,
   photosOfReading,
+  planAlerts,
   runsOutOn,
   saveReading,
   sentStatusOf,
@@ -228,4 +229,18 @@ test('a tank asks whether it was filled, keeps a deleted reading’s delivery, a
   await world.remove(cold, '01-21');
   expect(world.amounts(cold)).toEqual(['0.00', '200.00', '400.00']);
   expect(runsOutOn(world.ledger(cold))).toBe('2026-05-31');
+});
+
+test('a verification is announced a month ahead, and nobody is reminded to read a service', () => {
+  const world = homeWith(
+    meter(cold, { verifyBy: '2027-03-31' }),
+    meter(other, { source: 'none', firstBillOn: '2026-01-01' }),
+  );
+  const reminders = [{ id: idOf(7), kind: 'enter', meterIds: [other], dayOfMonth: 1, time: '09:00', enabled: true }];
+  const { schedule } = planAlerts(
+    { reminders, notes: [], meters: world.all().map((ledger) => ledger.meter) },
+    [],
+    Date.parse(world.today),
+  );
+  expect(schedule).toMatchObject([{ source: { row: { id: cold } }, at: new Date(2027, 1, 28, 10).getTime() }]);
 });

@@ -1,3 +1,4 @@
+import { isToBeRead, verificationNoticeOn } from '../ledger';
 import { LAST_DAY_OF_MONTH, type Meter, type Note, type Reminder, type Supplier } from '../schemas';
 import { comingInstalments, type SupplierAccount } from '../suppliers';
 import { compareText, localDay, type Fixed } from '../values';
@@ -12,8 +13,11 @@ const LAST_DAY_MONTHS = 12;
 /** Android may deliver an alarm this late. Replacing or cancelling it meanwhile would lose it. */
 const LATE_DELIVERY_MS = 3_600_000;
 
+const VERIFICATION_TIME = '10:00';
+
 export type AlertSource =
   | { table: 'reminder'; row: Reminder; meters: Meter[] }
+  | { table: 'meter'; row: Meter }
   | { table: 'note'; row: Note }
   | { table: 'supplier'; row: Supplier; amount: Fixed };
 
@@ -39,9 +43,15 @@ export interface AlertPlan {
   cancel: string[];
 }
 
+/** Any meter in use can be sent, but not all are read. */
+export const canRemindOf = (kind: Reminder['kind'], meter: Meter): boolean =>
+  kind === 'enter' ? isToBeRead(meter) : !meter.archived;
+
 /** The meters that a reminder still covers, out of the live ones. */
-export const remindedMeters = ({ meterIds }: Pick<Reminder, 'meterIds'>, meters: readonly Meter[]): Meter[] =>
-  meters.filter(({ id, archived }) => !archived && meterIds.includes(id));
+export const remindedMeters = (
+  { kind, meterIds }: Pick<Reminder, 'kind' | 'meterIds'>,
+  meters: readonly Meter[],
+): Meter[] => meters.filter((meter) => canRemindOf(kind, meter) && meterIds.includes(meter.id));
 
 const once = (source: AlertSource, at: number): PlannedAlert => ({
   id: `${source.table}/${source.row.id}/${at}`,
@@ -76,6 +86,11 @@ function instalmentAlerts(account: SupplierAccount, now: number): PlannedAlert[]
   );
 }
 
+function verificationAlerts(row: Meter): PlannedAlert[] {
+  const day = verificationNoticeOn(row);
+  return day ? [once({ table: 'meter', row }, localMoment(day, VERIFICATION_TIME).getTime())] : [];
+}
+
 /** What to schedule and cancel so that the system holds the soonest alerts of these live rows, and no others. */
 export function planAlerts(
   { reminders, notes, meters, accounts }: AlertRows,
@@ -92,6 +107,7 @@ export function planAlerts(
   const wanted = [
     ...reminders.flatMap((row) => reminderAlerts(row, meters, now)),
     ...notes.flatMap(noteAlerts),
+    ...meters.flatMap(verificationAlerts),
     ...accounts.flatMap((account) => instalmentAlerts(account, now)),
   ]
     .filter((alert) => alert.at > now || mayStillArrive(alert))

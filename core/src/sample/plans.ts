@@ -1,4 +1,4 @@
-import type { NewFields } from '../schemas';
+import type { NewFields, TariffTerms } from '../schemas';
 import type { Decimal } from '../values';
 
 export interface ZonePlan {
@@ -20,10 +20,14 @@ export interface MeterPlan {
   growth: number;
   /** Each tariff starts this many months ago. A negative number is still to come. */
   tariffs: [monthsAgo: number, ...rates: Decimal[]][];
+  /** The version that follows those, with a bill on the first of each month. */
+  itemised?: { monthsAgo: number } & Partial<TariffTerms>;
   earlierFee?: { untilMonthsAgo: number; fee: Decimal };
   /** Multiplies the use of the latest month. */
   latestSurge?: number;
 }
+
+export type PricePlan = Pick<MeterPlan, 'meter' | 'tariffs' | 'itemised' | 'earlierFee'>;
 
 export const PLANS: MeterPlan[] = [
   {
@@ -63,10 +67,17 @@ export const PLANS: MeterPlan[] = [
     places: 1,
     seasons: [2.15, 1.95, 1.5, 0.88, 0.4, 0.2, 0.16, 0.16, 0.3, 0.8, 1.5, 2],
     growth: 0.95,
-    tariffs: [
-      [36, '0.92'],
-      [15, '1.04'],
-    ],
+    tariffs: [[36, '0.92']],
+    itemised: {
+      monthsAgo: 15,
+      factors: ['11.25', '0.96'],
+      billedUnit: 'kWh',
+      lines: [
+        { kind: 'unit', name: '', price: '0.09' },
+        { kind: 'fixed', name: '', price: '6.55', per: 'month' },
+        { kind: 'percent', name: '', percent: '7' },
+      ],
+    },
   },
   {
     meter: { utility: 'cold-water', unit: 'm³', serial: 'W-77310', digitCapacity: 5 },
@@ -92,3 +103,12 @@ export const PLANS: MeterPlan[] = [
     ],
   },
 ];
+
+/** It adds up the water meters. */
+export const SEWAGE: PricePlan = {
+  meter: { utility: 'cold-water', unit: 'm³', digitCapacity: 5, source: 'derived' },
+  tariffs: [
+    [36, '2.3'],
+    [11, '2.45'],
+  ],
+};

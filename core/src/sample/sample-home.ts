@@ -1,4 +1,4 @@
-import { buildLedger } from '../ledger';
+import { buildLedger, derivedLedger, type Ledger } from '../ledger';
 import {
   makeRow,
   type Household,
@@ -19,7 +19,7 @@ import {
   type Day,
   type Month,
 } from '../values';
-import { PLANS, type MeterPlan } from './plans';
+import { PLANS, SEWAGE, type MeterPlan, type PricePlan } from './plans';
 
 export interface SampleHome {
   household: Household;
@@ -33,6 +33,7 @@ export interface SampleHome {
 export interface SampleWords {
   homeName: string;
   dayAndNight: string[];
+  sewage: string;
   nameOf(utility: Utility): string;
   unitName(unit: string): string;
 }
@@ -67,23 +68,23 @@ function valuesOf(plan: MeterPlan, seed: number, firstMonth: Month): string[][] 
   return values.map((zones) => zones.map((value) => String(Number(value.toFixed(plan.places)))));
 }
 
-function sampleMeter(
-  plan: MeterPlan,
-  number: number,
-  thisMonth: Month,
-  words: SampleWords,
-): Omit<SampleHome, 'household'> {
-  const ago = (months: number): Day => firstDayOf(addMonths(thisMonth, -months));
+interface Setting extends SampleWords {
+  /** The first day of the month that many months ago. */
+  ago: (months: number) => Day;
+}
+
+function pricedMeter(plan: PricePlan, number: number, setting: Setting, own: Partial<Meter>): [Meter, Tariff[]] {
+  const { ago } = setting;
   const meterId = sampleId('meter', number, 0);
   const meter = makeRow('meter', meterId, {
     ...plan.meter,
-    name: words.nameOf(plan.meter.utility),
-    unit: words.unitName(plan.meter.unit),
-    zoneNames: plan.zones.length > 1 ? words.dayAndNight : [],
+    name: setting.nameOf(plan.meter.utility),
+    unit: setting.unitName(plan.meter.unit),
     householdId: SAMPLE_HOUSEHOLD_ID,
-    zoneCount: plan.zones.length,
+    zoneCount: 1,
     pastFees: plan.earlierFee ? [{ before: ago(plan.earlierFee.untilMonthsAgo), fee: plan.earlierFee.fee }] : [],
     createdAt: `${ago(MONTHS)}T08:0${number}:00.000Z`,
+    ...own,
   });
   // A price starts the day after a reading, so that no interval straddles two prices.
   const tariffs = plan.tariffs.map(([monthsAgo, ...zoneRates], index) =>
@@ -93,10 +94,37 @@ function sampleMeter(
       zoneRates,
     }),
   );
+  if (plan.itemised) {
+    const { monthsAgo, ...terms } = plan.itemised;
+    const dates = { validFrom: addDays(ago(monthsAgo), 1), cycle: { months: 1 as const, billedOn: ago(monthsAgo) } };
+    const billedUnit = terms.billedUnit ? setting.unitName(terms.billedUnit) : null;
+    tariffs.push(
+      makeRow('tariff', sampleId('tariff', number, tariffs.length), { meterId, ...terms, ...dates, billedUnit }),
+    );
+  }
+  return [meter, tariffs];
+}
+
+function sampleCounter(plan: MeterPlan, number: number, setting: Setting): Ledger {
+  const { ago, dayAndNight } = setting;
+  const meterId = sampleId('meter', number, 0);
+  const zones = { zoneCount: plan.zones.length, zoneNames: plan.zones.length > 1 ? dayAndNight : [] };
   const readings = valuesOf(plan, number, monthOf(ago(MONTHS))).map((values, index) =>
     makeRow('reading', sampleId('reading', number, index), { meterId, takenOn: ago(MONTHS - index), values }),
   );
-  const payments = buildLedger(meter, tariffs, readings).entries.flatMap(({ reading, amount }, index) =>
+  return buildLedger(...pricedMeter(plan, number, setting, zones), readings);
+}
+
+function sampleSewage(counters: readonly Ledger[], setting: Setting): Ledger {
+  const water = counters
+    .filter(({ meter }) => meter.utility.endsWith('water'))
+    .map((ledger) => ({ ...ledger, sign: 1 as const }));
+  const inputs = water.map(({ meter, sign }) => ({ meterId: meter.id, sign }));
+  return derivedLedger(...pricedMeter(SEWAGE, counters.length, setting, { name: setting.sewage, inputs }), water);
+}
+
+const paymentsOf = ({ meter: { id: meterId }, entries }: Ledger, number: number): PaymentShare[] =>
+  entries.flatMap(({ reading, amount }, index) =>
     amount && index < MONTHS
       ? makeRow('payment', sampleId('share', number, index), {
           meterId,
@@ -108,17 +136,17 @@ function sampleMeter(
         })
       : [],
   );
-  return { meters: [meter], tariffs, readings, payments };
-}
 
 /** Three years of monthly readings up to the first of this month. Each month's are paid together; the latest are due. */
 export function sampleHome(today: Day, words: SampleWords): SampleHome {
-  const parts = PLANS.map((plan, number) => sampleMeter(plan, number, monthOf(today), words));
+  const setting: Setting = { ...words, ago: (months) => firstDayOf(addMonths(monthOf(today), -months)) };
+  const counters = PLANS.map((plan, number) => sampleCounter(plan, number, setting));
+  const ledgers = [...counters, sampleSewage(counters, setting)];
   return {
     household: makeRow('household', SAMPLE_HOUSEHOLD_ID, { name: words.homeName }),
-    meters: parts.flatMap(({ meters }) => meters),
-    tariffs: parts.flatMap(({ tariffs }) => tariffs),
-    readings: parts.flatMap(({ readings }) => readings),
-    payments: parts.flatMap(({ payments }) => payments),
+    meters: ledgers.map(({ meter }) => meter),
+    tariffs: ledgers.flatMap(({ tariffs }) => tariffs),
+    readings: counters.flatMap(({ entries }) => entries.map(({ reading }) => reading)),
+    payments: ledgers.flatMap(paymentsOf),
   };
 }

@@ -1,4 +1,4 @@
-import { dialOn, type Entry, type Ledger } from '../ledger';
+import { dialOn, traitsOf, type Entry, type Ledger } from '../ledger';
 import type { Meter } from '../schemas';
 import { toDecimal, type Day, type Decimal, type Fixed } from '../values';
 
@@ -62,7 +62,10 @@ export function keywordText(
 ): string {
   if (scope.length === 0) return MISSING;
   const each = (text: (reading: MessageReading) => string): string => scope.map(text).join(', ');
-  const perZone = (values: readonly Decimal[] | undefined): string => (values ? format.values(values) : MISSING);
+  const perZone = (values: readonly Decimal[] | undefined): string =>
+    values?.length ? format.values(values) : MISSING;
+  const usedBy = ({ ledger, entry }: MessageReading): string =>
+    traitsOf(ledger.meter).hasUse ? perZone(entry.consumption?.map((quantity) => toDecimal(quantity))) : MISSING;
 
   switch (keyword) {
     case 'household':
@@ -76,15 +79,24 @@ export function keywordText(
     case 'account':
       return [...new Set(scope.map(({ ledger }) => ledger.account?.supplier.customerNumber ?? MISSING))].join(', ');
     case 'zone':
-      return each(({ ledger, entry }) =>
-        entry.reading.values.map((_, zone) => format.zoneName(ledger.meter, zone)).join(' / '),
+      return each(
+        ({ ledger, entry }) =>
+          entry.reading.values.map((_, zone) => format.zoneName(ledger.meter, zone)).join(' / ') || MISSING,
       );
     case 'value':
-      return each(({ entry }) => perZone(entry.reading.values));
+      // Where nothing is read, the figure that matters stands in: a derived meter's use, or a service's amount.
+      return each((reading) => {
+        const { takesReadings, hasUse } = traitsOf(reading.ledger.meter);
+        return takesReadings
+          ? perZone(reading.entry.reading.values)
+          : hasUse
+            ? usedBy(reading)
+            : sumText([reading], format);
+      });
     case 'previous':
       return each(({ entry }) => perZone(entry.previous?.values));
     case 'consumption':
-      return each(({ entry }) => perZone(entry.consumption?.map((quantity) => toDecimal(quantity))));
+      return each(usedBy);
     case 'amount':
       return each((reading) => sumText([reading], format));
     case 'total':

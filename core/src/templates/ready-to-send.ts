@@ -12,6 +12,7 @@ export function doubtAboutSending(entry: Entry, today: Day): SendDoubt | null {
   const status = sentStatusOf(entry.reading);
   if (status === 'sent') return 'sent';
   if (!isSound(entry)) return 'needs-review';
+  const isOld = entry.cycleEnd ? entry.cycleEnd <= today : daysBetween(entry.reading.takenOn, today) >= OLD_AFTER_DAYS;
   // A correction is worth sending however old the reading is.
-  return status === 'unsent' && daysBetween(entry.reading.takenOn, today) >= OLD_AFTER_DAYS ? 'old' : null;
+  return status === 'unsent' && isOld ? 'old' : null;
 }

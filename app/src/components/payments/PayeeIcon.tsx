@@ -2,7 +2,8 @@ import { isSupplierLedger, type Ledger } from '@meters/core';
 import type { LucideIcon } from 'lucide-react-native';
 import Building2 from 'lucide-react-native/icons/building-2';
 import type { ReactElement } from 'react';
-import { TintedIcon, UTILITY_ICONS, UtilityIcon } from '../TintedIcon';
+import { MeterIcon } from '../MeterIcon';
+import { TintedIcon, UTILITY_ICONS } from '../TintedIcon';
 
 export const iconOfPayee = (ledger: Ledger): LucideIcon =>
   isSupplierLedger(ledger) ? Building2 : UTILITY_ICONS[ledger.meter.utility];
@@ -10,5 +11,5 @@ export const iconOfPayee = (ledger: Ledger): LucideIcon =>
 /** The icon of the meter or the supplier that a ledger's payments go to. */
 export function PayeeIcon({ ledger, size }: { ledger: Ledger; size?: number }): ReactElement {
   if (isSupplierLedger(ledger)) return <TintedIcon icon={Building2} size={size} />;
-  return <UtilityIcon utility={ledger.meter.utility} size={size} />;
+  return <MeterIcon meter={ledger.meter} size={size} />;
 }

@@ -1,4 +1,5 @@
 import {
+  addDays,
   compareText,
   dueOn,
   hasFigure,
@@ -49,7 +50,12 @@ export function formatPeriod(from: Day, to: Day): string {
 /** The days that the readings cover between them, or why there is no reading. */
 export function periodOf(parts: Parts): string {
   const days = parts.flatMap(({ entry }) =>
-    entry ? [(entry.previous ?? entry.reading).takenOn, entry.reading.takenOn] : [],
+    entry
+      ? [
+          (entry.previous ?? entry.reading).takenOn,
+          entry.cycleEnd ? addDays(entry.cycleEnd, -1) : entry.reading.takenOn,
+        ]
+      : [],
   );
   if (days.length === 0) return whyNoReading(parts[0] as Share);
   days.sort(compareText);

@@ -57,7 +57,9 @@ const LOOKS: { [T in ListedTable]: Look<T> } = {
 
 /** Some rows are only bookkeeping, which the user never saw. */
 export const isListed = (item: TableRow): item is ListedRow =>
-  item.table in LOOKS && (item.table !== 'payment' || item.row.paid);
+  item.table in LOOKS &&
+  (item.table !== 'reading' || !item.row.isWorkedOut) &&
+  (item.table !== 'payment' || item.row.paid);
 
 /** "1 meter · 12 readings · 3 photos" */
 export function countRows(items: readonly TableRow[]): string {

@@ -10,12 +10,12 @@ import { useKeptState } from '@/components/feedback/useKept';
 import { useLeaveGuard } from '@/components/feedback/useLeaveGuard';
 import { Chip } from '@/components/fields/Chips';
 import { CheckRow } from '@/components/List';
+import { MeterIcon } from '@/components/MeterIcon';
 import { PaidFields, usePaidForm, type PaidValues } from '@/components/payments/PaidFields';
 import { describeDue } from '@/components/payments/payment-text';
 import { PAYMENT_WORDING, reportGone } from '@/components/payments/payment-wording';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { usePhotoDraft } from '@/components/photos/usePhotoDraft';
-import { UtilityIcon } from '@/components/TintedIcon';
 import { PageLayout } from '@/layouts/Page.layout';
 import type { ScreenProps } from '@/navigation/routes';
 import { commandContext } from '@/stores/command-context';
@@ -94,7 +94,7 @@ export function PayScreen({ route, navigation }: ScreenProps<'Pay'>): ReactEleme
         renderRow={(due) => (
           <CheckRow
             key={idOf(due)}
-            leading={<UtilityIcon utility={due.ledger.meter.utility} />}
+            leading={<MeterIcon meter={due.ledger.meter} />}
             title={due.ledger.meter.name}
             {...amountInRow(money(due.due), describeDue(due, money))}
             checked={ticked.has(idOf(due))}

@@ -1,5 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { LAST_DAY_OF_MONTH, remindedMeters, reminderTable, saveReminder, type ReminderFields } from '@meters/core';
+import {
+  canRemindOf,
+  LAST_DAY_OF_MONTH,
+  remindedMeters,
+  reminderTable,
+  saveReminder,
+  type ReminderFields,
+} from '@meters/core';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -84,7 +91,7 @@ function ReminderEditor({ opened }: { opened: OpenedRow<'reminder'> }): ReactEle
               onChange={setKind}
             />
           </Card>
-          <MeterChecklist control={control} meters={meters} />
+          <MeterChecklist control={control} meters={meters.filter((meter) => canRemindOf(kind, meter))} />
           <Card>
             <ChipsField
               label={t('reminders.day')}

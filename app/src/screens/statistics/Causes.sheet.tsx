@@ -14,9 +14,9 @@ import { View } from 'react-native';
 import { earlierColor } from '@/components/charts/colors';
 import { RowBar } from '@/components/charts/RowBar';
 import { lineName } from '@/components/ledger/line-text';
+import { MeterIcon } from '@/components/MeterIcon';
 import { Sheet } from '@/components/Sheet';
 import { Muted } from '@/components/Text';
-import { UtilityIcon } from '@/components/TintedIcon';
 import { useMoney } from '@/stores/currency';
 import { usePalette } from '@/theme/usePalette';
 import { FactRow, SmallFactRow } from './components/FactRow';
@@ -62,11 +62,7 @@ function MeterBlock({ causes }: { causes: MeterCauses }): ReactElement {
   const { meter, lines, difference } = causes;
   return (
     <View className="gap-1.5 rounded-3xl bg-fill p-4">
-      <FactRow
-        leading={<UtilityIcon utility={meter.utility} size={28} />}
-        name={meter.name}
-        value={signed(difference, money)}
-      />
+      <FactRow leading={<MeterIcon meter={meter} size={28} />} name={meter.name} value={signed(difference, money)} />
       {causesIn(causes).map((cause) => (
         <View key={cause} className="gap-0.5">
           <SmallFactRow isMain name={t(`statistics.why.cause.${cause}`)} value={signed(causes[cause], money)} />

@@ -8,6 +8,7 @@ import {
   shiftSpan,
   sum,
   toFloat,
+  traitsOf,
   type Counting,
   type Fixed,
   type MeterCost,
@@ -133,7 +134,7 @@ export function MeterCostSheet({ cost, onClose, ...shown }: MeterCostSheetProps)
         <>
           <CostByLine cost={cost} {...shown} />
           <PriceChart cost={cost} {...shown} />
-          {!cost.ledger.meter.archived && (
+          {!cost.ledger.meter.archived && traitsOf(cost.ledger.meter).hasUse && (
             <ListSection className="bg-fill">
               <OfferRow ledgers={[cost.ledger]} onLeave={onClose} />
             </ListSection>

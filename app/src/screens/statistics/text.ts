@@ -78,7 +78,8 @@ export const seriesName = ({ meter, zone }: Series): string => (zone === null ? 
 export function subjectName({ quantity, sources }: Subject): string {
   if (!quantity) return t('statistics.cost');
   const [first, second] = sources;
-  return first && !second ? first.ledger.meter.name : t(`common.utility.${quantity.utility}`);
+  const name = first && !second ? first.ledger.meter.name : t(`common.utility.${quantity.utility}`);
+  return quantity.isFeedIn ? t('statistics.consumption.feedIn', { name }) : name;
 }
 
 export const figureNotes = (figure: Figure | null): string[] => [

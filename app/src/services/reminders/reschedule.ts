@@ -10,7 +10,7 @@ import {
 } from '@meters/core';
 import { t } from 'i18next';
 import { logError, logFailure } from '@/lib/error-log';
-import { formatMoney } from '@/lib/format';
+import { formatDay, formatMoney } from '@/lib/format';
 import { mergeCalls } from '@/lib/merge-calls';
 import type { LocalNotification } from '@/lib/notification-types';
 import { notifier } from '@/lib/notifications';
@@ -41,6 +41,10 @@ function wordingOf(source: AlertSource): Wording {
   if (source.table === 'reminder') return reminderWording(source.row, source.meters);
   if (source.table === 'note') return noteWording(source.row);
   const { name, householdId } = source.row;
+  if (source.table === 'meter') {
+    const day = formatDay(source.row.verifyBy ?? '');
+    return { title: t('kinds.verification.alert', { name }), body: t('kinds.verification.soon', { day }) };
+  }
   const amount = formatMoney(source.amount, homeCurrency(householdId));
   return { title: t('suppliers.instalment.alert'), body: t('suppliers.instalment.alertText', { amount, name }) };
 }

@@ -1,4 +1,4 @@
-import type { Household } from '@meters/core';
+import { traitsOf, type Household } from '@meters/core';
 import { importFile, type ImportHome, type ImportInput } from '@meters/core/src/import';
 import { useNavigation } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -34,7 +34,7 @@ export function ImportFlow({ household, meterId }: ImportFlowProps): ReactElemen
   const run = useCommand();
   const currency = useCurrency(household?.id);
   const home: ImportHome = {
-    ledgers: useLedgersOf(household?.id),
+    ledgers: useLedgersOf(household?.id).filter(({ meter }) => traitsOf(meter).takesReadings),
     meterId,
     today: useToday(),
     nameOf: (utility) => t(utility === 'other' ? 'csv.meter.plainName' : `common.utility.${utility}`),

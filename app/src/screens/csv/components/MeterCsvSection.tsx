@@ -1,4 +1,4 @@
-import { isFromImport, undoImport, type DeletionQuestion, type LastImport, type Ledger } from '@meters/core';
+import { isFromImport, traitsOf, undoImport, type DeletionQuestion, type LastImport, type Ledger } from '@meters/core';
 import { t } from 'i18next';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -46,7 +46,9 @@ export function MeterCsvSection({ ledger, onLeave }: { ledger: Ledger; onLeave: 
 
   return (
     <ListSection className="bg-fill">
-      <ListRow icon={FileUp} title={t('csv.title')} description={t('csv.fromFile')} onPress={openImport} />
+      {traitsOf(ledger.meter).takesReadings && (
+        <ListRow icon={FileUp} title={t('csv.title')} description={t('csv.fromFile')} onPress={openImport} />
+      )}
       <ExportRow name={name} ledgers={[ledger]} onDone={onLeave} />
       {canUndo && <ListRow danger icon={Undo2} title={t('csv.undo.title')} onPress={() => undo(last)} />}
     </ListSection>

@@ -1,10 +1,18 @@
-import type { ImportDraft, ImportHome, MeterChoice, MeterPreview } from '@meters/core/src/import';
+import { kindOf } from '@meters/core';
+import {
+  canRunBackwards,
+  type ImportDraft,
+  type ImportHome,
+  type MeterChoice,
+  type MeterPreview,
+} from '@meters/core/src/import';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { SwitchRow } from '@/components/List';
 import { formatConsumption } from '@/components/meter-text';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
@@ -47,6 +55,10 @@ export function MeterPreviewCard({ preview, draft, home, onChange }: MeterPrevie
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const { choice, meter, file, target } = preview;
+  const isNet = kindOf(meter) === 'net';
+  const mayBeNet =
+    'fields' in target &&
+    (isNet || (kindOf(meter) === 'counter' && preview.plan.drops.length > 1 && canRunBackwards(choice)));
   const columns = choice.zones.map(seriesName).join(', ');
 
   function finish(changed: MeterChoice | null): void {
@@ -71,6 +83,15 @@ export function MeterPreviewCard({ preview, draft, home, onChange }: MeterPrevie
           <ValueChart readings={file.readings} utility={meter.utility} showsUse={file.use !== undefined} />
           <Summary preview={preview} />
           {file.use && <StartRow meter={meter} use={file.use} onChange={(start) => onChange({ ...choice, start })} />}
+          {mayBeNet && (
+            <SwitchRow
+              title={t('kinds.importAsNet.title')}
+              description={t('kinds.importAsNet.text')}
+              checked={isNet}
+              onChange={(runsBackwards) => onChange({ ...choice, runsBackwards })}
+              className="-mx-4 -my-2"
+            />
+          )}
           <MeterWarnings preview={preview} />
         </>
       )}

@@ -1,4 +1,4 @@
-import { dueToday, entriesInMonth, knownTotal, monthOf, type Ledger } from '@meters/core';
+import { dueToday, entriesInMonth, isToBeRead, knownTotal, monthOf, type Ledger } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -24,7 +24,7 @@ export function MonthSummary({ ledgers }: { ledgers: readonly Ledger[] }): React
   const due = dueToday(paying, today);
   const entries = ledgers.flatMap((ledger) => entriesInMonth(ledger, month));
   const leftOut = entries.filter(({ amount, status }) => amount === null && status !== 'duplicate').length;
-  const active = ledgers.filter(({ meter }) => !meter.archived);
+  const active = ledgers.filter(({ meter }) => isToBeRead(meter));
   const read = active.filter((ledger) => entriesInMonth(ledger, month).length > 0);
 
   const total = knownTotal(entries);

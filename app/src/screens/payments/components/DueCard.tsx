@@ -17,11 +17,12 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/List';
+import { MeterIcon } from '@/components/MeterIcon';
 import { CreditLines } from '@/components/payments/CreditLines';
 import { PayeeIcon } from '@/components/payments/PayeeIcon';
 import { describeDue } from '@/components/payments/payment-text';
 import { Caption, Heading, Muted } from '@/components/Text';
-import { TintedIcon, UtilityIcon } from '@/components/TintedIcon';
+import { TintedIcon } from '@/components/TintedIcon';
 import { TotalFigure } from '@/components/TotalFigure';
 import { useMoney } from '@/stores/currency';
 import { usePalette } from '@/theme/usePalette';
@@ -102,7 +103,7 @@ export function DueCard({ dues, supplierDues, ledgers, isFiltered }: DueCardProp
         {dues.slice(0, DUES_SHOWN).map((due) => (
           <ListRow
             key={due.entry.reading.id}
-            leading={<UtilityIcon utility={due.ledger.meter.utility} />}
+            leading={<MeterIcon meter={due.ledger.meter} />}
             title={due.ledger.meter.name}
             {...amountInRow(money(due.due), describeDue(due, money))}
             onPress={() => pay([due])}

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
+import { MeterIcon } from '@/components/MeterIcon';
 import { Figure, Muted } from '@/components/Text';
-import { UtilityIcon } from '@/components/TintedIcon';
 import { useMoney } from '@/stores/currency';
 
 export function HistorySummary({ ledger }: { ledger: Ledger }): ReactElement | null {
@@ -16,7 +16,7 @@ export function HistorySummary({ ledger }: { ledger: Ledger }): ReactElement | n
   const name = ledger.account?.supplier.name;
   return (
     <Card className="flex-row flex-wrap items-center">
-      <UtilityIcon utility={ledger.meter.utility} size={52} />
+      <MeterIcon meter={ledger.meter} size={52} />
       <View className="max-w-full">
         <Figure>{money(abs(owed))}</Figure>
         <Muted>

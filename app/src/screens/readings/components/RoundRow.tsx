@@ -6,8 +6,8 @@ import { View, type TextInput } from 'react-native';
 import { describeQuantity, describeUse, strayKind } from '@/components/ledger/kind-text';
 import { ListRow } from '@/components/List';
 import { zoneName } from '@/components/meter-text';
+import { MeterIcon } from '@/components/MeterIcon';
 import { Muted, Strong } from '@/components/Text';
-import { UtilityIcon } from '@/components/TintedIcon';
 import { formatTyped, formatValues } from '@/lib/format';
 import { useMoney } from '@/stores/currency';
 import { useRoom } from '@/theme/useRoom';
@@ -38,7 +38,7 @@ export function RoundRow({ round: { form, doubt }, place, entry, isRead, stepAt 
   const { id: meterId, name, unit, zoneCount } = meter;
   const money = useMoney(meter.householdId);
   const amount = entry?.status === 'priced' && entry.amount !== null ? money(entry.amount) : undefined;
-  const icon = <UtilityIcon utility={meter.utility} size={ICON_SIZE} />;
+  const icon = <MeterIcon meter={meter} size={ICON_SIZE} />;
 
   if (isRead && entry) {
     return (
@@ -104,7 +104,7 @@ export function DerivedRow({ meter, entry }: { meter: Meter; entry: Entry }): Re
   const money = useMoney(meter.householdId);
   return (
     <ListRow
-      leading={<UtilityIcon utility={meter.utility} size={ICON_SIZE} />}
+      leading={<MeterIcon meter={meter} size={ICON_SIZE} />}
       title={meter.name}
       description={describeQuantity(meter, entry)}
       trailing={entry.amount !== null && <Strong>{money(entry.amount)}</Strong>}

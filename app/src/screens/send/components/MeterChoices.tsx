@@ -1,9 +1,9 @@
 import { daysBetween, localDay, sentStatusOf, type Reading } from '@meters/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describeEntry } from '@/components/ledger/kind-text';
 import { CheckRow, ListSection } from '@/components/List';
-import { describeReading } from '@/components/meter-text';
-import { UtilityIcon } from '@/components/TintedIcon';
+import { MeterIcon } from '@/components/MeterIcon';
 import { formatDay } from '@/lib/format';
 import { useToday } from '@/lib/today';
 import type { MeterChoice } from '../hooks/useMeterChoices';
@@ -19,7 +19,8 @@ export function MeterChoices({ choices }: { choices: readonly MeterChoice[] }): 
       const day = formatDay(localDay(new Date(submittedAt)));
       return t(sentStatusOf(reading) === 'changed' ? 'send.changed.since' : 'send.sentOn', { day });
     }
-    if (doubt === 'old') return t('home.daysSince', { count: daysBetween(takenOn, today) });
+    if (doubt === 'old')
+      return reading.isWorkedOut ? null : t('home.daysSince', { count: daysBetween(takenOn, today) });
     return doubt && t('readings.status.needs-review');
   }
 
@@ -28,11 +29,11 @@ export function MeterChoices({ choices }: { choices: readonly MeterChoice[] }): 
       {choices.map(({ meter, reading, doubt, chosen, choose }) => (
         <CheckRow
           key={meter.id}
-          leading={<UtilityIcon utility={meter.utility} />}
+          leading={<MeterIcon meter={meter} />}
           title={meter.name}
           description={
             reading
-              ? [spansHouseholds && reading.householdName, describeReading(reading.entry.reading)]
+              ? [spansHouseholds && reading.householdName, describeEntry(meter, reading.entry)]
                   .filter(Boolean)
                   .join('\n')
               : t('send.noReading')

@@ -1,3 +1,4 @@
+import { isToBeRead } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,8 @@ import type { MeterChoice } from '../hooks/useMeterChoices';
 export function NothingChosen({ choices }: { choices: readonly MeterChoice[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (choices.some(({ reading, doubt }) => reading && !doubt)) return <Notice text={t('send.chooseMeter')} />;
+  if (choices.some(({ reading, doubt }) => reading && !doubt) || !choices.some(({ meter }) => isToBeRead(meter)))
+    return <Notice text={t('send.chooseMeter')} />;
   const addReading = (): void =>
     navigation.navigate('ReadingEditor', { meterIds: choices.map(({ meter }) => meter.id) });
   return <Notice text={t('send.nothingNew')} actions={[{ label: t('readings.add'), onPress: addReading }]} />;

@@ -10,9 +10,9 @@ import { Muted } from '@/components/Text';
 import { formatShare, spanName } from '../text';
 
 const LOOKS = {
-  more: { icon: ArrowUp, tone: 'warning' },
-  less: { icon: ArrowDown, tone: 'success' },
-  same: { icon: Equal, tone: 'muted' },
+  more: { icon: ArrowUp, tone: 'warning', feedInTone: 'success' },
+  less: { icon: ArrowDown, tone: 'success', feedInTone: 'warning' },
+  same: { icon: Equal, tone: 'muted', feedInTone: 'muted' },
 } as const;
 
 /** Spreading cents over days leaves changes this small where nothing changed. */
@@ -31,7 +31,11 @@ export function ChangeBadge({ trend, brief }: { trend: Trend; brief?: boolean })
   });
   return (
     <View accessible role="img" aria-label={spoken} className="max-w-full flex-row flex-wrap items-center gap-x-1.5">
-      <Badge label={amount} {...LOOKS[direction]} />
+      <Badge
+        label={amount}
+        icon={LOOKS[direction].icon}
+        tone={LOOKS[direction][trend.subject.quantity?.isFeedIn ? 'feedInTone' : 'tone']}
+      />
       {!brief && (
         <Muted className="text-xs">
           {t(limitedTo ? 'statistics.change.againstSameDays' : 'statistics.change.against', {

@@ -1,8 +1,10 @@
 import {
   billedConsumption,
   bucketsOf,
+  costByMeter,
   figureOf,
   partsOfPeriod,
+  sum,
   trendOf,
   usualComparison,
   type Figure as Total,
@@ -15,8 +17,9 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { KeyItem, Swatch } from '@/components/charts/ChartKey';
 import { SmallBars } from '@/components/charts/SmallBars';
-import { Figure, Muted } from '@/components/Text';
+import { Figure, Muted, Strong } from '@/components/Text';
 import { UtilityIcon } from '@/components/TintedIcon';
+import { useMoney } from '@/stores/currency';
 import { useSubject } from '../hooks/useSubject';
 import { DOT, formatRounded, formatPart, seriesName, shareOf } from '../text';
 import { CardLink } from './CardLink';
@@ -37,9 +40,12 @@ interface ConsumptionCardProps {
 
 function Figures({ subject, period, isFull, total }: ConsumptionCardProps & { total: Total }): ReactElement {
   const { t } = useTranslation();
+  const money = useMoney();
   const { counting } = useSubject(subject);
   const comparison = usualComparison(subject, period, counting);
   const billed = billedConsumption(subject, period, counting);
+  const feeding = subject.quantity?.isFeedIn ? subject.sources.map(({ ledger }) => ledger) : [];
+  const earned = -sum(costByMeter(feeding, period, counting).map(({ feedIn }) => feedIn));
   const perDay = t('statistics.perDay', { value: formatRounded(total.perDay) });
   return (
     <View className="max-w-full gap-1">
@@ -47,6 +53,7 @@ function Figures({ subject, period, isFull, total }: ConsumptionCardProps & { to
         <Figure className="text-2xl">{formatRounded(total.total)}</Figure>
         <Muted>{subject.quantity?.unit}</Muted>
       </View>
+      {earned > 0n && <Strong tone="success">{t('statistics.consumption.earned', { amount: money(earned) })}</Strong>}
       {billed && (
         <Muted className="text-xs">
           {t('statistics.consumption.billed', { value: formatRounded(billed.quantity), unit: billed.unit })}

@@ -7,8 +7,9 @@ import { Button } from '@/components/Button';
 import { ChipRow } from '@/components/fields/ChipRow';
 import { Chip } from '@/components/fields/Chips';
 import { CheckRow, ListSection } from '@/components/List';
+import { MeterIcon } from '@/components/MeterIcon';
 import { Sheet } from '@/components/Sheet';
-import { UTILITY_ICONS, UtilityIcon } from '@/components/TintedIcon';
+import { UTILITY_ICONS } from '@/components/TintedIcon';
 import { meterFilter, type MeterFilter } from '../hooks/useMeterFilter';
 
 interface MeterChipsProps {
@@ -78,7 +79,7 @@ export function MeterChips({ all, shown, filter }: MeterChipsProps): ReactElemen
               key={meter.id}
               title={meter.name}
               description={meter.archived ? t('statistics.filter.archived') : null}
-              leading={<UtilityIcon utility={meter.utility} size={32} />}
+              leading={<MeterIcon meter={meter} size={32} />}
               checked={ticked?.includes(meter.id) ?? false}
               onChange={(checked) =>
                 setTicked((ids) => ids && (checked ? [...ids, meter.id] : ids.filter((id) => id !== meter.id)))

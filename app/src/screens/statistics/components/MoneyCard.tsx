@@ -14,13 +14,13 @@ import { MeterCostSheet } from '../MeterCost.sheet';
 import { formatPart, shareOf } from '../text';
 import { FactRow } from './FactRow';
 
-const KINDS = ['use', 'fees', 'tax', 'adjustments'] as const;
+const KINDS = ['use', 'fees', 'tax', 'adjustments', 'feedIn'] as const;
 const FADE_A_KIND = 0.25;
 
 /** The period's cost by kind of line, and by meter. */
 export function MoneyCard({ subject, period }: { subject: Subject; period: Period }): ReactElement | null {
   const { t } = useTranslation();
-  const { utility, surface, muted } = usePalette();
+  const { utility, surface, muted, successText } = usePalette();
   const { color, counting, format } = useSubject(subject);
   const [openedId, setOpenedId] = useState<string>();
   const ledgers = subject.sources.map(({ ledger }) => ledger);
@@ -30,7 +30,7 @@ export function MoneyCard({ subject, period }: { subject: Subject; period: Perio
   const kinds = KINDS.map((kind, index) => ({
     kind,
     total: sum(costs.map((cost) => cost[kind])),
-    color: blend(color, surface, index * FADE_A_KIND),
+    color: kind === 'feedIn' ? successText : blend(color, surface, index * FADE_A_KIND),
   })).filter(({ total }) => total !== 0n);
   // A credit has no share of what was spent.
   const shareIn = (all: readonly { total: Fixed }[], part: Fixed): number =>

@@ -1,4 +1,4 @@
-import type { Household, Ledger } from '@meters/core';
+import { isToBeRead, type Household, type Ledger } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
@@ -17,7 +17,7 @@ export function NothingYet({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const inUse = ledgers.filter(({ meter }) => !meter.archived);
+  const inUse = ledgers.filter(({ meter }) => isToBeRead(meter));
   const started = inUse.find(({ entries }) => entries.length > 0);
   const meterId = (started ?? inUse[0])?.meter.id;
   const state = !household ? 'noHousehold' : !meterId ? 'noMeter' : started ? 'baseline' : 'noReading';

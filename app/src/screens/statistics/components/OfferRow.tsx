@@ -4,8 +4,8 @@ import Scale from 'lucide-react-native/icons/scale';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, ListSection } from '@/components/List';
+import { MeterIcon } from '@/components/MeterIcon';
 import { Sheet } from '@/components/Sheet';
-import { UtilityIcon } from '@/components/TintedIcon';
 
 /** Leads to the comparison of tariffs, and asks for which meter if there are several. */
 export function OfferRow({ ledgers, onLeave }: { ledgers: readonly Ledger[]; onLeave?: () => void }): ReactElement {
@@ -32,7 +32,7 @@ export function OfferRow({ ledgers, onLeave }: { ledgers: readonly Ledger[]; onL
           {ledgers.map((ledger) => (
             <ListRow
               key={ledger.meter.id}
-              leading={<UtilityIcon utility={ledger.meter.utility} size={32} />}
+              leading={<MeterIcon meter={ledger.meter} size={32} />}
               title={ledger.meter.name}
               onPress={() => compare(ledger)}
             />

@@ -1,6 +1,7 @@
 import {
   consumptionSubjects,
   costSubject,
+  traitsOf,
   unusualUseIn,
   yearOf,
   type DataExtent,
@@ -37,11 +38,13 @@ export function Overview({ ledgers, period, extent }: OverviewProps): ReactEleme
   // The first card is painted first, and those below it a moment later.
   const showsAll = useDeferredValue(true, false);
   const cost = useMemo(() => costSubject(ledgers), [ledgers]);
-  const utilities = useMemo(() => consumptionSubjects(ledgers) as [Subject, ...Subject[]], [ledgers]);
+  const utilities = useMemo(() => consumptionSubjects(ledgers), [ledgers]);
   const priced = cost.successions.flat().map(({ ledger }) => ledger);
-  const inUse = ledgers.filter((ledger) => priced.includes(ledger) && !ledger.meter.archived);
+  const inUse = ledgers.filter(
+    (ledger) => priced.includes(ledger) && !ledger.meter.archived && traitsOf(ledger.meter).hasUse,
+  );
   const isPriced = priced.length > 0;
-  const subjects: [Subject, ...Subject[]] = isPriced ? [cost, ...utilities] : utilities;
+  const [main = cost, ...others] = isPriced ? [cost, ...utilities] : utilities;
   const year = yearOf(period.from);
 
   const open = ({ key }: Subject): void => navigation.navigate('StatisticsDetail', { subject: key });
@@ -54,7 +57,7 @@ export function Overview({ ledgers, period, extent }: OverviewProps): ReactEleme
       onOpen={() => open(subject)}
     />
   ));
-  const meterId = utilities[0].sources[0]?.ledger.meter.id ?? '';
+  const meterId = main.sources[0]?.ledger.meter.id ?? '';
   const setTariff = { label: t('common.setTariff'), onPress: () => navigation.navigate('TariffEditor', { meterId }) };
 
   const first = (
@@ -62,20 +65,16 @@ export function Overview({ ledgers, period, extent }: OverviewProps): ReactEleme
       {isPriced ? <CostCard subject={cost} period={period} /> : consumption}
       {!isPriced && <Notice text={t('statistics.totals.noTariff')} actions={[setTariff]} />}
       {showsAll && <UnusualUseNotices found={unusualUseIn(ledgers, period, REGION_HEMISPHERE)} />}
-      {showsAll && period.to > extent.lastUsed && <ForecastCard subjects={subjects} shown={period} />}
+      {showsAll && period.to > extent.lastUsed && <ForecastCard subjects={[main, ...others]} shown={period} />}
     </>
   );
   if (!showsAll) return <Columns runs={[first]} />;
 
-  const use = isPriced ? (
-    consumption
-  ) : (
-    <YearAgainstYearCard key={year} subject={utilities[0]} year={year} extent={extent} />
-  );
+  const use = isPriced ? consumption : <YearAgainstYearCard key={year} subject={main} year={year} extent={extent} />;
   const money = <MoneyCard subject={cost} period={period} />;
   const more = (
     <ListSection>
-      <ListRow icon={CalendarDays} title={t('statistics.allYears.title')} onPress={() => open(subjects[0])} />
+      <ListRow icon={CalendarDays} title={t('statistics.allYears.title')} onPress={() => open(main)} />
       {inUse.length > 0 && <OfferRow ledgers={inUse} />}
     </ListSection>
   );
