@@ -20,32 +20,39 @@ export interface RowReader {
   liveWhere<T extends TableName>(table: T, field: string, value: unknown): Row<T>[];
 }
 
-type IdsByValue = Map<unknown, Set<string>>;
+/** For each value of a field, the items that have it, by id. */
+type FieldIndex<T extends TableName = TableName> = Map<unknown, Map<string, KeyedRow<T>>>;
 
 const isLive = <T extends TableName>(row: Row<T> | undefined): row is Row<T> => row?.deletedAt === null;
 
-function addToIndex(index: IdsByValue, field: string, { id, row }: KeyedRow): void {
-  const value = (row as FieldValues | null)?.[field];
-  if (value != null && !index.get(value)?.add(id)) index.set(value, new Set([id]));
+const valueIn = (item: KeyedRow | undefined, field: string): unknown => (item?.row as FieldValues | undefined)?.[field];
+
+function addToIndex(index: FieldIndex, field: string, item: KeyedRow): void {
+  const value = valueIn(item, field);
+  if (value != null && !index.get(value)?.set(item.id, item)) index.set(value, new Map([[item.id, item]]));
 }
 
 /** Rows by key and by field. One made over a `base` holds changes that are not saved yet. */
 export class RowIndex<Item extends KeyedRow = KeyedRow> implements RowReader {
   private readonly tables = Object.fromEntries(
     TABLE_NAMES.map((table) => [table, { items: new Map(), indexes: new Map() }]),
-  ) as Record<TableName, { items: Map<string, Item>; indexes: Map<string, IdsByValue> }>;
+  ) as Record<TableName, { items: Map<string, Item>; indexes: Map<string, FieldIndex> }>;
 
   constructor(private readonly base?: RowReader) {}
 
   put(item: Item): void {
     const { items, indexes } = this.tables[item.table];
+    for (const [field, index] of indexes) {
+      const old = valueIn(items.get(item.id), field);
+      if (old !== valueIn(item, field)) index.get(old)?.delete(item.id);
+      addToIndex(index, field, item);
+    }
     items.set(item.id, item);
-    indexes.forEach((index, field) => addToIndex(index, field, item));
   }
 
   /** What was put here, parents first. */
   own(): Item[] {
-    return TABLE_NAMES.flatMap((table) => [...this.ownOf(table).values()]);
+    return ([] as Item[]).concat(...TABLE_NAMES.map((table) => [...this.ownOf(table).values()]));
   }
 
   protected ownOf<T extends TableName>(table: T): ReadonlyMap<string, Item & KeyedRow<T>> {
@@ -75,26 +82,25 @@ export class RowIndex<Item extends KeyedRow = KeyedRow> implements RowReader {
 
   allDeleted<T extends TableName>(table: T): Row<T>[] {
     const ids = new Set(this.base?.allDeleted(table).map(({ id }) => id));
-    for (const together of this.indexOf(table, 'deletedAt').values()) for (const id of together) ids.add(id);
+    for (const together of this.indexOf(table, 'deletedAt').values()) for (const id of together.keys()) ids.add(id);
     return [...ids].flatMap((id) => this.stored(table, id) ?? []).filter((row) => row.deletedAt !== null);
   }
 
   liveWhere<T extends TableName>(table: T, field: string, value: unknown): Row<T>[] {
     const own = this.ownOf(table);
-    const rows = this.base?.liveWhere(table, field, value).filter(({ id }) => !own.has(id)) ?? [];
-    for (const id of this.indexOf(table, field).get(value) ?? []) {
-      // An index only ever grows, so each row is checked.
-      const row = this.live(table, id);
-      if (row && (row as FieldValues)[field] === value) rows.push(row);
+    const below = this.base?.liveWhere(table, field, value) ?? [];
+    const rows = own.size > 0 ? below.filter(({ id }) => !own.has(id)) : below;
+    for (const { row } of this.indexOf(table, field).get(value)?.values() ?? []) {
+      if (row?.deletedAt === null) rows.push(row);
     }
     return rows;
   }
 
-  private indexOf(table: TableName, field: string): IdsByValue {
+  private indexOf<T extends TableName>(table: T, field: string): FieldIndex<T> {
     const { items, indexes } = this.tables[table];
-    const index: IdsByValue = indexes.get(field) ?? new Map();
+    const index: FieldIndex = indexes.get(field) ?? new Map();
     if (!indexes.has(field)) for (const item of items.values()) addToIndex(index, field, item);
     indexes.set(field, index);
-    return index;
+    return index as FieldIndex<T>;
   }
 }

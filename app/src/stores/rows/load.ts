@@ -1,6 +1,8 @@
-import { FORMAT, TABLE_NAMES } from '@meters/core';
+import { FORMAT, TABLE_NAMES, type TableName } from '@meters/core';
 import type { Disk, DiskWrite } from '@/lib/disk.types';
 import { logError } from '@/lib/error-log';
+import { emptyLayout, PACK_PREFIX, type Layout } from './layout';
+import { readPack, salvagePack } from './pack-text';
 import { parseRecord, recordKey, type HeldRecord } from './record';
 import { orphanedPhotos, orphansAmong, upgradeRecords } from './upgrade';
 
@@ -11,7 +13,9 @@ export const META_PREFIX = 'meta/';
 export class NewerFormatError extends Error {}
 
 export interface Loaded {
+  /** Of two with one key, the later counts. */
   records: HeldRecord[];
+  layout: Layout;
   meta: Record<string, string>;
   /** The text of each record that could not be read, by the key under which it is kept. */
   setAside: Record<string, string>;
@@ -21,13 +25,14 @@ export interface Loaded {
 }
 
 /** Gives the name's own constant, which is quicker to look things up by than a part of a key. */
-const TABLE_NAMED = new Map<string, HeldRecord['table']>(TABLE_NAMES.map((table) => [table, table]));
+const TABLE_NAMED = new Map<string, TableName>(TABLE_NAMES.map((table) => [table, table]));
+
+const tableOfKey = (key: string): TableName | undefined => TABLE_NAMED.get(key.slice(0, key.indexOf('/')));
 
 function readRecord(key: string, text: string): HeldRecord | null {
-  const slash = key.indexOf('/');
-  const table = TABLE_NAMED.get(key.slice(0, slash));
+  const table = tableOfKey(key);
   try {
-    return table ? parseRecord(table, key.slice(slash + 1), text) : null;
+    return table ? parseRecord(table, key.slice(table.length + 1), text) : null;
   } catch (error) {
     logError('read a record', error);
     return null;
@@ -35,22 +40,39 @@ function readRecord(key: string, text: string): HeldRecord | null {
 }
 
 export async function loadRecords(disk: Disk, nowMs: number): Promise<Loaded> {
-  const loaded: Loaded = { records: [], meta: {}, setAside: {}, unwritten: [], wasUpgraded: false };
+  const layout = emptyLayout();
+  const loaded: Loaded = { records: [], layout, meta: {}, setAside: {}, unwritten: [], wasUpgraded: false };
+  const packed: HeldRecord[] = [];
+  const damagedPacks: [table: TableName, key: string, text: string][] = [];
   const writes: DiskWrite[] = [];
   let format = 1;
 
+  /** Moves the text, so that a later pull of the same row cannot overwrite it. */
+  function setAside(key: string, text: string): void {
+    const asideKey = `${ASIDE_PREFIX}${nowMs}/${key}`;
+    loaded.setAside[asideKey] = text;
+    writes.push([asideKey, text], [key, null]);
+  }
+
+  function takePack(key: string, text: string): void {
+    const table = tableOfKey(key.slice(PACK_PREFIX.length));
+    if (!table) return setAside(key, text);
+    const records = readPack(table, text);
+    if (!records) return void damagedPacks.push([table, key, text]);
+    packed.push(...records);
+    layout[table].packs.push({ key, ids: records.map(({ id }) => id) });
+  }
+
   function take(key: string, text: string): void {
     const held = readRecord(key, text);
-    if (held) loaded.records.push(held);
-    else if (key === FORMAT_KEY) format = Number(text);
+    if (held) {
+      loaded.records.push(held);
+      layout[held.table].loose.add(held.id);
+    } else if (key === FORMAT_KEY) format = Number(text);
+    else if (key.startsWith(PACK_PREFIX)) takePack(key, text);
     else if (key.startsWith(META_PREFIX)) loaded.meta[key.slice(META_PREFIX.length)] = text;
     else if (key.startsWith(ASIDE_PREFIX)) loaded.setAside[key] = text;
-    else {
-      // Moved, so that a later pull of the same row cannot overwrite it.
-      const asideKey = `${ASIDE_PREFIX}${nowMs}/${key}`;
-      loaded.setAside[asideKey] = text;
-      writes.push([asideKey, text], [key, null]);
-    }
+    else setAside(key, text);
   }
 
   function put(key: string, text: string): void {
@@ -58,9 +80,23 @@ export async function loadRecords(disk: Disk, nowMs: number): Promise<Loaded> {
     take(key, text);
   }
 
+  /** Its records become loose ones, and are checked like any other. */
+  function salvage(table: TableName, key: string, text: string): void {
+    const countAside = (): number => Object.keys(loaded.setAside).length;
+    const asideBefore = countAside();
+    const { recordTexts, broken } = salvagePack(text);
+    for (const [id, record] of recordTexts) if (!layout[table].loose.has(id)) put(recordKey(table, id), record);
+    // A photo's file is kept while a key that was set aside has its id.
+    broken.forEach((item, index) => setAside(`${key}/${index}/${/[\w-]{36}/.exec(item)?.[0] ?? ''}`, item));
+    // Damage that no record shows, such as a changed digit, is reported too.
+    if (countAside() === asideBefore) setAside(key, text);
+    else writes.push([key, null]);
+  }
+
   // Records are parsed while the disk is still being read, but none counts before the format is known.
   await disk.scan(take);
   if (format > FORMAT) throw new NewerFormatError(`The stored data has format ${format}.`);
+  for (const damaged of damagedPacks) salvage(...damaged);
 
   if (format < FORMAT) {
     const orphans = { ...orphanedPhotos.parse(loaded.meta), ...Object.fromEntries(orphansAmong(loaded.records)) };
@@ -68,7 +104,6 @@ export async function loadRecords(disk: Disk, nowMs: number): Promise<Loaded> {
       orphanedPhotos.write({ setMeta: (name, text) => put(META_PREFIX + name, text) }, orphans);
     }
     const upgraded = upgradeRecords(loaded.records);
-    loaded.records = loaded.records.filter(({ table, id }) => !upgraded.has(recordKey(table, id)));
     upgraded.forEach((record, key) => put(key, JSON.stringify(record)));
     loaded.wasUpgraded = upgraded.size > 0;
     put(FORMAT_KEY, String(FORMAT));
@@ -81,5 +116,5 @@ export async function loadRecords(disk: Disk, nowMs: number): Promise<Loaded> {
     logError('prepare the store', error);
     loaded.unwritten = writes;
   }
-  return loaded;
+  return { ...loaded, records: packed.concat(loaded.records) };
 }

@@ -33,7 +33,9 @@ export interface StoredRecord {
 
 /** A record with the row that it amounts to. */
 export interface HeldRecord<T extends TableName = TableName> extends KeyedRow<T> {
-  record: StoredRecord;
+  readonly record: StoredRecord;
+  /** Whether its queue is to be sent. */
+  awaitsPush: boolean;
 }
 
 const REQUIRED_FIELDS = new Map(
@@ -46,7 +48,7 @@ const REQUIRED_FIELDS = new Map(
 export const recordKey = (table: TableName, id: string): string => `${table}/${id}`;
 
 /** What was deleted before sign-in stays on the device, until it is restored or the server turns out to have the row. */
-export const awaitsPush = ({ record: { queue, synced, joinedDeleted }, row }: HeldRecord): boolean =>
+const awaitsPush = ({ queue, synced, joinedDeleted }: StoredRecord, row: HeldRecord['row']): boolean =>
   Boolean(queue?.length) && !(joinedDeleted && !synced && row?.deletedAt);
 
 export function stateOf(table: TableName, { synced, queue = [] }: StoredRecord): RowState | undefined {
@@ -68,6 +70,7 @@ export function holdRecord(table: TableName, id: string, record: StoredRecord, b
     table,
     id,
     record,
+    awaitsPush: awaitsPush(record, row),
     row: before?.row && before.row.updatedAt === row?.updatedAt && sameValue(before.row, row) ? before.row : row,
   };
 }
@@ -96,14 +99,13 @@ export function isSound(table: TableName, { fields, updatedAt, deletedAt, stamps
   return typeof stamps === 'object' && isDeletionSound && z.validate(timestampSchema, updatedAt);
 }
 
-/** None for a record that holds nothing of its row, as when a refused new row is discarded. */
-export const recordText = (record: StoredRecord): string | null =>
-  record.synced || record.queue?.length ? JSON.stringify(record) : null;
+/** It holds nothing of its row, as when a refused new row is discarded, and is not stored. */
+export const isEmptyRecord = ({ record }: HeldRecord): boolean => !record.synced && !record.queue?.length;
 
-/** Throws if the text is not a record of this table. It runs for every row at launch, so it checks the result alone. */
+/** Throws if the text is not a record of this table. */
 export function parseRecord(table: TableName, id: string, text: string): HeldRecord {
   const record = JSON.parse(text) as StoredRecord;
   const state = stateOf(table, record);
   if (!state || !isSound(table, state)) throw new Error(`Not a ${table} record.`);
-  return { table, id, record, row: rowOf(table, id, state) };
+  return holdRecord(table, id, record);
 }

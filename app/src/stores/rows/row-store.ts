@@ -3,7 +3,7 @@ import {
   EMPTY_VIEW,
   localDay,
   refreshView,
-  sameValue,
+  sameValue, TABLE_NAMES,
   type Day,
   type Edit,
   type RowsView,
@@ -14,8 +14,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Disk, DiskWrite } from '@/lib/disk.types';
 import { logFailure } from '@/lib/error-log';
 import { queueEdit } from './edit';
+import { planWrites } from './layout';
 import { loadRecords, META_PREFIX, type Loaded } from './load';
-import { awaitsPush, holdRecord, recordKey, recordText, type HeldRecord, type StoredRecord } from './record';
+import { holdRecord, type HeldRecord, type StoredRecord } from './record';
 import { RecordIndex, type RecordReader } from './record-index';
 
 export interface RowStoreState extends RowsView, Pick<Loaded, 'meta' | 'setAside'> {
@@ -47,24 +48,30 @@ export interface RowStore {
 }
 
 export async function openRowStore(disk: Disk, now: () => number = Date.now): Promise<RowStore> {
-  const { records: stored, meta, setAside, unwritten, wasUpgraded } = await loadRecords(disk, now());
+  const loaded = await loadRecords(disk, now());
+  const { meta, setAside, unwritten, wasUpgraded } = loaded;
+  let { layout } = loaded;
   const index = new RecordIndex();
-  const queued = new Set<HeldRecord>();
+  // Before sign-in every record is queued, and nothing asks which.
+  let queued: Set<HeldRecord> | undefined;
+  let queuedCount = 0;
   const today = (): Day => localDay(new Date(now()));
 
   function remember(held: HeldRecord): void {
     const replaced = index.held(held.table, held.id);
-    if (replaced) queued.delete(replaced);
-    if (awaitsPush(held)) queued.add(held);
+    queuedCount += Number(held.awaitsPush) - Number(replaced?.awaitsPush ?? false);
+    if (replaced) queued?.delete(replaced);
+    if (held.awaitsPush) queued?.add(held);
     index.put(held);
   }
 
-  stored.forEach(remember);
+  loaded.records.forEach(remember);
+  const everyTable = TABLE_NAMES.map((table) => ({ table, id: '', row: null }));
   const state = createStore<RowStoreState>(() => ({
-    ...refreshView(EMPTY_VIEW, index, stored, today()),
+    ...refreshView(EMPTY_VIEW, index, everyTable, today()),
     meta,
     setAside,
-    queuedCount: queued.size,
+    queuedCount,
     editCount: 0,
   }));
 
@@ -94,19 +101,21 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
       if (held && !sameValue(held.record.local, local)) draft.put({ ...held, record: { ...held.record, local } });
     }
     const saved = draft.own();
+    const planned = planWrites(layout, saved, draft);
     const writes = [
-      ...saved.map(({ table, id, record }): DiskWrite => [recordKey(table, id), recordText(record)]),
+      ...planned.writes,
       ...Object.entries(newMeta).map(([name, value]): DiskWrite => [META_PREFIX + name, value]),
     ];
     if (writes.length === 0) return view.today === before.today ? undefined : state.setState(view);
 
     await disk.write([...unwritten, ...writes]);
     unwritten.length = 0;
+    layout = planned.layout;
     saved.forEach(remember);
     state.setState({
       ...view,
       meta: { ...before.meta, ...newMeta },
-      queuedCount: queued.size,
+      queuedCount,
       editCount: before.editCount + Number(isEdit),
     });
   }
@@ -125,7 +134,7 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
     state,
     records: index,
     now,
-    queued: () => [...queued],
+    queued: () => [...(queued ??= new Set(index.own().filter(({ awaitsPush }) => awaitsPush)))],
     transact: (work) => saveInTurn(work, false),
     async edit(edits) {
       const undo: Edit[] = [];

@@ -1,0 +1,79 @@
+import { TABLE_NAMES, type TableName } from '@meters/core';
+import type { DiskWrite } from '@/lib/disk.types';
+import { packText } from './pack-text';
+import { isEmptyRecord, recordKey, type HeldRecord } from './record';
+import type { RecordReader } from './record-index';
+
+export const PACK_PREFIX = 'pack/';
+const PACK_SIZE = 500;
+const MOST_LOOSE = 99;
+/** A few changes in each of many packs stay loose, or each page of a sync could rewrite the whole table. */
+const LEAST_LOOSE_PER_PACK = 25;
+
+interface Pack {
+  key: string;
+  ids: readonly string[];
+}
+
+interface TableLayout {
+  packs: Pack[];
+  /** The ids of the records under keys of their own. Such a record counts over an older copy in a pack. */
+  loose: Set<string>;
+}
+
+/** Where each table's records are on the disk. */
+export type Layout = Record<TableName, TableLayout>;
+
+export const emptyLayout = (): Layout =>
+  Object.fromEntries(TABLE_NAMES.map((table): [string, TableLayout] => [table, { packs: [], loose: new Set() }])) as Layout;
+
+function planTable(
+  table: TableName,
+  before: TableLayout,
+  changed: readonly HeldRecord[],
+  records: RecordReader,
+): [TableLayout, DiskWrite[]] {
+  const loose = new Set([...before.loose, ...changed.map(({ id }) => id)]);
+  // Removing a record's own key would bring its packed copy back.
+  const removes = before.packs.length > 0 && changed.some(isEmptyRecord);
+  const isCrowded = loose.size > MOST_LOOSE;
+  const isOutdated = ({ ids }: Pack): boolean => ids.length < PACK_SIZE || ids.some((id) => loose.has(id));
+  const outdated = new Set(removes || isCrowded ? before.packs.filter(isOutdated) : []);
+
+  if (!removes && !(isCrowded && loose.size >= outdated.size * LEAST_LOOSE_PER_PACK)) {
+    const textOf = (held: HeldRecord): string | null => (isEmptyRecord(held) ? null : JSON.stringify(held.record));
+    return [{ packs: before.packs, loose }, changed.map((held) => [recordKey(table, held.id), textOf(held)])];
+  }
+
+  const members = [...new Set([...[...outdated].flatMap(({ ids }) => ids), ...loose])]
+    .map((id) => records.held(table, id) as HeldRecord)
+    .filter((held) => !isEmptyRecord(held));
+  const packs = before.packs.filter((pack) => !outdated.has(pack));
+  const writes = new Map<string, string | null>();
+  for (let start = 0; start < members.length; start += PACK_SIZE) {
+    const packed = members.slice(start, start + PACK_SIZE);
+    const ids = packed.map(({ id }) => id);
+    const key = PACK_PREFIX + recordKey(table, ids[0] as string);
+    packs.push({ key, ids });
+    writes.set(key, packText(table, packed));
+  }
+  for (const { key } of outdated) if (!writes.has(key)) writes.set(key, null);
+  for (const id of before.loose) writes.set(recordKey(table, id), null);
+  return [{ packs, loose: new Set() }, [...writes]];
+}
+
+/** The writes that store the changed records, and the layout once the disk has taken them. */
+export function planWrites(
+  before: Layout,
+  changed: readonly HeldRecord[],
+  records: RecordReader,
+): { layout: Layout; writes: DiskWrite[] } {
+  const layout = { ...before };
+  const writes = TABLE_NAMES.flatMap((table) => {
+    const own = changed.filter((held) => held.table === table);
+    const [after, tableWrites] = planTable(table, before[table], own, records);
+    layout[table] = after;
+    return tableWrites;
+  });
+  return { layout, writes };
+}

@@ -1,0 +1,146 @@
+import { parentLinks, sameValue, type FieldValues, type TableName } from '@meters/core';
+import { holdRecord, type HeldRecord, type StoredRecord } from './record';
+
+// A pack is a JSON array: a checksum, then each group of records with one parent and one shape, as a template and its members.
+
+interface Template {
+  group: number;
+  sample: StoredRecord;
+  /** For each value of the sample, where a member has its own. */
+  slots: number[];
+}
+
+type Member = [group: number, id: string, ...values: unknown[]];
+
+/** The slot of a value that all members share with the sample. */
+const SHARED = 0;
+const LEAST_GROUP_SIZE = 10;
+
+/** JSON ignores a tab between values and has none inside them, so a pack that no longer parses can still be split. */
+const BETWEEN_ITEMS = ',\t';
+
+/** A copy with each value replaced, always in the same order. A field's value counts as one, whatever is inside it. */
+function mapValues<T>(part: T, replace: (value: unknown) => unknown, holdsFields = false): T {
+  if (typeof part !== 'object' || part === null) return replace(part) as T;
+  if (Array.isArray(part)) return part.map((each: unknown) => mapValues(each, replace)) as T;
+  const copy: FieldValues = {};
+  for (const key in part) {
+    const value = part[key];
+    if (value === undefined) continue;
+    copy[key] = holdsFields ? replace(value) : mapValues(value, replace, key === 'fields' || key === 'local');
+  }
+  return copy as T;
+}
+
+/** FNV-1a, which any one changed character changes. */
+function checksumOf(text: string): number {
+  let sum = 0x811c9dc5 | 0;
+  for (let index = 0; index < text.length; index++) sum = Math.imul(sum ^ text.charCodeAt(index), 0x01000193);
+  return sum;
+}
+
+function itemsOfGroup(sample: StoredRecord, members: Member[]): unknown[] {
+  const [group, , ...values] = members[0] as Member;
+  const keptColumns = [0, 1];
+  const slots = values.map((value, index) => {
+    const column = index + 2;
+    if (members.every((member) => sameValue(member[column], value))) return SHARED;
+    const twin = keptColumns.findIndex((kept) => members.every((member) => member[kept] === member[column]));
+    return twin < 0 ? keptColumns.push(column) - 1 : twin;
+  });
+  return [{ group, sample, slots }, ...members.map((member) => keptColumns.map((column) => member[column]))];
+}
+
+export function packText(table: TableName, records: readonly HeldRecord[]): string {
+  const parentOf = ({ row }: HeldRecord): unknown => (row as FieldValues | null)?.[parentLinks(table)[0]?.field ?? ''];
+  // A group for each photo's owner would hold one record each.
+  const byParent = new Set(records.map(parentOf)).size * LEAST_GROUP_SIZE <= records.length;
+  const groups = new Map<string, { group: number; sample: StoredRecord; members: Member[] }>();
+  for (const held of records) {
+    const { id, record } = held;
+    const member: Member = [0, id];
+    const shape = JSON.stringify([byParent && parentOf(held), mapValues(record, (value) => member.push(value))]);
+    let found = groups.get(shape);
+    if (!found) groups.set(shape, (found = { group: groups.size, sample: record, members: [] }));
+    member[0] = found.group;
+    found.members.push(member);
+  }
+  const items = [...groups.values()].flatMap(({ sample, members }) => itemsOfGroup(sample, members));
+  const rest = `${items.map((item) => BETWEEN_ITEMS + JSON.stringify(item)).join('')}]`;
+  return `[${checksumOf(rest)}${rest}`;
+}
+
+function recordOf({ sample, slots }: Template, valueIn: (slot: number, shared: unknown) => unknown): StoredRecord {
+  let index = 0;
+  return mapValues(sample, (shared) => valueIn(slots[index++] as number, shared));
+}
+
+const unpack = (template: Template, member: Member): StoredRecord =>
+  recordOf(template, (slot, shared) => (slot === SHARED ? shared : member[slot]));
+
+/** Screens need every row, but only an edit or a sync needs a row's record. */
+class PackedRecord implements HeldRecord {
+  private unpacked: StoredRecord | null = null;
+
+  constructor(
+    readonly table: TableName,
+    readonly id: string,
+    readonly row: HeldRecord['row'],
+    readonly awaitsPush: boolean,
+    private readonly template: Template,
+    private readonly member: Member,
+  ) {}
+
+  get record(): StoredRecord {
+    return (this.unpacked ??= unpack(this.template, this.member));
+  }
+}
+
+function memberReader(table: TableName, template: Template): (member: Member) => HeldRecord {
+  const { synced, queue = [], joinedDeleted } = recordOf(template, (slot) => slot);
+  const [only, ...later] = synced ? [synced, ...queue] : queue;
+  const { row: sampleRow, awaitsPush } = holdRecord(table, '', template.sample);
+  if (!only || !sampleRow || later.length > 0 || joinedDeleted !== undefined) {
+    return (member) => holdRecord(table, member[1], unpack(template, member));
+  }
+
+  // With nothing to merge, a member's row is the sample's with its own values in it.
+  const slots = { ...only.fields, id: 1, updatedAt: only.updatedAt, deletedAt: only.deletedAt ?? SHARED };
+  const own = Object.entries(slots).flatMap(([field, slot]) => (slot === SHARED ? [] : { field, slot: Number(slot) }));
+  return (member) => {
+    const row = { ...sampleRow };
+    for (const { field, slot } of own) (row as FieldValues)[field] = member[slot];
+    return new PackedRecord(table, member[1], row, awaitsPush, template, member);
+  };
+}
+
+/** None if the text is not as it was written. Its records were sound then, so they are not checked one by one. */
+export function readPack(table: TableName, text: string): HeldRecord[] | null {
+  const start = text.indexOf(BETWEEN_ITEMS);
+  if (text.slice(0, start) !== `[${checksumOf(text.slice(start))}`) return null;
+  const readers: ((member: Member) => HeldRecord)[] = [];
+  const records: HeldRecord[] = [];
+  for (const item of (JSON.parse(text) as (Template | Member)[]).slice(1)) {
+    if (Array.isArray(item)) records.push(readers[item[0]]?.(item) as HeldRecord);
+    else readers.push(memberReader(table, item));
+  }
+  return records;
+}
+
+/** Takes a damaged pack apart: the text of each record that can be put together, by id, and the items that cannot. */
+export function salvagePack(text: string): { recordTexts: Map<string, string>; broken: string[] } {
+  const templates = new Map<number, Template>();
+  const recordTexts = new Map<string, string>();
+  const broken: string[] = [];
+  for (const itemText of text.replace(/^\[-?\d+,\t|\]$/g, '').split(BETWEEN_ITEMS)) {
+    try {
+      const item = JSON.parse(itemText) as Template | Member;
+      if (!Array.isArray(item)) templates.set(item.group, item);
+      else recordTexts.set(item[1], JSON.stringify(unpack(templates.get(item[0]) as Template, item)));
+    } catch {
+      // The caller sets it aside, which tells the user.
+      broken.push(itemText);
+    }
+  }
+  return { recordTexts, broken };
+}
