@@ -65,13 +65,14 @@ export function filterPayments(
 ): Payment[] {
   if (!isPaymentFilterOn(filter)) return payments;
   const search = compileSearch(filter.query, language);
-  return payments.flatMap((payment): Payment[] => {
-    if (!isInMonths(payment.day, filter)) return [];
-    if (filter.withoutReceipt && receiptsOf(photos, payment).length > 0) return [];
+  function whatMatches(payment: Payment): Payment | null {
+    if (!isInMonths(payment.day, filter)) return null;
+    if (filter.withoutReceipt && receiptsOf(photos, payment).length > 0) return null;
     const matching = payment.parts.filter((part) => isOnMeter(part, filter) && (!search || search(part, payment)));
-    if (matching.length === payment.parts.length) return [payment];
-    const [first, ...rest] = matching;
+    if (matching.length === payment.parts.length) return payment;
+    if (!matching[0]) return null;
     const total = sum(matching.map(({ paid }) => paid));
-    return first ? [{ ...payment, parts: [first, ...rest], total, whole: payment }] : [];
-  });
+    return { ...payment, parts: [matching[0], ...matching.slice(1)], total, whole: payment };
+  }
+  return payments.map(whatMatches).filter((payment) => payment !== null);
 }

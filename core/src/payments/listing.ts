@@ -1,6 +1,6 @@
 import type { Entry, Ledger } from '../ledger';
 import type { PaymentShare } from '../schemas';
-import { compareText, monthOf, sum, toFixed, yearOf, type Day, type Fixed } from '../values';
+import { compareText, onceEach, sum, toFixed, type Day, type Fixed } from '../values';
 import { balanceOf, standingOf } from './balance';
 import { byReadingDate, dayPaid, looseRowsOf, type Standing } from './standing';
 
@@ -37,36 +37,32 @@ export interface PaymentGroup {
 export const isPayment = ({ paid, paidAmount, isSeparate }: PaymentShare, entry: Entry | null): boolean =>
   paid && (paidAmount !== null || isSeparate || entry?.status !== 'baseline');
 
-const sharesFor = (ledger: Ledger, entry: Entry | null, rows: readonly PaymentShare[]): Share[] =>
-  rows
-    .filter((row) => isPayment(row, entry))
-    .map((row) => ({
-      ledger,
-      row,
-      entry,
-      day: dayPaid(row, entry),
-      paid: row.paidAmount === null ? (entry?.amount ?? 0n) : toFixed(row.paidAmount),
-    }));
+function addShares(shares: Share[], ledger: Ledger, entry: Entry | null, rows: readonly PaymentShare[]): Share[] {
+  for (const row of rows) {
+    if (!isPayment(row, entry)) continue;
+    const paid = row.paidAmount === null ? (entry?.amount ?? 0n) : toFixed(row.paidAmount);
+    shares.push({ ledger, row, entry, day: dayPaid(row, entry), paid });
+  }
+  return shares;
+}
 
 const byTimePaid = (a: Share, b: Share): number =>
   compareText(a.day, b.day) || compareText(a.row.createdAt ?? '', b.row.createdAt ?? '');
 
 /** What was paid for one reading, oldest first. */
-export const sharesOn = ({ ledger, entry, rows }: Standing): Share[] => sharesFor(ledger, entry, rows).sort(byTimePaid);
-
-const knownShares = new WeakMap<Ledger, Share[]>();
+export const sharesOn = ({ ledger, entry, rows }: Standing): Share[] =>
+  addShares([], ledger, entry, rows).sort(byTimePaid);
 
 /** A meter's shares in the order of their readings. Those with no reading come first. */
-export function sharesOf(ledger: Ledger): readonly Share[] {
-  let shares = knownShares.get(ledger);
-  if (!shares) {
-    shares = sharesFor(ledger, null, looseRowsOf(ledger));
-    for (const standing of balanceOf(ledger).standings)
-      if (standing.rows.length > 0) shares.push(...sharesOn(standing));
-    knownShares.set(ledger, shares);
-  }
+export const sharesOf = onceEach((ledger: Ledger): readonly Share[] => {
+  const { standings } = balanceOf(ledger);
+  const shares = addShares([], ledger, null, looseRowsOf(ledger, standings));
+  for (const { entry, rows } of standings) addShares(shares, ledger, entry, rows);
   return shares;
-}
+});
+
+// `flatMap` takes many times as long for lists of this size.
+const sharesOfAll = (ledgers: readonly Ledger[]): Share[] => ([] as Share[]).concat(...ledgers.map(sharesOf));
 
 /** Where the readings stand that these shares were made for. */
 export const standingsOfParts = (parts: readonly Share[]): Standing[] =>
@@ -76,11 +72,10 @@ export const standingsOfParts = (parts: readonly Share[]): Standing[] =>
 export const listDues = (ledgers: readonly Ledger[]): Standing[] =>
   ledgers.flatMap((ledger) => balanceOf(ledger).dues).sort(byReadingDate);
 
-/** Every payment, newest first. */
-export function listPayments(ledgers: readonly Ledger[]): Payment[] {
+function joinShares(shares: readonly Share[]): Payment[] {
   const payments: Payment[] = [];
   const shared = new Map<string, Payment>();
-  for (const part of ledgers.flatMap(sharesOf)) {
+  for (const part of shares) {
     const { row, day, paid } = part;
     // Format 1 gave a share a new day when its rest was paid, and listed it by itself from then on.
     const key = row.paymentId && row.paymentId + day;
@@ -94,12 +89,22 @@ export function listPayments(ledgers: readonly Ledger[]): Payment[] {
       if (key) shared.set(key, payment);
     }
   }
-  return payments.sort((a, b) => byTimePaid(a.parts[0], b.parts[0])).reverse();
+  return payments;
 }
 
+/** Every payment, newest first. */
+export const listPayments = (ledgers: readonly Ledger[]): Payment[] =>
+  joinShares(sharesOfAll(ledgers))
+    .sort((a, b) => compareText(a.day, b.day) || byTimePaid(a.parts[0], b.parts[0]))
+    .reverse();
+
 /** The whole payment that a share is a part of. */
-export const findPayment = (ledgers: Iterable<Ledger>, shareId: string): Payment | undefined =>
-  listPayments([...ledgers]).find(({ parts }) => parts.some(({ row }) => row.id === shareId));
+export function findPayment(ledgers: Iterable<Ledger>, shareId: string): Payment | undefined {
+  const shares = sharesOfAll([...ledgers]);
+  const found = shares.find(({ row }) => row.id === shareId);
+  const sameDay = shares.filter(({ day }) => day === found?.day);
+  return joinShares(sameDay).find(({ parts }) => parts.some((part) => part === found));
+}
 
 export const noteOf = ({ parts }: Payment): string => parts.find(({ row }) => row.note)?.row.note ?? '';
 
@@ -113,8 +118,10 @@ export function groupPayments(payments: readonly Payment[], by: 'month' | 'year'
   const groups: PaymentGroup[] = [];
   let current: PaymentGroup | undefined;
   for (const payment of payments) {
-    const period = by === 'month' ? monthOf(payment.day) : String(yearOf(payment.day));
-    if (current?.period !== period) groups.push((current = { period, total: 0n, payments: [] }));
+    if (!current || !payment.day.startsWith(current.period)) {
+      const period = payment.day.slice(0, by === 'month' ? 7 : 4);
+      groups.push((current = { period, total: 0n, payments: [] }));
+    }
     current.payments.push(payment);
     current.total += payment.total;
   }

@@ -1,7 +1,18 @@
 import type { Entry, Ledger } from '../ledger';
 import { ledgersBehind, suppliersOf } from '../suppliers/account';
 import type { SupplierDue } from '../suppliers/dues';
-import { abs, foldForSearch, monthFromNumber, monthNumber, toMoney, type Day, type Fixed, type Month } from '../values';
+import {
+  abs,
+  foldForSearch,
+  monthFromNumber,
+  monthNumber,
+  monthOf,
+  onceEach,
+  toMoney,
+  type Day,
+  type Fixed,
+  type Month,
+} from '../values';
 import { noteOf, type Payment, type Share } from './listing';
 import { compactSerial, readWords, type SearchLanguage, type Word } from './search-words';
 import type { Standing } from './standing';
@@ -11,57 +22,44 @@ type Item = Standing | SupplierDue | Share;
 /** Tests a due, or a share of `payment`. */
 export type Search = (item: Item, payment?: Payment) => boolean;
 
-/** What a search compares, apart from the meter. */
-interface Facts {
-  figures: string[];
-  note: string;
-  /** The day paid, or for a due the day read, and the months in which the use fell. */
-  dates: (Day | Month)[];
-}
-
 /** Up to, not including, the day of the reading. */
 function monthsCovered({ previous, reading }: Entry): Month[] {
-  const read = monthNumber(reading.takenOn);
+  const month = monthOf(reading.takenOn);
+  if (previous !== reading && previous?.takenOn.startsWith(month)) return [month];
+  const read = monthNumber(month);
   const first = previous ? monthNumber(previous.takenOn) : read;
   const last = previous && reading.takenOn.endsWith('-01') ? read - 1 : read;
   return Array.from({ length: last - first + 1 }, (_, index) => monthFromNumber(first + index));
 }
 
-// Kept from key to key. A share's facts include its payment's, so they last as long as that payment does.
-const knownFacts = new WeakMap<Item, Facts & { payment?: Payment }>();
+const startsLike = (figure: Fixed | null | undefined, { amounts }: Word): boolean =>
+  figure != null && figure !== 0n && amounts.some((start) => toMoney(abs(figure)).startsWith(start));
 
-function factsOf(item: Item, payment: Payment | undefined): Facts {
-  if ('month' in item) return { figures: [toMoney(item.amount)], note: '', dates: [item.day] };
-  const known = knownFacts.get(item);
-  if (known && known.payment === payment) return known;
-  const { entry, paid } = item;
-  const figures: (Fixed | null | undefined)[] = [entry?.amount, paid, 'due' in item ? item.due : payment?.total];
-  const facts = {
-    payment,
-    figures: [...new Set(figures)].flatMap((figure) => (figure ? toMoney(abs(figure)) : [])),
-    note: payment ? foldForSearch(noteOf(payment)) : '',
-    dates: ['day' in item ? item.day : item.entry.reading.takenOn, ...(entry ? monthsCovered(entry) : [])],
-  };
-  if ('row' in item && item.row.instalment) facts.dates.push(item.row.instalment);
-  knownFacts.set(item, facts);
-  return facts;
+function hasAmount(item: Item, payment: Payment | undefined, word: Word): boolean {
+  if (word.amounts.length === 0) return false;
+  if ('month' in item) return startsLike(item.amount, word);
+  const others = [item.entry?.amount, 'due' in item ? item.due : payment?.total];
+  return startsLike(item.paid, word) || others.some((figure) => figure !== item.paid && startsLike(figure, word));
 }
 
-const knownSerials = new WeakMap<Ledger, string[]>();
+/** The day paid, or for a due the day read, and the months in which the use fell. */
+function datesOf(item: Item, withDayRead: boolean): (Day | Month)[] {
+  if ('month' in item) return [item.day];
+  const { entry } = item;
+  const dates = ['day' in item ? item.day : item.entry.reading.takenOn, ...(entry ? monthsCovered(entry) : [])];
+  if ('row' in item && item.row.instalment) dates.push(item.row.instalment);
+  if (entry && withDayRead) dates.push(entry.reading.takenOn);
+  return dates;
+}
 
 /** The meter's serial, those of the devices that it replaced, and its suppliers' customer numbers. */
-function serialsOf(ledger: Ledger): string[] {
-  let serials = knownSerials.get(ledger);
-  if (!serials) {
-    const all = [
-      ledger.meter.serial,
-      ...suppliersOf(ledger).map(({ customerNumber }) => customerNumber),
-      ...ledger.entries.map(({ reading }) => reading.replacement?.oldSerial),
-    ];
-    knownSerials.set(ledger, (serials = all.flatMap((serial) => (serial ? compactSerial(serial) : []))));
-  }
-  return serials;
-}
+const serialsOf = onceEach((ledger: Ledger): string[] =>
+  [
+    ledger.meter.serial,
+    ...suppliersOf(ledger).map(({ customerNumber }) => customerNumber),
+    ...ledger.entries.filter(({ reading }) => reading.replacement).map(({ reading }) => reading.replacement?.oldSerial),
+  ].flatMap((serial) => (serial ? compactSerial(serial) : [])),
+);
 
 /** A short number or a year is somewhere in many a serial, so it counts only as the whole of one. */
 const isPartOfSerial = (typed: string, serial: string): boolean =>
@@ -75,6 +73,9 @@ const isInNote = (note: string, { text }: Word): boolean =>
       .split(text)
       .slice(0, -1)
       .some((before) => !/\d$/.test(before)));
+
+const mayBeDate = ({ months, year, dates, dayOfMonth }: Word): boolean =>
+  months.length + dates.length > 0 || (year ?? dayOfMonth) !== null;
 
 const isMeantBy = ({ months, year, dates, dayOfMonth }: Word, date: Day | Month): boolean =>
   months.includes(date.slice(5, 7)) ||
@@ -111,12 +112,11 @@ export function compileSearch(query: string, language: SearchLanguage): Search |
     let left = wordsLeft.get(item.ledger);
     if (!left) wordsLeft.set(item.ledger, (left = wordsBeyondMeter(item.ledger)));
     if (left.length === 0) return true;
-    const { figures, note, dates } = factsOf(item, payment);
-    const isAmount = ({ amounts }: Word): boolean =>
-      amounts.some((start) => figures.some((figure) => figure.startsWith(start)));
-    const dateWords = left.filter((word) => !isAmount(word) && !isInNote(note, word));
+    const typedNote = payment ? noteOf(payment) : '';
+    const note = typedNote && foldForSearch(typedNote);
+    const dateWords = left.filter((word) => !hasAmount(item, payment, word) && !isInNote(note, word));
+    if (dateWords.length === 0) return true;
     // A reading of 1 April is March's, so its own date counts only where a day is asked for.
-    const readOn = namesDay && 'entry' in item && item.entry?.reading.takenOn;
-    return matchesDates(dateWords, readOn ? [...dates, readOn] : dates);
+    return dateWords.every(mayBeDate) && matchesDates(dateWords, datesOf(item, namesDay));
   };
 }

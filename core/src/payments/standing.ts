@@ -41,8 +41,8 @@ function talliesByReading(payments: readonly PaymentShare[]): ReadonlyMap<string
   tallies.set(payments, (byReading = new Map<string | null, Tally>()));
   for (const row of payments) {
     let tally = byReading.get(row.readingId);
-    if (!tally) byReading.set(row.readingId, (tally = { ...NOTHING_PAID, rows: [] }));
-    tally.rows.push(row);
+    if (tally) tally.rows.push(row);
+    else byReading.set(row.readingId, (tally = { rows: [row], stated: 0n, following: 0n }));
     if (!row.paid) continue;
     if (row.paidAmount === null) tally.following++;
     else tally.stated += toFixed(row.paidAmount);
@@ -62,21 +62,24 @@ export function surplusOn({ entry, paid }: Standing): Fixed {
 export function ownStandings(ledger: Ledger): OpenBooks {
   const byReading = talliesByReading(ledger.payments ?? NO_ROWS);
   let surplus = 0n;
-  for (const { stated } of byReading.values()) surplus += stated;
   const standings = ledger.entries.map((entry): Standing => {
     const { rows, stated, following } = byReading.get(entry.reading.id) ?? NOTHING_PAID;
     const paid = following === 0n ? stated : stated + following * (entry.amount ?? 0n);
     const owed = owedOn(entry, paid);
     const standing = { ledger, entry, rows, paid, covered: 0n, due: paid < owed ? owed - paid : 0n, deferred: 0n };
-    surplus += surplusOn(standing) - stated;
+    surplus += surplusOn(standing);
     return standing;
   });
-  return { standings, surplus };
+  return { standings, surplus: surplus + statedSum(looseRowsOf(ledger, standings)) };
 }
 
-/** The rows that were made for no reading, or for one that has been deleted. */
-export function looseRowsOf({ entries, payments = NO_ROWS }: Ledger): PaymentShare[] {
-  const readingIds = new Set<string | null>(payments.length > 0 ? entries.map(({ reading }) => reading.id) : []);
+/** The rows that were made for no reading, or for one that has been deleted. `standings` only save work. */
+export function looseRowsOf(
+  { entries, payments = NO_ROWS }: Ledger,
+  standings: readonly Standing[] = [],
+): PaymentShare[] {
+  if (standings.reduce((count, { rows }) => count + rows.length, 0) === payments.length) return NO_ROWS;
+  const readingIds = new Set<string | null>(entries.map(({ reading }) => reading.id));
   return payments.filter(({ readingId }) => !readingIds.has(readingId));
 }
 

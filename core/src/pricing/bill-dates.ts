@@ -1,17 +1,12 @@
 import type { Cycle } from '../schemas';
-import { DAY_MS, dayFromNumber, dayNumber, monthNumber, type Day } from '../values';
+import { dayFromNumber, dayNumber, dayOfMonthOf, firstDayNumber, monthNumber, type Day } from '../values';
 
 // A bill date is known by the number of its month: see `monthNumber`.
 
 const HALF_A_MONTH = 15;
-const JANUARY_1970 = 1970 * 12;
 
-const dayOfMonth = (day: Day): number => Number(day.slice(8));
-
-function billDayNumber({ billedOn }: Cycle, month: number): number {
-  const months = month - JANUARY_1970;
-  return Math.min(Date.UTC(1970, months, dayOfMonth(billedOn)), Date.UTC(1970, months + 1, 0)) / DAY_MS;
-}
+const billDayNumber = ({ billedOn }: Cycle, month: number): number =>
+  Math.min(firstDayNumber(month) + dayOfMonthOf(billedOn), firstDayNumber(month + 1)) - 1;
 
 export const billDateIn = (cycle: Cycle, month: number): Day => dayFromNumber(billDayNumber(cycle, month));
 
@@ -36,12 +31,12 @@ function nearestBillDate(cycle: Cycle, day: Day): NearestBillDate {
 const sameBillDates = (a: Cycle, b: Cycle): boolean =>
   a === b ||
   (a.months === b.months &&
-    dayOfMonth(a.billedOn) === dayOfMonth(b.billedOn) &&
+    dayOfMonthOf(a.billedOn) === dayOfMonthOf(b.billedOn) &&
     (monthNumber(a.billedOn) - monthNumber(b.billedOn)) % a.months === 0);
 
 /** A reading on the 2nd, with bills on the 28th, counts in the month before. */
 function countedMonth({ billedOn }: Cycle, day: Day): number {
-  const late = dayOfMonth(day) - dayOfMonth(billedOn);
+  const late = dayOfMonthOf(day) - dayOfMonthOf(billedOn);
   return monthNumber(day) + (late > HALF_A_MONTH ? 1 : late <= -HALF_A_MONTH ? -1 : 0);
 }
 

@@ -1,5 +1,5 @@
 import { TO_THE_CENT, type Tariff, type TariffLine } from '../schemas';
-import { daysBetween, type Decimal, type Fixed } from '../values';
+import { daysBetween, onceEach, type Decimal, type Fixed } from '../values';
 import { priceLine, type LineBasis, type Working } from './price-line';
 import { fromDecimal, nearestFixed, over, plus, ratio, round, times, total, WHOLE, ZERO, type Ratio } from './ratio';
 import type { PricedStretch, VersionShare } from './stretch';
@@ -25,11 +25,15 @@ export function plainLines(zoneRates: readonly Decimal[], fee: Decimal | null): 
 export const convertsUnit = ({ lines, factors, divisor }: Pick<Tariff, 'lines' | 'factors' | 'divisor'>): boolean =>
   lines !== null && (factors.length > 0 || divisor !== null);
 
-function converted({ tariff, use }: VersionShare): readonly Ratio[] {
-  if (!convertsUnit(tariff)) return use;
+const conversionOf = onceEach((tariff: Tariff): Ratio | null => {
+  if (!convertsUnit(tariff)) return null;
   const product = tariff.factors.map(fromDecimal).reduce(times, WHOLE);
-  const factor = tariff.divisor === null ? product : over(product, fromDecimal(tariff.divisor));
-  return use.map((quantity) => times(quantity, factor));
+  return tariff.divisor === null ? product : over(product, fromDecimal(tariff.divisor));
+});
+
+function converted({ tariff, use }: VersionShare): readonly Ratio[] {
+  const factor = conversionOf(tariff);
+  return factor ? use.map((quantity) => times(quantity, factor)) : use;
 }
 
 /** Each share's quantity a zone in its billed unit. A zone's total is rounded, and its shares are scaled to match. */

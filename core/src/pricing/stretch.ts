@@ -1,5 +1,5 @@
 import type { ChargePeriod, Meter, Tariff } from '../schemas';
-import { daysBetween, makeDay, sum, yearOf, type Day, type Decimal, type Fixed } from '../values';
+import { dayNumber, daysBetween, firstDayNumber, sum, yearOf, type Day, type Decimal, type Fixed } from '../values';
 import { plus, ratio, times, ZERO, type Ratio } from './ratio';
 
 /** What pricing needs to know of a meter. */
@@ -50,11 +50,12 @@ export const isFeedIn = (
 
 /** Each day is a 365th or a 366th of its own year. */
 function yearsIn({ after, through }: VersionShare): Ratio {
+  const lastDayOf = (year: number): number => firstDayNumber((year + 1) * 12) - 1;
+  const end = dayNumber(through);
   let years = ZERO;
-  for (let year = yearOf(after), from = after; from < through; year++) {
-    const lastDay = makeDay(year, 12, 31);
-    const to = lastDay < through ? lastDay : through;
-    years = plus(years, ratio(daysBetween(from, to), daysBetween(makeDay(year, 1, 1), lastDay) + 1));
+  for (let year = yearOf(after), from = dayNumber(after); from < end; year++) {
+    const to = Math.min(lastDayOf(year), end);
+    years = plus(years, ratio(to - from, lastDayOf(year) - lastDayOf(year - 1)));
     from = to;
   }
   return years;

@@ -114,10 +114,14 @@ export interface JudgedUse {
   rises: readonly Rise[];
 }
 
-const caches: Record<Hemisphere, WeakMap<Ledger, JudgedUse>> = { north: new WeakMap(), south: new WeakMap() };
+/** By a ledger's entries, which a payment leaves as they are. */
+const caches: Record<Hemisphere, WeakMap<Ledger['entries'], JudgedUse>> = {
+  north: new WeakMap(),
+  south: new WeakMap(),
+};
 
 export function judgedUseOf(ledger: Ledger, hemisphere: Hemisphere): JudgedUse {
-  const cached = caches[hemisphere].get(ledger);
+  const cached = caches[hemisphere].get(ledger.entries);
   if (cached) return cached;
 
   const { intervals, cover } = tracksOf(ledger).dated;
@@ -128,6 +132,6 @@ export function judgedUseOf(ledger: Ledger, hemisphere: Hemisphere): JudgedUse {
     return { interval, from: end, to: (end = dayNumber(interval.reading.takenOn)), use, counted: use };
   });
   const judged = { stretches, rises: findRises(stretches, history, ledger.meter) };
-  caches[hemisphere].set(ledger, judged);
+  caches[hemisphere].set(ledger.entries, judged);
   return judged;
 }

@@ -20,7 +20,7 @@ export interface Track {
   /** Each interval starts where the one before it ends. */
   unbroken: boolean;
   /** Running totals by column, built on first use. */
-  running: Map<object, Fixed[]>;
+  running: WeakMap<object, Fixed[]>;
 }
 
 export interface Tracks {
@@ -55,7 +55,7 @@ function coverOf(first: Interval, last: Interval): Record<Counting, Span> {
 function trackOf(intervals: readonly Interval[], unbroken: boolean): Track {
   const first = intervals[0];
   const last = intervals[intervals.length - 1];
-  return { intervals, cover: first && last ? coverOf(first, last) : null, unbroken, running: new Map() };
+  return { intervals, cover: first && last ? coverOf(first, last) : null, unbroken, running: new WeakMap() };
 }
 
 function pick({ intervals }: Track, status: Entry['status']): Track {
@@ -66,7 +66,7 @@ function pick({ intervals }: Track, status: Entry['status']): Track {
   return trackOf(picked, unbroken);
 }
 
-function buildTracks({ entries }: Ledger): Tracks {
+function buildTracks(entries: readonly Entry[]): Tracks {
   const intervals: Interval[] = [];
   const unsound: Entry[] = [];
   let allPriced = true;
@@ -88,8 +88,10 @@ function buildTracks({ entries }: Ledger): Tracks {
   return { measured, priced: pick(measured, 'priced'), unpriced: pick(measured, 'no-tariff'), dated, unsound };
 }
 
-/** A ledger never changes, so an edit to one meter leaves every other meter's totals in place. */
-export const tracksOf = onceEach(buildTracks);
+const tracksOfEntries = onceEach(buildTracks);
+
+/** Entries never change, so a payment, or an edit to another meter, leaves a meter's totals in place. */
+export const tracksOf = ({ entries }: Ledger): Tracks => tracksOfEntries(entries);
 
 /** Where the intervals that count in a span start and end, the end not included. */
 export function indexRange({ intervals }: Track, { from, to }: Span, counting: Counting): [number, number] {

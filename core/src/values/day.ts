@@ -27,7 +27,13 @@ export const addDays = (day: Day, days: number): Day => dayFromNumber(dayNumber(
 
 export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNumber(from);
 
-export const yearOf = (dayOrMonth: Day | Month): number => Number(dayOrMonth.slice(0, 4));
+const twoDigitsAt = (text: string, at: number): number =>
+  (text.charCodeAt(at) - 48) * 10 + text.charCodeAt(at + 1) - 48;
+
+export const yearOf = (dayOrMonth: Day | Month): number =>
+  twoDigitsAt(dayOrMonth, 0) * 100 + twoDigitsAt(dayOrMonth, 2);
+
+export const dayOfMonthOf = (day: Day): number => twoDigitsAt(day, 8);
 
 export const monthOf = (day: Day): Month => day.slice(0, 7);
 
@@ -35,10 +41,19 @@ export const firstDayOf = (month: Month): Day => `${month}-01`;
 
 /** Months since January of year 0. */
 export const monthNumber = (dayOrMonth: Day | Month): number =>
-  yearOf(dayOrMonth) * 12 + Number(dayOrMonth.slice(5, 7)) - 1;
+  yearOf(dayOrMonth) * 12 + twoDigitsAt(dayOrMonth, 5) - 1;
 
 export const monthFromNumber = (number: number): Month =>
   monthOf(makeDay(Math.floor(number / 12), (number % 12) + 1, 1));
+
+const firstDayNumbers = new Map<number, number>();
+
+/** The `dayNumber` of the first day of the month with this `monthNumber`. */
+export function firstDayNumber(month: number): number {
+  let number = firstDayNumbers.get(month);
+  if (number === undefined) firstDayNumbers.set(month, (number = Date.UTC(1970, month - 1970 * 12) / DAY_MS));
+  return number;
+}
 
 export const addMonths = (month: Month, months: number): Month => monthFromNumber(monthNumber(month) + months);
 
@@ -50,7 +65,7 @@ export const daysInMonth = (month: Month): number => daysBetween(firstDayOf(mont
 /** The same day of another month, or that month's last. */
 export function monthsLater(day: Day, months: number): Day {
   const month = addMonths(monthOf(day), months);
-  return addDays(firstDayOf(month), Math.min(Number(day.slice(8)), daysInMonth(month)) - 1);
+  return addDays(firstDayOf(month), Math.min(dayOfMonthOf(day), daysInMonth(month)) - 1);
 }
 
 /** The day that the device's calendar shows at this moment. */
@@ -60,7 +75,7 @@ export const localDay = (moment: Date): Day => makeDay(moment.getFullYear(), mom
 export function localNoon(day: Day): Date {
   // The constructor would take the year 26 for 1926.
   const noon = new Date(2000, 0, 1, 12);
-  noon.setFullYear(yearOf(day), Number(day.slice(5, 7)) - 1, Number(day.slice(8)));
+  noon.setFullYear(yearOf(day), Number(day.slice(5, 7)) - 1, dayOfMonthOf(day));
   return noon;
 }
 

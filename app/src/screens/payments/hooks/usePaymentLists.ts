@@ -2,6 +2,7 @@ import {
   filterDues,
   filterPayments,
   filterSupplierDues,
+  groupPayments,
   listDues,
   listPayments,
   listSupplierDues,
@@ -51,9 +52,11 @@ export function usePaymentLists(ledgers: readonly Ledger[], filter: PaymentFilte
     const dues = listDues(ledgers);
     const payments = listPayments(ledgers);
     const years = new Set(
-      [...dues.map(({ entry }) => entry.reading.takenOn), ...[...supplierDues, ...payments].map(({ day }) => day)].map(
-        yearOf,
-      ),
+      [
+        ...dues.map(({ entry }) => entry.reading.takenOn),
+        ...supplierDues.map(({ day }) => day),
+        ...groupPayments(payments, 'year').map(({ period }) => period),
+      ].map(yearOf),
     );
     return { dues, supplierDues, payments, years: [...years].sort((a, b) => b - a) };
   }, [ledgers, today]);
