@@ -43,10 +43,15 @@ const CHANGES = {
 };
 
 test('a store opens as it was left, whichever of its records are in packs', async () => {
-  const step = fc.tuple(fc.constantFrom(...Object.values(CHANGES)), fc.integer({ min: 350, max: 520 }), fc.constantFrom(1, 30, 120));
+  const step = fc.tuple(
+    fc.constantFrom(...Object.values(CHANGES)),
+    fc.integer({ min: 350, max: 520 }),
+    fc.constantFrom(1, 30, 120),
+  );
   await fc.assert(
     fc.asyncProperty(fc.array(step, { minLength: 3, maxLength: 6 }), fc.boolean(), async (steps, reopens) => {
-      let { disk, store } = await storeWith(560);
+      const { disk, store: first } = await storeWith(560);
+      let store = first;
       for (const [change, start, count] of steps) {
         const rows = ids.slice(start, start + count).flatMap((id) => store.records.stored('reading', id) ?? []);
         await change(store, rows);

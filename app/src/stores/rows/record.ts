@@ -45,6 +45,18 @@ const REQUIRED_FIELDS = new Map(
   ]),
 );
 
+/**
+ * Rows are copies of these. V8 turns an object that is given many fields one by one into a hash table, which takes ten
+ * times as long to copy, but it does not do that to a parsed one.
+ */
+const BLANK_ROWS = new Map(
+  TABLE_NAMES.map((table) => {
+    const required = Object.fromEntries(REQUIRED_FIELDS.get(table)?.map((field) => [field, null]) ?? []);
+    const row = { id: '', updatedAt: '', deletedAt: null, ...TABLES[table].defaults, ...required };
+    return [table, JSON.parse(JSON.stringify(row)) as FieldValues];
+  }),
+);
+
 export const recordKey = (table: TableName, id: string): string => `${table}/${id}`;
 
 /** What was deleted before sign-in stays on the device, until it is restored or the server turns out to have the row. */
@@ -60,7 +72,7 @@ export function stateOf(table: TableName, { synced, queue = [] }: StoredRecord):
 function rowOf(table: TableName, id: string, state: RowState | undefined): Row<TableName> | null {
   if (!state || !REQUIRED_FIELDS.get(table)?.every((field) => field in state.fields)) return null;
   const { fields, updatedAt, deletedAt } = state;
-  return Object.assign({ id, updatedAt, deletedAt }, TABLES[table].defaults, fields) as Row<TableName>;
+  return { ...BLANK_ROWS.get(table), ...fields, id, updatedAt, deletedAt } as Row<TableName>;
 }
 
 /** Keeps the row's identity where only its bookkeeping changed, so that nothing is recomputed or redrawn. */
