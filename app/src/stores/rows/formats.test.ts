@@ -29,8 +29,8 @@ test('the records of format 1 open whole, with their queue', async () => {
     template: 1,
   });
   expect(store.queued().map(({ row }) => row.values ?? row.title)).toEqual([
-    'Ask about the main valve',
     ['160.5', '30'],
+    'Ask about the main valve',
   ]);
 });
 
