@@ -78,11 +78,14 @@ export function* closeGap(
   return edits;
 }
 
-/** A reading that moves away from its replacement leaves a deleted copy, which `withLostReplacements` may need. */
+/**
+ * A reading that moves away from its replacement leaves a copy, which `withLostReplacements` may need. It is deleted for
+ * good, since the user deleted nothing that could be restored.
+ */
 function deletedCopyOfReplacement({ rows, newId }: CommandContext, ledger: Ledger, readingId: string): Edit[] {
   const entry = rows.live('reading', readingId)?.replacement && findEntry(ledger, readingId);
   return entry
-    ? [{ ...measurementEdit(rows, { ...asConfirmed(ledger.meter, entry), id: newId() }), deleted: true }]
+    ? [{ ...measurementEdit(rows, { ...asConfirmed(ledger.meter, entry), id: newId() }), deleted: true, forGood: true }]
     : [];
 }
 

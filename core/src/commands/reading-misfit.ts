@@ -1,5 +1,6 @@
 import {
   hasEvent,
+  hasNewMeterWrapped,
   isConfirmedFor,
   likelyFit,
   measureAsStored,
@@ -35,12 +36,13 @@ interface CounterStep {
 
 export function capacityThatFell(meter: Meter, from: Reading | null, to: Reading, capacity: number): number {
   const oldMeterFell = strayValues(meter, from, to).some(({ field }) => field === 'oldFinal');
-  return (oldMeterFell && to.replacement?.oldCapacity) || capacity;
+  return (oldMeterFell && !hasNewMeterWrapped(meter, to) && to.replacement?.oldCapacity) || capacity;
 }
 
 /** A counter that falls from 99990 has five digits, whatever the meter's settings say. */
 function digitsShown(meter: Meter, from: Reading | null, to: Reading): number | null {
-  const wholes = strayValues(meter, from, to).map(({ zone }) => from?.values[zone]?.split('.')[0] ?? '');
+  const starts = hasNewMeterWrapped(meter, to) ? to.replacement?.newStart : from?.values;
+  const wholes = strayValues(meter, from, to).map(({ zone }) => starts?.[zone]?.split('.')[0] ?? '');
   const digits = Math.max(...wholes.map(({ length }) => length));
   return digits >= MIN_DIGITS && wholes.every((whole) => whole.startsWith('9')) ? digits : null;
 }

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { day, idOn, meterId, meterWith, replaced, ROLLED } from '../../test/meter-world';
+import { recentDeletions } from '../deleted';
 import { dialOn, hasRolledOver } from '../ledger';
 import { update } from '../rows';
 import { toFixed } from '../values';
@@ -96,6 +97,26 @@ describe('a replacement', () => {
     expect(world.ledger(meterId).entries[1].consumption).toEqual(use(32));
     await world.add(1.5, 10, {});
     expect(world.shown()).toEqual(['0.00', '24.00', '14.40']);
+  });
+
+  test.each([
+    [4, 9998],
+    [6, 999998],
+  ])('follows an old and a new meter that both rolled over, the new one at %i digits', async (digitCapacity, start) => {
+    const world = meterWith([99990]);
+    await world.add(2, 7, { ...replaced(15, start), newDial: { serial: null, digitCapacity } }, { misfit: 'rollover' });
+    expect(world.ledger(meterId).entries[1].consumption).toEqual(use(25 + 9));
+    await world.add(1.5, 10, {}, { 'replacement-time': 'after' });
+    expect(world.shown()).toEqual(['0.00', '24.00', '16.80']);
+    await world.remove(1.5);
+    expect(world.shown()).toEqual(['0.00', '40.80']);
+  });
+
+  test('leaves nothing to restore when its reading is moved past the next one', async () => {
+    const world = meterWith(history);
+    await world.edit(3, 20200, { takenOn: day(5) });
+    expect(world.shown()).toEqual(['0.00', '120.00', '240.00', '72.00']);
+    expect(recentDeletions(world.rows, Date.parse(world.today))).toEqual([]);
   });
 
   test('is confirmed again, with both figures, before it bills more', async () => {

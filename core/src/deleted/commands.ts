@@ -13,8 +13,8 @@ import {
   type Steps,
 } from '../commands';
 import { readingOn } from '../ledger';
-import type { Edit } from '../rows';
-import { MAX_PHOTOS_PER_OWNER, type Fields, type TableName } from '../schemas';
+import { DELETED_FOR_GOOD, parentLinks, type Edit } from '../rows';
+import { MAX_PHOTOS_PER_OWNER, type Fields, type FieldValues, type TableName } from '../schemas';
 import type { Day } from '../values';
 import { allDeletions, keyOfDeletion, rowsOfDeletion, type Deletion, type TableRow } from './deletions';
 import { restoreReadings } from './restore-readings';
@@ -26,10 +26,14 @@ export interface RestoreParentQuestion extends Question<'restore'> {
 
 export type RestoreRefusal = { kind: 'date-taken'; day: Day } | { kind: 'too-many-photos' };
 
-/** The text that "Delete for good" takes out of a row, since a deleted row itself stays on every device. */
+/**
+ * The text that "Delete for good" takes out of a row, since a deleted row itself stays on every device. Names and figures
+ * stay: another device may be restoring the row at that moment, and blank figures would give it wrong amounts.
+ */
 const BLANKED: { [T in TableName]?: Partial<Fields<T>> } = {
   household: { addressLabel: null },
   supplier: { customerNumber: null },
+  meter: { serial: null },
   payment: { note: '' },
   note: { title: '', body: '' },
   attachment: { fileName: null },
@@ -37,6 +41,27 @@ const BLANKED: { [T in TableName]?: Partial<Fields<T>> } = {
 };
 
 const withAllNeeded = (deletion: Deletion): Deletion[] => [...[...deletion.needs].flatMap(withAllNeeded), deletion];
+
+/**
+ * What was deleted for good is restored only for the sake of another device's work. Its rows no longer tell which of them
+ * the user had deleted before, so only those come back that hold such work or are its parents.
+ */
+function rowsToRestore({ deletedAt, chosen, children, hidden }: Deletion): TableRow[] {
+  if (deletedAt !== DELETED_FOR_GOOD) return chosen.concat(children);
+  const needed = new Set<unknown>();
+  const needParentsOf = ({ table, row }: TableRow): void =>
+    parentLinks(table).forEach(({ field }) => needed.add((row as FieldValues)[field]));
+  hidden.forEach(needParentsOf);
+  const kept: TableRow[] = [];
+  for (const child of [...children].reverse()) {
+    if (!needed.has(child.row.id) && child.row.updatedAt <= chosen[0].row.updatedAt) continue;
+    // The server has erased a photo's file, and stamped its row in doing so.
+    if (child.table === 'attachment') continue;
+    needParentsOf(child);
+    kept.unshift(child);
+  }
+  return chosen.concat(kept);
+}
 
 const restoringEdit = ({ table, row: { id } }: TableRow): Edit => ({ table, id, deleted: false });
 
@@ -82,7 +107,7 @@ export const restoreDeleted = defineCommand(function* (context, { key }: { key: 
   for (const { chosen } of deletions.slice(0, -1)) {
     yield* askUser<RestoreParentQuestion>({ kind: 'restore-parent', choices: ['restore'], parent: chosen[0] });
   }
-  const items = deletions.flatMap(({ chosen, children }) => chosen.concat(children));
+  const items = deletions.flatMap(rowsToRestore);
   const readingEdits = yield* restoreReadings(
     context,
     items.flatMap(({ table, row }) => (table === 'reading' ? row : [])),

@@ -4,6 +4,7 @@ import {
   deleteForGood,
   deleteReading,
   deletionOf,
+  erasableFileIds,
   insert,
   keyOfDeletion,
   recentDeletions,
@@ -138,4 +139,24 @@ test('deleting for good blanks a note, and takes along what could come back only
   expect(world.asked).toMatchObject([{ photos: 1 }]);
   expect(listed()).toEqual([]);
   expect(world.rows.stored('note', NOTE)).toMatchObject({ title: '', body: '' });
+});
+
+test('a file may go after 30 days, but not on the word of a clock that is years ahead', () => {
+  const { world, remove } = household();
+  remove('attachment', PHOTO);
+  const erasableIn = (days) => [...erasableFileIds(world.rows, Date.parse(world.today) + days * 86_400_000)];
+  expect([29, 31, 3653].map(erasableIn)).toEqual([[], [PHOTO], []]);
+});
+
+test('a meter that was deleted for good comes back for the work of another device, without a deleted payment', async () => {
+  const { world, listed, remove } = household();
+  world.save([insert('payment', idOf(6), { meterId: METER, paid: true, paidAmount: '4000' })]);
+  remove('payment', idOf(6));
+  remove('meter', METER);
+  const key = keyOfDeletion(listed()[0]);
+  await world.run(deleteForGood, { key }, { 'delete-for-good': 'delete' });
+  world.save([reading(4, 400), photo(idOf(7), 'reading', readingId(3))]);
+  await world.run(restoreDeleted, { key });
+  expect(world.ledger(METER).entries.map(({ reading }) => reading.id)).toEqual([3, 4].map(readingId));
+  expect([world.rows.allLive('payment'), world.view.attachments]).toMatchObject([[], [{ id: idOf(7) }]]);
 });

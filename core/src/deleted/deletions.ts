@@ -23,9 +23,6 @@ export interface Deletion {
   needs: Set<Deletion>;
 }
 
-export const isRestorable = (deletedAt: Timestamp, nowMs: number): boolean =>
-  nowMs - Date.parse(deletedAt) < RESTORABLE_MS;
-
 export const keyOfDeletion = ({ chosen: [{ table, row }] }: Deletion): string => `${table}/${row.id}`;
 
 export const rowsOfDeletion = ({ chosen, children, hidden }: Deletion): TableRow[] => chosen.concat(children, hidden);
@@ -108,5 +105,32 @@ export function allDeletions(rows: RowReader): Deletion[] {
   return [...deletions.values()].sort(byLatest);
 }
 
+/** A row that was changed long after it was deleted shows that the deleting device's clock was behind. */
+function isMisdated({ deletedAt, chosen, children }: Deletion): boolean {
+  return chosen.concat(children).some(({ table, row }) => {
+    // The server changes a photo's row when it erases the file.
+    const changedAt = table === 'attachment' ? row.createdAt : row.updatedAt;
+    return changedAt !== null && Date.parse(changedAt) - Date.parse(deletedAt) >= RESTORABLE_MS;
+  });
+}
+
+const ageOf = ({ deletedAt }: Deletion, nowMs: number): number => nowMs - Date.parse(deletedAt);
+
+/** Nobody knows how old a misdated deletion is, so it stays until it is deleted for good. */
+const isRestorable = (deletion: Deletion, nowMs: number): boolean =>
+  deletion.deletedAt !== DELETED_FOR_GOOD && (ageOf(deletion, nowMs) < RESTORABLE_MS || isMisdated(deletion));
+
 export const recentDeletions = (rows: RowReader, nowMs: number): Deletion[] =>
-  allDeletions(rows).filter(({ deletedAt }) => isRestorable(deletedAt, nowMs));
+  allDeletions(rows).filter((deletion) => isRestorable(deletion, nowMs));
+
+/** A file that is still there this long after its deletion points to a wrong clock, then or now. */
+const IMPLAUSIBLE_AGE_MS = 365 * DAY_MS;
+
+/** The deleted attachments whose files a device may erase. */
+export function erasableFileIds(rows: RowReader, nowMs: number): Set<string> {
+  const isOver = (deletion: Deletion): boolean =>
+    deletion.deletedAt === DELETED_FOR_GOOD ||
+    (ageOf(deletion, nowMs) < IMPLAUSIBLE_AGE_MS && !isRestorable(deletion, nowMs));
+  const items = allDeletions(rows).filter(isOver).flatMap(rowsOfDeletion);
+  return new Set(items.flatMap(({ table, row }) => (table === 'attachment' && row.deletedAt ? row.id : [])));
+}

@@ -32,6 +32,16 @@ export function distance(
 export const counterBefore = (meter: Meter, { replacement }: Measurement): Counter =>
   replacement?.oldCapacity ? { counts: meter.counts, digitCapacity: replacement.oldCapacity } : meter;
 
+/** Whether the meter that a replacement put in has passed zero since. */
+export const hasNewMeterWrapped = (meter: Meter, { values, replacement }: Measurement): boolean =>
+  replacement !== null &&
+  values.some((value, zone) => distance(meter, replacement.newStart[zone], value, null) === null);
+
+/** Where the new meter wrapped, `rolloverDigits` are its own, and the old one wraps at the digits that it had. */
+export const firstWrapDigits = (meter: Meter, reading: Measurement): number | null =>
+  (reading.rollover && hasNewMeterWrapped(meter, reading) && reading.replacement?.oldCapacity) ||
+  wrapDigits(meter, reading);
+
 type Previous = Pick<Measurement, 'values'>;
 
 /** Up to the replacement, or with none, all the way. */
@@ -40,7 +50,7 @@ const firstLeg = (meter: Meter, previous: Previous, current: Measurement, zone: 
     counterBefore(meter, current),
     previous.values[zone],
     (current.replacement?.oldFinal ?? current.values)[zone],
-    wrapDigits(meter, current),
+    firstWrapDigits(meter, current),
   );
 
 export function zoneUse(meter: Meter, previous: Previous, current: Measurement, zone: number): Fixed | null {

@@ -1,7 +1,14 @@
 import type { Meter, Reading, Replacement } from '../schemas';
 import { sum, toDecimal, toFixed, type Decimal } from '../values';
 import { draftEntry } from './check-reading';
-import { hasEvent, isSameReplacement, isWithinUse, wrapDigits } from './consumption';
+import {
+  firstWrapDigits,
+  hasEvent,
+  hasNewMeterWrapped,
+  isSameReplacement,
+  isWithinUse,
+  wrapDigits,
+} from './consumption';
 import { addUse, measureFrom, type Measured } from './counter-events';
 import type { Entry } from './entry';
 import { draftOf, type Neighbours, type ReadingPlace, type TypedReading } from './reading-place';
@@ -54,10 +61,19 @@ export function arrangementsOf({ next, former }: Neighbours, draft: Reading): [A
 }
 
 /** Measures both readings. A rollover that was confirmed anywhere between the neighbours may serve either. */
-export function measureBoth({ meter, previous, former }: Neighbours, { own, next }: Arrangement): Fit | null {
+export function measureBoth(neighbours: Neighbours, { own, next }: Arrangement): Fit | null {
+  const { meter, previous, former } = neighbours;
   const ownDigits = wrapDigits(meter, own) ?? (former && wrapDigits(meter, former));
   const nextDigits = next && wrapDigits(meter, next);
-  const first = measureFrom(meter, previous, own, ownDigits ?? nextDigits);
+  // Where both meters of a replacement wrapped, a reading that takes only the old one's rollover takes its digits too.
+  const confirmed = [former, neighbours.next].find((reading) => reading?.rollover);
+  const takesOldOnly = confirmed && hasNewMeterWrapped(meter, confirmed) && !hasNewMeterWrapped(meter, own);
+  const first = measureFrom(
+    meter,
+    previous,
+    own,
+    takesOldOnly ? firstWrapDigits(meter, confirmed) : (ownDigits ?? nextDigits),
+  );
   const second = next && measureFrom(meter, own, next, nextDigits ?? ownDigits);
   return first && (second || !next) ? { own: first, next: second } : null;
 }

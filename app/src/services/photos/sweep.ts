@@ -1,4 +1,4 @@
-import { isRestorable } from '@meters/core';
+import { erasableFileIds } from '@meters/core';
 import { photoFiles } from '@/lib/photos/photo-files';
 import { isSampleId } from '@/stores/sample';
 import type { OpenScope } from '@/stores/scope';
@@ -7,11 +7,10 @@ import { awaitingRows } from './awaiting-rows';
 import { useDraftPhotos } from './drafts';
 import { SAMPLE_SCOPE } from './sample-receipts';
 
-function isNeeded({ store }: OpenScope, id: string): boolean {
+function isNeeded({ store }: OpenScope, id: string, isErasable: (id: string) => boolean): boolean {
   if (awaitingRows.has(id)) return true;
   const held = store.records.held('attachment', id);
-  const deletedAt = held?.row?.deletedAt;
-  if (held) return !deletedAt || isRestorable(deletedAt, Date.now());
+  if (held) return !held.row?.deletedAt || !isErasable(id);
   return (
     useDraftPhotos.getState().photos.some((draft) => draft.id === id) ||
     isInUnsavedForm(id) ||
@@ -28,6 +27,8 @@ async function sweep(scope: string, keeps: (id: string) => boolean): Promise<voi
 
 /** Removes the files of abandoned forms and of deletions that can no longer be restored. */
 export async function sweepPhotos(opened: OpenScope): Promise<void> {
-  await sweep(opened.scope, (id) => isNeeded(opened, id));
+  let erasable: Set<string> | undefined;
+  const isErasable = (id: string): boolean => (erasable ??= erasableFileIds(opened.store.records, Date.now())).has(id);
+  await sweep(opened.scope, (id) => isNeeded(opened, id, isErasable));
   await sweep(SAMPLE_SCOPE, isSampleId);
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { insert } from '@meters/core';
+import { DAY_MS, deletionOf, erasableFileIds, insert, recentDeletions } from '@meters/core';
 import { expect, test } from 'vitest';
 import { home } from '../../../test/homes';
 import { accountsOnRealServer } from '../../../test/real-account';
@@ -73,3 +73,22 @@ test('a row that already has a future stamp can be edited, and keeps its stamps 
   await sync(a, b, a);
   expect([titleOn(a), titleOn(b)]).toEqual(['Edited', 'Edited']);
 });
+
+test.each([TEN_YEARS_MS, -TEN_YEARS_MS])(
+  'deletions under a clock that is %i ms off can be restored one by one, and keep their files',
+  async (skewMs) => {
+    const photo = insert('attachment', randomUUID(), { ownerType: 'note', ownerId: noteId, width: 4, height: 3 });
+    const { a, b, clockOfA, sync } = await setUp([...flat(), photo]);
+    clockOfA.skewMs = skewMs;
+    await a.edit(deletionOf(a.records, 'meter', meterId));
+    clockOfA.skewMs += 5000;
+    await a.edit(deletionOf(a.records, 'note', noteId));
+    clockOfA.skewMs = 0;
+    await sync(a, b);
+    const inFourWeeks = Date.now() + 28 * DAY_MS;
+    for (const { records } of [a, b]) {
+      expect(recentDeletions(records, inFourWeeks).map(({ chosen }) => chosen[0].table)).toEqual(['note', 'meter']);
+      expect(erasableFileIds(records, inFourWeeks)).toEqual(new Set());
+    }
+  },
+);

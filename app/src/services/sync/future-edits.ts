@@ -42,7 +42,14 @@ function isTooLate(record: StoredRecord, { fields, updatedAt }: RowChange, limit
   return !shared || (updatedAt > (record.sharedUpTo ?? '') && isAfter(limitAfter(Date.parse(shared))));
 }
 
-function restamped(record: StoredRecord, nowMs: number): StoredRecord {
+/** True times for the deletions that are dated after `limit`. Each keeps one of its own, or they would be restored as one. */
+function trueDeletionTimes(records: readonly HeldRecord[], limit: Timestamp, nowMs: number): Map<unknown, Timestamp> {
+  const times = records.flatMap(({ record }) => record.queue ?? []).map(({ deletedAt }) => deletedAt ?? '');
+  const latestFirst = [...new Set(times.filter((time) => time > limit))].sort().reverse();
+  return new Map(latestFirst.map((time, index) => [time, new Date(nowMs - index).toISOString()]));
+}
+
+function restamped(record: StoredRecord, nowMs: number, deletionTimes: Map<unknown, Timestamp>): StoredRecord {
   const limit = limitAfter(nowMs);
   const { stampBeforeLeap = '' } = record;
   let last = laterOf(sharedUpTo(record), stampBeforeLeap > limit ? undefined : stampBeforeLeap);
@@ -52,8 +59,8 @@ function restamped(record: StoredRecord, nowMs: number): StoredRecord {
     const updatedAt = (last = stampAfter(nowMs, last));
     const fields = { ...change.fields };
     for (const field of CLOCK_FIELDS) if (String(fields[field] ?? '') > limit) fields[field] = updatedAt;
-    const deletion = (change.deletedAt ?? '') > limit && { deletedAt: new Date(nowMs).toISOString() };
-    return { ...change, fields, updatedAt, ...deletion };
+    const deletedAt = deletionTimes.get(change.deletedAt);
+    return { ...change, fields, updatedAt, ...(deletedAt && { deletedAt }) };
   });
   return { ...record, queue };
 }
@@ -77,8 +84,9 @@ export async function prepareQueue(store: RowStore): Promise<{ sendable: HeldRec
   // The user may save again while the disk takes the new stamps.
   while (store.queued().some(hasFutureStamp)) {
     await store.transact(({ put }) => {
-      for (const { table, id, record } of store.queued().filter(hasFutureStamp))
-        put(table, id, restamped(record, nowMs));
+      const records = store.queued().filter(hasFutureStamp);
+      const deletionTimes = trueDeletionTimes(records, limit, nowMs);
+      for (const { table, id, record } of records) put(table, id, restamped(record, nowMs, deletionTimes));
     });
   }
 
