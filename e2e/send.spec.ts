@@ -105,7 +105,12 @@ test('an old or already sent reading goes into the message only when ticked', as
   const meters = [
     { name: 'Electricity', readings: { '2024-02-20': 1100 } },
     { name: 'Gas', readings: { '2023-11-14': 500 } },
-    { name: 'Water', readings: { '2024-02-20': { values: 12, submittedAt: '2024-02-21T12:00:00.000Z' } } },
+    {
+      name: 'Water',
+      readings: {
+        '2024-02-20': { values: 12, enteredAt: '2024-02-20T12:00:00.000Z', submittedAt: '2024-02-21T12:00:00.000Z' },
+      },
+    },
   ];
   await startApp(page, [...home(meters), template()], { path: '/send', today });
   await see(page, 'Electricity: 1100');

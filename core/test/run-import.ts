@@ -1,9 +1,16 @@
 import { isRefusal } from '../src';
-import { draftImport, finishWork, importFile, openFile, previewImport, withFigures } from '../src/import';
+import { draftImport, importFile, openFile, previewImport, withFigures, type Work } from '../src/import';
 import { makeWorld } from './world';
 
 const NAMES = { 'cold-water': 'Cold water', 'hot-water': 'Hot water', other: 'Meter' };
 const nameOf = (utility) => NAMES[utility] ?? utility[0].toUpperCase() + utility.slice(1);
+
+function finishWork<Result>(work: Work<Result>): Result {
+  for (;;) {
+    const step = work.next();
+    if (step.done) return step.value;
+  }
+}
 
 /** What the import screen shows for a file, once `answers` are given and all else is left as it was guessed. */
 export async function previewFile({ fileName = 'readings.csv', bytes, answers = {} }, world, meterId?) {

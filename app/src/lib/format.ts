@@ -5,6 +5,7 @@ import {
   PLACES,
   roundToPlaces,
   toDecimal,
+  toFloat,
   type Day,
   type Decimal,
   type Fixed,
@@ -96,6 +97,10 @@ export function formatMoney(value: Fixed, currency: string): string {
   const places = own === most || roundToPlaces(value, own) === roundToPlaces(value, most) ? own : most;
   return formatFixed(value, places, { style: 'currency', currency, minimumFractionDigits: places });
 }
+
+/** Without cents, for a forecast, which is not that exact. */
+export const formatWholeMoney = (amount: Fixed, currency: string): string =>
+  formatNumber(toFloat(amount), { style: 'currency', currency, minimumFractionDigits: 0, maximumFractionDigits: 0 });
 
 /** A stored decimal as the meter shows it and a field takes it: the device's decimal mark and no grouping. */
 export const formatTyped = (decimal: Decimal): string => decimal.replace('.', DECIMAL_MARK);

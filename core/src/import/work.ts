@@ -17,10 +17,3 @@ export function* mapInParts<Item, Result>(items: readonly Item[], work: (item: I
   }
   return results;
 }
-
-export function finishWork<Result>(work: Work<Result>): Result {
-  for (;;) {
-    const step = work.next();
-    if (step.done) return step.value;
-  }
-}

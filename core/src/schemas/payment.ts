@@ -1,10 +1,8 @@
 import { z } from 'zod';
-import { daySchema, idSchema, timestampSchema } from './common';
+import { daySchema, idSchema, signedDecimalSchema, timestampSchema } from './common';
 import { defineTable } from './define-table';
 
 export const MAX_PAYMENT_NOTE_LENGTH = 500;
-
-export const sumSchema = z.string().regex(/^-?\d{1,12}(\.\d{1,6})?$/);
 
 /** A row is one reading's share of a payment. Most payments have a single share. */
 export const paymentTable = defineTable({
@@ -27,7 +25,7 @@ export const paymentTable = defineTable({
     /** None means the day of the reading. */
     paidOn: daySchema.nullable(),
     /** Below zero for a refund. None means that it follows the reading's amount. */
-    paidAmount: sumSchema.nullable(),
+    paidAmount: signedDecimalSchema.nullable(),
     /** The same in all shares of one transfer for several readings. */
     paymentId: idSchema.nullable(),
     note: z.string().max(MAX_PAYMENT_NOTE_LENGTH),
@@ -35,7 +33,7 @@ export const paymentTable = defineTable({
     isSeparate: z.boolean(),
     /** What the day and the sum came to before the reading changed, and whether they came to no payment at all. */
     keptOn: daySchema.nullable(),
-    keptAmount: sumSchema.nullable(),
+    keptAmount: signedDecimalSchema.nullable(),
     keptAsNone: z.boolean(),
     createdAt: timestampSchema.nullable(),
   }),

@@ -1,10 +1,15 @@
 import { z } from 'zod';
-import { daySchema, digitsSchema, idSchema, MAX_ZONES, timestampSchema, zoneDecimalsSchema } from './common';
+import {
+  daySchema,
+  digitsSchema,
+  idSchema,
+  MAX_ZONES,
+  signedDecimalSchema,
+  timestampSchema,
+  zoneDecimalsSchema,
+} from './common';
 import { defineTable } from './define-table';
 import { multiplierSchema, serialSchema } from './meter';
-
-/** Below zero where a net meter ran backwards. */
-const useSchema = z.string().regex(/^-?\d{1,12}(\.\d{1,6})?$/);
 
 const replacementSchema = z.object({
   oldFinal: zoneDecimalsSchema,
@@ -31,8 +36,9 @@ export const readingTable = defineTable({
     /**
      * The use that the user saw on saving. A rollover, a replacement or a delivery never bills more. It is outside the
      * group, since an edit of a neighbour writes it too, and must not overrule another device's correction of the values.
+     * Below zero where a net meter ran backwards.
      */
-    confirmedUse: z.array(useSchema).min(1).max(MAX_ZONES).nullable(),
+    confirmedUse: z.array(signedDecimalSchema).min(1).max(MAX_ZONES).nullable(),
     /** When the date or values were last saved. */
     enteredAt: timestampSchema.nullable(),
     submittedAt: timestampSchema.nullable(),

@@ -1,7 +1,14 @@
 import { z } from 'zod';
-import { daySchema, decimalSchema, idSchema, nameSchema, timestampSchema, zoneDecimalsSchema } from './common';
+import {
+  daySchema,
+  decimalSchema,
+  idSchema,
+  nameSchema,
+  signedDecimalSchema,
+  timestampSchema,
+  zoneDecimalsSchema,
+} from './common';
 import { defineTable } from './define-table';
-import { sumSchema } from './payment';
 
 const MOST_METERS_ON_A_BILL = 200;
 
@@ -52,10 +59,10 @@ export const supplierBillTable = defineTable({
     /** The bill marks one of its readings as an estimate. */
     isEstimated: z.boolean(),
     /** What the period cost, before instalments are taken off. */
-    total: sumSchema,
+    total: signedDecimalSchema,
     /** What the total had beyond each meter's amounts when it was accepted. None until it is. */
     adjustments: z
-      .array(z.object({ meterId: idSchema, amount: sumSchema }))
+      .array(z.object({ meterId: idSchema, amount: signedDecimalSchema }))
       .max(MOST_METERS_ON_A_BILL)
       .nullable(),
   }),

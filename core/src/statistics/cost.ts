@@ -1,7 +1,7 @@
 import type { Ledger } from '../ledger';
 import { balanceOf } from '../payments';
 import { isFeedIn, totalUse, type BillLine } from '../pricing';
-import { CENT, divide, roundToPlaces, sum, type Fixed } from '../values';
+import { CENT, divide, onceEach, roundToPlaces, sum, type Fixed } from '../values';
 import { adjustmentsIn, costColumn } from './adjustments';
 import { billedUseIn, lineTotals, type LineTotal } from './line-totals';
 import type { Span } from './period';
@@ -30,19 +30,10 @@ export interface MeterCost {
   allInPrice: Fixed | null;
 }
 
-const dueColumns = new WeakMap<Ledger, Column>();
-
-function dueColumn(ledger: Ledger): Column {
-  let column = dueColumns.get(ledger);
-  if (!column) {
-    const priced = balanceOf(ledger).standings.filter((_, index) => ledger.entries[index]?.status === 'priced');
-    dueColumns.set(
-      ledger,
-      (column = { step: CENT, of: (_, index) => (priced[index]?.due ?? 0n) + (priced[index]?.deferred ?? 0n) }),
-    );
-  }
-  return column;
-}
+const dueColumn = onceEach((ledger: Ledger): Column => {
+  const priced = balanceOf(ledger).standings.filter((_, index) => ledger.entries[index]?.status === 'priced');
+  return { step: CENT, of: (_, index) => (priced[index]?.due ?? 0n) + (priced[index]?.deferred ?? 0n) };
+});
 
 function pricePerUnit({ meter }: Ledger, slice: Slice, cost: Fixed): Fixed | null {
   const quantity = totalUse(meter, zoneTotals(slice, ZONE_USE, meter.zoneCount));

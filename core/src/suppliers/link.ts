@@ -72,10 +72,10 @@ function passOnPayments(account: SupplierAccount, supplies: readonly Supply[]): 
         .map(({ entry, due }) => ({ supply, entry, due })),
     )
     .sort(byReadingDate);
-  const takers: { supply: Supply; due: Fixed }[] =
+  const recipients: { supply: Supply; due: Fixed }[] =
     dues.length > 0 ? dues : supplies.slice(0, 1).map((supply) => ({ supply, due: 0n }));
   const sums = new Map<Supply, Fixed>();
-  for (const [{ supply }, share] of shareOut(statedSum(account.ledger.payments), takers, ({ due }) => due)) {
+  for (const [{ supply }, share] of shareOut(statedSum(account.ledger.payments), recipients, ({ due }) => due)) {
     sums.set(supply, (sums.get(supply) ?? 0n) + share);
   }
   for (const [{ ledger, after }, amount] of sums) {

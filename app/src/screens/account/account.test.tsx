@@ -265,6 +265,7 @@ test('the copy of a PDF that the server refused is saved as a PDF', async () => 
   await startApp();
   await signIn();
   await photoFiles.write({ scope: currentScope().scope, id, size: 'full' }, new TextEncoder().encode('%PDF-'));
+  server().switches.readFile = ({ uri }) => new File(uri).bytes();
   server().switches.refusal = () => ({ code: 'storage-full', message: 'No room' });
   await act(requestSync);
   await act(async () => navigation.navigate('PhotoViewer', { photoIds: [id], startId: id }));

@@ -5,7 +5,6 @@ import {
   netOwed,
   roundToPlaces,
   suppliedLedgers,
-  toFloat,
   type Day,
   type DayRange,
   type Estimate,
@@ -15,16 +14,12 @@ import {
 } from '@meters/core';
 import { t } from 'i18next';
 import { formatPeriod } from '@/components/payments/payment-text';
-import { formatDay, formatMoney, formatNumber } from '@/lib/format';
+import { formatDay, formatMoney, formatWholeMoney } from '@/lib/format';
 
 /** A balance is what the household owes, so a credit is below zero. */
 export const sideOf = (balance: Fixed): 'owed' | 'credit' => (balance < 0n ? 'credit' : 'owed');
 
 export const sideOrEven = (balance: Fixed): 'owed' | 'credit' | 'even' => (balance === 0n ? 'even' : sideOf(balance));
-
-/** A forecast has no cents to speak of. */
-export const formatRoughly = (amount: Fixed, currency: string): string =>
-  formatNumber(toFloat(amount), { style: 'currency', currency, minimumFractionDigits: 0, maximumFractionDigits: 0 });
 
 export const billPeriod = ({ firstDay, lastDay }: { firstDay: Day; lastDay: Day }): string =>
   formatPeriod(firstDay, lastDay);
@@ -39,7 +34,7 @@ export function yearPeriod({ after, through }: DayRange): string {
 function describeRange(estimate: Estimate, currency: string): string[] {
   const [low = 0n, high = 0n] = [estimate.low, estimate.high].map((end) => roundToPlaces(end, 0));
   const side = low >= 0n ? 'owed' : high <= 0n ? 'credit' : 'either';
-  const [from, to] = (side === 'credit' ? [high, low] : [low, high]).map((end) => formatRoughly(abs(end), currency));
+  const [from, to] = (side === 'credit' ? [high, low] : [low, high]).map((end) => formatWholeMoney(abs(end), currency));
   return low === high ? [] : [t(`suppliers.answer.range.${side}`, { from, to })];
 }
 
@@ -68,7 +63,7 @@ export function answerOf(account: SupplierAccount, { result, settlesOn, lacks }:
   const day = formatDay(settlesOn, { day: 'numeric', month: 'long' });
   return {
     headline: t(`suppliers.answer.about.${sideOrEven(expected)}`, {
-      amount: formatRoughly(abs(expected), currency),
+      amount: formatWholeMoney(abs(expected), currency),
       day,
     }),
     notes: describeRange(result, currency),

@@ -11,7 +11,6 @@ import {
   type Ledger,
   type Tariff,
 } from '@meters/core';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,8 +18,8 @@ import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { useCommand } from '@/components/commands/useCommand';
 import { deletionDialog, describeEffects } from '@/components/commands/wording';
+import { DeleteSection } from '@/components/DeleteSection';
 import { useLeaveGuard } from '@/components/feedback/useLeaveGuard';
-import { ListRow, ListSection } from '@/components/List';
 import { MissingLayout } from '@/layouts/Missing.layout';
 import { PageLayout } from '@/layouts/Page.layout';
 import { newId } from '@/lib/ids';
@@ -90,11 +89,7 @@ function TariffEditor(props: TariffEditorProps): ReactElement {
         footer={<Button label={t('common.save')} busy={form.formState.isSubmitting} onPress={submit} />}
       >
         <TariffFields meter={meter} ledger={ledger} inForce={opened ? null : tariffOn(ledger, today())} autoFocus />
-        {opened && (
-          <ListSection footnote={t('tariffs.editNote')}>
-            <ListRow danger icon={Trash} title={t('tariffs.delete')} onPress={remove} />
-          </ListSection>
-        )}
+        {opened && <DeleteSection title={t('tariffs.delete')} onPress={remove} footnote={t('tariffs.editNote')} />}
       </PageLayout>
     </FormProvider>
   );

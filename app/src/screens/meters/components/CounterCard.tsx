@@ -9,7 +9,7 @@ import { NumberField } from '@/components/fields/NumberField';
 import { TextField } from '@/components/fields/TextField';
 import { zoneName } from '@/components/meter-text';
 import { today } from '@/lib/today';
-import { SomeOfField } from '../../tariffs/components/ChipsField';
+import { SomeOfField } from '../../tariffs/components/SomeOfField';
 import type { MeterForm } from '../meter-form';
 import { useMeterSetup } from '../useMeterSetup';
 import { OptionalDay } from './OptionalDay';

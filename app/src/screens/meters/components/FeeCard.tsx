@@ -12,10 +12,9 @@ import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
-import { Field } from '@/components/fields/Field';
+import { SegmentedField } from '@/components/fields/ChoiceFields';
 import { MomentField } from '@/components/fields/MomentField';
 import { NumberField } from '@/components/fields/NumberField';
-import { Segmented } from '@/components/fields/Segmented';
 import { formatRate } from '@/lib/format';
 import { today } from '@/lib/today';
 import { useCurrency } from '@/stores/currency';
@@ -44,17 +43,15 @@ export function FeeCard({ ledger, opened }: { ledger: Ledger | undefined; opened
       />
       {feeChanged && Boolean(ledger?.entries.length) && (
         <>
-          <Field label={t('meters.fee.when')}>
-            <Segmented
-              label={t('meters.fee.when')}
-              options={[
-                { value: false, label: t('meters.fee.fromDate') },
-                { value: true, label: t('meters.fee.forAll') },
-              ]}
-              value={feeForAll}
-              onChange={(value) => setValue('feeForAll', value)}
-            />
-          </Field>
+          <SegmentedField
+            label={t('meters.fee.when')}
+            options={[
+              { value: false, label: t('meters.fee.fromDate') },
+              { value: true, label: t('meters.fee.forAll') },
+            ]}
+            value={feeForAll}
+            onChange={(value) => setValue('feeForAll', value)}
+          />
           {!feeForAll && (
             <MomentField
               control={control}
@@ -78,14 +75,13 @@ export function FeeCard({ ledger, opened }: { ledger: Ledger | undefined; opened
         );
       })}
       {METER_KINDS[kind].takesReadings && (fixedFee !== '' || pastFees.length > 0) && (
-        <Field label={t('meters.fee.basis')} hint={t(`meters.fee.basisHint.${feeBasis ?? 'open'}`)}>
-          <Segmented
-            label={t('meters.fee.basis')}
-            options={FEE_BASES.map((value) => ({ value, label: t(`common.feeBasis.${value}`) }))}
-            value={feeBasis}
-            onChange={(value) => setValue('feeBasis', value, { shouldDirty: true })}
-          />
-        </Field>
+        <SegmentedField
+          label={t('meters.fee.basis')}
+          hint={t(`meters.fee.basisHint.${feeBasis ?? 'open'}`)}
+          options={FEE_BASES.map((value) => ({ value, label: t(`common.feeBasis.${value}`) }))}
+          value={feeBasis}
+          onChange={(value) => setValue('feeBasis', value, { shouldDirty: true })}
+        />
       )}
     </Card>
   );

@@ -1,14 +1,12 @@
-import { METER_KINDS, meterHeats, UTILITIES } from '@meters/core';
+import { METER_KINDS, meterHeats } from '@meters/core';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
-import { Chips } from '@/components/fields/Chips';
-import { Field } from '@/components/fields/Field';
+import { UtilityField } from '@/components/fields/ChoiceFields';
 import { TextField } from '@/components/fields/TextField';
 import { SwitchRow } from '@/components/List';
-import { UTILITY_ICONS } from '@/components/TintedIcon';
 import { useRoom } from '@/theme/useRoom';
 import type { MeterForm } from '../meter-form';
 import { useMeterSetup } from '../useMeterSetup';
@@ -31,18 +29,7 @@ export function IdentityCard({ isNew }: { isNew: boolean }): ReactElement {
   }
   return (
     <Card>
-      <Field label={t('meters.utility')}>
-        <Chips
-          label={t('meters.utility')}
-          options={UTILITIES.map((value) => ({
-            value,
-            label: t(`common.utility.${value}`),
-            icon: UTILITY_ICONS[value],
-          }))}
-          value={utility}
-          onChange={chooseUtility}
-        />
-      </Field>
+      <UtilityField label={t('meters.utility')} value={utility} onChange={chooseUtility} />
       <View className={isCramped ? 'gap-4' : 'flex-row gap-3'}>
         <TextField control={control} name="name" label={t('meters.name')} className={isCramped ? '' : 'flex-1'} />
         <TextField

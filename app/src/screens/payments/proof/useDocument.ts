@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { useState } from 'react';
-import { ask, askToConfirm } from '@/components/feedback/ask';
+import { askToConfirm, inform } from '@/components/feedback/ask';
 import { toastFailure } from '@/components/feedback/toast';
 import { photoFiles } from '@/lib/photos/photo-files';
 import { printDocument } from '@/lib/print-document';
@@ -25,8 +25,7 @@ async function makeDocument(compose: () => PrintedDocument): Promise<void> {
   if (!household) return;
 
   if (pictures.length > LIMITS.pictures || readingCount > LIMITS.readings) {
-    const text = t('payments.proof.tooMuch.text', LIMITS);
-    return void ask({ title: t('payments.proof.tooMuch.title'), text, choices: [], cancelLabel: t('common.close') });
+    return void inform(t('payments.proof.tooMuch.title'), t('payments.proof.tooMuch.text', LIMITS));
   }
 
   await Promise.all(pictures.map(embed));

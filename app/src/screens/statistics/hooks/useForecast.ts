@@ -1,5 +1,5 @@
 import { forecastOf, toFloat, type Fixed, type Forecast, type Span, type Subject } from '@meters/core';
-import { formatNumber } from '@/lib/format';
+import { formatWholeMoney } from '@/lib/format';
 import { REGION_HEMISPHERE } from '@/lib/hemisphere';
 import { useToday } from '@/lib/today';
 import { useCurrency } from '@/stores/currency';
@@ -21,13 +21,6 @@ export function useForecast(subject: Subject): Forecaster {
   return {
     forecastFor: (period) => forecastOf(subject, period, today, { counting, hemisphere: REGION_HEMISPHERE }),
     formatRoughly: (value) =>
-      subject.quantity || Math.abs(toFloat(value)) < WHOLE_FROM
-        ? format(value)
-        : formatNumber(toFloat(value), {
-            style: 'currency',
-            currency,
-            minimumFractionDigits: 0,
-            maximumFractionDigits: 0,
-          }),
+      subject.quantity || Math.abs(toFloat(value)) < WHOLE_FROM ? format(value) : formatWholeMoney(value, currency),
   };
 }

@@ -12,12 +12,11 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import type { TableData } from '@/components/charts/FigureTable';
 import { Notice } from '@/components/Notice';
-import { formatDay } from '@/lib/format';
+import { formatDay, formatWholeMoney } from '@/lib/format';
 import { REGION_HEMISPHERE } from '@/lib/hemisphere';
 import { useToday } from '@/lib/today';
 import { useCurrency, useMoney } from '@/stores/currency';
 import { ChartOrTable } from '../../statistics/components/ChartOrTable';
-import { formatRoughly } from '../supplier-text';
 import { CourseChart, CourseKey } from './CourseChart';
 
 interface OutlookProps {
@@ -58,7 +57,7 @@ export function CourseCard({ account, outlook }: OutlookProps): ReactElement | n
     if (!cost) return '—';
     return cost.isExact
       ? money(cost.expected)
-      : t('suppliers.chart.about', { amount: formatRoughly(cost.expected, currency) });
+      : t('suppliers.chart.about', { amount: formatWholeMoney(cost.expected, currency) });
   }
   const table = (): TableData => ({
     columns: [t('suppliers.chart.day'), t('suppliers.figures.cost'), t('suppliers.figures.paid')],

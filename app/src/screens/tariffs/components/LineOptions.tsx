@@ -2,6 +2,7 @@ import { CHARGE_PERIODS, defaultZones, MAX_NAME_LENGTH, traitsOf } from '@meters
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
+import { ChipsField } from '@/components/fields/ChoiceFields';
 import { NumberField } from '@/components/fields/NumberField';
 import { TextField } from '@/components/fields/TextField';
 import { usualLineName } from '@/components/ledger/line-text';
@@ -10,8 +11,8 @@ import { zoneName } from '@/components/meter-text';
 import { isTyped, typedLineName, type LineForm } from '../line-form';
 import type { TariffMeter } from '../tariff-form';
 import { useTariffDraft } from '../useTariffDraft';
-import { ChipsField, SomeOfField } from './ChipsField';
 import { RoundingField } from './RoundingField';
+import { SomeOfField } from './SomeOfField';
 
 interface LineOptionsProps {
   meter: TariffMeter;

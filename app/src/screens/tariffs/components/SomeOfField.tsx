@@ -1,15 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Chip, Chips, type ChoiceProps } from '@/components/fields/Chips';
+import { Chip, type ChoiceProps } from '@/components/fields/Chips';
 import { Field } from '@/components/fields/Field';
-
-export function ChipsField<T>({ hint, ...choice }: ChoiceProps<T> & { hint?: string }): ReactElement {
-  return (
-    <Field label={choice.label} hint={hint}>
-      <Chips {...choice} />
-    </Field>
-  );
-}
 
 type SomeOfProps = Pick<ChoiceProps<number>, 'label' | 'options'> &
   Pick<ChoiceProps<number[] | null>, 'value' | 'onChange'>;
