@@ -1,3 +1,5 @@
+import { expect, tap } from './app';
+
 /** The link that this button opens. It is not followed, since the browser's own prompt would block the page. */
 export async function linkOf(page, button) {
   await page.evaluate(() => void (window.open = (...opened) => (globalThis.opened = opened)));

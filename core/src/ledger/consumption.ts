@@ -131,7 +131,11 @@ export function exceedsConfirmedUse(ledger: Ledger, previous: Reading, reading: 
   if (!use) return false;
   const confirmed = confirmedUseOf(ledger, reading) ?? [];
   // Where two devices recorded one replacement, the second record may bill less than before and still too much.
-  return !isWithinUse(use, confirmed) || (!isWithinUse(confirmed, use) && repeatsReplacement(ledger, reading));
+  // So may a delivery, once another device has put in a reading that it could have come before.
+  return (
+    !isWithinUse(use, confirmed) ||
+    (!isWithinUse(confirmed, use) && (reading.added !== null || repeatsReplacement(ledger, reading)))
+  );
 }
 
 /**
