@@ -1,45 +1,19 @@
-import { randomUUID } from 'node:crypto';
-import { answerCommand, deleteReading, editPayment, insert, payReadings, toFixed } from '@meters/core';
+import { deleteReading, editPayment, insert, payReadings, toFixed } from '@meters/core';
 import { expect, test } from 'vitest';
-import { syncRows } from '../src/services/sync/sync-rows';
-import { openRowStore } from '../src/stores/rows/row-store';
-import { createFakeServer } from './fake-server';
-import { memoryDisk } from './memory-disk';
 import { IDS, paidHome } from './paid-home';
+import { pairedDevices, runOn } from './paired-devices';
 import { shownPayments } from './shown-payments';
 
 const paidOn = '2025-05-10';
 const bothDues = { readingIds: [IDS.april, IDS.gasApril], paidOn, sum: null };
 
-/** Two devices on one clock, which moves on by `tickMs` at each look. */
+/** Their `sync` gives the payments beyond the home's first two. */
 async function twoDevices(edits = [], tickMs = 1000) {
-  let time = Date.now();
-  const server = createFakeServer();
-  const api = server.api.account(await server.api.register({ email: 'a@example.com', password: 'password' }));
-  const [a, b] = await Promise.all([1, 2].map(() => openRowStore(memoryDisk(), () => (time += tickMs))));
-  /** Gives the payments beyond the home's first two. */
-  async function sync() {
-    for (const store of [a, b, a]) await syncRows(store, api);
-    const [first, second] = [a, b].map(({ state }) => shownPayments(state.getState()));
-    expect(first).toEqual(second);
-    return first.payments.slice(2);
-  }
-  await a.edit([...paidHome(), ...edits]);
-  await sync();
-  return { a, b, sync };
+  const devices = await pairedDevices([...paidHome(), ...edits], shownPayments, tickMs);
+  return { ...devices, sync: async () => (await devices.sync()).payments.slice(2) };
 }
 
-async function run(store, command, input) {
-  const now = new Date(store.now()).toISOString();
-  const context = { rows: store.records, view: store.state.getState(), today: paidOn, now, newId: randomUUID };
-  const { plan } = await answerCommand(
-    command,
-    input,
-    () => context,
-    ({ choices }) => choices[0],
-  );
-  return { id: plan.edits[0].id, undo: await store.edit(plan.edits) };
-}
+const run = (store, command, input) => runOn(store, paidOn, command, input);
 
 test('of two edits of a shared payment the later counts whole, though it changed only one share', async () => {
   const { a, b, sync } = await twoDevices();

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import {
+  allDeletions,
   deletePayment,
   deleteSupplier,
   directDebitEdits,
   editPayment,
+  keyOfDeletion,
   ledgersWithPayments,
   listPayments,
   ONE,
@@ -25,13 +27,16 @@ const planFrom = (world, validFrom = '2024-12-15') => ({
 const someMeterIds = (world, { rows }) => rows.allLive('meter').flatMap(({ id }) => (world.random() < 0.5 ? id : []));
 const someInstalment = (world, { id }, { rows }) => world.pick(rows.liveWhere('payment', 'supplierId', id))?.id;
 
-/** A month after a supplier is added, so that direct debit has something to take. */
-const recordDebits = plainCommand((context) => directDebitEdits({ ...context, today: '2025-07-20' }));
+/** Suppliers are set up in February and debited in May, so that there is something to take whatever the clocks say. */
+const on =
+  (today, command) =>
+  (context, ...rest) =>
+    command({ ...context, today }, ...rest);
 
-/** Only suppliers, and only while their home stands, so that no other act's deletion is undone. */
+/** Only a supplier that went by itself. The clock often stands still here, and saves of one instant are one deletion. */
 function restorable(world, _, { rows }) {
-  const row = world.pick(rows.allDeleted('supplier').filter(({ householdId }) => rows.live('household', householdId)));
-  return { key: `supplier/${row?.id}` };
+  const alone = allDeletions(rows).filter(({ chosen, needs }) => chosen.length === 1 && needs.size === 0);
+  return { key: world.pick(alone.map(keyOfDeletion).filter((key) => key.startsWith('supplier/'))) };
 }
 
 /** In the shape of the user's other acts. */
@@ -39,12 +44,12 @@ export const SUPPLIER_ACTS = [
   [
     2,
     'household',
-    saveSupplier,
+    on('2025-02-01', saveSupplier),
     (world, { id: householdId }, context) => ({
       id: world.newId(),
       fields: { householdId, name: 'Supplier' },
       joiningIds: someMeterIds(world, context).slice(0, 1),
-      plan: context.today < '2026' ? planFrom(world) : null,
+      plan: planFrom(world),
       isDebited: world.random() < 0.7,
     }),
   ],
@@ -62,11 +67,11 @@ export const SUPPLIER_ACTS = [
   [
     1,
     'supplier',
-    saveInstalmentPlan,
+    on('2025-02-01', saveInstalmentPlan),
     (world, { id }) => ({ supplierId: id, id: world.newId(), terms: planFrom(world) }),
   ],
-  [6, 'supplier', payInstalments, (world, { id }) => ({ supplierId: id, months: [`2025-0${4 + world.below(3)}`] })],
-  [4, 'supplier', recordDebits, () => ({})],
+  [6, 'supplier', payInstalments, (world, { id }) => ({ supplierId: id, months: [`2025-0${3 + world.below(3)}`] })],
+  [4, 'supplier', on('2025-05-20', plainCommand(directDebitEdits)), () => ({})],
   [1, 'supplier', editPayment, (...given) => ({ paymentId: someInstalment(...given), sum: 55n * ONE })],
   [1, 'supplier', deletePayment, (...given) => ({ paymentId: someInstalment(...given) })],
   [

@@ -1,13 +1,13 @@
 import { deletionOf, insert, update, withEdits, type Edit, type RowsView } from '../rows';
 import type { SupplierBill } from '../schemas';
 import {
+  adjustedOverlap,
   adjustmentOf,
   adjustmentsFor,
   checkBill,
   findAccount,
   movedBills,
   type BillTerms,
-  type SupplierAccount,
 } from '../suppliers';
 import type { Day, Fixed } from '../values';
 import { askUser, defineCommand, refuse, type Plan, type Question, type Steps } from './command';
@@ -35,17 +35,6 @@ export interface SupplierBillInput {
   files?: readonly Edit[];
 }
 
-/** One bill may start on the day on which the one before it ends. */
-const acceptedOverlap = ({ bills }: SupplierAccount, bill: SupplierBill): SupplierBill | undefined =>
-  bills.find(
-    (other) =>
-      other.id !== bill.id &&
-      other.adjustments?.length &&
-      other.firstDay < bill.lastDay &&
-      bill.firstDay < other.lastDay &&
-      other.meters.some(({ meterId }) => bill.meters.some((meter) => meter.meterId === meterId)),
-  );
-
 /** A bill that matches counts as accepted. One whose difference has changed must be accepted again. */
 export const saveSupplierBill = defineCommand(function* (
   context,
@@ -66,7 +55,7 @@ export const saveSupplierBill = defineCommand(function* (
 export const acceptBill = defineCommand(function* (context, billId: string): Steps<never, BillRefusal, Plan> {
   const bill = context.rows.live('supplierBill', billId) ?? (yield* refuse({ kind: 'bill-gone' }));
   const account = yield* accountOfSupplier(context, bill.supplierId);
-  const other = acceptedOverlap(account, bill);
+  const other = adjustedOverlap(account.bills, bill);
   if (other) yield* refuse({ kind: 'bill-overlaps', firstDay: other.firstDay, lastDay: other.lastDay });
   const adjustments = adjustmentsFor(checkBill(account, bill)) ?? (yield* refuse({ kind: 'nothing-to-adjust' }));
   return { edits: [update('supplierBill', bill, { adjustments })] };
@@ -92,7 +81,7 @@ export function readjustments(before: RowsView, after: RowsView): Edit[] {
     return movedBills(account)
       .filter((bill) => checkBill(old, bill).ours !== checkBill(account, bill).ours)
       .map((bill) => {
-        const adjustments = acceptedOverlap(account, bill) ? null : adjustmentsFor(checkBill(account, bill));
+        const adjustments = adjustedOverlap(account.bills, bill) ? null : adjustmentsFor(checkBill(account, bill));
         return update('supplierBill', bill, { adjustments });
       });
   });

@@ -9,7 +9,7 @@ import {
   type DayRange,
   type SupplierAccount,
 } from '../suppliers/account';
-import { sum, type Fixed } from '../values';
+import { onceEach, sum, type Fixed } from '../values';
 import {
   byReadingDate,
   dayPaid,
@@ -54,12 +54,7 @@ function balanceWith(
   return { standings, dues, overRefunded, due: dueOn(dues) + overRefunded, credit };
 }
 
-function cachedBy<Key extends object, Value>(workOut: (key: Key) => Value): (key: Key) => Value {
-  const known = new WeakMap<Key, Value>();
-  return (key) => known.get(key) ?? (known.set(key, workOut(key)).get(key) as Value);
-}
-
-const booksOf = cachedBy((ledger: Ledger) => ownStandings(ledger));
+const booksOf = onceEach((ledger: Ledger) => ownStandings(ledger));
 
 export const passedOnIn = ({ passedOn = [] }: Ledger, range: DayRange): Fixed =>
   sum(passedOn.map(({ day, amount }) => (isInRange(day, range) ? amount : 0n)));
@@ -76,7 +71,7 @@ function booksIn(ledger: Ledger, range: DayRange): OpenBooks {
 }
 
 /** Covers the dues of all of a supplier's meters from one surplus, oldest first. */
-const sharedBalanceOf = cachedBy((account: SupplierAccount): Balance & { owed: Fixed } => {
+const sharedBalanceOf = onceEach((account: SupplierAccount): Balance & { owed: Fixed } => {
   const parts = account.supplies.map((supply) => booksIn(supply.ledger, supply));
   const paid = isLiveAccount(account) ? statedSum(account.ledger.payments) : 0n;
   const { dues, due, credit, overRefunded } = coverDues({
@@ -89,12 +84,12 @@ const sharedBalanceOf = cachedBy((account: SupplierAccount): Balance & { owed: F
 });
 
 /** What follows a meter's last supplier, which is all of its history if it never had one. */
-const ownBalanceOf = cachedBy((ledger: Ledger): Balance =>
+const ownBalanceOf = onceEach((ledger: Ledger): Balance =>
   coverDues(booksIn(ledger, { after: ledger.supplies?.at(-1)?.through ?? BEFORE_ALL, through: AFTER_ALL })),
 );
 
 /** A ledger's amounts against its payments: the one reckoning that every screen and document shows. */
-export const balanceOf: (ledger: Ledger) => Balance = cachedBy((ledger: Ledger): Balance => {
+export const balanceOf: (ledger: Ledger) => Balance = onceEach((ledger: Ledger): Balance => {
   const { account, supplies = [] } = ledger;
   if (account && isSupplierLedger(ledger)) return sharedBalanceOf(account);
   // Each supplier settles its own part of the standings, in place.

@@ -103,3 +103,14 @@ export const supplierOfShare = ({ ledger, entry, day }: Share): Supplier | undef
   (ledger.supplies?.find((supply) => isInRange(entry?.reading.takenOn ?? day, supply)) ?? ledger).account?.supplier;
 
 export const settledThrough = ({ settlements }: SupplierAccount): Day => settlements.at(-1)?.lastDay ?? BEFORE_ALL;
+
+/** Another bill that adjusts some of the same amounts. One may start on the day on which the one before it ends. */
+export const adjustedOverlap = (others: readonly SupplierBill[], bill: SupplierBill): SupplierBill | undefined =>
+  others.find(
+    (other) =>
+      other.id !== bill.id &&
+      other.adjustments?.length &&
+      other.firstDay < bill.lastDay &&
+      bill.firstDay < other.lastDay &&
+      other.meters.some(({ meterId }) => bill.meters.some((meter) => meter.meterId === meterId)),
+  );

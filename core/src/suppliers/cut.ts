@@ -1,6 +1,6 @@
 import { entriesBetween, indexFrom, isSound, seekEntry, traitsOf, type Entry, type Ledger } from '../ledger';
 import { lineTotals, type LineTotal } from '../statistics/line-totals';
-import { COST, sliceOf, totalOf, type Slice } from '../statistics/slice';
+import { COST, sliceOf, totalOf, ZONE_USE, zoneTotals, type Slice } from '../statistics/slice';
 import { tracksOf } from '../statistics/track';
 import { abs, addDays, daysBetween, ONE, toFixed, type Day, type Decimal, type Fixed } from '../values';
 import { AFTER_ALL, type DayRange } from './account';
@@ -65,4 +65,12 @@ export function linesIn(period: MeterPeriod): LineTotal[] {
 export function amountIn(ledger: Ledger, range: DayRange): Fixed {
   const slice = pricedSlice(ledger, range);
   return slice ? totalOf(slice, COST) : 0n;
+}
+
+/** Each zone's use over some days, with the days that readings cover. None where they cover none. */
+export function measuredIn(ledger: Ledger, { after, through }: DayRange): (DayRange & { use: Fixed[] }) | null {
+  const slice = isService(ledger) ? null : sliceOf(tracksOf(ledger).measured, { from: after, to: through }, 'days');
+  if (!slice) return null;
+  const use = zoneTotals(slice, ZONE_USE, ledger.meter.zoneCount);
+  return { after: slice.spans[0]?.from ?? after, through: slice.spans.at(-1)?.to ?? through, use };
 }

@@ -1,9 +1,10 @@
 import type { Ledger } from '../ledger';
 import { totalDue } from '../payments';
 import { compareText, sum, type Day, type Fixed, type Month } from '../values';
-import { hasInstalments, isSupplierLedger, type DatedSum, type SupplierAccount } from './account';
+import { AFTER_ALL, hasInstalments, isSupplierLedger, type DatedSum, type SupplierAccount } from './account';
+import { sharesIn } from './bookings';
 import { unpaidInstalments } from './instalments';
-import { bookedShares, totalsUpTo } from './years';
+import { totalsUpTo } from './years';
 
 /** An instalment or, with no month, the shortfall of the year that ended on its day. */
 export interface SupplierDue extends DatedSum {
@@ -17,10 +18,8 @@ export function leftFromSettlement(account: SupplierAccount): Fixed {
   const settlement = account.settlements.at(-1);
   if (!settlement || settlement.isCarried) return 0n;
   const { cost, paid } = totalsUpTo(account, settlement.lastDay);
-  const since = bookedShares(account).filter(
-    ({ share, countsOn }) => countsOn > settlement.lastDay && !share.entry && !share.row.instalment,
-  );
-  const moved = sum(since.map(({ share }) => share.paid));
+  const since = sharesIn(account, { after: settlement.lastDay, through: AFTER_ALL });
+  const moved = sum(since.map((share) => (share.entry || share.row.instalment ? 0n : share.paid)));
   const [least, most] = cost > paid ? [0n, cost - paid] : [cost - paid, 0n];
   const left = cost - paid - moved;
   return left < least ? least : left > most ? most : left;

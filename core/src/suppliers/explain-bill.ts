@@ -1,12 +1,10 @@
 import { buildLedger, hasEvent, traitsOf, type Ledger } from '../ledger';
 import { chargeFor } from '../pricing';
 import { makeRow } from '../schemas';
-import { sliceOf, ZONE_USE, zoneTotals } from '../statistics/slice';
-import { tracksOf } from '../statistics/track';
 import { abs, addDays, ONE, toFixed, type Fixed } from '../values';
 import type { DayRange } from './account';
 import type { BillCheck, BilledMeter, BillEnd, BillTerms } from './check-bill';
-import { areSameValues, readingsAround } from './cut';
+import { areSameValues, measuredIn, readingsAround } from './cut';
 import { sumOfAmounts } from './dues';
 
 const BILL_CAUSES = ['estimate', 'days', 'price', 'rounding'] as const;
@@ -50,13 +48,11 @@ function priceOf({ meter, tariffs }: Ledger, range: DayRange, use: readonly Fixe
 /** What the bill's other readings, and its other days, would each add to our amount. */
 function partsOf(billed: BilledMeter, bill: BillTerms): { readings: ExplainedPart; days: ExplainedPart } {
   const { ledger, ends, after, through } = billed;
-  const slice = sliceOf(tracksOf(ledger).measured, { from: after, to: through }, 'days');
-  const ourUse = slice && zoneTotals(slice, ZONE_USE, ledger.meter.zoneCount);
-  const covered = { after: slice?.spans[0]?.from ?? after, through: slice?.spans.at(-1)?.to ?? through };
+  const measured = measuredIn(ledger, billed);
   const areOurs = ends.every((end) => end.entry && !contradicts(ledger, end));
-  const use = (!areOurs && billedUse(billed)) || ourUse;
+  const use = (!areOurs && billedUse(billed)) || measured?.use;
 
-  const ours = ourUse ? priceOf(ledger, covered, ourUse) : 0n;
+  const ours = measured ? priceOf(ledger, measured, measured.use) : 0n;
   const [withTheirUse, withTheirDays] = [
     { after, through },
     { after: addDays(bill.firstDay, -1), through: bill.lastDay },

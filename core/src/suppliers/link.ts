@@ -1,9 +1,18 @@
 import type { Ledger } from '../ledger';
 import { balanceOf, byReadingDate, shareOut, statedSum } from '../payments';
 import type { RowReader, RowsView } from '../rows';
-import { makeRow, type InstalmentPlan, type PaymentShare, type Row, type Supplier, type TableName } from '../schemas';
+import {
+  makeRow,
+  type InstalmentPlan,
+  type PaymentShare,
+  type Row,
+  type Supplier,
+  type SupplierBill,
+  type TableName,
+} from '../schemas';
 import { addDays, compareText, monthOf, toFixed, type Fixed } from '../values';
 import {
+  adjustedOverlap,
   AFTER_ALL,
   BEFORE_ALL,
   isInRange,
@@ -32,6 +41,13 @@ const byStart = (a: InstalmentPlan, b: InstalmentPlan): number =>
 const byLastDay = (a: Row<'supplierBill' | 'settlement'>, b: typeof a): number =>
   compareText(a.lastDay + a.id, b.lastDay + b.id);
 
+/** Two devices may each have entered and accepted one bill. Only the first then counts as accepted. */
+function acceptedOnce(stored: readonly SupplierBill[]): SupplierBill[] {
+  const bills: SupplierBill[] = [];
+  for (const bill of stored) bills.push(adjustedOverlap(bills, bill) ? { ...bill, adjustments: null } : bill);
+  return bills;
+}
+
 function openAccount(rows: RowReader, supplier: Supplier, payments: readonly PaymentShare[]): SupplierAccount {
   const { id, householdId, name, deletedAt } = supplier;
   const own = <T extends TableName>(table: T): Row<T>[] => (deletedAt ? [] : rows.liveWhere(table, 'supplierId', id));
@@ -42,7 +58,7 @@ function openAccount(rows: RowReader, supplier: Supplier, payments: readonly Pay
     ledger,
     supplies: [],
     plans: own('instalmentPlan').sort(byStart),
-    bills: own('supplierBill').sort(byLastDay),
+    bills: acceptedOnce(own('supplierBill').sort(byLastDay)),
     settlements: own('settlement').sort(byLastDay),
     adjustments: [],
   });

@@ -127,6 +127,12 @@ describe('instalments', () => {
     expect([world.owed(), world.outlook().year.opening]).toEqual(['0.00', 0n]);
   });
 
+  test('belong to the coming year where the settlement date was copied from the last bill', async () => {
+    const world = twoMeters();
+    await world.supply({ plan: planOf(80), fields: { settlesOn: '2022-12-31' } });
+    expect(world.outlook().year).toMatchObject({ after: '2022-12-31', through: '2023-12-31' });
+  });
+
   test('are reminded of until they are paid, within what iOS holds', async () => {
     const world = twoMeters();
     const ids = Array.from({ length: 7 }, (_, index) => idOf(70 + index));

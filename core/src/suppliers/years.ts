@@ -1,9 +1,10 @@
 import { totalAmount, type Ledger } from '../ledger';
-import { passedOnIn, sharesOf, type Share } from '../payments';
+import { passedOnIn, type Share } from '../payments';
 import type { Settlement } from '../schemas';
-import { addDays, compareText, daysBetween, monthsLater, sum, yearOf, type Day, type Fixed } from '../values';
+import { addDays, daysBetween, monthsLater, sum, yearOf, type Day, type Fixed } from '../values';
 import {
   AFTER_ALL,
+  BEFORE_ALL,
   isInRange,
   settledThrough,
   type Adjustment,
@@ -11,14 +12,8 @@ import {
   type SupplierAccount,
   type Supply,
 } from './account';
+import { paidIn, sharesIn } from './bookings';
 import { amountIn, cutAfter, type Cut, type MeterPeriod } from './cut';
-import { instalmentIn } from './instalments';
-
-/** A payment, with the day that decides its year. That need not be the day on which it was made. */
-export interface BookedShare {
-  share: Share;
-  countsOn: Day;
-}
 
 /** A balance is what the household owes, so a credit is below zero. */
 export interface BillingYear extends DayRange {
@@ -32,31 +27,6 @@ export interface BillingYear extends DayRange {
   paid: Fixed;
   /** `opening + cost - paid` */
   closing: Fixed;
-}
-
-const booked = new WeakMap<SupplierAccount, BookedShare[]>();
-
-/** All that was paid to a supplier or for its meters, apart from what still waits for a reading's price. */
-export function bookedShares(account: SupplierAccount): readonly BookedShare[] {
-  function book(share: Share): BookedShare {
-    const { settles, instalment } = share.row;
-    const dueOn = instalment ? instalmentIn(account, instalment)?.day : undefined;
-    return { share, countsOn: settles ?? dueOn ?? share.entry?.reading.takenOn ?? share.day };
-  }
-  const forMeter = (supply: Supply): BookedShare[] =>
-    sharesOf(supply.ledger)
-      .map(book)
-      .filter(({ share, countsOn }) => share.entry?.status !== 'no-tariff' && isInRange(countsOn, supply));
-
-  let shares = booked.get(account);
-  if (!shares) {
-    shares = [...sharesOf(account.ledger).map(book), ...account.supplies.flatMap(forMeter)];
-    booked.set(
-      account,
-      shares.sort((a, b) => compareText(a.share.day, b.share.day)),
-    );
-  }
-  return shares;
 }
 
 /** A year that ends with a checked bill ends at the same readings, so that the two come to the same sum. */
@@ -88,16 +58,19 @@ export function totalsUpTo(account: SupplierAccount, day: Day): { cost: Fixed; p
     ]),
     paid: sum([
       ...supplies.map((supply) => passedOnIn(supply.ledger, supply)),
-      ...bookedShares(account).map(({ share, countsOn }) => (countsOn <= day ? share.paid : 0n)),
+      paidIn(account, { after: BEFORE_ALL, through: day }),
     ]),
   };
 }
+
+const eveOfFirst = (plans: SupplierAccount['plans']): Day[] =>
+  plans.slice(0, 1).map(({ validFrom }) => addDays(validFrom, -1));
 
 /** A year follows the settlement before it. The first takes twelve months, or as many more as its instalments do. */
 function startOfYear({ settlements, plans }: SupplierAccount, through: Day, today: Day): Day {
   const settled = settlements.filter(({ lastDay }) => lastDay < through).at(-1);
   if (settled) return settled.lastDay;
-  const starts = plans.slice(0, 1).map(({ validFrom }) => addDays(validFrom, -1));
+  const starts = eveOfFirst(plans);
   if (through !== AFTER_ALL) starts.push(monthsLater(through, -12));
   return [starts.length > 0 ? today : monthsLater(today, -12), ...starts].sort()[0] as Day;
 }
@@ -118,7 +91,7 @@ export function yearEndingOn(account: SupplierAccount, through: Day, today: Day 
       })),
     adjustments: account.adjustments.filter(({ bill }) => isInRange(bill.lastDay, range)),
     cost: end.cost - start.cost,
-    shares: bookedShares(account).flatMap(({ share, countsOn }) => (isInRange(countsOn, range) ? share : [])),
+    shares: sharesIn(account, range),
     paid: end.paid - start.paid,
     closing: end.cost - end.paid,
   };
@@ -133,9 +106,10 @@ export const isSameYearEnd = (day: Day, plannedOn: Day): boolean =>
 const endOf = ({ lastDay, plannedOn }: Settlement): Day => (lastDay > plannedOn ? lastDay : plannedOn);
 
 /** The end of the first year that is not settled. It is in the past while the bill is awaited. */
-export function nextSettlementDay({ supplier: { settlesOn }, settlements }: SupplierAccount): Day | null {
+export function nextSettlementDay({ supplier: { settlesOn }, settlements, plans }: SupplierAccount): Day | null {
   if (!settlesOn) return null;
-  const settled = settlements.map(endOf).sort().at(-1);
+  // The date may be copied from the last bill, whose year ended before these instalments began.
+  const settled = [...settlements.map(endOf), ...eveOfFirst(plans)].sort().at(-1);
   if (!settled || settled < settlesOn) return settlesOn;
   const years = yearOf(settled) - yearOf(settlesOn);
   return monthsLater(settlesOn, 12 * (monthsLater(settlesOn, 12 * years) > settled ? years : years + 1));

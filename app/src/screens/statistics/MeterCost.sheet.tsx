@@ -1,6 +1,7 @@
 import {
   allInPrice,
   dataExtent,
+  hasInstalments,
   lastDayOfSpan,
   partsOfPeriod,
   periodAround,
@@ -104,7 +105,11 @@ function CostByLine({
         <Muted>
           {t('statistics.money.paid', { amount: money(total - due) }) + DOT}
           <Muted tone={due > 0n ? 'warning' : 'muted'}>
-            {due > 0n ? t('statistics.money.due', { amount: money(due) }) : t('statistics.money.nothingDue')}
+            {due > 0n
+              ? t(hasInstalments(ledger.account) ? 'suppliers.instalment.deferredSum' : 'statistics.money.due', {
+                  amount: money(due),
+                })
+              : t('statistics.money.nothingDue')}
           </Muted>
         </Muted>
       </View>

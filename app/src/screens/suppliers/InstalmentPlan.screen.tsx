@@ -62,7 +62,7 @@ function PlanEditor({ account, route, navigation }: SupplierPageProps<'Instalmen
         footer={<Button label={t('common.save')} busy={form.formState.isSubmitting} onPress={submit} />}
       >
         <Card>
-          <PlanFields amountHint={account.plans.length > 0 ? t('suppliers.plan.changeHint') : undefined} />
+          <PlanFields isFirst={account.plans.length === 0} />
         </Card>
         {stored && <DeleteSection title={t('suppliers.plan.delete')} onPress={remove} />}
       </PageLayout>

@@ -50,7 +50,8 @@ function SettleForm({ account, navigation }: SupplierPageProps<'Settle'>): React
   const year = lastDay ? yearEndingOn(account, lastDay) : undefined;
   const closing = year?.closing ?? 0n;
   const likelyWay = closing === 0n ? 'open' : closing > 0n ? 'payment' : 'refund';
-  const way = chosenWay ?? likelyWay;
+  // Only the user can say that money has moved, so that is never chosen for them.
+  const way = chosenWay ?? (closing === 0n ? likelyWay : null);
   const kind = way === 'payment' || way === 'refund' ? way : undefined;
   const blankSum = way === likelyWay ? abs(closing) : null;
 
@@ -79,6 +80,7 @@ function SettleForm({ account, navigation }: SupplierPageProps<'Settle'>): React
       footer={
         <Button
           label={t('suppliers.settle.submit')}
+          disabled={!way}
           busy={form.formState.isSubmitting}
           onPress={kind ? form.handleSubmit(settle, pointToErrors) : settle}
         />

@@ -96,8 +96,8 @@ export function SupplierEditorScreen({ navigation, route }: ScreenProps<'Supplie
           />
         </Card>
         <MeterTicks ledgers={ledgers} supplierId={id} />
-        <InstalmentFields account={account} />
         <SettlementFields />
+        <InstalmentFields account={account} />
         {seen && <DeleteSection title={t('suppliers.deletion.label')} onPress={remove} />}
       </PageLayout>
     </FormProvider>

@@ -68,7 +68,7 @@ export function supplierFormOf(account: SupplierAccount | undefined, meterIds: s
     customerNumber: customerNumber ?? '',
     meterIds,
     hasPlan: !account,
-    plan: planFormOf(today),
+    plan: planFormOf(today, { validFrom: makeDay(yearOf(today), 1, 1) }),
     isDebited: Boolean(debitedAfter),
     reminds: Boolean(remindAt),
     remindAt: remindAt ?? '09:00',

@@ -1,6 +1,20 @@
-import { linesIn, roundToPlaces, sum, type BillingYear, type Fixed, type MeterPeriod, type Share } from '@meters/core';
+import {
+  linesIn,
+  measuredIn,
+  roundToPlaces,
+  sum,
+  toFloat,
+  type BillingYear,
+  type Fixed,
+  type LineTotal,
+  type Meter,
+  type MeterPeriod,
+  type Share,
+} from '@meters/core';
 import { t } from 'i18next';
-import { lineName } from '@/components/ledger/line-text';
+import { formatLinePrice, lineName } from '@/components/ledger/line-text';
+import { formatNumber, formatQuantity } from '@/lib/format';
+import { homeCurrency } from '@/stores/currency';
 import { billPeriod, sideOf } from './supplier-text';
 
 export interface MoneyRow {
@@ -8,11 +22,29 @@ export interface MoneyRow {
   amount: Fixed;
 }
 
+/** With its price, unless that changed within the days or goes in steps. */
+function describeLine(meter: Meter, { line, steadyTerms }: LineTotal): string {
+  const name = lineName(meter, line);
+  if (!steadyTerms || line.kind === 'minimum') return name;
+  const price =
+    line.kind === 'percent'
+      ? formatNumber(toFloat(line.price) / 100, { style: 'percent', maximumFractionDigits: 4 })
+      : formatLinePrice(line.price, line.source, line.tariff.inCents, homeCurrency(meter.householdId));
+  return t('suppliers.bill.lineAt', { name, price });
+}
+
+const SHARED_USE_PLACES = 3;
+
+export function describeUse(period: MeterPeriod): string | null {
+  const zones = measuredIn(period.ledger, period)?.use.map((use) => formatQuantity(use, SHARED_USE_PLACES));
+  return zones ? t('suppliers.bill.used', { use: `${zones.join(' / ')} ${period.ledger.meter.unit}` }) : null;
+}
+
 /** A meter's amounts over some days, line by line. The rows add up to them. */
 export function lineRows(period: MeterPeriod): MoneyRow[] {
-  const rows = linesIn(period).map(({ line, amount }) => ({
-    label: lineName(period.ledger.meter, line),
-    amount: roundToPlaces(amount, 2),
+  const rows = linesIn(period).map((total) => ({
+    label: describeLine(period.ledger.meter, total),
+    amount: roundToPlaces(total.amount, 2),
   }));
   const rounding = period.amount - sum(rows.map(({ amount }) => amount));
   return rounding === 0n ? rows : [...rows, { label: t('bill.rounding'), amount: rounding }];

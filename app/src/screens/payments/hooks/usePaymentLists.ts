@@ -3,6 +3,7 @@ import {
   filterPayments,
   filterSupplierDues,
   groupPayments,
+  hasInstalments,
   listDues,
   listPayments,
   listSupplierDues,
@@ -58,6 +59,7 @@ export function usePaymentLists(ledgers: readonly Ledger[], filter: PaymentFilte
         ...groupPayments(payments, 'year').map(({ period }) => period),
       ].map(yearOf),
     );
+    if (ledgers.some(({ account }) => hasInstalments(account))) years.add(yearOf(today));
     return { dues, supplierDues, payments, years: [...years].sort((a, b) => b - a) };
   }, [ledgers, today]);
 

@@ -8,6 +8,7 @@ body { font: 10pt/1.4 -apple-system, Roboto, 'Segoe UI', Helvetica, Arial, sans-
 header { padding-bottom: 10pt; border-bottom: 2pt solid #0067d8 }
 h1 { font-size: 22pt; line-height: 1.2 }
 h2 { font-size: 13pt; margin-top: 18pt; padding-bottom: 4pt; border-bottom: 1pt solid #18181b; break-after: avoid }
+h2 + p, table + p { margin-top: 4pt }
 h3 { font-size: 11pt }
 .spread { display: flex; justify-content: space-between; align-items: baseline; gap: 16pt }
 .spread > :last-child:not(:first-child) { flex: none; text-align: right }

@@ -18,7 +18,7 @@ import { FactRow, SmallFactRow } from '../../statistics/components/FactRow';
 import { signed } from '../../statistics/text';
 import { comparedReadings } from '../bill-text';
 import { sideOrEven } from '../supplier-text';
-import { lineRows } from '../year-rows';
+import { describeUse, lineRows } from '../year-rows';
 import { BillBadge } from './SupplierHistory';
 
 interface VerdictProps {
@@ -70,10 +70,12 @@ export function OwnLinesCard({ billed }: { billed: BilledMeter }): ReactElement 
   const money = useMoney();
   const { name, utility } = billed.ledger.meter;
   const rows = lineRows(billed);
+  const use = describeUse(billed);
   return (
     <Card className="gap-3">
       <FactRow leading={<UtilityIcon utility={utility} size={32} />} name={name} value={money(billed.amount)} />
       <View className="gap-1">
+        {use ? <Muted>{use}</Muted> : null}
         {rows.map(({ label, amount }, index) => (
           <SmallFactRow key={index} isMain name={label} value={money(amount)} />
         ))}

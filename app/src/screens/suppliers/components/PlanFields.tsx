@@ -14,7 +14,7 @@ import type { TypedPlan } from '../supplier-form';
 export const nameOfMonth = (month: number, length: 'short' | 'long'): string =>
   formatDay(makeDay(2000, month, 1), { month: length });
 
-export function PlanFields({ amountHint }: { amountHint?: string }): ReactElement {
+export function PlanFields({ isFirst }: { isFirst: boolean }): ReactElement {
   const { t } = useTranslation();
   const currency = useCurrency();
   const { control, getValues } = useFormContext<{ plan: TypedPlan }>();
@@ -27,14 +27,14 @@ export function PlanFields({ amountHint }: { amountHint?: string }): ReactElemen
         control={control}
         name="plan.amount"
         label={t('suppliers.plan.amount')}
-        hint={amountHint}
+        hint={isFirst ? null : t('suppliers.plan.changeHint')}
         suffix={currency}
       />
       <MomentField
         control={control}
         name="plan.validFrom"
         label={t('suppliers.plan.validFrom')}
-        hint={t('suppliers.plan.validFromHint')}
+        hint={t(isFirst ? 'suppliers.plan.firstHint' : 'suppliers.plan.validFromHint')}
       />
       <SwitchRow
         title={t('suppliers.plan.skips')}

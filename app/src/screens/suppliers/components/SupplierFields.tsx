@@ -89,7 +89,7 @@ export function InstalmentFields({ account }: { account: SupplierAccount | undef
       ) : (
         <Card>
           <SwitchField name="hasPlan" title={t('suppliers.form.hasPlan')} />
-          {hasPlan && <PlanFields />}
+          {hasPlan && <PlanFields isFirst />}
         </Card>
       )}
       {(hasPlan || hasInstalments(account)) && (

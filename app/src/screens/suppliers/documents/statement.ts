@@ -5,7 +5,7 @@ import type { MoneyFormat } from '@/stores/currency';
 import { markup, type Markup } from '../../payments/proof/markup';
 import { meterHeading, supplierLine, type PrintedDocument } from '../../payments/proof/document-page';
 import { sideOrEven, yearPeriod } from '../supplier-text';
-import { lineRows, yearRows, type MoneyRow } from '../year-rows';
+import { describeUse, lineRows, yearRows, type MoneyRow } from '../year-rows';
 import { describeDated } from './own-readings';
 
 const moneyRow = ({ label, amount }: MoneyRow, money: MoneyFormat, className = ''): Markup =>
@@ -23,7 +23,7 @@ function meterSection(period: MeterPeriod, money: MoneyFormat): Markup {
   const ends = read.filter((_, index) => index === 0 || index === read.length - 1);
   return markup`<div class="reading">
     ${meterHeading(ledger, read.at(-1)?.reading.takenOn ?? after)}
-    <p class="quiet">${ends.map(describeDated).join(' → ')}</p>
+    <p class="quiet spread"><span>${ends.map(describeDated).join(' → ')}</span><bdi>${describeUse(period)}</bdi></p>
     <table>
       ${lineRows(period).map((row) => moneyRow(row, money))}
       ${moneyRow({ label: t('payments.proof.amount'), amount }, money, 'sum')}
