@@ -68,7 +68,7 @@ test('local data joins an account in use only when asked, and goes with no other
   await syncNow(page);
   await startApp(other, home([], { name: 'Cottage' }), { path: '/sign-in' });
   await submitSignIn(other, email);
-  await see(other, /account’s currency, EUR/);
+  await see(other, /^Add it/);
   await checkLook(other, 'join');
   await tap(other, /^Add it/);
   await see(other, `Signed in as ${email}`);

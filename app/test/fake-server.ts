@@ -149,7 +149,8 @@ export function createFakeServer({ now = Date.now } = {}) {
         if (refusal) refuse(refusal.code, refusal.message);
         if (bytes[0] !== 0xff || bytes[1] !== 0xd8) refuse('bad-image');
         const rowOf = (photoId) => account.rows[`attachment/${photoId}`]?.row;
-        if (!rowOf(id) || !account.rows[`${ownerType}/${ownerId}`]) refuse('not-found');
+        const isReceipt = rowOf(id)?.fields.paymentId || account.rows[`payment/${ownerId}`];
+        if (!rowOf(id) || !(isReceipt || account.rows[`${ownerType}/${ownerId}`])) refuse('not-found');
         if (account.files[id]) return;
         const siblings = Object.keys(account.files)
           .map(rowOf)

@@ -161,6 +161,27 @@ describe.each(DATABASES)('two devices on %s', (kind) => {
     expect(findHiddenWork(bob.store)).toBeUndefined();
   });
 
+  test.each([READING, randomUUID()])(
+    'a receipt is uploaded though its reading was deleted before sign-in (%#)',
+    async (id) => {
+      const local = await openRowStore(memoryDisk());
+      const holder = { ownerType: 'reading', ownerId: READING, paymentId: id === READING ? null : id };
+      const receipt = insert('attachment', randomUUID(), { ...holder, width: 800, height: 600 });
+      await local.edit([
+        ...home([{ id: POWER, readings: { '2024-01-20': { id: READING, values: 1100 } } }]),
+        insert('payment', id, { meterId: POWER, readingId: READING, paid: true, paidAmount: '60' }),
+        receipt,
+      ]);
+      await local.edit(deletionOf(local.records, 'reading', READING));
+      const client = await register(server);
+      const ann = await device(client);
+      await copyRows(local, ann.store);
+      await ann.sync();
+      expect((await client.upload(receipt, await picture().jpeg().toBuffer())).status).toBe(200);
+      expect((await client.pullAll()).filter(({ table }) => table === 'reading')).toEqual([]);
+    },
+  );
+
   test('what was deleted before sign-in is uploaded only once it is restored', async () => {
     lastMs = 0;
     const local = await openRowStore(memoryDisk());

@@ -30,18 +30,22 @@ export function stateOfChange({ fields, updatedAt, deletedAt }: RowChange): RowS
 }
 
 /** A tie compares whole groups, so that it never pairs one edit's date with another's values. */
-function tieText(table: TableName, state: RowState, field: string): string {
-  if (field === 'deletedAt') return JSON.stringify(state.deletedAt);
-  return fieldGroup(table, field)
-    .map((name) => JSON.stringify(state.fields[name] ?? null))
-    .join();
+function winsTie(table: TableName, a: RowState, b: RowState, field: string): boolean {
+  if (field === 'deletedAt') return JSON.stringify(a.deletedAt) > JSON.stringify(b.deletedAt);
+  for (const name of fieldGroup(table, field)) {
+    // Nearly every tie is between a change and its own copy from the server.
+    if (a.fields[name] === b.fields[name]) continue;
+    const [textA, textB] = [JSON.stringify(a.fields[name] ?? null), JSON.stringify(b.fields[name] ?? null)];
+    if (textA !== textB) return textA > textB;
+  }
+  return false;
 }
 
 /** Whether `a` holds the value of this field, or of `deletedAt`, that counts over `b`'s. */
 export function winsField(table: TableName, a: RowState, b: RowState, field: string): boolean {
   const stampA = stampOf(a, field);
   const stampB = stampOf(b, field);
-  return stampA === stampB ? tieText(table, a, field) > tieText(table, b, field) : stampA > stampB;
+  return stampA === stampB ? winsTie(table, a, b, field) : stampA > stampB;
 }
 
 /** The later stamp wins, field by field. Order and repetition do not matter. */

@@ -30,23 +30,28 @@ class AtomicSqliteDialect extends SqliteDialect {
 
 export const isSqlite = (db: Database): boolean => db.getExecutor().adapter instanceof SqliteAdapter;
 
-/** Longer statements are batches, which come in too many sizes to keep. */
+/** Longer statements are batches, which come in too many sizes to keep. A long upload repeats the last few. */
 const MAX_KEPT_STATEMENT_LENGTH = 1000;
+const MAX_KEPT_BATCHES = 4;
 
 /** Kysely compiles a statement anew each time, which costs more than running most of ours. */
 function keepStatements(database: SqliteDatabase): SqliteDatabase {
   const kept = new Map<string, SqliteStatement>();
+  const batches = new Map<string, SqliteStatement>();
   return {
     get inTransaction() {
       return database.inTransaction;
     },
     prepare(text) {
-      const statement = kept.get(text) ?? database.prepare(text);
-      if (text.length <= MAX_KEPT_STATEMENT_LENGTH) kept.set(text, statement);
+      const alike = text.length <= MAX_KEPT_STATEMENT_LENGTH ? kept : batches;
+      const statement = alike.get(text) ?? database.prepare(text);
+      alike.set(text, statement);
+      if (batches.size > MAX_KEPT_BATCHES) batches.clear();
       return statement;
     },
     close() {
       kept.clear();
+      batches.clear();
       database.close();
     },
   };

@@ -126,9 +126,12 @@ export class PhotoService {
     await account.load([
       { table: 'attachment', id },
       { table: ownerType, id: ownerId },
+      { table: 'payment', id: ownerId },
     ]);
     const stored = account.get('attachment', id);
-    if (!stored || !account.get(ownerType, ownerId)) {
+    // A receipt outlives its owner, and an owner that was deleted before sign-in never comes.
+    const isReceipt = stored?.row.fields.paymentId || account.get('payment', ownerId);
+    if (!stored || !(isReceipt || account.get(ownerType, ownerId))) {
       throw new ApiError('not-found', `The photo's ${stored ? ownerType : 'row'} has not reached the server yet.`);
     }
     const { row, fileBytes } = stored;

@@ -4,14 +4,12 @@ import type { SignInQuestions } from '@/services/account/session';
 import { storeOwner } from '@/stores/account';
 
 export const signInQuestions = (server: string, email: string): SignInQuestions => ({
-  askToJoin({ reason, from, to, canStayApart }) {
-    const { currency } = to.state.getState();
-    const changesCurrency = currency && currency !== (from.state.getState().currency ?? currency);
+  askToJoin({ reason, from, canStayApart }) {
     const owner = storeOwner.read(from);
     const add: Choice<boolean> = {
       value: true,
       label: t('account.join.add'),
-      detail: changesCurrency ? t('account.join.addDetailCurrency', { currency }) : t('account.join.addDetail'),
+      detail: t('account.join.addDetail'),
     };
     const apart: Choice<boolean> = {
       value: false,

@@ -1,4 +1,4 @@
-import { TABLE_NAMES, type StampedRow } from '@meters/core';
+import { applyChange, stampAfter, stampOf, TABLE_NAMES, type RowState, type StampedRow } from '@meters/core';
 import { stateOf, type StoredRecord } from '@/stores/rows/record';
 import type { RowStore, Transaction } from '@/stores/rows/row-store';
 import { keepOtherVersion, withAdopted, withNothingConfirmed } from '../sync/records';
@@ -21,6 +21,12 @@ export function adoptRow(
   transaction.put(table, id, state.deletedAt && !adopted.sharedUpTo ? { joinedDeleted: true, ...adopted } : adopted);
 }
 
+/** Gives a home that followed the default currency its own, under the earliest stamp that counts. */
+const withOwnCurrency = (home: RowState, currency: string | undefined): RowState =>
+  home.fields.currency || !currency
+    ? home
+    : applyChange('household', home, { fields: { currency }, updatedAt: stampAfter(0, stampOf(home, 'currency')) });
+
 /** Queues every row of `from` in `to`, which has pulled its account. Safe to repeat, and to cut off. */
 export function copyRows(from: RowStore, to: RowStore, fromAnAccount = false): Promise<void> {
   return to.transact((transaction) => {
@@ -28,13 +34,16 @@ export function copyRows(from: RowStore, to: RowStore, fromAnAccount = false): P
     // An account with other data keeps its currency, or all its amounts would change their meaning.
     const hasCurrency = to.state.getState().currency !== undefined;
     const keepsSettings = fromAnAccount ? hasCurrency && !isSameData : hasCurrency || hasContent(to);
+    const { currency } = from.state.getState();
+    const lostDefault = keepsSettings && currency !== to.state.getState().currency ? currency : undefined;
     for (const { table, id, record } of TABLE_NAMES.flatMap((name) => from.records.all(name))) {
       const { sharedUpTo, stampBeforeLeap, queue } = withNothingConfirmed(table, record);
       const state = stateOf(table, { queue });
       if (!state || (table === 'settings' && keepsSettings)) continue;
       // What was deleted in an account stays restorable on each of its devices.
       const deletion = fromAnAccount && !record.joinedDeleted && { joinedDeleted: false };
-      adoptRow(transaction, { ...state, table, id }, { sharedUpTo, stampBeforeLeap, ...deletion });
+      const joining = table === 'household' ? withOwnCurrency(state, lostDefault) : state;
+      adoptRow(transaction, { ...joining, table, id }, { sharedUpTo, stampBeforeLeap, ...deletion });
     }
   });
 }

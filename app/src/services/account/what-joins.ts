@@ -11,7 +11,6 @@ import { joiningScope, leavingScope } from './move-data';
 export interface JoinQuestion {
   reason: 'both-have-data' | 'kept-apart' | 'account-gone' | 'server-away';
   from: RowStore;
-  to: RowStore;
   /** Not where that would leave the data out of reach for good. */
   canStayApart: boolean;
 }
@@ -55,8 +54,7 @@ export async function chooseWhatJoins(
   }
   const joining: OpenScope[] = [];
   for (const { source, reason, canStayApart = true } of candidates) {
-    const joins =
-      !reason || (hasContent(source.store) && (await ask({ reason, from: source.store, to: to.store, canStayApart })));
+    const joins = !reason || (hasContent(source.store) && (await ask({ reason, from: source.store, canStayApart })));
     if (joins === undefined) return undefined;
     if (joins) joining.push(source);
   }

@@ -68,6 +68,8 @@ function restamped(record: StoredRecord, nowMs: number, deletionTimes: Map<unkno
 function futureRowOf({ table, id, record, row }: HeldRecord, limit: Timestamp): FutureRow | undefined {
   // Its day is that of a bill, which the user cannot correct.
   if (row && 'isWorkedOut' in row && row.isWorkedOut) return undefined;
+  // A worked-out entry's date follows from its meter, and the user could not change it.
+  if (row && 'isWorkedOut' in row && row.isWorkedOut) return undefined;
   const field = DAY_FIELDS[table] ?? '';
   const change = record.queue?.find(({ fields }) => String(fields[field] ?? '') > limit);
   const isNew = change && change.updatedAt > (record.sharedUpTo ?? '');

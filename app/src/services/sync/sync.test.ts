@@ -125,6 +125,16 @@ test.each([
   expect(b.state.getState()).toMatchObject({ currency, notes: [{ title: 'Edited' }] });
 });
 
+test('a home that joins an account with another currency keeps its own', async () => {
+  const { a, b, sync } = await setUp(home([], { name: 'Flat', currency: 'EUR' }));
+  await copyRows(await storeWith(home([], { name: 'Cottage', currency: 'CZK' })), a);
+  await sync(a);
+  await sync(b);
+  const view = b.state.getState();
+  const currencies = view.households.map(({ name, currency }) => [name, currency ?? view.currency]);
+  expect(Object.fromEntries(currencies)).toEqual({ Flat: 'EUR', Cottage: 'CZK' });
+});
+
 test('a second copy of a lost account brings the currency that the first one had not heard of', async () => {
   const lost = await setUp(home([], { currency: 'EUR' }));
   await lost.b.edit([insert('settings', SETTINGS_ID, { currency: 'CZK' })]);
