@@ -66,15 +66,19 @@ export const payInstalments = defineCommand(function* (
   return { edits: paidByUser(account.supplier, chosen, context.today) };
 });
 
+/** More at once point to a wrong clock, so they are left for the user to tick. */
+const MOST_DEBITS_AT_ONCE = 13;
+
 /** The instalments that direct debit has taken by today. One that the user has deleted is not recorded again. */
 export const directDebitEdits = ({ rows, view, today }: CommandContext): Edit[] =>
   view.accounts.flatMap((account) => {
     const { debitedAfter } = account.supplier;
     if (!debitedAfter) return [];
-    return unpaidInstalments(account, today)
+    const edits = unpaidInstalments(account, today)
       .filter(({ day }) => day > debitedAfter)
       .map((instalment): Edit => ({ ...instalmentEdit(account.supplier, instalment, today), automatic: true }))
       .filter(({ id }) => !rows.stored('payment', id));
+    return edits.length > MOST_DEBITS_AT_ONCE ? [] : edits;
   });
 
 /** Someone who pays instalments never marked a reading as paid, and earlier years must not turn into a debt. */

@@ -111,6 +111,7 @@ describe('instalments', () => {
   test('by direct debit are recorded from the day it was chosen, and not again once deleted', async () => {
     const world = twoMeters('2023-02-20');
     await world.supply({ plan: planOf(60), isDebited: true }, { 'past-instalments': 'none' });
+    expect(directDebitEdits({ ...world.context(), today: '2033-02-20' })).toEqual([]);
     world.today = '2023-04-15';
     world.save(directDebitEdits(world.context()));
     expect(world.payments().map(({ day }) => day)).toEqual(['2023-03-15', '2023-04-15']);
