@@ -54,7 +54,21 @@ function balanceWith(
   return { standings, dues, overRefunded, due: dueOn(dues) + overRefunded, credit };
 }
 
-const booksOf = onceEach((ledger: Ledger) => ownStandings(ledger));
+/** A supplier's meters all get new ledgers when one changes, so their standings are copied and not reckoned again. */
+const booksOf: (ledger: Ledger) => OpenBooks = onceEach((ledger: Ledger) => {
+  if (!ledger.alone) return ownStandings(ledger);
+  const { standings, surplus } = booksOf(ledger.alone);
+  const uncovered = ({ entry, rows, paid, covered, due }: Standing): Standing => ({
+    ledger,
+    entry,
+    rows,
+    paid,
+    covered: 0n,
+    due: covered === 0n ? due : due + covered,
+    deferred: 0n,
+  });
+  return { standings: standings.map(uncovered), surplus };
+});
 
 export const passedOnIn = ({ passedOn = [] }: Ledger, range: DayRange): Fixed =>
   sum(passedOn.map(({ day, amount }) => (isInRange(day, range) ? amount : 0n)));

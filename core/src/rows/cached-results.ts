@@ -32,6 +32,10 @@ const sameResults = (a: Entry, b: Entry): boolean =>
   a.previous === b.previous &&
   a.status === b.status;
 
+/** True of nearly all standings after a save, and quick to tell. */
+const isUntouched = (a: Standing, b: Standing): boolean =>
+  a.entry === b.entry && a.rows === b.rows && a.due === b.due && a.covered === b.covered;
+
 /** The results that may differ between two views. */
 export function changedResults(before: RowsView, after: RowsView): CachedResults[] {
   return [...after.ledgers].flatMap(([meterId, ledger]) => {
@@ -40,6 +44,7 @@ export function changedResults(before: RowsView, after: RowsView): CachedResults
     const known = old?.meter === ledger.meter ? balanceOf(old).standings : [];
     function differs(standing: Standing, index: number): boolean {
       const other = known[index];
+      if (other && isUntouched(standing, other)) return false;
       return !other || !sameResults(standing.entry, other.entry) || isPaidInFull(standing) !== isPaidInFull(other);
     }
     return balanceOf(ledger).standings.filter(differs).map(resultsOf);

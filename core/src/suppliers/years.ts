@@ -91,7 +91,10 @@ export function yearEndingOn(account: SupplierAccount, through: Day, today: Day 
       })),
     adjustments: account.adjustments.filter(({ bill }) => isInRange(bill.lastDay, range)),
     cost: end.cost - start.cost,
-    shares: sharesIn(account, range),
+    // Home asks for the open year after each save, and needs only its sums.
+    get shares() {
+      return sharesIn(account, range);
+    },
     paid: end.paid - start.paid,
     closing: end.cost - end.paid,
   };
