@@ -28,23 +28,25 @@ export function PaidHeader({ payments, view, onViewChange }: PaidHeaderProps): R
   const otherView = view === 'list' ? 'grid' : 'list';
   return (
     <View className="flex-row flex-wrap items-center gap-2 pl-4 pt-2">
-      <View className={isCramped ? 'w-full' : 'flex-1'}>
+      <View className={isCramped ? 'w-full' : 'min-w-32 flex-1'}>
         <Heading className="text-2xl font-bold">{t('payments.paid.title')}</Heading>
         <Muted>{t('payments.paid.summary', { count: payments.length, total: money(totalPaid(payments)) })}</Muted>
       </View>
-      {proof.busy && <ActivityIndicator aria-label={t('payments.proof.working')} />}
-      <Chip
-        role="button"
-        icon={FileCheck}
-        label={t('payments.proof.short')}
-        disabled={proof.busy}
-        onPress={proof.make}
-      />
-      <IconButton
-        icon={otherView === 'grid' ? LayoutGrid : List}
-        label={t(`payments.paid.${otherView}`)}
-        onPress={() => onViewChange(otherView)}
-      />
+      <View className="flex-row items-center gap-2">
+        {proof.busy && <ActivityIndicator aria-label={t('payments.proof.working')} />}
+        <Chip
+          role="button"
+          icon={FileCheck}
+          label={t('payments.proof.short')}
+          disabled={proof.busy}
+          onPress={proof.make}
+        />
+        <IconButton
+          icon={otherView === 'grid' ? LayoutGrid : List}
+          label={t(`payments.paid.${otherView}`)}
+          onPress={() => onViewChange(otherView)}
+        />
+      </View>
     </View>
   );
 }
