@@ -164,6 +164,7 @@ describe.each(DATABASES)('two devices on %s', (kind) => {
   test.each([READING, randomUUID()])(
     'a receipt is uploaded though its reading was deleted before sign-in (%#)',
     async (id) => {
+      lastMs = 0;
       const local = await openRowStore(memoryDisk());
       const holder = { ownerType: 'reading', ownerId: READING, paymentId: id === READING ? null : id };
       const receipt = insert('attachment', randomUUID(), { ...holder, width: 800, height: 600 });

@@ -34,3 +34,8 @@ test.each([
 ])('%s %s prints as %s', (sum, currency, digits) => {
   expect(/[\d.]+/.exec(formatMoney(toFixed(sum), currency))[0]).toBe(digits);
 });
+
+test('a home that holds thousandths shows them in a currency that has none', () => {
+  const printed = ['1.235', '1.2'].map((sum) => /[\d.]+/.exec(formatMoney(toFixed(sum), 'EUR', 3))[0]);
+  expect(printed).toEqual(['1.235', '1.20']);
+});

@@ -92,8 +92,8 @@ export const formatRate = (value: Fixed, currency?: string): string =>
   formatFixed(value, PLACES, { minimumFractionDigits: currency ? currencyDigits(currency) : 2 });
 
 /** With the currency's own places, unless that would hide a fraction: ¥600, but ¥35.55. */
-export function formatMoney(value: Fixed, currency: string): string {
-  const [own, most] = [currencyDigits(currency), moneyPlaces(currency)];
+export function formatMoney(value: Fixed, currency: string, most = moneyPlaces(currency)): string {
+  const own = currencyDigits(currency);
   const places = own === most || roundToPlaces(value, own) === roundToPlaces(value, most) ? own : most;
   return formatFixed(value, places, { style: 'currency', currency, minimumFractionDigits: places });
 }

@@ -1,6 +1,6 @@
-import { currencyOf, type Fixed, type RowsView } from '@meters/core';
+import { currencyOf, hasThousandths, type Fixed, type RowsView } from '@meters/core';
 import { createContext, use, useCallback } from 'react';
-import { formatMoney } from '@/lib/format';
+import { formatMoney, moneyPlaces } from '@/lib/format';
 import { REGION_CURRENCY } from '@/lib/region';
 import { useHousehold } from './household';
 import { shownRows, useRows } from './shown-rows';
@@ -16,16 +16,28 @@ export const homeCurrency = (
   rows: Pick<RowsView, 'households' | 'currency'> = shownRows.getState(),
 ): string => currencyOf(rows, householdId) ?? REGION_CURRENCY;
 
-/** The currency of a home: by default the screen's, or else the one that the tabs show. */
-export function useCurrency(householdId?: string): string {
+/** The given home: by default the screen's, or else the one that the tabs show. */
+function useHomeId(householdId: string | undefined): string | undefined {
   const screenHomeId = use(ScreenHomeContext);
   const shownHomeId = useHousehold()?.id;
-  return useRows((rows) => homeCurrency(householdId ?? screenHomeId ?? shownHomeId, rows));
+  return householdId ?? screenHomeId ?? shownHomeId;
+}
+
+export function useCurrency(householdId?: string): string {
+  const homeId = useHomeId(householdId);
+  return useRows((rows) => homeCurrency(homeId, rows));
+}
+
+/** The most places that a home's sums show and take. */
+export function useMoneyPlaces(householdId?: string): number {
+  const homeId = useHomeId(householdId);
+  return useRows((rows) => Math.max(moneyPlaces(homeCurrency(homeId, rows)), hasThousandths(rows, homeId) ? 3 : 0));
 }
 
 export type MoneyFormat = (amount: Fixed) => string;
 
 export function useMoney(householdId?: string): MoneyFormat {
   const currency = useCurrency(householdId);
-  return useCallback((amount) => formatMoney(amount, currency), [currency]);
+  const places = useMoneyPlaces(householdId);
+  return useCallback((amount) => formatMoney(amount, currency, places), [currency, places]);
 }

@@ -49,16 +49,13 @@ async function simulate(seed) {
 /** Gives how much the runs had to check. */
 export async function simulateAll() {
   const checked = { payments: 0, receipts: 0, instalments: 0, keptTexts: 0 };
+  const failures = new Map();
   for (let seed = FIRST_SEED; seed < FIRST_SEED + RUNS; seed++) {
-    const { payments, receipts, instalments, keptTexts } = await simulate(seed).catch((error) => {
-      error.message = `SYNC_SEED=${seed}: ${error.message}`;
-      throw error;
-    });
-    checked.payments += payments;
-    checked.receipts += receipts;
-    checked.instalments += instalments;
-    checked.keptTexts += keptTexts;
+    const counts = await simulate(seed).catch((error) => void failures.set(seed, error));
+    for (const name in counts) checked[name] += counts[name];
   }
+  const [first] = failures.values();
+  if (first) throw new Error(`SYNC_SEED=${[...failures.keys()].join(', ')}: ${first.message}`, { cause: first });
   // Runs that ended with nothing paid, or with no race for a text, would prove nothing.
   if (RUNS >= 20) assert.ok(Math.min(checked.payments, checked.receipts) > RUNS * 3, JSON.stringify(checked));
   if (RUNS >= 20) assert.ok(checked.instalments > RUNS / 2, JSON.stringify(checked));

@@ -7,3 +7,4 @@ export * from './photos';
 export * from './share-edit';
 export * from './share-out';
 export { byReadingDate, statedSum, type Standing } from './standing';
+export * from './thousandths';

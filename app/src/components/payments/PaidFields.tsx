@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { formatTyped, moneyPlaces } from '@/lib/format';
+import { formatTyped } from '@/lib/format';
 import { today, useToday } from '@/lib/today';
-import { useCurrency } from '@/stores/currency';
+import { useCurrency, useMoneyPlaces } from '@/stores/currency';
 import { useKeptState } from '../feedback/useKept';
 import { MomentField } from '../fields/MomentField';
 import { NumberField } from '../fields/NumberField';
@@ -30,7 +30,7 @@ export const typedSum = (sum: Fixed): string => formatTyped(toMoney(sum));
 
 /** Starts from a stored payment, or from today. */
 export function usePaidForm(stored?: TypedPaid): PaidForm {
-  const places = moneyPlaces(useCurrency());
+  const places = useMoneyPlaces();
   const [paidOn] = useKeptState('paidOn', today);
   return useForm({
     resolver: zodResolver(

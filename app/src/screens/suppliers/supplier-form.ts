@@ -24,7 +24,7 @@ import { formatTyped, moneyPlaces } from '@/lib/format';
 export function typedMoney(currency: string): z.ZodType<Decimal, string> {
   const places = moneyPlaces(currency);
   const fits = (sum: Decimal): boolean => toFixed(sum) === roundToPlaces(toFixed(sum), places);
-  return typedNumber().pipe(z.string().refine(fits, t('payments.form.cents', { places })));
+  return typedNumber().pipe(z.string().refine(fits, t('payments.form.cents', { count: places })));
 }
 
 export interface TypedPlan extends Omit<PlanTerms, 'amount'> {
