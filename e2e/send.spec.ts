@@ -123,7 +123,7 @@ test('an old or already sent reading goes into the message only when ticked', as
   await see(page, /There is no new reading to send/);
   await expect(page.getByRole('button', { name: 'Send by SMS' })).toBeDisabled();
   await tap(page, 'Add reading');
-  await fill(page, 'Reading', '1200');
+  await fill(page, 'Electricity', '1200');
   await tap(page, 'Save and send');
   await see(page, 'Electricity: 1200');
 });

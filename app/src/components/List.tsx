@@ -115,7 +115,7 @@ export function ListRow({
 
 type ToggleProps = RowContent & { checked: boolean; onChange: (checked: boolean) => void; disabled?: boolean };
 
-/** Only drawn: its row is the control, and a control inside a control confuses screen readers. */
+/** Only drawn, since its row is the control. heroui's Switch in a row fails axe's `nested-interactive`, even when hidden. */
 export function SwitchPicture({ checked }: { checked: boolean }): ReactElement {
   return (
     <View className={cn('h-7 w-12 rounded-full p-0.5', checked ? 'items-end bg-accent' : 'items-start bg-muted/50')}>

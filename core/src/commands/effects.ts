@@ -79,7 +79,7 @@ function addWorkedOutEffects(effects: Effects, old: Ledger, ledger: Ledger): voi
     (effects.derived ??= []).push(old.meter.name);
 }
 
-export function effectsBetween(before: RowsView, after: RowsView, { shownIds = [] }: ReviewOptions = {}): Effects {
+function effectsBetween(before: RowsView, after: RowsView, { shownIds = [] }: ReviewOptions = {}): Effects {
   const effects: Effects = { moved: 0, movedPaid: 0, before: 0n, after: 0n, underReview: 0 };
   for (const { old: oldLedger, ledger } of rebuiltLedgers(before, after)) {
     if (!traitsOf(ledger.meter).takesReadings) {

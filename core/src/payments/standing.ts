@@ -1,6 +1,6 @@
 import type { Entry, Ledger } from '../ledger';
 import type { PaymentShare } from '../schemas';
-import { compareText, sum, toFixed, type Day, type Fixed } from '../values';
+import { compareText, onceEach, sum, toFixed, type Day, type Fixed } from '../values';
 
 /** Where one reading stands. For a priced one, `amount - due - deferred` is settled. */
 export interface Standing {
@@ -33,12 +33,9 @@ interface Tally {
 
 const NO_ROWS: PaymentShare[] = [];
 const NOTHING_PAID: Tally = { rows: NO_ROWS, stated: 0n, following: 0n };
-const tallies = new WeakMap<readonly PaymentShare[], Map<string | null, Tally>>();
 
-function talliesByReading(payments: readonly PaymentShare[]): ReadonlyMap<string | null, Tally> {
-  let byReading = tallies.get(payments);
-  if (byReading) return byReading;
-  tallies.set(payments, (byReading = new Map<string | null, Tally>()));
+const talliesByReading = onceEach((payments: readonly PaymentShare[]): ReadonlyMap<string | null, Tally> => {
+  const byReading = new Map<string | null, Tally>();
   for (const row of payments) {
     let tally = byReading.get(row.readingId);
     if (tally) tally.rows.push(row);
@@ -48,7 +45,7 @@ function talliesByReading(payments: readonly PaymentShare[]): ReadonlyMap<string
     else tally.stated += toFixed(row.paidAmount);
   }
   return byReading;
-}
+});
 
 /** A payment with no tariff waits for its price. Any other unpriced reading's use is billed on its neighbour. */
 const owedOn = (entry: Entry, paid: Fixed): Fixed => (entry.status === 'no-tariff' ? paid : (entry.amount ?? 0n));

@@ -11,7 +11,7 @@ export type FeeBasis = (typeof FEE_BASES)[number];
 export const serialSchema = z.string().max(60);
 export const zoneNameSchema = z.string().max(40);
 
-export const MAX_INPUTS = 20;
+const MAX_INPUTS = 20;
 export const multiplierSchema = decimalSchema.regex(/[1-9]/);
 
 export const meterTable = defineTable({

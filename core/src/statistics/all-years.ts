@@ -17,7 +17,7 @@ export interface AllYears {
   lowest: Bucket & { figure: Figure };
 }
 
-export const yearFigures = (subject: Subject, year: number, counting: Counting): YearFigures => ({
+const yearFigures = (subject: Subject, year: number, counting: Counting): YearFigures => ({
   year,
   months: bucketsOf(subject, monthsOfYear(year), counting),
   total: figureOf(subject, yearPeriod(year), counting),

@@ -117,7 +117,7 @@ export const usualComparison = (subject: Subject, period: Period, counting: Coun
 export const forLaterDays = ({ now, before }: Pair, value: Fixed): Fixed =>
   divideRounded(value * BigInt(now.days), BigInt(before.days));
 
-export const movement = (now: Fixed, before: Fixed): Movement => ({
+const movement = (now: Fixed, before: Fixed): Movement => ({
   now,
   before,
   ratio: now === before ? 0 : before === 0n ? null : Number(now - before) / Number(abs(before)),

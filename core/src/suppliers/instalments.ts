@@ -8,7 +8,7 @@ export interface Instalment extends DatedSum {
 
 export type PlanTerms = Pick<InstalmentPlan, 'validFrom' | 'amount' | 'skippedMonth'>;
 
-export const planIn = ({ plans }: SupplierAccount, month: Month): InstalmentPlan | undefined =>
+const planIn = ({ plans }: SupplierAccount, month: Month): InstalmentPlan | undefined =>
   plans.filter(({ validFrom }) => monthOf(validFrom) <= month).at(-1);
 
 export function instalmentIn(account: SupplierAccount, month: Month): Instalment | null {

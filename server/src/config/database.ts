@@ -75,7 +75,7 @@ export function openSqlite(path: string): Database {
   return new Kysely({ dialect: new AtomicSqliteDialect({ database: keepStatements(database) }) });
 }
 
-export function openPostgres(connectionString: string): Database {
+function openPostgres(connectionString: string): Database {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({

@@ -36,7 +36,10 @@ function Bar({ text, isError, action, className }: ToastMessage & { className: s
   );
 }
 
-/** A screen's place for the toast. It takes room under the scrolling content, so it covers nothing. */
+/**
+ * A screen's place for the toast. It takes room under the scrolling content, so it covers nothing.
+ * heroui's Toast floats: at the top it covers Back, and at the bottom it covers Save.
+ */
 export function ToastBar({ className }: { className?: string }): ReactElement | null {
   const { message } = useLatestToast();
   const isFocused = useIsFocused();

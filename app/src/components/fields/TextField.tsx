@@ -18,7 +18,7 @@ export interface TextBoxProps extends FieldProps, Omit<TextInputProps, 'classNam
 
 const MOST_SUFFIX_SCALE = 1.2;
 
-export function TextBox({
+function TextBox({
   label,
   hidesLabel,
   hint,

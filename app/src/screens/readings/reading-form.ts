@@ -23,7 +23,7 @@ import { formatTyped } from '@/lib/format';
 import { today } from '@/lib/today';
 
 /** The form as typed. Every list has one text a zone. */
-export const readingFormSchema = z.object({
+const readingFormSchema = z.object({
   takenOn: z.string(),
   values: z.array(z.string()),
   change: z.enum(['none', 'replaced', 'reset', 'filled']),

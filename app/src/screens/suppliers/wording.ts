@@ -23,7 +23,7 @@ type SupplierQuestion =
   | (Question<'delete'> & { kind: 'delete-plan' })
   | (Question<'reopen'> & { kind: 'reopen-year' });
 
-export const SUPPLIER_WORDING: QuestionWording<SupplierQuestion> = {
+const SUPPLIER_WORDING: QuestionWording<SupplierQuestion> = {
   'past-instalments': ({ choices, count, total, since }, money) => ({
     title: t('suppliers.past.title', { count, since: formatDay(since) }),
     text: t('suppliers.past.text', { total: money(total) }),

@@ -16,7 +16,7 @@ export const pushRequestSchema = z.object({
   seen: seenSchema,
 });
 
-export const refusalSchema = receivedErrorSchema.extend({ index: z.int() });
+const refusalSchema = receivedErrorSchema.extend({ index: z.int() });
 export type Refusal = z.output<typeof refusalSchema>;
 
 export const pushResponseSchema = z.object({ refused: z.array(refusalSchema), mark: markSchema.optional() });

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
-import { Field, FieldError } from '@/components/fields/Field';
-import { Segmented } from '@/components/fields/Segmented';
+import { SegmentedField } from '@/components/fields/ChoiceFields';
+import { FieldError } from '@/components/fields/Field';
 import { useLedgersOf } from '@/stores/household';
 import type { MeterForm } from '../meter-form';
 import { useMeterSetup } from '../useMeterSetup';
@@ -40,14 +40,13 @@ export function InputsCard({ householdId, isNew }: { householdId: string; isNew:
       {counters
         .filter((meter) => !first || haveSameUnit(meter, first) || signOf(meter))
         .map((meter) => (
-          <Field key={meter.id} label={meter.name}>
-            <Segmented
-              label={meter.name}
-              options={SIGNS.map((value) => ({ value, label: t(`kinds.derived.sign.${value}`) }))}
-              value={signOf(meter)}
-              onChange={(sign) => choose(meter, sign)}
-            />
-          </Field>
+          <SegmentedField
+            key={meter.id}
+            label={meter.name}
+            options={SIGNS.map((value) => ({ value, label: t(`kinds.derived.sign.${value}`) }))}
+            value={signOf(meter)}
+            onChange={(sign) => choose(meter, sign)}
+          />
         ))}
       {fieldState.error?.message && <FieldError label={t('kinds.derived.inputs')} error={fieldState.error.message} />}
     </Card>
