@@ -9,6 +9,7 @@ export interface LanguageEntry {
 /** The languages on offer. English is always loaded, since it stands in for one that cannot be. */
 export const LANGUAGES = {
   en: { name: 'English', load: async () => english },
+  de: { name: 'Deutsch', load: () => import('./de/catalogue-de') },
   uk: { name: 'Українська', load: () => import('./uk/catalogue-uk') },
 } satisfies Record<string, LanguageEntry>;
 
