@@ -17,7 +17,7 @@ import {
   ownStandings,
   statedSum,
   surplusOn,
-  type OpenBooks,
+  type OwnStandings,
   type Standing,
 } from './standing';
 
@@ -34,7 +34,7 @@ export interface Balance {
 }
 
 /** Changes the standings in place. */
-function coverDues({ standings, surplus }: OpenBooks): Balance {
+function coverDues({ standings, surplus }: OwnStandings): Balance {
   const overRefunded = surplus < 0n ? -surplus : 0n;
   let credit = surplus + overRefunded;
   for (const standing of standings) {
@@ -55,9 +55,9 @@ function balanceWith(
 }
 
 /** A supplier's meters all get new ledgers when one changes, so their standings are copied and not reckoned again. */
-const booksOf: (ledger: Ledger) => OpenBooks = onceEach((ledger: Ledger) => {
+const ownStandingsOf: (ledger: Ledger) => OwnStandings = onceEach((ledger: Ledger) => {
   if (!ledger.alone) return ownStandings(ledger);
-  const { standings, surplus } = booksOf(ledger.alone);
+  const { standings, surplus } = ownStandingsOf(ledger.alone);
   const uncovered = ({ entry, rows, paid, covered, due }: Standing): Standing => ({
     ledger,
     entry,
@@ -73,9 +73,9 @@ const booksOf: (ledger: Ledger) => OpenBooks = onceEach((ledger: Ledger) => {
 export const passedOnIn = ({ passedOn = [] }: Ledger, range: DayRange): Fixed =>
   sum(passedOn.map(({ day, amount }) => (isInRange(day, range) ? amount : 0n)));
 
-/** The part of a meter's books that counts with one supplier, or with none. */
-function booksIn(ledger: Ledger, range: DayRange): OpenBooks {
-  const whole = booksOf(ledger);
+/** The part of a meter's standings and surplus that counts with one supplier, or with none. */
+function ownStandingsIn(ledger: Ledger, range: DayRange): OwnStandings {
+  const whole = ownStandingsOf(ledger);
   const passedOn = passedOnIn(ledger, range);
   if (range.after === BEFORE_ALL && range.through === AFTER_ALL) return { ...whole, surplus: whole.surplus + passedOn };
   if (range.after === AFTER_ALL) return { standings: [], surplus: 0n };
@@ -86,7 +86,7 @@ function booksIn(ledger: Ledger, range: DayRange): OpenBooks {
 
 /** Covers the dues of all of a supplier's meters from one surplus, oldest first. */
 const sharedBalanceOf = onceEach((account: SupplierAccount): Balance & { owed: Fixed } => {
-  const parts = account.supplies.map((supply) => booksIn(supply.ledger, supply));
+  const parts = account.supplies.map((supply) => ownStandingsIn(supply.ledger, supply));
   const paid = isLiveAccount(account) ? statedSum(account.ledger.payments) : 0n;
   const { dues, due, credit, overRefunded } = coverDues({
     standings: parts.flatMap(({ standings }) => standings.filter((one) => one.due > 0n)).sort(byReadingDate),
@@ -99,7 +99,7 @@ const sharedBalanceOf = onceEach((account: SupplierAccount): Balance & { owed: F
 
 /** What follows a meter's last supplier, which is all of its history if it never had one. */
 const ownBalanceOf = onceEach((ledger: Ledger): Balance =>
-  coverDues(booksIn(ledger, { after: ledger.supplies?.at(-1)?.through ?? BEFORE_ALL, through: AFTER_ALL })),
+  coverDues(ownStandingsIn(ledger, { after: ledger.supplies?.at(-1)?.through ?? BEFORE_ALL, through: AFTER_ALL })),
 );
 
 /** A ledger's amounts against its payments: the one reckoning that every screen and document shows. */
@@ -109,7 +109,7 @@ export const balanceOf: (ledger: Ledger) => Balance = onceEach((ledger: Ledger):
   // Each supplier settles its own part of the standings, in place.
   for (const supply of supplies) sharedBalanceOf(supply.account);
   const own = ownBalanceOf(ledger);
-  return supplies.length === 0 ? own : balanceWith(booksOf(ledger).standings, own);
+  return supplies.length === 0 ? own : balanceWith(ownStandingsOf(ledger).standings, own);
 });
 
 /** Amounts and adjustments less payments, due or not: the supplier's, if there is one. A credit is below zero. */

@@ -18,7 +18,7 @@ export interface Standing {
 }
 
 /** Standings, oldest first, before any credit is used. The surplus is all that was paid beyond them, less refunds. */
-export interface OpenBooks {
+export interface OwnStandings {
   standings: Standing[];
   surplus: Fixed;
 }
@@ -56,7 +56,7 @@ export function surplusOn({ entry, paid }: Standing): Fixed {
 }
 
 /** Sets each reading against its own payments. */
-export function ownStandings(ledger: Ledger): OpenBooks {
+export function ownStandings(ledger: Ledger): OwnStandings {
   const byReading = talliesByReading(ledger.payments ?? NO_ROWS);
   let surplus = 0n;
   const standings = ledger.entries.map((entry): Standing => {
