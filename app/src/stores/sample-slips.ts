@@ -24,7 +24,7 @@ const linesOf = ({ day, parts, total }: Payment): string[] => [
   '',
   centred(day),
   RULE,
-  ...parts.map(({ ledger, paid }) => spread(ledger.meter.serial ?? '', toMoney(paid))),
+  ...parts.map(({ ledger, paid }) => spread(ledger.meter.serial ?? '+', toMoney(paid))),
   RULE,
   spread('=', toMoney(total)),
   '',
