@@ -238,15 +238,15 @@ export function createFakeServer({ now = Date.now } = {}) {
     readLink: async (email: string, kind: LinkKind) =>
       data.links.findLast((link) => link.email === email && link.kind === kind),
     supportMessages: (email: string) => Object.values(accountOf(email).support),
-    backup: async () => copy(data),
+    backup: async () => JSON.stringify(data),
     async restore(backup) {
-      data = copy(backup);
+      data = JSON.parse(backup);
       epoch = `epoch-${++serial}`;
       wakePulls();
     },
     /** As when a copy of the data folder is put back by hand. */
     async rollBack(backup) {
-      data = copy(backup);
+      data = JSON.parse(backup);
       wakePulls();
     },
     /** As when the server starts on an empty folder. */

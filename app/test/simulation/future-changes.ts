@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { stampOf } from '@meters/core';
+import { sameValue, stampOf } from '@meters/core';
 import { stateOf } from '../../src/stores/rows/record';
 import { CellRows, cellsOf } from './cells';
 
@@ -27,7 +27,10 @@ export function createFutureChanges(books) {
           const state = stateOf(table, records.held(table, id).record);
           if (futureFieldOf(state)) continue;
           const stored = { ...state.fields, deletedAt: state.deletedAt };
-          const restamped = Object.entries(cells).map(([field, { value }]) => {
+          const restamped = Object.entries(cells).map(([field, { value, stamp }]) => {
+            // An undo can bring back a future time under a true stamp. That stamp counts if a later edit came first.
+            const isReplaced = isFuture(value) ? !stored[field] : !sameValue(value, stored[field]);
+            if (isReplaced && !isFuture(stamp)) return [field, { value, stamp }];
             assert.ok(!isFuture(value) || stored[field], `${field} of ${key} is lost`);
             return [field, { value: isFuture(value) ? stored[field] : value, stamp: stampOf(state, field) }];
           });
