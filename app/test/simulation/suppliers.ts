@@ -3,6 +3,7 @@ import {
   allDeletions,
   deletePayment,
   deleteSupplier,
+  derivedId,
   directDebitEdits,
   editPayment,
   keyOfDeletion,
@@ -46,7 +47,8 @@ export const SUPPLIER_ACTS = [
     'household',
     on('2025-02-01', saveSupplier),
     (world, { id: householdId }, context) => ({
-      id: world.newId(),
+      // Mostly the same on every device, so that they race for its months before they have synced.
+      id: world.random() < 0.8 ? derivedId('supplier', householdId) : world.newId(),
       fields: { householdId, name: 'Supplier' },
       joiningIds: someMeterIds(world, context).slice(0, 1),
       plan: planFrom(world),
