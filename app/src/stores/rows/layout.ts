@@ -25,7 +25,9 @@ interface TableLayout {
 export type Layout = Record<TableName, TableLayout>;
 
 export const emptyLayout = (): Layout =>
-  Object.fromEntries(TABLE_NAMES.map((table): [string, TableLayout] => [table, { packs: [], loose: new Set() }])) as Layout;
+  Object.fromEntries(
+    TABLE_NAMES.map((table): [string, TableLayout] => [table, { packs: [], loose: new Set() }]),
+  ) as Layout;
 
 function planTable(
   table: TableName,
@@ -33,6 +35,8 @@ function planTable(
   changed: readonly HeldRecord[],
   records: RecordReader,
 ): [TableLayout, DiskWrite[]] {
+  // A table with no pack may have been filled by an upgrade.
+  if (changed.length === 0 && before.packs.length > 0) return [before, []];
   const loose = new Set([...before.loose, ...changed.map(({ id }) => id)]);
   // Removing a record's own key would bring its packed copy back.
   const removes = before.packs.length > 0 && changed.some(isEmptyRecord);
