@@ -30,7 +30,11 @@ const withOwnCurrency = (home: RowState, currency: string | undefined): RowState
 /** Queues every row of `from` in `to`, which has pulled its account. Safe to repeat, and to cut off. */
 export function copyRows(from: RowStore, to: RowStore, fromAnAccount = false): Promise<void> {
   return to.transact((transaction) => {
-    const isSameData = from.records.all('household').some(({ id }) => to.records.held('household', id));
+    const isSameData = from.records.all('household').some(({ id, row }) => {
+      const there = to.records.held('household', id);
+      // A home that has gained a currency came with an earlier try of this very move.
+      return there && !(there.row?.currency && !row?.currency);
+    });
     // An account with other data keeps its currency, or all its amounts would change their meaning.
     const hasCurrency = to.state.getState().currency !== undefined;
     const keepsSettings = fromAnAccount ? hasCurrency && !isSameData : hasCurrency || hasContent(to);

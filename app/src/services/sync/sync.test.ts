@@ -143,6 +143,13 @@ test('a second copy of a lost account brings the currency that the first one had
   expect(a.state.getState().currency).toBe('CZK');
 });
 
+test('a move from a lost account that is run again leaves the currency of an account in use', async () => {
+  const { a } = await setUp(home([], { currency: 'EUR' }));
+  const lost = await setUp(home([], { currency: 'USD' }));
+  for (let run = 0; run < 2; run++) await copyRows(lost.a, a, true);
+  expect(a.state.getState().currency).toBe('EUR');
+});
+
 async function runningEngine(edits = []) {
   const context = await setUp(edits);
   vi.useFakeTimers();
