@@ -1,7 +1,10 @@
 import { insert } from '@meters/core';
 import { randomUUID } from 'node:crypto';
-import { checkLook, expect, fill, historyRow, home, see, startApp, tap, test, twoZoneMeter } from './support/app';
+import { jpeg } from '../app/test/images';
+import { register, signIn, syncNow, test } from './support/accounts';
+import { checkLook, expect, fill, historyRow, home, see, startApp, tap, twoZoneMeter } from './support/app';
 import { linkOf } from './support/composer';
+import { addPhotos, expectLoaded, file, photosDone, printedPage } from './support/photos';
 
 const today = '2024-08-20';
 const water = (name, utility, rate, value) => ({
@@ -11,6 +14,18 @@ const water = (name, utility, rate, value) => ({
   tariffs: { '2024-01-01': rate },
   readings: { '2024-07-20': value },
 });
+
+const monthly = {
+  cycle: { months: 1, billedOn: today },
+  lines: [{ name: '', kind: 'fixed', price: '800', per: 'bill' }],
+};
+const RENT = {
+  name: 'Rent',
+  utility: 'other',
+  source: 'none',
+  firstBillOn: '2024-08-21',
+  tariffs: { [today]: monthly },
+};
 
 async function addKind(page, kind) {
   await tap(page, 'Add meter');
@@ -115,18 +130,7 @@ test('a tank asks about its delivery and says when it runs out, and a bill appea
     tariffs: { '2024-01-01': 1 },
     readings: { '2024-01-20': 1900, '2024-04-20': 900 },
   };
-  const monthly = {
-    cycle: { months: 1, billedOn: today },
-    lines: [{ name: '', kind: 'fixed', price: '800', per: 'bill' }],
-  };
-  const rent = {
-    name: 'Rent',
-    utility: 'other',
-    source: 'none',
-    firstBillOn: '2024-08-21',
-    tariffs: { [today]: monthly },
-  };
-  await startApp(page, home([tank, rent]), { today });
+  await startApp(page, home([tank, RENT]), { today });
   await tap(page, 'Add reading');
   await fill(page, 'What is left', '2100');
   await tap(page, 'Save');
@@ -143,4 +147,28 @@ test('a tank asks about its delivery and says when it runs out, and a bill appea
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await see(page, 'Next bill on Sep 21, 2024');
   await checkLook(page, 'kinds-tank-home');
+});
+
+test('a service’s invoice reaches another device, and is the receipt in its proof', async ({ page, other, email }) => {
+  await register(page, email, home([{ ...RENT, firstBillOn: today, lastBillOn: today }]));
+  await tap(page, /^Rent/);
+  await historyRow(page, 'Aug 20, 2024').click();
+  await addPhotos(page, 'Gallery', await file('invoice.jpg', jpeg(600, 800)));
+  await photosDone(page);
+  await expectLoaded(page.locator('img').last());
+  await page.goto('/');
+  await syncNow(page);
+
+  await signIn(other, email);
+  await tap(other, 'Statistics', 'tab');
+  await see(other, '$800.00');
+  await checkLook(other, 'kinds-service-statistics');
+  await tap(other, 'Payments', 'tab');
+  await tap(other, 'Mark as paid');
+  await tap(other, 'Save payment');
+  await tap(other, 'Proof');
+  const proof = await other.context().newPage();
+  await proof.setContent(await printedPage(other));
+  await expect(proof.locator('.reading')).toContainText(/Aug 20 – Sep 19, 2024.*1 bill × 800.00/s);
+  await expect(proof.locator('figcaption')).toHaveCount(1);
 });

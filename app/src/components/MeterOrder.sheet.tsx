@@ -8,9 +8,9 @@ import { useLedgersOf } from '@/stores/household';
 import { IconButton } from './Button';
 import { useCommand } from './commands/useCommand';
 import { ListSection } from './List';
+import { MeterIcon } from './MeterIcon';
 import { Sheet } from './Sheet';
 import { Body } from './Text';
-import { UtilityIcon } from './TintedIcon';
 
 interface MeterOrderProps {
   householdId: string | undefined;
@@ -25,7 +25,7 @@ function MeterRows({ householdId }: Pick<MeterOrderProps, 'householdId'>): React
   return (
     <ListSection className="bg-fill">
       {ledgers.map(({ meter }, index) => {
-        const { id, name, utility } = meter;
+        const { id, name } = meter;
         const swapWith = (
           other: Ledger | undefined,
         ): { disabled: boolean; onPress: () => void; className: string } => ({
@@ -35,7 +35,7 @@ function MeterRows({ householdId }: Pick<MeterOrderProps, 'householdId'>): React
         });
         return (
           <View key={id} className="flex-row items-center gap-2 py-2 pr-2 pl-4">
-            <UtilityIcon utility={utility} size={32} />
+            <MeterIcon meter={meter} size={32} />
             <Body className="ml-1 flex-1 font-medium">{name}</Body>
             <IconButton icon={ArrowUp} label={t('readings.order.up', { name })} {...swapWith(ledgers[index - 1])} />
             <IconButton icon={ArrowDown} label={t('readings.order.down', { name })} {...swapWith(ledgers[index + 1])} />

@@ -1,6 +1,6 @@
 import { chargeFor, totalUse, type PriceList } from '../pricing';
 import type { Meter, Tariff } from '../schemas';
-import { daysBetween, divideRounded, firstIndexWhere, sum, unitKey, type Day, type Fixed } from '../values';
+import { daysBetween, divideRounded, firstIndexWhere, sum, toDecimal, unitKey, type Day, type Fixed } from '../values';
 import { baselineEntry, chargedEntry, oldestVersionFirst } from './build-ledger';
 import { isSound, type DerivedInput, type Entry, type Ledger } from './entry';
 import { traitsOf } from './kinds';
@@ -92,7 +92,9 @@ export function derivedLedger(
     if (baseline && last) {
       const use = [sum(inputs.map((input) => signedUse(input, after, day, baseline.reading.takenOn)))];
       const charge = chargeFor(prices, { after, through: day, use }, last.bill);
-      entries.push(chargedEntry(standInOn(day), last.reading, use, charge));
+      // With no values, its use is what tells that it has changed since it was sent.
+      const reading = { ...standInOn(day), confirmedUse: use.map((quantity) => toDecimal(quantity)) };
+      entries.push(chargedEntry(reading, last.reading, use, charge));
     } else entries.push(baselineEntry(standInOn(day), 1));
   }
 }

@@ -1,5 +1,7 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
+  addDays,
   archiveMeter,
   balanceOf,
   changeMeter,
@@ -10,10 +12,12 @@ import {
   createMeter,
   deleteMeter,
   deleteReading,
+  derivedLedger,
   entryRowEdits,
   figureOf,
   forecastOf,
   indexPhotos,
+  inputsOf,
   insert,
   listPayments,
   markSent,
@@ -87,8 +91,10 @@ describe('a derived meter', () => {
 
   test('is rebuilt with its input and nothing else, and says so first', async () => {
     const world = flat();
+    await world.run(markSent, [world.ledger(sewage).entries[1].reading]);
     const before = world.all();
     await world.read(cold, '02-01', 105);
+    expect(sentStatusOf(world.ledger(sewage).entries[1].reading)).toBe('changed');
     expect(world.asked).toMatchObject([{ effects: { moved: 1, after: 16_000_000n, derived: ['Sewage'] } }]);
     expect(
       world
@@ -130,6 +136,40 @@ describe('a derived meter', () => {
     await world.run(archiveMeter, { meter: world.ledger(sewage).meter, archived: false });
     expect(world.amounts(sewage)).toHaveLength(3);
     expect(unusualUseIn(world.all(), YEAR)).toMatchObject([{ ledger: { meter: { id: cold } } }]);
+  });
+
+  test('is the same after any edits of its inputs as if it were built afresh', () => {
+    const anyEdit = fc.record({
+      meterId: fc.constantFrom(cold, hot),
+      slot: fc.nat(5),
+      day: fc.nat(90),
+      slip: fc.nat(40),
+      kind: fc.nat(9),
+    });
+    const figures = ({ entries, awaited }) => [
+      awaited,
+      entries.map(({ reading, consumption, amount }) => [reading.id, consumption, amount]),
+    ];
+    fc.assert(
+      fc.property(fc.array(anyEdit, { maxLength: 25, size: 'max' }), (edits) => {
+        const world = flat();
+        for (const { meterId, slot, day, slip, kind } of edits) {
+          const { meter: input } = world.ledger(meterId);
+          const reading = insert('reading', readingId(meterId, `0${slot}-01`), {
+            meterId,
+            takenOn: addDays('2025-12-15', day),
+            values: [String(day * 2 + slip)],
+          });
+          world.save([
+            kind === 0 ? update('meter', input, { archived: !input.archived }) : { ...reading, deleted: kind < 3 },
+          ]);
+          const kept = world.ledger(sewage);
+          expect(figures(kept)).toEqual(
+            figures(derivedLedger(kept.meter, kept.tariffs, inputsOf(kept.meter, world.view.ledgers))),
+          );
+        }
+      }),
+    );
   });
 
   test('refuses a circle and another unit, and outlasts a circle from sync', async () => {
@@ -238,7 +278,7 @@ test('a verification is announced a month ahead, and nobody is reminded to read 
   );
   const reminders = [{ id: idOf(7), kind: 'enter', meterIds: [other], dayOfMonth: 1, time: '09:00', enabled: true }];
   const { schedule } = planAlerts(
-    { reminders, notes: [], meters: world.all().map((ledger) => ledger.meter) },
+    { reminders, notes: [], accounts: [], meters: world.all().map((ledger) => ledger.meter) },
     [],
     Date.parse(world.today),
   );

@@ -5,8 +5,8 @@ import { toDecimal, toFixed } from '../values';
 
 export type SentStatus = 'unsent' | 'sent' | 'changed';
 
-const figuresSentAt = (at: Timestamp, { takenOn, values }: Reading): string =>
-  [at, takenOn, ...values.map((value) => toDecimal(toFixed(value)))].join(' ');
+const figuresSentAt = (at: Timestamp, { takenOn, values, isWorkedOut, confirmedUse }: Reading): string =>
+  [at, takenOn, ...((isWorkedOut && confirmedUse) || values).map((value) => toDecimal(toFixed(value)))].join(' ');
 
 /** `changed` means that the recipient has another date or other values than the reading has now. */
 export function sentStatusOf(reading: Reading): SentStatus {

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, ListSection } from '@/components/List';
-import { UtilityIcon } from '@/components/TintedIcon';
+import { MeterIcon } from '@/components/MeterIcon';
 
 export function ArchivedMeters({ ledgers }: { ledgers: readonly Ledger[] }): ReactElement | null {
   const { t } = useTranslation();
@@ -11,12 +11,12 @@ export function ArchivedMeters({ ledgers }: { ledgers: readonly Ledger[] }): Rea
   if (ledgers.length === 0) return null;
   return (
     <ListSection title={t('home.archived')}>
-      {ledgers.map(({ meter: { id, name, utility } }) => (
+      {ledgers.map(({ meter }) => (
         <ListRow
-          key={id}
-          title={name}
-          leading={<UtilityIcon utility={utility} size={32} />}
-          onPress={() => navigation.navigate('MeterHistory', { meterId: id })}
+          key={meter.id}
+          title={meter.name}
+          leading={<MeterIcon meter={meter} size={32} />}
+          onPress={() => navigation.navigate('MeterHistory', { meterId: meter.id })}
         />
       ))}
     </ListSection>

@@ -4,7 +4,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FieldError } from '@/components/fields/Field';
 import { CheckRow, ListSection } from '@/components/List';
-import { UtilityIcon } from '@/components/TintedIcon';
+import { MeterIcon } from '@/components/MeterIcon';
 import { useRows } from '@/stores/shown-rows';
 
 export function MeterChecklist({
@@ -21,14 +21,16 @@ export function MeterChecklist({
   return (
     <>
       <ListSection title={t('reminders.meters')}>
-        {meters.map(({ id, name, utility, householdId }) => (
+        {meters.map((meter) => (
           <CheckRow
-            key={id}
-            leading={<UtilityIcon utility={utility} size={32} />}
-            title={name}
-            description={households.length > 1 ? households.find((home) => home.id === householdId)?.name : null}
-            checked={chosen.includes(id)}
-            onChange={(checked) => onChange(checked ? [...chosen, id] : chosen.filter((other) => other !== id))}
+            key={meter.id}
+            leading={<MeterIcon meter={meter} size={32} />}
+            title={meter.name}
+            description={households.length > 1 ? households.find((home) => home.id === meter.householdId)?.name : null}
+            checked={chosen.includes(meter.id)}
+            onChange={(checked) =>
+              onChange(checked ? [...chosen, meter.id] : chosen.filter((other) => other !== meter.id))
+            }
           />
         ))}
       </ListSection>

@@ -11,8 +11,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
+import { MeterIcon } from '@/components/MeterIcon';
 import { Caption, Figure, Heading, Muted } from '@/components/Text';
-import { UtilityIcon } from '@/components/TintedIcon';
 import { useMoney } from '@/stores/currency';
 import { FactRow, SmallFactRow } from '../../statistics/components/FactRow';
 import { signed } from '../../statistics/text';
@@ -68,12 +68,13 @@ export function VerdictCard({ bill, check, status }: VerdictProps): ReactElement
 export function OwnLinesCard({ billed }: { billed: BilledMeter }): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
-  const { name, utility } = billed.ledger.meter;
+  const { meter } = billed.ledger;
+  const { name } = meter;
   const rows = lineRows(billed);
   const use = describeUse(billed);
   return (
     <Card className="gap-3">
-      <FactRow leading={<UtilityIcon utility={utility} size={32} />} name={name} value={money(billed.amount)} />
+      <FactRow leading={<MeterIcon meter={meter} size={32} />} name={name} value={money(billed.amount)} />
       <View className="gap-1">
         {use ? <Muted>{use}</Muted> : null}
         {rows.map(({ label, amount }, index) => (

@@ -10,7 +10,7 @@ import { Card } from '@/components/Card';
 import { FieldError } from '@/components/fields/Field';
 import { MomentField } from '@/components/fields/MomentField';
 import { CheckRow, ListRow, ListSection } from '@/components/List';
-import { UtilityIcon } from '@/components/TintedIcon';
+import { MeterIcon } from '@/components/MeterIcon';
 import { formatDay } from '@/lib/format';
 import { useMoney } from '@/stores/currency';
 import { PermissionBanner } from '../../reminders/components/PermissionBanner';
@@ -26,10 +26,10 @@ export function MeterTicks({ ledgers, supplierId }: { ledgers: readonly Ledger[]
   return (
     <View className="gap-2">
       <ListSection title={title} footnote={ledgers.length > 1 ? t('suppliers.form.metersHint') : undefined}>
-        {ledgers.map(({ meter: { id, name, utility }, account }) => (
+        {ledgers.map(({ meter, meter: { id, name }, account }) => (
           <CheckRow
             key={id}
-            leading={<UtilityIcon utility={utility} />}
+            leading={<MeterIcon meter={meter} />}
             title={name}
             description={
               account && account.supplier.id !== supplierId
