@@ -135,6 +135,8 @@ test('the sample home calculates live, saves nothing and goes in one step', asyn
   await see(page, /^2 m³ × /);
   await tap(page, 'Save');
   await tap(page, 'Keep looking');
+  await tap(page, 'Back');
+  await tap(page, 'Discard');
   await page.goto('/');
   await tap(page, 'Remove sample');
   await see(page, 'Create your first household');

@@ -35,6 +35,7 @@ import {
   yearPeriod,
 } from '..';
 import { idOf, makeWorld } from '../../test/world';
+import { restoreDeleted } from '../deleted';
 
 const [householdId, cold, hot, sewage, other] = [1, 2, 3, 4, 5].map(idOf);
 const WATER = { householdId, name: 'Water', utility: 'cold-water', unit: 'm³', zoneCount: 1, digitCapacity: 5 };
@@ -104,6 +105,8 @@ describe('a derived meter', () => {
     ).toEqual([cold, sewage]);
     await world.run(deleteMeter, hot, YES);
     expect(world.asked).toMatchObject([{ effects: { after: 10_000_000n, derived: ['Sewage'] } }]);
+    await world.run(restoreDeleted, { key: `meter/${hot}` }, YES);
+    expect(world.amounts(sewage)).toEqual(['0.00', '16.00']);
   });
 
   test('keeps its payment, photo and sent mark when its date moves, and the payment when it goes', async () => {
