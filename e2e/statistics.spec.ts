@@ -128,7 +128,7 @@ test('the first screen holds the total, its change, why and a chart, and detail 
     await tap(page, 'Close');
   }
   await page.setViewportSize({ width: 1180, height: 1400 });
-  const [left, right] = [await chart.boundingBox(), await shown(page, 'Where the money goes').boundingBox()];
+  const [left, right] = [await chart.boundingBox(), await shown(page, 'All years').boundingBox()];
   expect(right.x).toBeGreaterThan(left.x + left.width);
   await checkLook(page, 'statistics-wide');
 
