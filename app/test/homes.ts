@@ -47,7 +47,7 @@ export function home(meters = [], { name = 'Flat', id: householdId = randomUUID(
   ];
 }
 
-/** The meter of the acceptance checks. */
+/** Day at 5.00 and night at 2.00 a unit. */
 export const twoZoneMeter = (readings = {}) => ({
   zoneCount: 2,
   zoneNames: ['Day', 'Night'],

@@ -5,7 +5,7 @@ import { home, twoZoneMeter } from './homes';
 export const POWER = randomUUID();
 export const WATER = randomUUID();
 
-/** The electricity meter of the acceptance checks, and a water meter that has no tariff. */
+/** A two-zone electricity meter, and a water meter that has no tariff. */
 export const twoMeters = (waterName = 'Water') =>
   home([
     { id: POWER, ...twoZoneMeter({ '2024-01-20': [1000, 500], '2024-02-20': [1100, 550] }) },

@@ -292,6 +292,6 @@ test('a support message outlasts a restart offline, and e-mail goes to the addre
   await restartApp();
   await setOnline(true);
   await eventually(() =>
-    expect(server().supportMessages(ANN.email)).toMatchObject([{ text: 'Hello', appVersion: '1.0.0' }]),
+    expect(server().supportMessages(ANN.email)).toMatchObject([{ text: 'Hello', appVersion: '2.0.0' }]),
   );
 });
