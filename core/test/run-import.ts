@@ -40,7 +40,11 @@ export async function previewFile({ fileName = 'readings.csv', bytes, answers = 
       start == null ? meter : { ...meter, start: meter.zones.map(() => String(start)) },
     ),
   };
-  return { figures: draft.figures, ...finishWork(previewImport(settled, home, world.view.currency ?? 'EUR')) };
+  return {
+    figures: draft.figures,
+    columns: draft.series,
+    ...finishWork(previewImport(settled, home, world.view.currency ?? 'EUR')),
+  };
 }
 
 /**
@@ -49,17 +53,19 @@ export async function previewFile({ fileName = 'readings.csv', bytes, answers = 
  */
 export async function runImport({ fileName, bytes, answers, today = new Date().toISOString().slice(0, 10) }) {
   const world = makeWorld([], today);
-  const { refusal, meters, questions, skipped } = await previewFile({ fileName, bytes, answers }, world);
+  const { refusal, meters, columns, questions, skipped } = await previewFile({ fileName, bytes, answers }, world);
   if (refusal) return { series: [], refusal };
   const open = questions.filter(({ answer }) => answer === null);
   if (open.length > 0) return { series: [], questions: open.map(({ kind }) => kind) };
 
   await world.run(importFile, { home: { name: 'Home', currency: 'EUR' }, meters }, { 'import-payments': 'unpaid' });
-  const series = [...world.view.ledgers.values()].flatMap(({ meter, entries }) =>
+  const saved = [...world.view.ledgers.values()].flatMap(({ meter, entries }) =>
     Array.from({ length: meter.zoneCount }, (_, zone) =>
       entries.map(({ reading }) => `${reading.takenOn} ${reading.values[zone]}`),
     ),
   );
+  const zones = meters.flatMap(({ choice, plan }) => (plan.readings.length > 0 ? choice.zones : []));
+  const series = columns.filter((column) => zones.includes(column)).map((column) => saved[zones.indexOf(column)]);
   const garbled = skipped.filter(({ cause }) => cause === 'garbled').map(({ line }) => line);
   return { series, ...(garbled.length > 0 && { garbled }) };
 }

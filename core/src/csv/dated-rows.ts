@@ -25,6 +25,8 @@ interface RowOptions extends CsvOptions {
   keepsUnclearPayments?: boolean;
   /** What a blank zone stands for in a row that has others. */
   blankZone?: Decimal;
+  /** Reads figures below zero, as in the net use of a home that feeds in. */
+  isSigned?: boolean;
 }
 
 export interface CsvReading {
@@ -50,6 +52,7 @@ export interface DatedRows {
   skipped: SkippedRow[];
 }
 
+const MINUS = /^[-−](?=.)/;
 const NO_VALUE = /^[-–—]?$/;
 
 const skipUnreadable = (row: CsvRow, cause: SkipCause, cell: string): SkippedRow =>
@@ -67,7 +70,16 @@ export function readDatedRows(table: CsvTable, options: RowOptions): DatedRows {
   const dated = 'dates' in column ? column.dates : column.months;
   // A row of totals or averages has no say in how the readings are written.
   const datedCells = (zone: number): string[] => rows.map((row, index) => (dated[index] ? cellAt(row, zone) : ''));
-  const zones = zoneColumns.map((zone) => reader.numbers(zone, unit, datedCells(zone)));
+  const zones = zoneColumns.map((zone) => {
+    const cells = datedCells(zone);
+    if (!options.isSigned) return reader.numbers(zone, unit, cells);
+    const sizes = reader.numbers(
+      zone,
+      unit,
+      cells.map((cell) => cell.replace(MINUS, '')),
+    );
+    return sizes.map((size, row) => (size && MINUS.test(cells[row] ?? '') ? `-${size}` : size));
+  });
   const paymentAt = readPayments(reader, header);
   const eventAt = readMeterEvents(reader, header, zoneColumns);
   const questions = [...aboutRows, ...reader.questions];

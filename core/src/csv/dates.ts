@@ -73,7 +73,7 @@ export function dateSenses(cells: readonly (DateCell | null)[], today?: Day): Se
 /** Of several senses, the one beside which each other is out of order, or bunched in one month year after year. */
 export function likeliestOrder(senses: readonly Sense<DateOrder>[]): Sense<DateOrder> | undefined {
   const isUnlikely = (a: DaySequence, b: DaySequence): boolean =>
-    (a.reversals > 1 && isLessOrderly(a, b)) ||
+    ((a.reversals > 1 || b.days.length > 3) && isLessOrderly(a, b)) ||
     (hasOneMonthAYear(a) && !hasOneMonthAYear(b) && new Set(a.days.map(yearOf)).size > 1);
   return senses.find((sense) =>
     senses.every((other) => other === sense || isUnlikely(sequenceOf(other), sequenceOf(sense))),

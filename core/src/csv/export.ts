@@ -77,6 +77,7 @@ function columnsOf(ledger: Ledger, meterName: string, layout: Layout): Column[] 
   const { hasUse } = traitsOf(meter);
   const ofKind = [
     constant(HEADINGS.kind, kindOf(meter)),
+    constant(HEADINGS.utility, meter.utility),
     constant(HEADINGS.exportZones, meter.exportZones.map((zone) => zone + 1).join(' and ')),
     number(HEADINGS.multiplier, () => meter.multiplier),
     number(HEADINGS.oldMultiplier, ({ reading }) => reading.replacement?.oldMultiplier),

@@ -16,6 +16,7 @@ export const HEADINGS = {
   oldCapacity: 'Old meter digits',
   reset: 'Counter reset',
   kind: 'Kind of meter',
+  utility: 'Utility',
   exportZones: 'Feed-in zones',
   multiplier: 'Multiplier',
   oldMultiplier: 'Old meter multiplier',

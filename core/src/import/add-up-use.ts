@@ -13,6 +13,7 @@ import {
   divideRounded,
   firstDayOf,
   monthOf,
+  ONE,
   sum,
   toDecimal,
   toFixed,
@@ -100,6 +101,14 @@ export function addUp(spans: readonly UseSpan[], start: readonly Decimal[]): Dat
   }
   return [...byDay.values()];
 }
+
+/** Raises a start, to a round figure, where use below zero would take the counter under 0. */
+export const withRoomToFall = (spans: readonly UseSpan[], start: readonly Decimal[]): Decimal[] =>
+  start.map((value, zone) => {
+    let total = 0n;
+    const deepest = spans.reduce((most, { use }) => ((total -= use[zone] ?? 0n) > most ? total : most), 0n);
+    return deepest > toFixed(value) ? String(10 ** String(deepest / ONE).length) : value;
+  });
 
 /** A stretch that a day cuts counts by its days before it. */
 function useBefore(spans: readonly UseSpan[], day: Day, zone: number): Fixed {

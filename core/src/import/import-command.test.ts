@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { previewFile } from '../../test/run-import';
 import { idOf, makeWorld } from '../../test/world';
-import { undoImport } from '../csv';
+import { undoImport, writeReadingsCsv } from '../csv';
 import { balanceOf } from '../payments';
 import { insert } from '../rows';
 import { toMoney } from '../values';
@@ -179,4 +179,17 @@ describe('undoing later', () => {
     await undo();
     expect(counts(world)).toEqual([1, 1, 1, 0]);
   });
+});
+
+it("brings back an exported tank's utility, which neither its name nor its unit tells", async () => {
+  const tank = insert('meter', GAS, { name: 'Cellar', utility: 'heating', unit: 'L', counts: 'down' });
+  const ledger = gasAtOne(
+    [
+      ['2024-01-15', 900],
+      ['2024-02-15', 700],
+    ],
+    tank,
+  ).ledger(GAS);
+  const bytes = Buffer.from(writeReadingsCsv([ledger], { decimalMark: '.', currency: 'EUR' }));
+  expect((await previewFile({ bytes }, makeWorld())).meters).toMatchObject([{ meter: tank.fields }]);
 });

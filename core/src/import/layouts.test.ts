@@ -38,6 +38,7 @@ describe('months with no day', () => {
 it.each([
   ['year, month and day apart', 'Jahr;Monat;Tag;Gas;Wasser\n2024;1;15;700;40\n2024;2;15;745;44\n2024;3;15;781;49'],
   ['serial dates with a time', '45306.5,700,40\n45337.25,745,44\n45366.75,781,49', { splitNumber: 'apart' }],
+  ['serial dates across', 'Meter,45306,45337,45366\nGas,700,745,781\nWater,40,44,49'],
   ['a log with spaces', '# date gas water\n2024-01-15  700 40\n2024-02-15  745 44\n2024-03-15  781 49'],
   [
     'dates across, with units',
@@ -127,4 +128,114 @@ describe('use instead of readings', () => {
       '2024-01-05 0, 2024-01-06 4, 2024-01-07 16, 2024-01-08 18',
     ]);
   });
+});
+
+describe('a form that no cell settles', () => {
+  const monthly = (...values) => values.map((value, month) => `2024-0${month + 1}-01 ${value}`).join(', ');
+
+  it.each([
+    ['days first', 'Date,Gas\n01/01/2024,500\n01/02/2024,560\n01/03/2024,610', [monthly(500, 560, 610)]],
+    [
+      'months first',
+      'Date,Power\n1/1/24,"45,210"\n2/1/24,"45,980"\n3/1/24,"46,700"',
+      [monthly(45_210, 45_980, 46_700)],
+    ],
+    [
+      'dots that group',
+      'Datum;Strom\n1.1.2024;12.345\n1.2.2024;12.601\n1.3.2024;12.850',
+      [monthly(12_345, 12_601, 12_850)],
+    ],
+    [
+      'decimal dots',
+      'Datum;Wasser\n1.1.2024;45.678\n1.2.2024;49.001\n1.3.2024;53.341',
+      [monthly(45.678, 49.001, 53.341)],
+    ],
+    [
+      'two counters',
+      '2024-01-01,1000,500\n2024-02-01,1130,570\n2024-03-01,1241,633',
+      [monthly(1000, 1130, 1241), monthly(500, 570, 633)],
+    ],
+    [
+      'hours of use',
+      'Time,kWh\n01/03/2024 22:00,1\n01/03/2024 23:00,4\n02/03/2024 00:00,3\n02/03/2024 01:00,1',
+      ['2024-03-01 0, 2024-03-02 5, 2024-03-03 9'],
+    ],
+    [
+      'American units',
+      'Date,Usage (therms)\n3/1/2024,3\n3/2/2024,1\n3/3/2024,2',
+      ['2024-03-01 0, 2024-03-02 3, 2024-03-03 4, 2024-03-04 6'],
+    ],
+  ])('is guessed for %s', async (_, text, expected) => {
+    expect(await series(text)).toEqual(expected);
+  });
+
+  it('stays a question where use may be daily or monthly', async () => {
+    expect((await run('Date,Usage\n1/1/2024,12\n1/2/2024,13\n1/3/2024,9')).questions).toEqual(['date-order']);
+  });
+});
+
+describe("a supplier's file", () => {
+  const [USED, FED_IN] = ['2024-01-14 0, 2024-01-15 12, 2024-01-16 18', '2024-01-14 0, 2024-01-15 4.8, 2024-01-16 7.2'];
+  const channel = (suffix, unit, first, second) =>
+    `200,6001234567,E1B1Q1,,${suffix},,77,${unit},30,\n300,20240114${`,${first}`.repeat(48)},A,,,20240115000000,\n300,20240115${`,${second}`.repeat(48)},V\n400,1,48,A`;
+  const block = (way, day, use) =>
+    `Data for 2024-01-${day}\nEnergy ${way} time,Usage ${way} (kWh)\n2024-01-${day} 00:00,${use}\n2024-01-${day} 01:00,0`;
+
+  it.each([
+    [
+      'NEM12',
+      [
+        '100,NEM12,202401160000,A,B',
+        channel('E1', 'kWh', 0.25, 0.125),
+        channel('Q1', 'kVArh', 1, 1),
+        channel('B1', 'kWh', 0.1, 0.05),
+        '900',
+      ],
+    ],
+    [
+      'blocks under one header',
+      ['Date,kWh', 'Consumption,', '2024-01-14,12', '2024-01-15,6', 'Generation,', '2024-01-14,4.8', '2024-01-15,2.4'],
+    ],
+    [
+      'blocks for each day',
+      [block('Delivered', 14, 12), block('Received', 14, 4.8), block('Delivered', 15, 6), block('Received', 15, 2.4)],
+    ],
+    [
+      'a column that says which',
+      [
+        'Date,Kind,From,Usage',
+        ...[
+          '14,Consumption,0:00,7',
+          '14,Consumption,1:00,5',
+          '14,Generation,0:00,4.8',
+          '14,Generation,1:00,0',
+          '15,Consumption,0:00,6',
+          '15,Generation,0:00,2.4',
+        ].map((row) => `2024-01-${row}`),
+      ],
+    ],
+  ])('keeps use and feed-in apart in %s', async (_, lines) => {
+    expect(await series(lines.join('\n'))).toEqual([USED, FED_IN]);
+  });
+
+  it.each([
+    [
+      'mean power',
+      'Time,Value,Type\n2024-01-14 23:00,20,Import (kW)\n2024-01-14 23:30,4,Import (kW)\n2024-01-15 00:00,12,Import (kW)',
+    ],
+    ['downloads that overlap', 'Date,Usage\n2024-01-14,12\n2024-01-15,6\nDate,Usage\n2024-01-15,6'],
+  ])('counts no use twice in %s', async (_, text) => {
+    expect(await series(text)).toEqual([USED]);
+  });
+
+  it('lets net use turn the counter back, from a start that is high enough', async () => {
+    expect(await series('Date,Usage (kWh)\n2024-01-14,2\n2024-01-15,-14.5\n2024-01-16,-1')).toEqual([
+      '2024-01-14 100, 2024-01-15 102, 2024-01-16 87.5, 2024-01-17 86.5',
+    ]);
+  });
+});
+
+it("keeps a logger's register that stood still", async () => {
+  const text = 'time,r1,r2\n2024-01-15,700,40\n2024-02-15,745,40\n2024-03-15,781,40';
+  expect(await series(text)).toEqual([GAS, '2024-01-15 40, 2024-02-15 40, 2024-03-15 40']);
 });

@@ -4,6 +4,7 @@ import { METER_KINDS, UTILITY_PRESETS } from '../ledger';
 import { MAX_DIGITS, multiplierSchema, type NewFields } from '../schemas';
 import type { MeterChoice } from './draft';
 import { exportedCell, isOwnExport } from './own-export';
+import type { MeterFile } from './read-meter';
 
 export type NewMeterFields = Omit<NewFields<'meter'>, 'householdId'>;
 
@@ -19,13 +20,13 @@ function digitsFor({ utility }: MeterChoice, readings: readonly CsvReading[]): n
 /** Water and gas never flow back, so there a falling value is a slip. */
 export const canRunBackwards = ({ utility }: MeterChoice): boolean => utility === 'electricity' || utility === 'other';
 
-function kindFields(choice: MeterChoice, readings: readonly CsvReading[]): Partial<NewMeterFields> {
+function kindFields(choice: MeterChoice, { readings, use }: MeterFile): Partial<NewMeterFields> {
   const { zones, runsBackwards } = choice;
   const [{ table }] = zones;
   const falls = readings.some(({ values }, row) =>
     values.some((value, zone) => Number(value) < Number(readings[row - 1]?.values[zone])),
   );
-  const drifts = falls && canRunBackwards(choice) && zones.some(({ trend }) => trend.drifts && !trend.climbs);
+  const drifts = falls && canRunBackwards(choice) && (use || zones.some(({ trend }) => trend.drifts && !trend.climbs));
   const kind = isOwnExport(table) ? exportedCell(table, HEADINGS.kind) : drifts && 'net';
   const feedIn = exportedCell(table, HEADINGS.exportZones);
   const exportZones = [...zones.keys()].filter((zone) => feedIn.includes(String(zone + 1)));
@@ -37,7 +38,7 @@ function kindFields(choice: MeterChoice, readings: readonly CsvReading[]): Parti
 }
 
 /** The one place where a meter that an import creates gets its fields. */
-export function newMeterFields(choice: MeterChoice, readings: readonly CsvReading[]): NewMeterFields {
+export function newMeterFields(choice: MeterChoice, file: MeterFile): NewMeterFields {
   const { name, utility, unit, zoneNames, zones } = choice;
   return {
     name,
@@ -45,7 +46,7 @@ export function newMeterFields(choice: MeterChoice, readings: readonly CsvReadin
     unit,
     zoneNames,
     zoneCount: zones.length,
-    digitCapacity: digitsFor(choice, readings),
-    ...kindFields(choice, readings),
+    digitCapacity: digitsFor(choice, file.readings),
+    ...kindFields(choice, file),
   };
 }

@@ -54,7 +54,7 @@ function* previewMeter(
   const stored = home.ledgers.find(({ meter }) => meter.id === choice.meterId);
   const file = yield* asPart(0, 0.6, readMeter(choice, draft, stored, home.today));
   yield 0.7;
-  const fields = newMeterFields(choice, file.readings);
+  const fields = newMeterFields(choice, file);
   const meter = stored?.meter ?? makeRow('meter', '', { householdId: '', ...fields });
   const plan = planImport(stored ?? ledgerWith(meter), file);
 

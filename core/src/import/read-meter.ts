@@ -5,9 +5,10 @@ import { toReadings, type CsvReadings } from '../csv/read-readings';
 import { skip } from '../csv/skipped-rows';
 import type { Ledger } from '../ledger';
 import type { Day, Decimal } from '../values';
-import { addUp, daysWithoutUse, spansOf, startOptions, type StartOption } from './add-up-use';
+import { addUp, daysWithoutUse, spansOf, startOptions, withRoomToFall, type StartOption } from './add-up-use';
 import type { ImportDraft, MeterChoice } from './draft';
 import { isOwnExport } from './own-export';
+import { asEnergy, withoutCopies } from './use-rows';
 import { mapInParts, type Work } from './work';
 
 type Kept = Pick<DatedRows, 'rows' | 'skipped'>;
@@ -101,7 +102,7 @@ export function* readMeter(
   const parts = yield* mapInParts(sources, function* ([first, ...others]) {
     yield 0;
     const hasSpans = isUse && first.startColumn !== null;
-    return readDatedRows(first.table, {
+    const dated = readDatedRows(first.table, {
       dateColumn: (hasSpans ? first.startColumn : null) ?? first.dateColumn,
       endColumn: hasSpans ? first.dateColumn : null,
       zoneColumns: [first, ...others].map(({ column }) => column),
@@ -110,7 +111,9 @@ export function* readMeter(
       today,
       keepsUnclearPayments: true,
       blankZone: isUse ? '0' : undefined,
+      isSigned: isUse && choice.utility === 'electricity',
     });
+    return isUse ? withoutCopies(first.isPower ? asEnergy(dated) : dated) : dated;
   });
   yield 1;
   const questions = parts.flatMap((part) => part.questions).filter(({ kind }) => !isUse || kind !== 'day-of-month');
@@ -123,7 +126,7 @@ export function* readMeter(
   const spans = all.filter(({ to }) => to <= today);
   const skipped = all.slice(spans.length).map(({ row }) => skip(row, 'unfinished'));
   const options = startOptions(spans, ledger);
-  const start = choice.start ?? options[0]?.start ?? zones.map(() => '0');
+  const start = withRoomToFall(spans, choice.start ?? options[0]?.start ?? zones.map(() => '0'));
   return {
     ...toReadings(read, { rows: addUp(spans, start), skipped }),
     use: { start, options, missingDays: daysWithoutUse(spans) },

@@ -115,11 +115,18 @@ function isWorkedOut(column: FigureColumn, counters: readonly FigureColumn[]): b
   );
 }
 
+/** A register that seldom moves is known by its namesake that does, as `r2` is by `r1`. */
+function isIdleRegister({ heading, trend }: FigureColumn, moving: readonly FigureColumn[]): boolean {
+  const isNamesake = (other: FigureColumn): boolean =>
+    other.heading !== heading && other.heading.replace(/\d/g, '') === heading.replace(/\d/g, '');
+  return trend.level > 0 && trend.falls === 0 && moving.some(isNamesake);
+}
+
 /** The columns that hold what meters showed. */
 export function counterColumns(columns: readonly FigureColumn[], moments: readonly Moment[]): FigureColumn[] {
-  const counters = columns.filter(
-    (column) => isMetered(column, moments, columns.length === 1) && movesLikeCounter(column),
-  );
+  const metered = columns.filter((column) => isMetered(column, moments, columns.length === 1));
+  const moving = metered.filter(movesLikeCounter);
+  const counters = metered.filter((column) => moving.includes(column) || isIdleRegister(column, moving));
   return counters.filter((column) => !isWorkedOut(column, counters));
 }
 
@@ -132,7 +139,8 @@ export function columnsOfUse(columns: readonly FigureColumn[], moments: readonly
     const isPositive = known.filter((figure) => figure > 0).length > known.filter((figure) => figure < 0).length * 10;
     const isCounter = movesLikeCounter(column) && (saysReading(column) || trend.rises >= CONVINCING_RISES * 2);
     const isPrice = PERHAPS_MONEY.isIn(heading) && (trend.isStepwise || !(saysUse(column) || ZONE.isIn(heading)));
-    return isPositive && isMetered(column, moments, columns.length === 1) && !isCounter && !isPrice;
+    const isNet = column.unit === 'kWh' && USE.isIn(heading) && known.some(Boolean);
+    return (isPositive || isNet) && isMetered(column, moments, columns.length === 1) && !isCounter && !isPrice;
   });
   const named = possible.filter((column) => saysUse(column) || namesMeter(column));
   const chosen = named.length > 0 ? named : possible;

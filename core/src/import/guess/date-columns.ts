@@ -1,4 +1,4 @@
-import { parseTimeCell } from '../../csv/date-cell';
+import { parseTimeCell, type DateOrder } from '../../csv/date-cell';
 import { isDate, isDateOrMonth, parseDateColumn, parseMonthCell, parseSerialCell } from '../../csv/date-column';
 import { dateSenses, likeliestOrder, monthSenses } from '../../csv/dates';
 import { best, mostly } from '../../csv/lists';
@@ -90,11 +90,12 @@ export function sampleRows(rows: readonly CsvRow[]): CsvRow[] {
 }
 
 /** A sample of the rows up to today, oldest first, by the likeliest sense of their dates. */
-export function sampleMoments(table: CsvTable, dateColumn: number, today: Day): Moment[] {
+export function sampleMoments(table: CsvTable, dateColumn: number, today: Day, order?: DateOrder): Moment[] {
   const rows = sampleRows(table.rows);
   const column = parseDateColumn(rows.map((row) => cellAt(row, dateColumn)));
   const senses = 'dates' in column ? dateSenses(column.dates, today) : [];
-  const days = ('dates' in column ? (likeliestOrder(senses) ?? senses[0]) : monthSenses(column.months)[0])?.values;
+  const sense = senses.find(({ form }) => form === order) ?? likeliestOrder(senses) ?? senses[0];
+  const days = ('dates' in column ? sense : monthSenses(column.months)[0])?.values;
   const moments = rows.flatMap((row, index) => {
     const day = days?.[index];
     const seconds = 'dates' in column ? column.dates[index]?.seconds : null;

@@ -4,7 +4,7 @@ import { columnHeaded, HEADINGS } from '../../csv/headings';
 import { distinct, mostly, only } from '../../csv/lists';
 import { looksLikeNumber, suffixOf } from '../../csv/numbers';
 import { cellAt, sampleCells, type CsvTable } from '../../csv/table';
-import type { Utility } from '../../schemas';
+import { UTILITIES, type Utility } from '../../schemas';
 import { unitIn, type Day } from '../../values';
 import { exportedCell, exportedZoneColumns, isOwnExport } from '../own-export';
 import { mapInParts, type Work } from '../work';
@@ -28,9 +28,12 @@ export interface Series extends RowGroup, Omit<Dating, 'from'> {
   likely: Record<FigureKind, boolean>;
   utility: Utility | null;
   unit: string | null;
+  /** Its figures are each row's mean power in kW, and not its energy. */
+  isPower: boolean;
 }
 
 const EXAMPLES = 3;
+const KILOWATTS = /[([]kW[)\]]|^kW$/;
 const SIGN = /[$€£¥₽₴₹¢%]/;
 
 function figureColumn(heading: string, index: number, moments: readonly Moment[]): FigureColumn | [] {
@@ -83,13 +86,16 @@ function* seriesOf(
   const around = surroundings(table, moments, fileName);
   // A lone counter is what its neighbours speak of, as beside "Gas cost" or "Used (kWh)".
   const neighbours = counters.length === 1 ? [table.header.slice(from, end).join(' ')] : [];
+  const stated = UTILITIES.find((utility) => exported && utility === exportedCell(table, HEADINGS.utility));
 
   return columns.map((column): Series => {
     const { index, heading, trend } = column;
     const unit = exported
       ? restoreDefused(exportedCell(table, 'Unit'))
       : (column.unit ?? [label, ...around].map(unitIn).find(Boolean) ?? null);
-    const named = utilityNamed(`${label} ${heading}`) ?? [...around, ...neighbours].map(soleUtility).find(Boolean);
+    const isPower = !unit && [heading, label, ...around].some((text) => KILOWATTS.test(text));
+    const named =
+      stated ?? utilityNamed(`${label} ${heading}`) ?? [...around, ...neighbours].map(soleUtility).find(Boolean);
     return {
       ...group,
       ...dates,
@@ -99,7 +105,8 @@ function* seriesOf(
       trend,
       likely: { readings: counters.includes(column), use: uses.includes(column) },
       utility: named ?? null,
-      unit,
+      unit: isPower ? 'kWh' : unit,
+      isPower,
     };
   });
 }

@@ -3,7 +3,7 @@ import { vocabulary } from '../words';
 
 export const FEED_IN = vocabulary(`
   solar pv export* feed* generat* produc* return* *einspeis* erzeug* ertrag terug* opbrengst opwek* invoeding zonne*
-  inject* 2_8_\\d`);
+  inject* received surplus 2_8_\\d`);
 
 /** The more particular come first: hot water is not cold, and a heat pump runs on electricity. */
 const UTILITY_WORDS = [
@@ -30,7 +30,7 @@ const UTILITY_WORDS = [
     'heating',
     vocabulary(`
       heat heating *heiz* *w.rme* *warmte* verwarming chauffage calefacción riscaldamento *v.rme *lämpö ogrzewanie
-      topení teplo ciepło fűtés отоплен* опален* тепло`),
+      oil fioul mazout stookolie topení teplo ciepło fűtés отоплен* опален* тепло`),
   ],
 ] as const;
 

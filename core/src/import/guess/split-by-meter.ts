@@ -8,7 +8,7 @@ import { unitIn } from '../../values';
 import { MONTH, TIME } from '../time-words';
 import type { Moment } from './date-columns';
 import { METER, MONEY, NUMBERING, READING } from './heading-words';
-import { utilityNamed } from './meter-words';
+import { FEED_IN, utilityNamed } from './meter-words';
 import { figuresOf, knownFigures, type Figures } from './trend';
 import { stepsOf } from './worked-out';
 
@@ -46,7 +46,7 @@ function labelKind(heading: string, cells: readonly string[]): 'meters' | 'perha
   if (mostly(values, (value) => isDateOrMonth(value) || isYear(value) || /\d:\d\d/.test(value))) return null;
   if (NOTE_HEADING.test(foldHeading(heading)) || MONEY.isIn(heading) || MONTH.isIn(heading)) return null;
   if (!mostly(values, looksLikeNumber)) {
-    const namesMeters = values.every((value) => utilityNamed(value) ?? unitIn(value));
+    const namesMeters = values.some(FEED_IN.isIn) || values.every((value) => utilityNamed(value) ?? unitIn(value));
     return namesMeters || (METER.isIn(heading) && !READING.isIn(heading)) ? 'meters' : 'perhaps';
   }
   const isNumbering = values.length * 2 <= cells.length && values.every((value) => /^\d+$/.test(value));

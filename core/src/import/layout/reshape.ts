@@ -1,5 +1,5 @@
 import { parseTimeCell } from '../../csv/date-cell';
-import { endsOf, isDateOrMonth, isPeriod, isYear } from '../../csv/date-column';
+import { endsOf, isDateOrMonth, isPeriod, isYear, parseSerialCell } from '../../csv/date-column';
 import { isMonthName } from '../../csv/find-table';
 import { distinct, grouped, mostly } from '../../csv/lists';
 import { looksLikeNumber } from '../../csv/numbers';
@@ -33,10 +33,17 @@ function rowOfDates(rows: readonly CsvRow[], isDated: (cell: string) => boolean)
   return index < 0 && datedRows < 2 ? null : index;
 }
 
+/** Serial dates look like readings, so they must fill the first row, and every other row must begin with a name. */
+const hasSerialsAcross = ([first, ...others]: readonly CsvRow[]): boolean =>
+  first !== undefined &&
+  first.cells.length > 3 &&
+  first.cells.slice(1).every(parseSerialCell) &&
+  !others.some((row) => looksLikeNumber(cellAt(row, 0)));
+
 /** Where the dates run across the columns, gives the sheet with its columns as rows, and the titles above it. */
 export function transposed(sheet: CellSheet): { sheet: CellSheet; titles: CsvRow[] } | null {
   const top = sheet.rows.slice(0, TITLE_ROWS);
-  const dates = rowOfDates(top, isDateOrMonth) ?? rowOfDates(top, isMonthName) ?? -1;
+  const dates = rowOfDates(top, isDateOrMonth) ?? rowOfDates(top, isMonthName) ?? (hasSerialsAcross(top) ? 0 : -1);
   if (dates < 0 || sheet.rows.length > MAX_COLUMNS) return null;
   const overDates = top[dates - 1]?.cells.slice(1).filter(Boolean) ?? [];
   const start = mostly(overDates, isYear) ? dates - 1 : dates;
