@@ -10,6 +10,7 @@ export interface LanguageEntry {
 export const LANGUAGES = {
   en: { name: 'English', load: async () => english },
   de: { name: 'Deutsch', load: () => import('./de/catalogue-de') },
+  es: { name: 'Español', load: () => import('./es/catalogue-es') },
   fr: { name: 'Français', load: () => import('./fr/catalogue-fr') },
   ru: { name: 'Русский', load: () => import('./ru/catalogue-ru') },
   uk: { name: 'Українська', load: () => import('./uk/catalogue-uk') },
