@@ -2,6 +2,7 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { buildServiceWorker } from './build-service-worker.js';
 import { ROOT, run, whenStale } from './run.js';
+import { writeLicences } from './write-licences.js';
 
 const sources = ['app/src', 'app/assets', 'app/public/icons', 'app/service-worker', 'core/src']
   .flatMap((folder) => readdirSync(join(ROOT, folder), { recursive: true, withFileTypes: true }))
@@ -17,6 +18,7 @@ const sources = ['app/src', 'app/assets', 'app/public/icons', 'app/service-worke
       'app/public/index.html',
       'app/public/manifest.json',
       'scripts/build-service-worker.js',
+      'scripts/write-licences.js',
     ].map((file) => join(ROOT, file)),
   )
   .filter(existsSync)
@@ -25,5 +27,6 @@ const settings = JSON.stringify(Object.entries(process.env).filter(([name]) => n
 
 whenStale('app/dist/.built', [settings, ...sources.flatMap((file) => [file, readFileSync(file)])], () => {
   run('npx expo export --platform web', { cwd: 'app' });
+  writeLicences(join(ROOT, 'app/dist/licences.txt'));
   buildServiceWorker(join(ROOT, 'app/dist'));
 });

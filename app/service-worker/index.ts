@@ -8,7 +8,7 @@ declare const self: ServiceWorkerGlobalScope;
 declare const RELEASE: { core: PrecacheEntry[]; parts: Part[] };
 
 /** The server's own addresses that a browser can be pointed at. `/sync` alone is a screen. */
-const API = /^\/(health|openapi\.json|(auth|sync|attachments)\/)/;
+const SERVER_PATHS = /^\/(health|licences\.txt|openapi\.json|(auth|sync|attachments)\/)/;
 
 // Only the release's own files have a route, so a call to the API goes to the network untouched.
 precacheAndRoute(RELEASE.core);
@@ -19,7 +19,7 @@ for (const part of RELEASE.parts) {
   );
 }
 // The network is not asked first: in a cellar it is slow more often than absent.
-registerRoute(new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: [API] }));
+registerRoute(new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: [SERVER_PATHS] }));
 
 // A release is ready only once it has every part that this device had of the one before.
 self.addEventListener('install', (event) =>
