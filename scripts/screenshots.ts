@@ -1,7 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import { chromium, type Page } from '@playwright/test';
 import sharp from 'sharp';
-import { fill, shown, startApp, tap } from '../e2e/support/app';
+import { fill, see, shown, startApp, tap } from '../e2e/support/app';
 import { DEVICE, LAUNCH, serveApp } from '../e2e/support/browser';
 
 // Makes the README's pictures from the sample home.
@@ -18,6 +18,7 @@ async function openSample(page: Page) {
 
 async function typeReading(page: Page) {
   await tap(page, 'Add reading for Electricity');
+  await see(page, /^Previous: /);
   const previous = await shown(page, /^Previous: /).allTextContents();
   for (const [zone, name] of ['Day', 'Night'].entries())
     await fill(page, name, String(parseInt(previous[zone].slice('Previous: '.length)) + 140 - 55 * zone));
