@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, Dimensions, Platform } from 'react-native';
+import { openScopeDisk } from '@/stores/scope';
 import { home, twoZoneMeter } from '../../../test/homes';
 import { fill, pick, restartApp, see, startApp, tap } from '../../../test/start-app';
 
@@ -71,7 +72,7 @@ test('acceptance 5: each reading takes the tariff of its date', async () => {
   await fill('Price', '4');
   await pick('Valid from', '2024-07-01T00:30');
   await tap('Save');
-  await see('Changes 1 amount.');
+  await see('Changes 1 amount: $30.00 becomes $40.00.');
   await tap('Save');
   expect(await historyRow('Aug 15, 2024')).toHaveTextContent(/\$40\.00/);
   expect(await historyRow('Mar 15, 2024')).toHaveTextContent(/\$30\.00/);
@@ -92,8 +93,12 @@ test('acceptance 12: deleting a household removes all that is in it from the dev
 test('a write that fails half way is taken back whole, and the form is kept', async () => {
   await startApp(home([{ tariffs: { '2024-01-01': 1 }, readings: { '2024-01-15': 0, '2024-03-15': 30 } }]));
   const file = jest.requireMock('react-native-mmkv').files.get('rows-local');
-  const contents = () => Object.fromEntries(file.getAllKeys().map((key) => [key, file.getString(key)]));
-  const before = contents();
+  async function contents() {
+    const entries = {};
+    await (await openScopeDisk('local')).scan((key, value) => (entries[key] = value));
+    return entries;
+  }
+  const before = await contents();
   await tap('Add reading for Electricity');
   await enter('2024-02-15', { Reading: '10' });
   await tap('Save');
@@ -107,7 +112,7 @@ test('a write that fails half way is taken back whole, and the form is kept', as
   await tap('Save');
   await see(/^Not saved/);
   expect(screen.getByLabelText('Reading')).toHaveDisplayValue('10');
-  expect(contents()).toEqual(before);
+  expect(await contents()).toEqual(before);
 });
 
 test('a field’s error is read out with its label, and again on reaching the field', async () => {
@@ -137,7 +142,8 @@ test('Home’s figures grow with the text size', async () => {
 test('all meters are read in one list, whose last field saves', async () => {
   const gas = { name: 'Gas', tariffs: { '2024-01-01': 1 }, readings: { '2024-01-15': 3000 } };
   await startApp(home([twoZoneMeter({ '2024-01-15': [1000, 500] }), gas]));
-  await tap('Add reading');
+  // Each meter's own button, further down, shows the same words.
+  await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Add reading' })[0]));
   expect((await screen.findByLabelText('Electricity (Day)')).props).toMatchObject({
     autoFocus: true,
     enterKeyHint: 'next',
