@@ -40,5 +40,5 @@ module.exports = {
   projects: ['ios', 'android'].map(project),
   testTimeout: 120_000,
   // Each file leaves a whole app as garbage. A worker that grows to 2 GB takes longer to exit than Jest waits.
-  workerIdleMemoryLimit: '500MB',
+  workerIdleMemoryLimit: '1GB',
 };

@@ -11,14 +11,14 @@ import { Client, formOf, note, PASSWORD, picture, register } from './client';
 import { DATABASES } from './databases';
 import { readLink } from './mail';
 import { useSmtp } from './smtp';
-import { spawnCommand, spawnServer } from './spawn-server';
+import { SOURCE, spawnCommand, spawnServer } from './spawn-server';
 import { makeTempFolder, type Env } from './environment';
 import { useServer } from './use-server';
 
-async function spawnInNewFolder(env: Env = {}) {
+async function spawnInNewFolder(env: Env = {}, entry?: string[]) {
   const folder = await makeTempFolder();
   const dataDir = join(folder, 'data');
-  const server = await spawnServer({ DATA_DIR: dataDir, ...env });
+  const server = await spawnServer({ DATA_DIR: dataDir, ...env }, entry);
   onTestFinished(() => server.stop('SIGKILL').then(() => rm(folder, { recursive: true })));
   return { ...server, dataDir };
 }
@@ -53,6 +53,11 @@ describe('the command', () => {
 
   it('fails with the usage on a command that it lacks', async () => {
     expect(await spawnCommand(['restore'], {}).ended).toEqual({ code: 1, output: expect.stringContaining('Usage:') });
+  });
+
+  it('serves from its source too, as `npm start` has it', async () => {
+    const { url } = await spawnInNewFolder({}, SOURCE);
+    expect((await fetch(`${url}/health`)).status).toBe(200);
   });
 
   it('says when its port is taken', async () => {

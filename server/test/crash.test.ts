@@ -1,15 +1,12 @@
 import { rm } from 'node:fs/promises';
 import type { Change } from '@meters/core';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { bundleServer } from '../../scripts/bundle-server.js';
 import { at, login, note, picture, RefusedError, register, type Client } from './client';
 import { DATABASES, makeDatabase, type DatabaseKind } from './databases';
 import { spawnServer } from './spawn-server';
 import { makeTempFolder } from './environment';
 
 const KILLS = 20;
-// It starts several times faster than the source, and is what ships.
-const bundle = await bundleServer('crash-test.js');
 const receipt = await picture(1600, 1200).jpeg().toBuffer();
 
 /** Starts server processes that share one database and one folder. */
@@ -21,7 +18,7 @@ async function makeHost(kind: DatabaseKind) {
     await Promise.all([database.drop(), rm(DATA_DIR, { recursive: true })]);
   });
   return async () => {
-    const server = await spawnServer({ ...database.env, DATA_DIR }, bundle);
+    const server = await spawnServer({ ...database.env, DATA_DIR });
     started.push(server);
     return server;
   };
