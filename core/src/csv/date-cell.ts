@@ -25,7 +25,7 @@ const YEAR_WORD = /(\d{4})\s?[грr]\.?$/;
 const EAST_ASIAN = /^(\d{4})[年년]\s?(\d{1,2})[月월]\s?(\d{1,2})[日일]$/;
 const NUMERIC = /^(\d{1,4})\s?([./-])\s?(\d{1,2})\s?\2\s?(\d{1,4})\.?$/;
 const COMPACT = /^((?:19|20)\d\d)(\d\d)(\d\d)$/;
-const NAME_BETWEEN = /^(\d{1,4})(?:st|nd|rd|th|er)?[\s./-]*(?:de |of )?([^\d\s.,/-]+)[\s.,/-]*(?:de )?(\d{1,4})$/i;
+const NAME_BETWEEN = /^(\d{1,4})(?:st|nd|rd|th|er)?[\s./-]*(?:de |of )?([^\d\s.,/-]+)[\s.,/-]*(?:de )?(\d{1,4})\.?$/i;
 const NAME_FIRST = /^([^\d\s.,/-]+)[\s./-]*(\d{1,2})(?:st|nd|rd|th)?[\s.,/-]+(\d{2,4})$/i;
 const LEADING_WORD = /^([^\d\s.,]+)[\s.,]+(?=.*\d\d)/;
 
