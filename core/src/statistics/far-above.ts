@@ -34,6 +34,14 @@ export function expectedUse(history: UseHistory, from: number, to: number, known
   return Math.max(history.usual(from, to, known), lately * history.typical(from, to));
 }
 
+/** Gas that only cooks stays level in spring. Until a year shows that it heats, that is no rise. */
+function hasOnlyFailedToFall(history: UseHistory, from: number): boolean {
+  const { start, end, heats } = history;
+  const perDay = (first: number, last: number): number => history.between(first, last) / (last - first);
+  const before = perDay(Math.max(start, from - WINDOW_DAYS), from);
+  return heats && from - start < DAYS_IN_YEAR && perDay(from, end) <= before * LEAST_RATIO;
+}
+
 /** Whether the days from `from` to the end of the history used far more than `times` what they should. */
 export function isFarAbove(history: UseHistory, from: number, times: number): boolean {
   const { start, end, typical } = history;
@@ -43,7 +51,8 @@ export function isFarAbove(history: UseHistory, from: number, times: number): bo
   if (use <= history.usual(from, end, from) * LEAST_RATIO) return false;
   const usual = expectedUse(history, from, end, from) * times;
   if (usual < 0 || use <= usual * LEAST_RATIO) return false;
-  const averageDay = Math.abs(history.yearlyRate(from, DAYS_IN_YEAR)) / DAYS_IN_YEAR;
+  if (hasOnlyFailedToFall(history, from)) return false;
+  const averageDay = history.yearlyTurnover(from) / DAYS_IN_YEAR;
   const usualWindow = (usual * WINDOW_DAYS) / (end - from);
   // A meter that has never turned has no usual use yet.
   return averageDay > 0 && use - usual > Math.max(usualWindow * (FAR_ABOVE - 1), averageDay * LEAST_EXCESS_DAYS);

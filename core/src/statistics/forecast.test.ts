@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import {
   consumptionSubject,
+  consumptionSubjects,
   costSubject,
   costToCome,
   figureOf,
@@ -168,3 +169,32 @@ test.each(Object.keys(TARIFFS).flatMap((tariff) => Object.keys(RHYTHMS).map((rhy
     expect(costToCome([upTo(today)], '2025-11-15', today).expected).toBe(growth);
   },
 );
+
+test("a solar meter's use and feed-in are forecast apart, and a summer does not stand for the winter", () => {
+  const ledger = monthlyLedger(
+    '2023-07',
+    [
+      [310, 600],
+      [310, 520],
+    ],
+    { exportZones: [1] },
+  );
+  const [use, feedIn] = consumptionSubjects([ledger]).map((subject) =>
+    forecastOf(subject, monthPeriod('2023-12'), '2023-09-02'),
+  );
+  expect(use.expected).toBe(toFixed('310'));
+  expect(toFloat(feedIn.expected)).toBeCloseTo(122, -1);
+});
+
+test("a net meter's summer and winter, which cancel out, neither inflate its forecast nor close its range", () => {
+  const year = [300, 200, 0, -100, -200, -300, -300, -200, -100, 100, 300, 310];
+  const months = [...year, ...year, 300, 200, 0, -100, -100, -200];
+  const readings = monthlyDays('2021-01-01', 31).map((takenOn, index) => ({
+    takenOn,
+    values: [`${months.slice(0, index).reduce((a, b) => a + b, 5000)}`],
+  }));
+  const ledger = ledgerOf({ meter: { counts: 'both' }, readings });
+  const { low, expected, high } = useIn(ledger, yearPeriod(2023), '2023-07-02');
+  expect(toFloat(expected)).toBeCloseTo(210, -1);
+  expect(toFloat(high - low)).toBeGreaterThan(200);
+});

@@ -6,6 +6,7 @@ import { lastReadingBefore, monthsAhead, priceMonths, rhythmOf, type Rhythm } fr
 import { figureOf } from './figure';
 import { lastDayOfSpan, overlap, spanDays, type Span } from './period';
 import { projectionOf, type ForecastBasis } from './projection';
+import { ZONE_USE } from './slice';
 import { costSubject, type Source, type Subject } from './subject';
 import type { Counting } from './track';
 import type { Hemisphere } from './typical-year';
@@ -91,13 +92,17 @@ function addRest(forecast: Forecast, source: Source, subject: Subject, task: Tas
   const months = monthsAhead(rhythm, rest.to, task.endsWithReading)
     .flatMap((month) => (isCost ? month : (overlap(month, rest) ?? [])))
     .map((month) => ({ month, zones: projection.useIn(month) }));
+  const isCounted = (_: Fixed, zone: number): boolean => source.columns.some(({ column }) => column === ZONE_USE[zone]);
   const [atLeast = 0n, expected = 0n, atMost = 0n] = [projection.range.low, 1, projection.range.high].map((times) => {
-    const used = months.map(({ month, zones }) => ({ month, use: zones.map((use) => fromFloat(use * times)) }));
-    return isCost ? priceMonths(ledger, rhythm, used, rest) : sum(used.flatMap(({ use }) => use));
+    // What is fed in errs the other way, or it would cancel the error of what is used.
+    const scaled = (use: number, zone: number): Fixed =>
+      fromFloat(use < 0 || ledger.meter.exportZones.includes(zone) ? use / times : use * times);
+    const used = months.map(({ month, zones }) => ({ month, use: zones.map(scaled) }));
+    return isCost ? priceMonths(ledger, rhythm, used, rest) : sum(used.flatMap(({ use }) => use.filter(isCounted)));
   });
 
   forecast.expected += expected;
-  // For a home that feeds in, more means lower.
+  // For feed-in, the two change places.
   forecast.low += atLeast < atMost ? atLeast : atMost;
   forecast.high += atLeast < atMost ? atMost : atLeast;
   forecast.bases.push({ meter: ledger.meter, basis: projection.basis });

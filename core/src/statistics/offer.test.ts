@@ -33,6 +33,24 @@ test('with under a year of readings it prices the days that they cover', () => {
 });
 
 test.each([
+  [
+    'stepped',
+    {
+      cycle: { months: 1, billedOn: '2025-01-01' },
+      lines: [
+        {
+          kind: 'unit',
+          name: 'Day',
+          zones: [0],
+          tiers: [
+            { upTo: '100', price: '0.2' },
+            { upTo: null, price: '0.5' },
+          ],
+        },
+        { kind: 'unit', name: 'Night', zones: [1], price: '0.1' },
+      ],
+    },
+  ],
   ['plain', { zoneRates: ['0.3', '0.1'] }],
   [
     'itemised',

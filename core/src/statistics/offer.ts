@@ -1,7 +1,7 @@
 import type { Ledger } from '../ledger';
 import { billLines, estimateCharge } from '../pricing';
 import { makeRow, type TariffLine, type TariffTerms } from '../schemas';
-import { divide, multiply, sum, toDecimal, toFixed, type Decimal, type Fixed } from '../values';
+import { divide, sum, toDecimal, type Decimal, type Fixed } from '../values';
 import { addLines, type LineTotal } from './line-totals';
 import { overlap, shiftSpan, type Span } from './period';
 import { sliceOf, ZONE_USE, zoneTotals } from './slice';
@@ -51,7 +51,7 @@ export function lastYearAt(ledger: Ledger, terms: TariffTerms, monthlyFee: Decim
 
 /**
  * The same terms for one zone, with the zones' prices merged into the one at which the last 12 months cost the same.
- * None where no price depends on the zone, one that does has steps, or a zone counts feed-in.
+ * None where no price depends on the zone, or a zone counts feed-in.
  */
 export function singleRateOf(ledger: Ledger, terms: TariffTerms): { price: Fixed; terms: TariffTerms } | null {
   const used = lastYearOfUse(ledger)?.zones ?? [];
@@ -60,12 +60,14 @@ export function singleRateOf(ledger: Ledger, terms: TariffTerms): { price: Fixed
   const zoned = lines.filter((line) => line.kind === 'unit').filter(({ zones }) => zones && zones.length < used.length);
   const [first] = zoned;
   if (ledger.meter.exportZones.length > 0) return null;
-  if (!first || zoned.some(({ price }) => price === undefined) || sum(used) <= 0n) return null;
+  if (!first) return null;
 
-  const costs = zoned.map(({ zones = [], price = '0', times = '1' }) =>
-    multiply(multiply(sum(zones.map((zone) => used[zone] ?? 0n)), toFixed(times)), toFixed(price)),
-  );
-  const price = divide(sum(costs), sum(used));
+  const cycle = terms.cycle ?? { months: 1, billedOn: terms.validFrom };
+  const costOf = (some: TariffLine[]): Fixed =>
+    sum(lastYearAt(ledger, { ...terms, cycle, lines: some }, null)?.lines.map(({ unrounded }) => unrounded) ?? []);
+  const billedUse = costOf([{ kind: 'unit', name: '', price: '1' }]);
+  if (billedUse <= 0n) return null;
+  const price = divide(costOf(zoned), billedUse);
   if (!terms.lines) return { price, terms: { ...terms, zoneRates: [toDecimal(price)] } };
 
   const kept = lines.filter((line) => line === first || !zoned.some((other) => other === line));

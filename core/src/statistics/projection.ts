@@ -2,8 +2,8 @@ import type { Ledger } from '../ledger';
 import { dayNumber, firstIndexWhere, toFloat } from '../values';
 import type { Span } from './period';
 import { judgedUseOf, type Stretch } from './rises';
-import { DAYS_IN_YEAR, flatYear, typicalYearOf, type Hemisphere, type TypicalYear } from './typical-year';
-import { SEASON_YEARS, UseHistory } from './use-history';
+import { DAYS_IN_YEAR, flatYear, SOLAR_YEARS, typicalYearOf, type Hemisphere, type TypicalYear } from './typical-year';
+import { MONTH_DAYS, SEASON_YEARS, UseHistory } from './use-history';
 
 /** What a projection rests on: the home's own seasons, a typical heating year scaled to its use, or an average. */
 export type ForecastBasis = { kind: 'seasons'; years: number } | { kind: 'typical' | 'recent'; days: number };
@@ -19,7 +19,6 @@ export interface Projection {
 }
 
 const RECENT_DAYS = 90;
-const MONTH_DAYS = 30;
 const FADING_A_MONTH = 0.7;
 /** A short history would give too narrow a range, so the error starts from three months that each miss by this share. */
 const ASSUMED_ERROR = { heating: 0.5, other: 0.2 };
@@ -51,7 +50,7 @@ function heatingYearOf(history: UseHistory): number {
 /** How far the last twelve months each were from what was usual at the time, as a share of it. */
 function averageErrorOf(history: UseHistory): number {
   const { start, end } = history;
-  let usual = (Math.abs(history.yearlyRate(end, DAYS_IN_YEAR)) * ASSUMED_MONTHS) / 12;
+  let usual = (history.yearlyTurnover(end) * ASSUMED_MONTHS) / 12;
   let missed = usual * ASSUMED_ERROR[history.heats ? 'heating' : 'other'];
   for (let from = end - MONTH_DAYS; from >= Math.max(start + MONTH_DAYS, end - DAYS_IN_YEAR); from -= MONTH_DAYS) {
     const expected = history.usual(from, from + MONTH_DAYS, from);
@@ -78,9 +77,9 @@ export function projectionOf(ledgers: readonly Ledger[], hemisphere: Hemisphere,
   const averaged = isNear && !whole.heats ? Math.min(days, RECENT_DAYS) : days;
 
   const zones = Array.from({ length: meter.zoneCount }, (_, zone): ((from: number, to: number) => number) => {
-    // Feed-in follows neither the heating season nor a leak.
+    // Feed-in follows the sun, and neither the heating season nor a leak.
     const isUse = !meter.exportZones.includes(zone);
-    const year = isUse ? typical : flatYear;
+    const year = isUse ? typical : SOLAR_YEARS[hemisphere];
     const useOf = ({ interval, use, counted }: Stretch): number =>
       toFloat(interval.consumption[zone] ?? 0n) * (isUse && use > counted && use > 0 ? counted / use : 1);
     const history = meter.zoneCount === 1 ? whole : historyOf(stretches, year, useOf);

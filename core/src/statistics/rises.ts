@@ -1,4 +1,4 @@
-import type { Ledger } from '../ledger';
+import { kindOf, type Ledger } from '../ledger';
 import { totalUse } from '../pricing';
 import type { Meter } from '../schemas';
 import { dayNumber, toFloat } from '../values';
@@ -71,13 +71,15 @@ function findRises(stretches: readonly Stretch[], history: UseHistory, meter: Me
   let judgedUntil = history.start;
   // While a rise that the user expects goes on, use is measured against that rise.
   let accepted = { times: 1, until: 0 };
+  // With solar panels every autumn is a steep rise, and only the year before can tell whether it is more.
+  const judgedFrom = history.start + (['net', 'solar'].includes(kindOf(meter)) ? DAYS_IN_YEAR : 0);
 
   for (let index = 0; index < stretches.length; index++) {
     const stretch = stretches[index] as Stretch;
     history.add(stretch.to, stretch.use);
     const known = Math.min(stretch.from, stretch.to - WINDOW_DAYS);
     const times = known < accepted.until ? accepted.times : 1;
-    if (!isFarAbove(history, known, times)) continue;
+    if (known < judgedFrom || !isFarAbove(history, known, times)) continue;
     const usualOf = ({ from, to }: Stretch): number => expectedUse(history, from, to, known) * times;
     if (stretch.use <= usualOf(stretch) * LEAST_RATIO) continue;
 

@@ -82,3 +82,12 @@ test('with daily readings a wash day is not unusual, and a burst pipe is at once
 test('coming home is not unusual, after a month away or a year after it', () => {
   expect(found(monthlyLedger('2022-06', [9, 0, 12, 8, ...repeat(14, 9)], { utility: 'cold-water' }))).toEqual([]);
 });
+
+test('gas that only cooks is not unusual in its first summer, unless it rises', () => {
+  expect(found(monthlyLedger('2022-01', repeat(14, 15), { utility: 'gas' }))).toEqual([]);
+  expect(found(monthlyLedger('2022-01', [15, 15, 15, 15, 45], { utility: 'gas' }))).toHaveLength(1);
+});
+
+test('the first autumn of a home with solar panels is not unusual', () => {
+  expect(found(monthlyLedger('2022-04', [60, 20, 10, 10, 20, 90, 200, 300, 350], { counts: 'both' }))).toEqual([]);
+});

@@ -5,6 +5,7 @@ export const SEASON_YEARS = 3;
 /** The typical heating year has no say once a home has this many years of its own. */
 const OWN_YEARS_NEEDED = 2;
 const LEVEL_DAYS = 180;
+export const MONTH_DAYS = 30;
 
 /** Turns an estimate back into a figure. */
 export const fromFloat = (value: number): Fixed => BigInt(Math.round(value * 1e6));
@@ -48,6 +49,15 @@ export class UseHistory {
     return this.between(from, to) / this.typical(from, to);
   }
 
+  /** The last year's rate without signs. A net meter's summer cancels its winter, so its sum says nothing of its size. */
+  yearlyTurnover(to: number): number {
+    const from = Math.max(this.start, to - DAYS_IN_YEAR);
+    let total = 0;
+    for (let day = from; day < to; day += MONTH_DAYS)
+      total += Math.abs(this.between(day, Math.min(to, day + MONTH_DAYS)));
+    return total / this.typical(from, to);
+  }
+
   /** What is usual for some days, knowing only those before `known`: the same days of the last years, weighted 3, 2, 1. */
   usual(from: number, to: number, known: number): number {
     const { start, typical } = this;
@@ -76,7 +86,7 @@ export class UseHistory {
     const from = Math.max(known - LEVEL_DAYS, this.start + DAYS_IN_YEAR);
     if (from >= known) return 1;
     // Half a year's use on both sides keeps a few weeks, or a summer with hardly any gas, from scaling a whole winter.
-    const damping = this.between(known - DAYS_IN_YEAR, known) / 2;
+    const damping = this.yearlyTurnover(known) / 2;
     const used = this.between(from, known);
     const usual = this.usual(from, known, known);
     return damping > 0 && used >= 0 && usual >= 0 ? (used + damping) / (usual + damping) : 1;

@@ -17,7 +17,7 @@ export function IdentityCard({ isNew }: { isNew: boolean }): ReactElement {
   const { isCramped } = useRoom();
   const { chooseUtility } = useMeterSetup(isNew);
   const [kind, utility, heats] = useWatch({ control, name: ['kind', 'utility', 'heats'] });
-  const { takesReadings, hasUse } = METER_KINDS[kind];
+  const { takesReadings, takesDeliveries, hasUse } = METER_KINDS[kind];
 
   if (!takesReadings) {
     const placeholder = hasUse ? undefined : t('kinds.service.namePlaceholder');
@@ -49,7 +49,7 @@ export function IdentityCard({ isNew }: { isNew: boolean }): ReactElement {
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      {!isNew && utility !== 'cold-water' && (
+      {(!isNew || utility === 'gas' || takesDeliveries) && utility !== 'cold-water' && (
         <SwitchRow
           title={t('statistics.heats.title')}
           description={t('statistics.heats.text')}
