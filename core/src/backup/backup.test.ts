@@ -166,9 +166,17 @@ describe('a restore', () => {
     expect(onto([changed(gone, 7, { deletedAt: null })], [gone]).going).toEqual({});
   });
 
-  it('says which of two currencies would count', () => {
+  it('relabels no amount where the default currencies differ', () => {
     const euros = { ...row('settings', 0, { currency: 'EUR' }), id: SETTINGS_ID };
     const dollars = changed(euros, 7, { fields: { currency: 'USD' } });
-    expect(onto([dollars], [euros]).currencies).toEqual({ inBackup: 'EUR', onDevice: 'USD', kept: 'USD' });
+    const home = row('household', 4, { name: 'Flat' });
+    for (const [ours, theirs] of [
+      [dollars, euros],
+      [euros, dollars],
+    ]) {
+      const { newer } = onto([ours], [theirs, home]);
+      expect(newer).toMatchObject([{ id: home.id, fields: theirs.fields }]);
+      expect(onto([ours, ...newer], [theirs, home]).newer).toEqual([]);
+    }
   });
 });

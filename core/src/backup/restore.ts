@@ -1,6 +1,6 @@
 import { DELETED_FOR_GOOD, type Edit } from '../rows';
 import { SETTINGS_ID, type StampedRow, type TableName } from '../schemas';
-import { changesBeyond, mergeStates, otherVersionOf, type RowState } from '../sync';
+import { changesBeyond, mergeStates, otherVersionOf, withOwnCurrency, type RowState } from '../sync';
 
 export type StateOnDevice = (table: TableName, id: string) => RowState | undefined;
 
@@ -16,8 +16,6 @@ export interface RestorePlan {
   deletedSince: RowCounts;
   /** What the device still shows, though it had been deleted where the backup was made. */
   going: RowCounts;
-  /** Set where the two differ. Amounts are never converted. */
-  currencies: { inBackup: string; onDevice: string; kept: string } | null;
 }
 
 /** Counts what a user would: the shares of one transfer are one payment, and an unmarked one is none. */
@@ -37,13 +35,19 @@ function revivalOf({ table, id, fields }: StampedRow, merged: RowState): Edit {
   return { table, id, deleted: false, fields: Object.fromEntries(blanked) };
 }
 
-function currenciesOf(rows: readonly StampedRow[], stateOnDevice: StateOnDevice): RestorePlan['currencies'] {
-  const [theirs, ours] = [rows.find(({ table }) => table === 'settings'), stateOnDevice('settings', SETTINGS_ID)];
-  if (!theirs || !ours) return null;
-  const [inBackup, onDevice, kept] = [theirs, ours, mergeStates('settings', ours, theirs)].map(
-    ({ fields }) => fields.currency as string | undefined,
+/** Amounts are never converted. So the device keeps its default currency, and the homes that are new to it keep theirs. */
+function keepingCurrencies(rows: readonly StampedRow[], stateOnDevice: StateOnDevice): readonly StampedRow[] {
+  const [theirs, ours] = [rows.find(({ table }) => table === 'settings'), stateOnDevice('settings', SETTINGS_ID)].map(
+    (settings) => settings?.fields.currency as string | undefined,
   );
-  return inBackup && onDevice && kept && inBackup !== onDevice ? { inBackup, onDevice, kept } : null;
+  if (!ours || theirs === ours) return rows;
+  return rows
+    .filter(({ table }) => table !== 'settings')
+    .map((row) =>
+      row.table === 'household' && !stateOnDevice(row.table, row.id)
+        ? { ...row, ...withOwnCurrency(row, theirs) }
+        : row,
+    );
 }
 
 /** Merges as a sync does: field by field, the later edit wins. So restoring twice changes nothing. */
@@ -52,7 +56,7 @@ export function planRestore(rows: readonly StampedRow[], stateOnDevice: StateOnD
   const deletedSince: StampedRow[] = [];
   const going: StampedRow[] = [];
   const revivals: Edit[] = [];
-  for (const row of rows) {
+  for (const row of keepingCurrencies(rows, stateOnDevice)) {
     const own = stateOnDevice(row.table, row.id);
     const otherText = own?.deletedAt ? undefined : otherVersionOf(row.table, row.id, own, row);
     const hasUnseenText = otherText && !stateOnDevice(row.table, otherText.id);
@@ -69,6 +73,5 @@ export function planRestore(rows: readonly StampedRow[], stateOnDevice: StateOnD
     holds: countOf(rows.filter(({ deletedAt }) => !deletedAt)),
     deletedSince: countOf(deletedSince),
     going: countOf(going),
-    currencies: currenciesOf(rows, stateOnDevice),
   };
 }

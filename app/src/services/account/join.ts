@@ -1,4 +1,4 @@
-import { applyChange, stampAfter, stampOf, TABLE_NAMES, type RowState, type StampedRow } from '@meters/core';
+import { TABLE_NAMES, withOwnCurrency, type StampedRow } from '@meters/core';
 import { stateOf, type StoredRecord } from '@/stores/rows/record';
 import type { RowStore, Transaction } from '@/stores/rows/row-store';
 import { keepOtherVersion, withAdopted, withNothingConfirmed } from '../sync/records';
@@ -20,12 +20,6 @@ export function adoptRow(
   // Other devices may hold a row that a server once had, and must learn of its deletion.
   transaction.put(table, id, state.deletedAt && !adopted.sharedUpTo ? { joinedDeleted: true, ...adopted } : adopted);
 }
-
-/** Gives a home that followed the default currency its own, under the earliest stamp that counts. */
-const withOwnCurrency = (home: RowState, currency: string | undefined): RowState =>
-  home.fields.currency || !currency
-    ? home
-    : applyChange('household', home, { fields: { currency }, updatedAt: stampAfter(0, stampOf(home, 'currency')) });
 
 /** Queues every row of `from` in `to`, which has pulled its account. Safe to repeat, and to cut off. */
 export function copyRows(from: RowStore, to: RowStore, fromAnAccount = false): Promise<void> {

@@ -50,7 +50,6 @@ export function RestorePreview({ backup, plan, onRestore, onCancel }: RestorePre
       }
     >
       {plan.newer.length + plan.revivals.length === 0 && <Notice text={t('backup.nothingNew')} />}
-      {plan.currencies && <Notice kind="warning" text={t('backup.currencies', plan.currencies)} />}
       {going !== '' && <Notice kind="warning" title={t('backup.going')} text={going} />}
       {plan.revivals.length > 0 && (
         <ListSection>
