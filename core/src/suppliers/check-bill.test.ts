@@ -10,6 +10,7 @@ import {
   explainBill,
   explainCost,
   figureOf,
+  insert,
   periodAround,
   saveReading,
   toMoney,
@@ -57,6 +58,14 @@ test.each([
   expect(causesOf(world)).toEqual(causes);
   expect(statusOf(world)).toBe(causes.length > 0 ? 'differs' : 'matches');
   expect([world.amounts(POWER), world.owed()]).toEqual([['0.00', '750.00'], '30.00']);
+});
+
+test('an estimate is still named where the meter was replaced during the year', async () => {
+  const world = await supplied({ '2022-12-31': 10000, '2023-06-30': 100, '2023-12-31': 1500 });
+  const replacement = { oldFinal: ['11000'], newStart: ['0'] };
+  world.save([insert('reading', readingId(POWER, '2023-06-30'), { replacement })]);
+  await world.bill('802', { start: '10000', end: '1700' });
+  expect(causesOf(world)).toEqual(['estimate 52.00']);
 });
 
 test('a year that is read on the 1st ends at the same readings as its bill', async () => {

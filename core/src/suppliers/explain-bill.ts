@@ -1,7 +1,7 @@
-import { buildLedger, hasEvent, traitsOf, type Ledger } from '../ledger';
+import { consumptionOf, entriesBetween, hasEvent, isSound, meterOn, traitsOf, type Ledger } from '../ledger';
 import { chargeFor } from '../pricing';
 import { makeRow } from '../schemas';
-import { abs, addDays, ONE, toFixed, type Fixed } from '../values';
+import { abs, addDays, ONE, sum, toFixed, type Fixed } from '../values';
 import type { DayRange } from './account';
 import type { BillCheck, BilledMeter, BillEnd, BillTerms } from './check-bill';
 import { areSameValues, measuredIn, readingsAround } from './cut';
@@ -27,13 +27,18 @@ export function contradicts(ledger: Ledger, { day, entry, billed }: BillEnd): bo
   });
 }
 
-/** The use between the bill's two readings, measured as ours are. */
-function billedUse({ ledger: { meter }, ends }: BilledMeter): readonly Fixed[] | null {
-  const readings = ends.flatMap(({ day, billed, entry }, index) => {
-    const values = billed ?? entry?.reading.values;
-    return values ? makeRow('reading', `${index}`, { meterId: meter.id, takenOn: day, values: [...values] }) : [];
-  });
-  return buildLedger(meter, [], readings).entries[1]?.consumption ?? null;
+/** The use between the bill's two readings, across the replacements, rollovers and deliveries that we know of. */
+function billedUse({ ledger, ends: [start, end] }: BilledMeter): readonly Fixed[] | null {
+  const [first, last] = [start, end].map(({ billed, entry }) => billed ?? entry?.reading.values);
+  if (!first?.length || !last?.length) return null;
+  const events = entriesBetween(ledger, addDays(start.day, 1), end.day)
+    .filter((entry) => isSound(entry) && hasEvent(entry.reading))
+    .map(({ reading }) => reading);
+  const closing = end.entry?.reading ?? makeRow('reading', '', { meterId: '', takenOn: end.day, values: [] });
+  const legs = [...events, { ...closing, values: [...last] }].map((reading, index) =>
+    consumptionOf(meterOn(ledger, reading.takenOn), events[index - 1] ?? { values: [...first] }, reading),
+  );
+  return legs.includes(null) ? null : first.map((_, zone) => sum(legs.map((leg) => leg?.[zone] ?? 0n)));
 }
 
 /** What our prices give for one stretch, whatever readings lie inside it. */
