@@ -4,6 +4,8 @@ import type { Supplier } from '../schemas';
 import {
   findAccount,
   hasInstalments,
+  instalmentIn,
+  isEarlyDebit,
   openYear,
   sumOfAmounts,
   unpaidInstalments,
@@ -81,6 +83,22 @@ export const directDebitEdits = ({ rows, view, today }: CommandContext): Edit[] 
     return edits.length > MOST_DEBITS_AT_ONCE ? [] : edits;
   });
 
+/** Adds the deletion of each debit that was recorded early and that, after these edits, will not be taken. */
+export function withStaleDebitsDeleted(context: CommandContext, edits: readonly Edit[]): Edit[] {
+  const { rows, view, today, now } = context;
+  const early = view.households
+    .flatMap(({ id }) => rows.liveWhere('payment', 'householdId', id))
+    .filter((row) => isEarlyDebit(row, today));
+  const after = early.length > 0 ? withEdits(context, edits, now).view : view;
+  const stale = early.filter(({ supplierId, instalment, paidAmount }) => {
+    const account = findAccount(after, supplierId ?? undefined);
+    return (
+      !account?.supplier.debitedAfter || instalmentIn(account, instalment ?? '')?.amount !== toFixed(paidAmount ?? '0')
+    );
+  });
+  return [...edits, ...stale.flatMap(({ id }) => deletionOf(rows, 'payment', id))];
+}
+
 /** Someone who pays instalments never marked a reading as paid, and earlier years must not turn into a debt. */
 function* askEarlierDues(context: CommandContext, account: SupplierAccount): Steps<EarlierDuesQuestion, never, Edit[]> {
   const through = openYear(account, context.today).after;
@@ -107,7 +125,7 @@ export function* reviewPast(
   const { view, today, now } = context;
   const account = findAccount(withEdits(context, given, now).view, supplierId);
   if (!account || !hasInstalments(account)) return { edits: given, ticksMonths: false };
-  const edits = [...given, ...(yield* askEarlierDues(context, account))];
+  const edits = [...withStaleDebitsDeleted(context, given), ...(yield* askEarlierDues(context, account))];
 
   const before = findAccount(view, supplierId);
   const known = new Set(before && unpaidInstalments(before, today).map(({ month }) => month));
@@ -135,7 +153,7 @@ export const saveInstalmentPlan = defineCommand(function* (
 });
 
 /** What was paid under the version stays. */
-export const deleteInstalmentPlan = defineCommand(function* ({ rows }, planId: string) {
+export const deleteInstalmentPlan = defineCommand(function* (context, planId: string) {
   yield* askUser({ kind: 'delete-plan', choices: ['delete'] });
-  return { edits: deletionOf(rows, 'instalmentPlan', planId) };
+  return { edits: withStaleDebitsDeleted(context, deletionOf(context.rows, 'instalmentPlan', planId)) };
 });

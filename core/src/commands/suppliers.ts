@@ -5,7 +5,14 @@ import type { Supplier } from '../schemas';
 import { BEFORE_ALL, type PlanTerms } from '../suppliers';
 import type { Day, Fixed } from '../values';
 import { askUser, defineCommand, refuse, type CommandContext, type Question, type Steps } from './command';
-import { accountOfSupplier, reviewPast, type PastQuestion, type PlanWithPast, type SupplierGone } from './instalments';
+import {
+  accountOfSupplier,
+  reviewPast,
+  withStaleDebitsDeleted,
+  type PastQuestion,
+  type PlanWithPast,
+  type SupplierGone,
+} from './instalments';
 
 export interface MeterLeavesQuestion extends Question<'from-now' | 'entirely'> {
   kind: 'meter-leaves';
@@ -101,5 +108,5 @@ export const deleteSupplier = defineCommand(function* (context, supplierId: stri
     paid: statedSum(ledger.payments),
     bills: bills.length,
   });
-  return { edits: deletionOf(context.rows, 'supplier', supplierId) };
+  return { edits: withStaleDebitsDeleted(context, deletionOf(context.rows, 'supplier', supplierId)) };
 });

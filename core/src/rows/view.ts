@@ -56,7 +56,7 @@ export function refreshView(
   const touches = (...names: TableName[]): boolean => names.some((name) => tables.has(name));
   const { ledgers, accounts } =
     today !== before.today || touches('household', 'meter', 'tariff', 'reading', 'payment', ...SUPPLIER_TABLES)
-      ? withSuppliers(before, rows, refreshLedgers(withoutSuppliers(before), rows, changed, today))
+      ? withSuppliers(before, rows, refreshLedgers(withoutSuppliers(before), rows, changed, today), today)
       : before;
   return {
     today,

@@ -1,4 +1,4 @@
-import type { InstalmentPlan } from '../schemas';
+import type { InstalmentPlan, PaymentShare } from '../schemas';
 import { addMonths, monthOf, monthsBetween, monthsLater, toFixed, type Day, type Month } from '../values';
 import { isInRange, settledThrough, type DatedSum, type SupplierAccount } from './account';
 
@@ -7,6 +7,10 @@ export interface Instalment extends DatedSum {
 }
 
 export type PlanTerms = Pick<InstalmentPlan, 'validFrom' | 'amount' | 'skippedMonth'>;
+
+/** A direct debit, untouched by the user, that a clock which ran ahead recorded. It counts only once its day has come. */
+export const isEarlyDebit = ({ instalment, paidOn, updatedAt }: PaymentShare, today: Day): boolean =>
+  instalment !== null && (paidOn ?? '') > today && updatedAt.startsWith('1970');
 
 const planIn = ({ plans }: SupplierAccount, month: Month): InstalmentPlan | undefined =>
   plans.filter(({ validFrom }) => monthOf(validFrom) <= month).at(-1);

@@ -10,7 +10,7 @@ import {
   type SupplierBill,
   type TableName,
 } from '../schemas';
-import { addDays, compareText, monthOf, toFixed, type Fixed } from '../values';
+import { addDays, compareText, monthOf, toFixed, type Day, type Fixed } from '../values';
 import {
   adjustedOverlap,
   AFTER_ALL,
@@ -21,6 +21,7 @@ import {
   type SupplierAccount,
   type Supply,
 } from './account';
+import { isEarlyDebit } from './instalments';
 
 type Ledgers = RowsView['ledgers'];
 
@@ -123,7 +124,13 @@ function link(accounts: readonly SupplierAccount[], ledgers: readonly Ledger[]):
   }
 }
 
-function linkHome(rows: RowReader, householdId: string, all: Ledgers, before: LinkedHome | undefined): LinkedHome {
+function linkHome(
+  rows: RowReader,
+  householdId: string,
+  all: Ledgers,
+  today: Day,
+  before: LinkedHome | undefined,
+): LinkedHome {
   const supplied = [...all.values()].filter(
     ({ meter }) => meter.householdId === householdId && (meter.supplierId || meter.pastSuppliers.length > 0),
   );
@@ -132,7 +139,7 @@ function linkHome(rows: RowReader, householdId: string, all: Ledgers, before: Li
     const row = makeRow('supplier', id, { householdId, name: rows.live('household', householdId)?.name ?? '' });
     return { ...row, deletedAt: row.updatedAt };
   };
-  const payments = rows.liveWhere('payment', 'householdId', householdId);
+  const payments = rows.liveWhere('payment', 'householdId', householdId).filter((row) => !isEarlyDebit(row, today));
   const ids = new Set(rows.liveWhere('supplier', 'householdId', householdId).map(({ id }) => id));
   for (const { supplierId } of payments) if (supplierId) ids.add(supplierId);
   const suppliers = [...ids]
@@ -167,11 +174,12 @@ export function withSuppliers(
   before: RowsView,
   rows: RowReader,
   alone: Ledgers,
+  today: Day,
 ): Pick<RowsView, 'ledgers' | 'accounts'> {
   const ledgers = new Map(alone);
   const accounts = rows.allLive('household').flatMap(({ id }) => {
     const known = before.accounts.find(({ supplier }) => supplier.householdId === id);
-    const home = linkHome(rows, id, alone, known && linkedHomes.get(known));
+    const home = linkHome(rows, id, alone, today, known && linkedHomes.get(known));
     for (const ledger of home.ledgers) ledgers.set(ledger.meter.id, ledger);
     for (const account of home.accounts) linkedHomes.set(account, home);
     return home.accounts;

@@ -19,6 +19,7 @@ import {
   deletePayment,
   deleteSupplier,
   directDebitEdits,
+  EARLIEST_STAMP,
   filterPayments,
   insert,
   MAX_PENDING_ALERTS,
@@ -37,6 +38,7 @@ import {
   unpaidInstalments,
   writePaymentsCsv,
   yearEndingOn,
+  withEdits,
 } from '..';
 
 const german = billCases.find(({ name }) => name === 'de-electricity-settlement');
@@ -106,6 +108,18 @@ describe('instalments', () => {
     ).toEqual(['2023-01-31 60.00', '2023-02-28 60.00', '2023-03-31 60.00', '2023-04-05 80.00', '2023-05-05 80.00']);
     const slip = await world.run(saveInstalmentPlan, { supplierId: SUPPLIER, id: idOf(60), terms: planOf(8000) });
     expect(slip.question.kind).toBe('unusual-payment');
+  });
+
+  test('that a clock ahead has debited count only from their day, and never once the debit has ended', async () => {
+    const world = twoMeters('2023-02-20');
+    await world.supply({ plan: planOf(60, '2023-03-15'), isDebited: true });
+    const early = withEdits(world, directDebitEdits({ ...world.context(), today: '2023-09-20' }), EARLIEST_STAMP);
+    early.rows.own().forEach((row) => world.rows.put(row));
+    world.passTo('2023-03-20');
+    expect(world.payments().map(({ day }) => day)).toEqual(['2023-03-15']);
+    await world.supply({ isDebited: false });
+    world.passTo('2023-05-20');
+    expect([world.payments().length, world.due()]).toEqual([1, '120.00']);
   });
 
   test('by direct debit are recorded from the day it was chosen, and not again once deleted', async () => {

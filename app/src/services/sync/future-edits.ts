@@ -1,4 +1,12 @@
-import { CLOCK_TOLERANCE_MS, stampAfter, type Day, type RowChange, type TableName, type Timestamp } from '@meters/core';
+import {
+  CLOCK_TOLERANCE_MS,
+  isEarlyDebit,
+  stampAfter,
+  type Day,
+  type RowChange,
+  type TableName,
+  type Timestamp,
+} from '@meters/core';
 import { z } from 'zod';
 import { defineMeta } from '@/stores/rows/meta';
 import type { HeldRecord, StoredRecord } from '@/stores/rows/record';
@@ -66,10 +74,9 @@ function restamped(record: StoredRecord, nowMs: number, deletionTimes: Map<unkno
 }
 
 function futureRowOf({ table, id, record, row }: HeldRecord, limit: Timestamp): FutureRow | undefined {
-  // Its day is that of a bill, which the user cannot correct.
+  // Its day is that of a bill or an instalment, which the user cannot correct.
   if (row && 'isWorkedOut' in row && row.isWorkedOut) return undefined;
-  // A worked-out entry's date follows from its meter, and the user could not change it.
-  if (row && 'isWorkedOut' in row && row.isWorkedOut) return undefined;
+  if (row && 'instalment' in row && isEarlyDebit(row, limit)) return undefined;
   const field = DAY_FIELDS[table] ?? '';
   const change = record.queue?.find(({ fields }) => String(fields[field] ?? '') > limit);
   const isNew = change && change.updatedAt > (record.sharedUpTo ?? '');
