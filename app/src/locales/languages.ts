@@ -12,6 +12,7 @@ export const LANGUAGES = {
   de: { name: 'Deutsch', load: () => import('./de/catalogue-de') },
   es: { name: 'Español', load: () => import('./es/catalogue-es') },
   fr: { name: 'Français', load: () => import('./fr/catalogue-fr') },
+  pl: { name: 'Polski', load: () => import('./pl/catalogue-pl') },
   ru: { name: 'Русский', load: () => import('./ru/catalogue-ru') },
   uk: { name: 'Українська', load: () => import('./uk/catalogue-uk') },
 } satisfies Record<string, LanguageEntry>;
