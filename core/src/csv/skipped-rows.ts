@@ -11,6 +11,7 @@ export const SKIP_CAUSES = [
   'too-many-digits',
   'bad-payment',
   'bad-event',
+  'worked-out',
   'unfinished',
   'same-date',
   'already-there',

@@ -1,4 +1,5 @@
 import type { CsvAnswers } from '../csv/questions';
+import type { SkippedRow } from '../csv/skipped-rows';
 import { isRefusal, type CellSheet, type CsvRefusal } from '../csv/table';
 import type { Ledger } from '../ledger';
 import type { Meter, Utility } from '../schemas';
@@ -8,6 +9,7 @@ import { matchMeters } from './guess/match-meters';
 import { proposeMeters, withZones } from './guess/propose-meters';
 import { suggestAnswers } from './guess/suggest-answers';
 import { findTables } from './layout/find-tables';
+import { workedOutRows } from './own-export';
 import { asPart, type Work } from './work';
 
 /** The home into which a file is imported. */
@@ -41,6 +43,8 @@ export interface ImportDraft {
   figures: FigureKind;
   meters: readonly MeterChoice[];
   answers: CsvAnswers;
+  /** Rows that are in no series. */
+  skipped: readonly SkippedRow[];
 }
 
 /** Proposes the meters afresh, for figures of this kind. Where no column looks like it, those of the other kind serve. */
@@ -88,5 +92,6 @@ export function* draftImport(
   if (series.length === 0) return { cause: 'no-readings' };
   const isUse = series.some(({ likely }) => likely.use) && !series.some(({ likely }) => likely.readings);
   const figures = isUse ? 'use' : 'readings';
-  return withFigures({ series, figures, meters: [], answers: suggestAnswers(series, home.today) }, figures, home);
+  const [answers, skipped] = [suggestAnswers(series, home.today), tables.flatMap(workedOutRows)];
+  return withFigures({ series, figures, meters: [], answers, skipped }, figures, home);
 }

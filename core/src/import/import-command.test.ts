@@ -193,3 +193,13 @@ it("brings back an exported tank's utility, which neither its name nor its unit 
   const bytes = Buffer.from(writeReadingsCsv([ledger], { decimalMark: '.', currency: 'EUR' }));
   expect((await previewFile({ bytes }, makeWorld())).meters).toMatchObject([{ meter: tank.fields }]);
 });
+
+it("lists an exported service's rows as left out", async () => {
+  const fields = { householdId: HOME, name: 'Refuse', utility: 'other', unit: 'bins', zoneCount: 1, digitCapacity: 6 };
+  const { view } = gasAtOne(
+    [['2024-01-15', 900]],
+    insert('meter', idOf(5), { ...fields, source: 'none', firstBillOn: '2026-12-01' }),
+  );
+  const bytes = Buffer.from(writeReadingsCsv([...view.ledgers.values()], { decimalMark: '.', currency: 'EUR' }));
+  expect((await previewFile({ bytes }, makeWorld())).skipped).toMatchObject([{ cause: 'worked-out', line: 3 }]);
+});

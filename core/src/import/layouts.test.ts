@@ -39,6 +39,15 @@ it.each([
   ['year, month and day apart', 'Jahr;Monat;Tag;Gas;Wasser\n2024;1;15;700;40\n2024;2;15;745;44\n2024;3;15;781;49'],
   ['serial dates with a time', '45306.5,700,40\n45337.25,745,44\n45366.75,781,49', { splitNumber: 'apart' }],
   ['serial dates across', 'Meter,45306,45337,45366\nGas,700,745,781\nWater,40,44,49'],
+  ['short years after one day of the month', 'Date,Gas,Water\n15/01/24,700,40\n15/02/24,745,44\n15/03/24,781,49'],
+  [
+    'a date that is written once',
+    'Date,Meter,Value\n15.1.2024,Gas,700\n,Water,40\n15.2.2024,Gas,745\n,Water,44\n15.3.2024,Gas,781\n,Water,49',
+  ],
+  [
+    'rows that were entered later',
+    'created_at,date,gas,water\n2024-04-01,2024-01-15,700,40\n2024-04-01,2024-02-15,745,44\n2024-04-02,2024-03-15,781,49',
+  ],
   ['a log with spaces', '# date gas water\n2024-01-15  700 40\n2024-02-15  745 44\n2024-03-15  781 49'],
   [
     'dates across, with units',
@@ -223,8 +232,9 @@ describe("a supplier's file", () => {
       'mean power',
       'Time,Value,Type\n2024-01-14 23:00,20,Import (kW)\n2024-01-14 23:30,4,Import (kW)\n2024-01-15 00:00,12,Import (kW)',
     ],
+    ['a table with the weather', 'Date,Usage,Avg Temp,High,Low\n2024-01-14,12,35,41,29\n2024-01-15,6,31,38,25'],
     ['downloads that overlap', 'Date,Usage\n2024-01-14,12\n2024-01-15,6\nDate,Usage\n2024-01-15,6'],
-  ])('counts no use twice in %s', async (_, text) => {
+  ])('counts only the use, and that once, in %s', async (_, text) => {
     expect(await series(text)).toEqual([USED]);
   });
 

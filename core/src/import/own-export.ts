@@ -2,6 +2,7 @@ import { columnHeaded, HEADINGS } from '../csv/headings';
 import { best } from '../csv/lists';
 import { numberSenses } from '../csv/numbers';
 import type { CsvReadings } from '../csv/read-readings';
+import { skip, type SkippedRow } from '../csv/skipped-rows';
 import { cellAt, sampleCells, type CsvRow, type CsvTable } from '../csv/table';
 import type { Entry } from '../ledger';
 import { meterTable, type Meter, type Tariff } from '../schemas';
@@ -37,6 +38,14 @@ export const isOwnExport = (table: CsvTable): boolean =>
 /** What an export repeats in each row of a meter. Blank in any other file. */
 export const exportedCell = (table: CsvTable, heading: string): string =>
   (isOwnExport(table) && sampleCells(table.rows, columnHeaded(table.header, heading), 1)[0]) || '';
+
+/** An export's rows of derived meters and services, which have nothing to import. */
+export function workedOutRows(table: CsvTable): SkippedRow[] {
+  const column = columnHeaded(table.header, HEADINGS.kind);
+  return table.rows
+    .filter((row) => ['derived', 'service'].includes(cellAt(row, column)))
+    .map((row) => skip(row, 'worked-out'));
+}
 
 function pricedRows(table: CsvTable, zoneColumns: readonly number[], { readings, rowOf }: CsvReadings): PricedRow[] {
   const rows = readings.map(({ takenOn }) => rowOf.get(takenOn) as CsvRow);

@@ -89,5 +89,9 @@ export function* previewImport(draft: ImportDraft, home: ImportHome, currency: s
   const meters = yield* mapInParts(draft.meters, (choice) => previewMeter(choice, draft, home, currency));
   const asked = [...meters.flatMap(({ file }) => file.questions), ...meters.flatMap(({ file }) => file.answered)];
   const questions = grouped(asked, ({ kind }) => kind).map(([first]) => first);
-  return { meters, questions: questions.sort((a, b) => a.column - b.column), skipped: rowsLeftOut(meters) };
+  return {
+    meters,
+    questions: questions.sort((a, b) => a.column - b.column),
+    skipped: [...rowsLeftOut(meters), ...draft.skipped],
+  };
 }

@@ -19,3 +19,6 @@ export const START = vocabulary('start* from begin* von ab van vanaf début desd
 export const END = vocabulary(
   'end ending ende enddat* to until bis tot eind* fin hasta fim al fine till til do по конец',
 );
+
+/** When a row was written down, which need not be when the meter was read. */
+export const ENTERED = vocabulary('created updated modified entered inserted submitted revision erstellt erfasst');

@@ -142,7 +142,10 @@ export function columnsOfUse(columns: readonly FigureColumn[], moments: readonly
     const isNet = column.unit === 'kWh' && USE.isIn(heading) && known.some(Boolean);
     return (isPositive || isNet) && isMetered(column, moments, columns.length === 1) && !isCounter && !isPrice;
   });
-  const named = possible.filter((column) => saysUse(column) || namesMeter(column));
+  // Beside the weather, "High" and "Low" are temperatures and not zones.
+  const isWeather = ({ heading }: FigureColumn): boolean =>
+    /^(?:high|low)$/i.test(heading) && columns.some((other) => /temp|°/i.test(other.heading));
+  const named = possible.filter((column) => saysUse(column) || (namesMeter(column) && !isWeather(column)));
   const chosen = named.length > 0 ? named : possible;
   if (chosen.length > MOST_COLUMNS_OF_USE) return [];
   const isSameUseAgain = (column: FigureColumn): boolean =>

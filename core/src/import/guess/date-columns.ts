@@ -6,7 +6,7 @@ import { looksLikeNumber } from '../../csv/numbers';
 import { inTimeOrder } from '../../csv/one-a-day';
 import { cellAt, isComment, sampleCells, type CsvRow, type CsvTable } from '../../csv/table';
 import type { Day } from '../../values';
-import { DATE, DAY, END, MONTH, START, TIME } from '../time-words';
+import { DATE, DAY, END, ENTERED, MONTH, START, TIME } from '../time-words';
 import { MONEY, PERHAPS_MONEY, READING } from './heading-words';
 
 /** The column that dates the columns from `from` on, up to those of the next such. */
@@ -58,6 +58,7 @@ function datingOf(run: readonly Column[], from: number): Omit<Dating, 'dateColum
     Number(END.isIn(heading)) * 4 +
     Number(READING.isIn(heading)) * 2 -
     Number(START.isIn(heading)) * 4 -
+    Number(ENTERED.isIn(heading)) * 4 -
     Number(PERHAPS_MONEY.isIn(heading));
   const date = best(run, rank) as Column;
   const start = run.find((column) => column !== date && START.isIn(column.heading));

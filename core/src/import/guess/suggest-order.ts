@@ -1,8 +1,8 @@
 import { parseDateCell, type DateOrder } from '../../csv/date-cell';
 import { dateSenses, likeliestOrder } from '../../csv/dates';
-import { distinct, only } from '../../csv/lists';
+import { best, distinct, only } from '../../csv/lists';
 import type { Sense } from '../../csv/settle-form';
-import { monthOf, type Day } from '../../values';
+import { dayNumber, EARLIEST_DAY, monthOf, type Day } from '../../values';
 import { MONTH } from '../time-words';
 import type { Series } from './find-series';
 
@@ -24,10 +24,14 @@ export function suggestOrder(series: Series, cells: readonly string[], today: Da
   const dates = cells.map(parseDateCell);
   const telling = dates.filter((date) => date?.order === null && Number(date.parts[0]) !== Number(date.parts[1]));
   if (telling.length === 0) return undefined;
-  const senses = dateSenses(dates, today);
-  const settled = likeliestOrder(senses)?.form;
+  const isDotted = telling.every((date) => date?.dotted);
+  const all = dateSenses(dates, today);
+  // A year in front is rare, so it is in the running only where it makes the file more recent.
+  const newest = best(all, (sense) => dayNumber(daysOf(sense).sort().at(-1) ?? EARLIEST_DAY));
+  const senses = all.filter((sense) => sense.form !== 'ymd' || (sense === newest && !isDotted));
+  const settled = (likeliestOrder(all) ?? likeliestOrder(senses))?.form;
   if (settled || senses.some(({ form }) => form === 'ymd')) return settled;
-  if (telling.every((date) => date?.dotted)) return 'dmy';
+  if (isDotted) return 'dmy';
 
   const [daily, monthly] = [true, false].map((is) => only(senses.filter((sense) => liesInOneMonth(sense) === is)));
   const days = daysOf(senses[0] as Sense<DateOrder>);

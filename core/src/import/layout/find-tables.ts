@@ -16,7 +16,7 @@ import { utilityNamed } from '../guess/meter-words';
 import { joinDateParts, withoutYear } from './date-parts';
 import { joinTables } from './join-tables';
 import { splitNem12 } from './nem12';
-import { splitPeriods, stackTimes, stackYears, transposed } from './reshape';
+import { fillDatesDown, splitPeriods, stackTimes, stackYears, transposed } from './reshape';
 
 const isTitle = (row: CsvRow | undefined): row is CsvRow =>
   row !== undefined && filledCells(row) === 1 && !row.cells.some((cell) => isDateOrMonth(cell) || isMonthName(cell));
@@ -76,7 +76,7 @@ export function findTables(sheets: readonly CellSheet[]): CsvTable[] | CsvRefusa
   if (refusal) return refusal;
   const tables = found
     .flatMap((table) => (isRefusal(table) ? [] : splitAtHeaders(table)))
-    .map((table) => stackTimes(joinDateParts(stackYears(splitPeriods(table)))));
+    .map((table) => stackTimes(joinDateParts(stackYears(splitPeriods(fillDatesDown(table))))));
   if (tables.length < 2) return tables;
   return grouped(tables, ({ name }) => foldHeading(withoutPeriod(name))).map((parts) =>
     parts.length > 1 ? { ...joinTables(parts), name: withoutPeriod(parts[0].name) } : parts[0],

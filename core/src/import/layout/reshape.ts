@@ -12,6 +12,7 @@ import {
   type CsvRow,
   type CsvTable,
 } from '../../csv/table';
+import { TOTAL } from '../guess/heading-words';
 import { datePartsOf, withoutYear, yearIn } from './date-parts';
 import { joinTables } from './join-tables';
 
@@ -108,4 +109,18 @@ export function splitPeriods(table: CsvTable): CsvTable {
   ];
   const rows = table.rows.map((row) => ({ ...row, cells: withEnds(row.cells, endsOf(cellAt(row, column))) }));
   return { ...table, header: withEnds(table.header, ['From', 'To']), rows };
+}
+
+/** Where each meter has a row and a date is written only beside the first, gives it to the others. */
+export function fillDatesDown(table: CsvTable): CsvTable {
+  const isNamed = (row: CsvRow): boolean => /^\D/.test(cellAt(row, 1)) && !TOTAL.isIn(cellAt(row, 1));
+  const [first, second] = table.rows;
+  if (!first || !second || cellAt(second, 0) || !isDateOrMonth(cellAt(first, 0)) || ![first, second].every(isNamed))
+    return table;
+  let date = '';
+  const rows = table.rows.map((row) => {
+    date = cellAt(row, 0) || date;
+    return isNamed(row) ? { ...row, cells: [date, ...row.cells.slice(1)] } : row;
+  });
+  return { ...table, rows };
 }
