@@ -22,6 +22,16 @@ export function plainLines(zoneRates: readonly Decimal[], fee: Decimal | null): 
   return lines;
 }
 
+const plainLinesByFee = onceEach(() => new Map<Decimal | null, TariffLine[]>());
+
+function linesToPrice(tariff: Tariff, fee: Decimal | null): readonly TariffLine[] {
+  if (tariff.lines) return tariff.lines;
+  const known = plainLinesByFee(tariff);
+  let lines = known.get(fee);
+  if (!lines) known.set(fee, (lines = plainLines(tariff.zoneRates, fee)));
+  return lines;
+}
+
 export const convertsUnit = ({ lines, factors, divisor }: Pick<Tariff, 'lines' | 'factors' | 'divisor'>): boolean =>
   lines !== null && (factors.length > 0 || divisor !== null);
 
@@ -71,7 +81,7 @@ export function priceStretch(stretch: PricedStretch): { lines: ExactLine[]; tota
     const basis = basisOf(stretch, share, billed);
     const fee = tariff.lines || share.tariff === tariff ? stretch.fee : null;
     const above: Ratio[] = [];
-    (share.tariff.lines ?? plainLines(share.tariff.zoneRates, fee)).forEach((source, index) => {
+    linesToPrice(share.tariff, fee).forEach((source, index) => {
       let lineSum = ZERO;
       for (const working of priceLine(source, basis, above)) {
         const amount = round(working.amount, source.rounding === undefined ? lineRounding : source.rounding);

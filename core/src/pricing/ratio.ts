@@ -45,7 +45,7 @@ export function plus(a: Ratio, b: Ratio): Ratio {
   return { top: a.top * b.bottom + b.top * a.bottom, bottom: a.bottom * b.bottom };
 }
 
-export const minus = (a: Ratio, b: Ratio): Ratio => plus(a, { top: -b.top, bottom: b.bottom });
+export const minus = (a: Ratio, b: Ratio): Ratio => (b === ZERO ? a : plus(a, { top: -b.top, bottom: b.bottom }));
 
 export const unsigned = (value: Ratio): Ratio => (value.top < 0n ? minus(ZERO, value) : value);
 
@@ -64,6 +64,7 @@ export const exceeds = (a: Ratio, b: Ratio): boolean => a.top * b.bottom > b.top
 export function round(value: Ratio, rounding: Rounding | null | undefined): Ratio {
   if (!rounding) return value;
   const step = fromDecimal(rounding.step);
+  if (step.top === 1n && (value.bottom === 1n || value.bottom === step.bottom)) return value;
   const top = value.top * step.bottom;
   const bottom = value.bottom * step.top;
   const offset = rounding.mode === 'half-up' ? bottom / 2n : rounding.mode === 'up' ? bottom - 1n : 0n;

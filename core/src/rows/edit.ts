@@ -33,7 +33,8 @@ export const DELETED_FOR_GOOD: Timestamp = '1970-01-01T00:00:00.000Z';
 export const deletedAtOf = ({ deleted, forGood }: Edit, savedAt: Timestamp): Timestamp | null =>
   deleted ? (forGood ? DELETED_FOR_GOOD : savedAt) : null;
 
-export const sameValue = (a: unknown, b: unknown): boolean => a === b || JSON.stringify(a) === JSON.stringify(b);
+export const sameValue = (a: unknown, b: unknown): boolean =>
+  a === b || (typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b));
 
 export const insert = <T extends TableName>(table: T, id: string, fields: NewFields<T>): Edit => ({
   table,
