@@ -17,7 +17,8 @@ test('a device store of format 1 opens whole', async ({ page }) => {
   for (const row of [
     /^Apr 15, 2024.*€552\.00.*100 \/ 20 kWh/,
     /^Mar 15, 2024.*€554\.50.*100\.5 \/ 20 kWh.*Meter replaced/,
-    /^Feb 15, 2024.*€610\.00.*100 \/ 50 kWh.*Paid.*Sent.*Rolled over/,
+    // Its values were saved after it was sent, which release 1.0 stored but did not show.
+    /^Feb 15, 2024.*€610\.00.*100 \/ 50 kWh.*Paid.*Changed since sent.*Rolled over/,
     /^Jan 15, 2024.*Baseline/,
   ]) {
     await expect(page.getByRole('button', { name: row })).toBeVisible();
