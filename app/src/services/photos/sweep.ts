@@ -1,5 +1,6 @@
 import { erasableFileIds } from '@meters/core';
 import { photoFiles } from '@/lib/photos/photo-files';
+import { mayBeSetAside } from '@/stores/rows/load';
 import { isSampleId } from '@/stores/sample';
 import type { OpenScope } from '@/stores/scope';
 import { isInUnsavedForm } from '../unsaved-forms';
@@ -15,7 +16,7 @@ function isNeeded({ store }: OpenScope, id: string, isErasable: (id: string) => 
     useDraftPhotos.getState().photos.some((draft) => draft.id === id) ||
     isInUnsavedForm(id) ||
     // A record that could not be read may yet be repaired.
-    Object.keys(store.state.getState().setAside).some((key) => key.includes(id))
+    mayBeSetAside(store.state.getState().setAside, 'attachment', id)
   );
 }
 

@@ -39,6 +39,10 @@ function readRecord(key: string, text: string): HeldRecord | null {
   }
 }
 
+/** Whether a row that has no record may be among what could not be read. A damaged pack may have held any. */
+export const mayBeSetAside = (setAside: Loaded['setAside'], table: TableName, id: string): boolean =>
+  Object.keys(setAside).some((key) => key.includes(id) || key.includes(`${PACK_PREFIX}${table}/`));
+
 export async function loadRecords(disk: Disk, nowMs: number): Promise<Loaded> {
   const layout = emptyLayout();
   const loaded: Loaded = { records: [], layout, meta: {}, setAside: {}, unwritten: [], wasUpgraded: false };
@@ -86,8 +90,7 @@ export async function loadRecords(disk: Disk, nowMs: number): Promise<Loaded> {
     const asideBefore = countAside();
     const { recordTexts, broken } = salvagePack(text);
     for (const [id, record] of recordTexts) if (!layout[table].loose.has(id)) put(recordKey(table, id), record);
-    // A photo's file is kept while a key that was set aside has its id.
-    broken.forEach((item, index) => setAside(`${key}/${index}/${/[\w-]{36}/.exec(item)?.[0] ?? ''}`, item));
+    broken.forEach((item, index) => setAside(`${key}/${index}`, item));
     // Damage that no record shows, such as a changed digit, is reported too.
     if (countAside() === asideBefore) setAside(key, text);
     else writes.push([key, null]);
@@ -99,11 +102,13 @@ export async function loadRecords(disk: Disk, nowMs: number): Promise<Loaded> {
   for (const damaged of damagedPacks) salvage(...damaged);
 
   if (format < FORMAT) {
-    const orphans = { ...orphanedPhotos.parse(loaded.meta), ...Object.fromEntries(orphansAmong(loaded.records)) };
+    const byKey = new Map([...packed, ...loaded.records].map((held) => [recordKey(held.table, held.id), held]));
+    const current = [...byKey.values()];
+    const orphans = { ...orphanedPhotos.parse(loaded.meta), ...Object.fromEntries(orphansAmong(current)) };
     if (Object.keys(orphans).length > 0) {
       orphanedPhotos.write({ setMeta: (name, text) => put(META_PREFIX + name, text) }, orphans);
     }
-    const upgraded = upgradeRecords(loaded.records);
+    const upgraded = upgradeRecords(current);
     upgraded.forEach((record, key) => put(key, JSON.stringify(record)));
     loaded.wasUpgraded = upgraded.size > 0;
     put(FORMAT_KEY, String(FORMAT));

@@ -1,4 +1,4 @@
-import { parentLinks, sameValue, type FieldValues, type TableName } from '@meters/core';
+import { parentLinks, sameValue, type FieldValues, type TableName, type Timestamp } from '@meters/core';
 import { holdRecord, type HeldRecord, type StoredRecord } from './record';
 
 // A pack is a JSON array: a checksum, then each group of records with one parent and one shape, as a template and its members.
@@ -127,6 +127,16 @@ export function readPack(table: TableName, text: string): HeldRecord[] | null {
   return records;
 }
 
+const justBefore = (stamp: Timestamp): Timestamp => new Date(Math.max(0, Date.parse(stamp) - 1)).toISOString();
+
+/** Any of its values may be the damaged one. With its own stamps it could win a tie against the server's sound copy. */
+function yieldingToServer(record: StoredRecord): StoredRecord {
+  const { synced } = record;
+  if (!synced) return record;
+  const stamps = Object.fromEntries(Object.entries(synced.stamps).map(([field, stamp]) => [field, justBefore(stamp)]));
+  return { ...record, synced: { ...synced, updatedAt: justBefore(synced.updatedAt), stamps } };
+}
+
 /** Takes a damaged pack apart: the text of each record that can be put together, by id, and the items that cannot. */
 export function salvagePack(text: string): { recordTexts: Map<string, string>; broken: string[] } {
   const templates = new Map<number, Template>();
@@ -136,7 +146,7 @@ export function salvagePack(text: string): { recordTexts: Map<string, string>; b
     try {
       const item = JSON.parse(itemText) as Template | Member;
       if (!Array.isArray(item)) templates.set(item.group, item);
-      else recordTexts.set(item[1], JSON.stringify(unpack(templates.get(item[0]) as Template, item)));
+      else recordTexts.set(item[1], JSON.stringify(yieldingToServer(unpack(templates.get(item[0]) as Template, item))));
     } catch {
       // The caller sets it aside, which tells the user.
       broken.push(itemText);

@@ -5,6 +5,8 @@ import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 import { home } from '../../../test/homes';
 import { memoryDisk } from '../../../test/memory-disk';
+import { accountsOnRealServer } from '../../../test/real-account';
+import { mayBeSetAside } from './load';
 import { stateOf } from './record';
 import { openRowStore } from './row-store';
 
@@ -102,6 +104,31 @@ test.each([
   expect(Object.values(state.getState().setAside)).toEqual([expect.stringContaining(aside)]);
   expect(records.allLive('reading')).toHaveLength(readings);
   expect(records.live('reading', ids[7])).toEqual(first.records.live('reading', ids[7]));
+  const missing = ids.slice(0, 100).filter((id) => !records.live('reading', id));
+  expect(missing.filter((id) => mayBeSetAside(state.getState().setAside, 'reading', id))).toEqual(missing);
+});
+
+const newAccount = accountsOnRealServer();
+
+test('a changed digit in a pack is put right by the next sync, and reaches no other device', async () => {
+  const { b: other, sync } = await newAccount();
+  const { disk } = await storeWith(100);
+  await sync(await openRowStore(disk));
+  const [key] = keysOf(disk, 'pack/');
+  disk.contents.set(key, disk.contents.get(key).replace('["1099"]', '["1199"]'));
+  const damaged = await openRowStore(disk);
+  const lastValues = () => [damaged, other].map(({ records }) => records.live('reading', ids[99])?.values[0]);
+  expect(lastValues()).toEqual(['1199', undefined]);
+  await sync(damaged, other);
+  expect(lastValues()).toEqual(['1099', '1099']);
+});
+
+test('an upgrade that runs again keeps the packed payment of a deleted reading', async () => {
+  const { disk, store } = await storeWith(100);
+  await store.edit(ids.slice(0, 100).map((id) => insert('payment', id, { meterId, readingId: id, paid: true })));
+  await store.edit(deletionOf(store.records, 'reading', ids[7]));
+  disk.contents.delete('format');
+  expect((await openRowStore(disk)).records.allLive('payment')).toHaveLength(100);
 });
 
 test('a large store of format 1 opens whole, and is packed', async () => {
