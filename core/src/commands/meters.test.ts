@@ -68,9 +68,9 @@ test('deleting a home says what goes, and nothing more can be saved into it', as
 });
 
 describe('a price', () => {
-  async function firstTariff(currency, tariff, choice) {
+  async function firstTariff(currency, tariff, choice, meter = {}) {
     const world = await emptyHome(currency);
-    const fields = { ...FIELDS, zoneCount: tariff.zoneRates.length || 1 };
+    const fields = { ...FIELDS, ...meter, zoneCount: tariff.zoneRates.length || 1 };
     await world.run(createMeter, { id: METER, fields, tariff }, { 'price-slip': choice });
     return { asked: world.asked, rates: world.ledger(METER)?.tariffs[0].zoneRates };
   }
@@ -86,6 +86,42 @@ describe('a price', () => {
   test('that is usual for its currency is not', async () => {
     expect((await firstTariff('JPY', plain('2025-01-01', '25.73'))).asked).toEqual([]);
     expect((await firstTariff('GBP', plain('2025-01-01', '0.2573', '0'))).asked).toEqual([]);
+  });
+
+  test.each([
+    ['CZK', 'electricity', 'kWh', '6.5', '650'],
+    ['CZK', 'electricity', 'MWh', '6500', '6.5'],
+    ['CZK', 'heating', 'GJ', '900', '90000'],
+    ['UAH', 'electricity', 'кВт·год', '4.32', '432'],
+    ['UAH', 'gas', 'м³', '7.96', '796'],
+    ['RUB', 'electricity', 'кВт·ч', '3.5', '350'],
+    ['RUB', 'heating', 'Гкал', '2900', '290000'],
+    ['INR', 'electricity', 'kWh', '4.5', '450'],
+    ['HUF', 'gas', 'MJ', '2.87', '287'],
+    ['JPY', 'electricity', 'kWh', '31', '0.31'],
+    ['USD', 'gas', 'therms', '1.45', '145'],
+    ['USD', 'cold-water', 'gal', '0.006', '6'],
+    ['USD', 'cold-water', 'CCF', '4.5', '450'],
+    ['GBP', 'heating', 'litres', '0.68', '68'],
+    ['EUR', 'heating', 'kg', '0.35', '35'],
+    ['EUR', 'other', 'kWh', '0.2573', '25.73'],
+  ])('in %s for %s per %s passes at %s and is asked about at %s', async (currency, utility, unit, usual, slip) => {
+    const askedAt = async (rate) =>
+      (await firstTariff(currency, plain('2025-01-01', rate), 'as-typed', { utility, unit })).asked;
+    expect(await askedAt(usual)).toEqual([]);
+    expect(await askedAt(slip)).toMatchObject([{ kind: 'price-slip' }]);
+  });
+
+  test('per MWh is not taken for one in cents', async () => {
+    expect((await firstTariff('CZK', plain('2025-01-01', '6500'))).asked).toMatchObject([{ choices: ['as-typed'] }]);
+  });
+
+  test('of oil is shown for a month’s litres', async () => {
+    const { asked } = await firstTariff('GBP', plain('2025-01-01', '68'), 'in-cents', {
+      utility: 'heating',
+      unit: 'L',
+    });
+    expect(asked).toMatchObject([{ typicalMonth: toFixed(String(90 * 68)), ratesIfCents: ['0.68'] }]);
   });
 
   test('per day in pence is asked about too', async () => {

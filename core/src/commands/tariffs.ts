@@ -29,7 +29,10 @@ export interface MeterGone {
 /** A night rate in cents may pass as a price by itself, so every rate that is on the high side is taken as cents. */
 function ratesAsCents({ lines, zoneRates }: Tariff, { expected }: PriceSlip): Decimal[] | null {
   if (lines) return null;
-  return zoneRates.map((rate) => (toFixed(rate) > expected.high * 2n && fromHundredths(rate)) || rate);
+  const isHigh = (rate: Decimal): boolean => toFixed(rate) > expected.high * 2n;
+  const rates = zoneRates.map((rate) => (isHigh(rate) && fromHundredths(rate)) || rate);
+  // A price that is still high was more likely one for a larger unit, such as the MWh.
+  return rates.some(isHigh) ? null : rates;
 }
 
 function* checkPrices(

@@ -1,12 +1,8 @@
 import { estimateCharge, linesOf, type Charge, type PricedMeter } from '../pricing';
-import type { Meter, Tariff, Utility } from '../schemas';
-import { addDays, divide, standardUnit, sum, toFixed, type Decimal, type Fixed } from '../values';
+import type { Meter, Tariff } from '../schemas';
+import { addDays, divide, sum, toFixed, type Fixed } from '../values';
 import { traitsOf } from './kinds';
-
-interface PriceRange {
-  low: Fixed;
-  high: Fixed;
-}
+import { usualFixedCharges, usualUnitPrice, type PriceRange } from './usual-prices';
 
 export interface PriceSlip {
   /** The zone whose price per unit is off. None where it is the fixed charges of a month. */
@@ -18,22 +14,6 @@ export interface PriceSlip {
 
 const SLIP_FACTOR = 10n;
 const DAYS_IN_MONTH = 30;
-
-/** Round figures in dollars, only good enough to tell a price from one typed in cents. */
-const USUAL_PRICES: Partial<Record<Utility, Record<string, [low: Decimal, high: Decimal]>>> = {
-  electricity: { kWh: ['0.05', '0.6'] },
-  gas: { kWh: ['0.03', '0.2'], 'm³': ['0.1', '2'] },
-  heating: { kWh: ['0.03', '0.3'] },
-  'cold-water': { 'm³': ['0.5', '8'] },
-  'hot-water': { 'm³': ['1', '20'] },
-};
-const USUAL_FIXED_CHARGES: [Decimal, Decimal] = ['0', '50'];
-
-/** Roughly what a dollar is in the currencies whose bills quote prices in hundredths. */
-const PER_DOLLAR: Record<string, bigint> = {
-  ...Object.fromEntries(['USD', 'EUR', 'GBP', 'CHF', 'CAD', 'AUD', 'NZD', 'SGD'].map((currency) => [currency, 1n])),
-  ...{ ILS: 3n, MYR: 3n, PLN: 4n, DKK: 7n, NOK: 8n, SEK: 8n, ZAR: 15n },
-};
 
 /** What one month with this use would cost under a version. */
 export const monthUnder = (meter: PricedMeter, tariff: Tariff, use: readonly Fixed[]): Charge | null =>
@@ -54,13 +34,9 @@ function priceUnder(meter: Meter, tariff: Tariff, month: readonly Fixed[], zone:
 }
 
 function usualRange(meter: Meter, currency: string, zone: number | null): PriceRange | null {
-  const { utility, unit } = meter;
   // A service can be anything from a bin to the rent.
   if (!traitsOf(meter).hasUse) return null;
-  const byUnit = new Map(Object.entries(USUAL_PRICES[utility] ?? {}));
-  const range = zone === null ? USUAL_FIXED_CHARGES : byUnit.get(standardUnit(unit));
-  const scale = PER_DOLLAR[currency];
-  return range && scale ? { low: toFixed(range[0]) * scale, high: toFixed(range[1]) * scale } : null;
+  return zone === null ? usualFixedCharges(currency) : usualUnitPrice(meter, currency);
 }
 
 interface SlipContext {

@@ -3,6 +3,7 @@ import type { Meter, Utility } from '../schemas';
 import { abs, addDays, daysBetween, divideRounded, ONE, roundToPlaces, sum, type Fixed } from '../values';
 import { endOf, type Ledger } from './entry';
 import { indexFrom, lastSoundEntry } from './lookup';
+import { unitSizeOf } from './usual-prices';
 
 const DAYS_IN_YEAR = 365;
 const SURPRISING_FACTOR = 5n;
@@ -45,13 +46,17 @@ export function surprisingUse(
   return abs(daily) > usual * SURPRISING_FACTOR ? { daily, usual } : null;
 }
 
-/** A month's use per zone: the meter's own average, or else a round figure for its utility. */
-export function typicalMonth({ utility, zoneCount }: Pick<Meter, 'utility' | 'zoneCount'>, ledger?: Ledger): Fixed[] {
+/** A month's use per zone: the meter's own average, or else a round figure for its utility and unit. */
+export function typicalMonth(
+  { utility, unit, zoneCount }: Pick<Meter, 'utility' | 'unit' | 'zoneCount'>,
+  ledger?: Ledger,
+): Fixed[] {
   const recent = ledger && recentUse(ledger);
   if (recent && sum(recent.zones) > 0n) {
     return recent.zones.map((used) => roundToPlaces((used * BigInt(DAYS_IN_YEAR)) / (recent.days * 12n), 3));
   }
-  return Array.from({ length: zoneCount }, () =>
-    roundToPlaces((UTILITY_PRESETS[utility].monthlyUse * ONE) / BigInt(zoneCount), 3),
-  );
+  const preset = UTILITY_PRESETS[utility];
+  const [presetSize, size] = [preset.unit, unit].map((each) => unitSizeOf({ utility, unit: each }));
+  const use = presetSize && size ? (preset.monthlyUse * ONE * presetSize) / size : preset.monthlyUse * ONE;
+  return Array.from({ length: zoneCount }, () => roundToPlaces(use / BigInt(zoneCount), 3));
 }

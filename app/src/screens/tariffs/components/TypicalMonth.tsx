@@ -1,7 +1,7 @@
 import { feeOn, makeRow, monthUnder, typicalMonth, type Ledger, type TariffTerms } from '@meters/core';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatConsumption } from '@/components/meter-text';
+import { describeUse } from '@/components/ledger/kind-text';
 import { Notice } from '@/components/Notice';
 import { useCurrency, useMoney } from '@/stores/currency';
 import type { TariffMeter } from '../tariff-form';
@@ -24,7 +24,7 @@ export function TypicalMonth({ meter, ledger, terms }: TypicalMonthProps): React
   return (
     <Notice
       title={t('tariffs.typical.title', { amount: money(charge.amount) })}
-      text={t(`tariffs.typical.${basis}`, { use: formatConsumption(use, meter.unit), currency })}
+      text={t(`tariffs.typical.${basis}`, { use: describeUse(meter, use), currency })}
     />
   );
 }
