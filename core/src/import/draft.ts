@@ -4,6 +4,7 @@ import { isRefusal, type CellSheet, type CsvRefusal } from '../csv/table';
 import type { Ledger } from '../ledger';
 import type { Meter, Utility } from '../schemas';
 import type { Day, Decimal } from '../values';
+import { withSolarApart } from './guess/feed-in';
 import { findSeries, type FigureKind, type Series } from './guess/find-series';
 import { matchMeters } from './guess/match-meters';
 import { proposeMeters, withZones } from './guess/propose-meters';
@@ -52,7 +53,9 @@ export function withFigures(draft: ImportDraft, figures: FigureKind, home: Impor
   const likely = draft.series.filter((series) => series.likely[figures]);
   const chosen =
     likely.length > 0 ? likely : draft.series.filter((series) => series.likely.readings || series.likely.use);
-  return { ...draft, figures, meters: matchMeters(proposeMeters(chosen, home), home) };
+  // A home may keep feed-in as a meter of its own or as a zone, so stored meters are matched before and after joining.
+  const separate = matchMeters(proposeMeters(chosen, home), home);
+  return { ...draft, figures, meters: matchMeters(withSolarApart(separate, home), home) };
 }
 
 export const isSameColumn = (a: Series, b: Series): boolean => a.table === b.table && a.column === b.column;

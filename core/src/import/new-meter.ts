@@ -3,6 +3,7 @@ import { HEADINGS } from '../csv/headings';
 import { METER_KINDS, UTILITY_PRESETS } from '../ledger';
 import { MAX_DIGITS, multiplierSchema, type NewFields } from '../schemas';
 import type { MeterChoice } from './draft';
+import { feedInZonesOf } from './guess/feed-in';
 import { exportedCell, isOwnExport } from './own-export';
 import type { MeterFile } from './read-meter';
 
@@ -29,7 +30,9 @@ function kindFields(choice: MeterChoice, { readings, use }: MeterFile): Partial<
   const drifts = falls && canRunBackwards(choice) && (use || zones.some(({ trend }) => trend.drifts && !trend.climbs));
   const kind = isOwnExport(table) ? exportedCell(table, HEADINGS.kind) : drifts && 'net';
   const feedIn = exportedCell(table, HEADINGS.exportZones);
-  const exportZones = [...zones.keys()].filter((zone) => feedIn.includes(String(zone + 1)));
+  const exportZones = isOwnExport(table)
+    ? [...zones.keys()].filter((zone) => feedIn.includes(String(zone + 1)))
+    : feedInZonesOf(choice);
   return {
     ...METER_KINDS[(runsBackwards ?? kind === 'net') ? 'net' : kind === 'tank' ? kind : 'counter'].stored,
     exportZones: exportZones.length < zones.length ? exportZones : [],

@@ -86,14 +86,25 @@ it.each([
   expect((await propose(fileOf({ [heading]: COUNTER })))[0].meter).toMatchObject({ name, utility, unit });
 });
 
-it('joins zones into meters, apart from feed-in and without their total', async () => {
+it('joins zones and feed-in into one meter, without their total', async () => {
   const total = COUNTER.map((value, row) => value + OTHER[row]);
   const fed = { 'Einspeisung HT': [5, 9, 30, 70, 140], 'Einspeisung NT': [1, 2, 9, 15, 40] };
   const meters = await propose(fileOf({ 'Strom HT': COUNTER, 'Strom NT': OTHER, Beide: total, ...fed }));
-  expect(meters.map(({ meter }) => [meter.name, ...meter.zoneNames])).toEqual([
-    ['Strom', 'HT', 'NT'],
-    ['Einspeisung', 'HT', 'NT'],
+  expect(meters.map(({ meter }) => meter)).toMatchObject([
+    { name: 'Electricity', zoneNames: ['Strom HT', 'Strom NT', ...Object.keys(fed)], exportZones: [2, 3] },
   ]);
+});
+
+it.each([
+  ['what the panels make', 'Solar yield', OTHER],
+  ['feed-in that began later', 'Feed-in', ['', ...OTHER.slice(1)]],
+])('counts %s as no use of electricity, and loses no reading', async (_, name, cells) => {
+  const meters = await propose(fileOf({ Power: COUNTER, [name]: cells }));
+  expect(meters.map(({ meter }) => meter)).toMatchObject([
+    { name: 'Power', utility: 'electricity', exportZones: [] },
+    { name, utility: 'other', unit: 'kWh' },
+  ]);
+  expect(meters[0].plan.readings).toHaveLength(COUNTER.length);
 });
 
 const TWO_ZONES = { zoneCount: 2, zoneNames: ['Day', 'Night'] };
@@ -105,6 +116,9 @@ it.each([
   ['the names of its zones', { night_kwh: COUNTER, day_kwh: OTHER }, TWO_ZONES, ['day_kwh + night_kwh']],
   ['the order of its zones', { T1: COUNTER, T2: OTHER }, TWO_ZONES, ['T1 + T2']],
   ['being opened from it', { A: COUNTER, B: OTHER }, TWO_ZONES, ['A + B'], true],
+  ['its feed-in zone', { Export: OTHER, Power: COUNTER }, { zoneCount: 2, exportZones: [1] }, ['Power + Export']],
+  ['its use alone', { Power: COUNTER, Export: OTHER }, {}, ['Power']],
+  ['no night zone for feed-in', { Power: COUNTER, Export: OTHER }, { ...TWO_ZONES, name: 'Electricity' }, []],
   ['no other utility', { Gas: COUNTER }, {}, [], true],
   ['no other unit', { 'Electricity (MWh)': COUNTER }, { name: 'Electricity' }, [], true],
   ['no guess between two', { 'Power house': COUNTER, 'Power shed': OTHER }, {}, []],

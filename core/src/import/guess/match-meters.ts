@@ -3,6 +3,7 @@ import type { Meter } from '../../schemas';
 import { isSameUnit } from '../../values';
 import type { ImportHome, MeterChoice } from '../draft';
 import { wordsOf } from '../words';
+import { feedInZonesOf } from './feed-in';
 import { FEED_IN } from './meter-words';
 import { withZones } from './propose-meters';
 
@@ -19,6 +20,9 @@ const fits = (choice: MeterChoice, meter: Meter): boolean =>
   fitsUnit(choice, meter) &&
   choice.zones.length === meter.zoneCount &&
   (meter.utility === 'other' || choice.zones.every(({ utility }) => !utility || utility === meter.utility));
+
+const countsFeedIn = ({ exportZones, name, zoneNames }: Meter): boolean =>
+  exportZones.length > 0 || FEED_IN.isIn([name, ...zoneNames].join(' '));
 
 /** Headings that name the meter's zones count for more than their order in the file. */
 function inZoneOrder(choice: MeterChoice, { zoneNames }: Meter): MeterChoice {
@@ -46,9 +50,7 @@ export function matchMeters(proposed: readonly MeterChoice[], { ledgers, meterId
     meters.find(({ id }) => id === meterId),
   );
   const isSameKind = (choice: MeterChoice, meter: Meter): boolean =>
-    fits(choice, meter) &&
-    choice.utility === meter.utility &&
-    FEED_IN.isIn(titleOf(choice)) === FEED_IN.isIn(meter.name);
+    fits(choice, meter) && choice.utility === meter.utility && FEED_IN.isIn(titleOf(choice)) === countsFeedIn(meter);
   const tests: ((choice: MeterChoice, meter: Meter) => boolean)[] = [
     (choice, meter) => choices.length === 1 && meter.id === meterId && fits(choice, meter),
     (choice, meter) => mentions(titleOf(choice), meter.serial),
@@ -65,7 +67,10 @@ export function matchMeters(proposed: readonly MeterChoice[], { ledgers, meterId
       .flatMap((choice) => free.map((meter) => ({ choice, meter })))
       .filter(
         ({ choice, meter }) =>
-          choice.zones.length === meter.zoneCount && fitsUnit(choice, meter) && test(choice, meter),
+          choice.zones.length === meter.zoneCount &&
+          fitsUnit(choice, meter) &&
+          (feedInZonesOf(choice).length === 0 || countsFeedIn(meter)) &&
+          test(choice, meter),
       );
     for (const { choice, meter } of pairs) {
       if (only(pairs.filter((pair) => pair.choice === choice || pair.meter === meter))) matches.set(choice, meter);

@@ -1,9 +1,13 @@
 import type { Utility } from '../../schemas';
 import { vocabulary } from '../words';
 
-export const FEED_IN = vocabulary(`
-  solar pv export* feed* generat* produc* return* *einspeis* erzeug* ertrag terug* opbrengst opwek* invoeding zonne*
-  inject* received surplus 2_8_\\d`);
+const TO_GRID_WORDS = 'export* feed* return* *einspeis* terug* invoeding inject* received surplus 2_8_\\d';
+
+export const TO_GRID = vocabulary(TO_GRID_WORDS);
+export const FROM_GRID = vocabulary('grid import* *bezug afname levering soutirage 1_8_\\d');
+
+/** All that solar panels make, or the part of it that goes to the grid. */
+export const FEED_IN = vocabulary(`${TO_GRID_WORDS} solar pv generat* produc* erzeug* ertrag opbrengst opwek* zonne*`);
 
 /** The more particular come first: hot water is not cold, and a heat pump runs on electricity. */
 const UTILITY_WORDS = [

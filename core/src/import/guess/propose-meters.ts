@@ -18,7 +18,7 @@ const LONGEST_ZONE_NAME = 40;
 const LONGEST_UNIT = 12;
 const ROOM_FOR_NUMBER = 4;
 
-const titleOf = ({ label, heading }: Series): string => `${label} ${heading}`;
+export const titleOf = ({ label, heading }: Series): string => `${label} ${heading}`;
 
 const isNamedByLabel = ({ label, heading }: Series): boolean =>
   /\D{3}/.test(label) && !utilityNamed(heading) && !/\d/.test(heading);
@@ -94,9 +94,9 @@ export const withZones = (choice: MeterChoice, zones: Zones): MeterChoice => ({
   start: zones.length === choice.zones.length ? choice.start : null,
 });
 
-function choiceOf(zones: Zones, home: ImportHome): MeterChoice {
+export function choiceOf(zones: Zones, home: ImportHome, known = zones[0].utility): MeterChoice {
   const [first] = zones;
-  const utility = first.utility ?? utilityOfUnit(first.unit) ?? 'other';
+  const utility = known ?? utilityOfUnit(first.unit) ?? 'other';
   const { shared, zoneNames } = namesOf(zones);
   const isName = (words: string[]): boolean => words.some((word) => /\D{2}/.test(word) && !METER.isIn(word));
   const ofSheet = utility === 'other' ? namingWords(first.table.name) : [];

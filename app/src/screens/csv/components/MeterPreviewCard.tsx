@@ -12,8 +12,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { describeUse } from '@/components/ledger/kind-text';
 import { SwitchRow } from '@/components/List';
-import { formatConsumption } from '@/components/meter-text';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Heading, Muted, Strong } from '@/components/Text';
@@ -40,11 +40,12 @@ function Summary({ preview: { plan, meter } }: { preview: MeterPreview }): React
     const known = plan.skipped.some(({ cause }) => cause === 'already-there');
     return <Notice kind={known ? 'info' : 'warning'} text={t(known ? 'csv.preview.allKnown' : 'csv.preview.none')} />;
   }
+  const quantity = describeUse(meter, plan.consumption);
   const span = { count: plan.readings.length, from: formatDay(first.takenOn), to: formatDay(last.takenOn) };
   return (
     <View>
       {plan.entries.some(({ previous }) => previous) && (
-        <Strong>{t('csv.preview.used', { quantity: formatConsumption(plan.consumption, meter.unit) })}</Strong>
+        <Strong>{kindOf(meter) === 'solar' ? quantity : t('csv.preview.used', { quantity })}</Strong>
       )}
       <Muted>{t(first === last ? 'csv.preview.single' : 'csv.preview.span', span)}</Muted>
     </View>
