@@ -120,6 +120,18 @@ test('Home says where power and gas will end, and the even instalment is a tap a
   await see(page, /^Your instalment of \$\d+\.00 is right$/);
 });
 
+test('the reminders of a year’s instalments go into the calendar', async ({ page }) => {
+  await startApp(page, suppliedHome(), { today: '2025-10-20', path: `/supplier/${SUPPLIED.supplier}` });
+  await tap(page, 'Edit supplier');
+  await tap(page, 'Remind me when one is due', 'switch');
+  await tap(page, 'Save');
+  const calendar = (await downloaded(page, /^Add to calendar/)).bytes.toString();
+  const starts = calendar.match(/(?<=DTSTART:)\w+/g);
+  expect([starts.length, starts[0], starts.at(-1)]).toEqual([12, '20251115T080000Z', '20261015T070000Z']);
+  expect(new Set(calendar.match(/UID:.+/g)).size).toBe(12);
+  expect(calendar).toContain('DESCRIPTION:$160.00 to Northern Energy');
+});
+
 test('a bill with an estimated reading is explained, and its accepted total counts in Statistics', async ({
   page,
   context,

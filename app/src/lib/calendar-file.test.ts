@@ -3,7 +3,7 @@ import { calendarFile } from './calendar-file';
 
 const now = new Date('2024-02-10T12:00').getTime();
 const linesOf = async (entry, at = now) =>
-  (await calendarFile({ id: 'a', title: 'Read', body: '', ...entry }, at)).replaceAll('\r\n\t', '').split('\r\n');
+  (await calendarFile([{ id: 'a', title: 'Read', body: '', ...entry }], at)).replaceAll('\r\n\t', '').split('\r\n');
 
 test.each([
   [25, '20240225T180500'],

@@ -28,10 +28,8 @@ function timingOf(when: CalendarEntry['when'], now: number): Timing {
 /** The library escapes line feeds, but would let a lone carriage return end the line. */
 const withLineFeeds = (text: string): string => text.replace(/\r\n?/g, '\n');
 
-/** The text of an iCalendar file with one entry and its alarm. */
-export async function calendarFile({ id, title, body, when }: CalendarEntry, now: number): Promise<string> {
-  const { createEvent } = await import('ics');
-  const { error, value } = createEvent({
+function eventOf({ id, title, body, when }: CalendarEntry, now: number): EventAttributes {
+  return {
     ...timingOf(when, now),
     duration: { minutes: 15 },
     uid: `${id}@household-meter-reading`,
@@ -43,7 +41,13 @@ export async function calendarFile({ id, title, body, when }: CalendarEntry, now
     transp: 'TRANSPARENT',
     // The library cannot write a lead time of zero.
     alarms: [{ action: 'display', description: withLineFeeds(title), trigger: { minutes: 1, before: true } }],
-  });
+  };
+}
+
+/** The text of an iCalendar file with these entries, each with its alarm. */
+export async function calendarFile(entries: readonly CalendarEntry[], now: number): Promise<string> {
+  const { createEvents } = await import('ics');
+  const { error, value } = createEvents(entries.map((entry) => eventOf(entry, now)));
   if (!value) throw error;
   return value;
 }

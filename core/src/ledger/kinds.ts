@@ -65,5 +65,5 @@ export const traitsOf = (meter: KindFields): KindTraits => METER_KINDS[kindOf(me
 export const isToBeRead = (meter: Meter): boolean => !meter.archived && traitsOf(meter).takesReadings;
 
 /** The day from which the user is told of a meter's verification: a month ahead. */
-export const verificationNoticeOn = ({ verifyBy, archived }: Meter): Day | null =>
+export const verificationNoticeOn = ({ verifyBy, archived }: Pick<Meter, 'verifyBy' | 'archived'>): Day | null =>
   verifyBy && !archived ? monthsLater(verifyBy, -1) : null;

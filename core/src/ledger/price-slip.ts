@@ -1,6 +1,6 @@
 import { estimateCharge, linesOf, type Charge, type PricedMeter } from '../pricing';
 import type { Meter, Tariff } from '../schemas';
-import { addDays, divide, sum, toFixed, type Fixed } from '../values';
+import { addDays, divide, sum, type Fixed } from '../values';
 import { traitsOf } from './kinds';
 import { usualFixedCharges, usualUnitPrice, type PriceRange } from './usual-prices';
 

@@ -86,9 +86,14 @@ function instalmentAlerts(account: SupplierAccount, now: number): PlannedAlert[]
   );
 }
 
+export function verificationMoment(meter: Pick<Meter, 'verifyBy' | 'archived'>): Date | null {
+  const day = verificationNoticeOn(meter);
+  return day ? localMoment(day, VERIFICATION_TIME) : null;
+}
+
 function verificationAlerts(row: Meter): PlannedAlert[] {
-  const day = verificationNoticeOn(row);
-  return day ? [once({ table: 'meter', row }, localMoment(day, VERIFICATION_TIME).getTime())] : [];
+  const moment = verificationMoment(row);
+  return moment ? [once({ table: 'meter', row }, moment.getTime())] : [];
 }
 
 /** What to schedule and cancel so that the system holds the soonest alerts of these live rows, and no others. */

@@ -24,6 +24,7 @@ import { IdentityCard } from './components/IdentityCard';
 import { InputsCard } from './components/InputsCard';
 import { KindRow } from './components/KindRow';
 import { MeterActions } from './components/MeterActions';
+import { VerificationCalendar } from './components/VerificationCalendar';
 import { meterFormOf, meterSchema, typedMeter, type MeterForm, type MeterFormResult } from './meter-form';
 import { METER_QUESTIONS } from './wording';
 
@@ -99,6 +100,7 @@ export function MeterEditorScreen({ navigation, route }: ScreenProps<'MeterEdito
         <KindRow kind={kind} ledger={ledger} />
         <IdentityCard isNew={!ledger} />
         {hasDial && <CounterCard isNew={!ledger} zonesLocked={Boolean(ledger?.entries.length)} />}
+        {hasDial && <VerificationCalendar meterId={opened?.id ?? idIfNew} />}
         {kind === 'derived' && <InputsCard householdId={householdId} isNew={!ledger} />}
         {ledger ? (
           <TariffList ledger={ledger} />

@@ -13,6 +13,7 @@ import { useToday } from '@/lib/today';
 import { useMoney } from '@/stores/currency';
 import { AnswerCard } from './components/AnswerCard';
 import { CourseCard } from './components/CourseCard';
+import { InstalmentCalendar } from './components/InstalmentCalendar';
 import { SupplierHistory } from './components/SupplierHistory';
 import { LeftOverNotice, UnpaidNotice } from './components/SupplierNotices';
 import { withSupplier, type SupplierPageProps } from './components/WithSupplier';
@@ -58,6 +59,7 @@ function SupplierPage({ account, navigation }: SupplierPageProps<'Supplier'>): R
           onPress={open('InstalmentPlan')}
         />
       </ListSection>
+      <InstalmentCalendar account={account} />
       <SupplierHistory account={account} />
     </PageLayout>
   );

@@ -3,10 +3,12 @@ import {
   summariseNote,
   type AlertRows,
   type AlertSource,
+  type Fixed,
   type Meter,
   type Note,
   type PlannedAlert,
   type Reminder,
+  type Supplier,
 } from '@meters/core';
 import { t } from 'i18next';
 import { logError, logFailure } from '@/lib/error-log';
@@ -37,16 +39,20 @@ export function noteWording(note: Pick<Note, 'title' | 'body'>): Wording {
   return { title: headline || t('notebook.untitled'), body: excerpt };
 }
 
+export const verificationWording = ({ name, verifyBy }: Pick<Meter, 'name' | 'verifyBy'>): Wording => ({
+  title: t('kinds.verification.alert', { name }),
+  body: t('kinds.verification.soon', { day: formatDay(verifyBy ?? '') }),
+});
+
+export const instalmentWording = ({ name, householdId }: Supplier, amount: Fixed): Wording => ({
+  title: t('suppliers.instalment.alert'),
+  body: t('suppliers.instalment.alertText', { amount: formatMoney(amount, homeCurrency(householdId)), name }),
+});
+
 function wordingOf(source: AlertSource): Wording {
   if (source.table === 'reminder') return reminderWording(source.row, source.meters);
   if (source.table === 'note') return noteWording(source.row);
-  const { name, householdId } = source.row;
-  if (source.table === 'meter') {
-    const day = formatDay(source.row.verifyBy ?? '');
-    return { title: t('kinds.verification.alert', { name }), body: t('kinds.verification.soon', { day }) };
-  }
-  const amount = formatMoney(source.amount, homeCurrency(householdId));
-  return { title: t('suppliers.instalment.alert'), body: t('suppliers.instalment.alertText', { amount, name }) };
+  return source.table === 'meter' ? verificationWording(source.row) : instalmentWording(source.row, source.amount);
 }
 
 const toNotification = ({ source, ...timing }: PlannedAlert): LocalNotification => ({

@@ -7,8 +7,8 @@ import { calendarFile, type CalendarEntry } from '@/lib/calendar-file';
 import { notifier } from '@/lib/notifications';
 import { shareFile } from '@/lib/share-file';
 
-export const addToCalendar = (entry: CalendarEntry): Promise<void> =>
-  calendarFile(entry, Date.now())
+export const addToCalendar = (entry: CalendarEntry, ...others: CalendarEntry[]): Promise<void> =>
+  calendarFile([entry, ...others], Date.now())
     .then((content) => shareFile({ name: `${entry.title}.ics`, mimeType: 'text/calendar', content }))
     .then(
       () => toast(t('reminders.calendar.made')),
