@@ -102,7 +102,7 @@ describe.each(DATABASES)('signing in on %s', (kind) => {
     const guarded = Object.entries(paths).flatMap(([path, methods]) =>
       Object.entries(methods!).flatMap(([method, { security }]) => (security ? [[method.toUpperCase(), path]] : [])),
     );
-    expect(guarded).toHaveLength(6);
+    expect(guarded).toHaveLength(7);
     for (const [method, path] of guarded) expect((await stranger.call(method, path)).code).toBe('unauthorized');
   });
 });

@@ -62,7 +62,14 @@ export const billedUnitOf = (
 export const canBeInCents = ({ kind, per }: { kind: TariffLine['kind']; per?: string }): boolean =>
   kind === 'unit' || (kind === 'fixed' && per === 'day');
 
-const CENT_NAMES: Record<string, 'pence' | 'euro'> = { GBP: 'pence', EUR: 'euro' };
+const CENT_NAMES: Record<string, 'pence' | 'euro' | 'kopeck' | 'grosz'> = {
+  GBP: 'pence',
+  EUR: 'euro',
+  BYN: 'kopeck',
+  RUB: 'kopeck',
+  UAH: 'kopeck',
+  PLN: 'grosz',
+};
 
 export const centsText = (currency: string, form: 'name' | 'sign'): string =>
   t(`bill.cents.${CENT_NAMES[currency] ?? 'other'}.${form}`);

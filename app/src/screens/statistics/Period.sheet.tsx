@@ -22,12 +22,10 @@ function DaysForm({ view, period, onDone }: { view: DatedView; period: Period; o
   const { t } = useTranslation();
   const isBilling = view === 'billing';
   const shown = { first: period.from, last: lastDayOfSpan(period) };
-  const schema = z
-    .object({ first: typedDay, last: typedDay })
-    .refine(({ first, last }) => isBilling || first <= last, {
-      path: ['last'],
-      error: t('statistics.period.backwards'),
-    });
+  const schema = z.object({ first: typedDay, last: typedDay }).refine(({ first, last }) => isBilling || first <= last, {
+    path: ['last'],
+    error: t('statistics.period.backwards'),
+  });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     defaultValues: isBilling ? { ...shown, first: billingStart.get() ?? shown.first } : (twoDates.get() ?? shown),

@@ -55,9 +55,9 @@ export const ValueChart = memo(function ValueChart({
         {lines.length === 1 && (
           <Path d={`${lines[0]?.path}V${HEIGHT}H${INSET}Z`} fill={lines[0]?.color} fillOpacity={0.12} />
         )}
-        {lines.map(({ color, path }) => (
+        {lines.map(({ color, path }, zone) => (
           <Path
-            key={color}
+            key={zone}
             d={path}
             fill="none"
             stroke={color}
