@@ -1,4 +1,4 @@
-import { balanceOf, dueOn, shareEdit, supplierShare } from '../payments';
+import { supplierShare } from '../payments';
 import { deletionOf, insert, update, withEdits, type Edit } from '../rows';
 import type { Supplier } from '../schemas';
 import {
@@ -6,16 +6,15 @@ import {
   hasInstalments,
   instalmentIn,
   isEarlyDebit,
-  openYear,
   sumOfAmounts,
   unpaidInstalments,
-  yearCut,
   type Instalment,
   type PlanTerms,
   type SupplierAccount,
 } from '../suppliers';
 import { derivedId, monthsLater, toFixed, toMoney, type Day, type Fixed, type Month } from '../values';
 import { askUser, defineCommand, refuse, type CommandContext, type Plan, type Question, type Steps } from './command';
+import { askEarlierDues, type EarlierDuesQuestion } from './earlier-dues';
 import { checkLikelySum, type UnusualPaymentQuestion } from './payment-sum';
 
 export interface SupplierGone {
@@ -27,13 +26,6 @@ export interface PastInstalmentsQuestion extends Question<'all' | 'some' | 'none
   count: number;
   total: Fixed;
   since: Day;
-}
-
-export interface EarlierDuesQuestion extends Question<'paid' | 'owed'> {
-  kind: 'earlier-dues';
-  count: number;
-  total: Fixed;
-  through: Day;
 }
 
 export type PastQuestion = PastInstalmentsQuestion | EarlierDuesQuestion;
@@ -97,23 +89,6 @@ export function withStaleDebitsDeleted(context: CommandContext, edits: readonly 
     );
   });
   return [...edits, ...stale.flatMap(({ id }) => deletionOf(rows, 'payment', id))];
-}
-
-/** Someone who pays instalments never marked a reading as paid, and earlier years must not turn into a debt. */
-function* askEarlierDues(context: CommandContext, account: SupplierAccount): Steps<EarlierDuesQuestion, never, Edit[]> {
-  const through = openYear(account, context.today).after;
-  const dues = account.supplies.flatMap(({ ledger, after }) => {
-    const end = yearCut(account, ledger, through).day;
-    const before = context.view.ledgers.get(ledger.meter.id) ?? ledger;
-    return balanceOf(before).dues.filter(({ entry: { reading } }) => reading.takenOn > after && reading.takenOn <= end);
-  });
-  if (dues.length === 0) return [];
-  const figures = { count: dues.length, total: dueOn(dues), through };
-  if ((yield* askUser({ kind: 'earlier-dues', choices: ['paid', 'owed'], ...figures })) === 'owed') return [];
-  return dues.map(({ entry: { reading }, due }) => {
-    const share = { meterId: reading.meterId, readingId: reading.id, paidOn: reading.takenOn };
-    return shareEdit(context, { ...share, paidAmount: toMoney(due) }, { settles: true });
-  });
 }
 
 /** The last step of a command that can start instalments in the past. It asks what was paid before today. */

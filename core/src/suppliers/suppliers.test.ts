@@ -142,6 +142,18 @@ describe('instalments', () => {
     expect([world.owed(), world.outlook().year.opening]).toEqual(['0.00', 0n]);
   });
 
+  test.each([
+    ['an earlier year', [1000, 1100, 700, 1000], '-300'],
+    ['this year', [1000, 1200, 1600, 1400], '600'],
+  ])('start even although solar panels earned money in %s', async (_, values, earlier) => {
+    const days = ['2021-12-31', '2022-03-31', '2022-12-31', '2023-09-30'];
+    const world = supplierWorld({ power: Object.fromEntries(days.map((day, index) => [day, values[index]])) });
+    world.save([{ table: 'meter', id: POWER, fields: { counts: 'both' } }]);
+    await world.supply({ plan: planOf(50) });
+    expect(world.asked[0]).toMatchObject({ kind: 'earlier-dues', count: 2, total: toFixed(earlier) });
+    expect(world.outlook().year.opening).toBe(0n);
+  });
+
   test('belong to the coming year where the settlement date was copied from the last bill', async () => {
     const world = twoMeters();
     await world.supply({ plan: planOf(80), fields: { settlesOn: '2022-12-31' } });

@@ -38,7 +38,7 @@ const SUPPLIER_WORDING: QuestionWording<SupplierQuestion> = {
     text: t('suppliers.earlier.text', { count, total: money(total) }),
     choices: [
       { value: 'paid', label: t('suppliers.earlier.paid') },
-      { value: 'owed', label: t('suppliers.earlier.owed'), variant: 'secondary' },
+      { value: 'owed', label: t(total > 0n ? 'suppliers.earlier.owed' : 'suppliers.past.none'), variant: 'secondary' },
     ],
   }),
   'meter-leaves': ({ choices, meterName, supplierName, amount, through }, money) => ({

@@ -4,6 +4,7 @@ import {
   roundToPlaces,
   sum,
   toFloat,
+  traitsOf,
   type BillingYear,
   type Fixed,
   type LineTotal,
@@ -12,8 +13,9 @@ import {
   type Share,
 } from '@meters/core';
 import { t } from 'i18next';
+import { describeUse as describeZones } from '@/components/ledger/kind-text';
 import { formatLinePrice, lineName } from '@/components/ledger/line-text';
-import { formatNumber, formatQuantity } from '@/lib/format';
+import { formatNumber } from '@/lib/format';
 import { homeCurrency } from '@/stores/currency';
 import { billPeriod, sideOf } from './supplier-text';
 
@@ -36,8 +38,11 @@ function describeLine(meter: Meter, { line, steadyTerms }: LineTotal): string {
 const SHARED_USE_PLACES = 3;
 
 export function describeUse(period: MeterPeriod): string | null {
-  const zones = measuredIn(period.ledger, period)?.use.map((use) => formatQuantity(use, SHARED_USE_PLACES));
-  return zones ? t('suppliers.bill.used', { use: `${zones.join(' / ')} ${period.ledger.meter.unit}` }) : null;
+  const { meter } = period.ledger;
+  const zones = measuredIn(period.ledger, period)?.use.map((used) => roundToPlaces(used, SHARED_USE_PLACES));
+  if (!zones) return null;
+  const use = describeZones(meter, zones);
+  return traitsOf(meter).feedsIn ? use : t('suppliers.bill.used', { use });
 }
 
 /** A meter's amounts over some days, line by line. The rows add up to them. */

@@ -44,10 +44,11 @@ export function withShape(
   const fee = per === 'month' ? formatTyped(meter.fixedFee ?? '') : '';
   const lines: Partial<LineForm>[] = [
     ...(shape === 'steps' ? [{ pricing: 'tiers' as const }] : byZone),
-    ...meter.exportZones.map((zone) => ({ zones: [zone], isCredit: true, steps: priceOf(zone) })),
     ...(shape === 'water' ? [{ name: t('tariffs.sewage') }] : []),
     { kind: 'fixed', per, steps: stepsWith({ price: fee }) },
     { kind: 'percent' },
+    // A tax falls on the lines above it, and a home's feed-in is seldom taxed.
+    ...meter.exportZones.map((zone) => ({ zones: [zone], isCredit: true, steps: priceOf(zone) })),
   ];
   return {
     ...typed,
@@ -84,11 +85,10 @@ export type NewLine = keyof typeof NEW_LINES;
 export const newLinesFor = (meter: TariffMeter): NewLine[] =>
   traitsOf(meter).hasUse ? (Object.keys(NEW_LINES) as NewLine[]) : ['fixed', 'tax', 'discount'];
 
-/** Bills list use first and tax last, so a new line goes where it most likely stands on the paper. */
+/** Bills list use first, then charges, tax and feed-in, so a new line goes where it most likely stands on the paper. */
 export function placeFor(added: NewLine, lines: readonly LineForm[]): number {
-  if (added === 'tax') return lines.length;
   const isUse = added === 'unit' || added === 'steps';
   const staysAbove = ({ kind, isCredit }: LineForm): boolean =>
-    isUse ? kind === 'unit' : kind !== 'percent' || isCredit;
+    kind === 'unit' ? !isCredit : !isUse && (added === 'tax' || kind !== 'percent' || isCredit);
   return lines.map(staysAbove).lastIndexOf(true) + 1;
 }

@@ -5,6 +5,7 @@ import { expect, test, vi } from 'vitest';
 import { billedHistory } from '../../../../core/test/arbitrary-bill';
 import cases from '../../../../core/test/bill-cases.json';
 import { runCase } from '../../../../core/test/run-case';
+import { placeFor, withShape } from './bill-shapes';
 import { blankLine, stepsWith } from './line-form';
 import { tariffFormOf, tariffSchema } from './tariff-form';
 
@@ -44,6 +45,18 @@ function read(lines, fields = {}, zoneCount = 1) {
   });
   return data?.lines ?? `${error.issues[0].path.join('.')}: ${error.issues[0].message}`;
 }
+
+test('a solar meter’s feed-in stays below the tax, whatever line is added', () => {
+  const meter = { utility: 'electricity', unit: 'kWh', zoneCount: 2, exportZones: [1] };
+  const { lines } = withShape(tariffFormOf('2025-01-01').tariff, 'monthly', meter, 'EUR', '2025-01-01');
+  expect(lines.map(({ kind, isCredit }) => (isCredit ? 'feed-in' : kind))).toEqual([
+    'unit',
+    'fixed',
+    'percent',
+    'feed-in',
+  ]);
+  expect(['unit', 'fixed', 'discount', 'tax'].map((added) => placeFor(added, lines))).toEqual([1, 2, 2, 3]);
+});
 
 test('cents apply to prices per unit and per day, and an empty line is left out', () => {
   const lines = [
