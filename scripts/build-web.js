@@ -6,7 +6,7 @@ import { writeLicences } from './write-licences.js';
 
 const sources = ['app/src', 'app/assets', 'app/public/icons', 'app/service-worker', 'core/src']
   .flatMap((folder) => readdirSync(join(ROOT, folder), { recursive: true, withFileTypes: true }))
-  .filter((entry) => entry.isFile() && !/\.test\.tsx?$/.test(entry.name))
+  .filter((entry) => entry.isFile() && !/\.(test\.tsx?|tsbuildinfo)$/.test(entry.name))
   .map((entry) => join(entry.parentPath, entry.name))
   .concat(
     [
