@@ -42,6 +42,8 @@ export function ValuesCard({
       )}
       {typed.values.map((text, zone) => {
         const isLast = zone === typed.values.length - 1;
+        // Said once, under the last zone, so that a replacement's own fields stay in view.
+        const changeHint = isLast && typed.change !== 'none' ? t(`readings.${typed.change}.valueHint`) : undefined;
         return (
           <CounterField
             key={zone}
@@ -52,7 +54,7 @@ export function ValuesCard({
                 ? zoneName(meter, zone)
                 : t(traitsOf(meter).takesDeliveries ? 'readings.level' : 'readings.value')
             }
-            hint={typed.change === 'none' ? previousHint(previous, zone) : t(`readings.${typed.change}.valueHint`)}
+            hint={typed.change === 'none' ? previousHint(previous, zone) : changeHint}
             previous={from[zone]}
             suffix={meter.unit}
             inputRef={(input) => (inputs.current[zone] = input)}
