@@ -1,9 +1,9 @@
 import type { RowsView } from '../rows';
 import type { PaymentShare, Tariff } from '../schemas';
 import { ledgersWithPayments } from '../suppliers/account';
-import { CENT, onceEach, toFixed, type Decimal } from '../values';
+import { onceEach, type Decimal } from '../values';
 
-const isFinerThanCents = (sum: Decimal | null): boolean => sum !== null && toFixed(sum) % CENT !== 0n;
+const isFinerThanCents = (sum: Decimal | null): boolean => /\.\d\d0*[1-9]/.test(sum ?? '');
 
 const roundsFiner = ({ lines, totalRounding }: Tariff): boolean =>
   lines !== null && isFinerThanCents(totalRounding.step);

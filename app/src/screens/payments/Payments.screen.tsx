@@ -17,6 +17,9 @@ import { PaidRow } from './components/PaidRow';
 import { usePaymentLists } from './hooks/usePaymentLists';
 import { gridItems, keyOfItem, listItems } from './paid-items';
 
+/** The list lays out every row that it is given, seen or not, so it gets more only as the user scrolls. */
+const FIRST_ROWS = 100;
+
 function PaymentList({ ledgers }: { ledgers: Ledger[] }): ReactElement {
   const refreshControl = useSyncRefreshControl();
   const photos = usePhotos();
@@ -25,9 +28,10 @@ function PaymentList({ ledgers }: { ledgers: Ledger[] }): ReactElement {
   const filter = useDeferredValue(typedFilter);
   const isFiltered = isPaymentFilterOn(filter);
   const { dues, supplierDues, payments, years } = usePaymentLists(ledgers, filter);
+  const [wantedRows, setWantedRows] = useState(FIRST_ROWS);
   const items = useMemo(
-    () => (view === 'list' ? listItems(payments) : gridItems(payments, photos)),
-    [view, payments, photos],
+    () => (view === 'list' ? listItems(payments, wantedRows) : gridItems(payments, photos)),
+    [view, payments, photos, wantedRows],
   );
 
   if (years.length === 0) return <NothingToPay hasMeters={ledgers.length > 0} />;
@@ -46,6 +50,8 @@ function PaymentList({ ledgers }: { ledgers: Ledger[] }): ReactElement {
   return (
     <LongList
       data={items}
+      onEndReached={() => setWantedRows(Math.max(FIRST_ROWS, items.length * 2))}
+      onEndReachedThreshold={2}
       renderItem={({ item }) => <PaidRow item={item} />}
       keyExtractor={keyOfItem}
       getItemType={({ kind }) => kind}

@@ -27,9 +27,11 @@ export function keyOfItem(item: PaidItem): string {
   return item.receipts.map(({ payment, photo }) => payment.id + photo.id).join();
 }
 
-export function listItems(payments: readonly Payment[]): PaidItem[] {
+/** Whole months, until there are `wanted` rows. */
+export function listItems(payments: readonly Payment[], wanted: number): PaidItem[] {
   const items: PaidItem[] = [];
   for (const group of groupPayments(payments, 'month')) {
+    if (items.length >= wanted) break;
     items.push({ kind: 'month', group });
     group.payments.forEach((payment, index, all) =>
       items.push({ kind: 'payment', payment, isFirst: index === 0, isLast: index === all.length - 1 }),
