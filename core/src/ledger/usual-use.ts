@@ -7,6 +7,7 @@ import { unitSizeOf } from './usual-prices';
 
 const DAYS_IN_YEAR = 365;
 const SURPRISING_FACTOR = 5n;
+const WHOLE_UNITS_FROM = 10n * ONE;
 
 /** What a new meter of each utility starts with. `monthlyUse` is a round figure for a small home. */
 export const UTILITY_PRESETS: Record<Utility, Pick<Meter, 'unit' | 'digitCapacity'> & { monthlyUse: bigint }> = {
@@ -53,7 +54,9 @@ export function typicalMonth(
 ): Fixed[] {
   const recent = ledger && recentUse(ledger);
   if (recent && sum(recent.zones) > 0n) {
-    return recent.zones.map((used) => roundToPlaces((used * BigInt(DAYS_IN_YEAR)) / (recent.days * 12n), 3));
+    return recent.zones
+      .map((used) => (used * BigInt(DAYS_IN_YEAR)) / (recent.days * 12n))
+      .map((use) => roundToPlaces(use, abs(use) < WHOLE_UNITS_FROM ? 3 : 0));
   }
   const preset = UTILITY_PRESETS[utility];
   const [presetSize, size] = [preset.unit, unit].map((each) => unitSizeOf({ utility, unit: each }));

@@ -1,7 +1,8 @@
 import type { Ledger } from '../ledger';
 import { sharesOf, type Share } from '../payments';
 import { compareText, firstIndexWhere, onceEach, sum, type Day, type Fixed } from '../values';
-import type { DayRange, SupplierAccount } from './account';
+import { AFTER_ALL, BEFORE_ALL, type DayRange, type SupplierAccount } from './account';
+import { yearCut } from './cut';
 import { instalmentIn } from './instalments';
 
 /** The day that decides a payment's billing year. That need not be the day on which it was made. */
@@ -33,8 +34,11 @@ function bookedIn(account: SupplierAccount, range: DayRange): { bookings: Bookin
     // Without its links a ledger stays the same object when an instalment is paid.
     const bookings = bookingsOf(ledger.alone ?? ledger);
     const indexAfter = (last: Day): number => firstIndexWhere(bookings, ({ day }) => day > last);
-    const start = Math.max(indexAfter(after), indexAfter(range.after));
-    return { bookings, start, end: Math.max(start, Math.min(indexAfter(through), indexAfter(range.through))) };
+    // A reading of the next morning can close a year, and what was paid for it belongs to that year too.
+    const endOf = (day: Day): Day =>
+      day === BEFORE_ALL || day === AFTER_ALL ? day : yearCut(account, ledger, day).day;
+    const start = Math.max(indexAfter(after), indexAfter(endOf(range.after)));
+    return { bookings, start, end: Math.max(start, Math.min(indexAfter(through), indexAfter(endOf(range.through)))) };
   });
 }
 

@@ -3,7 +3,7 @@ import { lineTotals, type LineTotal } from '../statistics/line-totals';
 import { COST, sliceOf, totalOf, ZONE_USE, zoneTotals, type Slice } from '../statistics/slice';
 import { tracksOf } from '../statistics/track';
 import { abs, addDays, daysBetween, ONE, toFixed, type Day, type Decimal, type Fixed } from '../values';
-import { AFTER_ALL, type DayRange } from './account';
+import { AFTER_ALL, type DayRange, type SupplierAccount } from './account';
 
 /** Where a meter's history is divided between two bills or two years. */
 export interface Cut {
@@ -39,6 +39,12 @@ export function cutAfter(ledger: Ledger, day: Day, values?: readonly Decimal[] |
   const entry =
     near.find(({ reading }) => values && areSameValues(reading.values, values)) ?? near.find((one) => daysOff(one) < 1);
   return { day: entry?.reading.takenOn ?? day, entry: entry ?? null };
+}
+
+/** A year that ends with a checked bill ends at the same readings, so that the two come to the same sum. */
+export function yearCut({ bills }: SupplierAccount, ledger: Ledger, lastDay: Day): Cut {
+  const billed = bills.flatMap((bill) => (bill.lastDay === lastDay ? bill.meters : []));
+  return cutAfter(ledger, lastDay, billed.find(({ meterId }) => meterId === ledger.meter.id)?.end);
 }
 
 /** The last sound reading before a day, and the first from that day on. */

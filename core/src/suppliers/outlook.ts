@@ -7,10 +7,10 @@ import { tracksOf } from '../statistics/track';
 import type { Hemisphere } from '../statistics/typical-year';
 import { daysBetween, monthsBetween, monthsLater, ONE, type Day, type Fixed } from '../values';
 import { AFTER_ALL, suppliedLedgers, type DatedSum, type SupplierAccount } from './account';
-import { isService, readingsAround } from './cut';
+import { isService, readingsAround, yearCut } from './cut';
 import { sumOfAmounts } from './dues';
 import { unpaidInstalments, type Instalment } from './instalments';
-import { openYear, totalsUpTo, yearCut, type BillingYear } from './years';
+import { openYear, totalsUpTo, type BillingYear } from './years';
 
 /** A sum that ends between `low` and `high` about four times in five. */
 export interface Estimate {

@@ -142,6 +142,12 @@ describe('instalments', () => {
     expect([world.owed(), world.outlook().year.opening]).toEqual(['0.00', 0n]);
   });
 
+  test('start even for someone who reads on the first of the month', async () => {
+    const world = supplierWorld({ power: { '2022-01-01': 0, '2023-01-01': 600 }, today: '2023-01-02' });
+    await world.supply({ plan: planOf(50) });
+    expect(world.outlook().year).toMatchObject({ opening: 0n, cost: 0n, paid: 0n, shares: [] });
+  });
+
   test.each([
     ['an earlier year', [1000, 1100, 700, 1000], '-300'],
     ['this year', [1000, 1200, 1600, 1400], '600'],

@@ -1,4 +1,4 @@
-import { totalAmount, type Ledger } from '../ledger';
+import { totalAmount } from '../ledger';
 import { passedOnIn, type Share } from '../payments';
 import type { Settlement } from '../schemas';
 import { addDays, daysBetween, monthsLater, sum, yearOf, type Day, type Fixed } from '../values';
@@ -13,7 +13,7 @@ import {
   type Supply,
 } from './account';
 import { paidIn, sharesIn } from './bookings';
-import { amountIn, cutAfter, type Cut, type MeterPeriod } from './cut';
+import { amountIn, yearCut, type MeterPeriod } from './cut';
 
 /** A balance is what the household owes, so a credit is below zero. */
 export interface BillingYear extends DayRange {
@@ -27,12 +27,6 @@ export interface BillingYear extends DayRange {
   paid: Fixed;
   /** `opening + cost - paid` */
   closing: Fixed;
-}
-
-/** A year that ends with a checked bill ends at the same readings, so that the two come to the same sum. */
-export function yearCut({ bills }: SupplierAccount, ledger: Ledger, lastDay: Day): Cut {
-  const billed = bills.flatMap((bill) => (bill.lastDay === lastDay ? bill.meters : []));
-  return cutAfter(ledger, lastDay, billed.find(({ meterId }) => meterId === ledger.meter.id)?.end);
 }
 
 /** Where a year that ends on a day ends for one meter, within its time with the supplier. */
