@@ -4,7 +4,7 @@ export * from './change';
 export * from './cost';
 export * from './figure';
 export * from './forecast';
-export type { LineTotal } from './line-totals';
+export { billedUseIn, type LineTotal } from './line-totals';
 export * from './offer';
 export * from './period';
 export type { ForecastBasis } from './projection';

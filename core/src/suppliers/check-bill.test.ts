@@ -121,3 +121,14 @@ test('a later reading that covers a bill’s last days does not count them twice
   await world.run(saveReading, reading, { effects: 'readjust' });
   expect([statusOf(world), toMoney(world.outlook().year.cost)]).toEqual(['accepted', '750.00']);
 });
+
+test.each([
+  ['at the new price', '2650', ['estimate 730.00']],
+  ['shared by days', '2469', ['estimate 549.00']],
+])('after a price rise, an estimate that is billed %s blames no price', async (_, total, causes) => {
+  const world = supplierWorld({ power: { '2022-12-31': 0, '2023-06-30': 1000, '2023-12-31': 1460 } });
+  world.save([insert('tariff', idOf(77), { meterId: POWER, validFrom: '2023-07-01', zoneRates: ['2'] })]);
+  await world.supply();
+  await world.bill(total, { start: '0', end: '1825' });
+  expect(causesOf(world)).toEqual(causes);
+});

@@ -1,5 +1,5 @@
 import { consumptionOf, entriesBetween, hasEvent, isSound, meterOn, traitsOf, type Ledger } from '../ledger';
-import { chargeFor } from '../pricing';
+import { chargeFor, versionOn } from '../pricing';
 import { makeRow } from '../schemas';
 import { abs, addDays, ONE, sum, toFixed, type Fixed } from '../values';
 import type { DayRange } from './account';
@@ -81,9 +81,7 @@ function causeOfRest({ meters }: BillCheck, bill: BillTerms): BillCause {
   return unknown.some(({ entry }) => !entry) ? 'days' : 'price';
 }
 
-/** The likely causes of a bill's difference, the largest first. They add up to it. */
-export function explainBill(check: BillCheck, bill: BillTerms): ExplainedPart[] {
-  if (check.difference === 0n) return [];
+function causesOf(check: BillCheck, bill: BillTerms): ExplainedPart[] {
   const parts = check.meters.map((meter) => partsOf(meter, bill));
   const [readings, days] = [parts.map((part) => part.readings), parts.map((part) => part.days)];
   const total = toFixed(bill.total);
@@ -100,4 +98,21 @@ export function explainBill(check: BillCheck, bill: BillTerms): ExplainedPart[] 
   return BILL_CAUSES.map((cause) => ({ cause, amount: sumOfAmounts(all.filter((part) => part.cause === cause)) }))
     .filter(({ amount }) => amount !== 0n)
     .sort((a, b) => Number(abs(b.amount) - abs(a.amount)));
+}
+
+function withLastPrices(billed: BilledMeter, { lastDay }: BillTerms): BilledMeter {
+  const last = versionOn(billed.ledger.tariffs, lastDay);
+  return last ? { ...billed, ledger: { ...billed.ledger, tariffs: [{ ...last, validFrom: billed.after }] } } : billed;
+}
+
+const blamesPrice = (parts: readonly ExplainedPart[]): boolean => parts.some(({ cause }) => cause === 'price');
+
+/** The likely causes of a bill's difference, the largest first. They add up to it. */
+export function explainBill(check: BillCheck, bill: BillTerms): ExplainedPart[] {
+  if (check.difference === 0n) return [];
+  const byDays = causesOf(check, bill);
+  if (!blamesPrice(byDays)) return byDays;
+  // A supplier that has a reading from the day of a price change bills all of the extra use at the new price.
+  const atLastPrices = causesOf({ ...check, meters: check.meters.map((meter) => withLastPrices(meter, bill)) }, bill);
+  return blamesPrice(atLastPrices) ? byDays : atLastPrices;
 }

@@ -1,6 +1,6 @@
 export * from './account';
 export * from './check-bill';
-export { linesIn, measuredIn, readingsAround, yearCut, type MeterPeriod } from './cut';
+export { linesIn, measuredIn, pricedSlice, readingsAround, yearCut, type MeterPeriod } from './cut';
 export * from './dues';
 export * from './explain-bill';
 export * from './instalments';

@@ -13,7 +13,6 @@ import { MissingLayout } from '@/layouts/Missing.layout';
 import { PageLayout } from '@/layouts/Page.layout';
 import { useMoney } from '@/stores/currency';
 import { usePhotos } from '@/stores/photos';
-import { signed } from '../statistics/text';
 import { OwnLinesCard, VerdictCard } from './components/BillCards';
 import { BillRemedies } from './components/BillRemedies';
 import { withSupplier, type SupplierPageProps } from './components/WithSupplier';
@@ -57,10 +56,7 @@ function BillCheckPage({ account, route, navigation }: SupplierPageProps<'BillCh
     >
       <VerdictCard bill={bill} check={check} status={status} />
       {status === 'accepted' && (
-        <Notice
-          text={t('suppliers.bill.acceptedText', { amount: signed(check.difference, money) })}
-          actions={[withdraw]}
-        />
+        <Notice text={t('suppliers.bill.acceptedText', { amount: money(check.difference) })} actions={[withdraw]} />
       )}
       {status === 'moved' && (
         <Notice

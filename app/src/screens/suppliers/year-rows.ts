@@ -1,11 +1,14 @@
 import {
+  billedUseIn,
   linesIn,
   measuredIn,
+  pricedSlice,
   roundToPlaces,
   sum,
   toFloat,
   traitsOf,
   type BillingYear,
+  type BillLine,
   type Fixed,
   type LineTotal,
   type Meter,
@@ -14,8 +17,8 @@ import {
 } from '@meters/core';
 import { t } from 'i18next';
 import { describeUse as describeZones } from '@/components/ledger/kind-text';
-import { formatLinePrice, lineName } from '@/components/ledger/line-text';
-import { formatNumber } from '@/lib/format';
+import { billedUnitOf, formatLinePrice, lineName } from '@/components/ledger/line-text';
+import { formatNumber, formatQuantity } from '@/lib/format';
 import { homeCurrency } from '@/stores/currency';
 import { billPeriod, sideOf } from './supplier-text';
 
@@ -24,15 +27,20 @@ export interface MoneyRow {
   amount: Fixed;
 }
 
+/** "25.73 ct/kWh", "10.00/month" or "19%". */
+function describePrice(meter: Meter, { price, source, tariff }: BillLine): string {
+  if (source.kind === 'percent')
+    return formatNumber(toFloat(price) / 100, { style: 'percent', maximumFractionDigits: 4 });
+  const figure = formatLinePrice(price, source, tariff.inCents, homeCurrency(meter.householdId));
+  if (source.kind === 'unit') return `${figure}/${billedUnitOf(meter, tariff)}`;
+  return source.kind === 'fixed' && tariff.lines ? `${figure}/${t(`tariffs.per.${source.per}`)}` : figure;
+}
+
 /** With its price, unless that changed within the days or goes in steps. */
 function describeLine(meter: Meter, { line, steadyTerms }: LineTotal): string {
   const name = lineName(meter, line);
   if (!steadyTerms || line.kind === 'minimum') return name;
-  const price =
-    line.kind === 'percent'
-      ? formatNumber(toFloat(line.price) / 100, { style: 'percent', maximumFractionDigits: 4 })
-      : formatLinePrice(line.price, line.source, line.tariff.inCents, homeCurrency(meter.householdId));
-  return t('suppliers.bill.lineAt', { name, price });
+  return t('suppliers.bill.lineAt', { name, price: describePrice(meter, line) });
 }
 
 const SHARED_USE_PLACES = 3;
@@ -42,7 +50,11 @@ export function describeUse(period: MeterPeriod): string | null {
   const zones = measuredIn(period.ledger, period)?.use.map((used) => roundToPlaces(used, SHARED_USE_PLACES));
   if (!zones) return null;
   const use = describeZones(meter, zones);
-  return traitsOf(meter).feedsIn ? use : t('suppliers.bill.used', { use });
+  const used = traitsOf(meter).feedsIn ? use : t('suppliers.bill.used', { use });
+  const slice = pricedSlice(period.ledger, period);
+  const billed = slice && billedUseIn([slice]);
+  if (!billed) return used;
+  return `${used} · ${t('statistics.consumption.billed', { value: formatQuantity(billed.quantity, SHARED_USE_PLACES), unit: billed.unit })}`;
 }
 
 /** A meter's amounts over some days, line by line. The rows add up to them. */

@@ -1,6 +1,6 @@
 import { calculationOf, standingOf, type Share, type Standing } from '@meters/core';
 import { t } from 'i18next';
-import { calculationRows } from '@/components/ledger/calculation-rows';
+import { calculationRows, type CalculationRow } from '@/components/ledger/calculation-rows';
 import { describeCounterEvents } from '@/components/ledger/event-text';
 import { describeInputs } from '@/components/ledger/kind-text';
 import { zoneName } from '@/components/meter-text';
@@ -10,10 +10,17 @@ import { homeCurrency, type MoneyFormat } from '@/stores/currency';
 import { meterHeading } from './document-page';
 import { markup, type Markup } from './markup';
 
-const COLUMNS = ['previous', 'current', 'used', 'price', 'cost'] as const;
+const VALUE_COLUMNS = ['previous', 'current', 'used'] as const;
+const ALL_COLUMNS = [...VALUE_COLUMNS, 'price', 'cost'] as const;
 
-const wideRow = (label: string, figure: string, className = ''): Markup =>
+const wideRow = (label: string | Markup, figure: string, className = ''): Markup =>
   markup`<tr class="${className}"><td colspan="5">${label}</td><td>${figure}</td></tr>`;
+
+function calculationRow({ kind, label, working, result }: CalculationRow, currency: string): Markup {
+  const figure = result === undefined ? '' : formatRate(result, currency);
+  if (kind === 'sum') return wideRow(markup`${label} <span class="quiet">${working}</span>`, figure, 'subtotal');
+  return wideRow(working ? `${label}: ${working}` : label, figure, kind === 'heading' ? 'days quiet' : '');
+}
 
 /** The share beside all else that settles its reading, as every screen reckons it. */
 function settlementRows(
@@ -53,32 +60,32 @@ export function readingSection(part: Share, money: MoneyFormat): Markup {
   const otherRows = calculationRows(meter, entry, currency)
     .slice(zoneLines ? meter.zoneCount : 0)
     .filter(({ kind }) => kind !== 'note')
-    .map(({ label, working, result }) =>
-      wideRow(working ? `${label}: ${working}` : label, result === undefined ? '' : formatRate(result, currency)),
-    );
+    .map((row) => calculationRow(row, currency));
   const standing = standingOf(ledger, entry);
   const overpaid = standing.due === 0n && describeDifference([standing], money);
 
-  const headings = COLUMNS.map((column) => markup`<th>${t(`payments.proof.columns.${column}`)}</th>`);
+  const columns = zoneLines || !bill ? ALL_COLUMNS : VALUE_COLUMNS;
+  const nameSpan = String(1 + ALL_COLUMNS.length - columns.length);
+  const headings = columns.map((column) => markup`<th>${t(`payments.proof.columns.${column}`)}</th>`);
   const zones = reading.values.map((value, zone) => {
     const before = previous?.values[zone];
     const used = consumption?.[zone];
     const line = zoneLines?.[zone];
+    const name = meter.zoneCount > 1 ? zoneName(meter, zone) : t('payments.proof.use');
     const cells = [
-      meter.zoneCount > 1 ? zoneName(meter, zone) : t('payments.proof.use'),
       before && formatTyped(before),
       formatTyped(value),
       used === undefined ? undefined : `${formatQuantity(used)} ${meter.unit}`,
       line && formatRate(line.price, currency),
       line && formatRate(line.amount, currency),
-    ];
-    return markup`<tr>${cells.map((cell) => markup`<td><bdi>${cell ?? '—'}</bdi></td>`)}</tr>`;
+    ].slice(0, columns.length);
+    return markup`<tr><td colspan="${nameSpan}"><bdi>${name}</bdi></td>${cells.map((cell) => markup`<td><bdi>${cell ?? '—'}</bdi></td>`)}</tr>`;
   });
 
   return markup`<div class="reading">
     ${heading(part)}
     <table>
-      ${zones.length > 0 && markup`<tr><th></th>${headings}</tr>`}
+      ${zones.length > 0 && markup`<tr><th colspan="${nameSpan}"></th>${headings}</tr>`}
       ${zones}
       ${otherRows}
       ${settlementRows(part, standing, money)}

@@ -21,6 +21,8 @@ th, td { padding: 2.5pt 0 2.5pt 8pt; border-bottom: 0.5pt solid #d4d4d8; text-al
 th:first-child, td:first-child, .text { text-align: left }
 th:first-child, td:first-child { padding-left: 0 }
 tr { break-inside: avoid }
+.days td { padding-top: 8pt }
+.subtotal td { font-weight: 600 }
 .sum td { font-weight: 600; border-bottom: 0 }
 figure { margin-top: 14pt; break-inside: avoid }
 figure svg { display: block; width: 100%; max-height: 236mm; margin-top: 4pt }

@@ -42,7 +42,8 @@ export function BillRemedies({ account, bill, check, onAccept }: BillRemediesPro
   const unread = counters.flatMap(({ ledger: { meter }, ends }) =>
     ends.flatMap(({ day, entry }) => (entry || day > today ? [] : { meter, day })),
   );
-  const toSend = counters.flatMap(({ ledger, ends: [start, end] }) => {
+  const disputed = counters.filter(({ ledger, ends }) => ends.some((end) => contradicts(ledger, end)));
+  const toSend = (disputed.length > 0 ? disputed : counters).flatMap(({ ledger, ends: [start, end] }) => {
     const { entry } = contradicts(ledger, start) && !contradicts(ledger, end) ? start : end;
     return entry ? { meter: ledger.meter, readingId: entry.reading.id } : [];
   });
