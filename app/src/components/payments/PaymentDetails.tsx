@@ -52,7 +52,7 @@ export function PaymentDetails({ ledger, entry, onLeave }: PaymentDetailsProps):
             <ListRow
               key={share.row.id}
               leading={<CircleCheck size={22} color={successText} />}
-              title={paidWhen({ day: share.day, total: share.paid })}
+              title={paidWhen(share)}
               description={share === latest && due === 0n ? describeDifference([standing], money) : null}
               value={sumPaid([share], money)}
               onPress={leaveFor(() => navigation.navigate('Payment', { paymentId: share.row.id }))}

@@ -62,11 +62,12 @@ export function periodOf(parts: Parts): string {
   return formatPeriod(days[0] as Day, days[days.length - 1] as Day);
 }
 
-/** "Paid Apr 5, 2025" */
-export const paidWhen = (
-  { day, total }: Pick<Payment, 'day' | 'total'>,
-  format: (day: Day) => string = formatDay,
-): string => t(total < 0n ? 'payments.refundedOn' : 'payments.paidOn', { day: format(day) });
+/** "Paid Apr 5, 2025", or just "Paid" where no day was recorded. Its reading's date then serves only to sort it. */
+export function paidWhen(payment: Payment | Share, format: (day: Day) => string = formatDay): string {
+  const [shares, total] = 'parts' in payment ? [payment.parts, payment.total] : [[payment], payment.paid];
+  if (shares.every(({ row }) => !row.paidOn)) return t('payments.status.paid');
+  return t(total < 0n ? 'payments.refundedOn' : 'payments.paidOn', { day: format(payment.day) });
+}
 
 /** What the shares come to, or "In full" while their reading has no price. */
 export const sumPaid = (shares: readonly Share[], money: MoneyFormat): string =>

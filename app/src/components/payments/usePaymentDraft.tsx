@@ -104,7 +104,7 @@ export function usePaymentDraft({ ledger, readingId, amount }: PaymentDraftOptio
         <ListRow
           key={share.row.id}
           icon={CircleCheck}
-          title={paidWhen({ day: share.day, total: share.paid })}
+          title={paidWhen(share)}
           value={sumPaid([share], money)}
           className="min-h-11 px-0 py-0"
         />

@@ -69,7 +69,7 @@ function YearPage({ account, route, navigation }: SupplierPageProps<'BillingYear
             <ListRow
               key={share.row.id}
               title={periodOf([share])}
-              {...amountInRow(money(share.paid), paidWhen({ day: share.day, total: share.paid }))}
+              {...amountInRow(money(share.paid), paidWhen(share))}
               onPress={() => navigation.navigate('Payment', { paymentId: share.row.id })}
             />
           )}

@@ -15,9 +15,9 @@ interface ProvenPayment extends Payment {
 const overview = (payments: readonly Payment[], money: MoneyFormat): Markup => markup`
   <h2>${t('payments.proof.overview', { count: payments.length })}</h2>
   <table>${payments.map(
-    ({ parts, day, total }) => markup`<tr>
-      <td>${paidWhen({ day, total })}</td><td class="text"><bdi>${meterNamesOf(parts)}</bdi></td>
-      <td class="text">${periodOf(parts)}</td><td>${sumPaid(parts, money)}</td>
+    (payment) => markup`<tr>
+      <td>${paidWhen(payment)}</td><td class="text"><bdi>${meterNamesOf(payment.parts)}</bdi></td>
+      <td class="text">${periodOf(payment.parts)}</td><td>${sumPaid(payment.parts, money)}</td>
     </tr>`,
   )}</table>`;
 

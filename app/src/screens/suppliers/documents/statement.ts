@@ -40,7 +40,7 @@ export function statementDocument(
   const closing = { label: t(`suppliers.year.closing.${sideOrEven(year.closing)}`), amount: abs(year.closing) };
   const payments = year.shares.map(
     (share) => markup`<tr>
-      <td>${paidWhen({ day: share.day, total: share.paid })}</td><td class="text">${periodOf([share])}</td><td>${money(share.paid)}</td>
+      <td>${paidWhen(share)}</td><td class="text">${periodOf([share])}</td><td>${money(share.paid)}</td>
     </tr>`,
   );
   return {
