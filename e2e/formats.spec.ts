@@ -1,13 +1,16 @@
-import { test as base, expect, see, startApp, tap } from './support/app';
+import { test as base, expect, historyRow, home, see, startApp, tap } from './support/app';
+import { expectLoaded } from './support/photos';
+import formatTwo from './fixtures/2.0.0/device.json' with { type: 'json' };
 import formatOne from './fixtures/device-format-1.json' with { type: 'json' };
 
-// All that a signed-in browser held under format 1: synced rows, queued ones and a receipt. Never rewrite it.
-const test = base.extend({
-  storageState: ({ server }, use) =>
-    use({ cookies: [], origins: [{ origin: server.url, localStorage: [], indexedDB: formatOne }] }),
-});
+// A fixture is all that a signed-in browser held: synced rows, queued ones and photos. Never rewrite one.
+const testWith = (indexedDB) =>
+  base.extend({
+    storageState: ({ server }, use) =>
+      use({ cookies: [], origins: [{ origin: server.url, localStorage: [], indexedDB }] }),
+  });
 
-test('a device store of format 1 opens whole', async ({ page }) => {
+testWith(formatOne)('a device store of format 1 opens whole', async ({ page }) => {
   await startApp(page);
   await see(page, 'Byt č. 4');
   await expect(page.getByText(/could not be read/)).toHaveCount(0);
@@ -43,4 +46,26 @@ test('a device store of format 1 opens whole', async ({ page }) => {
     await page.goto(path);
     await see(page, text);
   }
+});
+
+base('a payment that format 1 stored with no day is given none', async ({ page }) => {
+  const readings = { '2024-01-15': 0, '2024-02-15': { values: 10, paid: true } };
+  await startApp(page, home([{ tariffs: { '2024-01-01': 2 }, readings }]), { path: '/payments' });
+  await expect(page.getByRole('button', { name: /^Electricity/ })).toHaveText(/\$20\.00.*Paid$/);
+});
+
+testWith(formatTwo)('a device store of format 2 opens whole', async ({ page }) => {
+  await startApp(page);
+  await see(page, 'Byt č. 4');
+  await see(page, '€2,112.00');
+  await expect(page.getByText(/could not be read/)).toHaveCount(0);
+  await tap(page, /^Electricity/);
+  await expect(historyRow(page, 'Jan 31, 2025')).toContainText(/€610\.00.*Sent.*Rolled over/);
+
+  await page.goto('/notebook');
+  const photos = page.getByRole('button', { name: /Photo 1 of 1/ }).locator('img');
+  await expect(photos).toHaveCount(2);
+  for (const photo of await photos.all()) await expectLoaded(photo);
+  await page.goto('/settings');
+  await see(page, 'home@example.com');
 });

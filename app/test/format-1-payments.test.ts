@@ -1,14 +1,11 @@
-import { cp, rm } from 'node:fs/promises';
-import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { listPayments, toMoney } from '@meters/core';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import fixture from '../../e2e/fixtures/payments-format-1.json';
-import { openSqlite } from '../../server/src/config/database';
 import * as liftPayments from '../../server/src/migrations/005-payments';
 import { at, change, PASSWORD, register } from '../../server/test/client';
 import { DATABASES } from '../../server/test/databases';
-import { makeTempFolder, startTestServer } from '../../server/test/start-server';
+import { accountWithRowsOf, copyOfData } from '../../server/test/frozen-data';
+import { startTestServer } from '../../server/test/start-server';
 import { useServer } from '../../server/test/use-server';
 import { httpApi } from '../src/services/api/http-api';
 import { syncRows } from '../src/services/sync/sync-rows';
@@ -19,14 +16,7 @@ import { shownPayments } from './shown-payments';
 
 // Release 1.0 wrote this folder and `fixture`: one account on a server, and on a phone with unsent edits. The fixture
 // also has what that release showed on the phone, from the server, and after the two had synced. Never rewrite them.
-const DATA = fileURLToPath(new URL('../../server/test/fixtures/payments-1.0.0/data', import.meta.url));
-
-async function copyOfData() {
-  const folder = await makeTempFolder();
-  onTestFinished(() => rm(folder, { recursive: true }));
-  await cp(DATA, folder, { recursive: true });
-  return folder;
-}
+const DATA = 'payments-1.0.0';
 
 async function synced(server, email, entries = []) {
   const api = httpApi(server.url);
@@ -37,7 +27,7 @@ async function synced(server, email, entries = []) {
 }
 
 test('an upgraded server and phone show what release 1.0 did, before and after they sync', async () => {
-  const server = await startTestServer({ DATA_DIR: await copyOfData() });
+  const server = await startTestServer({ DATA_DIR: await copyOfData(DATA) });
   onTestFinished(server.stop);
   const shownBy = async (entries) => shownPayments((await synced(server, 'home@example.com', entries)).view);
   expect(await shownBy([])).toEqual(fixture.onServer);
@@ -53,26 +43,9 @@ test('an upgraded server and phone show what release 1.0 did, before and after t
 describe.each(DATABASES)('on %s', (kind) => {
   const server = useServer(kind);
 
-  /** An account that holds the fixture's rows, and has been through the migration. */
-  async function upgradedAccount() {
-    const phone = await register(server);
-    await phone.push();
-    const user_id = phone.user.id;
-    const old = openSqlite(join(await copyOfData(), 'meters.db'));
-    const rows = await old.selectFrom('synced_row').selectAll().execute();
-    const [state] = await old.selectFrom('vault').select(['last_stamp', 'used_bytes']).execute();
-    await old.destroy();
-    await server.services.db.transaction().execute(async (db) => {
-      const moved = rows.map((row) => ({ ...row, user_id, key: row.key.replace(row.user_id, user_id) }));
-      await db.insertInto('synced_row').values(moved).execute();
-      await db.updateTable('account_state').set(state).where('user_id', '=', user_id).execute();
-      await liftPayments.up(db);
-    });
-    return { phone, lastSyncAt: new Date(state.last_stamp).toISOString() };
-  }
-
   test('the migration keeps every figure, and a phone still in format 1 can push its queue', async () => {
-    const { phone, lastSyncAt } = await upgradedAccount();
+    const { phone, lastSyncAt } = await accountWithRowsOf(DATA, server);
+    await server.services.db.transaction().execute(liftPayments.up);
     expect(shownPayments((await synced(server, phone.user.email)).view)).toEqual(fixture.onServer);
     const countPayments = async (since) =>
       (await phone.pullAll(since)).filter(({ table }) => table === 'payment').length;

@@ -1,7 +1,6 @@
 import { readdirSync } from 'node:fs';
-import { cp, readFile, rm } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { getMigrations } from 'better-auth/db/migration';
 import { lift, TABLE_NAMES } from '@meters/core';
 import { sql } from 'kysely';
@@ -15,33 +14,26 @@ import { migrate } from '../src/migrations';
 import { login, note } from './client';
 import { DATABASES } from './databases';
 import { readFolder } from './disk';
-import { makeTempFolder } from './environment';
+import { copyOfData, FIXTURES } from './frozen-data';
 import { spawnCommand } from './spawn-server';
 import { startTestServer } from './start-server';
 import { useServer } from './use-server';
 
 const TABLES_SINCE_1_0 = ['reminderTick', 'supplier', 'instalmentPlan', 'supplierBill', 'settlement'];
-const FIXTURES = fileURLToPath(new URL('fixtures', import.meta.url));
 const RELEASES = readdirSync(FIXTURES).filter((name) => /^\d/.test(name));
-
-async function copyOf(release: string) {
-  const folder = await makeTempFolder();
-  onTestFinished(() => rm(folder, { recursive: true }));
-  await cp(join(FIXTURES, release, 'data'), folder, { recursive: true });
-  return folder;
-}
 
 const markAsNewer = (db: Database) => sql`insert into kysely_migration values ('999-later', '2099-01-01')`.execute(db);
 
 describe.each(RELEASES)('a data folder of release %s', (release) => {
   it('opens whole: the password, every row, the photo and the epoch', async () => {
-    const server = await startTestServer({ DATA_DIR: await copyOf(release) });
+    const server = await startTestServer({ DATA_DIR: await copyOfData(release) });
     onTestFinished(server.stop);
     const phone = await login(server, 'home@example.com');
     const expected = JSON.parse(await readFile(join(FIXTURES, release, 'pulled.json'), 'utf8'));
     const pulled = await phone.pull();
     expect(pulled.epoch).toBe(expected.epoch);
-    expect(new Set(pulled.rows)).toEqual(new Set(expected.rows.flatMap((row) => lift(row.table, row.id, row))));
+    const rows = expected.rows.flatMap((row) => (release === '1.0.0' ? lift(row.table, row.id, row) : row));
+    expect(new Set(pulled.rows)).toEqual(new Set(rows));
     expect(pulled.rows.find(({ table }) => table === 'payment')?.fields).toMatchObject({
       paidOn: '2025-01-05',
       paidAmount: '12.50',
@@ -64,7 +56,7 @@ describe.each(RELEASES)('a data folder of release %s', (release) => {
 
 describe('a data folder of a newer release', () => {
   it('is refused, untouched, by the server and by restore', async () => {
-    const DATA_DIR = await copyOf(RELEASES[0]);
+    const DATA_DIR = await copyOfData(RELEASES[0]);
     const db = openSqlite(join(DATA_DIR, 'meters.db'));
     await markAsNewer(db);
     await checkpoint(db);
@@ -75,7 +67,7 @@ describe('a data folder of a newer release', () => {
       code: 1,
       output: expect.stringContaining('newer release'),
     });
-    const elsewhere = readSettings({ DATA_DIR: await copyOf(RELEASES[0]) });
+    const elsewhere = readSettings({ DATA_DIR: await copyOfData(RELEASES[0]) });
     await expect(restore(elsewhere, DATA_DIR)).rejects.toThrow('newer release');
     expect(readFolder(DATA_DIR)).toEqual(before);
   });
@@ -83,7 +75,7 @@ describe('a data folder of a newer release', () => {
 
 describe('a migration that fails half-way', () => {
   it('leaves SQLite as it was', async () => {
-    const db = openSqlite(join(await copyOf(RELEASES[0]), 'other.db'));
+    const db = openSqlite(join(await copyOfData(RELEASES[0]), 'other.db'));
     await sql`create table pending_erasure (in_the_way text)`.execute(db);
     await expect(migrate(db)).rejects.toThrow('pending_erasure');
     expect((await db.introspection.getTables()).map(({ name }) => name)).toEqual(['pending_erasure']);
