@@ -17,4 +17,5 @@ export * from './reading-fit';
 export * from './reading-place';
 export * from './service-ledger';
 export * from './usual-use';
+export * from './verification';
 export * from './worked-out';

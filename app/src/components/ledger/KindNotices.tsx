@@ -1,4 +1,4 @@
-import { toFixed, verificationNoticeOn, type Ledger } from '@meters/core';
+import { toFixed, verificationNoticeOn, verifyByOf, type Ledger } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,8 +13,10 @@ export function KindNotices({ ledger }: { ledger: Ledger }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const { meter, tariffs, entries, inputs = [], awaited = [] } = ledger;
-  const { id: meterId, verifyBy } = meter;
+  const meterId = meter.id;
+  const verifyBy = verifyByOf(ledger);
   const edit = (): void => navigation.navigate('MeterEditor', { meterId });
+  const changeDate = [{ label: t('kinds.verification.change'), onPress: edit }];
   const noticeOn = verificationNoticeOn(meter);
   // Between two rounds it waits for all its inputs, which is no news.
   const isHeldUp =
@@ -53,9 +55,10 @@ export function KindNotices({ ledger }: { ledger: Ledger }): ReactElement {
           text={t(verifyBy < today ? 'kinds.verification.over' : 'kinds.verification.soon', {
             day: formatDay(verifyBy),
           })}
-          actions={[{ label: t('kinds.verification.change'), onPress: edit }]}
+          actions={changeDate}
         />
       )}
+      {noticeOn && !verifyBy && <Notice text={t('kinds.verification.replaced')} actions={changeDate} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import {
   planAlerts,
   summariseNote,
+  verifyByOf,
   type AlertRows,
   type AlertSource,
   type Fixed,
@@ -24,7 +25,8 @@ const NO_ROWS: AlertRows = { reminders: [], notes: [], meters: [], accounts: [] 
 
 export function alertRows(): AlertRows {
   const { reminders, notes, ledgers, accounts } = shownRows.getState();
-  return { reminders, notes, accounts, meters: [...ledgers.values()].map(({ meter }) => meter) };
+  const meters = [...ledgers.values()].map((ledger) => ({ ...ledger.meter, verifyBy: verifyByOf(ledger) }));
+  return { reminders, notes, accounts, meters };
 }
 
 type Wording = Pick<LocalNotification, 'title' | 'body'>;
