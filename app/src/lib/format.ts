@@ -1,7 +1,9 @@
 import {
+  abs,
   EARLIEST_DAY,
   firstDayOf,
   localNoon,
+  ONE,
   PLACES,
   roundToPlaces,
   toDecimal,
@@ -76,6 +78,12 @@ export const DECIMAL_MARK: string = formatNumber(1.5).includes(',') ? ',' : '.';
 export const GROUPING_MARK: string = /[.,]/.exec(formatNumber(1_234_567))?.[0] ?? ' ';
 
 export const formatQuantity = (value: Fixed, places = PLACES): string => formatFixed(value, places, {});
+
+/** Three digits that matter, or all the whole ones: 1,235, 12.3, 0.00312. */
+export function formatRounded(value: Fixed): string {
+  const places = Math.min(6, Math.max(0, 9 - abs(value).toString().length));
+  return formatQuantity(value, abs(value) >= 100n * ONE ? 0 : places);
+}
 
 const digitsByCurrency: Record<string, number> = {};
 

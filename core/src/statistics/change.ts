@@ -1,3 +1,4 @@
+import { traitsOf } from '../ledger';
 import { abs, divideRounded, sum, type Fixed } from '../values';
 import { daysInSpans, enclose, joinSpans, overlaps, shiftSpan, spanDays, type Period, type Span } from './period';
 import { perDay, sliceOf, totalOf, type Slice } from './slice';
@@ -108,10 +109,24 @@ export function comparisonOf(
 /** The fewest whole years, in months, that take a period back to days that are not its own. */
 export const monthsToEarlierSeason = (period: Span): number => 12 * Math.ceil((spanDays(period) - 1) / 365.25 || 1);
 
+const measuresUse = ({ ledger }: Source): boolean => traitsOf(ledger.meter).hasUse;
+
+/** Services alone would say "no change" for a home whose meters cannot be compared yet. */
+function tellingComparison(
+  subject: Subject,
+  period: Period,
+  monthsBack: number,
+  counting: Counting,
+): Comparison | null {
+  const comparison = comparisonOf(subject, period, monthsBack, counting);
+  if (!comparison || comparison.pairs.some(({ sources }) => sources.some(measuresUse))) return comparison;
+  return coverageOf(subject.sources.filter(measuresUse), period, counting).length > 0 ? null : comparison;
+}
+
 /** Against the same span a year before, or against the month before while there is no such year. */
 export const usualComparison = (subject: Subject, period: Period, counting: Counting): Comparison | null =>
-  comparisonOf(subject, period, monthsToEarlierSeason(period), counting) ??
-  (period.kind === 'month' ? comparisonOf(subject, period, 1, counting) : null);
+  tellingComparison(subject, period, monthsToEarlierSeason(period), counting) ??
+  (period.kind === 'month' ? tellingComparison(subject, period, 1, counting) : null);
 
 /** An earlier figure for as many days as the later one has, so that a leap day or a longer month is no rise. */
 export const forLaterDays = ({ now, before }: Pair, value: Fixed): Fixed =>

@@ -1,4 +1,4 @@
-import type { Ledger } from '../ledger';
+import { traitsOf, type Ledger } from '../ledger';
 import { addDays, addMonths, monthOf, monthsBetween, sum, yearOf, type Day, type Fixed, type Month } from '../values';
 import { daysInSpans, enclose, joinSpans, monthPeriod, spanContains, spanDays, type Span } from './period';
 import { perDay, sliceOf, totalOf } from './slice';
@@ -33,11 +33,12 @@ function leavesOpen(sources: readonly Source[], days: number, span: Span, counti
 
 export function figureOf({ series, successions }: Subject, span: Span, counting: Counting): Figure | null {
   const figure: Figure = { total: 0n, parts: series.map(() => 0n), perDay: 0n, partial: false, estimated: false };
-  const covered: Span[] = [];
+  const used: Span[] = [];
+  const paidAhead: Span[] = [];
   let longest = 0;
   for (const sources of successions) {
     let days = 0;
-    for (const { track, columns } of sources) {
+    for (const { ledger, track, columns } of sources) {
       const slice = sliceOf(track, span, counting);
       if (!slice) continue;
       for (const { column, series: index } of columns) {
@@ -46,7 +47,7 @@ export function figureOf({ series, successions }: Subject, span: Span, counting:
         figure.total += part;
       }
       figure.estimated ||= slice.estimated;
-      covered.push(...slice.spans);
+      (counting === 'days' || traitsOf(ledger.meter).hasUse ? used : paidAhead).push(...slice.spans);
       days += slice.days;
     }
     figure.partial ||= leavesOpen(sources, days, span, counting);
@@ -54,8 +55,10 @@ export function figureOf({ series, successions }: Subject, span: Span, counting:
   }
   if (longest === 0) return null;
   // Two meters that are read on the 1st and the 25th still make one month's bills, not seven weeks'.
+  // Nor does a service's bill for the coming month add days to a reading of the past one.
+  const covered = used.length > 0 ? used : paidAhead;
   const days =
-    covered.length === 1 ? longest : Math.min(daysInSpans(joinSpans(covered)), Math.max(longest, spanDays(span)));
+    covered.length === 1 ? longest : Math.max(longest, Math.min(daysInSpans(joinSpans(covered)), spanDays(span)));
   figure.perDay = perDay(figure.total, days);
   return figure;
 }

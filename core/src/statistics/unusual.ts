@@ -1,6 +1,6 @@
 import { traitsOf, type Entry, type Ledger } from '../ledger';
-import { estimateCharge } from '../pricing';
-import { toFloat, type Fixed } from '../values';
+import { estimateCharge, tariffOn } from '../pricing';
+import { sum, toFloat, type Fixed } from '../values';
 import { WINDOW_DAYS } from './far-above';
 import { overlap, spanDays, type Span } from './period';
 import { isWater, judgedUseOf } from './rises';
@@ -64,8 +64,7 @@ export function ongoingUnusualUse(ledger: Ledger, hemisphere?: Hemisphere): Unus
   return latest?.ongoing ? latest : null;
 }
 
-/** What the excess costs, price steps and tax included. None without a tariff. */
-export function costOfExcess({ ledger, entry: { tariff }, span, perDay, usual }: UnusualUse): Fixed | null {
+function costOnOwnMeter({ ledger, entry: { tariff }, span, perDay, usual }: UnusualUse): Fixed | null {
   const slice = sliceOf(tracksOf(ledger).measured, span, 'days');
   if (!tariff || !slice || perDay === 0n) return null;
   const used = zoneTotals(slice, ZONE_USE, ledger.meter.zoneCount);
@@ -76,4 +75,24 @@ export function costOfExcess({ ledger, entry: { tariff }, span, perDay, usual }:
     estimateCharge(ledger.meter, tariff, { after: span.from, through: span.to, use }),
   );
   return actual && otherwise ? actual.amount - otherwise.amount : null;
+}
+
+/** What the excess adds to a meter that is worked out from the risen one, as sewage is from water. */
+function costOnDerived(derived: Ledger, { ledger, span, excess }: UnusualUse): Fixed {
+  const { meter } = derived;
+  if (!meter.inputs.some(({ meterId, sign }) => meterId === ledger.meter.id && sign > 0)) return 0n;
+  const slice = sliceOf(tracksOf(derived).measured, span, 'days');
+  const tariff = tariffOn(derived, span.to);
+  if (!tariff || !slice) return 0n;
+  const used = sum(zoneTotals(slice, ZONE_USE, meter.zoneCount));
+  const [actual, otherwise] = [used, used > excess ? used - excess : 0n].map((use) =>
+    estimateCharge(meter, tariff, { after: span.from, through: span.to, use: [use] }),
+  );
+  return actual && otherwise ? actual.amount - otherwise.amount : 0n;
+}
+
+/** What the excess costs with price steps and tax, also on those `others` that bill it. None without a tariff. */
+export function costOfExcess(unusual: UnusualUse, others: Iterable<Ledger> = []): Fixed | null {
+  const own = costOnOwnMeter(unusual);
+  return own === null ? null : own + sum(Array.from(others, (other) => costOnDerived(other, unusual)));
 }

@@ -10,7 +10,7 @@ import { t } from 'i18next';
 import type { QuestionWording } from '@/components/commands/wording';
 import type { Choice, Dialog } from '@/components/feedback/ask';
 import { describeReading, formatConsumption } from '@/components/meter-text';
-import { formatDay, formatQuantity, formatTyped } from '@/lib/format';
+import { formatDay, formatRounded, formatTyped } from '@/lib/format';
 
 const quantities = (use: readonly Fixed[], { meter }: AboutMeter): string =>
   formatConsumption(
@@ -89,8 +89,8 @@ export function readingWording({ namesMeter = false } = {}): QuestionWording<Rea
         text:
           'daily' in sign
             ? t('readings.surprise.text', {
-                daily: formatQuantity(sign.daily, 3),
-                usual: formatQuantity(sign.usual, 3),
+                daily: formatRounded(sign.daily),
+                usual: formatRounded(sign.usual),
                 unit: question.meter.unit,
               })
             : t(sign.hasShrunk ? 'readings.surprise.missingDigit' : 'readings.surprise.extraDigit', {

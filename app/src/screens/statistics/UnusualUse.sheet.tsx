@@ -7,11 +7,12 @@ import { earlierColor } from '@/components/charts/colors';
 import { RowBar } from '@/components/charts/RowBar';
 import { Sheet } from '@/components/Sheet';
 import { Body } from '@/components/Text';
+import { formatRounded } from '@/lib/format';
 import { usePalette } from '@/theme/usePalette';
 import { FactRow } from './components/FactRow';
 import { useOpenReading } from './hooks/useOpenReading';
 import { useUnusualUse } from './hooks/useUnusualUse';
-import { formatRounded, shareOf, spanName } from './text';
+import { shareOf, spanName } from './text';
 
 function Rates({ unusual: { ledger, perDay, usual } }: { unusual: UnusualUse }): ReactElement {
   const { t } = useTranslation();

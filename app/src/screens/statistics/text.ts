@@ -2,7 +2,6 @@ import {
   abs,
   lastDayOfSpan,
   monthOf,
-  ONE,
   periodAround,
   spanContains,
   spanDays,
@@ -18,7 +17,7 @@ import {
 } from '@meters/core';
 import { t } from 'i18next';
 import { zoneName } from '@/components/meter-text';
-import { formatDay, formatMonth, formatNumber, formatQuantity } from '@/lib/format';
+import { formatDay, formatMonth, formatNumber } from '@/lib/format';
 import type { MoneyFormat } from '@/stores/currency';
 
 export const DOT = ' · ';
@@ -53,12 +52,6 @@ export const formatPrice = (price: Fixed, currency: string): string =>
   formatNumber(toFloat(price), { style: 'currency', currency, maximumFractionDigits: PRICE_PLACES });
 
 export const meterNames = (meters: readonly Meter[]): string => [...new Set(meters.map(({ name }) => name))].join(', ');
-
-/** Three digits that matter, or all the whole ones: 1,235, 12.3, 0.00312. */
-export function formatRounded(value: Fixed): string {
-  const places = Math.min(6, Math.max(0, 9 - abs(value).toString().length));
-  return formatQuantity(value, abs(value) >= 100n * ONE ? 0 : places);
-}
 
 const LEAST_SHARE = 0.001;
 

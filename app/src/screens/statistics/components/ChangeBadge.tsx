@@ -21,7 +21,8 @@ const NO_CHANGE = 0.0005;
 /** "↑ 8% vs 2025". Where `brief`, only a screen reader hears what it is against. */
 export function ChangeBadge({ trend, brief }: { trend: Trend; brief?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { total, against, limitedTo } = trend;
+  const { total, against, limitedTo, pairs } = trend;
+  const isLikeForLike = limitedTo !== null || pairs.some(({ now, before }) => now.days !== before.days);
   const ratio = total.ratio !== null && Math.abs(total.ratio) < NO_CHANGE ? 0 : total.ratio;
   const direction = ratio === 0 ? 'same' : total.now > total.before ? 'more' : 'less';
   const amount = ratio === null ? t('statistics.change.fromZero') : formatShare(Math.abs(ratio));
@@ -38,7 +39,7 @@ export function ChangeBadge({ trend, brief }: { trend: Trend; brief?: boolean })
       />
       {!brief && (
         <Muted className="text-xs">
-          {t(limitedTo ? 'statistics.change.againstSameDays' : 'statistics.change.against', {
+          {t(isLikeForLike ? 'statistics.change.againstSameDays' : 'statistics.change.against', {
             period: spanName(against, 'short'),
           })}
         </Muted>

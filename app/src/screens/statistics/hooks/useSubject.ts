@@ -2,11 +2,11 @@ import { abs, ONE, PLACES, type Bucket, type Counting, type Fixed, type Subject 
 import { t } from 'i18next';
 import { z } from 'zod';
 import { shadesOf } from '@/components/charts/colors';
-import { formatQuantity } from '@/lib/format';
+import { formatQuantity, formatRounded } from '@/lib/format';
 import { useMoney } from '@/stores/currency';
 import { definePreference } from '@/stores/preferences';
 import { usePalette } from '@/theme/usePalette';
-import { figureNotes, formatRounded, seriesName, spanName, subjectName } from '../text';
+import { figureNotes, seriesName, spanName, subjectName } from '../text';
 import { periodView } from './usePeriod';
 
 const countingSchema = z.enum(['days', 'reading']);

@@ -2,11 +2,11 @@ import { costOfExcess, expectUse, ongoingUnusualUse, type UnusualUse } from '@me
 import { t } from 'i18next';
 import { useCommand } from '@/components/commands/useCommand';
 import { ask } from '@/components/feedback/ask';
-import { formatDay, formatMoney } from '@/lib/format';
+import { formatDay, formatMoney, formatRounded } from '@/lib/format';
 import { REGION_HEMISPHERE } from '@/lib/hemisphere';
 import { homeCurrency } from '@/stores/currency';
 import { shownRows } from '@/stores/shown-rows';
-import { formatRounded, spanName } from '../text';
+import { spanName } from '../text';
 
 interface UnusualUseActions {
   describe: (unusual: UnusualUse) => { title: string; text: string; advice: string };
@@ -21,7 +21,7 @@ export function useUnusualUse(): UnusualUseActions {
 
   const describe: UnusualUseActions['describe'] = (unusual) => {
     const { ledger, span, excess, ongoing, mayBeLeak } = unusual;
-    const cost = costOfExcess(unusual) ?? 0n;
+    const cost = costOfExcess(unusual, shownRows.getState().ledgers.values()) ?? 0n;
     const sentence = `${ongoing ? 'since' : 'during'}${cost > 0n ? 'Priced' : ''}` as const;
     return {
       title: t(mayBeLeak ? 'statistics.unusual.leakOn' : 'statistics.unusual.on', { name: ledger.meter.name }),
