@@ -9,7 +9,7 @@ import {
   toFixed,
   toMoney,
 } from '../src';
-import { idOf, makeWorld } from './world';
+import { sayYes, idOf, makeWorld } from './world';
 
 export const [HOME, WATER, GAS, WATER_TARIFF, GAS_TARIFF] = [1, 2, 3, 4, 5].map(idOf);
 
@@ -28,7 +28,7 @@ const meter = (id, tariffId, name, readingId, values) => [
   ),
 ];
 
-export const agree = ({ choices }) => choices[0];
+export const agree = sayYes;
 
 export function payingWorld(waterValues, gasValues = []) {
   const world = makeWorld([

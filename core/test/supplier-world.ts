@@ -12,11 +12,11 @@ import {
   saveSupplierBill,
   toMoney,
 } from '../src';
-import { idOf, makeWorld } from './world';
+import { sayYes, idOf, makeWorld } from './world';
 
 export const [HOME, POWER, GAS, SUPPLIER, OTHER_SUPPLIER, BILL] = [1, 2, 3, 4, 5, 6].map(idOf);
 
-export const firstChoice = ({ choices }) => choices[0];
+export const firstChoice = sayYes;
 export const planOf = (amount, validFrom = '2023-01-15', skippedMonth = null) => ({
   amount: `${amount}`,
   validFrom,

@@ -3,6 +3,9 @@ import { answerCommand, CHANGED_FIELDS, EMPTY_VIEW, refreshView, RowIndex, toMon
 /** Ids that pass the schemas and sort in the order of their numbers. */
 export const idOf = (number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
 
+/** The first answer that lets a command go on, however unlikely it is. */
+export const sayYes = ({ kind, choices, outcomes }) => (kind === 'misfit' && Object.keys(outcomes)[0]) || choices[0];
+
 /** Rows in memory on which tests run the real commands. */
 export function makeWorld(edits = [], today = '2026-12-31') {
   const rows = new RowIndex();

@@ -1,6 +1,6 @@
 import { answerCommand, deleteReading, saveReading, toFloat } from '@meters/core';
 import fc from 'fast-check';
-import { idOf } from '../../../core/test/world';
+import { sayYes, idOf } from '../../../core/test/world';
 import { openRowStore } from '../../src/stores/rows/row-store';
 import { home } from '../homes';
 import { memoryDisk } from '../memory-disk';
@@ -116,7 +116,7 @@ export async function honestUser(physical, met = new Set()) {
     // A net meter or a tank can show any value.
     if (fields.counts || dayOf(day) <= first || dayOf(day) >= last) return {};
     const values = ['7777', ...days[day].values.slice(1)];
-    return run(saveReading, { readingId: idOf(++ids), takenOn: dayOf(day), values }, ({ choices }) => choices[0]);
+    return run(saveReading, { readingId: idOf(++ids), takenOn: dayOf(day), values }, sayYes);
   }
 
   function act({ kind, day, pick, repeats }) {

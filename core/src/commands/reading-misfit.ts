@@ -12,7 +12,7 @@ import {
   type ReadingPlace,
 } from '../ledger';
 import { MIN_DIGITS, type Meter, type Reading } from '../schemas';
-import { sum, toFixed, type Decimal } from '../values';
+import { ONE, sum, toFixed, type Decimal } from '../values';
 import { askUser, refuse, type Steps } from './command';
 import {
   aboutMeter,
@@ -97,16 +97,24 @@ function problemOf({
   return side === 'own' ? 'jump' : 'next-jump';
 }
 
+/** A rollover that takes over half a turn of the counter is seldom what happened. */
+const isFarFetched = ({ use, reading: { rolloverDigits } }: Measured): boolean =>
+  rolloverDigits !== null && use.some((used) => used * 2n > 10n ** BigInt(rolloverDigits) * ONE);
+
 function questionAbout(step: CounterStep, explanations: Map<MisfitChoice, Measured>): MisfitQuestion {
   const { place, side, from, to } = step;
   const { meter, previous, next } = place;
   const problem = problemOf(step);
-  const choices = [...explanations.keys()];
+  const farFetched = [...explanations].flatMap(([choice, measured]) =>
+    choice.startsWith('rollover') && isFarFetched(measured) ? [choice] : [],
+  );
+  const choices = [...explanations.keys()].filter((choice) => !farFetched.includes(choice));
   const { hasDial, takesDeliveries } = traitsOf(meter);
   if (side === 'own' && takesDeliveries && !to.added) choices.push('filled');
   if (side === 'own' && hasDial && !to.replacement) choices.push('replaced', 'reset');
   if (side === 'own' || problem === 'between') choices.push('previous-wrong');
   if (side === 'next' || problem === 'between') choices.push('next-wrong');
+  choices.push(...farFetched);
   const stray = strayValues(meter, from, to);
   const confirmedUse = to.confirmedUse?.map(toFixed) ?? [];
   return {

@@ -223,10 +223,10 @@ describe('a lower value', () => {
   test('is offered each explanation that fits, with its consumption', async () => {
     const world = meterWith([[1000, 500]], { zoneCount: 2, digitCapacity: 4 });
     expect((await world.add(2, [400, 1100])).question.choices).toEqual([
-      'rollover',
       'replaced',
       'reset',
       'previous-wrong',
+      'rollover',
     ]);
     await world.add(2, [550, 1100], {}, { misfit: 'swapped' });
     expect(world.asked[0].outcomes).toMatchObject({

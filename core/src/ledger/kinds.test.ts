@@ -7,6 +7,7 @@ import {
   changeMeter,
   consumptionSubjects,
   costByMeter,
+  costOfExcess,
   costSubject,
   costToCome,
   createMeter,
@@ -32,16 +33,17 @@ import {
   toMoney,
   unusualUseIn,
   update,
+  usualComparison,
+  verifyByOf,
   yearPeriod,
 } from '..';
-import { idOf, makeWorld } from '../../test/world';
+import { sayYes, idOf, makeWorld } from '../../test/world';
 import { restoreDeleted } from '../deleted';
 
 const [householdId, cold, hot, sewage, other] = [1, 2, 3, 4, 5].map(idOf);
 const WATER = { householdId, name: 'Water', utility: 'cold-water', unit: 'm³', zoneCount: 1, digitCapacity: 5 };
 const SUM = { name: 'Sewage', source: 'derived', inputs: [cold, hot].map((meterId) => ({ meterId, sign: 1 })) };
 const YEAR = yearPeriod(2026);
-const YES = ({ choices }) => choices[0];
 
 const readingId = (meterId, day) => idOf(Number(meterId.at(-1) + day.replace('-', '')));
 
@@ -58,13 +60,13 @@ function homeWith(...meters) {
   const world = makeWorld([insert('household', householdId, { name: 'Flat' }), ...meters.flat()], '2026-04-10');
   return Object.assign(world, {
     all: () => [...world.view.ledgers.values()],
-    read: (meterId, day, value, typed = {}, choices: object = YES) =>
+    read: (meterId, day, value, typed = {}, choices: object = sayYes) =>
       world.run(
         saveReading,
         { meterId, readingId: readingId(meterId, day), takenOn: `2026-${day}`, values: [String(value)], ...typed },
         choices,
       ),
-    remove: (meterId, day) => world.run(deleteReading, { meterId, readingId: readingId(meterId, day) }, YES),
+    remove: (meterId, day) => world.run(deleteReading, { meterId, readingId: readingId(meterId, day) }, sayYes),
   });
 }
 
@@ -84,7 +86,7 @@ describe('a derived meter', () => {
     const world = flat();
     await world.read(cold, '03-01', 109);
     expect(world.ledger(sewage).awaited).toMatchObject([{ name: 'Hot' }]);
-    await world.run(archiveMeter, { meter: world.ledger(hot).meter, archived: true }, YES);
+    await world.run(archiveMeter, { meter: world.ledger(hot).meter, archived: true }, sayYes);
     expect(world.asked).toMatchObject([{ kind: 'dependents', names: ['Sewage'] }]);
     expect(world.amounts(sewage)).toEqual(['0.00', '14.00', '10.00']);
     expect(usedIn(world)).toEqual(['12']);
@@ -103,9 +105,9 @@ describe('a derived meter', () => {
         .filter((ledger) => !before.includes(ledger))
         .map(({ meter: { id } }) => id),
     ).toEqual([cold, sewage]);
-    await world.run(deleteMeter, hot, YES);
+    await world.run(deleteMeter, hot, sayYes);
     expect(world.asked).toMatchObject([{ effects: { after: 10_000_000n, derived: ['Sewage'] } }]);
-    await world.run(restoreDeleted, { key: `meter/${hot}` }, YES);
+    await world.run(restoreDeleted, { key: `meter/${hot}` }, sayYes);
     expect(world.amounts(sewage)).toEqual(['0.00', '16.00']);
   });
 
@@ -235,7 +237,7 @@ test('a zone that becomes feed-in earns its price, apart from use', async () => 
   const world = homeWith(
     meter(cold, { zoneCount: 2 }, { '01-01': [0, 0], '02-01': [40, 700] }, { zoneRates: ['0.3', '0.05'] }),
   );
-  await world.run(changeMeter, { seen: world.ledger(cold).meter, fields: { exportZones: [1] } }, YES);
+  await world.run(changeMeter, { seen: world.ledger(cold).meter, fields: { exportZones: [1] } }, sayYes);
   expect(world.asked).toMatchObject([{ effects: { before: 47_000_000n, after: -23_000_000n } }]);
   expect(toMoney(balanceOf(world.ledger(cold)).credit)).toBe('23.00');
   expect(usedIn(world)).toEqual(['40', '700']);
@@ -286,4 +288,62 @@ test('a verification is announced a month ahead, and nobody is reminded to read 
     Date.parse(world.today),
   );
   expect(schedule).toMatchObject([{ source: { row: { id: cold } }, at: new Date(2027, 1, 28, 10).getTime() }]);
+});
+
+test.each([
+  ['replaced just before its date', '2026-04-01', false, null],
+  ['replaced after its date', '2026-02-01', false, null],
+  ['replaced, and given its new date', '2032-03-01', false, '2032-03-01'],
+  ['only reset', '2026-04-01', true, '2026-04-01'],
+])('the verification date of a meter that was %s', async (_, verifyBy, reset, expected) => {
+  const world = homeWith(meter(cold, { verifyBy }, { '02-01': 100 }));
+  await world.read(cold, '03-01', 2, { replacement: { oldFinal: ['104'], newStart: ['0'], ...(reset && { reset }) } });
+  expect(world.amounts(cold)).toEqual(['0.00', '12.00']);
+  expect(verifyByOf(world.ledger(cold))).toBe(expected);
+});
+
+test.each([
+  [152, ['replaced', 'reset', 'previous-wrong', 'rollover']],
+  [99998, ['rollover', 'replaced', 'reset', 'previous-wrong']],
+])('a drop from %i offers its likeliest reason first', async (previous, choices) => {
+  const world = homeWith(meter(cold, {}, { '02-01': previous }));
+  await world.read(cold, '03-01', 2, {}, {});
+  expect(world.asked).toMatchObject([{ kind: 'misfit', choices }]);
+});
+
+test('a leak costs its sewage too', () => {
+  const world = homeWith(
+    meter(cold, {}, { '01-01': 0, '02-01': 31, '03-01': 59, '04-01': 90, '05-01': 120, '06-01': 251 }),
+    meter(hot, {}, { '01-01': 0, '02-01': 1, '03-01': 2, '04-01': 3, '05-01': 4, '06-01': 5 }),
+    meter(sewage, SUM, {}, { zoneRates: ['3'] }),
+  );
+  world.passTo('2026-06-01');
+  const [leak] = unusualUseIn(world.all(), YEAR);
+  expect(toMoney(costOfExcess(leak, world.all()))).toBe('500.00');
+});
+
+describe('a service beside a meter', () => {
+  const monthly = {
+    cycle: { months: 1, billedOn: '2026-01-01' },
+    lines: [{ name: '', kind: 'fixed', price: '31', per: 'bill' }],
+  };
+  const flat = (readings, firstBillOn, today) => {
+    const world = homeWith(
+      meter(cold, {}, readings),
+      meter(other, { source: 'none', utility: 'other', firstBillOn }, {}, monthly),
+    );
+    world.passTo(today);
+    return costSubject(world.all());
+  };
+
+  test('adds its daily price to the meter’s, though it is paid ahead', () => {
+    const cost = flat({ '07-01': 0, '08-01': 31 }, '2026-08-01', '2026-08-01');
+    expect(toMoney(figureOf(cost, YEAR, 'reading').perDay)).toBe('3.00');
+  });
+
+  test('is not all that a month is compared by', () => {
+    const cost = flat({ '07-01': 0, '08-01': 31, '09-01': 62 }, '2026-06-01', '2026-09-01');
+    const compared = (month) => usualComparison(cost, monthPeriod(month), 'reading')?.pairs.length;
+    expect(['2026-07', '2026-08', '2026-09'].map(compared)).toEqual([1, undefined, 2]);
+  });
 });

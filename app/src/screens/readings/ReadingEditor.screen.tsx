@@ -38,6 +38,8 @@ function Editor({ start, round, navigation }: Props & { start: EditorStart; roun
   const { meter } = start.ledger;
   // A reading keeps the fields of its own event, also after the meter has become another kind.
   const takesDeliveries = traitsOf(meter).takesDeliveries && typed.change === 'none';
+  // The amount follows the last figure that it needs.
+  const needsMoreFigures = takesDeliveries || typed.change !== 'none';
   const home = useHomeName(meter.householdId);
   const action = start.saved ? 'edit' : 'add';
   const busy = form.formState.isSubmitting;
@@ -85,12 +87,13 @@ function Editor({ start, round, navigation }: Props & { start: EditorStart; roun
         }
       >
         <ValuesCard editor={editor} onDone={saveAndClose} />
+        {!needsMoreFigures && <LiveCalculation editor={editor} />}
         {takesDeliveries || typed.change === 'filled' ? (
           <DeliveryCard editor={editor} />
         ) : (
           <ReplacementCard editor={editor} />
         )}
-        <LiveCalculation editor={editor} />
+        {needsMoreFigures && <LiveCalculation editor={editor} />}
         {editor.payment.fields}
         <Button
           variant="secondary"
