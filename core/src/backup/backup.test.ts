@@ -180,3 +180,9 @@ describe('a restore', () => {
     }
   });
 });
+
+it('does not count the hidden row of a service’s bill as a reading', () => {
+  const read = row('reading', 4, { meterId: note.id, takenOn: '2026-01-01', values: ['5'] });
+  const hidden = row('reading', 5, { ...read.fields, isWorkedOut: true });
+  expect(planRestore([read, hidden], () => undefined).holds).toEqual({ reading: 1 });
+});

@@ -18,11 +18,11 @@ export interface RestorePlan {
   going: RowCounts;
 }
 
-/** Counts what a user would: the shares of one transfer are one payment, and an unmarked one is none. */
+/** Counts what a user would: the shares of one transfer are one payment, and hidden rows are nothing. */
 function countOf(rows: readonly StampedRow[]): RowCounts {
   const seen = new Map<TableName, Set<unknown>>();
   for (const { table, id, fields } of rows) {
-    if (table === 'payment' && !fields.paid) continue;
+    if ((table === 'payment' && !fields.paid) || (table === 'reading' && fields.isWorkedOut)) continue;
     seen.set(table, (seen.get(table) ?? new Set()).add((table === 'payment' && fields.paymentId) || id));
   }
   return Object.fromEntries([...seen].map(([table, ids]) => [table, ids.size]));

@@ -1,6 +1,7 @@
 import { UTILITIES, type Meter, type Utility } from '@meters/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { iconOfMeter } from '../MeterIcon';
 import { UTILITY_ICONS } from '../TintedIcon';
 import { Chips, type ChoiceProps, type Option } from './Chips';
 import { Field, type FieldProps } from './Field';
@@ -37,5 +38,5 @@ export function UtilityField(props: Omit<ChoiceProps<Utility>, 'options'>): Reac
 export const meterOption = ({ meter }: { meter: Meter }): Option<string> => ({
   value: meter.id,
   label: meter.name,
-  icon: UTILITY_ICONS[meter.utility],
+  icon: iconOfMeter(meter),
 });

@@ -3,6 +3,7 @@ import {
   convertsUnit,
   toFixed,
   toFloat,
+  traitsOf,
   type Bill,
   type BillLine,
   type CalculationPart,
@@ -81,6 +82,8 @@ export function calculationRows(
   if (!bill) return [];
   const { parts, rounding, endsOn } = calculationOf(bill, moneyPlaces(currency));
   const isSimple = parts.length === 1 && !bill.tariff.lines;
+  // A service's entry is known by its days already.
+  const namesDays = parts.length > 1 || (!isSimple && traitsOf(meter).hasUse);
   const quantity = (value: Fixed, unit: string): string =>
     `${formatQuantity(value, isSimple ? undefined : SHARE_PLACES)} ${unit}`;
   const printing = { meter, currency, quantity };
@@ -88,7 +91,7 @@ export function calculationRows(
   const rows: CalculationRow[] = [];
   for (const part of parts) {
     const days = { from: formatDay(part.firstDay), to: formatDay(part.lastDay), count: part.days };
-    if (!isSimple) rows.push({ kind: 'heading', label: t(part.days === 1 ? 'bill.singleDay' : 'bill.days', days) });
+    if (namesDays) rows.push({ kind: 'heading', label: t(part.days === 1 ? 'bill.singleDay' : 'bill.days', days) });
     rows.push(...conversionRows(part, printing));
     for (const line of part.lines) {
       const name = lineName(meter, line);

@@ -2,11 +2,11 @@ import { isSupplierLedger, type Ledger } from '@meters/core';
 import type { LucideIcon } from 'lucide-react-native';
 import Building2 from 'lucide-react-native/icons/building-2';
 import type { ReactElement } from 'react';
-import { MeterIcon } from '../MeterIcon';
-import { TintedIcon, UTILITY_ICONS } from '../TintedIcon';
+import { iconOfMeter, MeterIcon } from '../MeterIcon';
+import { TintedIcon } from '../TintedIcon';
 
 export const iconOfPayee = (ledger: Ledger): LucideIcon =>
-  isSupplierLedger(ledger) ? Building2 : UTILITY_ICONS[ledger.meter.utility];
+  isSupplierLedger(ledger) ? Building2 : iconOfMeter(ledger.meter);
 
 /** The icon of the meter or the supplier that a ledger's payments go to. */
 export function PayeeIcon({ ledger, size }: { ledger: Ledger; size?: number }): ReactElement {

@@ -28,7 +28,9 @@ function DeletionRow({ deletion }: { deletion: Deletion }): ReactElement {
   const money = useMoney();
   const actions = useDeletionActions();
   const title = nameOfDeletion(deletion, money);
-  const details = [placeOfDeletion(deletion, money), countRows(rowsOfDeletion(deletion))]
+  const place = placeOfDeletion(deletion, money);
+  const rows = rowsOfDeletion(deletion);
+  const details = [place, (!place || rows.length > 1) && countRows(rows)]
     .filter((line) => line && line !== title)
     .join('\n');
 

@@ -27,6 +27,7 @@ import { TotalFigure } from '@/components/TotalFigure';
 import { useMoney } from '@/stores/currency';
 import { usePalette } from '@/theme/usePalette';
 import { useAmountInRow } from '../hooks/useAmountInRow';
+import { rowsShown } from './PagedSection';
 import { SupplierDues } from './SupplierDues';
 
 /** The rest are a tap away, so that what was paid stays within reach. */
@@ -63,6 +64,7 @@ export function DueCard({ dues, supplierDues, ledgers, isFiltered }: DueCardProp
   const payAll = (): void => (isFiltered ? pay(dues) : navigation.navigate('Pay'));
 
   const total = (isFiltered ? dueOn(dues) : totalDue(ledgers)) + sumOfAmounts(supplierDues);
+  const shown = rowsShown(dues.length, DUES_SHOWN);
   const balances = isFiltered ? [] : ledgers.map((ledger) => ({ ledger, ...balanceOf(ledger) }));
 
   if (total === 0n) {
@@ -100,7 +102,7 @@ export function DueCard({ dues, supplierDues, ledgers, isFiltered }: DueCardProp
         {[...new Set(supplierDues.map(({ ledger }) => ledger))].map((ledger) => (
           <SupplierDues key={ledger.meter.id} dues={supplierDues.filter((due) => due.ledger === ledger)} />
         ))}
-        {dues.slice(0, DUES_SHOWN).map((due) => (
+        {dues.slice(0, shown).map((due) => (
           <ListRow
             key={due.entry.reading.id}
             leading={<MeterIcon meter={due.ledger.meter} />}
@@ -110,10 +112,10 @@ export function DueCard({ dues, supplierDues, ledgers, isFiltered }: DueCardProp
             className="py-2"
           />
         ))}
-        {dues.length > DUES_SHOWN && (
+        {dues.length > shown && (
           <ListRow
-            title={t('payments.due.more', { count: dues.length - DUES_SHOWN })}
-            {...amountInRow(money(dueOn(dues.slice(DUES_SHOWN))))}
+            title={t('payments.due.more', { count: dues.length - shown })}
+            {...amountInRow(money(dueOn(dues.slice(shown))))}
             onPress={payAll}
             className="py-2"
           />

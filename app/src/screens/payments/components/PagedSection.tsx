@@ -6,6 +6,9 @@ import { ListRow, ListSection } from '@/components/List';
 const FIRST_PAGE = 6;
 const PAGE = 50;
 
+/** A lone row past the limit takes no more room than the row that would offer it. */
+export const rowsShown = (count: number, limit: number): number => (count > limit + 1 ? limit : count);
+
 interface PagedSectionProps<T> {
   title: string;
   items: readonly T[];
@@ -15,7 +18,8 @@ interface PagedSectionProps<T> {
 /** A list inside a page that starts short, however many years of readings it holds. */
 export function PagedSection<T>({ title, items, renderRow }: PagedSectionProps<T>): ReactElement {
   const { t } = useTranslation();
-  const [shown, setShown] = useState(FIRST_PAGE);
+  const [limit, setLimit] = useState(FIRST_PAGE);
+  const shown = rowsShown(items.length, limit);
   return (
     <ListSection title={title}>
       {items.slice(0, shown).map(renderRow)}
@@ -23,7 +27,7 @@ export function PagedSection<T>({ title, items, renderRow }: PagedSectionProps<T
         <ListRow
           icon={ChevronsDown}
           title={t('payments.due.more', { count: items.length - shown })}
-          onPress={() => setShown(shown + PAGE)}
+          onPress={() => setLimit(limit + PAGE)}
         />
       )}
     </ListSection>

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Badge } from '@/components/Badge';
+import { iconOfMeter } from '@/components/MeterIcon';
 import { PayeeIcon } from '@/components/payments/PayeeIcon';
 import {
   formatShortDay,
@@ -19,7 +20,7 @@ import {
 import { Thumbnail } from '@/components/photos/Thumbnail';
 import { UnsyncedMark } from '@/components/sync/UnsyncedMark';
 import { Body, Muted, Strong } from '@/components/Text';
-import { TintedIcon, UTILITY_ICONS } from '@/components/TintedIcon';
+import { TintedIcon } from '@/components/TintedIcon';
 import { formatMonth } from '@/lib/format';
 import { useMoney } from '@/stores/currency';
 import { usePhotos } from '@/stores/photos';
@@ -44,12 +45,12 @@ function GroupRow({ title, total }: { title: string; total: Fixed }): ReactEleme
 /** The utilities in a shared payment, at a glance. */
 function UtilityMarks({ parts }: { parts: readonly Share[] }): ReactElement {
   const colors = usePalette().utility;
+  const marks = new Map(metersOf(parts).map((meter) => [iconOfMeter(meter), meter]));
   return (
     <View aria-hidden className="flex-row gap-1">
-      {[...new Set(metersOf(parts).map(({ utility }) => utility))].map((utility) => {
-        const Icon = UTILITY_ICONS[utility];
-        return <Icon key={utility} size={14} color={colors[utility]} />;
-      })}
+      {Array.from(marks, ([Icon, { id, utility }]) => (
+        <Icon key={id} size={14} color={colors[utility]} />
+      ))}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { daysBetween, localDay, sentStatusOf, type Reading } from '@meters/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describeCounterEvents } from '@/components/ledger/event-text';
 import { describeEntry } from '@/components/ledger/kind-text';
 import { CheckRow, ListSection } from '@/components/List';
 import { MeterIcon } from '@/components/MeterIcon';
@@ -33,7 +34,11 @@ export function MeterChoices({ choices }: { choices: readonly MeterChoice[] }): 
           title={meter.name}
           description={
             reading
-              ? [spansHouseholds && reading.householdName, describeEntry(meter, reading.entry)]
+              ? [
+                  spansHouseholds && reading.householdName,
+                  describeEntry(meter, reading.entry),
+                  ...(reading.entry.reading.replacement ? describeCounterEvents(reading.ledger, reading.entry) : []),
+                ]
                   .filter(Boolean)
                   .join('\n')
               : t('send.noReading')
