@@ -83,7 +83,7 @@ test('a chosen language rewords the open tabs at once, and keeps the device’s 
   await tap(page, 'Назад');
   await see(page, /^Витрати за/);
   await tap(page, 'Головна', 'tab');
-  await see(page, 'серпень 2024');
+  await see(page, 'Серпень 2024');
   await see(page, 'Холодна вода');
   await see(page, /^\d+\.\d+ м³$/);
   await expect(shown(page, /[a-z]{3}/)).toHaveCount(0);

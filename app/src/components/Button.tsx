@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, Text } from 'react-native';
 import { ON_ACCENT } from '@/theme/palette';
 import { usePalette } from '@/theme/usePalette';
-import { PINNED_TEXT } from '@/theme/useRoom';
+import { PINNED_TEXT, useRoom } from '@/theme/useRoom';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'ghost' | 'danger' | 'danger-soft';
 
@@ -32,6 +32,7 @@ export function Button({
   className,
 }: ButtonProps): ReactElement {
   const { foreground, link, dangerText } = usePalette();
+  const { isNarrow } = useRoom();
   const color = {
     primary: ON_ACCENT,
     danger: ON_ACCENT,
@@ -45,7 +46,7 @@ export function Button({
       onPress={() => onPress()}
       isDisabled={disabled || busy}
       accessibilityLabel={accessibilityLabel ?? label}
-      className={cn('h-auto min-h-12 py-2', className)}
+      className={cn('h-auto min-h-12 py-2', isNarrow && 'gap-1.5 px-2.5', className)}
     >
       {busy ? <ActivityIndicator color={color} aria-hidden /> : Icon && <Icon size={20} color={color} />}
       <Text {...PINNED_TEXT} className="min-w-0 shrink text-center text-base font-semibold" style={{ color }}>

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLedgersOf } from '@/stores/household';
+import { useRoom } from '@/theme/useRoom';
 import { IconButton } from './Button';
 import { useCommand } from './commands/useCommand';
 import { ListSection } from './List';
@@ -21,6 +22,7 @@ interface MeterOrderProps {
 function MeterRows({ householdId }: Pick<MeterOrderProps, 'householdId'>): ReactElement {
   const { t } = useTranslation();
   const run = useCommand();
+  const { isNarrow } = useRoom();
   const ledgers = useLedgersOf(householdId).filter(({ meter }) => !meter.archived);
   return (
     <ListSection className="bg-fill">
@@ -35,8 +37,8 @@ function MeterRows({ householdId }: Pick<MeterOrderProps, 'householdId'>): React
         });
         return (
           <View key={id} className="flex-row items-center gap-2 py-2 pr-2 pl-4">
-            <MeterIcon meter={meter} size={32} />
-            <Body className="ml-1 flex-1 font-medium">{name}</Body>
+            {!isNarrow && <MeterIcon meter={meter} size={32} />}
+            <Body className="ml-1 min-w-0 flex-1 font-medium">{name}</Body>
             <IconButton icon={ArrowUp} label={t('readings.order.up', { name })} {...swapWith(ledgers[index - 1])} />
             <IconButton icon={ArrowDown} label={t('readings.order.down', { name })} {...swapWith(ledgers[index + 1])} />
           </View>

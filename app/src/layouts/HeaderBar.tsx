@@ -23,7 +23,7 @@ export function HeaderTitle({ subtitle, children }: { subtitle?: string; childre
     <View className="flex-1">
       {children}
       {subtitle ? (
-        <Muted {...PINNED_TEXT} numberOfLines={1}>
+        <Muted {...PINNED_TEXT} numberOfLines={2}>
           {subtitle}
         </Muted>
       ) : null}

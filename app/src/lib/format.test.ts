@@ -1,6 +1,6 @@
 import { localMoment, toFixed } from '@meters/core';
 import { afterEach, expect, test, vi } from 'vitest';
-import { formatDay, formatMoment, formatMoney } from './format';
+import { currencyName, formatDay, formatMoment, formatMoney, setFormatLanguage } from './format';
 
 const CLOCK = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
 
@@ -19,6 +19,13 @@ test('a time in a zone that has since moved its clocks is shown as Hermes reads 
   // Istanbul was two hours ahead in 2000. Hermes applies the three of today.
   const nine = Object.assign(new Date('2000-01-01T06:00Z'), { getTimezoneOffset: () => -180 });
   expect(formatMoment(nine, CLOCK)).toBe('09:00');
+});
+
+test('a currency is named in the nominative', () => {
+  setFormatLanguage('ru');
+  const names = ['RUB', 'USD'].map(currencyName);
+  setFormatLanguage(null);
+  expect(names).toEqual(['российский рубль', 'доллар США']);
 });
 
 test('a mistyped year shows with all four digits', () => {

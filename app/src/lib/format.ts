@@ -51,10 +51,10 @@ function cached<Options, Format>(
 export const formatNumber = (value: number, options: Intl.NumberFormatOptions = {}): string =>
   cached(numberFormats, undefined, options, Intl.NumberFormat).format(value);
 
-/** Hermes has no `Intl.DisplayNames`, so the name is cut from a formatted amount. */
+/** Hermes has no `Intl.DisplayNames`, so the name is cut from an amount of 1. Other amounts inflect it. */
 export function currencyName(currency: string): string {
   const options = { style: 'currency', currency, currencyDisplay: 'name', minimumFractionDigits: 0 } as const;
-  return cached(numberFormats, wordsLocale, options, Intl.NumberFormat).format(2).replace('2', '').trim();
+  return cached(numberFormats, wordsLocale, options, Intl.NumberFormat).format(1).replace('1', '').trim();
 }
 
 /** Ukrainian and Russian put a letter and a dot after the year, which would double the full stop of a sentence. */
@@ -126,3 +126,6 @@ export const formatMonth = (
   month: Month,
   options: Intl.DateTimeFormatOptions = { month: 'long', year: 'numeric' },
 ): string => formatDay(firstDayOf(month), options);
+
+/** For a date that stands as a heading: most languages write months in lower case. */
+export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);

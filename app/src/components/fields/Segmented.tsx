@@ -24,7 +24,7 @@ export function Segmented<T>({ label, options, value, onChange, disabled, classN
             onPress={() => onChange(option.value)}
             className="min-h-11 flex-1 rounded-3xl p-0.75 active:opacity-60"
           >
-            <View className={cn('grow items-center justify-center rounded-3xl px-2 py-1', selected && 'bg-segment')}>
+            <View className={cn('grow items-center justify-center rounded-3xl p-1', selected && 'bg-segment')}>
               <Muted {...PINNED_TEXT} tone={selected ? 'normal' : 'muted'} className="text-center font-semibold">
                 {option.label}
               </Muted>

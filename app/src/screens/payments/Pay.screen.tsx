@@ -8,7 +8,7 @@ import { useCommand } from '@/components/commands/useCommand';
 import { EmptyState } from '@/components/EmptyState';
 import { useKeptState } from '@/components/feedback/useKept';
 import { useLeaveGuard } from '@/components/feedback/useLeaveGuard';
-import { Chip } from '@/components/fields/Chips';
+import { TickAllButton } from '@/components/payments/TickAllButton';
 import { CheckRow } from '@/components/List';
 import { MeterIcon } from '@/components/MeterIcon';
 import { PaidFields, usePaidForm, type PaidValues } from '@/components/payments/PaidFields';
@@ -72,11 +72,7 @@ export function PayScreen({ route, navigation }: ScreenProps<'Pay'>): ReactEleme
       subtitle={t('payments.pay.chosen', { count: chosen.length, total: money(total) })}
       actions={
         dues.length > 2 && (
-          <Chip
-            role="button"
-            label={t(allTicked ? 'payments.pay.none' : 'payments.pay.all')}
-            onPress={() => setTickedIds(allTicked ? [] : dues.map(idOf))}
-          />
+          <TickAllButton allTicked={allTicked} onPress={() => setTickedIds(allTicked ? [] : dues.map(idOf))} />
         )
       }
       footer={

@@ -10,7 +10,7 @@ import { FactRow } from './components/FactRow';
 import { LeftOutNote } from './components/LeftOutNote';
 import { PAGE_OF_READINGS, ReadingList } from './components/ReadingList';
 import { useSubject } from './hooks/useSubject';
-import { DOT, seriesName, spanName, subjectName } from './text';
+import { DOT, seriesName, spanName, spanTitle, subjectName } from './text';
 
 export interface Detail {
   subject: Subject;
@@ -85,7 +85,7 @@ export function useFigureSheet(): [sheet: ReactElement, open: (detail: Detail) =
     <Sheet
       open={detail !== null}
       onClose={close}
-      title={detail ? spanName(detail.span) : ''}
+      title={detail ? spanTitle(detail.span) : ''}
       subtitle={detail ? (detail.name ?? subjectName(detail.subject)) : ''}
     >
       {detail?.among && (

@@ -11,7 +11,7 @@ import { CountingButton } from './Counting.sheet';
 import { useFigureSheet } from './Figure.sheet';
 import { useMeterFilter } from './hooks/useMeterFilter';
 import { usePeriod } from './hooks/usePeriod';
-import { spanName, subjectName } from './text';
+import { spanTitle, subjectName } from './text';
 
 function Detail({ subject, extent }: { subject: Subject; extent: DataExtent }): ReactElement {
   const { period } = usePeriod(extent);
@@ -22,7 +22,7 @@ function Detail({ subject, extent }: { subject: Subject; extent: DataExtent }): 
       {subject.quantity && (
         <ConsumptionCard
           isFull
-          title={spanName(period)}
+          title={spanTitle(period)}
           subject={subject}
           period={period}
           onOpen={() => open({ subject, span: period })}

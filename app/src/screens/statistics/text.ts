@@ -17,7 +17,7 @@ import {
 } from '@meters/core';
 import { t } from 'i18next';
 import { zoneName } from '@/components/meter-text';
-import { formatDay, formatMonth, formatNumber } from '@/lib/format';
+import { capitalised, formatDay, formatMonth, formatNumber } from '@/lib/format';
 import type { MoneyFormat } from '@/stores/currency';
 
 export const DOT = ' · ';
@@ -34,6 +34,8 @@ export function spanName(span: Span, month: 'long' | 'short' = 'long'): string {
   if (isWhole('year', span)) return String(yearOf(span.from));
   return `${formatDay(span.from)} – ${formatDay(lastDayOfSpan(span))}`;
 }
+
+export const spanTitle = (span: Span): string => capitalised(spanName(span));
 
 export const monthName = ({ from }: Span, month: 'long' | 'short' | 'narrow'): string => formatDay(from, { month });
 

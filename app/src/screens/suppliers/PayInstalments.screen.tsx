@@ -2,10 +2,10 @@ import { addDays, comingInstalments, sumOfAmounts, unpaidInstalments } from '@me
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { Chip } from '@/components/fields/Chips';
+import { TickAllButton } from '@/components/payments/TickAllButton';
 import { CheckRow, ListSection } from '@/components/List';
 import { PageLayout } from '@/layouts/Page.layout';
-import { formatDay, formatMonth } from '@/lib/format';
+import { capitalised, formatDay, formatMonth } from '@/lib/format';
 import { useToday } from '@/lib/today';
 import { useMoney } from '@/stores/currency';
 import { useAmountInRow } from '../payments/hooks/useAmountInRow';
@@ -35,9 +35,8 @@ function InstalmentTicks({ account, navigation }: SupplierPageProps<'PayInstalme
       subtitle={t('suppliers.instalment.chosen', { count: chosen.length, total: money(sumOfAmounts(chosen)) })}
       actions={
         due.length > 1 && (
-          <Chip
-            role="button"
-            label={t(allTicked ? 'payments.pay.none' : 'payments.pay.all')}
+          <TickAllButton
+            allTicked={allTicked}
             onPress={() => setTicked(allTicked ? [] : due.map(({ month }) => month))}
           />
         )
@@ -48,7 +47,7 @@ function InstalmentTicks({ account, navigation }: SupplierPageProps<'PayInstalme
         {offered.map(({ month, day, amount }) => (
           <CheckRow
             key={month}
-            title={formatMonth(month)}
+            title={capitalised(formatMonth(month))}
             {...amountInRow(money(amount), t('suppliers.instalment.dueOn', { day: formatDay(day) }))}
             checked={ticked.includes(month)}
             onChange={(isOn) => setTicked(isOn ? [...ticked, month] : ticked.filter((other) => other !== month))}

@@ -19,7 +19,12 @@ function CauseRow({ cause, rows }: { cause: SkipCause; rows: readonly SkippedRow
   const places = rows.slice(0, NAMED_PLACES).map(placeName).join(' · ') + (rows.length > NAMED_PLACES ? ' …' : '');
   return (
     <>
-      <ListRow title={title} description={places} value={formatNumber(rows.length)} onPress={() => setShown(PAGE)} />
+      <ListRow
+        title={title}
+        description={places}
+        trailing={<Muted>{formatNumber(rows.length)}</Muted>}
+        onPress={() => setShown(PAGE)}
+      />
       <Sheet
         open={shown > 0}
         onClose={() => setShown(0)}

@@ -30,7 +30,7 @@ export function ActionTiles(): ReactElement {
           className="flex-1 items-center gap-2 rounded-3xl bg-surface px-1 py-4 active:opacity-60"
         >
           <TintedIcon icon={icon} />
-          <Caption tone="normal" maxFontSizeMultiplier={1.3} className="text-center font-bold">
+          <Caption tone="normal" maxFontSizeMultiplier={1.3} className="text-center font-bold tracking-normal">
             {label}
           </Caption>
         </Pressable>

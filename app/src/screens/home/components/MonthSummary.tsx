@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { CreditLines } from '@/components/payments/CreditLines';
 import { Heading, Muted } from '@/components/Text';
-import { formatMonth } from '@/lib/format';
+import { capitalised, formatMonth } from '@/lib/format';
 import { useToday } from '@/lib/today';
 import { useMoney } from '@/stores/currency';
 import { usePayingLedgersOf } from '@/stores/suppliers';
@@ -54,7 +54,7 @@ export function MonthSummary({ ledgers }: { ledgers: readonly Ledger[] }): React
   return (
     <Card>
       <Heading maxFontSizeMultiplier={1.4} className="text-2xl font-bold">
-        {formatMonth(month)}
+        {capitalised(formatMonth(month))}
       </Heading>
       <SummaryFigures figures={figures} />
       <CreditLines ledgers={paying} className="text-center" />

@@ -49,7 +49,10 @@ export function SummaryFigures({ figures }: { figures: readonly SummaryFigure[] 
             >
               {value ?? '—'}
             </Figure>
-            <Caption maxFontSizeMultiplier={stacks ? undefined : 1.3} className={stacks ? '' : 'text-center'}>
+            <Caption
+              maxFontSizeMultiplier={stacks ? undefined : 1.3}
+              className={stacks ? '' : 'text-center tracking-normal'}
+            >
               {caption}
             </Caption>
           </View>

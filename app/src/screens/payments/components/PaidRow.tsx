@@ -21,7 +21,7 @@ import { Thumbnail } from '@/components/photos/Thumbnail';
 import { UnsyncedMark } from '@/components/sync/UnsyncedMark';
 import { Body, Muted, Strong } from '@/components/Text';
 import { TintedIcon } from '@/components/TintedIcon';
-import { formatMonth } from '@/lib/format';
+import { capitalised, formatMonth } from '@/lib/format';
 import { useMoney } from '@/stores/currency';
 import { usePhotos } from '@/stores/photos';
 import { usePalette } from '@/theme/usePalette';
@@ -125,7 +125,7 @@ function PaymentRow({ payment, isFirst, isLast }: Extract<PaidItem, { kind: 'pay
 export function PaidRow({ item }: { item: PaidItem }): ReactElement {
   if ('group' in item) {
     const { period, total } = item.group;
-    return <GroupRow title={item.kind === 'month' ? formatMonth(period) : period} total={total} />;
+    return <GroupRow title={item.kind === 'month' ? capitalised(formatMonth(period)) : period} total={total} />;
   }
   if (item.kind === 'payment') return <PaymentRow {...item} />;
   return <ReceiptRow receipts={item.receipts} />;

@@ -19,7 +19,7 @@ const SupplierCard = memo(function SupplierCard({ account }: { account: Supplier
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { muted } = usePalette();
-  const { isCramped } = useRoom();
+  const { isNarrow } = useRoom();
   const { headline, notes } = answerOf(account, useOutlook(account), useCurrency());
   const { id: supplierId, name } = account.supplier;
   return (
@@ -29,7 +29,7 @@ const SupplierCard = memo(function SupplierCard({ account }: { account: Supplier
         onPress={() => navigation.navigate('Supplier', { supplierId })}
         className="flex-row items-center gap-3 active:opacity-60"
       >
-        {!isCramped && <TintedIcon icon={Building2} className="self-start" />}
+        {!isNarrow && <TintedIcon icon={Building2} className="self-start" />}
         <View className="flex-1 gap-0.5">
           <Muted numberOfLines={1} className="font-medium">
             {name}
