@@ -23,7 +23,7 @@ function canBeOneMeter(zones: Zones): boolean {
     zones.length <= MAX_ZONES &&
     new Set(zones.flatMap(({ unit }) => unit || [])).size <= 1 &&
     zones.every((series) => series.table === table && series.dateColumn === dateColumn) &&
-    table.rows.every((row) => new Set(zones.map(({ column }) => !cellAt(row, column))).size === 1)
+    table.rows.every((row) => new Set(zones.map(({ column }) => /\d/.test(cellAt(row, column)))).size === 1)
   );
 }
 

@@ -97,6 +97,7 @@ it('joins zones and feed-in into one meter, without their total', async () => {
 
 it.each([
   ['what the panels make', 'Solar yield', OTHER],
+  ['feed-in with a dash for a month', 'Feed-in', ['-', ...OTHER.slice(1)]],
   ['feed-in that began later', 'Feed-in', ['', ...OTHER.slice(1)]],
 ])('counts %s as no use of electricity, and loses no reading', async (_, name, cells) => {
   const meters = await propose(fileOf({ Power: COUNTER, [name]: cells }));
@@ -105,6 +106,11 @@ it.each([
     { name, utility: 'other', unit: 'kWh' },
   ]);
   expect(meters[0].plan.readings).toHaveLength(COUNTER.length);
+});
+
+it('keeps the readings from before the panels, when feed-in stood at 0', async () => {
+  const [{ meter, plan }] = await propose(fileOf({ Power: COUNTER, 'Feed-in': [0, 0, 30, 70, 140] }));
+  expect([meter.exportZones, plan.readings.length]).toEqual([[1], COUNTER.length]);
 });
 
 const TWO_ZONES = { zoneCount: 2, zoneNames: ['Day', 'Night'] };
