@@ -178,3 +178,12 @@ it.each(['.', ','])(
     expect(again.ledgers.map(measured)).toEqual(ledgers.filter(({ meter }) => isToBeRead(meter)).map(measured));
   },
 );
+
+it('gives no day for a payment that has none', () => {
+  const readings = [
+    { takenOn: '2024-01-31', values: ['0'] },
+    { takenOn: '2024-02-29', values: ['10'], paid: true, paidAmount: '5' },
+  ];
+  const tariffs = [{ validFrom: '2024-01-01', zoneRates: ['0.5'] }];
+  expect(write([ledgerOf({ meter: {}, tariffs, readings })])).toContain(',priced,yes,,5.00,');
+});

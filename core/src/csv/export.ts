@@ -97,7 +97,7 @@ function columnsOf(ledger: Ledger, meterName: string, layout: Layout): Column[] 
     constant('Currency', currency),
     plain('Status', ({ status }) => status.replace('-', ' ')),
     plain(HEADINGS.paid, (entry) => paidWord(paidFor(entry))),
-    plain(HEADINGS.paidOn, (entry) => paidFor(entry).pop()?.day),
+    plain(HEADINGS.paidOn, (entry) => paidFor(entry).pop()?.row.paidOn),
     number(HEADINGS.paidAmount, (entry) => paidAmount(paidFor(entry))),
     plain(
       HEADINGS.rolloverDigits,
