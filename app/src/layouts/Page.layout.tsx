@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/Button';
 import { ToastBar } from '@/components/feedback/ToastBar';
 import { Title } from '@/components/Text';
+import { useRoom } from '@/theme/useRoom';
 import { STACKED_COLUMN } from './column';
 import { HeaderBar, HeaderTitle } from './HeaderBar';
 
@@ -37,13 +38,14 @@ export function PageLayout({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
+  const { isNarrow } = useRoom();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View className="flex-1 bg-background" style={{ paddingBottom: bottom }}>
       <HeaderBar>
         <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
         <HeaderTitle subtitle={subtitle}>
-          <Title numberOfLines={2} className="text-xl">
+          <Title numberOfLines={2} className={isNarrow ? 'text-[17px] leading-6' : 'text-xl'}>
             {title}
           </Title>
         </HeaderTitle>

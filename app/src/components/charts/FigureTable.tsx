@@ -26,7 +26,9 @@ export function FigureTable({ label, columns, rows }: TableData & { label: strin
   const { fontScale } = useWindowDimensions();
   const sizes = columns.map((heading, column): ViewStyle => {
     const lengths = rows.map(({ name, note = '', cells }) =>
-      column === 0 ? Math.max(name.length, note.length * 0.8) : (cells[column - 1]?.length ?? 0),
+      column === 0
+        ? Math.max(name.length, ...note.split(' ').map((word) => word.length * 0.8))
+        : (cells[column - 1]?.length ?? 0),
     );
     const length = Math.max(Math.min(heading.length, LONGEST_HEADING), ...lengths);
     return { flexGrow: 1, width: length * CHARACTER_WIDTH * fontScale + CELL_GAP };
