@@ -18,7 +18,7 @@ export interface TableData {
 }
 
 const CHARACTER_WIDTH = 8.5;
-const CELL_GAP = 14;
+const CELL_GAP = 8;
 const LONGEST_HEADING = 12;
 
 /** A chart's figures as text. A row's name is a button that reads out the whole row. */
@@ -26,9 +26,7 @@ export function FigureTable({ label, columns, rows }: TableData & { label: strin
   const { fontScale } = useWindowDimensions();
   const sizes = columns.map((heading, column): ViewStyle => {
     const lengths = rows.map(({ name, note = '', cells }) =>
-      column === 0
-        ? Math.max(name.length, ...note.split(' ').map((word) => word.length * 0.8))
-        : (cells[column - 1]?.length ?? 0),
+      column === 0 ? Math.max(name.length, note.length * 0.8) : (cells[column - 1]?.length ?? 0),
     );
     const length = Math.max(Math.min(heading.length, LONGEST_HEADING), ...lengths);
     return { flexGrow: 1, width: length * CHARACTER_WIDTH * fontScale + CELL_GAP };
