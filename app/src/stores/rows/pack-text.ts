@@ -32,10 +32,13 @@ function mapValues<T>(part: T, replace: (value: unknown) => unknown, holdsFields
   return copy as T;
 }
 
-/** FNV-1a, which any one changed character changes. */
+/** Any one changed byte changes it. It takes four at a time, since a launch on a phone has no JIT for this loop. */
 function checksumOf(text: string): number {
-  let sum = 0x811c9dc5 | 0;
-  for (let index = 0; index < text.length; index++) sum = Math.imul(sum ^ text.charCodeAt(index), 0x01000193);
+  const { buffer, length } = new TextEncoder().encode(`${text}\0\0\0`);
+  const count = length >> 2;
+  const words = new Int32Array(buffer, 0, count);
+  let sum = 0;
+  for (let index = 0; index < count; index++) sum = (((sum << 5) | (sum >>> 27)) + (words[index] as number)) | 0;
   return sum;
 }
 
