@@ -1,4 +1,4 @@
-import { TABLE_NAMES, type TableName } from '@meters/core';
+import { DELETED_FOR_GOOD, TABLE_NAMES, type TableName } from '@meters/core';
 import type { DiskWrite } from '@/lib/disk.types';
 import { packText } from './pack-text';
 import { isEmptyRecord, recordKey, type HeldRecord } from './record';
@@ -29,6 +29,10 @@ export const emptyLayout = (): Layout =>
     TABLE_NAMES.map((table): [string, TableLayout] => [table, { packs: [], loose: new Set() }]),
   ) as Layout;
 
+/** A packed copy would bring back a record whose own key is removed, and would keep text that was deleted for good. */
+const allowsNoOlderCopy = (held: HeldRecord): boolean =>
+  isEmptyRecord(held) || held.row?.deletedAt === DELETED_FOR_GOOD;
+
 function planTable(
   table: TableName,
   before: TableLayout,
@@ -38,8 +42,7 @@ function planTable(
   // A table with no pack may have been filled by an upgrade.
   if (changed.length === 0 && before.packs.length > 0) return [before, []];
   const loose = new Set([...before.loose, ...changed.map(({ id }) => id)]);
-  // Removing a record's own key would bring its packed copy back.
-  const removes = before.packs.length > 0 && changed.some(isEmptyRecord);
+  const removes = before.packs.length > 0 && changed.some(allowsNoOlderCopy);
   const isCrowded = loose.size > MOST_LOOSE;
   const isOutdated = ({ ids }: Pack): boolean => ids.length < PACK_SIZE || ids.some((id) => loose.has(id));
   const outdated = new Set(removes || isCrowded ? before.packs.filter(isOutdated) : []);

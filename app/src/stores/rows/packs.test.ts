@@ -147,3 +147,11 @@ test('a large store of format 1 opens whole, and is packed', async () => {
     expect(records.live('payment', id)).toEqual({ ...upgraded.records.live('payment', id), paidAmount: `${day}` });
   });
 });
+
+test('the text of a packed note that is deleted for good leaves its pack', async () => {
+  const { disk, store } = await storeWith(0);
+  await store.edit(ids.slice(0, 100).map((id, index) => insert('note', id, { title: `Door code ${index}!` })));
+  await store.edit([{ table: 'note', id: ids[7], fields: { title: '' }, deleted: true, forGood: true }]);
+  const stored = [...disk.contents.values()].join();
+  expect([stored.includes('Door code 7!'), stored.includes('Door code 8!')]).toEqual([false, true]);
+});
