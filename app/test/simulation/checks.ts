@@ -30,7 +30,7 @@ export function meantEdits({ command, subject, input }, edits) {
   else if (command === payMeter) assert.equal(recorded, input.isRefund ? -input.sum : input.sum);
   else if (input.payment?.sum) assert.equal(recorded, input.payment.sum);
   else assert.equal(shares.length, input.payment ? 1 : 0, 'a payment is recorded exactly where the user says so');
-  return [...shares, ...edits.filter(({ fields }) => fields?.ownerType === 'payment')];
+  return [...shares, ...edits.filter(({ fields }) => fields?.instalment || fields?.ownerType === 'payment')];
 }
 
 /** The simulation's own record: `all` has every change made on any device, `meant` only those of `meantEdits`. */
