@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { agree, gas, payingWorld, WATER, water } from '../../test/paying-world';
 import { indexPhotos, payMeter, toFixed, writePaymentsCsv, writeReadingsCsv } from '..';
+import { ledgerOf } from '../../test/run-case';
 
 const settings = { decimalMark: ',', currency: 'EUR' };
 
@@ -32,4 +33,11 @@ it("gives in a reading's row only what was paid for that reading", async () => {
     ([, cells]) => cells,
   );
   expect(paidCells).toEqual(['yes;2026-01-20;100,00', 'no;;', 'yes;2026-01-20;10,50']);
+});
+
+it('gives no day for a payment that has none', () => {
+  const readings = [{ takenOn: '2024-02-29', values: ['10'], paid: true, paidAmount: '5' }];
+  expect(writePaymentsCsv([ledgerOf({ readings })], indexPhotos([]), settings)).toContain(
+    '1;;Meter;reading;2024-02-29;5,00;',
+  );
 });

@@ -35,7 +35,7 @@ export function writePaymentsCsv(ledgers: readonly Ledger[], photos: PhotosByHol
       const [receipts, note] = [receiptsOf(photos, payment).length, defuseFormulas(noteOf(payment))];
       return payment.parts.map((share) => [
         index + 1,
-        payment.day,
+        share.row.paidOn,
         names.get(share.ledger),
         purposeOf(share),
         share.entry?.reading.takenOn,

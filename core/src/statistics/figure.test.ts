@@ -12,6 +12,7 @@ import {
   readingsBehind,
   readingsLeftOut,
   recentMonthlyUse,
+  seriesWithData,
   toFixed,
   unusualUseIn,
   usualComparison,
@@ -123,4 +124,11 @@ test('a reading in the year 0225 or 9999 counts in sums, lists no years, and lea
   expect(expected - actual).toBe(toFixed('306'));
 
   expect(yearsOf(dataExtent([ledgerOf({ readings: read({ '0225-02-01': '0', '2025-03-01': '5' }) })]))).toEqual([2025]);
+});
+
+test('a meter with no readings in a span has no part in it, and one that cost nothing has', () => {
+  const tariffs = [{ validFrom: '2024-01-01', zoneRates: ['1'] }];
+  const idle = ledgerOf({ meter: { id: 'idle' }, tariffs, readings: read({ '2024-01-01': '5', '2024-02-01': '5' }) });
+  const unread = ledgerOf({ meter: { id: 'unread', utility: 'gas' }, tariffs });
+  expect([...seriesWithData(costSubject([idle, unread]), yearPeriod(2024), 'reading')]).toEqual([0]);
 });

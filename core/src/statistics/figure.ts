@@ -63,6 +63,14 @@ export function figureOf({ series, successions }: Subject, span: Span, counting:
   return figure;
 }
 
+/** The indexes of the series whose part of a figure is a real one, and no 0 that stands for no data. */
+export const seriesWithData = ({ sources }: Subject, span: Span, counting: Counting): Set<number> =>
+  new Set(
+    sources.flatMap(({ track, columns }) =>
+      sliceOf(track, span, counting) ? columns.map(({ series }) => series) : [],
+    ),
+  );
+
 export const bucketsOf = (subject: Subject, spans: readonly Span[], counting: Counting): Bucket[] =>
   spans.map((span) => ({ span, figure: figureOf(subject, span, counting) }));
 

@@ -1,4 +1,4 @@
-import { figureOf, readingsBehind, type Span, type Subject } from '@meters/core';
+import { figureOf, readingsBehind, seriesWithData, type Span, type Subject } from '@meters/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -36,6 +36,7 @@ function FigureDetail({ subject, span, onClose }: Detail & { onClose: () => void
     );
   }
 
+  const withData = seriesWithData(subject, span, counting);
   const { count, newest } = readingsBehind(subject, span, counting, limit);
   const readings = newest.map(({ value, days, ofDays, ...reading }) => ({
     ...reading,
@@ -58,7 +59,11 @@ function FigureDetail({ subject, span, onClose }: Detail & { onClose: () => void
       {subject.series.length > 1 && (
         <View className="gap-1.5">
           {subject.series.map((series, index) => (
-            <FactRow key={index} name={seriesName(series)} value={formatExact(figure.parts[index] ?? 0n)} />
+            <FactRow
+              key={index}
+              name={seriesName(series)}
+              value={withData.has(index) ? formatExact(figure.parts[index] ?? 0n) : t('statistics.noData')}
+            />
           ))}
         </View>
       )}
