@@ -6,22 +6,27 @@ import { usePalette } from '@/theme/usePalette';
 import { AverageLine } from './AverageLine';
 import type { BarLayout } from './bar-layout';
 
-const NO_STACK = [{ value: 0, color: 'transparent' }];
+/** Left to make this list itself, the library draws every bar a second time on mounting. */
+const NONE_FOCUSED = [-1];
 
 const radiusOf = (barWidth: number): number => Math.min(5, barWidth / 3);
 
 /** The one place that calls gifted-charts. The side below zero is the same chart upside down. */
 function Stacks({ layout, side }: { layout: BarLayout; side: 'above' | 'below' }): ReactElement {
-  const { bars, barWidth, width, yOf } = layout;
+  const { barWidth, width, yOf } = layout;
+  // The library mounts several touchables even for a bar with nothing in it.
+  const bars = layout.bars.filter((bar) => bar[side].length > 0);
   const height = side === 'above' ? yOf(0) : layout.height - yOf(0);
+  if (!bars[0]) return <View style={{ height }} />;
+
   const stackData = bars.map((bar, index) => ({
-    stacks: bar[side].length > 0 ? bar[side].map((part, at) => ({ ...part, marginBottom: at > 0 ? 1 : 0 })) : NO_STACK,
+    stacks: bar[side].map((part, at) => ({ ...part, marginBottom: at > 0 ? 1 : 0 })),
     spacing: (bars[index + 1]?.x ?? width) - bar.x - barWidth,
   }));
   return (
     <View style={{ height, overflow: 'hidden', transform: [{ scaleY: side === 'above' ? 1 : -1 }] }}>
       {/* The library's own first gap comes out doubled. */}
-      <View style={{ marginLeft: bars[0]?.x }}>
+      <View style={{ marginLeft: bars[0].x }}>
         {/* Heights go in as points on a scale of one to one, so the library's own rounding never flattens 0.003. */}
         <BarChart
           stackData={stackData}
@@ -37,6 +42,7 @@ function Stacks({ layout, side }: { layout: BarLayout; side: 'above' | 'below' }
           yAxisThickness={0}
           xAxisThickness={0}
           yAxisExtraHeight={0}
+          focusedBarIndex={NONE_FOCUSED}
           hideAxesAndRules
           disableScroll
           disablePress

@@ -13,7 +13,7 @@ export function RowBar({
   const filled = shown.reduce((total, { share }) => total + share, 0);
   return (
     <View aria-hidden className="h-2 flex-row overflow-hidden rounded-full bg-fill">
-      <View style={{ flex: offset }} />
+      {offset > 0 && <View style={{ flex: offset }} />}
       <View
         className="flex-row gap-px overflow-hidden rounded-full"
         style={{ flex: filled, minWidth: filled > 0 ? 4 : 0 }}
