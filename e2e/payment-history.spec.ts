@@ -160,3 +160,17 @@ test('the list comes back after it was emptied from another screen', async ({ pa
     await see(page, 'No payments yet');
   }
 });
+
+test('typing goes on while a search shortens a list that was scrolled', async ({ page }) => {
+  await startApp(page, paidHome(), { path: '/payments', today });
+  await page.getByRole('searchbox').hover();
+  const top = async () => (await page.getByRole('searchbox').boundingBox()).y;
+  const before = await top();
+  await page.mouse.wheel(0, 12);
+  await expect.poll(top).toBe(before - 12);
+  await page.getByRole('searchbox').pressSequentially('qq');
+  await see(page, 'No payment matches');
+  await expect.poll(top).toBe(before);
+  await page.keyboard.type('xyz', { delay: 100 });
+  await expect(page.getByRole('searchbox')).toHaveValue('qqxyz');
+});

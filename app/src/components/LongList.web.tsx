@@ -29,6 +29,7 @@ function Cell({ ref, ...props }: ViewProps & { ref: Ref<Size> }): ReactElement {
   return <View ref={view} {...props} />;
 }
 
+// A browser takes any scroll for a drag, also that of a list which a search has shortened, and would end the typing.
 export const LongList = <T,>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> }): ReactElement => (
-  <FlashList CellRendererComponent={Cell} {...props} />
+  <FlashList CellRendererComponent={Cell} {...props} keyboardDismissMode="none" />
 );
