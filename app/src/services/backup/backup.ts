@@ -2,6 +2,7 @@ import { localDay, TABLE_NAMES, type StampedRow, type Timestamp } from '@meters/
 import { openBackup, planRestore, writeBackup, type OpenedBackup, type RestorePlan } from '@meters/core/src/backup';
 import { t } from 'i18next';
 import { logFailure } from '@/lib/error-log';
+import { freeBytes } from '@/lib/free-bytes';
 import { startLargeFile } from '@/lib/large-file';
 import type { LargeFile } from '@/lib/large-file.types';
 import { photoFiles } from '@/lib/photos/photo-files';
@@ -77,11 +78,13 @@ export async function restoreBackup(
       await report(index, backup.files.length);
       const original: PhotoFile = { scope, id, size: 'full' };
       const [bytes, isHeld] = await Promise.all([read(), photoFiles.has(original)]);
-      if (isHeld) continue;
-      added.push(id);
-      await photoFiles.write(original, bytes).catch((error: unknown) => {
-        throw asStorageError(error);
-      });
+      if (!isHeld) {
+        added.push(id);
+        await photoFiles.write(original, bytes).catch((error: unknown) => {
+          throw asStorageError(error);
+        });
+      }
+      freeBytes(bytes);
     }
     await store.transact((transaction) => {
       for (const row of previewRestore(transaction, backup).newer) adoptRow(transaction, row);
