@@ -18,8 +18,9 @@ test('a screen that cannot be drawn offers a restart, keeps the data, and is in 
         throw new RangeError('Cellar');
       },
     });
+    // In the same task, since Home's own next drawing would take the tabs away.
+    [...document.querySelectorAll('[role=tab]')].find(({ textContent }) => textContent === 'Statistics').click();
   });
-  await tap(page, 'Statistics', 'tab');
   await see(page, 'Something went wrong');
   await checkLook(page, 'crash');
 
