@@ -1,7 +1,7 @@
 import type { IDBPDatabase, IDBPObjectStore } from 'idb';
 import { database } from './database.web';
 import { LogReader, logPages } from './disk-log';
-import type { Disk, DiskWrite } from './disk.types';
+import type { Disk, DiskWrite, WriteOptions } from './disk.types';
 import { isDisplaced } from './only-window';
 import { asStorageError, StorageError } from './storage-error';
 
@@ -10,7 +10,8 @@ const RECORDS = 'records';
 
 type Log = IDBPObjectStore<unknown, [typeof RECORDS], typeof RECORDS, 'readwrite'>;
 
-const openLog = (opened: IDBPDatabase): Log => opened.transaction(RECORDS, 'readwrite', { durability: 'strict' }).store;
+const openLog = (opened: IDBPDatabase, { canBeRedone }: WriteOptions = {}): Log =>
+  opened.transaction(RECORDS, 'readwrite', { durability: canBeRedone ? 'relaxed' : 'strict' }).store;
 
 /** A page's key is its number in an array, which sorts after any other kind of key. */
 const putPages = (log: Log, pages: string[], first: number): Promise<unknown> =>
@@ -36,11 +37,11 @@ export async function openDisk(name: string): Promise<Disk> {
       // A rewrite that fails, as on a full disk, is rolled back and tried at the next launch.
       void Promise.allSettled([reader.isWasteful() && rewrite(log, reader.freshPages()), log.transaction.done]);
     },
-    async write(entries) {
+    async write(entries, options) {
       if (isDisplaced()) throw new StorageError('other-tab');
       try {
         await withDatabase((opened) => {
-          const log = openLog(opened);
+          const log = openLog(opened, options);
           return Promise.all([append(log, entries), log.transaction.done]);
         });
       } catch (error) {

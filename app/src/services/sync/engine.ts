@@ -55,11 +55,11 @@ export function startEngine(given: ScopeData, api: AccountApi, onStatus: (status
   // A reply may come after sign-out, when the store has been erased or opened afresh.
   const store: RowStore = {
     ...given.store,
-    transact: (work) =>
+    transact: (work, options) =>
       given.store.transact((transaction) => {
         if (stopped) throw new Error('Sync has stopped.');
         work(transaction);
-      }),
+      }, options),
   };
   const data = { ...given, store };
 

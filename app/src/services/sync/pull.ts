@@ -38,11 +38,14 @@ async function storePage(store: RowStore, { from, page }: PulledPage): Promise<C
   noteServerTime(store, serverTime);
   const cursor = { ...from, ...reached, ...(unreadCount > 0 && { unreadBy: APP_VERSION }) };
   if (sameValue(cursor, from)) return cursor;
-  await store.transact((transaction) => {
-    if (isFirst) forgetServer(transaction);
-    takeRows(transaction, rows);
-    storedCursor.write(transaction, cursor);
-  });
+  await store.transact(
+    (transaction) => {
+      if (isFirst) forgetServer(transaction);
+      takeRows(transaction, rows);
+      storedCursor.write(transaction, cursor);
+    },
+    { canBeRedone: true },
+  );
   return cursor;
 }
 

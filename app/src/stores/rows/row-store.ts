@@ -12,7 +12,7 @@ import {
 } from '@meters/core';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Disk, DiskWrite } from '@/lib/disk.types';
+import type { Disk, DiskWrite, WriteOptions } from '@/lib/disk.types';
 import { logFailure } from '@/lib/error-log';
 import { queueEdit } from './edit';
 import { planWrites } from './layout';
@@ -45,7 +45,11 @@ export interface RowStore {
   /** Saves and queues the user's edits. Gives the edits that undo them. */
   edit(edits: readonly Edit[]): Promise<Edit[]>;
   /** For bookkeeping that is not an edit, such as a pull. Saves run one at a time, and each brings the view up to today. */
-  transact(work: (transaction: Transaction) => void): Promise<void>;
+  transact(work: (transaction: Transaction) => void, options?: WriteOptions): Promise<void>;
+}
+
+interface SaveOptions extends WriteOptions {
+  isEdit?: boolean;
 }
 
 export async function openRowStore(disk: Disk, now: () => number = Date.now): Promise<RowStore> {
@@ -78,7 +82,7 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
 
   async function save(
     work: (transaction: Transaction) => void,
-    isEdit: boolean,
+    { isEdit = false, canBeRedone }: SaveOptions,
     cached: RowsView = state.getState(),
   ): Promise<void> {
     const draft = new RecordIndex(index);
@@ -109,7 +113,7 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
     ];
     if (writes.length === 0) return view.today === before.today ? undefined : state.setState(view);
 
-    await disk.write([...unwritten, ...writes]);
+    await disk.write([...unwritten, ...writes], { canBeRedone });
     unwritten.length = 0;
     layout = planned.layout;
     saved.forEach(remember);
@@ -122,11 +126,11 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
   }
 
   // An older format cached other results.
-  if (wasUpgraded) await save(() => undefined, false, EMPTY_VIEW).catch(logFailure('cache results'));
+  if (wasUpgraded) await save(() => undefined, {}, EMPTY_VIEW).catch(logFailure('cache results'));
 
   const oneAtATime = pLimit(1);
-  function saveInTurn(work: (transaction: Transaction) => void, isEdit: boolean): Promise<void> {
-    const saving = oneAtATime(save, work, isEdit);
+  function saveInTurn(work: (transaction: Transaction) => void, options: SaveOptions = {}): Promise<void> {
+    const saving = oneAtATime(save, work, options);
     saving.catch(logFailure('save'));
     return saving;
   }
@@ -136,18 +140,21 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
     records: index,
     now,
     queued: () => [...(queued ??= new Set(index.own().filter(({ awaitsPush }) => awaitsPush)))],
-    transact: (work) => saveInTurn(work, false),
+    transact: saveInTurn,
     async edit(edits) {
       const undo: Edit[] = [];
-      await saveInTurn(({ records, put }) => {
-        const savedAt = now();
-        for (const edit of edits) {
-          const result = queueEdit(records.held(edit.table, edit.id)?.record ?? {}, edit, savedAt);
-          if (!result) continue;
-          put(edit.table, edit.id, result.record);
-          if (!edit.automatic) undo.push(result.undo);
-        }
-      }, true);
+      await saveInTurn(
+        ({ records, put }) => {
+          const savedAt = now();
+          for (const edit of edits) {
+            const result = queueEdit(records.held(edit.table, edit.id)?.record ?? {}, edit, savedAt);
+            if (!result) continue;
+            put(edit.table, edit.id, result.record);
+            if (!edit.automatic) undo.push(result.undo);
+          }
+        },
+        { isEdit: true },
+      );
       return undo.reverse();
     },
   };
