@@ -1,6 +1,6 @@
 import {
   addDays,
-  dueToday,
+  homeTotals,
   findAccount,
   insert,
   ledgersWithPayments,
@@ -87,7 +87,7 @@ export function supplierWorld({ power, gas = undefined, tariff = undefined, toda
     },
     outlook: () => outlookOf(account(), world.today),
     owed: (id = SUPPLIER) => toMoney(netOwed(account(id)?.ledger ?? world.ledger(id))),
-    due: () => toMoney(dueToday(ledgers(), world.today)),
+    due: () => toMoney(homeTotals(ledgers(), world.today).due ?? 0n),
     payments: () => listPayments(ledgers()).reverse(),
   });
 }

@@ -5,9 +5,12 @@ import { useOpenScope } from '@/stores/scope';
 import { shownRows } from '@/stores/shown-rows';
 
 function homeOfRow(rows: RowReader, id: string): string | undefined {
+  // Asked first, since looking for an id among the readings and payments parses all of them after a launch.
+  const named = rows.live('meter', id);
+  if (named) return named.householdId;
   const ownId = rows.live('attachment', id)?.ownerId ?? id;
   const payment = rows.live('payment', ownId);
-  const meter = rows.live('meter', (rows.live('reading', ownId) ?? payment)?.meterId ?? ownId);
+  const meter = rows.live('meter', (rows.live('reading', ownId) ?? payment)?.meterId ?? '');
   const supplier = rows.live('supplier', rows.live('supplierBill', ownId)?.supplierId ?? ownId);
   return (meter ?? supplier ?? payment)?.householdId ?? rows.live('household', id)?.id;
 }

@@ -1,6 +1,5 @@
 import {
-  EMPTY_VIEW,
-  refreshView,
+  openView,
   RowIndex,
   sampleHome,
   type Day,
@@ -50,7 +49,7 @@ export function sampleView(day: Day): RowsView {
     ...keyed('reading', readings),
     ...keyed('payment', payments),
   ];
-  const view = refreshView(EMPTY_VIEW, indexOf(home), home, day);
+  const view = openView(indexOf(home), day);
   const slips = sampleSlips([...view.ledgers.values()]);
   const attachments = slips.map(({ attachment }) => attachment);
   const rows = [...home, ...keyed('attachment', attachments)];

@@ -11,7 +11,7 @@ export interface ShownRows extends RowStoreState {
   isSample: boolean;
 }
 
-const CLOSED: RowStoreState = { ...EMPTY_VIEW, meta: {}, setAside: {}, queuedCount: 0, editCount: 0 };
+const CLOSED: RowStoreState = { ...EMPTY_VIEW, meta: {}, setAside: {}, editCount: 0 };
 
 /** What screens and services read: the open scope's rows, whichever scope that is. */
 export const shownRows = createStore<ShownRows>(() => ({ ...CLOSED, isSample: false }));

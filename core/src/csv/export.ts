@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { kindOf, traitsOf, type Entry, type Ledger } from '../ledger';
 import { hasFigure, sharesOn, standingOf, type Share } from '../payments';
-import { linesOf, type BillLine } from '../pricing';
+import { linesOf, plainFeesIn, type BillLine } from '../pricing';
 import { sum, toDecimal, toMoney, type Decimal, type Fixed } from '../values';
 import { defuseFormulas } from './cell-text';
 import { BYTE_ORDER_MARK, DELIMITERS, distinctName, type ExportSettings } from './export-format';
@@ -92,7 +92,7 @@ function columnsOf(ledger: Ledger, meterName: string, layout: Layout): Column[] 
     ...byZone('Consumption', ({ consumption }) => (hasUse ? consumption : null)),
     constant('Unit', hasUse && meter.unit),
     ...byZone('Rate', ({ bill }) => (bill?.shares.length === 1 && !bill.tariff.lines ? bill.tariff.zoneRates : null)),
-    number('Fee', ({ tariff, fee }) => money(tariff && !tariff.lines ? fee : null)),
+    number('Fee', ({ bill }) => money(bill && plainFeesIn(bill))),
     number(HEADINGS.amount, ({ amount }) => money(amount)),
     constant('Currency', currency),
     plain('Status', ({ status }) => status.replace('-', ' ')),

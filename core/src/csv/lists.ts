@@ -1,3 +1,5 @@
+import { groupBy } from '../values';
+
 /** The first of the items that score highest. */
 export function best<T>(items: readonly T[], score: (item: T) => number): T | undefined {
   const scores = items.map(score);
@@ -22,11 +24,6 @@ export const successive = <T>(items: readonly T[]): [T, T][] =>
   items.slice(1).map((item, index) => [items[index] as T, item]);
 
 /** Items that share a key, in the order in which the keys first occur. */
-export function grouped<T>(items: readonly T[], keyOf: (item: T) => unknown): [T, ...T[]][] {
-  const groups = new Map<unknown, [T, ...T[]]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
-  return [...groups.values()];
-}
+export const grouped = <T>(items: readonly T[], keyOf: (item: T) => unknown): [T, ...T[]][] => [
+  ...groupBy(items, keyOf).values(),
+];

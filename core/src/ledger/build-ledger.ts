@@ -1,14 +1,15 @@
-import { chargeFor, feeCount, type Bill, type Charge, type PriceList } from '../pricing';
+import { chargeFor, type Charge, type PriceList } from '../pricing';
 import type { Meter, Reading, Tariff } from '../schemas';
-import { compareText, toFixed, type Fixed } from '../values';
+import { compareText, type Fixed } from '../values';
 import { consumptionOf, exceedsConfirmedUse, isOpenReplacement } from './consumption';
 import { isSound, type Entry, type EntryStatus, type Ledger } from './entry';
-import { changesMeasure, indexFrom, lastSoundEntry, meterBefore } from './lookup';
+import { changesMeasure, lastSoundEntry, meterBefore, seekEntry } from './lookup';
 
 const byEntryTime = (a: Reading | Tariff, b: Reading | Tariff): number =>
   compareText(a.enteredAt ?? '', b.enteredAt ?? '') || compareText(a.id, b.id);
 
-const byTakenOn = (a: Reading, b: Reading): number =>
+/** Of two readings with one date, the one that counts is last. */
+export const byTakenOn = (a: Reading, b: Reading): number =>
   a.takenOn < b.takenOn ? -1 : a.takenOn > b.takenOn ? 1 : byEntryTime(a, b);
 
 const byValidFrom = (a: Tariff, b: Tariff): number => compareText(a.validFrom, b.validFrom) || byEntryTime(a, b);
@@ -29,11 +30,7 @@ const unpriced = (
   tariff: null,
   bill: null,
   billBefore: null,
-  fee: 0n,
 });
-
-const plainFees = ({ meter, tariff, fee, after, through }: Bill): Fixed =>
-  tariff.lines || fee === null ? 0n : toFixed(fee) * BigInt(feeCount(meter, after, through));
 
 export const baselineEntry = (reading: Reading, zoneCount: number): Entry => ({
   ...unpriced(reading, 'baseline', null, Array<Fixed>(zoneCount).fill(0n)),
@@ -50,7 +47,7 @@ export function chargedEntry(
   if (!charge) return unpriced(reading, 'no-tariff', previous, consumption);
   const { amount, bill, billBefore } = charge;
   const { tariff } = bill;
-  return { reading, status: 'priced', previous, consumption, amount, tariff, bill, billBefore, fee: plainFees(bill) };
+  return { reading, status: 'priced', previous, consumption, amount, tariff, bill, billBefore };
 }
 
 /**
@@ -68,35 +65,13 @@ export function entryAfter(prices: PriceList, meter: Meter, last: Entry | null, 
   return chargedEntry(reading, previous, use, charge);
 }
 
-/** An entry follows from the readings up to the next one and the versions up to its date, so the early ones may hold. */
-function entriesThatHold(before: Ledger | undefined, meter: Meter, tariffs: Tariff[], readings: Reading[]): Entry[] {
-  if (before?.meter !== meter) return [];
-  const repriced = [...tariffs, ...before.tariffs]
-    .filter((tariff) => tariffs.includes(tariff) !== before.tariffs.includes(tariff))
-    .map(({ validFrom }) => indexFrom(before, validFrom));
-  let unchanged = 0;
-  while (unchanged < readings.length && before.entries[unchanged]?.reading === readings[unchanged]) unchanged++;
-  const changed = [...readings.slice(unchanged), ...before.entries.slice(unchanged).map(({ reading }) => reading)];
-  if (changed.some((reading) => changesMeasure(meter, reading))) return [];
-  return before.entries.slice(0, Math.min(Math.max(unchanged - 1, 0), ...repriced));
-}
-
-/**
- * Turns a meter's live tariffs and readings, in any order, into entries in date order.
- * `before`, an earlier ledger of the meter, only saves work.
- */
-export function buildLedger(
-  meter: Meter,
-  liveTariffs: readonly Tariff[],
-  liveReadings: readonly Reading[],
-  before?: Ledger,
-): Ledger {
-  const tariffs = oldestVersionFirst(liveTariffs);
-  const readings = [...liveReadings].sort(byTakenOn);
-  const entries = entriesThatHold(before, meter, tariffs, readings);
+/** Adds the entries of readings, in any order, that are dated after all of the ledger's. */
+export function extendLedger({ meter, tariffs, entries: earlier }: Ledger, laterReadings: readonly Reading[]): Ledger {
+  const readings = [...laterReadings].sort(byTakenOn);
+  const entries = [...earlier];
   const ledger = { meter, tariffs, entries };
 
-  const replacements = readings.slice(entries.length).filter((reading) => changesMeasure(meter, reading));
+  const replacements = readings.filter((reading) => changesMeasure(meter, reading));
   const meterAt = ({ takenOn }: Reading): Meter =>
     replacements.length === 0
       ? meter
@@ -106,8 +81,8 @@ export function buildLedger(
         );
 
   let last = lastSoundEntry(ledger);
-  let isHeld = entries.some(isOpenReplacement);
-  for (let index = entries.length; index < readings.length; index++) {
+  let isHeld = seekEntry(ledger, entries.length - 1, -1, (one) => one === last || isOpenReplacement(one)) !== last;
+  for (let index = 0; index < readings.length; index++) {
     const reading = readings[index] as Reading;
     const isDuplicate = readings[index + 1]?.takenOn === reading.takenOn;
     const previous = last?.reading ?? null;
@@ -118,7 +93,11 @@ export function buildLedger(
         : entryAfter(ledger, meterAt(reading), last, reading);
     entries.push(entry);
     if (isSound(entry)) last = entry;
-    isHeld ||= isOpenReplacement(entry);
+    else isHeld ||= isOpenReplacement(entry);
   }
   return ledger;
 }
+
+/** Turns a meter's live tariffs and readings, in any order, into entries in date order. */
+export const buildLedger = (meter: Meter, tariffs: readonly Tariff[], readings: readonly Reading[]): Ledger =>
+  extendLedger({ meter, tariffs: oldestVersionFirst(tariffs), entries: [] }, readings);

@@ -1,23 +1,48 @@
-import type { Meter, Reading } from '../schemas';
-import { buildLedger } from './build-ledger';
+import type { Meter, Reading, Tariff } from '../schemas';
+import { extendLedger, oldestVersionFirst } from './build-ledger';
 import type { Ledger } from './entry';
+import { changesMeasure, indexFrom } from './lookup';
 
 interface LedgerChange {
   meter?: Partial<Meter>;
-  /** They replace those with the same id. */
+  /** Every live version, where any has changed. */
+  tariffs?: readonly Tariff[];
+  /** New ones, or ones that replace those with the same id. One with a new date is also among the `removed`. */
   readings?: readonly Reading[];
-  removedIds?: readonly string[];
+  /** As the ledger has them. */
+  removed?: readonly Reading[];
 }
 
-/** One meter's ledger as it would be with other readings. `withEdits` previews edits to any table. */
-export function changeLedger(ledger: Ledger, { meter, readings = [], removedIds = [] }: LedgerChange): Ledger {
-  const gone = new Set([...removedIds, ...readings.map(({ id }) => id)]);
-  const kept = ledger.entries.map(({ reading }) => reading).filter(({ id }) => !gone.has(id));
-  const changed = buildLedger(
-    meter ? { ...ledger.meter, ...meter } : ledger.meter,
-    ledger.tariffs,
-    [...kept, ...readings],
-    ledger,
-  );
-  return { ...changed, payments: ledger.payments };
+/** An entry follows from the readings and the versions up to its date, so those before the first change hold. */
+function countThatHold(ledger: Ledger, tariffs: readonly Tariff[], changed: readonly Reading[]): number {
+  const days = [...tariffs, ...ledger.tariffs]
+    .filter((tariff) => tariffs.includes(tariff) !== ledger.tariffs.includes(tariff))
+    .map(({ validFrom }) => validFrom)
+    .concat(changed.map(({ takenOn }) => takenOn));
+  return days.length === 0
+    ? ledger.entries.length
+    : indexFrom(
+        ledger,
+        days.reduce((a, b) => (a < b ? a : b)),
+      );
+}
+
+/** One meter's ledger as it would be with other readings or tariffs. `withEdits` previews edits to any table. */
+export function changeLedger(
+  ledger: Ledger,
+  { meter: fields, tariffs = ledger.tariffs, readings = [], removed = [] }: LedgerChange,
+): Ledger {
+  const meter = fields ? { ...ledger.meter, ...fields } : ledger.meter;
+  const changed = [...removed, ...readings];
+  const changedIds = new Set(changed.map(({ id }) => id));
+  const readingsFrom = (index: number): Reading[] => ledger.entries.slice(index).map(({ reading }) => reading);
+
+  const first = countThatHold(ledger, tariffs, changed);
+  const replaced = readingsFrom(first).filter(({ id }) => changedIds.has(id));
+  const reachesBack = fields || [...replaced, ...readings].some((reading) => changesMeasure(meter, reading));
+  const kept = reachesBack ? 0 : first;
+
+  const later = readingsFrom(kept).filter(({ id }) => !changedIds.has(id));
+  const start = { meter, tariffs: oldestVersionFirst(tariffs), entries: ledger.entries.slice(0, kept) };
+  return { ...extendLedger(start, later.concat(readings)), payments: ledger.payments };
 }

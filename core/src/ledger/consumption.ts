@@ -55,7 +55,10 @@ const firstLeg = (meter: Meter, previous: Previous, current: Measurement, zone: 
 
 export function zoneUse(meter: Meter, previous: Previous, current: Measurement, zone: number): Fixed | null {
   const { values, replacement, added } = current;
-  const first = firstLeg(meter, previous, current, zone);
+  const first =
+    replacement || current.rollover
+      ? firstLeg(meter, previous, current, zone)
+      : distance(meter, previous.values[zone], values[zone], null);
   const second = replacement
     ? distance(meter, replacement.newStart[zone], values[zone], wrapDigits(meter, current))
     : 0n;

@@ -3,7 +3,9 @@ import type { Meter, PaymentShare, Reading, Tariff } from '../schemas';
 import type { SupplierLinks } from '../suppliers/account';
 import type { Day, Fixed } from '../values';
 
-export type EntryStatus = 'baseline' | 'priced' | 'no-tariff' | 'needs-review' | 'duplicate';
+export const ENTRY_STATUSES = ['baseline', 'priced', 'no-tariff', 'needs-review', 'duplicate'] as const;
+
+export type EntryStatus = (typeof ENTRY_STATUSES)[number];
 
 /** A reading with all that follows from it. */
 export interface Entry {
@@ -20,8 +22,6 @@ export interface Entry {
   /** The reading's bill so far, and the same bill up to the reading before, if that is on it. */
   bill: Bill | null;
   billBefore: Bill | null;
-  /** The meter's fixed fees inside a plain reading's amount. */
-  fee: Fixed;
   /** A service is paid ahead, for the days up to this one, on which its next cycle starts. */
   cycleEnd?: Day;
   /** The ids that a worked-out entry had on other dates, under which it may have photos. */

@@ -1,3 +1,4 @@
+import { plainFeesIn } from '../pricing';
 import type { FeeBasis } from '../schemas';
 import { monthsBetween, type Fixed } from '../values';
 import { changeLedger } from './change-ledger';
@@ -12,8 +13,8 @@ export interface FeeQuestion {
   amounts: Record<FeeBasis, Fixed>;
 }
 
-const dependsOnFeeBasis = ({ fee, previous, reading }: Entry): boolean =>
-  fee > 0n && previous !== null && monthsBetween(previous.takenOn, reading.takenOn) !== 1;
+const dependsOnFeeBasis = ({ bill }: Entry): boolean =>
+  bill !== null && monthsBetween(bill.after, bill.through) !== 1 && Boolean(plainFeesIn(bill));
 
 /** Set while the user has not chosen a fee basis and the two bases give different amounts. */
 export function feeQuestionOf(ledger: Ledger): FeeQuestion | null {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { ledgerOf } from '../../test/run-case';
-import { calculationOf, changeFee, feeOn } from '../pricing';
+import { calculationOf, changeFee, feeOn, plainFeesIn } from '../pricing';
 import { makeRow } from '../schemas';
 import { addDays, ONE, sum, toDecimal, toFixed, toMoney } from '../values';
 import {
@@ -68,12 +68,15 @@ describe('properties', () => {
         const whole = ledgerOf({ meter, readings, tariffs: versions });
         const without = (gone) => whole.entries.flatMap(({ reading }, index) => (gone.includes(index) ? [] : reading));
         const before = buildLedger(whole.meter, whole.tariffs, without(first));
-        const rows = [
-          dropped === 12 ? { ...whole.meter, fixedFee: '1' } : whole.meter,
-          whole.tariffs.filter((_, index) => index !== dropped),
-          without(second),
-        ];
-        expect(buildLedger(...rows, before)).toEqual(buildLedger(...rows));
+        const change = {
+          meter: dropped === 12 ? { fixedFee: '1' } : undefined,
+          tariffs: whole.tariffs.filter((_, index) => index !== dropped),
+          readings: without(second).filter((reading) => !without(first).includes(reading)),
+          removed: without(first).filter((reading) => !without(second).includes(reading)),
+        };
+        expect(changeLedger(before, change)).toEqual(
+          buildLedger({ ...whole.meter, ...change.meter }, change.tariffs, without(second)),
+        );
       }),
       { numRuns: 300 },
     );
@@ -100,7 +103,10 @@ describe('properties', () => {
         const readings = all.map(({ days, use }) => on((takenOn = addDays(takenOn, days)), toDecimal((value += use))));
         const totals = (some) => {
           const { entries } = meterWith(some, { fixedFee: '1', feeBasis: 'month' });
-          return [sum(entries.flatMap(({ consumption }) => consumption)), sum(entries.map(({ fee }) => fee))];
+          return [
+            sum(entries.flatMap(({ consumption }) => consumption)),
+            sum(entries.map(({ bill }) => (bill ? plainFeesIn(bill) : 0n))),
+          ];
         };
         expect(totals(readings)).toEqual(totals(readings.toSpliced(1 + (pick % (readings.length - 2)), 1)));
       }),

@@ -13,10 +13,11 @@ export const entriesBetween = (ledger: Ledger, from: Day, to: Day): Entry[] =>
 export const entriesInMonth = (ledger: Ledger, month: Month): Entry[] =>
   entriesBetween(ledger, firstDayOf(month), firstDayOf(addMonths(month, 1)));
 
-export const totalAmount = (entries: readonly Entry[]): Fixed => sum(entries.map(({ amount }) => amount ?? 0n));
+export const totalAmount = (entries: readonly Pick<Entry, 'amount'>[]): Fixed =>
+  sum(entries.map(({ amount }) => amount ?? 0n));
 
 /** No data is not zero: none where nothing was read, or where a baseline's 0 would stand for unpriced use. */
-export function knownTotal(entries: readonly Entry[]): Fixed | null {
+export function knownTotal(entries: readonly Pick<Entry, 'status' | 'amount'>[]): Fixed | null {
   const onlyBaselines = entries.length > 0 && entries.every(({ status }) => status === 'baseline');
   return onlyBaselines || entries.some(({ status }) => status === 'priced') ? totalAmount(entries) : null;
 }

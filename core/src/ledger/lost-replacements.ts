@@ -1,5 +1,6 @@
 import type { Meter, Reading } from '../schemas';
-import { compareText, toDecimal, toFixed } from '../values';
+import { toDecimal, toFixed } from '../values';
+import { byTakenOn } from './build-ledger';
 import { counterUse, isSameReplacement } from './consumption';
 import { addUse } from './counter-events';
 
@@ -9,10 +10,11 @@ import { addUse } from './counter-events';
  */
 export function withLostReplacements(meter: Meter, live: Reading[], deleted: readonly Reading[]): Reading[] {
   let readings = live;
-  for (const lost of deleted) {
-    const { meterId, takenOn, replacement, confirmedUse } = lost;
-    if (meterId !== meter.id || !replacement || !confirmedUse) continue;
-    const [next] = readings.filter((one) => one.takenOn > takenOn).sort((a, b) => compareText(a.takenOn, b.takenOn));
+  for (const lost of [...deleted].sort(byTakenOn)) {
+    const { takenOn, replacement, confirmedUse } = lost;
+    if (!replacement || !confirmedUse) continue;
+    const later = readings.filter((one) => one.takenOn > takenOn).sort(byTakenOn);
+    const next = later.find((one, index) => one.takenOn !== later[index + 1]?.takenOn);
     const step = next && !next.replacement && counterUse(meter, lost, next);
     if (!step) continue;
 

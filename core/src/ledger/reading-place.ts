@@ -63,7 +63,7 @@ export function placeOfReading(ledger: Ledger, readingId: string, day: Day): Rea
   // A delivery goes with its reading, whose level it explains.
   const handover = leaves && !former.reading.added ? handOverEvents(ledger, former) : {};
   const readings = handover.receiver ? [handover.receiver] : [];
-  const others = saved ? changeLedger(ledger, { meter: handover.dial, readings, removedIds: [readingId] }) : ledger;
+  const others = saved ? changeLedger(ledger, { meter: handover.dial, readings, removed: [saved.reading] }) : ledger;
   const around = leaves ? others : ledger;
   const next = seekEntry(around, indexFrom(around, day), 1, (entry) => isSound(entry) && entry !== former);
   const previous = readingBefore(others, day);

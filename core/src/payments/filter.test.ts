@@ -3,7 +3,7 @@ import { ledgerOf } from '../../test/run-case';
 import { makeRow } from '../schemas';
 import { toMoney } from '../values';
 import { filterDues, filterPayments, NO_PAYMENT_FILTER } from './filter';
-import { groupPayments, listDues, listPayments } from './listing';
+import { groupPayments, listDues, listPayments, totalPaid } from './listing';
 import { indexPhotos } from './photos';
 
 const tariffs = [{ validFrom: '2020-01-01', zoneRates: ['1'] }];
@@ -58,7 +58,7 @@ describe('the lists', () => {
 
   it('gives payments by month, newest first, with a shared one once', () => {
     const months = groupPayments(listPayments(ledgers), 'month');
-    expect(months.map(({ period, total, payments }) => [period, toMoney(total), payments.length])).toEqual([
+    expect(months.map(({ period, payments }) => [period, toMoney(totalPaid(payments)), payments.length])).toEqual([
       ['2025-05', '55.20', 1],
       ['2025-03', '45.00', 1],
       ['2025-01', '1234.50', 1],
@@ -77,6 +77,9 @@ describe('searching', () => {
     ['december 2025', []],
     ['ete', ['g-apr-may']],
     ['45', ['w-mar', 'w-jan-feb']],
+    ['12', ['w-dec']],
+    ['0', []],
+    ['46', []],
     ['45.00', ['w-jan-feb']],
     ['45,2', ['w-mar']],
     ['$1,234.50', ['w-dec']],

@@ -1,10 +1,11 @@
 import type { Ledger } from '../ledger';
 import { ledgersBehind } from '../suppliers/account';
 import type { SupplierDue } from '../suppliers/dues';
-import { monthOf, sum, type Day, type Month } from '../values';
-import type { Payment } from './listing';
-import { receiptsOf, type PhotosByHolder } from './photos';
-import { compileSearch } from './search';
+import { groupBy, monthOf, onceEach, sum, type Day, type Month } from '../values';
+import { noteOf, type Payment, type Share } from './listing';
+import { hasReceipt, type PhotosByHolder } from './photos';
+import { search } from './search';
+import { indexForSearch } from './search-index';
 import type { SearchLanguage } from './search-words';
 import type { Standing } from './standing';
 
@@ -35,13 +36,28 @@ const isOnMeter = ({ ledger }: { ledger: Ledger }, { meterId }: PaymentFilter): 
 const isInMonths = (day: Day, { months }: PaymentFilter): boolean =>
   months === null || (monthOf(day) >= months.first && monthOf(day) <= months.last);
 
+const indexOfDues = onceEach((dues: readonly Standing[]) => indexForSearch(dues.map((item) => ({ item }))));
+
+const indexOfPayments = onceEach((payments: readonly Payment[]) => {
+  const shares: { item: Share; payment: Payment; note: string }[] = [];
+  for (const payment of payments) {
+    const note = noteOf(payment);
+    for (const item of payment.parts) shares.push({ item, payment, note });
+  }
+  return indexForSearch(shares);
+});
+
+/** Does ahead of the first key what searching these lists takes once. */
+export function prepareSearch(dues: readonly Standing[], payments: readonly Payment[]): void {
+  indexOfDues(dues);
+  indexOfPayments(payments);
+}
+
 export function filterDues(dues: Standing[], filter: PaymentFilter, language: SearchLanguage): Standing[] {
   if (!isPaymentFilterOn(filter)) return dues;
   if (filter.withoutReceipt) return [];
-  const search = compileSearch(filter.query, language);
-  return dues.filter(
-    (due) => isOnMeter(due, filter) && isInMonths(due.entry.reading.takenOn, filter) && (!search || search(due)),
-  );
+  const found = filter.query ? search(indexOfDues(dues), filter.query, language).map(({ item }) => item) : dues;
+  return found.filter((due) => isOnMeter(due, filter) && isInMonths(due.entry.reading.takenOn, filter));
 }
 
 export function filterSupplierDues(
@@ -49,14 +65,31 @@ export function filterSupplierDues(
   filter: PaymentFilter,
   language: SearchLanguage,
 ): SupplierDue[] {
-  const search = compileSearch(filter.query, language);
-  return dues.filter(
-    (due) =>
-      !filter.withoutReceipt && isOnMeter(due, filter) && isInMonths(due.day, filter) && (!search || search(due)),
+  if (filter.withoutReceipt) return [];
+  return search(indexForSearch(dues.map((item) => ({ item }))), filter.query, language)
+    .map(({ item }) => item)
+    .filter((due) => isOnMeter(due, filter) && isInMonths(due.day, filter));
+}
+
+/** The payment with only some of its shares, so that totals count only those. */
+function cutDown(payment: Payment, parts: readonly Share[]): Payment | null {
+  if (parts.length === payment.parts.length) return payment;
+  const [first, ...others] = parts;
+  const total = sum(parts.map(({ paid }) => paid));
+  return first ? { ...payment, parts: [first, ...others], total, whole: payment.whole ?? payment } : null;
+}
+
+function searchPayments(payments: readonly Payment[], query: string, language: SearchLanguage): (Payment | null)[] {
+  const found = search(indexOfPayments(payments), query, language);
+  return Array.from(groupBy(found, ({ payment }) => payment).values(), (shares) =>
+    cutDown(
+      shares[0].payment,
+      shares.map(({ item }) => item),
+    ),
   );
 }
 
-/** A shared payment is cut down to the shares that match, so that totals count only those. */
+/** A shared payment is cut down to the shares that match. */
 export function filterPayments(
   payments: Payment[],
   filter: PaymentFilter,
@@ -64,15 +97,16 @@ export function filterPayments(
   photos: PhotosByHolder,
 ): Payment[] {
   if (!isPaymentFilterOn(filter)) return payments;
-  const search = compileSearch(filter.query, language);
-  function whatMatches(payment: Payment): Payment | null {
-    if (!isInMonths(payment.day, filter)) return null;
-    if (filter.withoutReceipt && receiptsOf(photos, payment).length > 0) return null;
-    const matching = payment.parts.filter((part) => isOnMeter(part, filter) && (!search || search(part, payment)));
-    if (matching.length === payment.parts.length) return payment;
-    if (!matching[0]) return null;
-    const total = sum(matching.map(({ paid }) => paid));
-    return { ...payment, parts: [matching[0], ...matching.slice(1)], total, whole: payment };
+  function whatMatches(payment: Payment | null): Payment | null {
+    if (!payment || !isInMonths(payment.day, filter)) return null;
+    if (filter.withoutReceipt && hasReceipt(photos, payment)) return null;
+    return filter.meterId
+      ? cutDown(
+          payment,
+          payment.parts.filter((part) => isOnMeter(part, filter)),
+        )
+      : payment;
   }
-  return payments.map(whatMatches).filter((payment) => payment !== null);
+  const found = filter.query ? searchPayments(payments, filter.query, language) : payments;
+  return found.map(whatMatches).filter((payment) => payment !== null);
 }

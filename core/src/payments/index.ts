@@ -6,5 +6,5 @@ export * from './listing';
 export * from './photos';
 export * from './share-edit';
 export * from './share-out';
-export { byReadingDate, statedSum, type Standing } from './standing';
+export { byReadingDate, changePayments, statedSum, type Standing } from './standing';
 export * from './thousandths';

@@ -1,6 +1,6 @@
 import type { Entry, Ledger } from '../ledger';
 import type { PaymentShare } from '../schemas';
-import { compareText, onceEach, sum, toFixed, type Day, type Fixed } from '../values';
+import { compareText, groupBy, monthNumber, onceEach, sum, toFixed, yearOf, type Day, type Fixed } from '../values';
 import { balanceOf, standingOf } from './balance';
 import { byReadingDate, dayPaid, looseRowsOf, type Standing } from './standing';
 
@@ -29,7 +29,6 @@ export interface Payment {
 export interface PaymentGroup {
   /** `YYYY-MM` or `YYYY`. */
   period: string;
-  total: Fixed;
   payments: Payment[];
 }
 
@@ -37,10 +36,14 @@ export interface PaymentGroup {
 export const isPayment = ({ paid, paidAmount, isSeparate }: PaymentShare, entry: Entry | null): boolean =>
   paid && (paidAmount !== null || isSeparate || entry?.status !== 'baseline');
 
-function addShares(shares: Share[], ledger: Ledger, entry: Entry | null, rows: readonly PaymentShare[]): Share[] {
+type RowsOn = Pick<Standing, 'ledger' | 'rows'> & { entry: Entry | null; paid?: Fixed };
+
+function addShares(shares: Share[], { ledger, entry, rows, paid: paidInAll }: RowsOn): Share[] {
+  // Most readings have one payment, whose sum has been read already.
+  const known = rows.length === 1 ? paidInAll : undefined;
   for (const row of rows) {
     if (!isPayment(row, entry)) continue;
-    const paid = row.paidAmount === null ? (entry?.amount ?? 0n) : toFixed(row.paidAmount);
+    const paid = known ?? (row.paidAmount === null ? (entry?.amount ?? 0n) : toFixed(row.paidAmount));
     shares.push({ ledger, row, entry, day: dayPaid(row, entry), paid });
   }
   return shares;
@@ -50,15 +53,12 @@ const byTimePaid = (a: Share, b: Share): number =>
   compareText(a.day, b.day) || compareText(a.row.createdAt ?? '', b.row.createdAt ?? '');
 
 /** What was paid for one reading, oldest first. */
-export const sharesOn = ({ ledger, entry, rows }: Standing): Share[] =>
-  addShares([], ledger, entry, rows).sort(byTimePaid);
+export const sharesOn = (standing: Standing): Share[] => addShares([], standing).sort(byTimePaid);
 
 /** A meter's shares in the order of their readings. Those with no reading come first. */
 export const sharesOf = onceEach((ledger: Ledger): readonly Share[] => {
   const { standings } = balanceOf(ledger);
-  const shares = addShares([], ledger, null, looseRowsOf(ledger, standings));
-  for (const { entry, rows } of standings) addShares(shares, ledger, entry, rows);
-  return shares;
+  return standings.reduce(addShares, addShares([], { ledger, entry: null, rows: looseRowsOf(ledger, standings) }));
 });
 
 // `flatMap` takes many times as long for lists of this size.
@@ -92,11 +92,14 @@ function joinShares(shares: readonly Share[]): Payment[] {
   return payments;
 }
 
+/** Every payment, in no order. */
+export const paymentsOf = (ledgers: readonly Ledger[]): Payment[] => joinShares(sharesOfAll(ledgers));
+
+export const newestPaymentFirst = (payments: readonly Payment[]): Payment[] =>
+  [...payments].sort((a, b) => byTimePaid(a.parts[0], b.parts[0])).reverse();
+
 /** Every payment, newest first. */
-export const listPayments = (ledgers: readonly Ledger[]): Payment[] =>
-  joinShares(sharesOfAll(ledgers))
-    .sort((a, b) => compareText(a.day, b.day) || byTimePaid(a.parts[0], b.parts[0]))
-    .reverse();
+export const listPayments = (ledgers: readonly Ledger[]): Payment[] => newestPaymentFirst(paymentsOf(ledgers));
 
 /** The whole payment that a share is a part of. */
 export function findPayment(ledgers: Iterable<Ledger>, shareId: string): Payment | undefined {
@@ -113,17 +116,9 @@ export const hasFigure = ({ row, entry }: Share): boolean => row.paidAmount !== 
 
 export const totalPaid = (payments: readonly Payment[]): Fixed => sum(payments.map(({ total }) => total));
 
-/** `payments` are in date order. */
+/** The newest period comes first. Its payments stay in the order given, since a screen shows few of the periods. */
 export function groupPayments(payments: readonly Payment[], by: 'month' | 'year'): PaymentGroup[] {
-  const groups: PaymentGroup[] = [];
-  let current: PaymentGroup | undefined;
-  for (const payment of payments) {
-    if (!current || !payment.day.startsWith(current.period)) {
-      const period = payment.day.slice(0, by === 'month' ? 7 : 4);
-      groups.push((current = { period, total: 0n, payments: [] }));
-    }
-    current.payments.push(payment);
-    current.total += payment.total;
-  }
-  return groups;
+  return [...groupBy(payments, ({ day }) => (by === 'month' ? monthNumber(day) : yearOf(day)))]
+    .sort(([a], [b]) => b - a)
+    .map(([, own]) => ({ period: own[0].day.slice(0, by === 'month' ? 7 : 4), payments: own }));
 }

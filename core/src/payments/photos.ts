@@ -37,6 +37,12 @@ export const receiptsOf = (photos: PhotosByHolder, payment: Payment): Attachment
     (payment.whole ?? payment).parts.flatMap(({ row }) => holderIdsOf(row)),
   );
 
+/** Quicker than `receiptsOf`, for going through every payment. */
+export function hasReceipt(photos: PhotosByHolder, payment: Payment): boolean {
+  const holdsOne = (id: string | null): boolean => id !== null && photos(id).some(({ isDial }) => !isDial);
+  return (payment.whole ?? payment).parts.some(({ row }) => holdsOne(row.id) || holdsOne(row.paymentId));
+}
+
 /** A reading's own photos and the receipts of its payments. Photos of the dial are not among them. */
 export const photosOfReading = (photos: PhotosByHolder, { entry, rows }: Standing): Attachment[] =>
   receiptsHeldBy(photos, [entry.reading.id, ...(entry.earlierIds ?? []), ...rows.flatMap(holderIdsOf)]);

@@ -1,5 +1,5 @@
 import type { Meter } from '../schemas';
-import { foldForSearch, readTypedNumber, toFixed, toMoney, twoDigits } from '../values';
+import { foldForSearch, ONE, readTypedNumber, toFixed, toMoney, twoDigits, type Fixed } from '../values';
 
 export interface SearchLanguage {
   /** For January to December, every name by which the month may be typed. */
@@ -21,8 +21,20 @@ export interface Word {
   dates: RegExp[];
   /** As `DD`, for a small number beside a month's name. */
   dayOfMonth: string | null;
-  /** What an amount, printed with two places, must start with. */
-  amounts: string[];
+  amounts: AmountStart[];
+}
+
+/** The amounts that start with what was typed: from `from` up to `to`. With no decimal mark, more digits may follow. */
+export interface AmountStart {
+  from: Fixed;
+  to: Fixed;
+  isWhole: boolean;
+}
+
+function amountStart(typed: string): AmountStart {
+  const from = toFixed(typed);
+  const fraction = typed.split('.')[1];
+  return { from, to: from + ONE / 10n ** BigInt(fraction?.length ?? 0), isWhole: fraction === undefined && from > 0n };
 }
 
 /** People type a serial with or without the gaps and dashes that its plate has. */
@@ -70,7 +82,9 @@ export function readWords(query: string, { monthNames, groupingMark }: SearchLan
       dates: datePatternsOf(text).map((pattern) => new RegExp(pattern)),
       dayOfMonth: day && isBesideMonth ? twoDigits(day) : null,
       // "March 20" finds 20.50 in March, but not 204.
-      amounts: day && isBesideMonth ? [`${text}.`] : amountsMeantBy(text, groupingMark),
+      amounts: (day && isBesideMonth ? (day === text ? [`${day}.`] : []) : amountsMeantBy(text, groupingMark)).map(
+        amountStart,
+      ),
     };
   });
 }

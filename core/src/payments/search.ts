@@ -1,55 +1,13 @@
-import type { Entry, Ledger } from '../ledger';
+import type { Ledger } from '../ledger';
 import { ledgersBehind, suppliersOf } from '../suppliers/account';
-import type { SupplierDue } from '../suppliers/dues';
-import {
-  abs,
-  foldForSearch,
-  monthFromNumber,
-  monthNumber,
-  monthOf,
-  onceEach,
-  toMoney,
-  type Day,
-  type Fixed,
-  type Month,
-} from '../values';
-import { noteOf, type Payment, type Share } from './listing';
-import { compactSerial, readWords, type SearchLanguage, type Word } from './search-words';
-import type { Standing } from './standing';
+import { foldForSearch, monthFromNumber, onceEach, onceEachValue, type Fixed } from '../values';
+import { datesOf, dayReadOf, type Places, type Searched, type SearchedDate, type SearchIndex } from './search-index';
+import { compactSerial, readWords, type AmountStart, type SearchLanguage, type Word } from './search-words';
 
-type Item = Standing | SupplierDue | Share;
-
-/** Tests a due, or a share of `payment`. */
-export type Search = (item: Item, payment?: Payment) => boolean;
-
-/** Up to, not including, the day of the reading. */
-function monthsCovered({ previous, reading }: Entry): Month[] {
-  const month = monthOf(reading.takenOn);
-  if (previous !== reading && previous?.takenOn.startsWith(month)) return [month];
-  const read = monthNumber(month);
-  const first = previous ? monthNumber(previous.takenOn) : read;
-  const last = previous && reading.takenOn.endsWith('-01') ? read - 1 : read;
-  return Array.from({ length: last - first + 1 }, (_, index) => monthFromNumber(first + index));
-}
-
-const startsLike = (figure: Fixed | null | undefined, { amounts }: Word): boolean =>
-  figure != null && figure !== 0n && amounts.some((start) => toMoney(abs(figure)).startsWith(start));
-
-function hasAmount(item: Item, payment: Payment | undefined, word: Word): boolean {
-  if (word.amounts.length === 0) return false;
-  if ('month' in item) return startsLike(item.amount, word);
-  const others = [item.entry?.amount, 'due' in item ? item.due : payment?.total];
-  return startsLike(item.paid, word) || others.some((figure) => figure !== item.paid && startsLike(figure, word));
-}
-
-/** The day paid, or for a due the day read, and the months in which the use fell. */
-function datesOf(item: Item, withDayRead: boolean): (Day | Month)[] {
-  if ('month' in item) return [item.day];
-  const { entry } = item;
-  const dates = ['day' in item ? item.day : item.entry.reading.takenOn, ...(entry ? monthsCovered(entry) : [])];
-  if ('row' in item && item.row.instalment) dates.push(item.row.instalment);
-  if (entry && withDayRead) dates.push(entry.reading.takenOn);
-  return dates;
+function startsWith(figure: Fixed, { from, to, isWhole }: AmountStart): boolean {
+  let start = figure;
+  while (isWhole && start >= to) start /= 10n;
+  return start >= from && start < to;
 }
 
 /** The meter's serial, those of the devices that it replaced, and its suppliers' customer numbers. */
@@ -77,46 +35,68 @@ const isInNote = (note: string, { text }: Word): boolean =>
 const mayBeDate = ({ months, year, dates, dayOfMonth }: Word): boolean =>
   months.length + dates.length > 0 || (year ?? dayOfMonth) !== null;
 
-const isMeantBy = ({ months, year, dates, dayOfMonth }: Word, date: Day | Month): boolean =>
-  months.includes(date.slice(5, 7)) ||
-  year === date.slice(0, 4) ||
-  dayOfMonth === date.slice(8) ||
-  dates.some((pattern) => pattern.test(date));
+const monthText = onceEachValue(monthFromNumber);
+
+function isMeantBy({ months, year, dates, dayOfMonth }: Word, searched: SearchedDate): boolean {
+  const date = typeof searched === 'number' ? monthText(searched) : searched;
+  return (
+    months.includes(date.slice(5, 7)) ||
+    year === date.slice(0, 4) ||
+    dayOfMonth === date.slice(8) ||
+    dates.some((pattern) => pattern.test(date))
+  );
+}
+
+const narrowsDates = ({ year, dayOfMonth }: Word): boolean => (year ?? dayOfMonth) !== null;
 
 /** A year or a day narrows the dates down for the other words: "March 2025" is that one month. */
-function matchesDates(words: readonly Word[], dates: readonly (Day | Month)[]): boolean {
-  const left = dates.filter((date) => words.every((word) => !(word.year ?? word.dayOfMonth) || isMeantBy(word, date)));
+function matchesDates(words: readonly Word[], dates: readonly SearchedDate[]): boolean {
+  const left = dates.filter((date) => words.every((word) => !narrowsDates(word) || isMeantBy(word, date)));
   return words.every((word) => left.some((date) => isMeantBy(word, date)));
 }
 
-/** Every word must match a meter or a supplier, a serial, an amount, the note or a date. */
-export function compileSearch(query: string, language: SearchLanguage): Search | null {
+function describes(ledger: Ledger, word: Word, query: string, language: SearchLanguage): boolean {
+  const meters = ledgersBehind(ledger).map(({ meter }) => language.describeMeter(meter));
+  const described = foldForSearch([...meters, ...suppliersOf(ledger).map(({ name }) => name)].join(' '));
+  const isSerial = (typed: string): boolean => serialsOf(ledger).some((serial) => isPartOfSerial(typed, serial));
+  return (
+    isSerial(compactSerial(query)) || (!word.dayOfMonth && (described.includes(word.text) || isSerial(word.serial)))
+  );
+}
+
+const MATCH = { none: 0, byDateAlone: 1, other: 2 };
+
+/** Every word must match a meter or a supplier, a serial, an amount, the note or a date. They keep their order. */
+export function search<T extends Searched>(
+  index: SearchIndex<T>,
+  query: string,
+  language: SearchLanguage,
+): readonly T[] {
   const words = readWords(query, language);
-  if (words.length === 0) return null;
+  // A reading of 1 April is March's, so its own date counts only where a day is asked for.
   const namesDay = words.some(
     ({ dayOfMonth, dates }) => dayOfMonth ?? dates.some(({ source }) => /-\d\d-/.test(source)),
   );
-  const wordsLeft = new Map<Ledger, Word[]>();
 
-  function wordsBeyondMeter(ledger: Ledger): Word[] {
-    const meters = ledgersBehind(ledger).map(({ meter }) => language.describeMeter(meter));
-    const described = foldForSearch([...meters, ...suppliersOf(ledger).map(({ name }) => name)].join(' '));
-    const isSerial = (typed: string): boolean => serialsOf(ledger).some((serial) => isPartOfSerial(typed, serial));
-    if (isSerial(compactSerial(query))) return [];
-    return words.filter(
-      ({ text, serial, dayOfMonth }) => dayOfMonth ?? !(described.includes(text) || isSerial(serial)),
-    );
+  function matchesOf(word: Word): Uint8Array {
+    const matches = new Uint8Array(index.list.length);
+    function mark<Value>(values: Places<Value>, match: number, fits: (value: Value) => boolean): void {
+      values.forEach((places, value) => fits(value) && places.forEach((place) => (matches[place] = match)));
+    }
+    if (mayBeDate(word)) mark(index.dates, MATCH.byDateAlone, (date) => isMeantBy(word, date));
+    if (mayBeDate(word) && namesDay) mark(index.daysRead, MATCH.byDateAlone, (day) => isMeantBy(word, day));
+    for (const start of word.amounts) mark(index.figures, MATCH.other, (figure) => startsWith(figure, start));
+    mark(index.notes, MATCH.other, (note) => isInNote(foldForSearch(note), word));
+    mark(index.ledgers, MATCH.other, (ledger) => describes(ledger, word, query, language));
+    return matches;
   }
 
-  return (item, payment) => {
-    let left = wordsLeft.get(item.ledger);
-    if (!left) wordsLeft.set(item.ledger, (left = wordsBeyondMeter(item.ledger)));
-    if (left.length === 0) return true;
-    const typedNote = payment ? noteOf(payment) : '';
-    const note = typedNote && foldForSearch(typedNote);
-    const dateWords = left.filter((word) => !hasAmount(item, payment, word) && !isInNote(note, word));
-    if (dateWords.length === 0) return true;
-    // A reading of 1 April is March's, so its own date counts only where a day is asked for.
-    return dateWords.every(mayBeDate) && matchesDates(dateWords, datesOf(item, namesDay));
-  };
+  const byWord = words.map(matchesOf);
+  function matchesAll({ item }: T, place: number): boolean {
+    if (byWord.some((matches) => matches[place] === MATCH.none)) return false;
+    const dateWords = words.filter((_, word) => byWord[word]?.[place] === MATCH.byDateAlone);
+    return dateWords.length < 2 || matchesDates(dateWords, datesOf(item).concat((namesDay && dayReadOf(item)) || []));
+  }
+  const [first, second] = byWord;
+  return index.list.filter((one, place) => first?.[place] !== MATCH.none && (!second || matchesAll(one, place)));
 }

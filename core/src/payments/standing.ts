@@ -1,6 +1,6 @@
 import type { Entry, Ledger } from '../ledger';
 import type { PaymentShare } from '../schemas';
-import { compareText, onceEach, sum, toFixed, type Day, type Fixed } from '../values';
+import { compareText, sum, toFixed, type Day, type Fixed } from '../values';
 
 /** Where one reading stands. For a priced one, `amount - due - deferred` is settled. */
 export interface Standing {
@@ -34,8 +34,11 @@ interface Tally {
 const NO_ROWS: PaymentShare[] = [];
 const NOTHING_PAID: Tally = { rows: NO_ROWS, stated: 0n, following: 0n };
 
-const talliesByReading = onceEach((payments: readonly PaymentShare[]): ReadonlyMap<string | null, Tally> => {
-  const byReading = new Map<string | null, Tally>();
+type Tallies = Map<string | null, Tally>;
+
+const knownTallies = new WeakMap<readonly PaymentShare[], Tallies>();
+
+function addTallies(byReading: Tallies, payments: readonly PaymentShare[]): Tallies {
   for (const row of payments) {
     let tally = byReading.get(row.readingId);
     if (tally) tally.rows.push(row);
@@ -45,7 +48,33 @@ const talliesByReading = onceEach((payments: readonly PaymentShare[]): ReadonlyM
     else tally.stated += toFixed(row.paidAmount);
   }
   return byReading;
-});
+}
+
+function talliesByReading(payments: readonly PaymentShare[]): Tallies {
+  const tallies = knownTallies.get(payments) ?? addTallies(new Map(), payments);
+  knownTallies.set(payments, tallies);
+  return tallies;
+}
+
+/** A meter's payment rows with some taken out and others put in. Only the readings that those name are tallied again. */
+export function changePayments(
+  before: readonly PaymentShare[],
+  removed: readonly PaymentShare[],
+  added: readonly PaymentShare[],
+): PaymentShare[] {
+  const removedIds = new Set(removed.map(({ id }) => id));
+  const changed = (rows: readonly PaymentShare[]): PaymentShare[] =>
+    rows.filter(({ id }) => !removedIds.has(id)).concat(added);
+  const tallies = new Map(talliesByReading(before));
+  const untallied = [...removed, ...added].flatMap(({ readingId }) => {
+    const { rows } = tallies.get(readingId) ?? NOTHING_PAID;
+    tallies.delete(readingId);
+    return rows;
+  });
+  const payments = changed(before);
+  knownTallies.set(payments, addTallies(tallies, changed(untallied)));
+  return payments;
+}
 
 /** A payment with no tariff waits for its price. Any other unpriced reading's use is billed on its neighbour. */
 const owedOn = (entry: Entry, paid: Fixed): Fixed => (entry.status === 'no-tariff' ? paid : (entry.amount ?? 0n));

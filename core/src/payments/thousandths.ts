@@ -1,6 +1,5 @@
-import type { RowsView } from '../rows';
+import type { Ledger } from '../ledger';
 import type { PaymentShare, Tariff } from '../schemas';
-import { ledgersWithPayments } from '../suppliers/account';
 import { onceEach, type Decimal } from '../values';
 
 const isFinerThanCents = (sum: Decimal | null): boolean => /\.\d\d0*[1-9]/.test(sum ?? '');
@@ -12,9 +11,6 @@ const holdFinerSums = onceEach((payments: readonly PaymentShare[]) =>
   payments.some(({ paidAmount }) => isFinerThanCents(paidAmount)),
 );
 
-/** Whether a home's amounts or payments have a third place, as after a change from a currency that has one. */
-export const hasThousandths = (view: RowsView, householdId: string | undefined): boolean =>
-  ledgersWithPayments(view).some(
-    ({ meter, tariffs, payments }) =>
-      meter.householdId === householdId && (tariffs.some(roundsFiner) || (payments && holdFinerSums(payments))),
-  );
+/** Whether a meter's amounts or payments have a third place, as after a change from a currency that has one. */
+export const usesThousandths = ({ tariffs, payments }: Ledger): boolean =>
+  tariffs.some(roundsFiner) || (payments !== undefined && holdFinerSums(payments));

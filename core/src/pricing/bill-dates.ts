@@ -10,21 +10,24 @@ const billDayNumber = ({ billedOn }: Cycle, month: number): number =>
 
 export const billDateIn = (cycle: Cycle, month: number): Day => dayFromNumber(billDayNumber(cycle, month));
 
-export interface NearestBillDate {
+export interface BillDate {
   month: number;
-  daysAway: number;
+  /** Its `dayNumber`, and that of the last day to which it is the nearest. Of two that are as near, that is the earlier. */
+  day: number;
+  nearestUntil: number;
 }
 
-/** The bill date nearest to a day. Of two that are as near, it is the earlier. */
-function nearestBillDate(cycle: Cycle, day: Day): NearestBillDate {
-  const number = dayNumber(day);
+function billDateOf(cycle: Cycle, month: number): BillDate {
+  const day = billDayNumber(cycle, month);
+  return { month, day, nearestUntil: Math.floor((day + billDayNumber(cycle, month + cycle.months)) / 2) };
+}
+
+function nearestBillDate(cycle: Cycle, day: Day): BillDate {
   const anchor = monthNumber(cycle.billedOn);
-  const month = anchor + Math.floor((monthNumber(day) - anchor) / cycle.months) * cycle.months;
-  const since = number - billDayNumber(cycle, month);
-  const other = month + (since < 0 ? -cycle.months : cycle.months);
-  const toOther = Math.abs(number - billDayNumber(cycle, other));
-  const otherWins = since < 0 ? toOther <= -since : toOther < since;
-  return otherWins ? { month: other, daysAway: toOther } : { month, daysAway: Math.abs(since) };
+  const cycles = Math.floor((monthNumber(day) - anchor) / cycle.months) - 1;
+  let date = billDateOf(cycle, anchor + cycles * cycle.months);
+  while (date.nearestUntil < dayNumber(day)) date = billDateOf(cycle, date.month + cycle.months);
+  return date;
 }
 
 /** Whether two cycles give the same bill dates, though they may name different ones. */
@@ -35,22 +38,22 @@ const sameBillDates = (a: Cycle, b: Cycle): boolean =>
     (monthNumber(a.billedOn) - monthNumber(b.billedOn)) % a.months === 0);
 
 /** A reading on the 2nd, with bills on the 28th, counts in the month before. */
-function countedMonth({ billedOn }: Cycle, day: Day): number {
+function countedMonthOf({ billedOn }: Cycle, day: Day): number {
   const late = dayOfMonthOf(day) - dayOfMonthOf(billedOn);
   return monthNumber(day) + (late > HALF_A_MONTH ? 1 : late <= -HALF_A_MONTH ? -1 : 0);
 }
 
-export const billedMonths = (cycle: Cycle, from: Day, to: Day): number =>
-  countedMonth(cycle, to) - countedMonth(cycle, from);
-
 /** Where a reading stands among the bill dates. */
 export interface BillPlace {
   cycle: Cycle;
-  nearest: NearestBillDate;
+  nearest: BillDate;
   /** The bill that it goes on. If that is its nearest, it closes the bill until a nearer reading comes. */
   month: number;
   /** The bill date nearest to the reading that opened the bill. */
   openedMonth: number;
+  /** The calendar month in which the reading counts, and how many of those the bill has so far. */
+  countedMonth: number;
+  months: number;
   /** Whether the reading before it is on the same bill. */
   continues: boolean;
 }
@@ -59,9 +62,14 @@ export interface BillPlace {
 export function placeReading(cycle: Cycle, previousDay: Day, day: Day, previousPlace?: BillPlace | null): BillPlace {
   const before = previousPlace && sameBillDates(previousPlace.cycle, cycle) ? previousPlace : null;
   const previous = before?.nearest ?? nearestBillDate(cycle, previousDay);
-  const nearest = nearestBillDate(cycle, day);
-  const isClosed = previous.month === nearest.month && previous.daysAway <= nearest.daysAway;
+  const number = dayNumber(day);
+  const nearest = number <= previous.nearestUntil ? previous : nearestBillDate(cycle, day);
+  const isClosed = nearest === previous && nearest.day - dayNumber(previousDay) <= number - nearest.day;
   const month = nearest.month + (isClosed ? cycle.months : 0);
   const continues = before !== null && (before.month === month || before.month !== previous.month);
-  return { cycle, nearest, month, openedMonth: continues ? before.openedMonth : previous.month, continues };
+  const countedMonth = countedMonthOf(cycle, day);
+  const months =
+    (continues ? before.months : 0) + countedMonth - (before?.countedMonth ?? countedMonthOf(cycle, previousDay));
+  const openedMonth = continues ? before.openedMonth : previous.month;
+  return { cycle, nearest, month, openedMonth, countedMonth, months, continues };
 }

@@ -28,7 +28,7 @@ export interface Calculation {
 /** A bill so far as it would be printed, with each line's amount to `places`. */
 export function calculationOf(bill: Bill, places = 2): Calculation {
   const lines = billLines(bill).map((line) => ({ ...line, amount: roundToPlaces(line.amount, places) }));
-  const billed = billedQuantities(bill);
+  const billed = bill.shares.map((share) => billedQuantities(bill, share));
   const billDate = bill.place && billDateIn(bill.place.cycle, bill.place.month);
   return {
     parts: bill.shares.map(({ tariff, after, through, use }, index) => ({

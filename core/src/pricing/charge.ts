@@ -1,6 +1,6 @@
 import type { Tariff } from '../schemas';
 import { daysBetween, type Fixed } from '../values';
-import { billedMonths, placeReading, type BillPlace } from './bill-dates';
+import { placeReading, type BillPlace } from './bill-dates';
 import { feeCount, storedFeeOn } from './fees';
 import { priceStretch } from './price-stretch';
 import { plus, ratio, ZERO } from './ratio';
@@ -24,18 +24,17 @@ export interface Charge {
 }
 
 function joinShares(earlier: readonly VersionShare[], added: readonly VersionShare[]): VersionShare[] {
-  const last = earlier.at(-1);
+  const last = earlier[earlier.length - 1];
   const first = added[0];
   if (!first || last?.tariff !== first.tariff) return [...earlier, ...added];
   const use = last.use.map((quantity, zone) => plus(quantity, first.use[zone] ?? ZERO));
   const unsignedUse = plus(last.unsignedUse, first.unsignedUse);
   const joined = { tariff: last.tariff, after: last.after, through: first.through, use, unsignedUse };
-  const shares = earlier.map((share) => (share === last ? joined : share));
-  return added.length === 1 ? shares : [...shares, ...added.slice(1)];
+  return earlier.length + added.length === 2 ? [joined] : [...earlier.slice(0, -1), joined, ...added.slice(1)];
 }
 
 function charged(bill: Bill, billBefore: Bill | null): Charge {
-  bill.total = priceStretch(bill).total;
+  bill.total = priceStretch(bill);
   return { amount: billBefore ? bill.total - billBefore.total : bill.total, bill, billBefore };
 }
 
@@ -59,7 +58,7 @@ export function chargeFor(
   const billBefore = place?.continues ? previous : null;
   const { after } = billBefore ?? interval;
   const shares = billBefore ? joinShares(billBefore.shares, added) : added;
-  const months = ratio(cycle ? billedMonths(cycle, after, through) : feeCount(meter, after, through));
+  const months = ratio(place ? place.months : feeCount(meter, after, through));
   const limitMonths = place ? ratio(Math.max(place.month - place.openedMonth, place.cycle.months)) : months;
   const fee = storedFeeOn(meter, through);
   return charged({ meter, tariff, after, through, shares, months, limitMonths, fee, place, total: 0n }, billBefore);

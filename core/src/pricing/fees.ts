@@ -1,5 +1,6 @@
 import type { Meter } from '../schemas';
 import { compareText, monthsBetween, toFixed, type Day, type Decimal, type Fixed } from '../values';
+import type { PricedStretch } from './stretch';
 
 export type FeeHistory = Pick<Meter, 'fixedFee' | 'pastFees'>;
 
@@ -23,6 +24,10 @@ export const isSameFee = (a: Decimal | null, b: Decimal | null): boolean => toFi
 /** How many fees a reading on `to` carries when the one before it was on `from`. */
 export const feeCount = (meter: Pick<Meter, 'feeBasis'>, from: Day, to: Day): number =>
   meter.feeBasis === 'month' ? monthsBetween(from, to) : 1;
+
+/** The meter's fixed fees inside a plain reading's amount. None for an itemised bill. */
+export const plainFeesIn = ({ meter, tariff, after, through }: PricedStretch): Fixed | null =>
+  tariff.lines ? null : feeOn(meter, through) * BigInt(feeCount(meter, after, through));
 
 /** The fee history after a change that applies from a day on, or to all readings when `from` is none. */
 export function changeFee(meter: FeeHistory, fixedFee: Decimal | null, from: Day | null): FeeHistory {

@@ -2,7 +2,7 @@ import type { Tariff, TariffLine } from '../schemas';
 import { onceEach, sum, type Fixed } from '../values';
 import type { Bill } from './charge';
 import { billedQuantities, priceStretch, type ExactLine } from './price-stretch';
-import { nearestFixed, total, ZERO } from './ratio';
+import { minus, nearestFixed, total, ZERO } from './ratio';
 import { defaultZones } from './stretch';
 
 /** A priced line. Figures that the tariff leaves unrounded are given to six places. */
@@ -34,22 +34,26 @@ interface Billed {
   billBefore: Bill | null;
 }
 
-const toBillLine = ({ basis, source, index, working, amount }: ExactLine): BillLine => ({
+const toBillLine = ({ basis, source, index, step, quantity, price, unrounded, amount }: ExactLine): BillLine => ({
   kind: source.kind,
   tariff: basis.share.tariff,
   source,
   index,
   zones: source.kind === 'unit' ? (source.zones ?? defaultZones(basis.meter)) : [],
-  step: working.step?.index ?? null,
-  left: working.step?.left ? nearestFixed(working.step.left) : null,
-  quantity: nearestFixed(working.quantity),
-  price: nearestFixed(working.price),
+  step: step?.index ?? null,
+  left: step?.limit && step.used ? nearestFixed(minus(step.limit, step.used)) : null,
+  quantity: nearestFixed(quantity),
+  price: nearestFixed(price),
   amount: nearestFixed(amount),
-  unrounded: nearestFixed(working.amount),
+  unrounded: nearestFixed(unrounded),
 });
 
-/** The lines of a whole bill so far. They are written out when first asked for, since a launch needs only totals. */
-export const billLines = onceEach((bill: Bill): readonly BillLine[] => priceStretch(bill).lines.map(toBillLine));
+/** The lines of a whole bill so far. They are written out when first asked for, since a ledger needs only totals. */
+export const billLines = onceEach((bill: Bill): readonly BillLine[] => {
+  const lines: ExactLine[] = [];
+  priceStretch(bill, lines);
+  return lines.map(toBillLine);
+});
 
 const isSameLine = (a: BillLine, b: BillLine): boolean =>
   a.tariff === b.tariff && a.index === b.index && a.step === b.step;
@@ -93,7 +97,7 @@ export function linesOf({ bill, billBefore }: Billed): OwnLines {
 }
 
 function billedSoFar(bill: Bill): Fixed[] {
-  const byShare = billedQuantities(bill);
+  const byShare = bill.shares.map((share) => billedQuantities(bill, share));
   return (byShare[0] ?? []).map((_, zone) => nearestFixed(total(byShare.map((each) => each[zone] ?? ZERO))));
 }
 

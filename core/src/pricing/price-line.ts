@@ -1,6 +1,5 @@
-import type { PriceStep, Rounding, TariffLine, TariffLineOf } from '../schemas';
-import type { Decimal } from '../values';
-import { exceeds, fromDecimal, minus, over, plus, ratio, round, times, total, WHOLE, ZERO, type Ratio } from './ratio';
+import type { PriceStep, TariffLine, TariffLineOf } from '../schemas';
+import { exceeds, fromDecimal, minus, over, plus, ratio, rounderOf, times, WHOLE, ZERO, type Ratio } from './ratio';
 import { defaultZones, lengthIn, type PricedMeter, type VersionShare } from './stretch';
 
 /** What one version's lines are worked out from. */
@@ -13,97 +12,133 @@ export interface LineBasis {
   limitMonths: Ratio;
 }
 
-/** A tariff line's result before rounding. A line with tiers has one for each tier that it reaches. */
-export interface Working {
-  quantity: Ratio;
-  price: Ratio;
-  amount: Ratio;
-  /** The tier or band, and the quantity that is left before the next. */
-  step?: { index: number; left: Ratio | null };
+/** A tier or a band. The one in which the use ends has that use and its own limit, if it has a limit. */
+export interface Step {
+  index: number;
+  used?: Ratio;
+  limit?: Ratio;
 }
+
+/** Takes a line's amount before rounding. A line with tiers has one for each tier that it reaches. */
+export type AddAmount = (amount: Ratio, quantity: Ratio, price: Ratio, step?: Step) => void;
+
+/** `above` has the rounded amount of each of the version's earlier lines. */
+export type LinePricer = (basis: LineBasis, add: AddAmount, above: readonly Ratio[]) => void;
 
 type SteppedLine = TariffLineOf<'unit' | 'fixed'>;
 
-const LIMIT_ROUNDING: Rounding = { mode: 'half-up', step: '0.001' };
+const roundLimit = rounderOf({ mode: 'half-up', step: '0.001' });
 const PER_CENT = ratio(1, 100);
 
 const timesOf = (line: SteppedLine): Ratio => (line.times ? fromDecimal(line.times) : WHOLE);
 
-const quantityIn = ({ billed, meter }: LineBasis, zones: readonly number[] = defaultZones(meter)): Ratio =>
-  billed.reduce((sum, quantity, zone) => (zones.includes(zone) ? plus(sum, quantity) : sum), ZERO);
-
-function atPrice(quantity: Ratio, decimal: Decimal = '0', step?: Working['step']): Working {
-  const price = fromDecimal(decimal);
-  return { quantity, price, amount: times(price, quantity), step };
+/** The sum of the values at these indexes, or of all. */
+function totalAt(values: readonly Ratio[], indexes?: readonly number[]): Ratio {
+  let sum = ZERO;
+  for (let index = 0; index < values.length; index++) {
+    if (!indexes || indexes.includes(index)) sum = plus(sum, values[index] as Ratio);
+  }
+  return sum;
 }
 
+const quantityIn = (basis: LineBasis, zones: readonly number[] = defaultZones(basis.meter)): Ratio =>
+  totalAt(basis.billed, zones);
+
 /** The part of the limits that falls to a line which shares them with the other zones. */
-function partOfLimits(line: SteppedLine, basis: LineBasis): Ratio {
-  if (line.kind !== 'unit' || !line.sharedLimits) return WHOLE;
+function partOfLimits(line: TariffLineOf<'unit'>, basis: LineBasis): Ratio {
   const own = quantityIn(basis, line.zones);
   const all = quantityIn(basis);
   return own.top > 0n && all.top > 0n ? over(own, all) : WHOLE;
 }
 
-/** The step in which a quantity ends, and the limits that it passed on the way. */
-function findStep(
-  line: SteppedLine,
-  steps: readonly PriceStep[],
-  quantity: Ratio,
-  basis: LineBasis,
-): { passed: Ratio[]; index: number; left: Ratio | null } {
-  const length = lengthIn(line.limitsPer ?? 'bill', basis.share, basis.limitMonths);
-  const ownRounding = line.kind === 'unit' ? line.quantityRounding : null;
-  const part = partOfLimits(line, basis);
-  const passed: Ratio[] = [];
-  for (const { upTo } of steps) {
-    if (upTo === null) break;
-    const limit = times(round(round(times(fromDecimal(upTo), length), LIMIT_ROUNDING), ownRounding), part);
-    if (!exceeds(quantity, limit)) return { passed, index: passed.length, left: minus(limit, quantity) };
-    passed.push(limit);
+/** Gives the limits of all steps but the last. A bill's readings mostly have the same ones, so it keeps the latest. */
+function limitsOf(line: SteppedLine, steps: readonly PriceStep[]): (basis: LineBasis) => readonly Ratio[] {
+  const unit = line.kind === 'unit' ? line : undefined;
+  const stated = steps.flatMap(({ upTo }) => (upTo === null ? [] : fromDecimal(upTo)));
+  const roundQuantity = rounderOf(unit?.quantityRounding);
+  let latest: { length: Ratio; limits: Ratio[] } | undefined;
+  return (basis) => {
+    const length = lengthIn(line.limitsPer ?? 'bill', basis.share, basis.limitMonths);
+    if (latest?.length.top !== length.top || latest.length.bottom !== length.bottom) {
+      latest = { length, limits: stated.map((upTo) => roundQuantity(roundLimit(times(upTo, length)))) };
+    }
+    return unit?.sharedLimits ? latest.limits.map((limit) => times(limit, partOfLimits(unit, basis))) : latest.limits;
+  };
+}
+
+type QuantityOf = (basis: LineBasis) => Ratio;
+
+function billedUse(line: TariffLineOf<'unit'>): QuantityOf {
+  const { zones, quantityRounding } = line;
+  const only = zones?.length === 1 ? zones[0] : undefined;
+  const used: QuantityOf =
+    only === undefined ? (basis) => quantityIn(basis, zones) : (basis) => basis.billed[only] ?? ZERO;
+  const [factor, round] = [timesOf(line), rounderOf(quantityRounding)];
+  return line.times || quantityRounding ? (basis) => round(times(used(basis), factor)) : used;
+}
+
+/** At the line's one price, or at that of the band which the use falls in. A fixed line goes by the default zones. */
+function atOnePrice(line: SteppedLine, factor: Ratio, quantityOf: QuantityOf): LinePricer {
+  const { bands } = line;
+  if (!bands) {
+    const price = fromDecimal(line.price ?? '0');
+    const each = times(price, factor);
+    return (basis, add) => {
+      const quantity = quantityOf(basis);
+      add(times(each, quantity), quantity, price);
+    };
   }
-  return { passed, index: passed.length, left: null };
+  const limitsFor = limitsOf(line, bands);
+  return (basis, add) => {
+    const quantity = quantityOf(basis);
+    const used = line.kind === 'unit' ? quantity : quantityIn(basis);
+    const limits = limitsFor(basis);
+    const index = limits.filter((limit) => exceeds(used, limit)).length;
+    const price = fromDecimal(bands[index]?.price ?? '0');
+    add(times(times(price, factor), quantity), quantity, price, { index, used, limit: limits[index] });
+  };
 }
 
-/** `charged` at the line's one price, or at that of the band which `used` falls in. */
-function atOnePrice(line: SteppedLine, charged: Ratio, used: Ratio, basis: LineBasis): Working {
-  if (!line.bands) return atPrice(charged, line.price);
-  const step = findStep(line, line.bands, used, basis);
-  return atPrice(charged, line.bands[step.index]?.price, step);
+function inTiers(line: SteppedLine, tiers: readonly PriceStep[], quantityOf: QuantityOf): LinePricer {
+  const limitsFor = limitsOf(line, tiers);
+  const prices = tiers.map(({ price }) => fromDecimal(price));
+  return (basis, add) => {
+    const used = quantityOf(basis);
+    const limits = limitsFor(basis);
+    for (let index = 0, start = ZERO; ; index++) {
+      const limit = limits[index];
+      const price = prices[index] as Ratio;
+      const isFull = limit && exceeds(used, limit);
+      const quantity = minus(isFull ? limit : used, start);
+      add(times(price, quantity), quantity, price, isFull ? { index } : { index, used, limit });
+      if (!isFull) return;
+      start = limit;
+    }
+  };
 }
 
-function priceUse(line: TariffLineOf<'unit'>, basis: LineBasis): Working[] {
-  const quantity = round(times(quantityIn(basis, line.zones), timesOf(line)), line.quantityRounding);
-  const { tiers } = line;
-  if (!tiers) return [atOnePrice(line, quantity, quantity, basis)];
-  const { passed, left } = findStep(line, tiers, quantity, basis);
-  return [...passed, quantity].map((end, index) =>
-    atPrice(minus(end, passed[index - 1] ?? ZERO), tiers[index]?.price, {
-      index,
-      left: index === passed.length ? left : null,
-    }),
-  );
-}
-
-/** `above` has the rounded amount of each of the version's earlier lines. */
-export function priceLine(line: TariffLine, basis: LineBasis, above: readonly Ratio[]): Working[] {
+/** Reads a line's terms once, since a phone prices every reading with no JIT. */
+export function pricerOf(line: TariffLine): LinePricer {
   switch (line.kind) {
-    case 'unit':
-      return priceUse(line, basis);
-    case 'fixed': {
-      const length = lengthIn(line.per, basis.share, basis.months);
-      const working = atOnePrice(line, length, line.bands ? quantityIn(basis) : ZERO, basis);
-      return [line.times ? { ...working, amount: times(working.amount, timesOf(line)) } : working];
+    case 'unit': {
+      const quantityOf = billedUse(line);
+      return line.tiers ? inTiers(line, line.tiers, quantityOf) : atOnePrice(line, WHOLE, quantityOf);
     }
+    case 'fixed':
+      return atOnePrice(line, timesOf(line), ({ share, months }) => lengthIn(line.per, share, months));
     case 'percent': {
-      const quantity = total(above.filter((_, index) => line.of?.includes(index) ?? true));
-      const price = fromDecimal(line.percent);
-      return [{ quantity, price, amount: times(times(quantity, price), PER_CENT) }];
+      const percent = fromDecimal(line.percent);
+      const part = times(percent, PER_CENT);
+      return (_, add, above) => {
+        const quantity = totalAt(above, line.of);
+        add(times(part, quantity), quantity, percent);
+      };
     }
-    case 'minimum': {
-      const quantity = total(above);
-      const price = times(fromDecimal(line.price), lengthIn('bill', basis.share, basis.months));
-      return [{ quantity, price, amount: exceeds(price, quantity) ? minus(price, quantity) : ZERO }];
-    }
+    case 'minimum':
+      return (basis, add, above) => {
+        const quantity = totalAt(above);
+        const least = times(fromDecimal(line.price), lengthIn('bill', basis.share, basis.months));
+        add(exceeds(least, quantity) ? minus(least, quantity) : ZERO, quantity, least);
+      };
   }
 }

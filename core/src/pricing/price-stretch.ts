@@ -1,14 +1,30 @@
 import { TO_THE_CENT, type Tariff, type TariffLine } from '../schemas';
-import { daysBetween, onceEach, type Decimal, type Fixed } from '../values';
-import { priceLine, type LineBasis, type Working } from './price-line';
-import { fromDecimal, nearestFixed, over, plus, ratio, round, times, total, WHOLE, ZERO, type Ratio } from './ratio';
+import { daysBetween, onceEach, onceEachValue, type Decimal, type Fixed } from '../values';
+import { pricerOf, type AddAmount, type LineBasis, type LinePricer, type Step } from './price-line';
+import {
+  fromDecimal,
+  nearestFixed,
+  over,
+  plus,
+  ratio,
+  rounderOf,
+  times,
+  total,
+  WHOLE,
+  ZERO,
+  type Ratio,
+  type Rounder,
+} from './ratio';
 import type { PricedStretch, VersionShare } from './stretch';
 
 export interface ExactLine {
   basis: LineBasis;
   source: TariffLine;
   index: number;
-  working: Working;
+  step: Step | undefined;
+  quantity: Ratio;
+  price: Ratio;
+  unrounded: Ratio;
   /** Rounded as the tariff says, which may be not at all. */
   amount: Ratio;
 }
@@ -22,41 +38,59 @@ export function plainLines(zoneRates: readonly Decimal[], fee: Decimal | null): 
   return lines;
 }
 
-const plainLinesByFee = onceEach(() => new Map<Decimal | null, TariffLine[]>());
-
-function linesToPrice(tariff: Tariff, fee: Decimal | null): readonly TariffLine[] {
-  if (tariff.lines) return tariff.lines;
-  const known = plainLinesByFee(tariff);
-  let lines = known.get(fee);
-  if (!lines) known.set(fee, (lines = plainLines(tariff.zoneRates, fee)));
-  return lines;
-}
-
 export const convertsUnit = ({ lines, factors, divisor }: Pick<Tariff, 'lines' | 'factors' | 'divisor'>): boolean =>
   lines !== null && (factors.length > 0 || divisor !== null);
 
-const conversionOf = onceEach((tariff: Tariff): Ratio | null => {
+function conversionOf(tariff: Tariff): Ratio | null {
   if (!convertsUnit(tariff)) return null;
   const product = tariff.factors.map(fromDecimal).reduce(times, WHOLE);
   return tariff.divisor === null ? product : over(product, fromDecimal(tariff.divisor));
+}
+
+interface PreparedLine {
+  source: TariffLine;
+  price: LinePricer;
+  /** None where the line takes the bill's rounding. */
+  round: Rounder | undefined;
+}
+
+interface PreparedVersion {
+  conversion: Ratio | null;
+  roundLine: Rounder;
+  roundTotal: Rounder;
+  linesWith: (fee: Decimal | null) => readonly PreparedLine[];
+}
+
+const prepareLine = (source: TariffLine): PreparedLine => ({
+  source,
+  price: pricerOf(source),
+  round: source.rounding === undefined ? undefined : rounderOf(source.rounding),
+});
+
+const prepared = onceEach((tariff: Tariff): PreparedVersion => {
+  const { lineRounding, totalRounding } = tariff.lines ? tariff : PLAIN_ROUNDINGS;
+  return {
+    conversion: conversionOf(tariff),
+    roundLine: rounderOf(lineRounding),
+    roundTotal: rounderOf(totalRounding),
+    linesWith: onceEachValue((fee) => (tariff.lines ?? plainLines(tariff.zoneRates, fee)).map(prepareLine)),
+  };
 });
 
 function converted({ tariff, use }: VersionShare): readonly Ratio[] {
-  const factor = conversionOf(tariff);
-  return factor ? use.map((quantity) => times(quantity, factor)) : use;
+  const { conversion } = prepared(tariff);
+  return conversion ? use.map((quantity) => times(quantity, conversion)) : use;
 }
 
-/** Each share's quantity a zone in its billed unit. A zone's total is rounded, and its shares are scaled to match. */
-export function billedQuantities({ shares, tariff }: PricedStretch): (readonly Ratio[])[] {
-  const exact = shares.map(converted);
-  if (!tariff.lines || !tariff.quantityRounding) return exact;
-  return exact.map((quantities) =>
-    quantities.map((quantity, zone) => {
-      const whole = total(exact.map((each) => each[zone] ?? ZERO));
-      if (whole.top === 0n) return quantity;
-      return times(round(whole, tariff.quantityRounding), exact.length === 1 ? WHOLE : over(quantity, whole));
-    }),
-  );
+/** A share's quantity a zone in its billed unit. A zone's total is rounded, and its shares are scaled to match. */
+export function billedQuantities({ shares, tariff }: PricedStretch, share: VersionShare): readonly Ratio[] {
+  if (!tariff.lines || !tariff.quantityRounding) return converted(share);
+  const round = rounderOf(tariff.quantityRounding);
+  return converted(share).map((quantity, zone) => {
+    const whole = total(shares.map((each) => converted(each)[zone] ?? ZERO));
+    if (whole.top === 0n) return quantity;
+    return times(round(whole), shares.length === 1 ? WHOLE : over(quantity, whole));
+  });
 }
 
 /** Versions share the months by their days, but the months of limits by their use. A plain reading's fee stays whole. */
@@ -69,28 +103,42 @@ function basisOf(stretch: PricedStretch, share: VersionShare, billed: readonly R
   return { meter, share, billed, months: times(months, byDays), limitMonths: times(limitMonths, byUse) };
 }
 
-/** The one pricing function, for plain and itemised versions alike. */
-export function priceStretch(stretch: PricedStretch): { lines: ExactLine[]; total: Fixed } {
-  const { tariff, shares } = stretch;
-  const { lineRounding, totalRounding } = tariff.lines ? tariff : PLAIN_ROUNDINGS;
-  const lines: ExactLine[] = [];
+function priceShare(
+  toPrice: readonly PreparedLine[],
+  basis: LineBasis,
+  roundLine: Rounder,
+  lines?: ExactLine[],
+): Ratio {
+  const above: Ratio[] = [];
+  let lineSum = ZERO;
+  const add: AddAmount = (unrounded, quantity, price, step) => {
+    const index = above.length;
+    const { source, round = roundLine } = toPrice[index] as PreparedLine;
+    const amount = round(unrounded);
+    lines?.push({ basis, source, index, step, quantity, price, unrounded, amount });
+    lineSum = plus(lineSum, amount);
+  };
   let sum = ZERO;
+  while (above.length < toPrice.length) {
+    lineSum = ZERO;
+    (toPrice[above.length] as PreparedLine).price(basis, add, above);
+    above.push(lineSum);
+    sum = plus(sum, lineSum);
+  }
+  return sum;
+}
 
-  billedQuantities(stretch).forEach((billed, shareIndex) => {
+/** The one pricing function, for plain and itemised versions alike. It gives the total, and adds to `lines` if given. */
+export function priceStretch(stretch: PricedStretch, lines?: ExactLine[]): Fixed {
+  const { tariff, shares } = stretch;
+  const { roundLine, roundTotal } = prepared(tariff);
+  let sum = ZERO;
+  // Plain loops, since this runs for every reading and iterators are slow with no JIT.
+  for (let shareIndex = 0; shareIndex < shares.length; shareIndex++) {
     const share = shares[shareIndex] as VersionShare;
-    const basis = basisOf(stretch, share, billed);
+    const basis = basisOf(stretch, share, billedQuantities(stretch, share));
     const fee = tariff.lines || share.tariff === tariff ? stretch.fee : null;
-    const above: Ratio[] = [];
-    linesToPrice(share.tariff, fee).forEach((source, index) => {
-      let lineSum = ZERO;
-      for (const working of priceLine(source, basis, above)) {
-        const amount = round(working.amount, source.rounding === undefined ? lineRounding : source.rounding);
-        lines.push({ basis, source, index, working, amount });
-        lineSum = plus(lineSum, amount);
-      }
-      above.push(lineSum);
-      sum = plus(sum, lineSum);
-    });
-  });
-  return { lines, total: nearestFixed(round(sum, totalRounding)) };
+    sum = plus(sum, priceShare(prepared(share.tariff).linesWith(fee), basis, roundLine, lines));
+  }
+  return nearestFixed(roundTotal(sum));
 }

@@ -4,7 +4,7 @@ import { billedHistory, itemisedVersion, START } from '../../test/arbitrary-bill
 import { arbitraryLedger } from '../../test/arbitrary-ledger';
 import cases from '../../test/bill-cases.json';
 import { ledgerOf } from '../../test/run-case';
-import { buildLedger, draftEntry, missingPricesFrom, totalAmount } from '../ledger';
+import { buildLedger, changeLedger, draftEntry, missingPricesFrom, totalAmount } from '../ledger';
 import { CHANGED_FIELDS, DEFAULT_TERMS, MAX_PRICE_STEPS, MAX_TARIFF_LINES } from '../schemas';
 import { CENT, monthsBetween, ONE, sum, toFixed } from '../values';
 import { calculationOf, linesOf, remedyFor, tariffProblem } from '.';
@@ -55,8 +55,8 @@ describe('in any history', () => {
         const readings = all.entries.map(({ reading }) => reading);
         const fewer = buildLedger(all.meter, all.tariffs.toSpliced(pick % all.tariffs.length, 1), readings);
         const amounts = ({ entries }) => entries.map(({ amount }) => amount);
-        expect(amounts(buildLedger(all.meter, all.tariffs, readings, fewer))).toEqual(amounts(all));
-        expect(amounts(buildLedger(all.meter, fewer.tariffs, readings, all))).toEqual(amounts(fewer));
+        expect(amounts(changeLedger(fewer, { tariffs: all.tariffs }))).toEqual(amounts(all));
+        expect(amounts(changeLedger(all, { tariffs: fewer.tariffs }))).toEqual(amounts(fewer));
       }),
     );
   });

@@ -1,5 +1,15 @@
 import type { ChargePeriod, Meter, Tariff } from '../schemas';
-import { dayNumber, daysBetween, firstDayNumber, sum, yearOf, type Day, type Decimal, type Fixed } from '../values';
+import {
+  dayNumber,
+  daysBetween,
+  firstDayNumber,
+  onceEach,
+  sum,
+  yearOf,
+  type Day,
+  type Decimal,
+  type Fixed,
+} from '../values';
 import { plus, ratio, times, ZERO, type Ratio } from './ratio';
 
 /** What pricing needs to know of a meter. */
@@ -35,8 +45,10 @@ export interface PricedStretch {
 }
 
 /** The zones that count use, and not feed-in. A line prices these unless it names its own. */
-export const defaultZones = ({ zoneCount, exportZones }: Pick<PricedMeter, 'zoneCount' | 'exportZones'>): number[] =>
-  [0, 1, 2, 3].filter((zone) => zone < zoneCount && !exportZones.includes(zone));
+export const defaultZones = onceEach(
+  ({ zoneCount, exportZones }: Pick<PricedMeter, 'zoneCount' | 'exportZones'>): readonly number[] =>
+    [0, 1, 2, 3].filter((zone) => zone < zoneCount && !exportZones.includes(zone)),
+);
 
 /** What the home used, out of one quantity a zone. */
 export const totalUse = ({ exportZones }: Pick<PricedMeter, 'exportZones'>, byZone: readonly Fixed[]): Fixed =>

@@ -1,6 +1,6 @@
 import type { Tariff } from '../schemas';
 import { addDays, daysBetween, firstIndexWhere, type Day, type Fixed } from '../values';
-import { fromFixed, ratio, times, total, unsigned } from './ratio';
+import { fromFixed, ratio, times } from './ratio';
 import type { PricedMeter, VersionShare } from './stretch';
 import { canPrice } from './tariff-problem';
 
@@ -43,11 +43,13 @@ export interface UseInterval {
   use: readonly Fixed[];
 }
 
+const plusUnsigned = (sum: Fixed, quantity: Fixed): Fixed => (quantity < 0n ? sum - quantity : sum + quantity);
+
 /** Shares an interval's use by days among `last` and the versions before it. */
 export function shareByDays(tariffs: readonly Tariff[], last: Tariff, interval: UseInterval): VersionShare[] {
   const { after, through } = interval;
   const use = interval.use.map(fromFixed);
-  const unsignedUse = total(use.map(unsigned));
+  const unsignedUse = fromFixed(interval.use.reduce(plusUnsigned, 0n));
   let first: VersionShare = { tariff: last, after, through, use, unsignedUse };
   const shares = [first];
   while (first.tariff.validFrom > after) {

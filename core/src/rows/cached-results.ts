@@ -1,7 +1,9 @@
-import type { Entry } from '../ledger';
+import type { Entry, Ledger } from '../ledger';
 import { balanceOf, isPaidInFull, type Standing } from '../payments';
 import type { FieldValues, TableName } from '../schemas';
 import { toDecimal, toMoney } from '../values';
+import { summaryOf } from './meter-summary';
+import { isPending } from './pending-ledger';
 import type { RowsView } from './view';
 
 /** What the device stores beside a row, and never syncs. */
@@ -36,17 +38,24 @@ const sameResults = (a: Entry, b: Entry): boolean =>
 const isUntouched = (a: Standing, b: Standing): boolean =>
   a.entry === b.entry && a.rows === b.rows && a.due === b.due && a.covered === b.covered;
 
-/** The results that may differ between two views. */
+function changedReadings(old: Ledger | undefined, ledger: Ledger): CachedResults[] {
+  const known = old?.meter === ledger.meter ? balanceOf(old).standings : [];
+  function differs(standing: Standing, index: number): boolean {
+    const other = known[index];
+    if (other && isUntouched(standing, other)) return false;
+    return !other || !sameResults(standing.entry, other.entry) || isPaidInFull(standing) !== isPaidInFull(other);
+  }
+  return ledger === old ? [] : balanceOf(ledger).standings.filter(differs).map(resultsOf);
+}
+
+/**
+ * The results that may differ between two views. Every built meter's summary is among them, which also mends one that
+ * was stored before a record was damaged.
+ */
 export function changedResults(before: RowsView, after: RowsView): CachedResults[] {
-  return [...after.ledgers].flatMap(([meterId, ledger]) => {
-    const old = before.ledgers.get(meterId);
-    if (ledger === old) return [];
-    const known = old?.meter === ledger.meter ? balanceOf(old).standings : [];
-    function differs(standing: Standing, index: number): boolean {
-      const other = known[index];
-      if (other && isUntouched(standing, other)) return false;
-      return !other || !sameResults(standing.entry, other.entry) || isPaidInFull(standing) !== isPaidInFull(other);
-    }
-    return balanceOf(ledger).standings.filter(differs).map(resultsOf);
-  });
+  return [...after.ledgers].flatMap(([id, ledger]): CachedResults[] =>
+    isPending(ledger)
+      ? []
+      : [{ table: 'meter', id, local: summaryOf(ledger) }, ...changedReadings(before.ledgers.get(id), ledger)],
+  );
 }

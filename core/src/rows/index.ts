@@ -1,7 +1,10 @@
 export * from './cached-results';
 export * from './edit';
 export * from './entry-row';
+export * from './home-totals';
+export * from './meter-summary';
 export * from './parents';
+export { buildPending, isPending } from './pending-ledger';
 export * from './row-index';
 export * from './snapshot';
 export * from './view';

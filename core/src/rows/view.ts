@@ -12,7 +12,7 @@ import {
 import type { SupplierAccount } from '../suppliers/account';
 import { SUPPLIER_TABLES, withoutSuppliers, withSuppliers } from '../suppliers/link';
 import { EARLIEST_DAY, type Day } from '../values';
-import { oldestFirst, refreshLedgers } from './ledgers';
+import { oldestFirst, openLedgers, refreshLedgers, type StoredSummary } from './ledgers';
 import type { KeyedRow, RowReader } from './row-index';
 
 /** The live rows as screens read them. Each part keeps its identity until its own rows change. */
@@ -45,19 +45,12 @@ export const EMPTY_VIEW: RowsView = {
   templates: [],
 };
 
-/** `changed` has each changed row, and what it was before. Only the meters among them are recomputed. */
-export function refreshView(
+function viewWith(
   before: RowsView,
   rows: RowReader,
-  changed: readonly KeyedRow[],
-  today: Day = before.today,
+  touches: (...names: TableName[]) => boolean,
+  { today, ledgers, accounts }: Pick<RowsView, 'today' | 'ledgers' | 'accounts'>,
 ): RowsView {
-  const tables = new Set(changed.map(({ table }) => table));
-  const touches = (...names: TableName[]): boolean => names.some((name) => tables.has(name));
-  const { ledgers, accounts } =
-    today !== before.today || touches('household', 'meter', 'tariff', 'reading', 'payment', ...SUPPLIER_TABLES)
-      ? withSuppliers(before, rows, refreshLedgers(withoutSuppliers(before), rows, changed, today), today)
-      : before;
   return {
     today,
     currency: rows.live('settings', SETTINGS_ID)?.currency,
@@ -71,4 +64,27 @@ export function refreshView(
       : before.reminders,
     templates: touches('template') ? rows.allLive('template') : before.templates,
   };
+}
+
+/** The view at launch. `rows` may change afterwards only once `refreshView` has seen the change: see `openLedgers`. */
+export const openView = (rows: RowReader, today: Day, storedSummary: StoredSummary = () => undefined): RowsView =>
+  viewWith(EMPTY_VIEW, rows, () => true, {
+    today,
+    ...withSuppliers(EMPTY_VIEW, rows, openLedgers(rows, today, storedSummary), today),
+  });
+
+/** `changed` has each changed row, and what it was before. Only the meters among them are recomputed. */
+export function refreshView(
+  before: RowsView,
+  rows: RowReader,
+  changed: readonly KeyedRow[],
+  today: Day = before.today,
+): RowsView {
+  const tables = new Set(changed.map(({ table }) => table));
+  const touches = (...names: TableName[]): boolean => names.some((name) => tables.has(name));
+  const { ledgers, accounts } =
+    today !== before.today || touches('household', 'meter', 'tariff', 'reading', 'payment', ...SUPPLIER_TABLES)
+      ? withSuppliers(before, rows, refreshLedgers(withoutSuppliers(before), rows, changed, today), today)
+      : before;
+  return viewWith(before, rows, touches, { today, ledgers, accounts });
 }

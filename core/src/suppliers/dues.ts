@@ -1,5 +1,4 @@
 import type { Ledger } from '../ledger';
-import { totalDue } from '../payments';
 import { compareText, sum, type Day, type Fixed, type Month } from '../values';
 import { AFTER_ALL, hasInstalments, isSupplierLedger, type DatedSum, type SupplierAccount } from './account';
 import { sharesIn } from './bookings';
@@ -42,7 +41,3 @@ export const listSupplierDues = (ledgers: readonly Ledger[], today: Day): Suppli
     .sort((a, b) => compareText(a.day, b.day));
 
 export const sumOfAmounts = (items: readonly { amount: Fixed }[]): Fixed => sum(items.map(({ amount }) => amount));
-
-/** Readings, instalments and shortfalls together. */
-export const dueToday = (ledgers: readonly Ledger[], today: Day): Fixed =>
-  totalDue(ledgers) + sumOfAmounts(listSupplierDues(ledgers, today));

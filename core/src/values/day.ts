@@ -1,3 +1,5 @@
+import { onceEachValue } from './once-each';
+
 /** A calendar day, `YYYY-MM-DD`, the same in every time zone. Days sort as text. */
 export type Day = string;
 
@@ -12,14 +14,8 @@ export const twoDigits = (value: number | string): string => String(value).padSt
 export const makeDay = (year: number, month: number, dayOfMonth: number): Day =>
   `${String(year).padStart(4, '0')}-${twoDigits(month)}-${twoDigits(dayOfMonth)}`;
 
-const dayNumbers = new Map<Day, number>();
-
-/** Days since 1970-01-01. Parsing is slow, and a launch asks for each reading's day several times. */
-export function dayNumber(day: Day): number {
-  let number = dayNumbers.get(day);
-  if (number === undefined) dayNumbers.set(day, (number = Date.parse(day) / DAY_MS));
-  return number;
-}
+/** Days since 1970-01-01. Parsing is slow, and a ledger asks for each reading's day several times. */
+export const dayNumber = onceEachValue((day: Day): number => Date.parse(day) / DAY_MS);
 
 export const dayFromNumber = (number: number): Day => new Date(number * DAY_MS).toISOString().slice(0, 10);
 
@@ -40,20 +36,15 @@ export const monthOf = (day: Day): Month => day.slice(0, 7);
 export const firstDayOf = (month: Month): Day => `${month}-01`;
 
 /** Months since January of year 0. */
-export const monthNumber = (dayOrMonth: Day | Month): number =>
-  yearOf(dayOrMonth) * 12 + twoDigitsAt(dayOrMonth, 5) - 1;
+export const monthNumber = onceEachValue(
+  (dayOrMonth: Day | Month): number => yearOf(dayOrMonth) * 12 + twoDigitsAt(dayOrMonth, 5) - 1,
+);
 
 export const monthFromNumber = (number: number): Month =>
   monthOf(makeDay(Math.floor(number / 12), (number % 12) + 1, 1));
 
-const firstDayNumbers = new Map<number, number>();
-
 /** The `dayNumber` of the first day of the month with this `monthNumber`. */
-export function firstDayNumber(month: number): number {
-  let number = firstDayNumbers.get(month);
-  if (number === undefined) firstDayNumbers.set(month, (number = Date.UTC(1970, month - 1970 * 12) / DAY_MS));
-  return number;
-}
+export const firstDayNumber = onceEachValue((month: number): number => Date.UTC(1970, month - 1970 * 12) / DAY_MS);
 
 export const addMonths = (month: Month, months: number): Month => monthFromNumber(monthNumber(month) + months);
 

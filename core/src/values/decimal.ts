@@ -9,12 +9,13 @@ export const MAX_WHOLE_DIGITS = 12;
 export const ONE: Fixed = 1_000_000n;
 export const CENT: Fixed = 10_000n;
 
-const PADDING = ['000000', '00000', '0000', '000', '00', '0', ''];
+/** The worth of a last digit, by how many places there are. */
+const LAST_PLACE = [ONE, 100_000n, CENT, 1000n, 100n, 10n, 1n];
 
 export function toFixed(decimal: Decimal): Fixed {
   const dot = decimal.indexOf('.');
   if (dot < 0) return BigInt(decimal) * ONE;
-  return BigInt(decimal.slice(0, dot) + decimal.slice(dot + 1) + PADDING[decimal.length - dot - 1]);
+  return BigInt(decimal.slice(0, dot) + decimal.slice(dot + 1)) * (LAST_PLACE[decimal.length - dot - 1] as Fixed);
 }
 
 /** Drops trailing zeros, down to `minPlaces`. Never rounds. */

@@ -1,6 +1,7 @@
 export * from './day';
 export * from './decimal';
 export * from './derived-id';
+export * from './group-by';
 export * from './once-each';
 export * from './search-text';
 export * from './sorted';

@@ -7,9 +7,10 @@ interface SearchBoxProps {
   placeholder?: string;
   value: string;
   onChange: (text: string) => void;
+  onFocus?: () => void;
 }
 
-export function SearchBox({ label, placeholder = label, value, onChange }: SearchBoxProps): ReactElement {
+export function SearchBox({ label, placeholder = label, value, onChange, onFocus }: SearchBoxProps): ReactElement {
   const { t } = useTranslation();
   return (
     <SearchField value={value} onChange={onChange}>
@@ -22,6 +23,7 @@ export function SearchBox({ label, placeholder = label, value, onChange }: Searc
           autoCapitalize="none"
           autoCorrect={false}
           maxLength={200}
+          onFocus={onFocus}
           className="min-w-0 rounded-3xl bg-default text-base"
         />
         <SearchField.ClearButton accessibilityLabel={t('common.clearSearch')} className="end-0.5 size-11" />

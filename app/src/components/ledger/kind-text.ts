@@ -22,7 +22,7 @@ export function describeUse(
 ): string {
   const { unit, exportZones } = meter;
   if (exportZones.length === 0) return formatConsumption(byZone, unit);
-  const inZones = (zones: number[]): string =>
+  const inZones = (zones: readonly number[]): string =>
     formatConsumption(
       zones.map((zone) => byZone[zone] ?? 0n),
       unit,

@@ -1,4 +1,4 @@
-import { balanceOf, isInCredit, type Ledger } from '@meters/core';
+import { listCredits, type Ledger } from '@meters/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '@/stores/currency';
@@ -14,9 +14,9 @@ export function CreditLines({
 }): ReactElement[] {
   const { t } = useTranslation();
   const money = useMoney();
-  return ledgers.filter(isInCredit).map((ledger) => (
-    <Muted key={ledger.meter.id} tone="success" className={className}>
-      {t('payments.due.credit', { meter: ledger.meter.name, amount: money(balanceOf(ledger).credit) })}
+  return listCredits(ledgers).map(({ meter, credit }) => (
+    <Muted key={meter.id} tone="success" className={className}>
+      {t('payments.due.credit', { meter: meter.name, amount: money(credit) })}
     </Muted>
   ));
 }

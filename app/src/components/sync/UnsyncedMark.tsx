@@ -19,9 +19,8 @@ function CloudOffIcon(): ReactElement {
 
 /** Marks a row that the server has yet to confirm. Without an account there is nothing to wait for. */
 export function UnsyncedMark({ table, id }: { table: TableName; id: string }): ReactElement | null {
-  const isWaiting = useRows(
-    ({ meta, queuedCount }) =>
-      queuedCount > 0 && Boolean(storeOwner.parse(meta) && currentStore().records.held(table, id)?.record.queue),
+  const isWaiting = useRows(({ meta }) =>
+    Boolean(storeOwner.parse(meta) && currentStore().records.held(table, id)?.record.queue),
   );
   return isWaiting ? <CloudOffIcon /> : null;
 }

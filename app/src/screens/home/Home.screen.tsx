@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Plus from 'lucide-react-native/icons/plus';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -24,8 +24,7 @@ import { MeterOrderButton } from './components/MeterOrderButton';
 import { MonthSummary } from './components/MonthSummary';
 import { SampleNotice } from './components/SampleNotice';
 import { Welcome } from './components/Welcome';
-
-const CARDS_IN_VIEW = 1;
+import { useDrawnLedgers } from './hooks/useDrawnLedgers';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -34,8 +33,7 @@ export function HomeScreen(): ReactElement {
   const household = useHousehold();
   const ledgers = useHouseholdLedgers();
   const active = ledgers.filter(({ meter }) => !meter.archived);
-  // The cards below the fold are drawn after the first paint.
-  const cardsDrawn = useDeferredValue(Infinity, CARDS_IN_VIEW);
+  const drawn = useDrawnLedgers(ledgers);
 
   return (
     <TabLayout title={household ? <HouseholdSwitcher household={household} /> : t('home.title')}>
@@ -47,7 +45,7 @@ export function HomeScreen(): ReactElement {
       <OneCopyNotice urgent />
       {!household && <SignedOutNotice />}
       {!household && <Welcome />}
-      {ledgers.length > 0 && <MonthSummary ledgers={ledgers} />}
+      {household && ledgers.length > 0 && <MonthSummary householdId={household.id} />}
       {household && active.length === 0 && (
         <EmptyState
           icon={Gauge}
@@ -60,11 +58,11 @@ export function HomeScreen(): ReactElement {
       )}
       {active.length > 0 && <ActionTiles />}
       <SupplierCards householdId={household?.id} />
-      <OngoingUnusualUse ledgers={active} />
-      {active.slice(0, cardsDrawn).map((ledger) => (
+      <OngoingUnusualUse ledgers={drawn} />
+      {drawn.map((ledger) => (
         <MeterCard key={ledger.meter.id} ledger={ledger} />
       ))}
-      {household && Math.min(active.length, cardsDrawn) > 1 && <MeterOrderButton householdId={household.id} />}
+      {household && drawn.length > 1 && <MeterOrderButton householdId={household.id} />}
       <ArchivedMeters ledgers={ledgers.filter(({ meter }) => meter.archived)} />
       <OneCopyNotice />
     </TabLayout>

@@ -6,6 +6,7 @@ import { LongList } from '@/components/LongList';
 import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
 import { COLUMN } from '@/layouts/column';
 import { TabLayout } from '@/layouts/Tab.layout';
+import { afterPaint } from '@/lib/next-paint';
 import { useHousehold } from '@/stores/household';
 import { usePhotos } from '@/stores/photos';
 import { usePayingLedgersOf } from '@/stores/suppliers';
@@ -27,7 +28,7 @@ function PaymentList({ ledgers }: { ledgers: Ledger[] }): ReactElement {
   const [typedFilter, setFilter] = useState(NO_PAYMENT_FILTER);
   const filter = useDeferredValue(typedFilter);
   const isFiltered = isPaymentFilterOn(filter);
-  const { dues, supplierDues, payments, years } = usePaymentLists(ledgers, filter);
+  const { dues, supplierDues, payments, years, prepareSearch } = usePaymentLists(ledgers, filter);
   const [wantedRows, setWantedRows] = useState(FIRST_ROWS);
   const items = useMemo(
     () => (view === 'list' ? listItems(payments, wantedRows) : gridItems(payments, photos)),
@@ -42,6 +43,7 @@ function PaymentList({ ledgers }: { ledgers: Ledger[] }): ReactElement {
         onChange={setFilter}
         ledgers={ledgers.filter((ledger) => !isSupplierLedger(ledger))}
         years={years}
+        onSearchFocus={() => afterPaint(prepareSearch)}
       />
       <DueCard dues={dues} supplierDues={supplierDues} ledgers={ledgers} isFiltered={isFiltered} />
       {payments.length > 0 && <PaidHeader payments={payments} view={view} onViewChange={setView} />}

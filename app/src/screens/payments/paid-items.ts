@@ -1,5 +1,7 @@
 import {
   groupPayments,
+  hasReceipt,
+  newestPaymentFirst,
   receiptsOf,
   type Attachment,
   type Payment,
@@ -27,24 +29,24 @@ export function keyOfItem(item: PaidItem): string {
   return item.receipts.map(({ payment, photo }) => payment.id + photo.id).join();
 }
 
-/** Whole months, until there are `wanted` rows. */
+/** The first `wanted` rows. */
 export function listItems(payments: readonly Payment[], wanted: number): PaidItem[] {
   const items: PaidItem[] = [];
   for (const group of groupPayments(payments, 'month')) {
     if (items.length >= wanted) break;
     items.push({ kind: 'month', group });
-    group.payments.forEach((payment, index, all) =>
+    newestPaymentFirst(group.payments).forEach((payment, index, all) =>
       items.push({ kind: 'payment', payment, isFirst: index === 0, isLast: index === all.length - 1 }),
     );
   }
-  return items;
+  return items.slice(0, wanted);
 }
 
 /** By year, since a month seldom has receipts enough to fill a row. */
 export const gridItems = (payments: readonly Payment[], photos: PhotosByHolder): PaidItem[] =>
   groupPayments(payments, 'year').flatMap((group): PaidItem[] => {
-    const receipts = group.payments.flatMap((payment) =>
-      receiptsOf(photos, payment).map((photo, _, among) => ({ payment, photo, among })),
+    const receipts = newestPaymentFirst(group.payments.filter((payment) => hasReceipt(photos, payment))).flatMap(
+      (payment) => receiptsOf(photos, payment).map((photo, _, among) => ({ payment, photo, among })),
     );
     const rows = Array.from({ length: Math.ceil(receipts.length / GRID_COLUMNS) }, (_, row): PaidItem => ({
       kind: 'receipts',

@@ -1,4 +1,4 @@
-import { daySchema, findEntry, isToBeRead, readingOn, traitsOf, type Day, type Ledger } from '@meters/core';
+import { daySchema, findEntry, isToBeRead, readingOn, summaryOf, traitsOf, type Day, type Ledger } from '@meters/core';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -27,7 +27,7 @@ type Props = ScreenProps<'ReadingEditor'>;
 function nextUnread(round: readonly Ledger[], day: Day, current: Ledger): Ledger | undefined {
   const position = round.indexOf(current);
   return [...round.slice(position + 1), ...round.slice(0, Math.max(position, 0))].find(
-    (ledger) => !readingOn(ledger, day),
+    (ledger) => summaryOf(ledger).lastDay < day || !readingOn(ledger, day),
   );
 }
 

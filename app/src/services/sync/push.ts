@@ -1,5 +1,13 @@
-import { sameValue, stateOfChange, TABLE_NAMES, WIRE_LIMITS, type Change, type PushResponse } from '@meters/core';
-import { type HeldRecord } from '@/stores/rows/record';
+import {
+  groupBy,
+  sameValue,
+  stateOfChange,
+  TABLE_NAMES,
+  WIRE_LIMITS,
+  type Change,
+  type PushResponse,
+} from '@meters/core';
+import { byParent, type HeldRecord } from '@/stores/rows/record';
 import type { RowStore } from '@/stores/rows/row-store';
 import { isRefusal, type AccountApi } from '../api/api';
 import { cursorOf, storedCursor } from './cursor';
@@ -18,7 +26,8 @@ function* batchesOf(records: HeldRecord[]): Generator<HeldRecord[]> {
   let batch: HeldRecord[] = [];
   let changes = 0;
   let characters = 0;
-  for (const held of records.sort((a, b) => TABLE_NAMES.indexOf(a.table) - TABLE_NAMES.indexOf(b.table))) {
+  const byTable = groupBy(records, ({ table }) => table);
+  for (const held of TABLE_NAMES.flatMap((table) => byParent(byTable.get(table) ?? []).flat())) {
     const { queue = [] } = held.record;
     if (changes + queue.length > WIRE_LIMITS.changesPerPush || characters > BATCH_CHARACTERS) {
       yield batch;

@@ -1,18 +1,20 @@
 import { DELETED_FOR_GOOD, TABLE_NAMES, type TableName } from '@meters/core';
 import type { DiskWrite } from '@/lib/disk.types';
 import { packText } from './pack-text';
-import { isEmptyRecord, recordKey, type HeldRecord } from './record';
+import { byParent, isEmptyRecord, recordKey, type HeldRecord } from './record';
 import type { RecordReader } from './record-index';
 
 export const PACK_PREFIX = 'pack/';
 const PACK_SIZE = 500;
 const MOST_LOOSE = 99;
 /** A few changes in each of many packs stay loose, or each page of a sync could rewrite the whole table. */
-const LEAST_LOOSE_PER_PACK = 25;
+const MOST_REWRITTEN_PER_LOOSE = 20;
+/** A parent with this many records gets packs of its own, so that a launch can read one meter without the others. */
+const LEAST_OWN_PACK_SIZE = 12;
 
 interface Pack {
   key: string;
-  ids: readonly string[];
+  ids(): readonly string[];
 }
 
 interface TableLayout {
@@ -33,6 +35,18 @@ export const emptyLayout = (): Layout =>
 const allowsNoOlderCopy = (held: HeldRecord): boolean =>
   isEmptyRecord(held) || held.row?.deletedAt === DELETED_FOR_GOOD;
 
+function evenParts(records: HeldRecord[]): HeldRecord[][] {
+  const count = Math.ceil(records.length / PACK_SIZE);
+  const edge = (part: number): number => Math.round((part * records.length) / count);
+  return Array.from({ length: count }, (_, part) => records.slice(edge(part), edge(part + 1)));
+}
+
+function intoPacks(records: readonly HeldRecord[]): HeldRecord[][] {
+  const groups = byParent(records);
+  const isLarge = (group: HeldRecord[]): boolean => group.length >= LEAST_OWN_PACK_SIZE;
+  return [...groups.filter(isLarge), groups.filter((group) => !isLarge(group)).flat()].flatMap(evenParts);
+}
+
 function planTable(
   table: TableName,
   before: TableLayout,
@@ -44,24 +58,24 @@ function planTable(
   const loose = new Set([...before.loose, ...changed.map(({ id }) => id)]);
   const removes = before.packs.length > 0 && changed.some(allowsNoOlderCopy);
   const isCrowded = loose.size > MOST_LOOSE;
-  const isOutdated = ({ ids }: Pack): boolean => ids.length < PACK_SIZE || ids.some((id) => loose.has(id));
-  const outdated = new Set(removes || isCrowded ? before.packs.filter(isOutdated) : []);
+  const isOutdated = (ids: readonly string[]): boolean => ids.length < PACK_SIZE / 2 || ids.some((id) => loose.has(id));
+  const outdated = new Set(removes || isCrowded ? before.packs.filter((pack) => isOutdated(pack.ids())) : []);
+  const rewritten = [...outdated].flatMap((pack) => pack.ids());
 
-  if (!removes && !(isCrowded && loose.size >= outdated.size * LEAST_LOOSE_PER_PACK)) {
+  if (!removes && !(isCrowded && rewritten.length <= loose.size * MOST_REWRITTEN_PER_LOOSE)) {
     const textOf = (held: HeldRecord): string | null => (isEmptyRecord(held) ? null : JSON.stringify(held.record));
     return [{ packs: before.packs, loose }, changed.map((held) => [recordKey(table, held.id), textOf(held)])];
   }
 
-  const members = [...new Set([...[...outdated].flatMap(({ ids }) => ids), ...loose])]
+  const members = [...new Set([...rewritten, ...loose])]
     .map((id) => records.held(table, id) as HeldRecord)
     .filter((held) => !isEmptyRecord(held));
   const packs = before.packs.filter((pack) => !outdated.has(pack));
   const writes = new Map<string, string | null>();
-  for (let start = 0; start < members.length; start += PACK_SIZE) {
-    const packed = members.slice(start, start + PACK_SIZE);
+  for (const packed of intoPacks(members)) {
     const ids = packed.map(({ id }) => id);
     const key = PACK_PREFIX + recordKey(table, ids[0] as string);
-    packs.push({ key, ids });
+    packs.push({ key, ids: () => ids });
     writes.set(key, packText(table, packed));
   }
   for (const { key } of outdated) if (!writes.has(key)) writes.set(key, null);

@@ -2,7 +2,7 @@ import { FORMAT, TABLE_NAMES, type TableName } from '@meters/core';
 import type { Disk, DiskWrite } from '@/lib/disk.types';
 import { logError } from '@/lib/error-log';
 import { emptyLayout, PACK_PREFIX, type Layout } from './layout';
-import { readPack, salvagePack } from './pack-text';
+import { openPack, salvagePack, type OpenedPack } from './pack-text';
 import { parseRecord, recordKey, type HeldRecord } from './record';
 import { orphanedPhotos, orphansAmong, upgradeRecords } from './upgrade';
 
@@ -13,8 +13,9 @@ export const META_PREFIX = 'meta/';
 export class NewerFormatError extends Error {}
 
 export interface Loaded {
-  /** Of two with one key, the later counts. */
+  /** Those under keys of their own. Of two with one key, the later counts. */
   records: HeldRecord[];
+  packs: OpenedPack[];
   layout: Layout;
   meta: Record<string, string>;
   /** The text of each record that could not be read, by the key under which it is kept. */
@@ -45,8 +46,7 @@ export const mayBeSetAside = (setAside: Loaded['setAside'], table: TableName, id
 
 export async function loadRecords(disk: Disk, nowMs: number): Promise<Loaded> {
   const layout = emptyLayout();
-  const loaded: Loaded = { records: [], layout, meta: {}, setAside: {}, unwritten: [], wasUpgraded: false };
-  const packed: HeldRecord[] = [];
+  const loaded: Loaded = { records: [], packs: [], layout, meta: {}, setAside: {}, unwritten: [], wasUpgraded: false };
   const damagedPacks: [table: TableName, key: string, text: string][] = [];
   const writes: DiskWrite[] = [];
   let format = 1;
@@ -61,10 +61,10 @@ export async function loadRecords(disk: Disk, nowMs: number): Promise<Loaded> {
   function takePack(key: string, text: string): void {
     const table = tableOfKey(key.slice(PACK_PREFIX.length));
     if (!table) return setAside(key, text);
-    const records = readPack(table, text);
-    if (!records) return void damagedPacks.push([table, key, text]);
-    packed.push(...records);
-    layout[table].packs.push({ key, ids: records.map(({ id }) => id) });
+    const pack = openPack(table, text);
+    if (!pack) return void damagedPacks.push([table, key, text]);
+    loaded.packs.push(pack);
+    layout[table].packs.push({ key, ids: () => pack.records().map(({ id }) => id) });
   }
 
   function take(key: string, text: string): void {
@@ -102,6 +102,7 @@ export async function loadRecords(disk: Disk, nowMs: number): Promise<Loaded> {
   for (const damaged of damagedPacks) salvage(...damaged);
 
   if (format < FORMAT) {
+    const packed = loaded.packs.flatMap((pack) => pack.records());
     const byKey = new Map([...packed, ...loaded.records].map((held) => [recordKey(held.table, held.id), held]));
     const current = [...byKey.values()];
     const orphans = { ...orphanedPhotos.parse(loaded.meta), ...Object.fromEntries(orphansAmong(current)) };
@@ -121,5 +122,5 @@ export async function loadRecords(disk: Disk, nowMs: number): Promise<Loaded> {
     logError('prepare the store', error);
     loaded.unwritten = writes;
   }
-  return { ...loaded, records: packed.concat(loaded.records) };
+  return loaded;
 }

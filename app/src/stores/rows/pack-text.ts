@@ -1,7 +1,20 @@
 import { parentLinks, sameValue, type FieldValues, type TableName, type Timestamp } from '@meters/core';
 import { holdRecord, type HeldRecord, type StoredRecord } from './record';
 
-// A pack is a JSON array: a checksum, then each group of records with one parent and one shape, as a template and its members.
+// A pack is a JSON array: a checksum, a header, then each group of records with one shape, as a template and its members.
+
+/** Tells whether a record may be in the pack, without parsing the rest. */
+interface Header {
+  /** The parents and the `deletedAt` that all of its rows have. */
+  shared: FieldValues;
+  hasQueued: boolean;
+}
+
+export interface OpenedPack extends Header {
+  table: TableName;
+  /** Parses them at the first call. */
+  records(): readonly HeldRecord[];
+}
 
 interface Template {
   group: number;
@@ -14,7 +27,6 @@ type Member = [group: number, id: string, ...values: unknown[]];
 
 /** The slot of a value that all members share with the sample. */
 const SHARED = 0;
-const LEAST_GROUP_SIZE = 10;
 
 /** JSON ignores a tab between values and has none inside them, so a pack that no longer parses can still be split. */
 const BETWEEN_ITEMS = ',\t';
@@ -32,11 +44,16 @@ function mapValues<T>(part: T, replace: (value: unknown) => unknown, holdsFields
   return copy as T;
 }
 
+const encoder = new TextEncoder();
+/** Used again for each pack, since making a new one takes longer than the sum. */
+let bytes = new Uint8Array();
+
 /** Any one changed byte changes it. It takes four at a time, since a launch on a phone has no JIT for this loop. */
 function checksumOf(text: string): number {
-  const { buffer, length } = new TextEncoder().encode(`${text}\0\0\0`);
-  const count = length >> 2;
-  const words = new Int32Array(buffer, 0, count);
+  if (bytes.length < text.length * 4) bytes = new Uint8Array(text.length * 4);
+  const { written } = encoder.encodeInto(text, bytes);
+  const count = Math.ceil(written / 4);
+  const words = new Int32Array(bytes.fill(0, written, count * 4).buffer, 0, count);
   let sum = 0;
   for (let index = 0; index < count; index++) sum = (((sum << 5) | (sum >>> 27)) + (words[index] as number)) | 0;
   return sum;
@@ -54,22 +71,27 @@ function itemsOfGroup(sample: StoredRecord, members: Member[]): unknown[] {
   return [{ group, sample, slots }, ...members.map((member) => keptColumns.map((column) => member[column]))];
 }
 
+function headerOf(table: TableName, records: readonly HeldRecord[]): Header {
+  const valueIn = (held: HeldRecord | undefined, field: string): unknown => (held?.row as FieldValues | null)?.[field];
+  const shared = [...parentLinks(table).map(({ field }) => field), 'deletedAt']
+    .map((field) => [field, valueIn(records[0], field)] as const)
+    .filter(([field, value]) => records.every((held) => valueIn(held, field) === value));
+  return { shared: Object.fromEntries(shared), hasQueued: records.some(({ awaitsPush }) => awaitsPush) };
+}
+
 export function packText(table: TableName, records: readonly HeldRecord[]): string {
-  const parentOf = ({ row }: HeldRecord): unknown => (row as FieldValues | null)?.[parentLinks(table)[0]?.field ?? ''];
-  // A group for each photo's owner would hold one record each.
-  const byParent = new Set(records.map(parentOf)).size * LEAST_GROUP_SIZE <= records.length;
   const groups = new Map<string, { group: number; sample: StoredRecord; members: Member[] }>();
   for (const held of records) {
     const { id, record } = held;
     const member: Member = [0, id];
-    const shape = JSON.stringify([byParent && parentOf(held), mapValues(record, (value) => member.push(value))]);
+    const shape = JSON.stringify(mapValues(record, (value) => member.push(value)));
     let found = groups.get(shape);
     if (!found) groups.set(shape, (found = { group: groups.size, sample: record, members: [] }));
     member[0] = found.group;
     found.members.push(member);
   }
   const items = [...groups.values()].flatMap(({ sample, members }) => itemsOfGroup(sample, members));
-  const rest = `${items.map((item) => BETWEEN_ITEMS + JSON.stringify(item)).join('')}]`;
+  const rest = `${[headerOf(table, records), ...items].map((item) => BETWEEN_ITEMS + JSON.stringify(item)).join('')}]`;
   return `[${checksumOf(rest)}${rest}`;
 }
 
@@ -117,17 +139,24 @@ function memberReader(table: TableName, template: Template): (member: Member) =>
   };
 }
 
-/** None if the text is not as it was written. Its records were sound then, so they are not checked one by one. */
-export function readPack(table: TableName, text: string): HeldRecord[] | null {
-  const start = text.indexOf(BETWEEN_ITEMS);
-  if (text.slice(0, start) !== `[${checksumOf(text.slice(start))}`) return null;
+function parseRecords(table: TableName, text: string): HeldRecord[] {
   const readers: ((member: Member) => HeldRecord)[] = [];
   const records: HeldRecord[] = [];
-  for (const item of (JSON.parse(text) as (Template | Member)[]).slice(1)) {
+  for (const item of (JSON.parse(text) as (Header | Template | Member)[]).slice(1)) {
     if (Array.isArray(item)) records.push(readers[item[0]]?.(item) as HeldRecord);
-    else readers.push(memberReader(table, item));
+    else if ('group' in item) readers.push(memberReader(table, item));
   }
   return records;
+}
+
+/** None if the text is not as it was written. Its records were sound then, so they are not checked one by one. */
+export function openPack(table: TableName, text: string): OpenedPack | null {
+  const [start = '', header = ''] = text.split(BETWEEN_ITEMS, 2);
+  if (start !== `[${checksumOf(text.slice(start.length))}`) return null;
+  // A pack with no header may hold anything.
+  const { shared = {}, hasQueued = true } = JSON.parse(header) as Partial<Header>;
+  let records: HeldRecord[] | undefined;
+  return { table, shared, hasQueued, records: () => (records ??= parseRecords(table, text)) };
 }
 
 const justBefore = (stamp: Timestamp): Timestamp => new Date(Math.max(0, Date.parse(stamp) - 1)).toISOString();
@@ -147,9 +176,10 @@ export function salvagePack(text: string): { recordTexts: Map<string, string>; b
   const broken: string[] = [];
   for (const itemText of text.replace(/^\[-?\d+,\t|\]$/g, '').split(BETWEEN_ITEMS)) {
     try {
-      const item = JSON.parse(itemText) as Template | Member;
-      if (!Array.isArray(item)) templates.set(item.group, item);
-      else recordTexts.set(item[1], JSON.stringify(yieldingToServer(unpack(templates.get(item[0]) as Template, item))));
+      const item = JSON.parse(itemText) as Header | Template | Member;
+      if ('group' in item) templates.set(item.group, item);
+      if (!Array.isArray(item)) continue;
+      recordTexts.set(item[1], JSON.stringify(yieldingToServer(unpack(templates.get(item[0]) as Template, item))));
     } catch {
       // The caller sets it aside, which tells the user.
       broken.push(itemText);

@@ -1,5 +1,7 @@
 import {
   applyChange,
+  groupBy,
+  parentLinks,
   sameValue,
   TABLE_NAMES,
   TABLES,
@@ -58,6 +60,11 @@ const BLANK_ROWS = new Map(
 );
 
 export const recordKey = (table: TableName, id: string): string => `${table}/${id}`;
+
+/** Records of one table, by their first parent: a meter's readings together. They are packed and pushed in these groups. */
+export const byParent = (records: readonly HeldRecord[]): HeldRecord[][] => [
+  ...groupBy(records, ({ table, row }) => (row as FieldValues | null)?.[parentLinks(table)[0]?.field ?? '']).values(),
+];
 
 /** What was deleted before sign-in stays on the device, until it is restored or the server turns out to have the row. */
 const awaitsPush = ({ queue, synced, joinedDeleted }: StoredRecord, row: HeldRecord['row']): boolean =>

@@ -2,9 +2,10 @@ import {
   changedResults,
   EMPTY_VIEW,
   localDay,
+  meterSummarySchema,
+  openView,
   refreshView,
   sameValue,
-  TABLE_NAMES,
   type Day,
   type Edit,
   type RowsView,
@@ -19,10 +20,9 @@ import { planWrites } from './layout';
 import { loadRecords, META_PREFIX, type Loaded } from './load';
 import { holdRecord, type HeldRecord, type StoredRecord } from './record';
 import { RecordIndex, type RecordReader } from './record-index';
+import { SavedRecords } from './saved-records';
 
 export interface RowStoreState extends RowsView, Pick<Loaded, 'meta' | 'setAside'> {
-  /** How many records hold changes that the server has not confirmed. */
-  queuedCount: number;
   /** Rises with each of the user's edits, and with nothing else. */
   editCount: number;
 }
@@ -56,27 +56,12 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
   const loaded = await loadRecords(disk, now());
   const { meta, setAside, unwritten, wasUpgraded } = loaded;
   let { layout } = loaded;
-  const index = new RecordIndex();
-  // Before sign-in every record is queued, and nothing asks which.
-  let queued: Set<HeldRecord> | undefined;
-  let queuedCount = 0;
+  const index = new SavedRecords(loaded.records, loaded.packs);
   const today = (): Day => localDay(new Date(now()));
-
-  function remember(held: HeldRecord): void {
-    const replaced = index.held(held.table, held.id);
-    queuedCount += Number(held.awaitsPush) - Number(replaced?.awaitsPush ?? false);
-    if (replaced) queued?.delete(replaced);
-    if (held.awaitsPush) queued?.add(held);
-    index.put(held);
-  }
-
-  loaded.records.forEach(remember);
-  const everyTable = TABLE_NAMES.map((table) => ({ table, id: '', row: null }));
   const state = createStore<RowStoreState>(() => ({
-    ...refreshView(EMPTY_VIEW, index, everyTable, today()),
+    ...openView(index, today(), (id) => meterSummarySchema.safeParse(index.held('meter', id)?.record.local).data),
     meta,
     setAside,
-    queuedCount,
     editCount: 0,
   }));
 
@@ -116,11 +101,10 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
     await disk.write([...unwritten, ...writes], { canBeRedone });
     unwritten.length = 0;
     layout = planned.layout;
-    saved.forEach(remember);
+    for (const held of saved) index.put(held);
     state.setState({
       ...view,
       meta: { ...before.meta, ...newMeta },
-      queuedCount,
       editCount: before.editCount + Number(isEdit),
     });
   }
@@ -139,7 +123,7 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
     state,
     records: index,
     now,
-    queued: () => [...(queued ??= new Set(index.own().filter(({ awaitsPush }) => awaitsPush)))],
+    queued: () => [...index.queued()],
     transact: saveInTurn,
     async edit(edits) {
       const undo: Edit[] = [];

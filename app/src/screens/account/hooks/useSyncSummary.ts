@@ -18,11 +18,13 @@ export function useSyncSummary(): string {
   const { t } = useTranslation();
   const { isSyncing, problem, skewMs, syncedAt } = useSyncStatus();
   const needsNewerApp = useRows(({ meta }) => hasUnreadRows(meta));
-  const count = useRows(({ queuedCount }) => {
-    const { state, records } = currentStore();
+  const count = useRows(() => {
+    const { state, records, queued } = currentStore();
     const waitsForFile = ({ id, storagePath }: Attachment): boolean =>
       !storagePath && !records.held('attachment', id)?.record.queue;
-    return queuedCount + state.getState().attachments.filter(waitsForFile).length + unsentSupportCount(currentStore());
+    return (
+      queued().length + state.getState().attachments.filter(waitsForFile).length + unsentSupportCount(currentStore())
+    );
   });
   if (isSyncing || !(syncedAt ?? problem)) return t('sync.state.syncing');
   if (count > 0) return t('sync.state.waiting', { count });

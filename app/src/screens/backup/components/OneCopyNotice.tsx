@@ -1,4 +1,4 @@
-import { addDays, daySchema, type RowsView } from '@meters/core';
+import { addDays, daySchema, summaryOf, type RowsView } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +20,8 @@ const quietUntil = definePreference('one-copy-quiet-until', daySchema.nullable()
 
 const hasSomethingToLose = ({ ledgers, notes, attachments }: RowsView): boolean =>
   attachments.length > 0 ||
-  [...ledgers.values()].reduce((count, { entries }) => count + entries.length, notes.length) >= ENTRIES_WORTH_KEEPING;
+  [...ledgers.values()].reduce((count, ledger) => count + summaryOf(ledger).entryCount, notes.length) >=
+    ENTRIES_WORTH_KEEPING;
 
 /** Home has two places for it: an `urgent` one at the top, for where a browser may erase the data, and one at the end. */
 export function OneCopyNotice({ urgent = false }: { urgent?: boolean }): ReactElement | null {

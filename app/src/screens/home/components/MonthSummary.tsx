@@ -1,4 +1,4 @@
-import { dueToday, entriesInMonth, isToBeRead, knownTotal, monthOf, type Ledger } from '@meters/core';
+import { homeTotals, monthOf } from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -14,39 +14,31 @@ import { useMoney } from '@/stores/currency';
 import { usePayingLedgersOf } from '@/stores/suppliers';
 import { SummaryFigures, type SummaryFigure } from './SummaryFigures';
 
-export function MonthSummary({ ledgers }: { ledgers: readonly Ledger[] }): ReactElement {
+export function MonthSummary({ householdId }: { householdId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const money = useMoney();
   const today = useToday();
-  const month = monthOf(today);
-  const paying = usePayingLedgersOf(ledgers[0]?.meter.householdId);
-  const due = dueToday(paying, today);
-  const entries = ledgers.flatMap((ledger) => entriesInMonth(ledger, month));
-  const leftOut = entries.filter(({ amount, status }) => amount === null && status !== 'duplicate').length;
-  const active = ledgers.filter(({ meter }) => isToBeRead(meter));
-  const read = active.filter((ledger) => entriesInMonth(ledger, month).length > 0);
-
-  const total = knownTotal(entries);
-  const hasAmounts = ledgers.some((ledger) => ledger.entries.some(({ status }) => status === 'priced'));
+  const paying = usePayingLedgersOf(householdId);
+  const { thisMonth, leftOut, due, read, toBeRead } = homeTotals(paying, today);
   const figures: SummaryFigure[] = [
     {
       icon: CalendarDays,
-      value: total === null ? null : money(total),
+      value: thisMonth === null ? null : money(thisMonth),
       caption: t('home.thisMonth'),
       onPress: () => navigation.navigate('Tabs', { screen: 'Statistics', params: { thisMonth: true } }),
     },
     {
       icon: Wallet,
-      value: hasAmounts || due > 0n ? money(due) : null,
+      value: due === null ? null : money(due),
       caption: t('home.due'),
       onPress: () => navigation.navigate('Tabs', { screen: 'Payments' }),
     },
   ];
-  if (active.length > 0) {
+  if (toBeRead > 0) {
     figures.push({
       icon: Gauge,
-      value: t('home.readOf', { read: read.length, all: active.length }),
+      value: t('home.readOf', { read, all: toBeRead }),
       caption: t('home.read'),
       onPress: () => navigation.navigate('ReadingEditor'),
     });
@@ -54,7 +46,7 @@ export function MonthSummary({ ledgers }: { ledgers: readonly Ledger[] }): React
   return (
     <Card>
       <Heading maxFontSizeMultiplier={1.4} className="text-2xl font-bold">
-        {capitalised(formatMonth(month))}
+        {capitalised(formatMonth(monthOf(today)))}
       </Heading>
       <SummaryFigures figures={figures} />
       <CreditLines ledgers={paying} className="text-center" />

@@ -62,9 +62,10 @@ interface FiltersProps {
   onChange: (filter: PaymentFilter) => void;
   ledgers: readonly Ledger[];
   years: readonly number[];
+  onSearchFocus: () => void;
 }
 
-export function Filters({ filter, onChange, ledgers, years }: FiltersProps): ReactElement {
+export function Filters({ filter, onChange, ledgers, years, onSearchFocus }: FiltersProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="gap-2">
@@ -72,6 +73,7 @@ export function Filters({ filter, onChange, ledgers, years }: FiltersProps): Rea
         label={t('payments.filter.search')}
         placeholder={t('payments.filter.searchHint')}
         value={filter.query}
+        onFocus={onSearchFocus}
         onChange={(query) => onChange({ ...filter, query })}
       />
       <ChipRow>

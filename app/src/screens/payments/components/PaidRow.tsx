@@ -1,4 +1,13 @@
-import { dueOn, noteOf, possibleDoubleOf, receiptsOf, standingsOfParts, type Fixed, type Share } from '@meters/core';
+import {
+  dueOn,
+  noteOf,
+  possibleDoubleOf,
+  receiptsOf,
+  standingsOfParts,
+  totalPaid,
+  type Fixed,
+  type Share,
+} from '@meters/core';
 import { useNavigation } from '@react-navigation/native';
 import { cn } from 'heroui-native/utils';
 import Layers from 'lucide-react-native/icons/layers';
@@ -124,8 +133,9 @@ function PaymentRow({ payment, isFirst, isLast }: Extract<PaidItem, { kind: 'pay
 
 export function PaidRow({ item }: { item: PaidItem }): ReactElement {
   if ('group' in item) {
-    const { period, total } = item.group;
-    return <GroupRow title={item.kind === 'month' ? capitalised(formatMonth(period)) : period} total={total} />;
+    const { period, payments } = item.group;
+    const title = item.kind === 'month' ? capitalised(formatMonth(period)) : period;
+    return <GroupRow title={title} total={totalPaid(payments)} />;
   }
   if (item.kind === 'payment') return <PaymentRow {...item} />;
   return <ReceiptRow receipts={item.receipts} />;

@@ -2,12 +2,12 @@ import {
   filterDues,
   filterPayments,
   filterSupplierDues,
-  groupPayments,
   hasInstalments,
   listDues,
-  listPayments,
   listSupplierDues,
   makeDay,
+  paymentsOf,
+  prepareSearch,
   yearOf,
   type Ledger,
   type Payment,
@@ -39,9 +39,11 @@ const searchLanguage = (): SearchLanguage => ({
 export interface PaymentLists {
   dues: Standing[];
   supplierDues: SupplierDue[];
+  /** In no order. */
   payments: Payment[];
   /** Those with a due or a payment, whatever the filter, newest first. */
   years: number[];
+  prepareSearch: () => void;
 }
 
 export function usePaymentLists(ledgers: readonly Ledger[], filter: PaymentFilter): PaymentLists {
@@ -51,14 +53,11 @@ export function usePaymentLists(ledgers: readonly Ledger[], filter: PaymentFilte
   const all = useMemo(() => {
     const supplierDues = listSupplierDues(ledgers, today);
     const dues = listDues(ledgers);
-    const payments = listPayments(ledgers);
+    const payments = paymentsOf(ledgers);
     const years = new Set(
-      [
-        ...dues.map(({ entry }) => entry.reading.takenOn),
-        ...supplierDues.map(({ day }) => day),
-        ...groupPayments(payments, 'year').map(({ period }) => period),
-      ].map(yearOf),
+      [...dues.map(({ entry }) => entry.reading.takenOn), ...supplierDues.map(({ day }) => day)].map(yearOf),
     );
+    for (const { day } of payments) years.add(yearOf(day));
     if (ledgers.some(({ account }) => hasInstalments(account))) years.add(yearOf(today));
     return { dues, supplierDues, payments, years: [...years].sort((a, b) => b - a) };
   }, [ledgers, today]);
@@ -66,6 +65,7 @@ export function usePaymentLists(ledgers: readonly Ledger[], filter: PaymentFilte
   return useMemo(
     () => ({
       years: all.years,
+      prepareSearch: () => prepareSearch(all.dues, all.payments),
       dues: filterDues(all.dues, filter, language),
       supplierDues: filterSupplierDues(all.supplierDues, filter, language),
       payments: filterPayments(all.payments, filter, language, photos),

@@ -27,7 +27,7 @@ export function UnusualUseNotices({ found }: { found: readonly UnusualUse[] }): 
 
 /** For Home: the unusual use that no reading has yet shown to be over. */
 export function OngoingUnusualUse({ ledgers }: { ledgers: readonly Ledger[] }): ReactElement {
-  // Judging goes through every reading, so it waits for the first paint.
-  const judged = useDeferredValue(true, false) ? ledgers : [];
+  // Judging goes through every reading, so it waits until the rest of Home is painted.
+  const judged = useDeferredValue(ledgers, []);
   return <UnusualUseNotices found={judged.flatMap((ledger) => ongoingUnusualUse(ledger, REGION_HEMISPHERE) ?? [])} />;
 }

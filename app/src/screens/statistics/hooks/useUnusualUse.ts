@@ -4,6 +4,7 @@ import { useCommand } from '@/components/commands/useCommand';
 import { ask } from '@/components/feedback/ask';
 import { formatDay, formatMoney, formatRounded } from '@/lib/format';
 import { REGION_HEMISPHERE } from '@/lib/hemisphere';
+import { nextPaint } from '@/lib/next-paint';
 import { homeCurrency } from '@/stores/currency';
 import { shownRows } from '@/stores/shown-rows';
 import { spanName } from '../text';
@@ -39,6 +40,7 @@ export function useUnusualUse(): UnusualUseActions {
     run(expectUse, { readingId: entry.reading.id }, { done: t('statistics.unusual.accepted') });
 
   const warn: UnusualUseActions['warn'] = async (readings) => {
+    await nextPaint();
     for (const { meterId, readingId } of readings) {
       const ledger = shownRows.getState().ledgers.get(meterId);
       const unusual = ledger && ongoingUnusualUse(ledger, REGION_HEMISPHERE);

@@ -3,8 +3,10 @@ import { View } from 'react-native';
 import { Chip, type ChoiceProps } from '@/components/fields/Chips';
 import { Field } from '@/components/fields/Field';
 
-type SomeOfProps = Pick<ChoiceProps<number>, 'label' | 'options'> &
-  Pick<ChoiceProps<number[] | null>, 'value' | 'onChange'>;
+type SomeOfProps = Pick<ChoiceProps<number>, 'label' | 'options'> & {
+  value: readonly number[] | null;
+  onChange: (value: number[] | null) => void;
+};
 
 /** One or more of several. No value means all of them, those added later included. */
 export function SomeOfField({ label, options, value, onChange }: SomeOfProps): ReactElement {
