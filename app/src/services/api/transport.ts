@@ -66,17 +66,20 @@ export interface Access {
 
 /** An axios client that rejects with `ApiError`. With `access`, a refused call is repeated once, after a refresh. */
 export function createTransport(baseURL: string, timeoutMs: number, access?: Access): AxiosInstance {
-  const http = axios.create({ baseURL, adapter: stallLimitedAdapter(timeoutMs) });
-  // The server writes its mail in this language.
-  http.interceptors.request.use((config) => {
-    config.headers.set('Accept-Language', i18next.language);
-    return config;
-  });
-  if (access) {
-    http.interceptors.request.use((config) => {
-      config.headers.setAuthorization(`Bearer ${access.token}`);
+  // The API has no cookies, and in a browser each call would first wait for one to be looked up.
+  const http = axios.create({ baseURL, adapter: stallLimitedAdapter(timeoutMs), withXSRFToken: false });
+  http.interceptors.request.use(
+    (config) => {
+      // The server writes its mail in this language.
+      config.headers.set('Accept-Language', i18next.language);
+      if (access) config.headers.setAuthorization(`Bearer ${access.token}`);
       return config;
-    });
+    },
+    null,
+    // The call leaves at once, so the server works while its caller stores the last reply.
+    { synchronous: true },
+  );
+  if (access) {
     createAuthRefresh(http, access.refresh, {
       shouldRefresh: (error) => errorOf(error).code === 'unauthorized',
       // Calls that are refused together share one refresh either way. With this on, all but the first would fail.

@@ -2,6 +2,7 @@ import { changesBeyond, sameValue, TABLE_NAMES } from '@meters/core';
 import { APP_VERSION } from '@/lib/app-version';
 import type { RowStore, Transaction } from '@/stores/rows/row-store';
 import { ApiError, type AccountApi, type Page } from '../api/api';
+import { awaitBoth } from './await-both';
 import { noteServerTime } from './clock';
 import { cursorOf, storedCursor, type Cursor } from './cursor';
 import { keepOtherVersion, withConfirmed, withNothingConfirmed } from './records';
@@ -30,31 +31,38 @@ function forgetServer({ records, put }: Transaction): void {
   }
 }
 
-/** Gives the cursor after the page. */
-async function storePage(store: RowStore, { from, page }: PulledPage): Promise<Cursor> {
-  const { rows, unreadCount, serverTime, ...reached } = page;
-  const isFirst = from.lastSyncAt === undefined;
-  if (!isFirst && reached.epoch !== from.epoch) throw new ApiError('rolled-back');
-  noteServerTime(store, serverTime);
-  const cursor = { ...from, ...reached, ...(unreadCount > 0 && { unreadBy: APP_VERSION }) };
-  if (sameValue(cursor, from)) return cursor;
+function cursorAfter({ from, page }: PulledPage): Cursor {
+  const { rows: _, serverTime: __, unreadCount, ...reached } = page;
+  if (from.lastSyncAt !== undefined && reached.epoch !== from.epoch) throw new ApiError('rolled-back');
+  return { ...from, ...reached, ...(unreadCount > 0 && { unreadBy: APP_VERSION }) };
+}
+
+async function storePage(store: RowStore, { from, page }: PulledPage, cursor: Cursor): Promise<void> {
+  noteServerTime(store, page.serverTime);
+  if (sameValue(cursor, from)) return;
   await store.transact(
     (transaction) => {
-      if (isFirst) forgetServer(transaction);
-      takeRows(transaction, rows);
+      if (from.lastSyncAt === undefined) forgetServer(transaction);
+      takeRows(transaction, page.rows);
       storedCursor.write(transaction, cursor);
     },
     { canBeRedone: true },
   );
-  return cursor;
 }
 
-/** Pulls until no page remains. `mark` is that of a push whose outcome may not be on the disk yet. */
+/**
+ * Pulls until no page remains, and asks for each while it stores the one before. `mark` is that of a push whose outcome
+ * may not be on the disk yet.
+ */
 export async function pullRows(store: RowStore, api: AccountApi, mark = cursorOf(store).mark): Promise<void> {
   let from = { ...cursorOf(store), mark };
+  let storing: Promise<void> | undefined;
   do {
-    from = await storePage(store, { from, page: await api.pull(from.lastSyncAt, from.mark) });
+    const pulled = { from, page: await awaitBoth(storing, api.pull(from.lastSyncAt, from.mark)) };
+    from = cursorAfter(pulled);
+    storing = storePage(store, pulled, from);
   } while (from.more);
+  await storing;
 }
 
 /** Waits for the account's next change, and stores nothing: a sync may run meanwhile. */
@@ -65,5 +73,5 @@ export async function waitForPage(store: RowStore, api: AccountApi, signal: Abor
 
 /** A page that another sync has overtaken is dropped, since the next wait brings whatever is left of it. */
 export async function storeAwaitedPage(store: RowStore, awaited: PulledPage): Promise<void> {
-  if (sameValue(awaited.from, cursorOf(store))) await storePage(store, awaited);
+  if (sameValue(awaited.from, cursorOf(store))) await storePage(store, awaited, cursorAfter(awaited));
 }

@@ -10,6 +10,7 @@ import {
 import { byParent, type HeldRecord } from '@/stores/rows/record';
 import type { RowStore } from '@/stores/rows/row-store';
 import { isRefusal, type AccountApi } from '../api/api';
+import { awaitBoth } from './await-both';
 import { cursorOf, storedCursor } from './cursor';
 import { withConfirmed } from './records';
 
@@ -73,13 +74,6 @@ function storeOutcome(store: RowStore, batch: HeldRecord[], outcome: Outcome): P
       put(table, id, record);
     }
   });
-}
-
-/** Waits for both even when one fails, so that nothing of a sync outlives it. */
-async function awaitBoth<T>(storing: Promise<void> | undefined, call: Promise<T>): Promise<T> {
-  await Promise.allSettled([storing, call]);
-  await storing;
-  return call;
 }
 
 /** Sends these records' queues and then makes `nextCall`. Each call is under way while the disk takes the last outcome. */
