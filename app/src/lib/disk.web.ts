@@ -19,7 +19,10 @@ const putPages = (log: Log, pages: string[], first: number): Promise<unknown> =>
 
 async function append(log: Log, entries: readonly DiskWrite[]): Promise<void> {
   const last = (await log.openKeyCursor(null, 'prev'))?.key;
-  await putPages(log, logPages(entries), Array.isArray(last) ? Number(last[0]) + 1 : 0);
+  const putting = putPages(log, logPages(entries), Array.isArray(last) ? Number(last[0]) + 1 : 0);
+  // Otherwise the browser first asks the page whether more is to come.
+  log.transaction.commit();
+  await putting;
 }
 
 const rewrite = (log: Log, pages: string[]): Promise<unknown> => Promise.all([log.clear(), putPages(log, pages, 0)]);

@@ -3,13 +3,19 @@ import type { MiddlewareHandler } from 'hono';
 import { cors } from 'hono/cors';
 import { secureHeaders } from 'hono/secure-headers';
 
-/** Any page may call the API: it uses no cookies, so a page can do only what its own token allows. */
-export const allowAnyOrigin: MiddlewareHandler = cors({
+const addCorsHeaders = cors({
   allowHeaders: ['Authorization', 'Content-Type', FORMAT_HEADER],
   allowMethods: ['GET', 'POST', 'DELETE'],
   exposeHeaders: ['Retry-After'],
   maxAge: 86_400,
 });
+
+/** Any page may call the API: it uses no cookies, so a page can do only what its own token allows. */
+export const allowAnyOrigin: MiddlewareHandler = async (c, next) => {
+  // Headers that are set before the reply exists make Hono copy that reply through a stream.
+  if (c.req.method !== 'OPTIONS') await next();
+  return addCorsHeaders(c, async () => undefined);
+};
 
 export const protectPages: MiddlewareHandler = secureHeaders({
   // The server itself speaks plain HTTP, so this header is left to the proxy that holds the certificate.

@@ -1,9 +1,9 @@
 import type { Context, MiddlewareHandler } from 'hono';
-import type { AuthService } from '../services/auth.service';
+import type { AuthService, Claims } from '../services/auth.service';
 
 export interface AppEnv {
-  /** `userId` is set on routes behind `requireAccount`. */
-  Variables: { userId: string };
+  /** These are set on routes behind `requireAccount`. */
+  Variables: { userId: string; claims: Claims };
 }
 
 /** Empty where the call has none. */
@@ -12,6 +12,8 @@ export const accessTokenOf = (c: Context): string => c.req.header('Authorization
 export const requireAccount =
   (auth: AuthService): MiddlewareHandler<AppEnv> =>
   async (c, next) => {
-    c.set('userId', await auth.authenticate(accessTokenOf(c)));
+    const claims = await auth.authenticate(accessTokenOf(c));
+    c.set('claims', claims);
+    c.set('userId', claims.sub);
     await next();
   };

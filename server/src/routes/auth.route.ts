@@ -142,7 +142,8 @@ export function addAuthRoutes(app: App, { auth, links, settings }: Services): vo
       const { id, email } = owner.user;
       if (password) await limitPasswords(c, email, () => auth.checkPassword({ email, password }));
       const accessToken = accessTokenOf(c);
-      const holdsAccount = Boolean(password) || (accessToken !== '' && (await auth.authenticate(accessToken)) === id);
+      const holdsAccount =
+        Boolean(password) || (accessToken !== '' && (await auth.authenticate(accessToken)).sub === id);
       await links.confirmAddress(token, owner, holdsAccount);
       return c.body(null, 204);
     },

@@ -51,7 +51,7 @@ export function addSyncRoutes(app: App, { auth, photos, sync }: Services): void 
     async (c) => {
       const page = await sync.pull(c.var.userId, c.req.valid('query'), {
         onClose: (listener) => (c.env as HttpBindings).outgoing.once('close', listener),
-        checkSignIn: () => signedIn(c, async () => undefined),
+        checkSignIn: () => auth.refuseEndedSignIn(c.var.claims),
       });
       // The length lets `compress` pass over small pages.
       const headers = { 'Content-Type': 'application/json', 'Content-Length': String(Buffer.byteLength(page)) };

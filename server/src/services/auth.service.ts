@@ -7,7 +7,8 @@ import { findUser, refuseWith, type Identity } from './identity';
 import type { LinkService } from './link.service';
 import type { Registration } from './registration';
 
-type Claims = { sub: string; sid: string; exp: number };
+/** What an access token says: its account, its sign-in, and the second at which it expires. */
+export type Claims = { sub: string; sid: string; exp: number };
 
 const WRONG_CREDENTIALS = new ApiError('wrong-credentials', 'The e-mail address or the password is wrong.');
 const unauthorized = (): ApiError => new ApiError('unauthorized', 'Sign in again.');
@@ -71,14 +72,18 @@ export class AuthService {
     return { ...signIn, passwordDropped: !(await this.passwordHashOf(signIn.user.email)) };
   }
 
-  /** The account behind an access token. Its sign-in is looked up each time, so that ending one takes effect at once. */
-  async authenticate(accessToken: string): Promise<string> {
+  async authenticate(accessToken: string): Promise<Claims> {
     // Whatever is wrong with a token, the answer is the same.
-    const { sub, sid } = (await verify(accessToken, await this.key, 'HS256').catch(() => ({}))) as Partial<Claims>;
-    if (!sub || !sid) throw unauthorized();
+    const claims = (await verify(accessToken, await this.key, 'HS256').catch(() => ({}))) as Claims;
+    await this.refuseEndedSignIn(claims);
+    return claims;
+  }
+
+  /** The sign-in behind a token is looked up each time, so that ending one takes effect at once. */
+  async refuseEndedSignIn({ sub, sid, exp = 0 }: Partial<Claims>): Promise<void> {
+    if (!sub || !sid || exp * 1000 <= Date.now()) throw unauthorized();
     const session = await this.db.selectFrom('session').select('userId').where('id', '=', sid).executeTakeFirst();
-    if (!session) throw await this.whyEnded(sub);
-    return session.userId;
+    if (session?.userId !== sub) throw await this.whyEnded(sub);
   }
 
   private async issueTokens(userId: string, token: string): Promise<SignIn> {
