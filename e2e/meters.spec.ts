@@ -22,6 +22,7 @@ test('acceptance 12: deleting a household removes all that is in it from the dev
   await see(page, /Its 1 meter and 3 readings go with it/);
   await tap(page, 'Delete');
   await see(page, 'Household deleted');
+  await expect(page).toHaveURL('/');
   await page.reload();
   await see(page, 'Add your first meter');
   await tap(page, 'Cottage, switch household');
@@ -88,7 +89,8 @@ test('a failed write says so and keeps the form', async ({ page }) => {
     IDBObjectStore.prototype.put = function (...written) {
       IDBObjectStore.prototype.put = put;
       put.apply(this, written);
-      this.transaction.abort();
+      // The key is taken now, so this fails after the app has asked for the commit.
+      return this.add(...written);
     };
   });
   await tap(page, 'Save');

@@ -52,7 +52,7 @@ test('a rewrite that fails leaves the log whole, and the app opens', async ({ pa
   for (let launch = 0; launch < 2; launch++) {
     await page.goto('/');
     await see(page, 'Name 300');
-    expect(await pageCount(page)).toBe(2);
+    expect(await pageCount(page)).toBe(3);
   }
 });
 

@@ -115,6 +115,22 @@ test('German gas is converted to kWh, and the next version keeps its factors', a
   await expect(field(page, 'Consumption')).toHaveValue('5.1');
 });
 
+test('the first digit after Next is kept, also where timers run late', async ({ page }) => {
+  await startWith(page, 'GBP', { readings: { '2021-09-29': 0, '2021-11-01': 10 } });
+  await tap(page, 'My bill has more lines');
+  await tap(page, /^A charge per day/);
+  await page.evaluate(() => {
+    const onTime = setTimeout;
+    globalThis.setTimeout = (work, ms, ...rest) => onTime(work, ms || 150, ...rest);
+  });
+  await typeFrom(page, 'Consumption', ['19']);
+  await page.keyboard.type('22', { delay: 300 });
+  await expect(page.locator(':focus')).toHaveValue('22');
+  await field(page, 'Consumption').click();
+  await page.keyboard.type('18', { delay: 300 });
+  await expect(field(page, 'Consumption')).toHaveValue('18');
+});
+
 test('a Vietnamese bill with six steps comes to whole dong', async ({ page }) => {
   await startWith(page, 'VND', { readings: { '2015-06-15': 0, '2015-07-15': 410 } });
   await tap(page, 'My bill has more lines');

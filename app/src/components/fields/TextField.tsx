@@ -3,6 +3,7 @@ import { cn } from 'heroui-native/utils';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useWindowDimensions, View, type TextInput, type TextInputProps } from 'react-native';
+import { SELECT_ON_FOCUS } from '@/lib/select-on-focus';
 import { usePalette } from '@/theme/usePalette';
 import { Body } from '../Text';
 import { Field, type FieldProps } from './Field';
@@ -27,6 +28,7 @@ function TextBox({
   suffix,
   inputClassName,
   children,
+  selectTextOnFocus,
   ...input
 }: TextBoxProps): ReactElement {
   const { muted } = usePalette();
@@ -43,6 +45,7 @@ function TextBox({
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={cn('text-base', input.multiline && 'min-h-32 py-3', inputClassName)}
           style={suffix ? { paddingRight: 24 + suffix.length * 10 * suffixScale } : undefined}
+          {...(selectTextOnFocus && SELECT_ON_FOCUS)}
           {...input}
         />
         {suffix ? (
