@@ -1,5 +1,6 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { buildServiceWorker } from './build-service-worker.js';
 import { ROOT, run, whenStale } from './run.js';
 import { writeLicences } from './write-licences.js';
@@ -25,8 +26,16 @@ const sources = ['app/src', 'app/assets', 'app/public/icons', 'app/service-worke
   .sort();
 const settings = JSON.stringify(Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')));
 
+/** Otherwise the server would compress megabytes of script again for every device. */
+function compressScripts(folder) {
+  for (const file of readdirSync(folder)) {
+    writeFileSync(join(folder, `${file}.gz`), gzipSync(readFileSync(join(folder, file))));
+  }
+}
+
 whenStale('app/dist/.built', [settings, ...sources.flatMap((file) => [file, readFileSync(file)])], () => {
   run('npx expo export --platform web', { cwd: 'app' });
   writeLicences(join(ROOT, 'app/dist/licences.txt'));
   buildServiceWorker(join(ROOT, 'app/dist'));
+  compressScripts(join(ROOT, 'app/dist/_expo/static/js/web'));
 });

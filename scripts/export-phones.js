@@ -4,7 +4,5 @@ import { run } from './run.js';
 const lacksCompiler = process.platform === 'linux' && process.arch !== 'x64';
 if (lacksCompiler) console.warn('The Hermes compiler does not run on this machine, so the bundles stay JavaScript.');
 
-run(
-  `npx expo export --platform ios --platform android --output-dir .expo/phone-bundles ${lacksCompiler ? '--no-bytecode' : ''}`,
-  { cwd: 'app' },
-);
+const options = [...(lacksCompiler ? ['--no-bytecode'] : []), ...process.argv.slice(2)].join(' ');
+run(`npx expo export --platform ios --platform android --output-dir .expo/phone-bundles ${options}`, { cwd: 'app' });

@@ -17,7 +17,7 @@ export function addWebRoutes(app: App, root: string): void {
         c.res.ok && HASHED.test(c.req.path) ? 'public, max-age=31536000, immutable' : 'no-cache',
       );
     },
-    serveStatic({ root }),
+    serveStatic({ root, precompressed: true }),
     // Any other page is one of the app's own screens. A missing script or image stays a 404.
     (c, next) =>
       c.req.header('Accept')?.includes('text/html') && !HASHED.test(c.req.path) ? appPage(c, next) : next(),
