@@ -15,16 +15,11 @@ interface LedgerChange {
 
 /** An entry follows from the readings and the versions up to its date, so those before the first change hold. */
 function countThatHold(ledger: Ledger, tariffs: readonly Tariff[], changed: readonly Reading[]): number {
-  const days = [...tariffs, ...ledger.tariffs]
+  return [...tariffs, ...ledger.tariffs]
     .filter((tariff) => tariffs.includes(tariff) !== ledger.tariffs.includes(tariff))
     .map(({ validFrom }) => validFrom)
-    .concat(changed.map(({ takenOn }) => takenOn));
-  return days.length === 0
-    ? ledger.entries.length
-    : indexFrom(
-        ledger,
-        days.reduce((a, b) => (a < b ? a : b)),
-      );
+    .concat(changed.map(({ takenOn }) => takenOn))
+    .reduce((count, day) => Math.min(count, indexFrom(ledger, day)), ledger.entries.length);
 }
 
 /** One meter's ledger as it would be with other readings or tariffs. `withEdits` previews edits to any table. */

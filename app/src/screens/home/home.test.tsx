@@ -1,6 +1,8 @@
+import { isPending } from '@meters/core';
 import { screen } from '@testing-library/react-native';
+import { shownRows } from '@/stores/shown-rows';
 import { home } from '../../../test/homes';
-import { restartApp, see, startApp } from '../../../test/start-app';
+import { see, startApp, tap } from '../../../test/start-app';
 
 const meter = (name, value, fields = {}) => ({
   name,
@@ -9,12 +11,22 @@ const meter = (name, value, fields = {}) => ({
   ...fields,
 });
 
-test('after a restart Home shows what is due on all meters, and then each card', async () => {
-  await startApp(
-    home([meter('Hall', 1), meter('Cellar', 20), meter('Shed', 300, { archived: true }), meter('Loft', 4000)]),
-  );
-  await restartApp();
+const HOME = home([meter('Hall', 1), meter('Cellar', 20), meter('Shed', 300, { archived: true }), meter('Loft', 4000)]);
+const pending = () => [...shownRows.getState().ledgers.values()].filter(isPending).map(({ meter }) => meter.name);
+
+test("a launch shows what is due on all meters, and opens the first one's form, before it builds the others", async () => {
+  const afterPaint = jest.spyOn(jest.requireActual('@/lib/next-paint'), 'afterPaint').mockReturnValue(() => {});
+  await startApp(HOME);
   await see('$4,321.00');
+  await tap('Add reading for Hall');
+  await see(/^Previous: 1/);
+  expect(pending()).toEqual(['Cellar', 'Shed', 'Loft']);
+  afterPaint.mockRestore();
+});
+
+test('it then builds them all, and draws their cards', async () => {
+  await startApp(HOME);
   await see('Loft');
   expect(screen.getAllByText(/^[\d,]+ kWh$/)).toHaveLength(3);
+  expect([pending(), screen.getAllByText('$4,321.00').length]).toEqual([[], 1]);
 });
