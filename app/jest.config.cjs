@@ -20,14 +20,17 @@ const ESM_PACKAGES = [
   'uuid',
 ];
 
+const SOURCE = '\\.[jt]sx?$';
+
 const project = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
+  const compile = ['<rootDir>/test/compile.cjs', preset.transform[SOURCE][1]];
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { [SOURCE]: compile, '\\.mjs$': compile },
     transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
     moduleNameMapper: { '\\.css$': '<rootDir>/test/no-styles.js', '^@/(.*)$': '<rootDir>/src/$1' },
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],

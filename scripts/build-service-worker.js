@@ -15,7 +15,7 @@ export function buildServiceWorker(folder) {
   const paths = readdirSync(folder, { recursive: true })
     .filter((file) => statSync(join(folder, file)).isFile())
     .map((file) => `/${file.split(sep).join('/')}`)
-    .filter((path) => !/^\/(\.|licences\.txt|metadata\.json|service-worker\.js)/.test(path))
+    .filter((path) => !/^\/(\.|licences\.txt|metadata\.json|service-worker\.js)|\.gz$/.test(path))
     .sort();
   const digest = (path) =>
     createHash('sha256')

@@ -7,5 +7,5 @@ const isClean = process.argv.includes('--clean');
 
 if (isClean) rmSync(join(ROOT, STAMP), { force: true });
 whenStale(STAMP, [readFileSync(join(ROOT, 'package-lock.json'))], () =>
-  run(isClean ? 'npm ci --include=dev' : 'npm install --include=dev --no-save'),
+  run(`npm ${isClean ? 'ci' : 'install --no-save'} --include=dev --prefer-offline`),
 );
