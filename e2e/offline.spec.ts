@@ -64,7 +64,9 @@ test('once installed, it reads PDF, HEIC and workbook files with no network', as
   await storedOffline(page);
   await page.evaluate(() => dispatchEvent(new Event('appinstalled')));
   const built = await readdir(new URL('../app/dist', import.meta.url), { recursive: true, withFileTypes: true });
-  const large = built.filter((entry) => entry.isFile() && LARGE.test(`${entry.parentPath}/${entry.name}`));
+  const large = built.filter(
+    (entry) => entry.isFile() && !entry.name.endsWith('.gz') && LARGE.test(`${entry.parentPath}/${entry.name}`),
+  );
   await expect
     .poll(async () => (await cachedPaths(page)).filter((path) => LARGE.test(path)).length, SLOW)
     .toBe(large.length);

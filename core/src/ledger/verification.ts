@@ -6,8 +6,9 @@ import { changesDevice } from './lookup';
 const SHORTEST_SEAL_MONTHS = 12;
 
 /** When the device in use must be verified. None where the stored date is that of one that was replaced. */
-export function verifyByOf({ meter: { verifyBy }, entries }: Ledger): Day | null {
+export function verifyByOf(ledger: Ledger): Day | null {
+  const { verifyBy } = ledger.meter;
   if (!verifyBy) return null;
   const since = monthsLater(verifyBy, -SHORTEST_SEAL_MONTHS);
-  return entries.some(({ reading }) => changesDevice(reading) && reading.takenOn > since) ? null : verifyBy;
+  return ledger.entries.some(({ reading }) => changesDevice(reading) && reading.takenOn > since) ? null : verifyBy;
 }

@@ -14,14 +14,17 @@ const meter = (name, value, fields = {}) => ({
 const HOME = home([meter('Hall', 1), meter('Cellar', 20), meter('Shed', 300, { archived: true }), meter('Loft', 4000)]);
 const pending = () => [...shownRows.getState().ledgers.values()].filter(isPending).map(({ meter }) => meter.name);
 
+const paints = jest.requireActual('@/lib/next-paint');
+
+afterEach(() => paints.afterPaint.mockRestore?.());
+
 test("a launch shows what is due on all meters, and opens the first one's form, before it builds the others", async () => {
-  const afterPaint = jest.spyOn(jest.requireActual('@/lib/next-paint'), 'afterPaint').mockReturnValue(() => {});
+  jest.spyOn(paints, 'afterPaint').mockReturnValue(() => {});
   await startApp(HOME);
   await see('$4,321.00');
   await tap('Add reading for Hall');
   await see(/^Previous: 1/);
   expect(pending()).toEqual(['Cellar', 'Shed', 'Loft']);
-  afterPaint.mockRestore();
 });
 
 test('it then builds them all, and draws their cards', async () => {
