@@ -55,10 +55,9 @@ const firstLeg = (meter: Meter, previous: Previous, current: Measurement, zone: 
 
 export function zoneUse(meter: Meter, previous: Previous, current: Measurement, zone: number): Fixed | null {
   const { values, replacement, added } = current;
-  const first =
-    replacement || current.rollover
-      ? firstLeg(meter, previous, current, zone)
-      : distance(meter, previous.values[zone], values[zone], null);
+  const isPlain = !replacement && !current.rollover && meter.counts !== 'down';
+  if (isPlain) return distance(meter, previous.values[zone], values[zone], null);
+  const first = firstLeg(meter, previous, current, zone);
   const second = replacement
     ? distance(meter, replacement.newStart[zone], values[zone], wrapDigits(meter, current))
     : 0n;
@@ -70,11 +69,12 @@ export function zoneUse(meter: Meter, previous: Previous, current: Measurement, 
 
 /** How far each zone's counter ran from one reading to the next, or none if a drop, jump or rise is left unexplained. */
 export function counterUse(meter: Meter, previous: Previous, current: Measurement): Fixed[] | null {
-  const use: Fixed[] = [];
-  for (let zone = 0; zone < current.values.length; zone++) {
+  // Every entry keeps its list, and one that grows by `push` takes room for 17.
+  const use = Array<Fixed>(current.values.length);
+  for (let zone = 0; zone < use.length; zone++) {
     const used = zoneUse(meter, previous, current, zone);
     if (used === null) return null;
-    use.push(used);
+    use[zone] = used;
   }
   return use;
 }

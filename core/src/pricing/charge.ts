@@ -33,6 +33,9 @@ function joinShares(earlier: readonly VersionShare[], added: readonly VersionSha
   return earlier.length + added.length === 2 ? [joined] : [...earlier.slice(0, -1), joined, ...added.slice(1)];
 }
 
+const canPriceAll = (shares: readonly VersionShare[], { zoneCount }: PricedMeter): boolean =>
+  shares.every(({ tariff }) => canPrice(tariff, zoneCount));
+
 function charged(bill: Bill, billBefore: Bill | null): Charge {
   bill.total = priceStretch(bill);
   return { amount: billBefore ? bill.total - billBefore.total : bill.total, bill, billBefore };
@@ -48,10 +51,10 @@ export function chargeFor(
   previous: Bill | null = null,
 ): Charge | null {
   const { through } = interval;
-  const tariff = versionForReading(tariffs, through);
-  if (!tariff) return null;
+  const tariff = versionForReading(tariffs, through, previous?.tariff);
+  if (!tariff || !canPrice(tariff, meter.zoneCount)) return null;
   const added = shareByDays(tariffs, tariff, interval);
-  if (!added.every((share) => canPrice(share.tariff, meter.zoneCount))) return null;
+  if (added.length > 1 && !canPriceAll(added, meter)) return null;
 
   const cycle = tariff.lines && tariff.cycle;
   const place = cycle && placeReading(cycle, interval.after, through, previous?.place);

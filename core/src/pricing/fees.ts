@@ -5,6 +5,7 @@ import type { PricedStretch } from './stretch';
 export type FeeHistory = Pick<Meter, 'fixedFee' | 'pastFees'>;
 
 export function storedFeeOn({ fixedFee, pastFees }: FeeHistory, day: Day): Decimal | null {
+  if (pastFees.length === 0) return fixedFee;
   let inForce: Meter['pastFees'][number] | undefined;
   for (const past of pastFees) {
     if (day < past.before && (!inForce || past.before < inForce.before)) inForce = past;

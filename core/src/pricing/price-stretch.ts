@@ -110,18 +110,18 @@ function priceShare(
   lines?: ExactLine[],
 ): Ratio {
   const above: Ratio[] = [];
+  let line: PreparedLine;
   let lineSum = ZERO;
   const add: AddAmount = (unrounded, quantity, price, step) => {
-    const index = above.length;
-    const { source, round = roundLine } = toPrice[index] as PreparedLine;
-    const amount = round(unrounded);
-    lines?.push({ basis, source, index, step, quantity, price, unrounded, amount });
+    const amount = (line.round ?? roundLine)(unrounded);
+    lines?.push({ basis, source: line.source, index: above.length, step, quantity, price, unrounded, amount });
     lineSum = plus(lineSum, amount);
   };
   let sum = ZERO;
-  while (above.length < toPrice.length) {
+  for (let index = 0; index < toPrice.length; index++) {
+    line = toPrice[index] as PreparedLine;
     lineSum = ZERO;
-    (toPrice[above.length] as PreparedLine).price(basis, add, above);
+    line.price(basis, add, above);
     above.push(lineSum);
     sum = plus(sum, lineSum);
   }

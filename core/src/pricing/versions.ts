@@ -29,8 +29,13 @@ function splitsWith(tariffs: readonly Tariff[], tariff: Tariff): Tariff | undefi
   return tariff.lines || (tariff.split && !before?.lines) ? before : undefined;
 }
 
-/** A version that splits leaves a reading on its first day to the one before, or that one day would be a line. */
-export function versionForReading(tariffs: readonly Tariff[], day: Day): Tariff | undefined {
+/**
+ * A version that splits leaves a reading on its first day to the one before, or that one day would be a line.
+ * `likely`, the version of the reading before, only saves the search.
+ */
+export function versionForReading(tariffs: readonly Tariff[], day: Day, likely?: Tariff): Tariff | undefined {
+  const next = likely && likely.validFrom < day ? tariffs.indexOf(likely) + 1 : 0;
+  if (next > 0 && (next === tariffs.length || day < (tariffs[next] as Tariff).validFrom)) return likely;
   const tariff = versionOn(tariffs, day);
   return (tariff?.validFrom === day && splitsWith(tariffs, tariff)) || tariff;
 }

@@ -13,7 +13,7 @@ import {
 import type { AxiosInstance } from 'axios';
 import type { AxiosAuthRefreshRequestConfig } from 'axios-auth-refresh';
 import { z } from 'zod';
-import { isSound } from '@/stores/rows/record';
+import { isSound, isValid } from '@/stores/rows/record';
 import { ApiError, type AccountApi, type Page } from './api';
 import { parsed } from './transport';
 
@@ -23,7 +23,7 @@ const WAIT_SECONDS = 25;
 /** The store's own check, which is quicker on thousands of rows than their whole schema. */
 function isReadable(input: unknown): input is StampedRow {
   const row = Object(input) as StampedRow;
-  const hasItsParts = TABLE_NAMES.includes(row.table) && z.validate(idSchema, row.id) && row.fields && row.stamps;
+  const hasItsParts = TABLE_NAMES.includes(row.table) && isValid(idSchema, row.id) && row.fields && row.stamps;
   return Boolean(hasItsParts) && isSound(row.table, row);
 }
 

@@ -1,4 +1,4 @@
-import { DELETED_FOR_GOOD, TABLE_NAMES, type TableName } from '@meters/core';
+import { DELETED_FOR_GOOD, groupBy, TABLE_NAMES, type TableName } from '@meters/core';
 import type { DiskWrite } from '@/lib/disk.types';
 import { packText } from './pack-text';
 import { byParent, isEmptyRecord, recordKey, type HeldRecord } from './record';
@@ -90,9 +90,9 @@ export function planWrites(
   records: RecordReader,
 ): { layout: Layout; writes: DiskWrite[] } {
   const layout = { ...before };
+  const byTable = groupBy(changed, ({ table }) => table);
   const writes = TABLE_NAMES.flatMap((table) => {
-    const own = changed.filter((held) => held.table === table);
-    const [after, tableWrites] = planTable(table, before[table], own, records);
+    const [after, tableWrites] = planTable(table, before[table], byTable.get(table) ?? [], records);
     layout[table] = after;
     return tableWrites;
   });

@@ -1,6 +1,8 @@
 import {
   applyChange,
+  daySchema,
   groupBy,
+  idSchema,
   parentLinks,
   sameValue,
   TABLE_NAMES,
@@ -94,18 +96,16 @@ export function holdRecord(table: TableName, id: string, record: StoredRecord, b
   };
 }
 
-const REMEMBERED_VALUES = 4000;
-const knownValid = new Map<z.ZodType, Set<unknown>>();
+/** Each of these schemas is only its pattern, which is several times quicker to test without zod around it. */
+const PATTERNS = new Map<unknown, RegExp | undefined>(
+  [idSchema, daySchema, timestampSchema].map((schema) => [schema, schema.def.pattern]),
+);
 
-/** Ids, days and flags recur from row to row, and looking one up is faster than checking it again. */
-function isValid(schema: z.ZodType, value: unknown): boolean {
-  const known = knownValid.get(schema);
-  if (known?.has(value)) return true;
-  if (!z.validate(schema, value)) return false;
-  const isSmall = typeof value === 'string' ? value.length <= 36 : typeof value !== 'object';
-  if (!known) knownValid.set(schema, new Set());
-  else if (isSmall && known.size < REMEMBERED_VALUES) known.add(value);
-  return true;
+export function isValid(schema: z.ZodType, value: unknown): boolean {
+  const { def } = schema as z.ZodNullable<z.ZodType> | z.ZodString;
+  if (def.type === 'nullable') return value === null || isValid(def.innerType, value);
+  const pattern = PATTERNS.get(schema);
+  return pattern ? typeof value === 'string' && pattern.test(value) : z.validate(schema, value);
 }
 
 export function isSound(table: TableName, { fields, updatedAt, deletedAt, stamps }: RowState): boolean {
@@ -114,8 +114,8 @@ export function isSound(table: TableName, { fields, updatedAt, deletedAt, stamps
     const schema = shape[field];
     if (schema && !isValid(schema, fields[field])) return false;
   }
-  const isDeletionSound = deletedAt === null || z.validate(timestampSchema, deletedAt);
-  return typeof stamps === 'object' && isDeletionSound && z.validate(timestampSchema, updatedAt);
+  const isDeletionSound = deletedAt === null || isValid(timestampSchema, deletedAt);
+  return typeof stamps === 'object' && isDeletionSound && isValid(timestampSchema, updatedAt);
 }
 
 /** It holds nothing of its row, as when a refused new row is discarded, and is not stored. */

@@ -79,7 +79,8 @@ export async function openRowStore(disk: Disk, now: () => number = Date.now): Pr
       put(table, id, record) {
         const before = draft.held(table, id);
         const held = holdRecord(table, id, record, before);
-        if (held.row !== before?.row) changed.push(held, before ?? held);
+        if (!before) changed.push(held);
+        else if (held.row !== before.row) changed.push(held, before);
         draft.put(held);
       },
     });
