@@ -7,6 +7,7 @@ import { home } from '../../../test/homes';
 import { memoryDisk } from '../../../test/memory-disk';
 import { accountsOnRealServer } from '../../../test/real-account';
 import { mayBeSetAside } from './load';
+import { openPack } from './pack-text';
 import { stateOf } from './record';
 import { openRowStore } from './row-store';
 
@@ -106,6 +107,17 @@ test.each([
   expect(records.live('reading', ids[7])).toEqual(first.records.live('reading', ids[7]));
   const missing = ids.slice(0, 100).filter((id) => !records.live('reading', id));
   expect(missing.filter((id) => mayBeSetAside(state.getState().setAside, 'reading', id))).toEqual(missing);
+});
+
+test('a pack with no header opens, and may hold anything', () => {
+  const items = [
+    '[1342472127',
+    '{"group":0,"sample":{"queue":[{"fields":{"meterId":"m","takenOn":"2025-01-01","values":["7"]},"updatedAt":"2025-02-01T00:00:00.000Z"}]},"slots":[0,2,3,0]}',
+    '[0,"a","2025-01-01",["7"]]',
+    '[0,"b","2025-01-02",["8"]]]',
+  ];
+  const { shared, hasQueued, records } = openPack('reading', items.join(',\t'));
+  expect([shared, hasQueued, records().map(({ row }) => row.values[0])]).toEqual([{}, true, ['7', '8']]);
 });
 
 const newAccount = accountsOnRealServer();
