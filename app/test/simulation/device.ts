@@ -24,6 +24,7 @@ export function createDevice(world, skewMs: number, futureChanges) {
 
   async function launch() {
     let dead = false;
+    device.hasCrashed = () => dead;
     const failingDisk = {
       ...disk,
       async write(entries) {
