@@ -106,8 +106,8 @@ async function synced(server, email, entries = []) {
   return { account, store };
 }
 
-test('a device opens whole, with its pack and its unsent edits', async () => {
-  expect(ENTRIES.filter(([key]) => key.startsWith('pack/reading/'))).toHaveLength(1);
+test('a device opens whole, with its packs and its unsent edits', async () => {
+  expect(ENTRIES.filter(([key]) => key.startsWith('pack/reading/'))).toHaveLength(2);
   const store = await openRowStore(memoryDisk(ENTRIES));
   expect(figuresOf(store)).toEqual(WITH_UNSENT_EDITS);
   expect(store.state.getState().setAside).toEqual({});

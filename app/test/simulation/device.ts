@@ -24,7 +24,6 @@ export function createDevice(world, skewMs: number, futureChanges) {
 
   async function launch() {
     let dead = false;
-    device.hasCrashed = () => dead;
     const failingDisk = {
       ...disk,
       async write(entries) {
@@ -39,6 +38,11 @@ export function createDevice(world, skewMs: number, futureChanges) {
     const store = (device.store = await openRowStore(failingDisk, now));
     futureChanges.settle(store);
     store.state.subscribe(() => futureChanges.settle(store));
+    device.finishSaves = () =>
+      device.attempt(async () => {
+        await store.transact(() => {});
+        if (dead) throw new Crash();
+      });
   }
 
   const overBadLink =

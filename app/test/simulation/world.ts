@@ -85,8 +85,7 @@ export async function createWorld(seed) {
     const keys = [...new Map(edits.map((edit) => [edit.table + edit.id, edit])).values()];
     const heldFor = ({ table, id }) => device.store.records.held(table, id);
     // A page that is being stored can queue changes too, and those are not this user's. The app may also die of it.
-    await Promise.allSettled([device.store.transact(() => {})]);
-    if (device.hasCrashed()) return;
+    if (!(await device.finishSaves())) return;
     const before = keys.map(heldFor);
     const isMeant = ({ table, id }) => meant.some((edit) => edit.table === table && edit.id === id);
     await device.attempt(async (store) => {
